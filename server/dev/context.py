@@ -1,0 +1,36 @@
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from dev.fake_mailer import FakeMailer
+from koridor.core.context import AppContext
+from koridor.core.settings import Settings
+from koridor.files.store import DiskFileStore
+from koridor.notifications.socket_gateway import SocketPushGateway
+from koridor.realtime.server import create_socket_server
+
+DEV_SECRET = SecretStr("development-only-secret-never-for-production")
+
+
+def create_dev_context(
+    database_url: str,
+    *,
+    upload_directory: Path,
+    allow_multiple_facilities: bool = False,
+    redis_url: str | None = None,
+) -> AppContext:
+    socket_server = create_socket_server(redis_url)
+    return AppContext(
+        settings=Settings(
+            database_url=database_url,
+            secret_key=DEV_SECRET,
+            encryption_keys=[DEV_SECRET],
+            upload_directory=upload_directory,
+            allow_multiple_facilities=allow_multiple_facilities,
+            redis_url=redis_url,
+        ),
+        mailer=FakeMailer(),
+        push_gateway=SocketPushGateway(socket_server),
+        file_store=DiskFileStore(upload_directory),
+        socket_server=socket_server,
+    )

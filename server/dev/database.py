@@ -1,0 +1,52 @@
+"""Creates, migrates and drops databases on the PostgreSQL server at DATABASE_URL."""
+
+import asyncio
+import os
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, NullPool, text
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+from koridor.core.database import parse_database_url
+
+# No host and no user: the local socket, as the operating system user.
+DEFAULT_SERVER_URL = "postgresql:///postgres"
+SERVER_DIRECTORY = Path(__file__).parent.parent
+
+
+def get_server_url() -> URL:
+    return parse_database_url(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL))
+
+
+def get_database_url(database_name: str) -> str:
+    return get_server_url().set(database=database_name).render_as_string(hide_password=False)
+
+
+def create_maintenance_engine() -> AsyncEngine:
+    url = get_server_url().set(database="postgres")
+    return create_async_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+
+
+async def create_database(database_name: str) -> str:
+    """Create the database if it is missing, migrate it and return its URL."""
+    async with create_maintenance_engine().connect() as connection:
+        lookup = text("SELECT true FROM pg_database WHERE datname = :name")
+        if not await connection.scalar(lookup, {"name": database_name}):
+            quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+            await connection.exec_driver_sql(
+                f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"
+            )
+    database_url = get_database_url(database_name)
+    config = Config(
+        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
+    )
+    await asyncio.to_thread(command.upgrade, config, "head")
+    return database_url
+
+
+async def drop_database(database_name: str) -> None:
+    async with create_maintenance_engine().connect() as connection:
+        quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+        await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")

@@ -1,0 +1,6 @@
+from dev.demo.hospital import DemoHospital
+from koridor.core.database import Session
+
+
+async def seed_leave(session: Session, hospital: DemoHospital) -> None:
+    pass

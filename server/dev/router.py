@@ -1,0 +1,24 @@
+"""Routes that only the development entry serves."""
+
+from fastapi import APIRouter
+
+from dev.fake_mailer import FakeMailer
+from koridor.auth.schemas import CodeRequest, SignInResult
+from koridor.auth.session_service import sign_in_address
+from koridor.core.mailer import Mail
+from koridor.core.transactions import begin_owner_transaction
+from koridor.http.dependencies import ContextDep
+
+router = APIRouter(prefix="/dev")
+
+
+@router.post("/sign-in")
+async def sign_in_without_code(context: ContextDep, body: CodeRequest) -> SignInResult:
+    async with begin_owner_transaction(context) as session:
+        return await sign_in_address(session, email=body.email, language=body.language)
+
+
+@router.get("/mails")
+async def list_mails(context: ContextDep, recipient: str) -> list[Mail]:
+    assert isinstance(context.mailer, FakeMailer)
+    return context.mailer.list_mails(recipient)

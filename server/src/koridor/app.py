@@ -1,0 +1,54 @@
+"""Assembles the application from its domains."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from socketio import ASGIApp
+
+from koridor.core.context import AppContext
+from koridor.core.errors import ErrorBody
+from koridor.domains import DOMAINS
+from koridor.http.body_limit import BodyLimitMiddleware
+from koridor.http.error_handler import register_error_handler
+from koridor.realtime.connections import register_socket_handlers
+from koridor.scheduler import run_scheduler
+from koridor.sync.router import router as sync_router
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
+        yield
+    await context.background_tasks.wait_until_idle()
+    await context.socket_server.shutdown()
+    await context.database.close_connections()
+
+
+def create_api() -> FastAPI:
+    api = FastAPI(
+        title="Koridor",
+        lifespan=run_lifespan,
+        openapi_url=None,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for domain in DOMAINS:
+        for router in domain.routers:
+            api.include_router(router)
+    api.include_router(sync_router)
+    api.add_middleware(BodyLimitMiddleware)
+    register_error_handler(api)
+    return api
+
+
+def create_app(context: AppContext) -> FastAPI:
+    app = create_api()
+    app.state.context = context
+    register_socket_handlers(
+        context, [event for domain in DOMAINS for event in domain.client_events]
+    )
+    app.mount("/socket.io", ASGIApp(context.socket_server, socketio_path=None))
+    return app

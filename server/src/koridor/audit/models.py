@@ -1,0 +1,39 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koridor.core.clock import get_current_time
+from koridor.core.models import FacilityRecord
+
+
+class AuditAction(StrEnum):
+    STAFF_INVITED = auto()
+    STAFF_IMPORTED = auto()
+    STAFF_DEACTIVATED = auto()
+    STAFF_REACTIVATED = auto()
+    ROLES_CHANGED = auto()
+    FACILITY_UPDATED = auto()
+    LEAVE_APPROVED = auto()
+    LEAVE_REJECTED = auto()
+    LEAVE_CANCELLED = auto()
+    SHIFT_WEEK_APPROVED = auto()
+    SHIFT_WEEK_RETURNED = auto()
+    REPORT_EXPORTED = auto()
+    TIMESHEET_EXPORTED = auto()
+    PRIVACY_REQUEST_CREATED = auto()
+    PRIVACY_REQUEST_COMPLETED = auto()
+    PERSONAL_DATA_EXPORTED = auto()
+
+
+class AuditEvent(FacilityRecord):
+    __tablename__ = "audit_events"
+
+    actor_id: Mapped[UUID]
+    action: Mapped[AuditAction]
+    subject_staff_id: Mapped[UUID | None]
+    department_id: Mapped[UUID | None]
+    details: Mapped[dict[str, Any]]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koridor.core.models import Base
+
+
+class LoginCode(Base):
+    __tablename__ = "login_codes"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email_digest: Mapped[str]
+    client_digest: Mapped[str]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class AuthSession(Base):
+    """One sign-in on one device: the family of its refresh tokens."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    staff_id: Mapped[UUID]
+    is_revoked: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class RefreshToken(Base):
+    __tablename__ = "refresh_tokens"
+
+    token_digest: Mapped[str] = mapped_column(primary_key=True)
+    auth_session_id: Mapped[UUID]
+    parent_digest: Mapped[str | None]
+    is_superseded: Mapped[bool] = mapped_column(default=False)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+AUTOFILL_DOMAIN = Domain()

@@ -1,0 +1,59 @@
+"""The two engines and the session type."""
+
+from collections.abc import Awaitable, Callable
+from typing import TYPE_CHECKING
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+if TYPE_CHECKING:
+    from koridor.core.context import AppContext
+
+RESTRICTED_ROLE = "koridor_app"
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+def create_engine(database_url: str, *, role: str = "none", pool_size: int = 5) -> AsyncEngine:
+    """`role="none"` keeps the login role, which owns the tables and bypasses row security."""
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=10,
+        hide_parameters=True,
+        connect_args={"timeout": 10, "server_settings": {"role": role, "jit": "off"}},
+    )
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.owner_engine = create_engine(database_url)
+        self.restricted_engine = create_engine(database_url, role=RESTRICTED_ROLE, pool_size=10)
+
+    async def close_connections(self) -> None:
+        await self.owner_engine.dispose()
+        await self.restricted_engine.dispose()
+
+
+class Session(AsyncSession):
+    """One transaction, with the application context and the side effects of its commit."""
+
+    def __init__(self, engine: AsyncEngine, context: "AppContext") -> None:
+        super().__init__(engine, expire_on_commit=False)
+        self.context = context
+        self.after_commit_callbacks: list[Callable[[], Awaitable[object]]] = []
+
+    def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
+        """Await `callback` after the commit and before the response. A failure is only logged."""
+        self.after_commit_callbacks.append(callback)
+
+    def start_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
+        """Start `callback` in the background after the commit. For mail, pushes and slow work."""
+
+        async def start_task() -> None:
+            self.context.background_tasks.start_task(callback)
+
+        self.run_after_commit(start_task)

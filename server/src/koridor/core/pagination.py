@@ -1,0 +1,73 @@
+"""Keyset pagination. A cursor holds the sort values of the last row of a page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from datetime import date, datetime
+from functools import cache
+from typing import Annotated, Any, Generic, TypeVar
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.schemas import ApiModel, Date, Text, Timestamp, Token
+
+ItemT = TypeVar("ItemT")
+SortColumns = Sequence[InstrumentedAttribute[Any]]
+
+BOUNDED_CURSOR_TYPES: dict[type, object] = {
+    str: Text,
+    int: Annotated[int, Field(ge=0, lt=2**31)],
+    date: Date,
+    datetime: Timestamp,
+}
+
+
+class PageQuery(ApiModel):
+    cursor: Token | None = None
+    limit: int = Field(default=50, ge=1, le=500)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    session: Session,
+    statement: Select[Any],
+    *,
+    query: PageQuery,
+    sort_columns: SortColumns,
+    descending: bool = False,
+) -> tuple[list[Any], str | None]:
+    """Return one page of ORM rows and the next cursor. `sort_columns` must be a unique key."""
+    if query.cursor is not None:
+        sort_key = tuple_(*sort_columns)
+        last_key = decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    order = [column.desc() if descending else column.asc() for column in sort_columns]
+    rows = list(await session.scalars(statement.order_by(*order).limit(query.limit + 1)))
+    if len(rows) <= query.limit:
+        return rows, None
+    last_values = [getattr(rows[query.limit - 1], column.key) for column in sort_columns]
+    return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
+
+
+def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
+    adapter = create_cursor_adapter(*(column.type.python_type for column in sort_columns))
+    try:
+        return adapter.validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT, "cursor is not a nextCursor of this list", field="cursor"
+        ) from error
+
+
+@cache
+def create_cursor_adapter(*value_types: type) -> TypeAdapter[tuple[object, ...]]:
+    bounded_types = tuple(BOUNDED_CURSOR_TYPES.get(type_, type_) for type_ in value_types)
+    return TypeAdapter(tuple[bounded_types])  # type: ignore[valid-type]

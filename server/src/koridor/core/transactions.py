@@ -1,0 +1,31 @@
+"""The only places where a transaction begins and commits."""
+
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from koridor.core.background import run_side_effect
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+from koridor.core.database_errors import convert_connection_errors, convert_statement_errors
+
+
+@asynccontextmanager
+async def begin_transaction(context: AppContext, engine: AsyncEngine) -> AsyncIterator[Session]:
+    with convert_statement_errors():
+        async with Session(engine, context) as session, session.begin():
+            with convert_connection_errors():
+                await session.connection()
+            yield session
+    for callback in session.after_commit_callbacks:
+        await run_side_effect(callback)
+
+
+def begin_owner_transaction(context: AppContext) -> AbstractAsyncContextManager[Session]:
+    """Begin a transaction that bypasses row security.
+
+    Reserved for sign-in, facility creation, notification delivery, completing privacy requests
+    and scheduled jobs.
+    """
+    return begin_transaction(context, context.database.owner_engine)

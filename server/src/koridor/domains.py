@@ -1,0 +1,56 @@
+"""Every domain of the application."""
+
+from koridor.approvals.domain import APPROVALS_DOMAIN
+from koridor.audit.domain import AUDIT_DOMAIN
+from koridor.auth.domain import AUTH_DOMAIN
+from koridor.autofill.domain import AUTOFILL_DOMAIN
+from koridor.chat.domain import CHAT_DOMAIN
+from koridor.core.errors import CoreErrorCode
+from koridor.cover.domain import COVER_DOMAIN
+from koridor.evaluations.domain import EVALUATIONS_DOMAIN
+from koridor.facilities.domain import FACILITIES_DOMAIN
+from koridor.files.domain import FILES_DOMAIN
+from koridor.health.domain import HEALTH_DOMAIN
+from koridor.home.domain import HOME_DOMAIN
+from koridor.http.domain import Domain
+from koridor.leave.domain import LEAVE_DOMAIN
+from koridor.maintenance.domain import MAINTENANCE_DOMAIN
+from koridor.notifications.domain import NOTIFICATIONS_DOMAIN
+from koridor.privacy.domain import PRIVACY_DOMAIN
+from koridor.realtime.schemas import QueryInvalidation, SocketCredentials, SocketFailure
+from koridor.reports.domain import REPORTS_DOMAIN
+from koridor.shifts.domain import SHIFTS_DOMAIN
+from koridor.staff.domain import STAFF_DOMAIN
+from koridor.staff_import.domain import STAFF_IMPORT_DOMAIN
+from koridor.tasks.domain import TASKS_DOMAIN
+from koridor.timesheets.domain import TIMESHEETS_DOMAIN
+
+CORE_DOMAIN = Domain(
+    error_codes=list(CoreErrorCode),
+    server_event_payloads=[QueryInvalidation, SocketCredentials, SocketFailure],
+)
+
+DOMAINS = (
+    CORE_DOMAIN,
+    APPROVALS_DOMAIN,
+    AUDIT_DOMAIN,
+    AUTH_DOMAIN,
+    AUTOFILL_DOMAIN,
+    CHAT_DOMAIN,
+    COVER_DOMAIN,
+    EVALUATIONS_DOMAIN,
+    FACILITIES_DOMAIN,
+    FILES_DOMAIN,
+    HEALTH_DOMAIN,
+    HOME_DOMAIN,
+    LEAVE_DOMAIN,
+    MAINTENANCE_DOMAIN,
+    NOTIFICATIONS_DOMAIN,
+    PRIVACY_DOMAIN,
+    REPORTS_DOMAIN,
+    SHIFTS_DOMAIN,
+    STAFF_DOMAIN,
+    STAFF_IMPORT_DOMAIN,
+    TASKS_DOMAIN,
+    TIMESHEETS_DOMAIN,
+)

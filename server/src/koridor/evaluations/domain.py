@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+EVALUATIONS_DOMAIN = Domain()

@@ -1,0 +1,80 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
+from koridor.core.actor import Actor, Role
+from koridor.core.database import Session
+from koridor.core.records import get_record
+from koridor.facilities.events import publish_directory_change
+from koridor.facilities.models import Department, DepartmentManager
+from koridor.facilities.names import require_unique_name
+from koridor.facilities.queries import list_manager_ids
+from koridor.facilities.schemas import DepartmentRead, DepartmentWrite
+from koridor.staff.models import StaffRole
+from koridor.staff.queries import require_active_staff
+
+
+async def create_department(
+    session: Session, *, actor: Actor, values: DepartmentWrite
+) -> DepartmentRead:
+    actor.require_admin()
+    department = Department(id=uuid4(), facility_id=actor.facility_id)
+    return await save_department(session, actor, department, values)
+
+
+async def update_department(
+    session: Session, *, actor: Actor, department_id: UUID, values: DepartmentWrite
+) -> DepartmentRead:
+    actor.require_admin()
+    department = await get_record(session, Department, department_id, for_update=True)
+    return await save_department(session, actor, department, values)
+
+
+async def save_department(
+    session: Session, actor: Actor, department: Department, values: DepartmentWrite
+) -> DepartmentRead:
+    await require_unique_name(session, Department.name, values.name, Department.id != department.id)
+    department.name = values.name
+    session.add(department)
+    current_ids = await list_manager_ids(session, department_id=department.id)
+    await session.execute(
+        delete(DepartmentManager).where(
+            DepartmentManager.department_id == department.id,
+            DepartmentManager.staff_id.not_in(values.manager_ids),
+        )
+    )
+    await add_managers(session, actor, department, values.manager_ids - current_ids)
+    publish_directory_change(
+        session, facility_id=actor.facility_id, access_changed_for=values.manager_ids ^ current_ids
+    )
+    return DepartmentRead(
+        id=department.id, name=department.name, manager_ids=sorted(values.manager_ids)
+    )
+
+
+async def add_managers(
+    session: Session, actor: Actor, department: Department, staff_ids: set[UUID]
+) -> None:
+    """Add the managers and grant the manager role to those who lack it."""
+    if not staff_ids:
+        return
+    await require_active_staff(session, staff_ids=staff_ids, field="managerIds")
+    rows = [{"staff_id": staff_id, "facility_id": actor.facility_id} for staff_id in staff_ids]
+    session.add_all(DepartmentManager(department_id=department.id, **row) for row in rows)
+    promoted_ids = await session.scalars(
+        insert(StaffRole)
+        .values([{**row, "role": Role.MANAGER} for row in rows])
+        .on_conflict_do_nothing()
+        .returning(StaffRole.staff_id)
+    )
+    for staff_id in promoted_ids:
+        record_audit_event(
+            session,
+            actor=actor,
+            action=AuditAction.ROLES_CHANGED,
+            subject_staff_id=staff_id,
+            details={"addedRoles": [Role.MANAGER], "removedRoles": []},
+        )

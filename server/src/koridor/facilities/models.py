@@ -1,0 +1,55 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koridor.core.clock import get_current_time
+from koridor.core.models import Base, FacilityRecord
+
+
+class LeaveCounting(StrEnum):
+    CALENDAR_DAYS = auto()
+    WORKING_DAYS = auto()
+
+
+class Facility(Base):
+    __tablename__ = "facilities"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    time_zone: Mapped[str] = mapped_column(default="Europe/Istanbul")
+    currency: Mapped[str] = mapped_column(default="TRY")
+    leave_counting: Mapped[LeaveCounting] = mapped_column(default=LeaveCounting.CALENDAR_DAYS)
+    min_rest_hours: Mapped[int] = mapped_column(default=11)
+    weekly_hours: Mapped[int] = mapped_column(default=45)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class Department(FacilityRecord):
+    __tablename__ = "departments"
+
+    name: Mapped[str]
+
+
+class DepartmentManager(Base):
+    __tablename__ = "department_managers"
+
+    department_id: Mapped[UUID] = mapped_column(primary_key=True)
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+
+
+class Team(FacilityRecord):
+    __tablename__ = "teams"
+
+    department_id: Mapped[UUID]
+    name: Mapped[str]
+
+
+class TeamMember(Base):
+    __tablename__ = "team_members"
+
+    team_id: Mapped[UUID] = mapped_column(primary_key=True)
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]

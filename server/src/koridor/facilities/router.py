@@ -1,0 +1,56 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from koridor.auth.schemas import SessionTokens
+from koridor.facilities import department_service, facility_service, queries, team_service
+from koridor.facilities.schemas import (
+    DepartmentRead,
+    DepartmentWrite,
+    FacilityCreate,
+    OrganizationRead,
+    TeamCreate,
+    TeamRead,
+    TeamUpdate,
+)
+from koridor.http.dependencies import ActorDep, ContextDep, SessionDep
+
+router = APIRouter(tags=["facilities"])
+
+
+@router.post("/facilities", status_code=201)
+async def create_facility(context: ContextDep, body: FacilityCreate) -> SessionTokens:
+    return await facility_service.create_facility(context, values=body)
+
+
+@router.get("/organization")
+async def get_organization(session: SessionDep, actor: ActorDep) -> OrganizationRead:
+    return await queries.get_organization(session, actor=actor)
+
+
+@router.post("/departments", status_code=201)
+async def create_department(
+    session: SessionDep, actor: ActorDep, body: DepartmentWrite
+) -> DepartmentRead:
+    return await department_service.create_department(session, actor=actor, values=body)
+
+
+@router.put("/departments/{department_id}")
+async def update_department(
+    session: SessionDep, actor: ActorDep, department_id: UUID, body: DepartmentWrite
+) -> DepartmentRead:
+    return await department_service.update_department(
+        session, actor=actor, department_id=department_id, values=body
+    )
+
+
+@router.post("/teams", status_code=201)
+async def create_team(session: SessionDep, actor: ActorDep, body: TeamCreate) -> TeamRead:
+    return await team_service.create_team(session, actor=actor, values=body)
+
+
+@router.put("/teams/{team_id}")
+async def update_team(
+    session: SessionDep, actor: ActorDep, team_id: UUID, body: TeamUpdate
+) -> TeamRead:
+    return await team_service.update_team(session, actor=actor, team_id=team_id, values=body)

@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from koridor.core.schemas import ApiModel, Language, Name, Token
+from koridor.facilities.models import LeaveCounting
+
+
+class FacilityCreate(ApiModel):
+    facility_creation_token: Token
+    name: Name
+    admin_full_name: Name
+    leave_counting: LeaveCounting
+    language: Language
+
+
+class FacilityRead(ApiModel):
+    id: UUID
+    name: str
+    time_zone: str
+    currency: str
+    leave_counting: LeaveCounting
+    min_rest_hours: int
+    weekly_hours: int
+
+
+class DepartmentWrite(ApiModel):
+    name: Name
+    manager_ids: set[UUID] = Field(max_length=50)
+
+
+class DepartmentRead(ApiModel):
+    id: UUID
+    name: str
+    manager_ids: list[UUID]
+
+
+class TeamUpdate(ApiModel):
+    name: Name
+    member_ids: set[UUID] = Field(max_length=2000)
+
+
+class TeamCreate(TeamUpdate):
+    department_id: UUID
+
+
+class TeamRead(ApiModel):
+    id: UUID
+    department_id: UUID
+    name: str
+    member_ids: list[UUID]
+
+
+class OrganizationRead(ApiModel):
+    facility: FacilityRead
+    departments: list[DepartmentRead]
+    teams: list[TeamRead]

@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+HOME_DOMAIN = Domain()

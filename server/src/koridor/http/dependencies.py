@@ -1,0 +1,57 @@
+"""Dependency aliases for routes. A transaction commits before its response is sent."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from koridor.auth.access import begin_actor_transaction
+from koridor.auth.tokens import AccessClaims, decode_access_token
+from koridor.core.actor import Actor
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_claims(
+    context: ContextDep,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> AccessClaims:
+    return decode_access_token(context.settings, credentials.credentials if credentials else "")
+
+
+ClaimsDep = Annotated[AccessClaims, Depends(get_claims)]
+
+
+async def begin_request_transaction(
+    context: ContextDep, claims: ClaimsDep
+) -> AsyncIterator[tuple[Session, Actor]]:
+    async with begin_actor_transaction(context, claims) as transaction:
+        yield transaction
+
+
+TransactionDep = Annotated[
+    tuple[Session, Actor], Depends(begin_request_transaction, scope="function")
+]
+
+
+async def get_session(transaction: TransactionDep) -> Session:
+    return transaction[0]
+
+
+async def get_actor(transaction: TransactionDep) -> Actor:
+    return transaction[1]
+
+
+SessionDep = Annotated[Session, Depends(get_session)]
+ActorDep = Annotated[Actor, Depends(get_actor)]

@@ -1,0 +1,33 @@
+"""Gives every failure the body `{code, message, params}`."""
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from koridor.core.errors import AppError, CoreErrorCode, ErrorBody
+from koridor.core.validation import convert_validation_errors
+
+
+def describe_exception(error: BaseException) -> tuple[int, ErrorBody]:
+    if isinstance(error, RequestValidationError):
+        error = convert_validation_errors(error.errors())
+    # FastAPI wraps an error raised while it reads the body, such as the size limit.
+    if isinstance(error, HTTPException) and isinstance(error.__cause__, AppError):
+        error = error.__cause__
+    if isinstance(error, AppError):
+        return error.status_code, error.body
+    if isinstance(error, HTTPException):
+        code = CoreErrorCode.NOT_FOUND if error.status_code == 404 else CoreErrorCode.INVALID_INPUT
+        return error.status_code, ErrorBody(code=code, message=error.detail, params={})
+    return 500, ErrorBody(code=CoreErrorCode.INTERNAL_ERROR, message="unhandled error", params={})
+
+
+async def handle_exception(_request: Request, error: Exception) -> JSONResponse:
+    status_code, body = describe_exception(error)
+    return JSONResponse(body.model_dump(mode="json"), status_code, getattr(error, "headers", None))
+
+
+def register_error_handler(app: FastAPI) -> None:
+    for error_class in (AppError, RequestValidationError, HTTPException, Exception):
+        app.add_exception_handler(error_class, handle_exception)

@@ -1,0 +1,25 @@
+"""Production entry: `uvicorn --factory koridor.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from koridor.app import create_app
+from koridor.core.context import AppContext
+from koridor.core.mailer import SmtpMailer
+from koridor.core.settings import Settings, SmtpSettings
+from koridor.files.store import DiskFileStore
+from koridor.notifications.socket_gateway import SocketPushGateway
+from koridor.realtime.server import create_socket_server
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    socket_server = create_socket_server(settings.redis_url)
+    return create_app(
+        AppContext(
+            settings=settings,
+            mailer=SmtpMailer(SmtpSettings()),
+            push_gateway=SocketPushGateway(socket_server),
+            file_store=DiskFileStore(settings.upload_directory),
+            socket_server=socket_server,
+        )
+    )

@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+MAINTENANCE_DOMAIN = Domain()

@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+NOTIFICATIONS_DOMAIN = Domain()

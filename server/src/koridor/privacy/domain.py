@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+PRIVACY_DOMAIN = Domain()

@@ -1,0 +1,36 @@
+from collections.abc import Set
+from uuid import UUID
+
+from sqlalchemy import select
+
+from koridor.core.actor import Role
+from koridor.core.database import Session
+from koridor.core.errors import InvalidInputError
+from koridor.core.pagination import Page, PageQuery, fetch_page
+from koridor.staff.errors import StaffErrorCode
+from koridor.staff.models import Staff, StaffRole
+from koridor.staff.schemas import StaffRead
+
+
+async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
+    rows, cursor = await fetch_page(session, select(Staff), query=query, sort_columns=[Staff.id])
+    return Page[StaffRead](items=rows, next_cursor=cursor)
+
+
+async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Role) -> set[UUID]:
+    statement = (
+        select(Staff.id)
+        .join(StaffRole, StaffRole.staff_id == Staff.id)
+        .where(StaffRole.facility_id == facility_id, StaffRole.role == role, Staff.is_active)
+    )
+    return set(await session.scalars(statement))
+
+
+async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:
+    statement = select(Staff.id).where(Staff.id.in_(staff_ids), Staff.is_active)
+    if inactive_ids := staff_ids - set(await session.scalars(statement)):
+        raise InvalidInputError(
+            StaffErrorCode.STAFF_INACTIVE,
+            f"{field}: {min(inactive_ids)} is not an active member of the facility",
+            field=field,
+        )

@@ -1,0 +1,3 @@
+from koridor.http.domain import Domain
+
+STAFF_IMPORT_DOMAIN = Domain()

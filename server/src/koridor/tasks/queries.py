@@ -1,0 +1,125 @@
+"""Reads. Row security limits every statement to the tasks that the actor may see."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, or_, select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
+from koridor.core.records import get_record
+from koridor.facilities.queries import list_offline_department_ids
+from koridor.sync.schemas import OutboxItemBase
+from koridor.tasks.models import Task, TaskEvent, TaskStatus
+from koridor.tasks.schemas import (
+    TaskChange,
+    TaskEventQuery,
+    TaskEventRead,
+    TaskQuery,
+    TaskRead,
+    TaskStatusFilter,
+)
+
+OFFLINE_RETENTION = timedelta(days=7)
+CLOSED_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
+PRIORITY_ORDER: SortColumns = (Task.priority_rank, Task.due_order, Task.id)
+RECENCY_ORDER: SortColumns = (Task.updated_at, Task.id)
+
+
+def build_status_condition(status: TaskStatusFilter) -> ColumnElement[bool]:
+    """Every condition names `is_closed`, which selects the matching partial index."""
+    if status == TaskStatusFilter.ACTIVE:
+        return ~Task.is_closed
+    if status == TaskStatusFilter.OVERDUE:
+        return and_(~Task.is_closed, Task.due_at < get_current_time())
+    if status in CLOSED_FILTERS:
+        return and_(Task.is_closed, Task.status == TaskStatus(status))
+    return and_(~Task.is_closed, Task.status == TaskStatus(status))
+
+
+async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Page[TaskRead]:
+    """List active tasks by priority and due date, or closed tasks from the most recent."""
+    statement = select(Task).where(
+        Task.facility_id == actor.facility_id, build_status_condition(query.status)
+    )
+    if query.department_id is not None:
+        if query.department_id != actor.department_id:
+            actor.require_manager_of(query.department_id)
+        statement = statement.where(Task.department_id == query.department_id)
+    if query.assignee_id is not None:
+        statement = statement.where(Task.assignee_id == query.assignee_id)
+    if query.team_ids:
+        statement = statement.where(Task.team_id.in_(query.team_ids))
+    if query.completed_since is not None:
+        # updated_at is never before completed_at, and bounds the index scan.
+        statement = statement.where(
+            Task.completed_at >= query.completed_since, Task.updated_at >= query.completed_since
+        )
+    if query.search is not None:
+        require_search_scope(query)
+        search_term = func.normalize_search_text(query.search)
+        statement = statement.where(func.strpos(Task.search_text, search_term) > 0)
+    is_closed = query.status in CLOSED_FILTERS
+    rows, cursor = await fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_columns=RECENCY_ORDER if is_closed else PRIORITY_ORDER,
+        descending=is_closed,
+    )
+    return Page[TaskRead](items=rows, next_cursor=cursor)
+
+
+def require_search_scope(query: TaskQuery) -> None:
+    if not (query.department_id or query.assignee_id or query.team_ids):
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT,
+            "search requires departmentId, assigneeId or teamIds",
+            field="search",
+        )
+
+
+async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery) -> Page[TaskRead]:
+    department_ids = await list_offline_department_ids(session, actor=actor)
+    is_recently_closed = and_(
+        Task.is_closed, Task.updated_at >= get_current_time() - OFFLINE_RETENTION
+    )
+    # Each conjunction matches one partial index.
+    conditions = [
+        and_(owner_condition, status_condition)
+        for owner_condition in (
+            Task.department_id.in_(department_ids),
+            Task.assignee_id == actor.id,
+        )
+        for status_condition in (~Task.is_closed, is_recently_closed)
+    ]
+    statement = select(Task).where(or_(*conditions))
+    rows, cursor = await fetch_page(session, statement, query=query, sort_columns=PRIORITY_ORDER)
+    return Page[TaskRead](items=rows, next_cursor=cursor)
+
+
+async def get_task(session: Session, *, task_id: UUID) -> TaskRead:
+    return TaskRead.model_validate(await get_record(session, Task, task_id))
+
+
+async def list_task_events(session: Session, *, query: TaskEventQuery) -> Page[TaskEventRead]:
+    statement = select(TaskEvent).where(TaskEvent.task_id.in_(query.task_ids))
+    rows, cursor = await fetch_page(
+        session, statement, query=query, sort_columns=[TaskEvent.at, TaskEvent.id]
+    )
+    return Page[TaskEventRead](items=rows, next_cursor=cursor)
+
+
+async def load_task_change(
+    session: Session, _actor: Actor, item: OutboxItemBase
+) -> TaskChange | None:
+    task = await session.get(Task, item.record_id)
+    if task is None:
+        return None
+    events = await session.scalars(
+        select(TaskEvent).filter_by(task_id=task.id, outbox_item_id=item.id)
+    )
+    return TaskChange.model_validate({"task": task, "events": list(events)})

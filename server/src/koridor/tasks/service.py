@@ -1,0 +1,160 @@
+"""Task edits. Each arrives as an outbox item, also when the phone is online."""
+
+from uuid import UUID
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
+from koridor.core.records import (
+    acquire_advisory_lock,
+    apply_field_changes,
+    get_record,
+    is_superseded,
+)
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.schemas import QueryTopic
+from koridor.staff.queries import require_active_staff
+from koridor.tasks.errors import TaskErrorCode
+from koridor.tasks.events import list_reader_rooms, publish_task_change
+from koridor.tasks.models import ACTIVE_STATUSES, Task, TaskEventKind, TaskStatus
+from koridor.tasks.schemas import (
+    TaskClaimItem,
+    TaskCommentItem,
+    TaskCreateItem,
+    TaskEventPayload,
+    TaskProgressItem,
+    TaskStatusItem,
+    TaskUpdateItem,
+)
+
+NEXT_STATUSES = {
+    TaskStatus.OPEN: {TaskStatus.IN_PROGRESS, TaskStatus.BLOCKED, TaskStatus.CANCELLED},
+    TaskStatus.IN_PROGRESS: {TaskStatus.DONE, TaskStatus.BLOCKED, TaskStatus.CANCELLED},
+    TaskStatus.BLOCKED: {TaskStatus.IN_PROGRESS, TaskStatus.CANCELLED},
+}
+ASSIGNMENT_FIELDS = {"assignee_id", "team_id"}
+
+
+async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -> None:
+    actor.require_manager_of(item.payload.department_id)
+    await require_active_assignee(session, item.payload.assignee_id)
+    task = Task(
+        id=item.record_id,
+        facility_id=actor.facility_id,
+        created_by=actor.id,
+        created_at=item.updated_at,
+        updated_at=item.updated_at,
+        **item.payload.model_dump(by_alias=False),
+    )
+    session.add(task)
+    payloads = {TaskEventKind.CREATE: describe_assignment(task)}
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+
+
+async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -> list[str]:
+    task = await lock_active_task(session, item.record_id)
+    actor.require_manager_of(task.department_id)
+    actor.require_manager_of(item.payload.department_id or task.department_id)
+    await require_active_assignee(session, item.payload.assignee_id)
+
+    changes = item.payload.model_dump(by_alias=False, exclude_unset=True)
+    previous_values = {field: getattr(task, field) for field in changes}
+    previous_rooms = list_reader_rooms(task)
+    superseded_fields = apply_field_changes(task, changes, item.updated_at)
+    changed_fields = {field for field in changes if getattr(task, field) != previous_values[field]}
+
+    payloads = {}
+    if changed_fields - ASSIGNMENT_FIELDS:
+        payloads[TaskEventKind.EDIT] = TaskEventPayload()
+    if changed_fields & ASSIGNMENT_FIELDS:
+        payloads[TaskEventKind.ASSIGN] = describe_assignment(task)
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    # Former readers get no record; their refetch drops the task if it is now hidden from them.
+    invalidate_queries(session, QueryTopic.TASKS, rooms=previous_rooms - list_reader_rooms(task))
+    return superseded_fields
+
+
+async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusItem) -> list[str]:
+    status, note = item.payload.status, item.payload.note
+    task = await lock_active_task(session, item.record_id)
+    require_assignee_or_manager(actor, task)
+    if status == TaskStatus.CANCELLED:
+        actor.require_manager_of(task.department_id)
+    if status == TaskStatus.BLOCKED and not note:
+        raise InvalidInputError(
+            TaskErrorCode.BLOCK_NOTE_REQUIRED, "status 'blocked' requires a note", field="note"
+        )
+    if status != task.status and is_superseded(task, "status", item.updated_at):
+        return ["status"]
+    if status != task.status and status not in NEXT_STATUSES[task.status]:
+        raise ConflictError(
+            CoreErrorCode.INVALID_TRANSITION,
+            f"task status cannot change from '{task.status}' to '{status}'",
+        )
+
+    apply_field_changes(task, {"status": status}, item.updated_at)
+    if status == TaskStatus.DONE:
+        task.progress = 100
+        task.completed_at = max(item.updated_at, task.created_at)
+    payloads = {TaskEventKind.STATUS: TaskEventPayload(status=status, text=note or None)}
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    return []
+
+
+async def set_task_progress(session: Session, *, actor: Actor, item: TaskProgressItem) -> list[str]:
+    task = await lock_active_task(session, item.record_id)
+    require_assignee_or_manager(actor, task)
+    if is_superseded(task, "progress", item.updated_at):
+        return ["progress"]
+    apply_field_changes(task, {"progress": item.payload.progress}, item.updated_at)
+    payloads = {TaskEventKind.PROGRESS: TaskEventPayload(progress=task.progress)}
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    return []
+
+
+async def claim_task(session: Session, *, actor: Actor, item: TaskClaimItem) -> list[str]:
+    task = await lock_active_task(session, item.record_id)
+    require_permission(
+        task.team_id in actor.team_ids, f"staff {actor.id} is not in team {task.team_id}"
+    )
+    if task.assignee_id is not None:
+        raise ConflictError(
+            TaskErrorCode.TASK_ALREADY_CLAIMED, f"task {task.id} is assigned to {task.assignee_id}"
+        )
+    if is_superseded(task, "assignee_id", item.updated_at):
+        return ["assigneeId"]
+    apply_field_changes(task, {"assignee_id": actor.id}, item.updated_at)
+    payloads = {TaskEventKind.ASSIGN: describe_assignment(task)}
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    return []
+
+
+async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentItem) -> None:
+    task = await get_record(session, Task, item.record_id)
+    payloads = {TaskEventKind.COMMENT: TaskEventPayload(text=item.payload.text)}
+    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+
+
+async def lock_active_task(session: Session, task_id: UUID) -> Task:
+    # FOR UPDATE would hide a task that a colleague has just claimed, turning a 409 into a 403.
+    await acquire_advisory_lock(session, f"task:{task_id}")
+    task = await get_record(session, Task, task_id)
+    if task.status not in ACTIVE_STATUSES:
+        raise ConflictError(TaskErrorCode.TASK_CLOSED, f"task {task.id} has status '{task.status}'")
+    return task
+
+
+def require_assignee_or_manager(actor: Actor, task: Task) -> None:
+    require_permission(
+        task.assignee_id == actor.id or actor.is_manager_of(task.department_id),
+        f"staff {actor.id} is neither the assignee nor a manager of task {task.id}",
+    )
+
+
+async def require_active_assignee(session: Session, assignee_id: UUID | None) -> None:
+    if assignee_id is not None:
+        await require_active_staff(session, staff_ids={assignee_id}, field="assigneeId")
+
+
+def describe_assignment(task: Task) -> TaskEventPayload:
+    return TaskEventPayload(assignee_id=task.assignee_id, team_id=task.team_id)

@@ -1,0 +1,131 @@
+"""One migrated database and one application per test process; one new facility per test."""
+
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from dev.context import create_dev_context
+from dev.database import create_database, drop_database
+from koridor.app import create_app
+from koridor.core.clock import get_current_time
+from tests.support.hospital import create_test_hospital
+from tests.support.sockets import SocketClient, serve_app
+from tests.support.tasks import create_task
+from tests.support.users import create_client
+
+
+@pytest.fixture(scope="session")
+async def create_isolated_app(tmp_path_factory):
+    """Return a factory of applications that each have a new, empty database."""
+    contexts = {}
+
+    async def create(**options):
+        database_name = f"koridor_test_{uuid4().hex}"
+        contexts[database_name] = create_dev_context(
+            await create_database(database_name),
+            upload_directory=tmp_path_factory.mktemp("uploads"),
+            **options,
+        )
+        return create_app(contexts[database_name])
+
+    yield create
+    for database_name, context in contexts.items():
+        await context.background_tasks.wait_until_idle()
+        await context.database.close_connections()
+        await drop_database(database_name)
+
+
+@pytest.fixture(scope="session")
+async def app(create_isolated_app):
+    return await create_isolated_app()
+
+
+@pytest.fixture(scope="session")
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return create_client(app)
+
+
+@pytest.fixture
+async def connect_socket(server_url):
+    clients = []
+
+    async def connect(user):
+        clients.append(SocketClient())
+        await clients[-1].connect_with_token(server_url, user.tokens.access_token)
+        return clients[-1]
+
+    yield connect
+    for client in clients:
+        await client.disconnect()
+
+
+@pytest.fixture
+async def hospital(app):
+    return await create_test_hospital(app)
+
+
+@pytest.fixture
+async def other_hospital(app):
+    return await create_test_hospital(app)
+
+
+@pytest.fixture
+async def admin(hospital):
+    return await hospital.create_user(roles=["admin"], department_id=None)
+
+
+@pytest.fixture
+async def manager(hospital):
+    return await hospital.create_manager(hospital.department_id)
+
+
+@pytest.fixture
+async def nurse(hospital):
+    return await hospital.create_user(department_id=hospital.department_id)
+
+
+@pytest.fixture
+async def colleague(hospital):
+    """A second nurse in the nurse's department."""
+    return await hospital.create_user(department_id=hospital.department_id)
+
+
+@pytest.fixture
+async def other_department_nurse(hospital):
+    return await hospital.create_user(department_id=hospital.other_department_id)
+
+
+@pytest.fixture
+async def other_department_manager(hospital):
+    return await hospital.create_manager(hospital.other_department_id)
+
+
+@pytest.fixture
+async def technician(hospital):
+    return await hospital.create_user(roles=["technician"], department_id=None)
+
+
+@pytest.fixture
+async def other_facility_admin(other_hospital):
+    return await other_hospital.create_user(roles=["admin"], department_id=None)
+
+
+@pytest.fixture
+async def task_id(hospital, manager, nurse):
+    """An open task that was assigned to the nurse an hour ago."""
+    created_at = get_current_time() - timedelta(hours=1)
+    return await create_task(
+        manager, hospital.department_id, assigneeId=nurse.id, updated_at=created_at
+    )

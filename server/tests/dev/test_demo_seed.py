@@ -1,0 +1,12 @@
+from dev.demo.seed import seed_demo_hospital
+from tests.support.users import execute_sql
+
+
+async def test_seeding_twice_creates_one_hospital(create_isolated_app):
+    context = (await create_isolated_app()).state.context
+
+    await seed_demo_hospital(context)
+    await seed_demo_hospital(context)
+
+    names = await execute_sql(context.database.owner_engine, "SELECT name FROM facilities")
+    assert names == [("Çınaraltı Hastanesi",)]

@@ -1,0 +1,53 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy.exc import DBAPIError
+
+from tests.support.auth import request_code, verify_code
+
+
+@pytest.fixture
+def invite():
+    return {
+        "email": f"{uuid4().hex}@example.org",
+        "fullName": "Deniz Ak",
+        "roles": ["staff"],
+        "language": "en",
+    }
+
+
+async def test_invite_sends_a_mail(context, admin, invite):
+    await admin.post("/staff", json=invite)
+    await context.background_tasks.wait_until_idle()
+
+    subjects = [mail.subject for mail in context.mailer.list_mails(invite["email"])]
+
+    assert subjects == ["Test Hospital invited you to Koridor"]
+
+
+async def test_invited_address_joins_by_signing_in(anonymous_client, context, admin, invite):
+    staff = (await admin.post("/staff", json=invite)).json()
+    code = await request_code(anonymous_client, context, invite["email"])
+
+    response = await verify_code(anonymous_client, invite["email"], code)
+
+    assert response.json()["tokens"]["staffId"] == staff["id"]
+
+
+async def test_address_in_use_is_refused(admin, nurse, invite):
+    response = await admin.post("/staff", json=invite | {"email": nurse.email.upper()})
+
+    assert response.json()["code"] == "email_taken"
+
+
+async def test_manager_cannot_invite(manager, invite):
+    assert (await manager.post("/staff", json=invite)).status_code == 403
+
+
+async def test_nurse_cannot_grant_herself_a_role_by_sql(hospital, nurse):
+    with pytest.raises(DBAPIError, match="row-level security"):
+        await nurse.execute_sql(
+            "INSERT INTO staff_roles VALUES (:id, 'admin', :facility_id)",
+            id=nurse.id,
+            facility_id=hospital.id,
+        )

@@ -1,0 +1,92 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from koridor.core.clock import get_current_time
+from tests.support.tasks import create_task, set_status
+
+
+async def list_titles(user, path="/tasks", **params):
+    return [task["title"] for task in (await user.get_json(path, **params))["items"]]
+
+
+@pytest.fixture
+async def _mixed_tasks(hospital, manager):
+    for title, priority, due_at in [
+        ("low", "low", "2020-01-01T08:00:00Z"),
+        ("urgent undated", "urgent", None),
+        ("urgent later", "urgent", "2090-01-02T08:00:00Z"),
+        ("urgent sooner", "urgent", "2090-01-01T08:00:00Z"),
+    ]:
+        await create_task(
+            manager, hospital.department_id, title=title, priority=priority, dueAt=due_at
+        )
+
+
+@pytest.mark.usefixtures("_mixed_tasks")
+async def test_tasks_sort_by_priority_then_due_date_with_undated_last(nurse):
+    assert await list_titles(nurse) == ["urgent sooner", "urgent later", "urgent undated", "low"]
+
+
+@pytest.mark.usefixtures("_mixed_tasks")
+async def test_cursor_continues_after_the_previous_page(nurse):
+    first_page = await nurse.get_json("/tasks", limit=3)
+
+    assert await list_titles(nurse, cursor=first_page["nextCursor"]) == ["low"]
+
+
+@pytest.mark.usefixtures("_mixed_tasks")
+async def test_overdue_filter_lists_active_tasks_past_their_due_time(nurse):
+    assert await list_titles(nurse, status="overdue") == ["low"]
+
+
+async def test_malformed_cursor_is_refused(nurse):
+    assert (await nurse.get("/tasks", params={"cursor": "abc"})).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_titles"), [("ilac", ["İLAÇ sayımı"]), ("ışık", ["IŞIK"]), ("%", [])]
+)
+async def test_search_ignores_case_and_diacritics(hospital, manager, search, expected_titles):
+    await create_task(manager, hospital.department_id, title="İLAÇ sayımı")
+    await create_task(manager, hospital.department_id, title="IŞIK")
+
+    titles = await list_titles(manager, departmentId=hospital.department_id, search=search)
+
+    assert titles == expected_titles
+
+
+async def test_offline_set_omits_tasks_closed_over_a_week_ago(hospital, manager, nurse):
+    for title, age_days in [("recent", 6), ("old", 8)]:
+        edited_at = get_current_time() - timedelta(days=age_days)
+        task_id = await create_task(
+            manager, hospital.department_id, title=title, updated_at=edited_at
+        )
+        await set_status(manager, task_id, "cancelled", updated_at=edited_at)
+
+    assert await list_titles(nurse, "/tasks/offline-set") == ["recent"]
+
+
+async def test_offline_set_includes_an_assignment_in_another_department(hospital, admin, nurse):
+    await create_task(admin, hospital.other_department_id, title="Escort", assigneeId=nurse.id)
+
+    assert await list_titles(nurse, "/tasks/offline-set") == ["Escort"]
+
+
+async def test_another_departments_list_is_forbidden(hospital, nurse):
+    response = await nurse.get("/tasks", params={"departmentId": hospital.other_department_id})
+
+    assert response.status_code == 403
+
+
+async def test_another_departments_task_is_forbidden(other_department_nurse, task_id):
+    assert (await other_department_nurse.get(f"/tasks/{task_id}")).status_code == 403
+
+
+async def test_another_facilitys_task_is_not_found(other_facility_admin, task_id):
+    assert (await other_facility_admin.get(f"/tasks/{task_id}")).status_code == 404
+
+
+async def test_unknown_task_is_not_found(nurse):
+    assert (await nurse.get(f"/tasks/{uuid4()}")).status_code == 404
