@@ -3,6 +3,7 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from dev.fake_mailer import FakeMailer
+from dev.recording_push_gateway import RecordingPushGateway
 from koridor.core.context import AppContext
 from koridor.core.settings import Settings
 from koridor.files.store import DiskFileStore
@@ -30,7 +31,7 @@ def create_dev_context(
             redis_url=redis_url,
         ),
         mailer=FakeMailer(),
-        push_gateway=SocketPushGateway(socket_server),
+        push_gateway=RecordingPushGateway(SocketPushGateway(socket_server)),
         file_store=DiskFileStore(upload_directory),
         socket_server=socket_server,
     )

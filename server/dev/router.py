@@ -1,13 +1,17 @@
 """Routes that only the development entry serves."""
 
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from dev.fake_mailer import FakeMailer
+from dev.recording_push_gateway import RecordingPushGateway
 from koridor.auth.schemas import CodeRequest, SignInResult
 from koridor.auth.session_service import sign_in_address
 from koridor.core.mailer import Mail
 from koridor.core.transactions import begin_owner_transaction
 from koridor.http.dependencies import ContextDep
+from koridor.notifications.gateway import Push
 
 router = APIRouter(prefix="/dev")
 
@@ -22,3 +26,9 @@ async def sign_in_without_code(context: ContextDep, body: CodeRequest) -> SignIn
 async def list_mails(context: ContextDep, recipient: str) -> list[Mail]:
     assert isinstance(context.mailer, FakeMailer)
     return context.mailer.list_mails(recipient)
+
+
+@router.get("/pushes/{staff_id}")
+async def list_pushes(context: ContextDep, staff_id: UUID) -> list[Push]:
+    assert isinstance(context.push_gateway, RecordingPushGateway)
+    return context.push_gateway.list_pushes(staff_id)

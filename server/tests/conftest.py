@@ -1,7 +1,7 @@
 """One migrated database and one application per test process; one new facility per test."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -69,6 +69,17 @@ async def connect_socket(server_url):
     yield connect
     for client in clients:
         await client.disconnect()
+
+
+@pytest.fixture
+def list_pushes(context):
+    """Return a function that waits for delivery, then lists a user's pushes from the oldest."""
+
+    async def list_user_pushes(user):
+        await context.background_tasks.wait_until_idle()
+        return context.push_gateway.list_pushes(UUID(user.id))
+
+    return list_user_pushes
 
 
 @pytest.fixture

@@ -26,6 +26,7 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     staff_id: Mapped[UUID]
     is_revoked: Mapped[bool] = mapped_column(default=False)
+    push_token: Mapped[str | None]
     created_at: Mapped[datetime]
 
 

@@ -114,6 +114,7 @@ async def supersede_predecessors(session: Session, token: RefreshToken) -> None:
 
 def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
     auth_session.is_revoked = True
+    auth_session.push_token = None
     disconnect_sockets(session, rooms=[get_auth_session_room(auth_session.id)])
 
 

@@ -1,10 +1,34 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
-from koridor.notifications.kinds import NotificationCategory
+from koridor.core.schemas import ApiModel
+from koridor.notifications.kinds import NotificationCategory, NotificationKind
+
+
+class Push(ApiModel):
+    """A rendered notification, and the payload of `push:send`. `path` is the app's deep link."""
+
+    kind: NotificationKind
+    category: NotificationCategory
+    record_id: UUID
+    title: str
+    body: str
+    path: str
+
+
+@dataclass(frozen=True)
+class PushDevice:
+    auth_session_id: UUID
+    token: str
 
 
 class PushGateway(Protocol):
-    async def send(
-        self, staff_id: UUID, category: NotificationCategory, title: str, body: str
-    ) -> None: ...
+    """The server stores the registrations and checks the toggles; a gateway only transmits."""
+
+    async def register(self, device: PushDevice) -> None:
+        """Called after each registration is stored, for a vendor that must enrol a token."""
+
+    async def send(self, staff_id: UUID, push: Push, devices: Sequence[PushDevice]) -> None:
+        """Send `push` to `devices`: the registered, signed-in devices of `staff_id`, if any."""

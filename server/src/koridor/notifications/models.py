@@ -1,0 +1,28 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koridor.core.models import Base, FacilityRecord
+from koridor.notifications.kinds import NotificationKind
+
+
+class Notification(FacilityRecord):
+    """An inbox entry. It stores no text, which is rendered when it is read."""
+
+    __tablename__ = "notifications"
+
+    staff_id: Mapped[UUID]
+    actor_id: Mapped[UUID | None]
+    kind: Mapped[NotificationKind]
+    record_id: Mapped[UUID]
+    is_read: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class NotificationPreference(Base):
+    __tablename__ = "notification_preferences"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    disabled_categories: Mapped[list[str]]

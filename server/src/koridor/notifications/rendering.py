@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from koridor.core.schemas import Language
+from koridor.notifications.catalog import TARGETS
+from koridor.notifications.gateway import Push
+from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES, Translation
+
+
+def render_push(
+    *,
+    kind: NotificationKind,
+    record_id: UUID,
+    subject: Translation | None,
+    actor_name: str | None,
+    language: Language,
+) -> Push:
+    """The title names the record and the body says what happened to it."""
+    target = TARGETS[kind]
+    title = subject or DEFAULT_TITLES[target.subject_type]
+    actor = actor_name or ANONYMOUS_ACTOR.get_text(language)
+    return Push(
+        kind=kind,
+        category=target.category,
+        record_id=record_id,
+        title=title.get_text(language),
+        body=BODIES[kind].get_text(language).format(actor=actor),
+        path=target.path_template.format(record_id=record_id),
+    )
