@@ -1,0 +1,38 @@
+"""How many days a period of leave costs."""
+
+from calendar import SUNDAY
+from collections import defaultdict
+from datetime import date, timedelta
+from decimal import Decimal
+
+from koridor.facilities.models import LeaveCounting
+from koridor.leave.public_holidays import find_public_holiday
+
+WEEKLY_REST_DAY = SUNDAY
+
+
+def list_dates(start_date: date, end_date: date) -> list[date]:
+    """Return every date from `start_date` to `end_date`, both included."""
+    day_count = (end_date - start_date).days + 1
+    return [start_date + timedelta(days=offset) for offset in range(day_count)]
+
+
+def get_day_weight(day: date, counting: LeaveCounting) -> Decimal:
+    """Return the charge for `day`. WORKING_DAYS follows Labour Law 4857, article 56."""
+    if counting == LeaveCounting.CALENDAR_DAYS:
+        return Decimal(1)
+    if day.weekday() == WEEKLY_REST_DAY:
+        return Decimal(0)
+    holiday = find_public_holiday(day)
+    if holiday is None:
+        return Decimal(1)
+    return Decimal("0.5") if holiday.is_half_day else Decimal(0)
+
+
+def calculate_days_by_year(
+    start_date: date, end_date: date, counting: LeaveCounting
+) -> dict[int, Decimal]:
+    days_by_year: dict[int, Decimal] = defaultdict(Decimal)
+    for day in list_dates(start_date, end_date):
+        days_by_year[day.year] += get_day_weight(day, counting)
+    return dict(days_by_year)
