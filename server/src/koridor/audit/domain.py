@@ -1,3 +1,4 @@
+from koridor.audit.router import router
 from koridor.http.domain import Domain
 
-AUDIT_DOMAIN = Domain()
+AUDIT_DOMAIN = Domain(routers=[router])

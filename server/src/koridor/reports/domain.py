@@ -1,3 +1,5 @@
 from koridor.http.domain import Domain
+from koridor.reports.errors import ReportErrorCode
+from koridor.reports.router import router
 
-REPORTS_DOMAIN = Domain()
+REPORTS_DOMAIN = Domain(routers=[router], error_codes=list(ReportErrorCode))

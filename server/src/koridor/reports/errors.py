@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class ReportErrorCode(StrEnum):
+    REPORT_RANGE_TOO_LONG = auto()

@@ -1,0 +1,87 @@
+"""The departments and the time range that a report covers."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ARRAY, ColumnElement, DateTime, SQLColumnExpression, and_, func, literal
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, InvalidInputError, require_permission
+from koridor.facilities.queries import get_facility
+from koridor.reports.errors import ReportErrorCode
+from koridor.reports.periods import list_periods, select_interval
+from koridor.reports.schemas import ReportInterval, ReportPeriod, ReportQuery
+
+MAX_RANGE_YEARS = 3
+# Three consecutive years hold at most one leap day.
+MAX_RANGE_DAY_COUNT = MAX_RANGE_YEARS * 365 + 1
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    facility_id: UUID
+    # Narrower than row security, which also shows a manager her own tasks and tickets elsewhere.
+    department_ids: frozenset[UUID]
+    start_date: date
+    end_date: date
+    time_zone: ZoneInfo
+
+    @property
+    def interval(self) -> ReportInterval:
+        return select_interval(self.start_date, self.end_date)
+
+    @property
+    def periods(self) -> list[ReportPeriod]:
+        return list_periods(self.start_date, self.end_date)
+
+    def get_day_start(self, day: date) -> datetime:
+        return datetime.combine(day, time.min, self.time_zone)
+
+    def build_range_condition(
+        self, timestamp: SQLColumnExpression[datetime | None]
+    ) -> ColumnElement[bool]:
+        return and_(
+            timestamp >= self.get_day_start(self.start_date),
+            timestamp < self.get_day_start(self.end_date + timedelta(days=1)),
+        )
+
+    def build_period_index(self, timestamp: SQLColumnExpression[datetime]) -> ColumnElement[int]:
+        """Return the index in `periods` of the period that holds `timestamp`."""
+        starts = [self.get_day_start(period.start_date) for period in self.periods]
+        return func.width_bucket(timestamp, literal(starts, ARRAY(DateTime(timezone=True)))) - 1
+
+
+async def resolve_report_scope(
+    session: Session, *, actor: Actor, query: ReportQuery
+) -> ReportScope:
+    department_ids = actor.managed_department_ids
+    require_permission(
+        actor.is_admin or bool(department_ids), f"staff {actor.id} manages no department"
+    )
+    if query.department_id is not None:
+        actor.require_manager_of(query.department_id)
+        department_ids &= {query.department_id}
+    validate_date_range(query.start_date, query.end_date)
+    facility = await get_facility(session, actor=actor)
+    return ReportScope(
+        facility.id, department_ids, query.start_date, query.end_date, ZoneInfo(facility.time_zone)
+    )
+
+
+def validate_date_range(start_date: date, end_date: date) -> None:
+    if end_date < start_date:
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT,
+            f"endDate ({end_date}) must not be before startDate ({start_date})",
+            field="endDate",
+        )
+    if (end_date - start_date).days >= MAX_RANGE_DAY_COUNT:
+        raise InvalidInputError(
+            ReportErrorCode.REPORT_RANGE_TOO_LONG,
+            f"startDate ({start_date}) to endDate ({end_date}) exceeds {MAX_RANGE_YEARS} years",
+            field="endDate",
+            maxYears=MAX_RANGE_YEARS,
+        )
