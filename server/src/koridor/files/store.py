@@ -1,14 +1,19 @@
 """Storage of opaque bytes by key. Callers encrypt before writing."""
 
+import asyncio
+import os
 from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
+from uuid import uuid4
 
 import aiofiles
 import aiofiles.os
 
 
 class FileStore(Protocol):
+    """Every method raises OSError when the storage fails."""
+
     async def write_file(self, key: str, content: bytes) -> None: ...
 
     async def read_file(self, key: str) -> bytes: ...
@@ -21,9 +26,17 @@ class DiskFileStore:
         self._directory = directory
 
     async def write_file(self, key: str, content: bytes) -> None:
+        """Replace `key` atomically, so that a reader never sees a partial write."""
         await aiofiles.os.makedirs(self._directory, exist_ok=True)
-        async with aiofiles.open(self._directory / key, "wb") as file:
-            await file.write(content)
+        temporary_key = f"{key}.{uuid4().hex}.partial"
+        try:
+            async with aiofiles.open(self._directory / temporary_key, "wb") as file:
+                await file.write(content)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+            await aiofiles.os.replace(self._directory / temporary_key, self._directory / key)
+        finally:
+            await self.delete_file(temporary_key)
 
     async def read_file(self, key: str) -> bytes:
         async with aiofiles.open(self._directory / key, "rb") as file:

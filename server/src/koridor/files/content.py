@@ -1,0 +1,82 @@
+"""File content: normalised, encrypted and kept in the FileStore, all off the event loop."""
+
+import asyncio
+import logging
+import re
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from uuid import UUID
+
+from koridor.core.context import AppContext
+from koridor.core.errors import UnavailableError
+from koridor.files.errors import FileErrorCode
+from koridor.files.images import MIME_TYPES_BY_FORMAT, normalize_image
+
+logger = logging.getLogger(__name__)
+
+DEFAULT_MIME_TYPE = "application/octet-stream"
+MIME_TYPE_PATTERN = re.compile(r"[a-z0-9.+-]{1,127}/[a-z0-9.+_-]{1,127}")
+
+
+class FileVariant(StrEnum):
+    ORIGINAL = auto()
+    THUMBNAIL = auto()
+
+
+@dataclass(frozen=True)
+class FileContent:
+    variants: dict[FileVariant, bytes]
+    mime_type: str
+    width: int | None = None
+    height: int | None = None
+
+
+def get_storage_key(file_id: UUID, variant: FileVariant) -> str:
+    return f"{file_id}.{variant}"
+
+
+async def prepare_content(content: bytes, *, declared_mime_type: str) -> FileContent:
+    """The bytes decide whether a file is an image; `declared_mime_type` only labels documents."""
+    image = await asyncio.to_thread(normalize_image, content)
+    if image is None:
+        return FileContent({FileVariant.ORIGINAL: content}, parse_document_type(declared_mime_type))
+    variants = {FileVariant.ORIGINAL: image.content, FileVariant.THUMBNAIL: image.thumbnail}
+    return FileContent(variants, image.mime_type, image.width, image.height)
+
+
+def parse_document_type(declared_mime_type: str) -> str:
+    mime_type = declared_mime_type.partition(";")[0].strip().lower()
+    if MIME_TYPE_PATTERN.fullmatch(mime_type) and mime_type not in MIME_TYPES_BY_FORMAT.values():
+        return mime_type
+    return DEFAULT_MIME_TYPE
+
+
+async def write_content(context: AppContext, file_id: UUID, content: FileContent) -> None:
+    for variant, plaintext in content.variants.items():
+        ciphertext = await asyncio.to_thread(context.cipher.encrypt_bytes, plaintext)
+        with convert_store_errors():
+            await context.file_store.write_file(get_storage_key(file_id, variant), ciphertext)
+
+
+async def read_content(context: AppContext, file_id: UUID, variant: FileVariant) -> bytes:
+    with convert_store_errors():
+        ciphertext = await context.file_store.read_file(get_storage_key(file_id, variant))
+    return await asyncio.to_thread(context.cipher.decrypt_bytes, ciphertext)
+
+
+async def delete_content(context: AppContext, file_id: UUID) -> None:
+    for variant in FileVariant:
+        await context.file_store.delete_file(get_storage_key(file_id, variant))
+
+
+@contextmanager
+def convert_store_errors() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        logger.error("file store unavailable: %s", error)
+        raise UnavailableError(
+            FileErrorCode.FILE_STORE_UNAVAILABLE, f"file store unavailable: {error.strerror}"
+        ) from error

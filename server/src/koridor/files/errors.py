@@ -1,0 +1,10 @@
+from enum import StrEnum, auto
+
+
+class FileErrorCode(StrEnum):
+    FILE_EMPTY = auto()
+    FILE_NOT_UPLOADED = auto()
+    FILE_STORE_UNAVAILABLE = auto()
+    FILE_TOO_LARGE = auto()
+    IMAGE_TOO_LARGE = auto()
+    IMAGE_UNREADABLE = auto()

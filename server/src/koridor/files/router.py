@@ -1,0 +1,50 @@
+from functools import partial
+from typing import Any
+from urllib.parse import quote
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+
+from koridor.files import transfer_service
+from koridor.files.content import DEFAULT_MIME_TYPE, FileVariant
+from koridor.files.schemas import FileRead
+from koridor.files.upload_form import describe_upload_body, read_upload
+from koridor.http.dependencies import ClaimsDep, ContextDep
+
+router = APIRouter(prefix="/files", tags=["files"])
+
+BINARY_RESPONSE: dict[str, Any] = {
+    "content": {DEFAULT_MIME_TYPE: {"schema": {"type": "string", "format": "binary"}}}
+}
+
+
+@router.post("", openapi_extra={"requestBody": describe_upload_body()})
+async def upload_file(context: ContextDep, claims: ClaimsDep, request: Request) -> FileRead:
+    return await transfer_service.upload_file(
+        context, claims=claims, read_upload=partial(read_upload, request)
+    )
+
+
+@router.get("/{file_id}", response_class=Response, responses={200: BINARY_RESPONSE})
+async def download_file(
+    context: ContextDep,
+    claims: ClaimsDep,
+    file_id: UUID,
+    variant: FileVariant = FileVariant.ORIGINAL,
+) -> Response:
+    download = await transfer_service.download_file(
+        context, claims=claims, file_id=file_id, variant=variant
+    )
+    return Response(download.content, headers=build_download_headers(download))
+
+
+def build_download_headers(download: transfer_service.Download) -> dict[str, str]:
+    disposition = "inline" if download.is_image else "attachment"
+    return {
+        "Content-Type": download.mime_type,
+        "Content-Disposition": f"{disposition}; filename*=UTF-8''{quote(download.name, safe='')}",
+        "X-Content-Type-Options": "nosniff",
+        "Content-Security-Policy": "default-src 'none'; sandbox",
+        # The phone's HTTP cache would keep the content on disk in plaintext.
+        "Cache-Control": "no-store",
+    }

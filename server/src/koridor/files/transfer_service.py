@@ -1,0 +1,98 @@
+"""Uploads and downloads. No database connection is held while bytes move."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from uuid import UUID
+
+from koridor.auth.access import begin_actor_transaction
+from koridor.auth.tokens import AccessClaims
+from koridor.core.actor import Actor
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
+from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.files.content import (
+    FileContent,
+    FileVariant,
+    prepare_content,
+    read_content,
+    write_content,
+)
+from koridor.files.images import THUMBNAIL_MIME_TYPE
+from koridor.files.models import File
+from koridor.files.schemas import FileRead, FileUploadFields
+from koridor.files.service import build_file, serialize_file
+from koridor.files.upload_form import Upload
+
+
+@dataclass(frozen=True)
+class Download:
+    name: str
+    mime_type: str
+    is_image: bool
+    content: bytes
+
+
+async def upload_file(
+    context: AppContext, *, claims: AccessClaims, read_upload: Callable[[], Awaitable[Upload]]
+) -> FileRead:
+    await require_valid_session(context, claims)
+    upload = await read_upload()
+    content = await prepare_content(upload.content, declared_mime_type=upload.declared_mime_type)
+    # The row precedes the content, so the cleanup job finds whatever a failed upload wrote.
+    async with begin_actor_transaction(context, claims) as (session, actor):
+        file = await reserve_file(session, actor, upload.fields, content)
+        if file.is_stored:
+            return serialize_file(session, file)
+    await write_content(context, file.id, content)
+    async with begin_actor_transaction(context, claims) as (session, _):
+        file = await get_record(session, File, file.id)
+        file.is_stored = True
+        return serialize_file(session, file)
+
+
+async def require_valid_session(context: AppContext, claims: AccessClaims) -> None:
+    """Raise 401 for a revoked session or a deactivated account, which a token does not show."""
+    async with begin_actor_transaction(context, claims):
+        return
+
+
+async def reserve_file(
+    session: Session, actor: Actor, fields: FileUploadFields, content: FileContent
+) -> File:
+    """Return the row of the actor's earlier upload with `fields.id`, or insert one."""
+    await acquire_advisory_lock(session, f"file:{fields.id}")
+    file = await session.get(File, fields.id)
+    if file is None:
+        file = build_file(
+            session,
+            file_id=fields.id,
+            facility_id=actor.facility_id,
+            uploader_id=actor.id,
+            name=fields.name,
+            content=content,
+        )
+        session.add(file)
+    elif (file.uploader_id, file.mime_type, file.size_bytes) != (
+        actor.id,
+        content.mime_type,
+        len(content.variants[FileVariant.ORIGINAL]),
+    ):
+        raise ConflictError(CoreErrorCode.ALREADY_EXISTS, f"id {file.id} belongs to another file")
+    return file
+
+
+async def download_file(
+    context: AppContext, *, claims: AccessClaims, file_id: UUID, variant: FileVariant
+) -> Download:
+    async with begin_actor_transaction(context, claims) as (session, _):
+        file = await get_record(session, File, file_id)
+    is_thumbnail = variant == FileVariant.THUMBNAIL
+    if not file.is_stored or (is_thumbnail and not file.is_image):
+        raise NotFoundError(CoreErrorCode.NOT_FOUND, f"file {file_id} has no {variant} content")
+    return Download(
+        name=context.cipher.decrypt_text(file.encrypted_name),
+        mime_type=THUMBNAIL_MIME_TYPE if is_thumbnail else file.mime_type,
+        is_image=file.is_image,
+        content=await read_content(context, file_id, variant),
+    )
