@@ -12,6 +12,7 @@ from koridor.core.models import FacilityRecord
 class AuditAction(StrEnum):
     STAFF_INVITED = auto()
     STAFF_IMPORTED = auto()
+    STAFF_UPDATED = auto()
     STAFF_DEACTIVATED = auto()
     STAFF_REACTIVATED = auto()
     ROLES_CHANGED = auto()
