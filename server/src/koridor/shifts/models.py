@@ -1,0 +1,80 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koridor.core.clock import get_current_time
+from koridor.core.models import FacilityRecord, VersionedRecord
+
+
+class ShiftWeekStatus(StrEnum):
+    DRAFT = auto()
+    SUBMITTED = auto()
+    PUBLISHED = auto()
+    RETURNED = auto()
+
+
+class ShiftRole(StrEnum):
+    LEADER = auto()
+    PARTICIPANT = auto()
+    SUPERVISOR = auto()
+
+
+class ShiftWeek(FacilityRecord):
+    __tablename__ = "shift_weeks"
+
+    department_id: Mapped[UUID]
+    week_start: Mapped[date]
+    # An update to PUBLISHED fires the trigger that writes the published tables.
+    status: Mapped[ShiftWeekStatus] = mapped_column(default=ShiftWeekStatus.DRAFT)
+    submitted_by: Mapped[UUID | None]
+    submitted_at: Mapped[datetime | None]
+    # Who approved or returned the last submission, and the note of a return.
+    approver_id: Mapped[UUID | None]
+    note: Mapped[str | None]
+    # The last publication. It stays set while the week is being revised.
+    published_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Incremented by every change to the week, its shifts or its assignments.
+    version: Mapped[int] = mapped_column(default=0)
+
+
+class WeekPeriodColumns:
+    """The week and the half-open period of a shift. An assignment repeats those of its shift."""
+
+    department_id: Mapped[UUID]
+    week_id: Mapped[UUID]
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+
+
+class ShiftColumns(WeekPeriodColumns):
+    location: Mapped[str]
+    headcount: Mapped[int]
+
+
+class AssignmentColumns(WeekPeriodColumns):
+    shift_id: Mapped[UUID]
+    staff_id: Mapped[UUID]
+    role: Mapped[ShiftRole]
+
+
+class Shift(ShiftColumns, VersionedRecord):
+    __tablename__ = "shifts"
+
+
+class ShiftAssignment(AssignmentColumns, FacilityRecord):
+    __tablename__ = "shift_assignments"
+
+
+class PublishedShift(ShiftColumns, FacilityRecord):
+    """A shift as last approved. It has the id of its working copy, which may since be deleted."""
+
+    __tablename__ = "published_shifts"
+
+    is_being_revised: Mapped[bool] = mapped_column(default=False)
+
+
+class PublishedAssignment(AssignmentColumns, FacilityRecord):
+    __tablename__ = "published_assignments"
