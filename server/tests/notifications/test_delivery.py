@@ -1,6 +1,12 @@
+from unittest.mock import AsyncMock
+from uuid import UUID, uuid4
+
 import pytest
 
+from koridor.core.transactions import begin_owner_transaction
 from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.service import send_notification
+from tests.support.notifications import list_inbox, set_preferences
 
 
 @pytest.mark.parametrize("kind", NotificationKind)
@@ -14,3 +20,103 @@ async def test_actor_is_not_notified(notify_users, list_pushes, nurse):
     await notify_users(nurse, actor=nurse)
 
     assert await list_pushes(nurse) == []
+
+
+async def test_repeated_recipient_is_notified_once(notify_users, list_pushes, nurse):
+    await notify_users(nurse, nurse)
+
+    assert len(await list_pushes(nurse)) == 1
+
+
+async def test_deactivated_person_is_not_notified(notify_users, list_pushes, hospital, nurse):
+    await hospital.deactivate_user(nurse)
+
+    await notify_users(nurse)
+
+    assert await list_pushes(nurse) == []
+
+
+async def test_rolled_back_transaction_notifies_nobody(context, list_pushes, nurse):
+    async def notify_then_raise():
+        async with begin_owner_transaction(context) as session:
+            send_notification(
+                session,
+                kind=NotificationKind.TASK_ASSIGNED,
+                actor_id=None,
+                record_id=uuid4(),
+                recipient_ids=[UUID(nurse.id)],
+            )
+            raise RuntimeError
+
+    with pytest.raises(RuntimeError):
+        await notify_then_raise()
+
+    assert await list_pushes(nurse) == []
+
+
+async def test_disabled_category_records_no_send(notify_users, list_pushes, nurse):
+    await set_preferences(nurse, disabled_categories=["tasks"])
+
+    await notify_users(nurse, kind="task_assigned")
+    await notify_users(nurse, kind="leave_approved")
+
+    assert [push.category for push in await list_pushes(nurse)] == ["leave"]
+
+
+async def test_disabled_category_still_reaches_the_inbox(notify_users, nurse):
+    await set_preferences(nurse, disabled_categories=["tasks"])
+
+    await notify_users(nurse, kind="task_assigned")
+
+    assert [entry["kind"] for entry in await list_inbox(nurse)] == ["task_assigned"]
+
+
+async def test_each_push_is_in_the_language_of_its_recipient(
+    notify_users, list_pushes, nurse, colleague
+):
+    await set_preferences(nurse, language="tr")
+
+    await notify_users(nurse, colleague, kind="shift_week_published")
+
+    assert [(await list_pushes(user))[0].body for user in (nurse, colleague)] == [
+        "Vardiyalarınız yayımlandı.",
+        "Your shifts have been published.",
+    ]
+
+
+async def test_push_names_its_inbox_entry(notify_users, list_pushes, nurse):
+    await notify_users(nurse)
+
+    [push], [entry] = await list_pushes(nurse), await list_inbox(nurse)
+    assert str(push.notification_id) == entry["id"]
+
+
+async def test_chat_adds_no_inbox_entry(notify_users, nurse):
+    await notify_users(nurse, kind="message_received")
+
+    assert await list_inbox(nurse) == []
+
+
+async def test_gateway_failure_does_not_stop_later_sends(
+    notify_users, context, nurse, colleague, monkeypatch
+):
+    monkeypatch.setattr(context.push_gateway, "send", AsyncMock(side_effect=ConnectionError))
+
+    await notify_users(nurse, colleague)
+
+    assert context.push_gateway.send.await_count == 2
+
+
+async def test_every_category_is_enabled_by_default(nurse):
+    preferences = await nurse.get_json("/notifications/preferences")
+
+    assert preferences == {"language": "en", "disabledCategories": []}
+
+
+async def test_saved_preferences_replace_the_previous_ones(nurse):
+    await set_preferences(nurse, disabled_categories=["tasks"])
+
+    await set_preferences(nurse, language="tr", disabled_categories=["chat"])
+
+    preferences = await nurse.get_json("/notifications/preferences")
+    assert preferences == {"language": "tr", "disabledCategories": ["chat"]}

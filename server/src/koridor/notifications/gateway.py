@@ -7,8 +7,8 @@ from koridor.core.schemas import ApiModel
 from koridor.notifications.kinds import NotificationCategory, NotificationKind
 
 
-class Push(ApiModel):
-    """A rendered notification, and the payload of `push:send`. `path` is the app's deep link."""
+class NotificationContent(ApiModel):
+    """A notification rendered in one language. `path` is the app's deep link."""
 
     kind: NotificationKind
     category: NotificationCategory
@@ -16,6 +16,12 @@ class Push(ApiModel):
     title: str
     body: str
     path: str
+
+
+class Push(NotificationContent):
+    """The payload of `push:send`. `notificationId` is its inbox entry, or null for chat."""
+
+    notification_id: UUID | None
 
 
 @dataclass(frozen=True)

@@ -2,24 +2,24 @@ from uuid import UUID
 
 from koridor.core.schemas import Language
 from koridor.notifications.catalog import TARGETS
-from koridor.notifications.gateway import Push
+from koridor.notifications.gateway import NotificationContent
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES, Translation
 
 
-def render_push(
+def render_content(
     *,
     kind: NotificationKind,
     record_id: UUID,
     subject: Translation | None,
     actor_name: str | None,
     language: Language,
-) -> Push:
+) -> NotificationContent:
     """The title names the record and the body says what happened to it."""
     target = TARGETS[kind]
     title = subject or DEFAULT_TITLES[target.subject_type]
     actor = actor_name or ANONYMOUS_ACTOR.get_text(language)
-    return Push(
+    return NotificationContent(
         kind=kind,
         category=target.category,
         record_id=record_id,

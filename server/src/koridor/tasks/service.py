@@ -11,9 +11,11 @@ from koridor.core.records import (
     get_record,
     is_superseded,
 )
+from koridor.notifications.kinds import NotificationKind
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.queries import require_active_staff
+from koridor.tasks import notifications
 from koridor.tasks.errors import TaskErrorCode
 from koridor.tasks.events import list_reader_rooms, publish_task_change
 from koridor.tasks.models import ACTIVE_STATUSES, Task, TaskEventKind, TaskStatus
@@ -49,6 +51,7 @@ async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -
     session.add(task)
     payloads = {TaskEventKind.CREATE: describe_assignment(task)}
     await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    await notifications.notify_assignment(session, task, actor=actor)
 
 
 async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -> list[str]:
@@ -71,6 +74,7 @@ async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -
     await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     # Former readers get no record; their refetch drops the task if it is now hidden from them.
     invalidate_queries(session, QueryTopic.TASKS, rooms=previous_rooms - list_reader_rooms(task))
+    await notifications.notify_edit(session, task, actor=actor, changed_fields=changed_fields)
     return superseded_fields
 
 
@@ -84,9 +88,10 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
         raise InvalidInputError(
             TaskErrorCode.BLOCK_NOTE_REQUIRED, "status 'blocked' requires a note", field="note"
         )
-    if status != task.status and is_superseded(task, "status", item.updated_at):
+    is_transition = status != task.status
+    if is_transition and is_superseded(task, "status", item.updated_at):
         return ["status"]
-    if status != task.status and status not in NEXT_STATUSES[task.status]:
+    if is_transition and status not in NEXT_STATUSES[task.status]:
         raise ConflictError(
             CoreErrorCode.INVALID_TRANSITION,
             f"task status cannot change from '{task.status}' to '{status}'",
@@ -98,6 +103,8 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
         task.completed_at = max(item.updated_at, task.created_at)
     payloads = {TaskEventKind.STATUS: TaskEventPayload(status=status, text=note or None)}
     await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    if is_transition:
+        await notifications.notify_status_change(session, task, actor=actor)
     return []
 
 
@@ -133,6 +140,9 @@ async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentI
     task = await get_record(session, Task, item.record_id)
     payloads = {TaskEventKind.COMMENT: TaskEventPayload(text=item.payload.text)}
     await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    await notifications.notify_participants(
+        session, task, actor=actor, kind=NotificationKind.TASK_COMMENTED
+    )
 
 
 async def lock_active_task(session: Session, task_id: UUID) -> Task:

@@ -1,0 +1,41 @@
+"""What a phone copies to the server: its toggles, its language and its push token."""
+
+from functools import partial
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.notifications.gateway import PushDevice
+from koridor.notifications.models import NotificationPreference
+from koridor.notifications.schemas import NotificationPreferences
+from koridor.staff.models import Staff
+
+
+async def get_preferences(session: Session, *, actor: Actor) -> NotificationPreferences:
+    statement = (
+        select(Staff.language, NotificationPreference.disabled_categories)
+        .outerjoin(NotificationPreference, NotificationPreference.staff_id == Staff.id)
+        .where(Staff.id == actor.id)
+    )
+    language, disabled_categories = (await session.execute(statement)).one()
+    return NotificationPreferences(language=language, disabled_categories=disabled_categories or [])
+
+
+async def set_preferences(
+    session: Session, *, actor: Actor, preferences: NotificationPreferences
+) -> None:
+    values = {"disabled_categories": sorted(set(preferences.disabled_categories))}
+    await session.execute(
+        insert(NotificationPreference)
+        .values(staff_id=actor.id, facility_id=actor.facility_id, **values)
+        .on_conflict_do_update(index_elements=["staff_id"], set_=values)
+    )
+    await session.execute(select(func.set_current_staff_language(preferences.language.value)))
+
+
+async def register_device(session: Session, *, actor: Actor, token: str) -> None:
+    await session.execute(select(func.set_push_token(actor.auth_session_id, token)))
+    device = PushDevice(actor.auth_session_id, token)
+    session.start_after_commit(partial(session.context.push_gateway.register, device))

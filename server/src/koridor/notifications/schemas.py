@@ -1,0 +1,47 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from koridor.core.pagination import PageQuery
+from koridor.core.schemas import ApiModel, Language
+from koridor.notifications.gateway import NotificationContent
+from koridor.notifications.kinds import NotificationCategory
+from koridor.sync.schemas import OutboxItemBase
+
+
+class NotificationRead(NotificationContent):
+    id: UUID
+    actor_id: UUID | None
+    is_read: bool
+    created_at: datetime
+
+
+class NotificationQuery(PageQuery):
+    language: Language
+
+
+class UnreadNotificationCount(ApiModel):
+    record_type: Literal["unread_notification_count"] = "unread_notification_count"
+    unread_count: int
+
+
+class NotificationPreferences(ApiModel):
+    language: Language
+    disabled_categories: list[NotificationCategory] = Field(max_length=len(NotificationCategory))
+
+
+class PushDeviceRegistration(ApiModel):
+    # Printable ASCII, so that the longest token still fits in an index entry.
+    token: Annotated[str, Field(pattern=r"^[!-~]+$", max_length=2000)]
+
+
+class NotificationReadItem(OutboxItemBase):
+    kind: Literal["notification.mark_read"]
+
+
+class NotificationReadAllItem(OutboxItemBase):
+    """Marks the notification `recordId` and every older one. Later arrivals stay unread."""
+
+    kind: Literal["notification.mark_all_read"]
