@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
-
 -- The working copy, which only managers read.
 
 CREATE TABLE shift_weeks (

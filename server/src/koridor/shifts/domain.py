@@ -1,3 +1,28 @@
 from koridor.http.domain import Domain
+from koridor.shifts import assignment_items, outbox_schemas, shift_service
+from koridor.shifts.errors import ShiftErrorCode
+from koridor.shifts.queries import load_week_record
+from koridor.shifts.router import router
+from koridor.shifts.schemas import ShiftClash, ShiftWeekRead
+from koridor.sync.handlers import OutboxHandler
 
-SHIFTS_DOMAIN = Domain()
+SHIFT_OUTBOX_HANDLER = OutboxHandler(
+    operations={
+        outbox_schemas.ShiftCreateItem: shift_service.create_shifts,
+        outbox_schemas.ShiftUpdateItem: shift_service.update_shift,
+        outbox_schemas.ShiftDeleteItem: shift_service.delete_shifts,
+        outbox_schemas.ShiftAssignItem: assignment_items.apply_assign_item,
+        outbox_schemas.ShiftRoleItem: assignment_items.apply_role_item,
+        outbox_schemas.ShiftUnassignItem: assignment_items.apply_unassign_item,
+    },
+    record_type=ShiftWeekRead,
+    load_record=load_week_record,
+)
+
+SHIFTS_DOMAIN = Domain(
+    routers=[router],
+    error_codes=list(ShiftErrorCode),
+    outbox_handlers=[SHIFT_OUTBOX_HANDLER],
+    # ShiftClash appears only in error params, which are untyped in the OpenAPI file.
+    server_event_payloads=[ShiftWeekRead, ShiftClash],
+)

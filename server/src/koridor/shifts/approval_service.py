@@ -1,0 +1,156 @@
+"""Submitting, approving and returning a week. Approval publishes it, through a trigger."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, CoreErrorCode, ForbiddenError, InvalidInputError
+from koridor.core.records import get_record
+from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.service import send_notification
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.rooms import get_admins_room, get_department_room
+from koridor.realtime.schemas import QueryTopic
+from koridor.shifts.approval_queries import list_approver_ids
+from koridor.shifts.changes import list_affected_staff_ids
+from koridor.shifts.errors import ShiftErrorCode
+from koridor.shifts.events import emit_week_update, invalidate_home_departments
+from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.queries import list_published_shifts, list_working_shifts
+from koridor.shifts.rules import has_leader
+from koridor.shifts.schemas import ShiftWeekRead
+from koridor.shifts.weeks import invalidate_own_shifts, set_week_status
+
+
+async def submit_shift_week(session: Session, *, actor: Actor, week_id: UUID) -> ShiftWeekRead:
+    week = await get_record(session, ShiftWeek, week_id, for_update=True)
+    require_status(week, ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
+    await require_complete_week(session, week)
+    approver_ids = await list_approver_ids(
+        session, submitter=actor, department_id=week.department_id
+    )
+    if not approver_ids:
+        raise ConflictError(
+            ShiftErrorCode.SHIFT_WEEK_NO_APPROVER,
+            f"no active admin or manager other than staff {actor.id} can approve week {week.id}",
+        )
+
+    week.submitted_by = actor.id
+    week.submitted_at = get_current_time()
+    week.approver_id = None
+    week.note = None
+    await set_week_status(session, week, ShiftWeekStatus.SUBMITTED)
+    notify_staff(session, actor, week, NotificationKind.SHIFT_WEEK_SUBMITTED, approver_ids)
+    return await emit_week_update(session, actor=actor, week=week)
+
+
+async def approve_shift_week(
+    session: Session, *, actor: Actor, week_id: UUID, reviewed_version: int
+) -> ShiftWeekRead:
+    week = await lock_submitted_week(session, actor, week_id, reviewed_version)
+    shifts = await list_working_shifts(session, week_id=week.id)
+    published_shifts = await list_published_shifts(session, week_id=week.id)
+    affected_ids = list_affected_staff_ids(published_shifts, shifts)
+    staff_kind = (
+        NotificationKind.SHIFT_WEEK_PUBLISHED
+        if week.published_at is None
+        else NotificationKind.SHIFT_WEEK_CHANGED
+    )
+
+    week.approver_id = actor.id
+    week.published_at = get_current_time()
+    await set_week_status(session, week, ShiftWeekStatus.PUBLISHED)
+    assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
+    invalidate_own_shifts(session, assigned_ids | affected_ids)
+    await invalidate_home_departments(session, week=week, staff_ids=affected_ids)
+    # Publishing also settles the week's cover requests.
+    cover_rooms = [get_department_room(week.department_id), get_admins_room(week.facility_id)]
+    invalidate_queries(session, QueryTopic.COVER, rooms=cover_rooms)
+    notify_staff(session, actor, week, staff_kind, affected_ids)
+    report_decision(
+        session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, NotificationKind.SHIFT_WEEK_APPROVED
+    )
+    return await emit_week_update(session, actor=actor, week=week)
+
+
+async def return_shift_week(
+    session: Session, *, actor: Actor, week_id: UUID, reviewed_version: int, note: str
+) -> ShiftWeekRead:
+    week = await lock_submitted_week(session, actor, week_id, reviewed_version)
+    week.approver_id = actor.id
+    week.note = note
+    await set_week_status(session, week, ShiftWeekStatus.RETURNED)
+    report_decision(
+        session, actor, week, AuditAction.SHIFT_WEEK_RETURNED, NotificationKind.SHIFT_WEEK_RETURNED
+    )
+    return await emit_week_update(session, actor=actor, week=week)
+
+
+async def lock_submitted_week(
+    session: Session, actor: Actor, week_id: UUID, reviewed_version: int
+) -> ShiftWeek:
+    week = await get_record(session, ShiftWeek, week_id, for_update=True)
+    if week.version != reviewed_version:
+        raise ConflictError(
+            ShiftErrorCode.SHIFT_WEEK_CHANGED,
+            f"week {week.id} has version {week.version}, not {reviewed_version}",
+            status=week.status,
+        )
+    require_status(week, ShiftWeekStatus.SUBMITTED)
+    if week.submitted_by == actor.id:
+        raise ForbiddenError(
+            ShiftErrorCode.SHIFT_WEEK_SELF_APPROVAL, f"staff {actor.id} submitted week {week.id}"
+        )
+    return week
+
+
+def require_status(week: ShiftWeek, *expected_statuses: ShiftWeekStatus) -> None:
+    if week.status not in expected_statuses:
+        raise ConflictError(
+            CoreErrorCode.INVALID_TRANSITION,
+            f"week {week.id} has status '{week.status}'; expected {' or '.join(expected_statuses)}",
+        )
+
+
+async def require_complete_week(session: Session, week: ShiftWeek) -> None:
+    shifts = await list_working_shifts(session, week_id=week.id)
+    # An empty revision is how a published week is cancelled.
+    if not shifts and week.published_at is None:
+        raise InvalidInputError(ShiftErrorCode.SHIFT_WEEK_EMPTY, f"week {week.id} has no shifts")
+    if leaderless_ids := [shift.id for shift in shifts if not has_leader(shift)]:
+        raise InvalidInputError(
+            ShiftErrorCode.SHIFT_LEADER_MISSING,
+            f"shift {leaderless_ids[0]} has no leader",
+            shiftIds=leaderless_ids,
+        )
+
+
+def report_decision(
+    session: Session, actor: Actor, week: ShiftWeek, action: AuditAction, kind: NotificationKind
+) -> None:
+    """Write the decision to the audit log and notify the submitter."""
+    record_audit_event(
+        session,
+        actor=actor,
+        action=action,
+        department_id=week.department_id,
+        details={"weekId": week.id, "weekStart": week.week_start},
+    )
+    if week.submitted_by is not None:
+        notify_staff(session, actor, week, kind, {week.submitted_by})
+
+
+def notify_staff(
+    session: Session,
+    actor: Actor,
+    week: ShiftWeek,
+    kind: NotificationKind,
+    recipient_ids: Collection[UUID],
+) -> None:
+    send_notification(
+        session, kind=kind, actor_id=actor.id, record_id=week.id, recipient_ids=recipient_ids
+    )

@@ -1,0 +1,92 @@
+"""Queued assignment edits.
+
+Each person's assignment counts as one field of the shift, so the later of two edits to it wins,
+also when one of them is a removal.
+"""
+
+from datetime import datetime
+from uuid import UUID
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.records import is_superseded
+from koridor.shifts.assignment_service import (
+    assign_staff,
+    find_assignment,
+    get_assignment,
+    unassign_staff,
+)
+from koridor.shifts.events import emit_week_update
+from koridor.shifts.models import Shift, ShiftWeek
+from koridor.shifts.outbox_schemas import ShiftAssignItem, ShiftRoleItem, ShiftUnassignItem
+from koridor.shifts.queries import get_shifts
+from koridor.shifts.rules import require_confirmed_warnings
+from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarningConfirmation
+from koridor.shifts.weeks import lock_week_for_edit
+
+
+async def apply_assign_item(session: Session, *, actor: Actor, item: ShiftAssignItem) -> list[str]:
+    edit = item.payload
+    week = await lock_week_for_edit(session, actor=actor, edit=edit)
+    return await save_assignments(
+        session, actor, week, edit.assignments, edit.confirmed_warnings, item.updated_at
+    )
+
+
+async def apply_role_item(session: Session, *, actor: Actor, item: ShiftRoleItem) -> list[str]:
+    edit = item.payload
+    week = await lock_week_for_edit(session, actor=actor, edit=edit)
+    # A role change must not bring back someone who has been removed.
+    await get_assignment(session, week=week, shift_id=edit.shift_id, staff_id=edit.staff_id)
+    return await save_assignments(session, actor, week, [edit], [], item.updated_at)
+
+
+async def apply_unassign_item(
+    session: Session, *, actor: Actor, item: ShiftUnassignItem
+) -> list[str]:
+    shift_id, staff_id = item.payload.shift_id, item.payload.staff_id
+    week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
+    if await find_assignment(session, week=week, shift_id=shift_id, staff_id=staff_id) is None:
+        return []
+    shift = await session.get_one(Shift, shift_id)
+    if is_superseded(shift, get_assignment_field(staff_id), item.updated_at):
+        return ["assignments"]
+    await unassign_staff(session, actor=actor, week=week, shift_id=shift_id, staff_id=staff_id)
+    record_edit_time(shift, staff_id, item.updated_at)
+    await emit_week_update(session, actor=actor, week=week)
+    return []
+
+
+async def save_assignments(
+    session: Session,
+    actor: Actor,
+    week: ShiftWeek,
+    assignments: list[ShiftAssignmentWrite],
+    confirmations: list[ShiftWarningConfirmation],
+    edited_at: datetime,
+) -> list[str]:
+    """Save the assignments that no later edit superseded, and return the superseded fields."""
+    shift_ids = {entry.shift_id for entry in assignments}
+    shifts = await get_shifts(session, week=week, shift_ids=shift_ids)
+    current_assignments = [
+        entry
+        for entry in assignments
+        if not is_superseded(
+            shifts[entry.shift_id], get_assignment_field(entry.staff_id), edited_at
+        )
+    ]
+    warnings = await assign_staff(session, actor=actor, week=week, assignments=current_assignments)
+    require_confirmed_warnings(warnings, confirmations)
+    for entry in current_assignments:
+        record_edit_time(shifts[entry.shift_id], entry.staff_id, edited_at)
+    await emit_week_update(session, actor=actor, week=week)
+    return ["assignments"] if len(current_assignments) < len(assignments) else []
+
+
+def get_assignment_field(staff_id: UUID) -> str:
+    return f"assignment:{staff_id}"
+
+
+def record_edit_time(shift: Shift, staff_id: UUID, edited_at: datetime) -> None:
+    field = get_assignment_field(staff_id)
+    shift.field_updated_at = {**shift.field_updated_at, field: edited_at.isoformat()}

@@ -1,0 +1,90 @@
+"""When people can work, including commitments that row security hides from the manager."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, text
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.facilities.queries import get_facility
+from koridor.shifts.models import ShiftAssignment, ShiftWeek
+from koridor.shifts.periods import get_week_range
+from koridor.shifts.rules import StaffSchedule
+from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, UnavailableRange
+
+# The longest shift (24 hours) plus the largest min_rest_hours (48).
+WEEK_MARGIN = timedelta(hours=72)
+
+SELECT_HOUR_LIMITS = text("SELECT * FROM get_weekly_hour_limits(:staff_ids) ORDER BY staff_id")
+SELECT_UNAVAILABLE_RANGES = text(
+    "SELECT * FROM get_unavailable_time_ranges(:staff_ids, :range_start, :range_end, :week_id)"
+    " ORDER BY start_at, end_at"
+)
+LOCK_SCHEDULES = text(
+    "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
+)
+
+
+async def list_staff_availability(
+    session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
+) -> list[StaffAvailability]:
+    """Return each person's commitments around `week`, except their assignments in `week`."""
+    facility = await get_facility(session, actor=actor)
+    week_range = get_week_range(week.week_start, facility.time_zone)
+    limits = await session.execute(SELECT_HOUR_LIMITS, {"staff_ids": list(staff_ids)})
+    availability = {
+        staff_id: StaffAvailability(staff_id=staff_id, weekly_hours=hours, unavailable_ranges=[])
+        for staff_id, hours in limits
+    }
+    parameters = {
+        "staff_ids": list(staff_ids),
+        "range_start": week_range.start_at - WEEK_MARGIN,
+        "range_end": week_range.end_at + WEEK_MARGIN,
+        "week_id": week.id,
+    }
+    for row in await session.execute(SELECT_UNAVAILABLE_RANGES, parameters):
+        availability[row.staff_id].unavailable_ranges.append(UnavailableRange.model_validate(row))
+    return list(availability.values())
+
+
+async def load_schedules(
+    session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
+) -> dict[UUID, StaffSchedule]:
+    facility = await get_facility(session, actor=actor)
+    entries = await list_staff_availability(session, actor=actor, week=week, staff_ids=staff_ids)
+    schedules = {
+        entry.staff_id: StaffSchedule(
+            staff_id=entry.staff_id,
+            week_range=get_week_range(week.week_start, facility.time_zone),
+            min_rest=timedelta(hours=facility.min_rest_hours),
+            weekly_limit=timedelta(hours=entry.weekly_hours),
+            leave_periods=filter_ranges(entry, UnavailabilityKind.LEAVE),
+            external_shifts=filter_ranges(entry, UnavailabilityKind.SHIFT),
+            week_shifts={},
+        )
+        for entry in entries
+    }
+    statement = (
+        select(ShiftAssignment)
+        .where(ShiftAssignment.week_id == week.id, ShiftAssignment.staff_id.in_(staff_ids))
+        .order_by(ShiftAssignment.start_at)
+    )
+    for assignment in await session.scalars(statement):
+        schedules[assignment.staff_id].week_shifts[assignment.shift_id] = assignment
+    return schedules
+
+
+async def lock_schedules(
+    session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
+) -> dict[UUID, StaffSchedule]:
+    """Load schedules to which no other transaction can add a shift until this one ends."""
+    # Sorted, so that two bulk assignments of the same people cannot deadlock.
+    keys = sorted(f"schedule:{staff_id}" for staff_id in staff_ids)
+    await session.execute(LOCK_SCHEDULES, {"keys": keys})
+    return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+
+
+def filter_ranges(entry: StaffAvailability, kind: UnavailabilityKind) -> list[UnavailableRange]:
+    return [time_range for time_range in entry.unavailable_ranges if time_range.kind == kind]

@@ -1,0 +1,135 @@
+"""Copying one week of a department into another. Repeating a copy adds nothing."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import InvalidInputError
+from koridor.facilities.queries import get_facility
+from koridor.shifts.assignment_service import assign_staff
+from koridor.shifts.availability import lock_schedules
+from koridor.shifts.errors import ShiftErrorCode
+from koridor.shifts.events import emit_week_update
+from koridor.shifts.models import ShiftRole, ShiftWeek
+from koridor.shifts.periods import move_shift_period
+from koridor.shifts.queries import list_working_shifts
+from koridor.shifts.rules import StaffSchedule, has_leader
+from koridor.shifts.schemas import (
+    ShiftAssignmentWrite,
+    ShiftMember,
+    ShiftRead,
+    ShiftSkipReason,
+    ShiftWeekCopy,
+    ShiftWeekCopyResult,
+    SkippedShiftAssignment,
+)
+from koridor.shifts.shift_service import insert_shifts
+from koridor.shifts.weeks import get_week_id, lock_week_for_edit
+from koridor.staff.models import Staff
+
+
+async def copy_shift_week(
+    session: Session, *, actor: Actor, copy: ShiftWeekCopy
+) -> ShiftWeekCopyResult:
+    week = await lock_week_for_edit(session, actor=actor, edit=copy)
+    sources = await list_moved_shifts(session, actor, copy)
+    existing_shifts = await list_working_shifts(session, week_id=week.id)
+    targets, new_shifts = match_shifts(sources, existing_shifts)
+    await insert_shifts(
+        session, actor=actor, week=week, shifts=new_shifts, created_at=get_current_time()
+    )
+    assignments, skipped_assignments = (
+        await plan_assignments(session, actor, week, sources, targets)
+        if copy.include_staff
+        else ([], [])
+    )
+    warnings = await assign_staff(session, actor=actor, week=week, assignments=assignments)
+    return ShiftWeekCopyResult(
+        week=await emit_week_update(session, actor=actor, week=week),
+        created_shift_count=len(new_shifts),
+        created_assignment_count=len(assignments),
+        skipped_assignments=skipped_assignments,
+        warnings=warnings,
+    )
+
+
+async def list_moved_shifts(session: Session, actor: Actor, copy: ShiftWeekCopy) -> list[ShiftRead]:
+    """Return the source week's shifts, with their times moved into the target week."""
+    source_week_id = get_week_id(copy.department_id, copy.source_week_start)
+    shifts = await list_working_shifts(session, week_id=source_week_id)
+    if not shifts:
+        raise InvalidInputError(
+            ShiftErrorCode.SHIFT_WEEK_EMPTY,
+            f"the week of sourceWeekStart ({copy.source_week_start}) has no shifts",
+            field="sourceWeekStart",
+        )
+    facility = await get_facility(session, actor=actor)
+    offset = copy.week_start - copy.source_week_start
+    for shift in shifts:
+        period = move_shift_period(shift, offset, facility.time_zone)
+        shift.start_at, shift.end_at = period.start_at, period.end_at
+    return shifts
+
+
+def match_shifts(
+    sources: Sequence[ShiftRead], existing_shifts: Sequence[ShiftRead]
+) -> tuple[list[ShiftRead], list[ShiftRead]]:
+    """Return the target of each source, and those of the targets that do not exist yet."""
+    candidates = defaultdict(list)
+    for shift in existing_shifts:
+        candidates[shift.start_at, shift.end_at, shift.location].append(shift)
+    targets, new_shifts = [], []
+    for source in sources:
+        if matches := candidates[source.start_at, source.end_at, source.location]:
+            target = matches.pop(0)
+        else:
+            target = source.model_copy(update={"id": uuid4(), "assignments": []})
+            new_shifts.append(target)
+        targets.append(target)
+    return targets, new_shifts
+
+
+async def plan_assignments(
+    session: Session,
+    actor: Actor,
+    week: ShiftWeek,
+    sources: Sequence[ShiftRead],
+    targets: Sequence[ShiftRead],
+) -> tuple[list[ShiftAssignmentWrite], list[SkippedShiftAssignment]]:
+    staff_ids = {member.staff_id for source in sources for member in source.assignments}
+    schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+    active_ids = set(
+        await session.scalars(select(Staff.id).where(Staff.id.in_(staff_ids), Staff.is_active))
+    )
+    assignments, skipped_assignments = [], []
+    for source, target in zip(sources, targets, strict=True):
+        for member in source.assignments:
+            schedule = schedules[member.staff_id]
+            if target.id in schedule.week_shifts:
+                continue
+            entry = ShiftAssignmentWrite(shift_id=target.id, **dict(member))
+            if reason := find_skip_reason(member, target, schedule, active_ids):
+                skipped_assignments.append(SkippedShiftAssignment(reason=reason, **dict(entry)))
+            else:
+                assignments.append(entry)
+                schedule.week_shifts[target.id] = target
+    return assignments, skipped_assignments
+
+
+def find_skip_reason(
+    member: ShiftMember, target: ShiftRead, schedule: StaffSchedule, active_ids: set[UUID]
+) -> ShiftSkipReason | None:
+    if member.staff_id not in active_ids:
+        return ShiftSkipReason.INACTIVE
+    if schedule.is_on_leave(target):
+        return ShiftSkipReason.LEAVE
+    if schedule.list_overlapping_shifts(target.id, target):
+        return ShiftSkipReason.CLASH
+    if member.role == ShiftRole.LEADER and has_leader(target):
+        return ShiftSkipReason.SECOND_LEADER
+    return None

@@ -1,0 +1,38 @@
+"""Live updates. A working copy goes only to those who manage its department."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.realtime.events import emit_event, invalidate_queries
+from koridor.realtime.rooms import get_managers_room
+from koridor.realtime.schemas import QueryTopic
+from koridor.shifts.models import ShiftWeek
+from koridor.shifts.queries import build_week_record
+from koridor.shifts.schemas import ShiftWeekRead
+from koridor.shifts.weeks import list_manager_rooms
+from koridor.staff.models import Staff
+
+
+async def emit_week_update(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
+    """Send the week to its managers after the commit, and return what is sent."""
+    await session.flush()
+    record = await build_week_record(session, actor=actor, week=week)
+    emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
+    return record
+
+
+async def invalidate_home_departments(
+    session: Session, *, week: ShiftWeek, staff_ids: Collection[UUID]
+) -> None:
+    """Make the managers of people from other departments refetch those people's availability."""
+    department_ids = await session.scalars(
+        select(Staff.department_id).where(
+            Staff.id.in_(staff_ids), Staff.department_id != week.department_id
+        )
+    )
+    rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]
+    invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

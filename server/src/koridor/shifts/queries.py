@@ -1,0 +1,199 @@
+"""Reads. Row security limits working copies to managers, and published shifts to their readers."""
+
+from collections.abc import Iterable, Set
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, text
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, NotFoundError
+from koridor.core.pagination import Page, fetch_page
+from koridor.core.records import get_record
+from koridor.facilities.queries import get_facility
+from koridor.shifts.availability import list_staff_availability
+from koridor.shifts.changes import list_shift_changes
+from koridor.shifts.models import (
+    PublishedAssignment,
+    PublishedShift,
+    Shift,
+    ShiftAssignment,
+    ShiftRole,
+    ShiftWeek,
+)
+from koridor.shifts.outbox_schemas import ShiftWeekItem
+from koridor.shifts.periods import get_week_range
+from koridor.shifts.schemas import (
+    OwnShiftQuery,
+    PublishedShiftRead,
+    RecentShiftTime,
+    ShiftMember,
+    ShiftRead,
+    ShiftWeekHeader,
+    ShiftWeekKey,
+    ShiftWeekRead,
+    StaffAvailability,
+    StaffAvailabilityQuery,
+)
+from koridor.shifts.weeks import get_shift_week
+from koridor.staff.models import Staff
+
+RECENT_TIMES_WINDOW = timedelta(weeks=8)
+SELECT_RECENT_TIMES = text("""
+    SELECT
+        CAST(start_at AT TIME ZONE :time_zone AS time) AS start_time,
+        CAST(end_at AT TIME ZONE :time_zone AS time) AS end_time,
+        (array_agg(location ORDER BY start_at DESC, id))[1] AS location,
+        (array_agg(headcount ORDER BY start_at DESC, id))[1] AS headcount
+    FROM shifts
+    WHERE department_id = :department_id AND start_at >= :range_start AND start_at < :range_end
+    GROUP BY start_time, end_time
+    ORDER BY max(start_at) DESC, end_time
+    LIMIT 8
+""")
+
+
+async def get_week_by_key(session: Session, *, actor: Actor, key: ShiftWeekKey) -> ShiftWeekRead:
+    week = await get_shift_week(
+        session, actor=actor, department_id=key.department_id, week_start=key.week_start
+    )
+    return await build_week_record(session, actor=actor, week=week)
+
+
+async def get_week_by_id(session: Session, *, actor: Actor, week_id: UUID) -> ShiftWeekRead:
+    week = await get_record(session, ShiftWeek, week_id)
+    return await build_week_record(session, actor=actor, week=week)
+
+
+async def load_week_record(
+    session: Session, actor: Actor, item: ShiftWeekItem
+) -> ShiftWeekRead | None:
+    if item.payload.department_id not in actor.managed_department_ids:
+        return None
+    return await get_week_by_key(session, actor=actor, key=item.payload)
+
+
+async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
+    facility = await get_facility(session, actor=actor)
+    shifts = await list_working_shifts(session, week_id=week.id)
+    changes = []
+    if week.published_at is not None:
+        changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
+    member_ids = await session.scalars(
+        select(Staff.id).where(Staff.department_id == week.department_id, Staff.is_active)
+    )
+    assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
+    return ShiftWeekRead(
+        **dict(ShiftWeekHeader.model_validate(week)),
+        shifts=shifts,
+        changes=changes,
+        min_rest_hours=facility.min_rest_hours,
+        availability=await list_staff_availability(
+            session, actor=actor, week=week, staff_ids={*member_ids, *assigned_ids}
+        ),
+        recent_times=await list_recent_times(session, week=week, time_zone=facility.time_zone),
+    )
+
+
+async def list_recent_times(
+    session: Session, *, week: ShiftWeek, time_zone: str
+) -> list[RecentShiftTime]:
+    week_range = get_week_range(week.week_start, time_zone)
+    parameters = {
+        "department_id": week.department_id,
+        "time_zone": time_zone,
+        # A week far ahead still offers the times that are in use today.
+        "range_start": min(week_range.start_at, get_current_time()) - RECENT_TIMES_WINDOW,
+        "range_end": week_range.end_at,
+    }
+    rows = await session.execute(SELECT_RECENT_TIMES, parameters)
+    return [RecentShiftTime.model_validate(row) for row in sorted(rows)]
+
+
+async def list_availability_by_key(
+    session: Session, *, actor: Actor, query: StaffAvailabilityQuery
+) -> list[StaffAvailability]:
+    week = await get_shift_week(
+        session, actor=actor, department_id=query.department_id, week_start=query.week_start
+    )
+    return await list_staff_availability(session, actor=actor, week=week, staff_ids=query.staff_ids)
+
+
+async def list_working_shifts(session: Session, *, week_id: UUID) -> list[ShiftRead]:
+    return await list_week_shifts(session, week_id, Shift, ShiftAssignment)
+
+
+async def list_published_shifts(session: Session, *, week_id: UUID) -> list[ShiftRead]:
+    return await list_week_shifts(session, week_id, PublishedShift, PublishedAssignment)
+
+
+async def list_week_shifts(
+    session: Session,
+    week_id: UUID,
+    model: type[Shift | PublishedShift],
+    assignment_model: type[ShiftAssignment | PublishedAssignment],
+) -> list[ShiftRead]:
+    statement = (
+        select(model.id, model.start_at, model.end_at, model.location, model.headcount)
+        .where(model.week_id == week_id)
+        .order_by(model.start_at, model.end_at, model.location, model.id)
+    )
+    rows = await session.execute(statement)
+    shifts = [ShiftRead.model_validate(row) for row in rows.mappings()]
+    await load_members(session, shifts, assignment_model)
+    return shifts
+
+
+async def load_members(
+    session: Session,
+    shifts: Iterable[ShiftRead],
+    model: type[ShiftAssignment | PublishedAssignment],
+) -> None:
+    """Fill the `assignments` of `shifts`."""
+    shifts_by_id = {shift.id: shift for shift in shifts}
+    statement = (
+        select(model.shift_id, model.staff_id, model.role)
+        .where(model.shift_id.in_(shifts_by_id))
+        .order_by(model.role != ShiftRole.LEADER, model.staff_id)
+    )
+    for shift_id, staff_id, role in await session.execute(statement):
+        shifts_by_id[shift_id].assignments.append(ShiftMember(staff_id=staff_id, role=role))
+
+
+async def list_own_shifts(
+    session: Session, *, actor: Actor, query: OwnShiftQuery
+) -> Page[PublishedShiftRead]:
+    statement = (
+        select(PublishedShift)
+        .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
+        .where(
+            PublishedAssignment.staff_id == actor.id,
+            PublishedAssignment.end_at > (query.ends_after or get_current_time()),
+        )
+    )
+    rows, cursor = await fetch_page(
+        session, statement, query=query, sort_columns=[PublishedShift.start_at, PublishedShift.id]
+    )
+    page = Page[PublishedShiftRead](items=rows, next_cursor=cursor)
+    await load_members(session, page.items, PublishedAssignment)
+    return page
+
+
+async def find_shifts(
+    session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
+) -> dict[UUID, Shift]:
+    statement = select(Shift).where(Shift.week_id == week.id, Shift.id.in_(shift_ids))
+    return {shift.id: shift for shift in await session.scalars(statement)}
+
+
+async def get_shifts(
+    session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
+) -> dict[UUID, Shift]:
+    shifts = await find_shifts(session, week=week, shift_ids=shift_ids)
+    if missing_ids := shift_ids - shifts.keys():
+        raise NotFoundError(
+            CoreErrorCode.NOT_FOUND, f"week {week.id} has no shift {min(missing_ids)}"
+        )
+    return shifts

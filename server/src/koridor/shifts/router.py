@@ -1,0 +1,80 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from koridor.core.pagination import Page
+from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.shifts import approval_service, copy_service, queries
+from koridor.shifts.schemas import (
+    OwnShiftQuery,
+    PublishedShiftRead,
+    ShiftWeekApproval,
+    ShiftWeekCopy,
+    ShiftWeekCopyResult,
+    ShiftWeekKey,
+    ShiftWeekRead,
+    ShiftWeekReturn,
+    StaffAvailability,
+    StaffAvailabilityQuery,
+)
+
+router = APIRouter(tags=["shifts"])
+
+
+@router.get("/shifts/mine")
+async def list_own_shifts(
+    session: SessionDep, actor: ActorDep, query: Annotated[OwnShiftQuery, Query()]
+) -> Page[PublishedShiftRead]:
+    return await queries.list_own_shifts(session, actor=actor, query=query)
+
+
+@router.get("/shift-weeks")
+async def get_shift_week(
+    session: SessionDep, actor: ActorDep, key: Annotated[ShiftWeekKey, Query()]
+) -> ShiftWeekRead:
+    return await queries.get_week_by_key(session, actor=actor, key=key)
+
+
+@router.get("/shift-weeks/availability")
+async def list_staff_availability(
+    session: SessionDep, actor: ActorDep, query: Annotated[StaffAvailabilityQuery, Query()]
+) -> list[StaffAvailability]:
+    return await queries.list_availability_by_key(session, actor=actor, query=query)
+
+
+@router.post("/shift-weeks/copy")
+async def copy_shift_week(
+    session: SessionDep, actor: ActorDep, body: ShiftWeekCopy
+) -> ShiftWeekCopyResult:
+    return await copy_service.copy_shift_week(session, actor=actor, copy=body)
+
+
+@router.get("/shift-weeks/{week_id}")
+async def get_shift_week_by_id(
+    session: SessionDep, actor: ActorDep, week_id: UUID
+) -> ShiftWeekRead:
+    return await queries.get_week_by_id(session, actor=actor, week_id=week_id)
+
+
+@router.post("/shift-weeks/{week_id}/submit")
+async def submit_shift_week(session: SessionDep, actor: ActorDep, week_id: UUID) -> ShiftWeekRead:
+    return await approval_service.submit_shift_week(session, actor=actor, week_id=week_id)
+
+
+@router.post("/shift-weeks/{week_id}/approve")
+async def approve_shift_week(
+    session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekApproval
+) -> ShiftWeekRead:
+    return await approval_service.approve_shift_week(
+        session, actor=actor, week_id=week_id, reviewed_version=body.version
+    )
+
+
+@router.post("/shift-weeks/{week_id}/return")
+async def return_shift_week(
+    session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekReturn
+) -> ShiftWeekRead:
+    return await approval_service.return_shift_week(
+        session, actor=actor, week_id=week_id, reviewed_version=body.version, note=body.note
+    )

@@ -1,0 +1,160 @@
+"""Creating, editing and deleting shifts. Each edit arrives as an outbox item."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import delete, func, select
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import InvalidInputError
+from koridor.core.records import apply_field_changes, is_superseded
+from koridor.facilities.queries import get_facility
+from koridor.shifts.availability import lock_schedules
+from koridor.shifts.errors import ShiftErrorCode
+from koridor.shifts.events import emit_week_update, invalidate_home_departments
+from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek
+from koridor.shifts.outbox_schemas import (
+    MAX_SHIFTS_PER_WEEK,
+    ShiftCreateItem,
+    ShiftDeleteItem,
+    ShiftUpdateItem,
+    ShiftWrite,
+)
+from koridor.shifts.periods import (
+    Period,
+    get_week_range,
+    has_start_within,
+    has_valid_shift_duration,
+)
+from koridor.shifts.queries import find_shifts, get_shifts
+from koridor.shifts.rules import check_schedules, require_confirmed_warnings
+from koridor.shifts.schemas import ShiftRead, ShiftWarning
+from koridor.shifts.weeks import lock_week_for_edit, mark_week_edited
+
+
+async def create_shifts(session: Session, *, actor: Actor, item: ShiftCreateItem) -> None:
+    week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
+    await insert_shifts(
+        session, actor=actor, week=week, shifts=item.payload.shifts, created_at=item.updated_at
+    )
+    await emit_week_update(session, actor=actor, week=week)
+
+
+async def insert_shifts(
+    session: Session,
+    *,
+    actor: Actor,
+    week: ShiftWeek,
+    shifts: Sequence[ShiftWrite | ShiftRead],
+    created_at: datetime,
+) -> None:
+    if not shifts:
+        return
+    await require_valid_periods(session, actor, week, shifts)
+    counts = await session.scalars(select(func.count()).where(Shift.week_id == week.id))
+    if (shift_count := counts.one() + len(shifts)) > MAX_SHIFTS_PER_WEEK:
+        raise InvalidInputError(
+            ShiftErrorCode.SHIFT_LIMIT_EXCEEDED,
+            f"week {week.id} would have {shift_count} shifts; the limit is {MAX_SHIFTS_PER_WEEK}",
+            limit=MAX_SHIFTS_PER_WEEK,
+        )
+    await mark_week_edited(session, week)
+    session.add_all(
+        Shift(
+            id=shift.id,
+            facility_id=week.facility_id,
+            department_id=week.department_id,
+            week_id=week.id,
+            start_at=shift.start_at,
+            end_at=shift.end_at,
+            location=shift.location,
+            headcount=shift.headcount,
+            updated_at=created_at,
+        )
+        for shift in shifts
+    )
+    await session.flush()
+
+
+async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem) -> list[str]:
+    edit = item.payload
+    week = await lock_week_for_edit(session, actor=actor, edit=edit)
+    shift = (await get_shifts(session, week=week, shift_ids={edit.shift_id}))[edit.shift_id]
+    changes = edit.model_dump(include={"location", "headcount"}, exclude_none=True, by_alias=False)
+    if edit.period is not None:
+        changes |= dict(edit.period)
+    if all(is_superseded(shift, field, item.updated_at) for field in changes):
+        # Nothing would be written, so a submitted or published week keeps its status.
+        return [to_camel(field) for field in changes if getattr(shift, field) != changes[field]]
+
+    if edit.period is not None and not is_superseded(shift, "start_at", item.updated_at):
+        await require_valid_periods(session, actor, week, [edit.period])
+        staff_ids = await list_assigned_staff_ids(session, {shift.id})
+        warnings = await check_moved_shift(session, actor, week, shift.id, edit.period, staff_ids)
+        require_confirmed_warnings(warnings, edit.confirmed_warnings)
+        await invalidate_home_departments(session, week=week, staff_ids=staff_ids)
+    await mark_week_edited(session, week)
+    superseded_fields = apply_field_changes(shift, changes, item.updated_at)
+    await emit_week_update(session, actor=actor, week=week)
+    return superseded_fields
+
+
+async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem) -> list[str]:
+    """Delete the shifts that still exist, except those that a later edit changed."""
+    week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
+    shifts = await find_shifts(session, week=week, shift_ids=set(item.payload.shift_ids))
+    deleted_ids = [
+        shift.id
+        for shift in shifts.values()
+        if not any(is_superseded(shift, field, item.updated_at) for field in shift.field_updated_at)
+    ]
+    if deleted_ids:
+        staff_ids = await list_assigned_staff_ids(session, deleted_ids)
+        await mark_week_edited(session, week)
+        await session.execute(delete(Shift).where(Shift.id.in_(deleted_ids)))
+        await invalidate_home_departments(session, week=week, staff_ids=staff_ids)
+        await emit_week_update(session, actor=actor, week=week)
+    return ["shifts"] if len(deleted_ids) < len(shifts) else []
+
+
+async def check_moved_shift(
+    session: Session,
+    actor: Actor,
+    week: ShiftWeek,
+    shift_id: UUID,
+    period: Period,
+    staff_ids: Collection[UUID],
+) -> list[ShiftWarning]:
+    schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+    for schedule in schedules.values():
+        schedule.week_shifts[shift_id] = period
+    return check_schedules(schedules, {staff_id: [shift_id] for staff_id in schedules})
+
+
+async def list_assigned_staff_ids(session: Session, shift_ids: Collection[UUID]) -> set[UUID]:
+    statement = select(ShiftAssignment.staff_id).where(ShiftAssignment.shift_id.in_(shift_ids))
+    return set(await session.scalars(statement))
+
+
+async def require_valid_periods(
+    session: Session, actor: Actor, week: ShiftWeek, periods: Sequence[Period]
+) -> None:
+    facility = await get_facility(session, actor=actor)
+    week_range = get_week_range(week.week_start, facility.time_zone)
+    for period in periods:
+        if not has_valid_shift_duration(period):
+            raise InvalidInputError(
+                ShiftErrorCode.SHIFT_DURATION_INVALID,
+                f"endAt ({period.end_at}) must be after startAt ({period.start_at}), "
+                "by at most 24 hours",
+                field="endAt",
+            )
+        if not has_start_within(period, week_range):
+            raise InvalidInputError(
+                ShiftErrorCode.SHIFT_OUTSIDE_WEEK,
+                f"startAt ({period.start_at}) is not in the week of {week.week_start}",
+                field="startAt",
+            )
