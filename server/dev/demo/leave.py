@@ -1,6 +1,92 @@
+"""Entitlements, leave around the current week, the past year's vacations, and absences."""
+
+from datetime import date, datetime, time, timedelta
+
+from sqlalchemy import update
+
 from dev.demo.hospital import DemoHospital
+from dev.demo.leave_texts import DEMO_ABSENCES, DEMO_LEAVE, DemoLeave
 from koridor.core.database import Session
+from koridor.leave.charges import calculate_days_by_year
+from koridor.leave.models import Absence, LeaveRequest, LeaveStatus, LeaveType, StaffEntitlement
+from koridor.leave.serializers import encrypt_note
+from koridor.staff.models import Staff
 
 
 async def seed_leave(session: Session, hospital: DemoHospital) -> None:
-    pass
+    random = hospital.random
+    described_names = {demo.member_name for demo in DEMO_LEAVE}
+    entitlements = [
+        {
+            "staff_id": member.id,
+            "annual_leave_days": 20 if name in described_names else random.choice([14, 14, 20, 26]),
+        }
+        for name, member in hospital.staff.items()
+    ]
+    await session.execute(update(StaffEntitlement), entitlements)
+    past_vacations = [
+        DemoLeave(name, -7 * random.randint(5, 40), random.randint(5, 10))
+        for name in hospital.staff
+        if name not in described_names
+    ]
+    session.add_all(build_request(session, hospital, demo) for demo in DEMO_LEAVE + past_vacations)
+    session.add_all(build_absence(session, hospital, *values) for values in DEMO_ABSENCES)
+
+
+def get_supervisor(hospital: DemoHospital, member: Staff) -> Staff:
+    """Return the manager of the member's department, or the admin for a manager."""
+    manager = next(s for s in hospital.staff.values() if s.department_id == member.department_id)
+    return hospital.staff["Ayşe Yıldırım"] if manager is member else manager
+
+
+def get_date_from_monday(hospital: DemoHospital, day_offset: int) -> date:
+    return hospital.now.date() + timedelta(days=day_offset - hospital.now.weekday())
+
+
+def build_request(session: Session, hospital: DemoHospital, demo: DemoLeave) -> LeaveRequest:
+    member = hospital.staff[demo.member_name]
+    start_date = get_date_from_monday(hospital, demo.day_offset)
+    end_date = start_date + timedelta(days=demo.day_count - 1)
+    days_by_year = calculate_days_by_year(start_date, end_date, hospital.facility.leave_counting)
+    request = LeaveRequest(
+        facility_id=member.facility_id,
+        staff_id=member.id,
+        type=demo.type,
+        start_date=start_date,
+        end_date=end_date,
+        start_year_days=days_by_year[start_date.year],
+        next_year_days=days_by_year.get(start_date.year + 1, 0),
+        status=demo.status,
+        encrypted_note=encrypt_note(session, demo.note),
+        created_by=member.id,
+        created_at=choose_creation_time(hospital, demo, start_date),
+    )
+    if demo.status not in (LeaveStatus.PENDING, LeaveStatus.WITHDRAWN):
+        request.decided_by = get_supervisor(hospital, member).id
+        request.decided_at = request.created_at + timedelta(hours=5, minutes=12)
+        request.encrypted_decision_note = encrypt_note(session, demo.decision_note)
+    return request
+
+
+def choose_creation_time(hospital: DemoHospital, demo: DemoLeave, start_date: date) -> datetime:
+    random = hospital.random
+    if demo.status == LeaveStatus.PENDING:
+        return hospital.now - timedelta(minutes=random.randint(90, 1800))
+    notice_period = timedelta(days=0 if demo.type == LeaveType.SICK else random.randint(3, 14))
+    created_date = min(start_date, hospital.now.date()) - notice_period
+    return datetime.combine(created_date, time(9, random.randint(0, 59)), hospital.now.tzinfo)
+
+
+def build_absence(
+    session: Session, hospital: DemoHospital, member_name: str, day_offset: int, reason: str
+) -> Absence:
+    member = hospital.staff[member_name]
+    day = get_date_from_monday(hospital, day_offset)
+    return Absence(
+        facility_id=member.facility_id,
+        staff_id=member.id,
+        date=day,
+        encrypted_reason=encrypt_note(session, reason),
+        recorded_by=get_supervisor(hospital, member).id,
+        recorded_at=datetime.combine(day, time(10, 30), hospital.now.tzinfo),
+    )

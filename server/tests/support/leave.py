@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import uuid4
 
 from koridor.leave.models import LeaveRequest
@@ -23,3 +24,40 @@ async def insert_leave(hospital, user, start_date, end_date, **overrides):
         )
     )
     return leave_id
+
+
+def set_leave_clock(monkeypatch, timestamp):
+    """Fix the time from which leave, absences and evaluations derive the facility's date."""
+    current_time = datetime.fromisoformat(timestamp)
+    monkeypatch.setattr("koridor.leave.calendar.get_current_time", lambda: current_time)
+
+
+async def request_leave(user, start_date, end_date, **overrides):
+    """Send a request for annual leave and return the outbox result."""
+    payload = {"type": "annual", "startDate": start_date, "endDate": end_date, **overrides}
+    return await user.send_item("leave.request", uuid4(), payload)
+
+
+async def create_pending_leave(user, start_date, end_date, **overrides):
+    result = await request_leave(user, start_date, end_date, **overrides)
+    assert result["status"] == 200, result["error"]
+    return result["record"]["request"]["id"]
+
+
+async def create_approved_leave(approver, user, start_date, end_date, **overrides):
+    request_id = await create_pending_leave(user, start_date, end_date, **overrides)
+    (await decide_leave(approver, request_id, "approve")).raise_for_status()
+    return request_id
+
+
+async def decide_leave(user, request_id, action, note=""):
+    return await user.post(f"/leave/requests/{request_id}/{action}", json={"note": note})
+
+
+async def get_remaining_days_by_year(user):
+    balances = await user.get_json("/leave/balances", staffId=user.id)
+    return {balance["year"]: balance["remainingDays"] for balance in balances}
+
+
+async def record_absence(manager, user, day, reason="Did not arrive"):
+    return await manager.post("/absences", json={"staffId": user.id, "date": day, "reason": reason})

@@ -1,0 +1,89 @@
+"""An absence is a day on which a person missed work without approved leave."""
+
+from datetime import date
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, InvalidInputError
+from koridor.core.records import get_record
+from koridor.facilities.queries import get_facility
+from koridor.leave.access import (
+    acquire_leave_lock,
+    get_supervised_staff,
+    list_self_and_manager_rooms,
+)
+from koridor.leave.calendar import get_local_date
+from koridor.leave.errors import LeaveErrorCode
+from koridor.leave.filters import build_active_overlap_condition
+from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
+from koridor.leave.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
+from koridor.leave.serializers import encrypt_note, serialize_absence
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.schemas import QueryTopic
+from koridor.staff.queries import require_active_staff
+
+
+async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreate) -> AbsenceRead:
+    absence = Absence(id=uuid4(), facility_id=actor.facility_id, staff_id=values.staff_id)
+    return await save_absence(session, absence, actor=actor, values=values)
+
+
+async def update_absence(
+    session: Session, *, actor: Actor, absence_id: UUID, values: AbsenceUpdate
+) -> AbsenceRead:
+    absence = await get_record(session, Absence, absence_id)
+    return await save_absence(session, absence, actor=actor, values=values)
+
+
+async def delete_absence(session: Session, *, actor: Actor, absence_id: UUID) -> None:
+    absence = await get_record(session, Absence, absence_id)
+    staff = await get_supervised_staff(session, actor=actor, staff_id=absence.staff_id)
+    await session.delete(absence)
+    invalidate_queries(session, QueryTopic.LEAVE, rooms=list_self_and_manager_rooms(staff))
+
+
+async def save_absence(
+    session: Session, absence: Absence, *, actor: Actor, values: AbsenceUpdate
+) -> AbsenceRead:
+    staff = await get_supervised_staff(session, actor=actor, staff_id=absence.staff_id)
+    await require_active_staff(session, staff_ids={staff.id}, field="staffId")
+    today = get_local_date(await get_facility(session, actor=actor))
+    if values.date > today:
+        raise InvalidInputError(
+            LeaveErrorCode.ABSENCE_IN_FUTURE,
+            f"date ({values.date}) must not be after {today}",
+            field="date",
+        )
+    if values.date != absence.date:
+        await acquire_leave_lock(session, staff_id=staff.id)
+        await require_unrecorded_date(session, staff_id=staff.id, day=values.date)
+    absence.date = values.date
+    absence.encrypted_reason = encrypt_note(session, values.reason)
+    absence.recorded_by = actor.id
+    absence.recorded_at = get_current_time()
+    session.add(absence)
+    invalidate_queries(session, QueryTopic.LEAVE, rooms=list_self_and_manager_rooms(staff))
+    return serialize_absence(session, absence)
+
+
+async def require_unrecorded_date(session: Session, *, staff_id: UUID, day: date) -> None:
+    if await session.scalar(select(Absence.id).filter_by(staff_id=staff_id, date=day)):
+        raise ConflictError(
+            LeaveErrorCode.ABSENCE_EXISTS, f"staff {staff_id} has an absence on {day}", field="date"
+        )
+    approved_leave_id = await session.scalar(
+        select(LeaveRequest.id)
+        .filter_by(staff_id=staff_id, status=LeaveStatus.APPROVED)
+        .where(build_active_overlap_condition(day, day))
+    )
+    if approved_leave_id is not None:
+        raise ConflictError(
+            LeaveErrorCode.ABSENCE_DURING_LEAVE,
+            f"date ({day}) is within approved leave {approved_leave_id}",
+            field="date",
+            requestId=approved_leave_id,
+        )

@@ -1,0 +1,69 @@
+"""Who reads and decides a person's leave. PostgreSQL enforces the same rules."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select
+
+from koridor.core.actor import Actor, Role
+from koridor.core.database import Session
+from koridor.core.errors import ForbiddenError
+from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.facilities.models import DepartmentManager
+from koridor.leave.errors import LeaveErrorCode
+from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
+from koridor.staff.models import Staff
+from koridor.staff.queries import list_active_staff_ids
+
+
+def build_supervised_condition(staff_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Match the staff whose leave the current actor decides."""
+    return staff_id.in_(select(func.list_supervised_staff_ids()))
+
+
+async def can_decide_leave(session: Session, *, staff_id: UUID) -> bool:
+    return bool(await session.scalar(select(build_supervised_condition(literal(staff_id)))))
+
+
+async def get_supervised_staff(session: Session, *, actor: Actor, staff_id: UUID) -> Staff:
+    """Return the staff record; raise 403 unless `actor` decides its leave and absences."""
+    staff = await get_record(session, Staff, staff_id)
+    actor.require_manager_of(staff.department_id)
+    if staff.id == actor.id and not await can_decide_leave(session, staff_id=staff.id):
+        raise ForbiddenError(
+            LeaveErrorCode.LEAVE_SELF_DECISION,
+            f"staff {actor.id} cannot decide their own leave or absences",
+        )
+    return staff
+
+
+async def require_self_or_manager(session: Session, *, actor: Actor, staff_id: UUID) -> None:
+    if staff_id != actor.id:
+        actor.require_manager_of((await get_record(session, Staff, staff_id)).department_id)
+
+
+async def acquire_leave_lock(session: Session, *, staff_id: UUID) -> None:
+    """Serialise the writes to one person's leave and absences, which check each other's rows."""
+    await acquire_advisory_lock(session, f"leave:{staff_id}")
+
+
+async def list_approver_ids(session: Session, *, staff: Staff) -> set[UUID]:
+    """Return the other active managers of the department of `staff`, or else the admins."""
+    manager_ids = await session.scalars(
+        select(Staff.id)
+        .join(DepartmentManager, DepartmentManager.staff_id == Staff.id)
+        .where(
+            DepartmentManager.department_id == staff.department_id,
+            Staff.id != staff.id,
+            Staff.is_active,
+        )
+    )
+    return set(manager_ids) or await list_active_staff_ids(
+        session, facility_id=staff.facility_id, role=Role.ADMIN
+    )
+
+
+def list_self_and_manager_rooms(staff: Staff) -> set[str]:
+    rooms = {get_staff_room(staff.id), get_admins_room(staff.facility_id)}
+    if staff.department_id is not None:
+        rooms.add(get_managers_room(staff.department_id))
+    return rooms

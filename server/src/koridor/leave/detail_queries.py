@@ -1,0 +1,101 @@
+"""One leave request with everything that its approver needs."""
+
+from datetime import datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ARRAY, Uuid, func, literal, null, select
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.records import get_record
+from koridor.facilities.queries import get_facility
+from koridor.leave.access import can_decide_leave
+from koridor.leave.balances import calculate_balances, get_days_by_year
+from koridor.leave.filters import build_active_overlap_condition, build_department_condition
+from koridor.leave.models import Absence, LeaveRequest
+from koridor.leave.schemas import (
+    AbsenceRead,
+    LeaveAffectedShift,
+    LeaveRequestDetail,
+    LeaveRequestRead,
+)
+from koridor.leave.serializers import serialize_absence, serialize_leave_request
+from koridor.shifts.models import PublishedAssignment, ShiftAssignment
+from koridor.staff.models import Staff
+
+
+async def get_leave_request(
+    session: Session, *, actor: Actor, request_id: UUID
+) -> LeaveRequestDetail:
+    request = await get_record(session, LeaveRequest, request_id)
+    can_decide = await can_decide_leave(session, staff_id=request.staff_id)
+    years = list(get_days_by_year(request))
+    return LeaveRequestDetail(
+        request=serialize_leave_request(session, request),
+        can_decide=can_decide,
+        balances=await calculate_balances(session, staff_id=request.staff_id, years=years),
+        absences=await list_covered_absences(session, request),
+        affected_shifts=await list_affected_shifts(session, actor, request) if can_decide else [],
+        colleague_requests=await list_colleague_requests(session, request),
+    )
+
+
+async def list_covered_absences(session: Session, request: LeaveRequest) -> list[AbsenceRead]:
+    absences = await session.scalars(
+        select(Absence)
+        .filter_by(staff_id=request.staff_id)
+        .where(Absence.date.between(request.start_date, request.end_date))
+        .order_by(Absence.date)
+    )
+    return [serialize_absence(session, absence) for absence in absences]
+
+
+async def list_affected_shifts(
+    session: Session, actor: Actor, request: LeaveRequest
+) -> list[LeaveAffectedShift]:
+    """List the requester's draft and published shifts, in any department, during the leave."""
+    time_zone = ZoneInfo((await get_facility(session, actor=actor)).time_zone)
+    start_at = datetime.combine(request.start_date, time.min, time_zone)
+    end_at = datetime.combine(request.end_date + timedelta(days=1), time.min, time_zone)
+    ranges = func.get_unavailable_time_ranges(
+        literal([request.staff_id], ARRAY(Uuid)), start_at, end_at, null()
+    ).table_valued("start_at", "end_at", "kind")
+    periods = await session.execute(
+        select(ranges.c.start_at, ranges.c.end_at)
+        .where(ranges.c.kind == "shift")
+        .order_by(ranges.c.start_at, ranges.c.end_at)
+    )
+    shifts_by_period = {
+        (period.start_at, period.end_at): LeaveAffectedShift.model_validate(period)
+        for period in periods
+    }
+    # Row security shows the assignments of managed departments only. The published one prevails.
+    for model in (ShiftAssignment, PublishedAssignment):
+        assignments = await session.execute(
+            select(model.start_at, model.end_at, model.department_id, model.role).where(
+                model.staff_id == request.staff_id, model.end_at > start_at, model.start_at < end_at
+            )
+        )
+        for assignment in assignments:
+            period = (assignment.start_at, assignment.end_at)
+            shifts_by_period[period] = LeaveAffectedShift.model_validate(assignment)
+    return list(shifts_by_period.values())
+
+
+async def list_colleague_requests(
+    session: Session, request: LeaveRequest
+) -> list[LeaveRequestRead]:
+    requester = await session.get_one(Staff, request.staff_id)
+    if requester.department_id is None:
+        return []
+    colleague_requests = await session.scalars(
+        select(LeaveRequest)
+        .where(
+            LeaveRequest.staff_id != requester.id,
+            build_department_condition(LeaveRequest, requester.department_id),
+            build_active_overlap_condition(request.start_date, request.end_date),
+        )
+        .order_by(LeaveRequest.start_date, LeaveRequest.id)
+    )
+    return [serialize_leave_request(session, row) for row in colleague_requests]

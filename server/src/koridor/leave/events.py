@@ -1,0 +1,65 @@
+"""Live updates, notifications and audit events for leave."""
+
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.leave.access import list_self_and_manager_rooms
+from koridor.leave.models import LeaveRequest, LeaveStatus
+from koridor.leave.schemas import LeaveChange, LeaveRequestRead
+from koridor.leave.serializers import serialize_leave_request
+from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.service import send_notification
+from koridor.realtime.events import emit_event, invalidate_queries
+from koridor.realtime.schemas import QueryTopic
+from koridor.staff.models import Staff
+
+AUDIT_ACTIONS_BY_STATUS = {
+    LeaveStatus.APPROVED: AuditAction.LEAVE_APPROVED,
+    LeaveStatus.REJECTED: AuditAction.LEAVE_REJECTED,
+    LeaveStatus.CANCELLED: AuditAction.LEAVE_CANCELLED,
+}
+
+
+async def publish_leave_change(
+    session: Session, request: LeaveRequest, *, requester: Staff
+) -> LeaveRequestRead:
+    await session.flush()
+    change = LeaveChange(request=serialize_leave_request(session, request))
+    rooms = list_self_and_manager_rooms(requester)
+    emit_event(session, "leave:update", change, rooms=rooms)
+    # Balances and approval counts derive from several requests.
+    topics = [QueryTopic.LEAVE, QueryTopic.APPROVALS, QueryTopic.HOME]
+    if request.status in (LeaveStatus.APPROVED, LeaveStatus.CANCELLED):
+        # A shift week flags the assignments that approved leave overlaps.
+        topics.append(QueryTopic.SHIFTS)
+    invalidate_queries(session, *topics, rooms=rooms)
+    return change.request
+
+
+async def publish_leave_decision(
+    session: Session,
+    request: LeaveRequest,
+    *,
+    actor: Actor,
+    requester: Staff,
+    kind: NotificationKind,
+) -> LeaveRequestRead:
+    # The leave type is omitted because sick leave is health data.
+    details = {
+        "requestId": request.id,
+        "startDate": request.start_date,
+        "endDate": request.end_date,
+    }
+    record_audit_event(
+        session,
+        actor=actor,
+        action=AUDIT_ACTIONS_BY_STATUS[request.status],
+        subject_staff_id=requester.id,
+        department_id=requester.department_id,
+        details=details,
+    )
+    send_notification(
+        session, kind=kind, actor_id=actor.id, record_id=request.id, recipient_ids=[requester.id]
+    )
+    return await publish_leave_change(session, request, requester=requester)

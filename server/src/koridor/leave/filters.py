@@ -1,0 +1,42 @@
+"""SQL conditions that the leave and absence statements share."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.leave.access import require_self_or_manager
+from koridor.leave.models import ACTIVE_LEAVE_STATUSES, Absence, LeaveRequest
+from koridor.leave.schemas import StaffPeriodQuery
+from koridor.staff.models import Staff
+
+
+def build_active_overlap_condition(start_date: date, end_date: date) -> ColumnElement[bool]:
+    """Match pending and approved leave that shares a day with the period."""
+    return and_(
+        LeaveRequest.status.in_(ACTIVE_LEAVE_STATUSES),
+        LeaveRequest.start_date <= end_date,
+        LeaveRequest.end_date >= start_date,
+    )
+
+
+def build_department_condition(
+    model: type[LeaveRequest | Absence], department_id: UUID
+) -> ColumnElement[bool]:
+    return model.staff_id.in_(select(Staff.id).filter_by(department_id=department_id))
+
+
+async def build_staff_conditions(
+    session: Session, model: type[LeaveRequest | Absence], *, actor: Actor, query: StaffPeriodQuery
+) -> list[ColumnElement[bool]]:
+    """Raise 403 for a staff or department filter whose rows row security would hide."""
+    conditions = [model.facility_id == actor.facility_id]
+    if query.staff_id is not None:
+        await require_self_or_manager(session, actor=actor, staff_id=query.staff_id)
+        conditions.append(model.staff_id == query.staff_id)
+    if query.department_id is not None:
+        actor.require_manager_of(query.department_id)
+        conditions.append(build_department_condition(model, query.department_id))
+    return conditions

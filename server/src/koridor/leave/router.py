@@ -1,0 +1,84 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from koridor.core.pagination import Page
+from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.leave import detail_queries, queries, service
+from koridor.leave.models import LeaveStatus
+from koridor.leave.schemas import (
+    LeaveBalance,
+    LeaveDecision,
+    LeaveOfflineSet,
+    LeaveRequestDetail,
+    LeaveRequestQuery,
+    LeaveRequestRead,
+    SickLeaveCreate,
+)
+
+router = APIRouter(prefix="/leave", tags=["leave"])
+
+
+@router.get("/offline-set")
+async def get_offline_leave(session: SessionDep, actor: ActorDep) -> LeaveOfflineSet:
+    return await queries.get_offline_leave(session, actor=actor)
+
+
+@router.get("/balances")
+async def list_leave_balances(
+    session: SessionDep, actor: ActorDep, staff_id: Annotated[UUID, Query(alias="staffId")]
+) -> list[LeaveBalance]:
+    return await queries.list_leave_balances(session, actor=actor, staff_id=staff_id)
+
+
+@router.get("/requests")
+async def list_leave_requests(
+    session: SessionDep, actor: ActorDep, query: Annotated[LeaveRequestQuery, Query()]
+) -> Page[LeaveRequestRead]:
+    return await queries.list_leave_requests(session, actor=actor, query=query)
+
+
+@router.get("/requests/{request_id}")
+async def get_leave_request(
+    session: SessionDep, actor: ActorDep, request_id: UUID
+) -> LeaveRequestDetail:
+    return await detail_queries.get_leave_request(session, actor=actor, request_id=request_id)
+
+
+@router.post("/requests/{request_id}/approve")
+async def approve_leave(
+    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+) -> LeaveRequestRead:
+    return await service.decide_leave(
+        session, actor=actor, request_id=request_id, status=LeaveStatus.APPROVED, note=decision.note
+    )
+
+
+@router.post("/requests/{request_id}/reject")
+async def reject_leave(
+    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+) -> LeaveRequestRead:
+    return await service.decide_leave(
+        session, actor=actor, request_id=request_id, status=LeaveStatus.REJECTED, note=decision.note
+    )
+
+
+@router.post("/requests/{request_id}/cancel")
+async def cancel_leave(
+    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+) -> LeaveRequestRead:
+    return await service.decide_leave(
+        session,
+        actor=actor,
+        request_id=request_id,
+        status=LeaveStatus.CANCELLED,
+        note=decision.note,
+    )
+
+
+@router.post("/sick-leave", status_code=201)
+async def record_sick_leave(
+    session: SessionDep, actor: ActorDep, values: SickLeaveCreate
+) -> LeaveRequestRead:
+    return await service.record_sick_leave(session, actor=actor, values=values)
