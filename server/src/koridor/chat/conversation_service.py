@@ -1,0 +1,196 @@
+"""Direct chats and groups. Every member of a group may rename it and change its members."""
+
+from collections.abc import Set
+from uuid import UUID
+
+from sqlalchemy import delete, insert, or_
+
+from koridor.chat.conversation_queries import (
+    get_conversation,
+    list_member_ids,
+    select_conversations,
+)
+from koridor.chat.errors import ChatErrorCode
+from koridor.chat.message_service import lock_conversation, publish_message
+from koridor.chat.models import Conversation, ConversationKind, ConversationMember, MessageKind
+from koridor.chat.schemas import MAX_GROUP_MEMBER_COUNT, ConversationRead, GroupCreate
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
+from koridor.core.records import acquire_advisory_lock
+from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.service import send_notification
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.rooms import get_staff_room
+from koridor.realtime.schemas import QueryTopic
+from koridor.staff.queries import require_active_staff
+
+
+async def open_direct_conversation(
+    session: Session, *, actor: Actor, peer_id: UUID
+) -> ConversationRead:
+    """Return the direct chat of the actor and `peer_id`, creating it if they have none."""
+    if peer_id == actor.id:
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT, f"staffId {peer_id} is the caller", field="staffId"
+        )
+    member_ids = {actor.id, peer_id}
+    await acquire_advisory_lock(session, f"direct-chat:{min(member_ids)}:{max(member_ids)}")
+    conversation = await session.scalar(
+        select_conversations(actor).where(
+            Conversation.kind == ConversationKind.DIRECT,
+            or_(Conversation.created_by == peer_id, Conversation.peer_id == peer_id),
+        )
+    )
+    if conversation is None:
+        await require_active_staff(session, staff_ids={peer_id}, field="staffId")
+        conversation = Conversation(
+            facility_id=actor.facility_id,
+            kind=ConversationKind.DIRECT,
+            created_by=actor.id,
+            peer_id=peer_id,
+        )
+        session.add(conversation)
+        await session.flush()
+        invalidate_chat_lists(session, member_ids)
+    return await get_conversation(session, actor=actor, conversation_id=conversation.id)
+
+
+async def create_group(session: Session, *, actor: Actor, values: GroupCreate) -> ConversationRead:
+    await acquire_advisory_lock(session, f"group-creation:{values.id}")
+    existing = await session.get(Conversation, values.id)
+    if existing is None:
+        await insert_group(session, actor, values)
+    elif existing.kind != ConversationKind.GROUP or existing.created_by != actor.id:
+        raise ConflictError(
+            CoreErrorCode.ALREADY_EXISTS, f"id {values.id} belongs to another conversation"
+        )
+    return await get_conversation(session, actor=actor, conversation_id=values.id)
+
+
+async def insert_group(session: Session, actor: Actor, values: GroupCreate) -> None:
+    group = Conversation(
+        id=values.id,
+        facility_id=actor.facility_id,
+        kind=ConversationKind.GROUP,
+        name=values.name,
+        created_by=actor.id,
+    )
+    session.add(group)
+    await session.flush()
+    member_ids = values.member_ids | {actor.id}
+    require_group_size(member_ids)
+    await insert_members(session, actor, group, member_ids - {actor.id})
+    await publish_message(
+        session,
+        group,
+        actor=actor,
+        member_ids=member_ids,
+        kind=MessageKind.GROUP_CREATED,
+        body=values.name,
+    )
+    invalidate_chat_lists(session, member_ids)
+
+
+async def rename_group(
+    session: Session, *, actor: Actor, conversation_id: UUID, name: str
+) -> ConversationRead:
+    group, member_ids = await lock_group(session, conversation_id)
+    if name != group.name:
+        group.name = name
+        await publish_message(
+            session,
+            group,
+            actor=actor,
+            member_ids=member_ids,
+            kind=MessageKind.GROUP_RENAMED,
+            body=name,
+        )
+        invalidate_chat_lists(session, member_ids)
+    return await get_conversation(session, actor=actor, conversation_id=group.id)
+
+
+async def add_group_members(
+    session: Session, *, actor: Actor, conversation_id: UUID, staff_ids: Set[UUID]
+) -> ConversationRead:
+    group, member_ids = await lock_group(session, conversation_id)
+    if added_ids := staff_ids - member_ids:
+        member_ids |= added_ids
+        require_group_size(member_ids)
+        await insert_members(session, actor, group, added_ids)
+        await publish_message(
+            session,
+            group,
+            actor=actor,
+            member_ids=member_ids,
+            kind=MessageKind.MEMBERS_ADDED,
+            subject_staff_ids=added_ids,
+        )
+        invalidate_chat_lists(session, member_ids)
+    return await get_conversation(session, actor=actor, conversation_id=group.id)
+
+
+async def remove_group_member(
+    session: Session, *, actor: Actor, conversation_id: UUID, staff_id: UUID
+) -> None:
+    """Remove `staff_id` from the group. With the actor's own id, leave it."""
+    group, member_ids = await lock_group(session, conversation_id)
+    if staff_id not in member_ids:
+        return
+    # The message comes first: an actor who has left can no longer insert one.
+    await publish_message(
+        session,
+        group,
+        actor=actor,
+        member_ids=member_ids - {staff_id},
+        kind=MessageKind.MEMBER_LEFT if staff_id == actor.id else MessageKind.MEMBER_REMOVED,
+        subject_staff_ids={staff_id},
+    )
+    await session.execute(
+        delete(ConversationMember).filter_by(conversation_id=group.id, staff_id=staff_id)
+    )
+    invalidate_chat_lists(session, member_ids)
+
+
+async def lock_group(session: Session, conversation_id: UUID) -> tuple[Conversation, set[UUID]]:
+    """Return the locked group and the ids of its members."""
+    conversation = await lock_conversation(session, conversation_id)
+    require_permission(
+        conversation.kind == ConversationKind.GROUP,
+        f"conversation {conversation_id} has kind '{conversation.kind}'; only a group can change",
+    )
+    return conversation, await list_member_ids(session, conversation_id=conversation_id)
+
+
+async def insert_members(
+    session: Session, actor: Actor, group: Conversation, staff_ids: Set[UUID]
+) -> None:
+    if not staff_ids:
+        return
+    await require_active_staff(session, staff_ids=staff_ids, field="memberIds")
+    rows = [
+        {"conversation_id": group.id, "staff_id": staff_id, "facility_id": group.facility_id}
+        for staff_id in staff_ids
+    ]
+    await session.execute(insert(ConversationMember), rows)
+    send_notification(
+        session,
+        kind=NotificationKind.GROUP_MEMBER_ADDED,
+        actor_id=actor.id,
+        record_id=group.id,
+        recipient_ids=staff_ids,
+    )
+
+
+def require_group_size(member_ids: Set[UUID]) -> None:
+    if len(member_ids) > MAX_GROUP_MEMBER_COUNT:
+        raise InvalidInputError(
+            ChatErrorCode.GROUP_TOO_LARGE,
+            f"member count {len(member_ids)} exceeds {MAX_GROUP_MEMBER_COUNT}",
+            field="memberIds",
+            maxMemberCount=MAX_GROUP_MEMBER_COUNT,
+        )
+
+
+def invalidate_chat_lists(session: Session, staff_ids: Set[UUID]) -> None:
+    invalidate_queries(session, QueryTopic.CHAT, rooms=map(get_staff_room, staff_ids))

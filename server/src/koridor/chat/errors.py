@@ -1,0 +1,6 @@
+from enum import StrEnum, auto
+
+
+class ChatErrorCode(StrEnum):
+    GROUP_TOO_LARGE = auto()
+    MESSAGE_EMPTY = auto()

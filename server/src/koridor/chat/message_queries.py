@@ -1,0 +1,114 @@
+"""Message reads. Sequence numbers have no gaps, so every page is one bounded index range."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Integer, Uuid, and_, func, literal, select
+
+from koridor.chat.models import Conversation, Message
+from koridor.chat.schemas import (
+    MAX_MESSAGE_PAGE_SIZE,
+    MessageChange,
+    MessagePage,
+    MessageQuery,
+    MessageRead,
+    MessageSendItem,
+    MessageSyncRequest,
+)
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.records import get_record
+from koridor.files.models import File
+from koridor.files.service import serialize_file
+
+SELECT_MESSAGES = select(Message, File).outerjoin(File, File.id == Message.file_id)
+
+
+def serialize_message(session: Session, message: Message, file: File | None) -> MessageRead:
+    return MessageRead(
+        id=message.id,
+        conversation_id=message.conversation_id,
+        sequence_number=message.sequence_number,
+        sender_id=message.sender_id,
+        kind=message.kind,
+        body=session.context.cipher.decrypt_text(message.encrypted_body),
+        attachment=serialize_file(session, file) if file else None,
+        subject_staff_ids=message.subject_staff_ids,
+        sent_at=message.sent_at,
+    )
+
+
+async def load_message_ranges(
+    session: Session, *, after_sequence_numbers: Mapping[UUID, int], limit: int
+) -> dict[UUID, list[MessageRead]]:
+    """Return, by conversation id, the `limit` messages that follow each sequence number."""
+    cursors = (
+        func.unnest(
+            literal(list(after_sequence_numbers.keys()), ARRAY(Uuid)),
+            literal(list(after_sequence_numbers.values()), ARRAY(Integer)),
+        )
+        .table_valued("conversation_id", "sequence_number")
+        .render_derived()
+    )
+    is_in_range = and_(
+        Message.conversation_id == cursors.c.conversation_id,
+        Message.sequence_number > cursors.c.sequence_number,
+        Message.sequence_number <= cursors.c.sequence_number + limit,
+    )
+    statement = SELECT_MESSAGES.join(cursors, is_in_range).order_by(Message.sequence_number)
+    messages: dict[UUID, list[MessageRead]] = {key: [] for key in after_sequence_numbers}
+    for message, file in await session.execute(statement):
+        messages[message.conversation_id].append(serialize_message(session, message, file))
+    return messages
+
+
+async def list_messages(
+    session: Session, *, conversation_id: UUID, query: MessageQuery
+) -> MessagePage:
+    """Return the messages that precede `query.before_sequence_number`, or the newest ones."""
+    conversation = await get_record(session, Conversation, conversation_id)
+    last_number = conversation.last_sequence_number
+    if query.before_sequence_number is not None:
+        last_number = min(last_number, query.before_sequence_number - 1)
+    after_number = max(0, last_number - query.limit)
+    messages = await load_message_ranges(
+        session,
+        after_sequence_numbers={conversation_id: after_number},
+        limit=last_number - after_number,
+    )
+    return MessagePage(
+        conversation_id=conversation_id,
+        messages=messages[conversation_id],
+        has_more=after_number > 0,
+    )
+
+
+async def sync_messages(session: Session, *, request: MessageSyncRequest) -> list[MessagePage]:
+    """Return the messages that follow each cursor. A hidden conversation's page is empty."""
+    messages_by_conversation = await load_message_ranges(
+        session,
+        after_sequence_numbers={
+            cursor.conversation_id: cursor.after_sequence_number for cursor in request.cursors
+        },
+        limit=MAX_MESSAGE_PAGE_SIZE + 1,
+    )
+    return [
+        MessagePage(
+            conversation_id=conversation_id,
+            messages=messages[:MAX_MESSAGE_PAGE_SIZE],
+            has_more=len(messages) > MAX_MESSAGE_PAGE_SIZE,
+        )
+        for conversation_id, messages in messages_by_conversation.items()
+    ]
+
+
+async def load_message_change(
+    session: Session, actor: Actor, item: MessageSendItem
+) -> MessageChange | None:
+    statement = SELECT_MESSAGES.where(
+        Message.id == item.payload.message_id,
+        Message.conversation_id == item.record_id,
+        Message.sender_id == actor.id,
+    )
+    row = (await session.execute(statement)).one_or_none()
+    return MessageChange(message=serialize_message(session, *row)) if row else None
