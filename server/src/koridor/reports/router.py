@@ -1,15 +1,31 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from koridor.http.dependencies import ActorDep, SessionDep
-from koridor.reports import task_queries
-from koridor.reports.schemas import ReportQuery, TaskPerformance, TaskPerformanceQuery, TaskReport
+from koridor.reports import (
+    cost_queries,
+    efficiency_queries,
+    export_service,
+    shift_queries,
+    task_queries,
+)
+from koridor.reports.schemas import (
+    EfficiencyReport,
+    MaintenanceCostReport,
+    ReportExportQuery,
+    ReportQuery,
+    ShiftFillReport,
+    TaskPerformance,
+    TaskPerformanceQuery,
+    TaskReport,
+)
 from koridor.reports.scope import resolve_report_scope
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
 ReportQueryDep = Annotated[ReportQuery, Query()]
+CSV_RESPONSE = {"content": {"text/csv": {"schema": {"type": "string", "format": "binary"}}}}
 
 
 @router.get("/tasks")
@@ -26,3 +42,40 @@ async def list_task_performance(
 ) -> list[TaskPerformance]:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await task_queries.list_task_performance(session, scope=scope, grouping=query.group_by)
+
+
+@router.get("/maintenance-cost")
+async def get_maintenance_cost_report(
+    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+) -> MaintenanceCostReport:
+    scope = await resolve_report_scope(session, actor=actor, query=query)
+    return await cost_queries.get_maintenance_cost_report(session, scope=scope)
+
+
+@router.get("/shift-fill")
+async def get_shift_fill_report(
+    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+) -> ShiftFillReport:
+    scope = await resolve_report_scope(session, actor=actor, query=query)
+    return await shift_queries.get_shift_fill_report(session, scope=scope)
+
+
+@router.get("/efficiency")
+async def get_efficiency_report(
+    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+) -> EfficiencyReport:
+    scope = await resolve_report_scope(session, actor=actor, query=query)
+    return await efficiency_queries.get_efficiency_report(session, scope=scope)
+
+
+@router.get("/export", response_class=Response, responses={200: CSV_RESPONSE})
+async def export_report(
+    session: SessionDep, actor: ActorDep, query: Annotated[ReportExportQuery, Query()]
+) -> Response:
+    content = await export_service.export_report(session, actor=actor, query=query)
+    file_name = f"koridor-{query.start_date}-{query.end_date}.csv"
+    headers = {
+        "Content-Disposition": f"attachment; filename={file_name}",
+        "Cache-Control": "no-store",
+    }
+    return Response(content, media_type="text/csv", headers=headers)

@@ -1,10 +1,12 @@
 from datetime import date
+from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field
 
 from koridor.core.schemas import ApiModel, Date, Language
+from koridor.maintenance.models import MaintenanceCategory
 
 
 class ReportQuery(ApiModel):
@@ -87,6 +89,31 @@ class ShiftFillReport(ApiModel):
     interval: ReportInterval
     periods: list[ShiftFillPeriod]
     departments: list[DepartmentShiftFill]
+
+
+class CostSummary(ApiModel):
+    ticket_count: int = 0
+    labour_cost: Decimal = Decimal("0.00")
+    materials_cost: Decimal = Decimal("0.00")
+    total_cost: Decimal = Decimal("0.00")
+
+
+class DepartmentCost(ApiModel):
+    department_id: UUID
+    cost: CostSummary
+
+
+class CategoryCost(ApiModel):
+    category: MaintenanceCategory
+    cost: CostSummary
+
+
+class MaintenanceCostReport(ApiModel):
+    """Both lists hold the groups that have tickets in the range, from the highest cost."""
+
+    cost: CostSummary
+    departments: list[DepartmentCost]
+    categories: list[CategoryCost]
 
 
 class MedianDuration(ApiModel):

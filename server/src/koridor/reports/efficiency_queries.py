@@ -1,0 +1,51 @@
+"""Median time from creation to completion, over the records that were completed in the range."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+
+from koridor.core.database import Session
+from koridor.maintenance.models import Ticket
+from koridor.reports.schemas import EfficiencyReport, MedianDuration
+from koridor.reports.scope import ReportScope
+from koridor.tasks.models import Task
+
+
+async def get_efficiency_report(session: Session, *, scope: ReportScope) -> EfficiencyReport:
+    task_conditions = [
+        Task.facility_id == scope.facility_id,
+        Task.is_closed.expression,
+        Task.department_id.in_(scope.department_ids),
+        scope.build_range_condition(Task.completed_at),
+    ]
+    ticket_conditions = [
+        Ticket.department_id.in_(scope.department_ids),
+        ~Ticket.is_open,
+        # Equal to resolved_at for these tickets, and indexed.
+        scope.build_range_condition(Ticket.cost_at),
+    ]
+    return EfficiencyReport(
+        task_completion=await get_median_duration(
+            session, Task.created_at, Task.completed_at, task_conditions
+        ),
+        ticket_resolution=await get_median_duration(
+            session, Ticket.reported_at, Ticket.resolved_at, ticket_conditions
+        ),
+    )
+
+
+async def get_median_duration(
+    session: Session,
+    start_at: SQLColumnExpression[datetime],
+    end_at: SQLColumnExpression[datetime | None],
+    conditions: list[ColumnElement[bool]],
+) -> MedianDuration:
+    # date_part returns a float, which sorts faster than an interval or the numeric of extract.
+    seconds = func.date_part("epoch", end_at - start_at)
+    statement = select(func.count(), func.percentile_cont(0.5).within_group(seconds))
+    record_count, median_seconds = (await session.execute(statement.where(*conditions))).one()
+    # Both times come from phones' clocks, so their difference can be negative.
+    return MedianDuration(
+        record_count=record_count,
+        median_seconds=None if median_seconds is None else max(0, round(median_seconds)),
+    )
