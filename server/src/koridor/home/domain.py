@@ -1,3 +1,4 @@
+from koridor.home.router import router
 from koridor.http.domain import Domain
 
-HOME_DOMAIN = Domain()
+HOME_DOMAIN = Domain(routers=[router])

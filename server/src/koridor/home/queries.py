@@ -1,0 +1,103 @@
+"""The figures of Home. Each uses the conditions of the list or the report that it opens."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import exists, func, select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.facilities.models import Department, DepartmentManager
+from koridor.facilities.queries import get_facility
+from koridor.home.schemas import (
+    DepartmentTile,
+    HomeMonth,
+    HomeSummary,
+    HomeTaskCounts,
+    SetupChecklist,
+)
+from koridor.maintenance.models import Ticket
+from koridor.reports.cost_queries import get_maintenance_cost_report
+from koridor.reports.schemas import CostSummary, Ratio, TaskGrouping
+from koridor.reports.scope import ReportScope
+from koridor.reports.task_queries import list_task_performance
+from koridor.shifts.models import Shift
+from koridor.staff.models import Staff
+from koridor.tasks.models import Task
+from koridor.tasks.queries import build_status_condition
+from koridor.tasks.schemas import TaskStatusFilter
+
+
+async def get_home_summary(session: Session, *, actor: Actor) -> HomeSummary:
+    facility = await get_facility(session, actor=actor)
+    time_zone = ZoneInfo(facility.time_zone)
+    now = get_current_time()
+    today = now.astimezone(time_zone).date()
+    scope = ReportScope(
+        facility.id, actor.managed_department_ids, today.replace(day=1), today, time_zone
+    )
+    month_start_at = scope.get_day_start(scope.start_date)
+    return HomeSummary(
+        generated_at=now,
+        month=HomeMonth(start_at=month_start_at, start_date=scope.start_date, end_date=today),
+        tasks=await count_tasks(session, actor=actor, completed_since=month_start_at),
+        open_ticket_count=await count_open_tickets(session, actor=actor),
+        departments=await list_department_tiles(session, scope=scope),
+        setup=await get_setup_checklist(session, actor=actor),
+    )
+
+
+async def count_tasks(
+    session: Session, *, actor: Actor, completed_since: datetime
+) -> HomeTaskCounts:
+    assignee_id = None if actor.is_admin or actor.managed_department_ids else actor.id
+    task_count = select(func.count()).where(Task.facility_id == actor.facility_id)
+    if assignee_id is not None:
+        task_count = task_count.where(Task.assignee_id == assignee_id)
+    statement = select(
+        task_count.where(build_status_condition(TaskStatusFilter.ACTIVE)).label("active_count"),
+        task_count.where(build_status_condition(TaskStatusFilter.OVERDUE)).label("overdue_count"),
+        task_count.where(
+            build_status_condition(TaskStatusFilter.DONE), Task.completed_at >= completed_since
+        ).label("done_count"),
+    )
+    counts = (await session.execute(statement)).mappings().one()
+    return HomeTaskCounts(assignee_id=assignee_id, **counts)
+
+
+async def count_open_tickets(session: Session, *, actor: Actor) -> int:
+    statement = select(func.count()).where(Ticket.facility_id == actor.facility_id, Ticket.is_open)
+    return (await session.execute(statement)).scalar_one()
+
+
+async def list_department_tiles(session: Session, *, scope: ReportScope) -> list[DepartmentTile]:
+    if not scope.department_ids:
+        return []
+    groups = await list_task_performance(session, scope=scope, grouping=TaskGrouping.DEPARTMENT)
+    completions = {group.group_id: group.rates.completion for group in groups}
+    cost_report = await get_maintenance_cost_report(session, scope=scope)
+    costs = {row.department_id: row.cost for row in cost_report.departments}
+    return [
+        DepartmentTile(
+            department_id=department_id,
+            completion=completions.get(department_id, Ratio()),
+            maintenance_cost=costs.get(department_id, CostSummary()).total_cost,
+        )
+        for department_id in sorted(scope.department_ids)
+    ]
+
+
+async def get_setup_checklist(session: Session, *, actor: Actor) -> SetupChecklist | None:
+    if not actor.is_admin:
+        return None
+    department_ids = actor.managed_department_ids
+    statement = select(
+        exists().select_from(Department).label("has_departments"),
+        exists().where(Staff.id != actor.id).label("has_invited_staff"),
+        exists().select_from(DepartmentManager).label("has_department_managers"),
+        exists().where(Task.department_id.in_(department_ids)).label("has_tasks"),
+        exists().where(Shift.department_id.in_(department_ids)).label("has_shifts"),
+    )
+    steps = (await session.execute(statement)).one()
+    return None if all(steps) else SetupChecklist.model_validate(steps)
