@@ -3,7 +3,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy.exc import DBAPIError
 
+from koridor.core.errors import CoreErrorCode, UnavailableError
 from tests.support.auth import request_code, verify_code
+from tests.support.staff import list_mail_subjects
 
 
 @pytest.fixture
@@ -51,3 +53,45 @@ async def test_nurse_cannot_grant_herself_a_role_by_sql(hospital, nurse):
             id=nurse.id,
             facility_id=hospital.id,
         )
+
+
+@pytest.fixture
+async def invited_id(context, admin, invite):
+    response = await admin.post("/staff", json=invite)
+    await context.background_tasks.wait_until_idle()
+    return response.json()["id"]
+
+
+async def test_resending_sends_a_second_mail(context, admin, invite, invited_id):
+    await admin.post(f"/staff/{invited_id}/resend-invite")
+
+    assert len(await list_mail_subjects(context, invite["email"])) == 2
+
+
+async def test_resending_reports_a_mail_failure(context, admin, invited_id, monkeypatch):
+    async def raise_mail_error(_mail):
+        raise UnavailableError(CoreErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed")
+
+    monkeypatch.setattr(context.mailer, "send_mail", raise_mail_error)
+
+    response = await admin.post(f"/staff/{invited_id}/resend-invite")
+
+    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+async def test_resending_to_a_joined_person_is_refused(admin, nurse):
+    response = await admin.post(f"/staff/{nurse.id}/resend-invite")
+
+    assert response.json()["code"] == "staff_already_joined"
+
+
+async def test_resending_to_a_deactivated_person_is_refused(admin, invited_id):
+    await admin.post(f"/staff/{invited_id}/deactivate")
+
+    response = await admin.post(f"/staff/{invited_id}/resend-invite")
+
+    assert response.json()["code"] == "staff_inactive"
+
+
+async def test_manager_cannot_resend_an_invite(manager, invited_id):
+    assert (await manager.post(f"/staff/{invited_id}/resend-invite")).status_code == 403

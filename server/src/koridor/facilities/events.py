@@ -10,6 +10,8 @@ from koridor.realtime.schemas import QueryTopic
 def publish_directory_change(
     session: Session, *, facility_id: UUID, access_changed_for: Iterable[UUID] = ()
 ) -> None:
-    """Make every app refetch the directory, and reconnect the staff whose access changed."""
-    invalidate_queries(session, QueryTopic.DIRECTORY, rooms=[get_facility_room(facility_id)])
+    """Make every app refetch the directory and profiles; reconnect staff whose access changed."""
+    invalidate_queries(
+        session, QueryTopic.DIRECTORY, QueryTopic.STAFF, rooms=[get_facility_room(facility_id)]
+    )
     disconnect_sockets(session, rooms=map(get_staff_room, access_changed_for))

@@ -1,14 +1,23 @@
+from pydantic.alias_generators import to_camel
+
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
 from koridor.auth.schemas import SessionTokens
 from koridor.auth.session_service import can_create_facility, start_auth_session
 from koridor.auth.tokens import FACILITY_CREATION_TOKEN, decode_token
-from koridor.core.actor import Role
+from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
+from koridor.core.database import Session
 from koridor.core.errors import ForbiddenError
 from koridor.core.records import acquire_advisory_lock
 from koridor.core.transactions import begin_owner_transaction
 from koridor.facilities.errors import FacilityErrorCode
 from koridor.facilities.models import Facility
-from koridor.facilities.schemas import FacilityCreate
+from koridor.facilities.queries import get_facility
+from koridor.facilities.schemas import FacilityCreate, FacilityRead, FacilityUpdate
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.rooms import get_facility_room
+from koridor.realtime.schemas import QueryTopic
 from koridor.staff.invite_service import insert_staff
 from koridor.staff.schemas import StaffInvite
 
@@ -33,3 +42,23 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
         )
         admin = await insert_staff(session, facility_id=facility.id, invite=invite)
         return await start_auth_session(session, staff=admin)
+
+
+async def update_facility(
+    session: Session, *, actor: Actor, values: FacilityUpdate
+) -> FacilityRead:
+    actor.require_admin()
+    facility = await get_facility(session, actor=actor)
+    changes = {field: value for field, value in values if getattr(facility, field) != value}
+    for field, value in changes.items():
+        setattr(facility, field, value)
+    if changes:
+        record_audit_event(
+            session,
+            actor=actor,
+            action=AuditAction.FACILITY_UPDATED,
+            details={"changedFields": [to_camel(field) for field in changes]},
+        )
+        # The time zone, the currency and the working-time rules affect every domain.
+        invalidate_queries(session, *QueryTopic, rooms=[get_facility_room(facility.id)])
+    return FacilityRead.model_validate(facility)

@@ -8,6 +8,8 @@ from koridor.facilities.schemas import (
     DepartmentRead,
     DepartmentWrite,
     FacilityCreate,
+    FacilityRead,
+    FacilityUpdate,
     OrganizationRead,
     TeamCreate,
     TeamRead,
@@ -21,6 +23,13 @@ router = APIRouter(tags=["facilities"])
 @router.post("/facilities", status_code=201)
 async def create_facility(context: ContextDep, body: FacilityCreate) -> SessionTokens:
     return await facility_service.create_facility(context, values=body)
+
+
+@router.put("/facility")
+async def update_facility(
+    session: SessionDep, actor: ActorDep, body: FacilityUpdate
+) -> FacilityRead:
+    return await facility_service.update_facility(session, actor=actor, values=body)
 
 
 @router.get("/organization")

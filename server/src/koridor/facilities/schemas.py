@@ -1,9 +1,14 @@
+from typing import Annotated
 from uuid import UUID
+from zoneinfo import available_timezones
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from koridor.core.schemas import ApiModel, Language, Name, Token
 from koridor.facilities.models import LeaveCounting
+from koridor.staff.schemas import WeeklyHours
+
+TIME_ZONE_NAMES = available_timezones()
 
 
 class FacilityCreate(ApiModel):
@@ -22,6 +27,24 @@ class FacilityRead(ApiModel):
     leave_counting: LeaveCounting
     min_rest_hours: int
     weekly_hours: int
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name, such as Europe/Istanbul")
+    return name
+
+
+class FacilityUpdate(ApiModel):
+    name: Name
+    # PostgreSQL reads a name without an area, such as CET, as a fixed offset.
+    time_zone: Annotated[
+        str, Field(max_length=64, pattern=r"^(UTC|\w+/.+)$"), AfterValidator(validate_time_zone)
+    ]
+    currency: str = Field(pattern=r"^[A-Z]{3}$", max_length=3)
+    leave_counting: LeaveCounting
+    min_rest_hours: int = Field(ge=0, le=48)
+    weekly_hours: WeeklyHours
 
 
 class DepartmentWrite(ApiModel):

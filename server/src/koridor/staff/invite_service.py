@@ -1,16 +1,19 @@
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
-
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
+from koridor.auth.access import begin_actor_transaction
+from koridor.auth.tokens import AccessClaims
 from koridor.core.actor import Actor
+from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
+from koridor.core.mailer import Mail
+from koridor.core.records import get_record
 from koridor.facilities.events import publish_directory_change
 from koridor.facilities.queries import get_facility
-from koridor.staff.errors import StaffErrorCode
+from koridor.staff.errors import StaffErrorCode, convert_email_taken_error
 from koridor.staff.mail import create_invite_mail
 from koridor.staff.models import Staff, StaffContact, StaffRole
 from koridor.staff.schemas import StaffInvite, StaffRead
@@ -26,11 +29,36 @@ async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -
         subject_staff_id=staff.id,
         details={"addedRoles": staff.roles},
     )
-    facility = await get_facility(session, actor=actor)
-    mail = create_invite_mail(invite.email, staff=staff, facility_name=facility.name)
+    mail = await load_invite_mail(session, actor=actor, staff=staff)
     session.start_after_commit(partial(session.context.mailer.send_mail, mail))
     publish_directory_change(session, facility_id=actor.facility_id)
     return StaffRead.model_validate(staff)
+
+
+async def resend_invite(context: AppContext, *, claims: AccessClaims, staff_id: UUID) -> None:
+    """Send the mail before responding, so that the admin learns of a delivery failure."""
+    async with begin_actor_transaction(context, claims) as (session, actor):
+        actor.require_admin()
+        staff = await get_record(session, Staff, staff_id)
+        if not staff.is_active:
+            raise ConflictError(StaffErrorCode.STAFF_INACTIVE, f"staff {staff_id} is deactivated")
+        if staff.joined_at is not None:
+            raise ConflictError(
+                StaffErrorCode.STAFF_ALREADY_JOINED, f"staff {staff_id} has already signed in"
+            )
+        mail = await load_invite_mail(session, actor=actor, staff=staff)
+    await context.mailer.send_mail(mail)
+
+
+async def load_invite_mail(session: Session, *, actor: Actor, staff: Staff) -> Mail:
+    facility = await get_facility(session, actor=actor)
+    contact = await session.get_one(StaffContact, staff.id)
+    return create_invite_mail(
+        contact.email,
+        full_name=staff.full_name,
+        language=staff.language,
+        facility_name=facility.name,
+    )
 
 
 async def insert_staff(session: Session, *, facility_id: UUID, invite: StaffInvite) -> Staff:
@@ -44,12 +72,8 @@ async def insert_staff(session: Session, *, facility_id: UUID, invite: StaffInvi
     session.add(staff)
     await session.flush()
     session.add(StaffContact(staff_id=staff.id, facility_id=facility_id, email=invite.email))
-    try:
+    with convert_email_taken_error():
         await session.flush()
-    except IntegrityError as error:
-        raise ConflictError(
-            StaffErrorCode.EMAIL_TAKEN, "email belongs to another staff record", field="email"
-        ) from error
     session.add_all(
         StaffRole(staff_id=staff.id, facility_id=facility_id, role=role) for role in invite.roles
     )

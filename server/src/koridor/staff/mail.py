@@ -1,6 +1,5 @@
 from koridor.core.mailer import Mail
 from koridor.core.schemas import Language
-from koridor.staff.models import Staff
 
 SUBJECTS = {
     Language.TURKISH: "{facility} sizi Koridor’a davet etti",
@@ -20,10 +19,12 @@ BODIES = {
 }
 
 
-def create_invite_mail(recipient: str, *, staff: Staff, facility_name: str) -> Mail:
-    values = {"name": staff.full_name, "facility": facility_name, "email": recipient}
+def create_invite_mail(
+    recipient: str, *, full_name: str, language: Language, facility_name: str
+) -> Mail:
+    values = {"name": full_name, "facility": facility_name, "email": recipient}
     return Mail(
         recipient,
-        SUBJECTS[staff.language].format_map(values),
-        BODIES[staff.language].format_map(values),
+        SUBJECTS[language].format_map(values),
+        BODIES[language].format_map(values),
     )

@@ -34,6 +34,7 @@ class Staff(FacilityRecord):
     department_id: Mapped[UUID | None]
     full_name: Mapped[str]
     title: Mapped[str] = mapped_column(default="")
+    photo_file_id: Mapped[UUID | None]
     language: Mapped[Language] = mapped_column(default=Language.TURKISH)
     is_active: Mapped[bool] = mapped_column(default=True)
     # After a deletion request: full_name is empty and the app shows a neutral label.

@@ -7,14 +7,27 @@ from koridor.core.actor import Role
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.pagination import Page, PageQuery, fetch_page
+from koridor.core.records import get_record
+from koridor.leave.models import StaffEntitlement
 from koridor.staff.errors import StaffErrorCode
-from koridor.staff.models import Staff, StaffRole
-from koridor.staff.schemas import StaffRead
+from koridor.staff.models import Staff, StaffContact, StaffRole
+from koridor.staff.schemas import StaffProfile, StaffRead
 
 
 async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
     rows, cursor = await fetch_page(session, select(Staff), query=query, sort_columns=[Staff.id])
     return Page[StaffRead](items=rows, next_cursor=cursor)
+
+
+async def get_staff_profile(session: Session, *, staff_id: UUID) -> StaffProfile:
+    """Row security hides the contact and entitlement rows from a colleague."""
+    return StaffProfile.model_validate(
+        {
+            "staff": await get_record(session, Staff, staff_id),
+            "contact": await session.get(StaffContact, staff_id),
+            "entitlement": await session.get(StaffEntitlement, staff_id),
+        }
+    )
 
 
 async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Role) -> set[UUID]:

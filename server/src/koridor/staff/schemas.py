@@ -2,18 +2,29 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
+from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.actor import Role
 from koridor.core.schemas import ApiModel, Email, Language, Name, Text
+from koridor.staff.phone import normalize_phone
+
+MAX_ANNUAL_LEAVE_DAYS = 365
+MAX_WEEKLY_HOURS = 168
+
+Title = Annotated[Text, Field(max_length=120)]
+Phone = Annotated[Text, Field(max_length=32), AfterValidator(normalize_phone)]
+Roles = Annotated[set[Role], Field(min_length=1, max_length=len(Role))]
+AnnualLeaveDays = Annotated[int, Field(ge=0, le=MAX_ANNUAL_LEAVE_DAYS)]
+WeeklyHours = Annotated[int, Field(ge=1, le=MAX_WEEKLY_HOURS)]
 
 
 class StaffInvite(ApiModel):
     email: Email
     full_name: Name
-    title: Annotated[Text, Field(max_length=120)] = ""
+    title: Title = ""
     department_id: UUID | None = None
-    roles: set[Role] = Field(min_length=1, max_length=len(Role))
+    roles: Roles
     language: Language
 
 
@@ -22,7 +33,49 @@ class StaffRead(ApiModel):
     department_id: UUID | None
     full_name: str
     title: str
+    photo_file_id: UUID | None
     roles: list[Role]
     is_active: bool
     is_anonymized: bool
     joined_at: datetime | None
+
+
+class StaffProfileContact(ApiModel):
+    email: str
+    phone: str | None
+
+
+class StaffProfileEntitlement(ApiModel):
+    annual_leave_days: int
+    weekly_hours: int | None = Field(description="Null means the facility's weekly hours.")
+
+
+class StaffProfile(ApiModel):
+    """`contact` and `entitlement` are null except for the person, their managers and admins."""
+
+    staff: StaffRead
+    contact: StaffProfileContact | None
+    entitlement: StaffProfileEntitlement | None
+
+
+class StaffUpdate(ApiModel):
+    """An absent field keeps its value."""
+
+    full_name: Name | SkipJsonSchema[None] = None
+    title: Title | SkipJsonSchema[None] = None
+    department_id: UUID | None = None
+    email: Email | SkipJsonSchema[None] = None
+    phone: Phone | None = None
+    annual_leave_days: AnnualLeaveDays | SkipJsonSchema[None] = None
+    weekly_hours: WeeklyHours | None = None
+
+
+class StaffPhotoUpdate(ApiModel):
+    file_id: UUID | None
+
+
+class StaffRolesUpdate(ApiModel):
+    roles: Roles
+    managed_department_ids: set[UUID] = Field(
+        max_length=500, description="Ignored unless `roles` includes manager."
+    )

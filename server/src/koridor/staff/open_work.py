@@ -1,0 +1,86 @@
+"""The work to reassign when a person is deactivated."""
+
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import Select, select, union
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.records import get_record
+from koridor.core.schemas import ApiModel
+from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
+from koridor.shifts.models import PublishedAssignment, ShiftAssignment, ShiftWeek
+from koridor.staff.models import Staff
+from koridor.tasks.models import Task
+from koridor.tasks.queries import PRIORITY_ORDER
+from koridor.tasks.schemas import TaskRead
+
+MAX_ITEM_COUNT = 200
+
+
+class StaffOpenTicket(ApiModel):
+    id: UUID
+    number: int
+    department_id: UUID
+    asset: str
+    urgency: TicketUrgency
+    status: TicketStatus
+
+
+class StaffFutureShift(ApiModel):
+    shift_id: UUID
+    department_id: UUID
+    week_start: date
+    start_at: datetime
+    end_at: datetime
+
+
+class StaffOpenWork(ApiModel):
+    """Each list holds its 200 most urgent or earliest items."""
+
+    tasks: list[TaskRead]
+    tickets: list[StaffOpenTicket]
+    shifts: list[StaffFutureShift]
+
+
+async def get_open_work(session: Session, *, actor: Actor, staff_id: UUID) -> StaffOpenWork:
+    actor.require_admin()
+    await get_record(session, Staff, staff_id)
+    tasks = await session.scalars(
+        select(Task)
+        .where(Task.assignee_id == staff_id, ~Task.is_closed)
+        .order_by(*PRIORITY_ORDER)
+        .limit(MAX_ITEM_COUNT)
+    )
+    tickets = await session.scalars(
+        select(Ticket)
+        .where(Ticket.technician_id == staff_id, Ticket.is_open)
+        .order_by(Ticket.urgency_rank, Ticket.reported_at)
+        .limit(MAX_ITEM_COUNT)
+    )
+    # A removal from the working copy takes effect only when its week is published again.
+    shifts = await session.execute(
+        union(
+            select_future_shifts(ShiftAssignment, staff_id),
+            select_future_shifts(PublishedAssignment, staff_id),
+        )
+        .order_by("start_at")
+        .limit(MAX_ITEM_COUNT)
+    )
+    return StaffOpenWork.model_validate(
+        {"tasks": tasks.all(), "tickets": tickets.all(), "shifts": shifts.all()}
+    )
+
+
+def select_future_shifts(
+    model: type[ShiftAssignment | PublishedAssignment], staff_id: UUID
+) -> Select[UUID, UUID, date, datetime, datetime]:
+    return (
+        select(
+            model.shift_id, model.department_id, ShiftWeek.week_start, model.start_at, model.end_at
+        )
+        .join(ShiftWeek, ShiftWeek.id == model.week_id)
+        .where(model.staff_id == staff_id, model.end_at > get_current_time())
+    )

@@ -1,0 +1,105 @@
+from collections.abc import Mapping
+from functools import partial
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.records import get_record
+from koridor.facilities.events import publish_directory_change
+from koridor.files.models import FileOwnerKind
+from koridor.files.service import attach_file, detach_file
+from koridor.leave.models import StaffEntitlement
+from koridor.staff.errors import convert_email_taken_error
+from koridor.staff.events import publish_profile_change
+from koridor.staff.invite_service import load_invite_mail
+from koridor.staff.locks import lock_staff
+from koridor.staff.models import Staff, StaffContact
+from koridor.staff.queries import get_staff_profile
+from koridor.staff.schemas import StaffProfile, StaffRead, StaffUpdate
+
+NULLABLE_FIELDS = ("department_id", "phone", "weekly_hours")
+
+
+async def update_staff(
+    session: Session, *, actor: Actor, staff_id: UUID, values: StaffUpdate
+) -> StaffProfile:
+    """An admin edits every field; anyone else, only their own phone number."""
+    if values.model_fields_set - {"phone"}:
+        actor.require_admin()
+    staff = await lock_profile(session, actor, staff_id)
+    previous_department_id = staff.department_id
+    requested_values = {
+        field: value
+        for field, value in values.model_dump(by_alias=False, exclude_unset=True).items()
+        if value is not None or field in NULLABLE_FIELDS
+    }
+    changed_fields = await write_profile_fields(session, staff, requested_values)
+    if changed_fields:
+        record_audit_event(
+            session,
+            actor=actor,
+            action=AuditAction.STAFF_UPDATED,
+            subject_staff_id=staff_id,
+            details={"changedFields": sorted(map(to_camel, changed_fields))},
+        )
+        publish_profile_change(
+            session,
+            staff=staff,
+            changed_fields=changed_fields,
+            previous_department_id=previous_department_id,
+        )
+    if "email" in changed_fields and staff.is_active:
+        mail = await load_invite_mail(session, actor=actor, staff=staff)
+        session.start_after_commit(partial(session.context.mailer.send_mail, mail))
+    return await get_staff_profile(session, staff_id=staff_id)
+
+
+async def write_profile_fields(
+    session: Session, staff: Staff, values: Mapping[str, object]
+) -> set[str]:
+    """Write each value to the table that has its column. Return the fields that changed."""
+    contact = await session.get_one(StaffContact, staff.id)
+    entitlement = await session.get_one(StaffEntitlement, staff.id)
+    changed_fields = set()
+    for record in (staff, contact, entitlement):
+        for field, value in values.items():
+            if hasattr(record, field) and getattr(record, field) != value:
+                setattr(record, field, value)
+                changed_fields.add(field)
+    with convert_email_taken_error():
+        await session.flush()
+    return changed_fields
+
+
+async def update_photo(
+    session: Session, *, actor: Actor, staff_id: UUID, file_id: UUID | None
+) -> StaffRead:
+    staff = await lock_profile(session, actor, staff_id)
+    previous_file_id = staff.photo_file_id
+    if file_id == previous_file_id:
+        return StaffRead.model_validate(staff)
+    if file_id is not None:
+        await attach_file(
+            session,
+            actor=actor,
+            file_id=file_id,
+            owner_kind=FileOwnerKind.STAFF,
+            owner_id=staff_id,
+            require_image=True,
+        )
+    staff.photo_file_id = file_id
+    await session.flush()
+    if previous_file_id is not None:
+        await detach_file(session, file_id=previous_file_id)
+    publish_directory_change(session, facility_id=actor.facility_id)
+    return StaffRead.model_validate(staff)
+
+
+async def lock_profile(session: Session, actor: Actor, staff_id: UUID) -> Staff:
+    if staff_id == actor.id and not actor.is_admin:
+        return await get_record(session, Staff, staff_id, for_update=True)
+    return await lock_staff(session, actor=actor, staff_id=staff_id)

@@ -1,0 +1,72 @@
+import pytest
+
+from tests.support.staff import list_audit_details
+
+DEFAULT_SETTINGS = {
+    "name": "Test Hospital",
+    "timeZone": "Europe/Istanbul",
+    "currency": "TRY",
+    "leaveCounting": "calendar_days",
+    "minRestHours": 11,
+    "weeklyHours": 45,
+}
+
+
+async def update_settings(user, **changes):
+    return await user.put("/facility", json=DEFAULT_SETTINGS | changes)
+
+
+async def test_everyone_reads_the_updated_settings(hospital, admin, nurse):
+    settings = {
+        "name": "Şehir Kliniği",
+        "timeZone": "Europe/Berlin",
+        "currency": "EUR",
+        "leaveCounting": "working_days",
+        "minRestHours": 12,
+        "weeklyHours": 40,
+    }
+
+    await update_settings(admin, **settings)
+
+    assert (await nurse.get_json("/organization"))["facility"] == {"id": hospital.id, **settings}
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("name", " "),
+        ("timeZone", "Europe/Ankara"),
+        ("timeZone", "CET"),
+        ("currency", "TL"),
+        ("minRestHours", 49),
+        ("weeklyHours", 0),
+    ],
+)
+async def test_invalid_setting_names_its_field(admin, field, value):
+    response = await update_settings(admin, **{field: value})
+
+    assert (response.status_code, response.json()["params"]) == (422, {"field": field})
+
+
+async def test_manager_cannot_update_the_settings(manager):
+    assert (await update_settings(manager, weeklyHours=40)).status_code == 403
+
+
+async def test_manager_updates_no_facility_row_by_sql(manager):
+    assert await manager.execute_sql("UPDATE facilities SET weekly_hours = 40") == 0
+
+
+async def test_settings_change_is_audited(admin):
+    await update_settings(admin, weeklyHours=40)
+
+    assert await list_audit_details(admin, "facility_updated") == [
+        {"changedFields": ["weeklyHours"]}
+    ]
+
+
+async def test_settings_change_invalidates_the_directory(admin, nurse, connect_socket):
+    socket = await connect_socket(nurse)
+
+    await update_settings(admin, currency="EUR")
+
+    assert "directory" in (await socket.wait_for_event("query:invalidate"))["topics"]
