@@ -1,0 +1,47 @@
+from typing import Any
+
+from fastapi import APIRouter, Response
+
+from koridor.core.schemas import Language
+from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
+from koridor.staff_import import service
+from koridor.staff_import.schemas import (
+    StaffImportConfirmation,
+    StaffImportOptions,
+    StaffImportPreview,
+    StaffImportResult,
+)
+from koridor.staff_import.template import TEMPLATE_TEXTS, create_template
+
+router = APIRouter(prefix="/staff-import", tags=["staff-import"])
+
+XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+XLSX_RESPONSE: dict[str, Any] = {
+    "content": {XLSX_MIME_TYPE: {"schema": {"type": "string", "format": "binary"}}}
+}
+
+
+@router.get("/template", response_class=Response, responses={200: XLSX_RESPONSE})
+async def download_staff_import_template(
+    session: SessionDep, actor: ActorDep, language: Language
+) -> Response:
+    file_name = TEMPLATE_TEXTS[language].file_name
+    return Response(
+        await create_template(session, actor=actor, language=language),
+        media_type=XLSX_MIME_TYPE,
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
+    )
+
+
+@router.post("/preview")
+async def preview_staff_import(
+    context: ContextDep, claims: ClaimsDep, body: StaffImportOptions
+) -> StaffImportPreview:
+    return await service.preview_import(context, claims=claims, options=body)
+
+
+@router.post("/confirm")
+async def confirm_staff_import(
+    context: ContextDep, claims: ClaimsDep, body: StaffImportConfirmation
+) -> StaffImportResult:
+    return await service.confirm_import(context, claims=claims, confirmation=body)

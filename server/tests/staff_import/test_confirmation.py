@@ -1,0 +1,226 @@
+import asyncio
+
+from sqlalchemy import event
+
+from koridor.core.errors import CoreErrorCode, UnavailableError
+from tests.support.staff import (
+    get_manager_ids_by_department,
+    list_audit_details,
+    list_mail_subjects,
+)
+from tests.support.staff_import import import_rows, upload_and_preview
+
+HEADER = ["Name", "Email", "Title", "Department", "Phone", "Role", "Annual leave", "Weekly hours"]
+INVITE_SUBJECT = "Test Hospital sizi Koridor’a davet etti"
+
+
+def build_rows(*emails, department="Radiology", role="Technician"):
+    cells = ["Tekniker", department, "5005550100", role, 20, 40]
+    return [HEADER, *(["İsmail Işık", email, *cells] for email in emails)]
+
+
+async def get_profile_by_email(admin, email):
+    rows = await admin.execute_sql(
+        "SELECT staff_id FROM staff_contacts WHERE email = :email", email=email
+    )
+    return await admin.get_json(f"/staff/{rows[0].staff_id}")
+
+
+async def count_import_statements(context, admin, rows):
+    statements = []
+    engine = context.database.restricted_engine.sync_engine
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    try:
+        await import_rows(admin, rows)
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+async def test_new_person_receives_every_column(hospital, admin, emails):
+    await import_rows(admin, build_rows(emails[0]))
+
+    profile = await get_profile_by_email(admin, emails[0])
+
+    assert profile == {
+        "staff": {
+            "id": profile["staff"]["id"],
+            "fullName": "İsmail Işık",
+            "title": "Tekniker",
+            "departmentId": hospital.other_department_id,
+            "roles": ["technician"],
+            "photoFileId": None,
+            "isActive": True,
+            "isAnonymized": False,
+            "joinedAt": None,
+        },
+        "contact": {"email": emails[0], "phone": "+905005550100"},
+        "entitlement": {"annualLeaveDays": 20, "weeklyHours": 40},
+    }
+
+
+async def test_name_and_address_alone_give_the_defaults(admin, emails):
+    await import_rows(admin, [HEADER, ["Ali Can", emails[0]]])
+
+    profile = await get_profile_by_email(admin, emails[0])
+
+    assert profile["staff"]["roles"] == ["staff"]
+    assert profile["entitlement"] == {"annualLeaveDays": 14, "weeklyHours": None}
+
+
+async def test_existing_person_is_updated_by_address(admin, nurse):
+    await import_rows(admin, build_rows(nurse.email))
+
+    profile = await nurse.get_json(f"/staff/{nurse.id}")
+
+    assert profile["staff"]["fullName"] == "İsmail Işık"
+    assert profile["contact"]["phone"] == "+905005550100"
+    assert profile["entitlement"] == {"annualLeaveDays": 20, "weeklyHours": 40}
+
+
+async def test_empty_cells_keep_the_stored_values(admin, nurse):
+    await import_rows(admin, build_rows(nurse.email))
+    expected_profile = await nurse.get_json(f"/staff/{nurse.id}")
+    expected_profile["staff"]["fullName"] = "İsmail Kaya"
+
+    await import_rows(admin, [HEADER, ["İsmail Kaya", nurse.email]])
+
+    assert await nurse.get_json(f"/staff/{nurse.id}") == expected_profile
+
+
+async def test_roles_are_added_and_never_removed(admin):
+    await import_rows(admin, build_rows(admin.email))
+
+    assert (await admin.get_json(f"/staff/{admin.id}"))["staff"]["roles"] == ["admin", "technician"]
+
+
+async def test_new_manager_manages_their_department(admin, nurse):
+    await import_rows(admin, build_rows(nurse.email, role="Manager"))
+
+    assert (await get_manager_ids_by_department(admin))["Radiology"] == [nurse.id]
+
+
+async def test_moved_person_leaves_the_previous_teams(hospital, admin, nurse):
+    await hospital.create_team(nurse)
+
+    await import_rows(admin, build_rows(nurse.email))
+
+    assert (await admin.get_json("/organization"))["teams"][0]["memberIds"] == []
+
+
+async def test_moved_person_is_disconnected(admin, nurse, connect_socket):
+    socket = await connect_socket(nurse)
+
+    await import_rows(admin, build_rows(nurse.email))
+
+    assert await socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_unknown_department_is_created_once_on_request(admin, emails):
+    rows = build_rows(*emails[:2], department="Eczane")
+
+    result = await import_rows(admin, rows, create_departments=True)
+
+    assert (result["createdCount"], result["createdDepartmentCount"]) == (2, 1)
+    assert "Eczane" in await get_manager_ids_by_department(admin)
+
+
+async def test_refused_row_creates_no_department(admin, emails):
+    rows = build_rows(emails[0]) + build_rows("invalid", department="Eczane")[1:]
+
+    await import_rows(admin, rows, create_departments=True)
+
+    assert set(await get_manager_ids_by_department(admin)) == {"Intensive Care", "Radiology"}
+
+
+async def test_only_new_people_are_invited(context, admin, nurse, emails):
+    await import_rows(admin, build_rows(nurse.email, emails[0]))
+
+    assert await list_mail_subjects(context, emails[0]) == [INVITE_SUBJECT]
+    assert await list_mail_subjects(context, nurse.email) == []
+
+
+async def test_failed_invite_does_not_stop_later_invites(context, admin, emails, monkeypatch):
+    send_mail = context.mailer.send_mail
+
+    async def fail_for_first_address(mail):
+        if mail.recipient == emails[0]:
+            raise UnavailableError(CoreErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed")
+        await send_mail(mail)
+
+    monkeypatch.setattr(context.mailer, "send_mail", fail_for_first_address)
+
+    await import_rows(admin, build_rows(*emails[:2]))
+
+    assert await list_mail_subjects(context, emails[1]) == [INVITE_SUBJECT]
+
+
+async def test_second_import_of_a_file_changes_nothing(admin, nurse, emails):
+    rows = build_rows(nurse.email, emails[0], department="Eczane")
+    await import_rows(admin, rows, create_departments=True)
+
+    assert await import_rows(admin, rows, create_departments=True) == {
+        "createdCount": 0,
+        "updatedCount": 0,
+        "refusedCount": 0,
+        "unchangedCount": 2,
+        "createdDepartmentCount": 0,
+    }
+
+
+async def test_second_import_of_a_file_invites_nobody(context, admin, emails):
+    await import_rows(admin, build_rows(emails[0]))
+    await import_rows(admin, build_rows(emails[0]))
+
+    assert await list_mail_subjects(context, emails[0]) == [INVITE_SUBJECT]
+
+
+async def test_one_of_two_simultaneous_confirmations_applies(admin, emails):
+    _, confirmation = await upload_and_preview(admin, build_rows(emails[0]))
+
+    responses = await asyncio.gather(
+        *(admin.post("/staff-import/confirm", json=confirmation) for _ in range(2))
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_edit_after_the_preview_refuses_the_confirmation(admin, nurse):
+    _, confirmation = await upload_and_preview(admin, build_rows(nurse.email))
+    await admin.patch(f"/staff/{nurse.id}", json={"title": "Sorumlu hemşire"})
+
+    response = await admin.post("/staff-import/confirm", json=confirmation)
+
+    assert (response.status_code, response.json()["code"]) == (409, "import_preview_outdated")
+
+
+async def test_import_is_audited_with_its_counts(admin, nurse, emails):
+    await import_rows(admin, build_rows(nurse.email, "invalid", *emails[:2]))
+
+    assert await list_audit_details(admin, "staff_imported") == [
+        {
+            "createdCount": 2,
+            "updatedCount": 1,
+            "refusedCount": 1,
+            "unchangedCount": 0,
+            "createdDepartmentCount": 0,
+        }
+    ]
+
+
+async def test_role_added_to_an_existing_person_is_audited(admin, nurse):
+    await import_rows(admin, build_rows(nurse.email))
+
+    assert await list_audit_details(admin, "roles_changed") == [
+        {"addedRoles": ["technician"], "removedRoles": []}
+    ]
+
+
+async def test_statement_count_is_independent_of_the_row_count(context, admin, emails):
+    expected_count = await count_import_statements(context, admin, build_rows(emails[0]))
+
+    assert await count_import_statements(context, admin, build_rows(*emails[1:])) == expected_count
