@@ -1,3 +1,4 @@
+from koridor.approvals.router import router
 from koridor.http.domain import Domain
 
-APPROVALS_DOMAIN = Domain()
+APPROVALS_DOMAIN = Domain(routers=[router])

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import Select, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.pagination import Page, fetch_page
 from koridor.facilities.queries import get_facility
-from koridor.leave.access import require_self_or_manager
+from koridor.leave.access import build_supervised_condition, require_self_or_manager
 from koridor.leave.balances import calculate_balances
 from koridor.leave.calendar import get_leave_calendar, list_leave_years
 from koridor.leave.filters import build_staff_conditions
@@ -23,6 +23,7 @@ from koridor.leave.schemas import (
     StaffPeriodQuery,
 )
 from koridor.leave.serializers import serialize_absence, serialize_leave_request
+from koridor.staff.models import Staff
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_OFFLINE_REQUEST_COUNT = 500
@@ -80,6 +81,21 @@ async def list_leave_requests(
     )
     items = [serialize_leave_request(session, request) for request in requests]
     return Page[LeaveRequestRead](items=items, next_cursor=cursor)
+
+
+def select_undecided_leave_requests(actor: Actor) -> Select[LeaveRequest]:
+    """Select the pending requests of active staff that `actor` may decide, earliest first."""
+    return (
+        select(LeaveRequest)
+        .join(Staff, Staff.id == LeaveRequest.staff_id)
+        .where(
+            LeaveRequest.facility_id == actor.facility_id,
+            LeaveRequest.status == LeaveStatus.PENDING,
+            Staff.is_active,
+            build_supervised_condition(LeaveRequest.staff_id),
+        )
+        .order_by(LeaveRequest.start_date, LeaveRequest.id)
+    )
 
 
 async def list_absences(

@@ -1,0 +1,100 @@
+"""Merges what each domain reports as waiting for the actor's decision."""
+
+from datetime import datetime, time
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Select, func, select
+
+from koridor.approvals.schemas import (
+    ApprovalCounts,
+    ApprovalList,
+    PendingApproval,
+    PendingCoverApproval,
+    PendingLeaveApproval,
+    PendingPrivacyApproval,
+    PendingShiftWeekApproval,
+)
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.cover.queries import select_undecided_cover_requests
+from koridor.facilities.queries import get_facility
+from koridor.leave.queries import select_undecided_leave_requests
+from koridor.leave.serializers import serialize_leave_request
+from koridor.privacy.queries import list_open_privacy_requests
+from koridor.shifts.approval_queries import list_approvable_weeks
+
+# The list needs no cursor: deciding a request admits the next one.
+MAX_REQUESTS_PER_KIND = 200
+
+
+async def get_approval_counts(session: Session, *, actor: Actor) -> ApprovalCounts:
+    if not actor.is_admin and not actor.managed_department_ids:
+        return ApprovalCounts()
+    return ApprovalCounts(
+        leave_requests=await count_rows(session, select_undecided_leave_requests(actor)),
+        shift_weeks=len(await list_approvable_weeks(session, actor=actor)),
+        cover_requests=await count_rows(session, select_undecided_cover_requests(actor)),
+        privacy_requests=len(await list_open_privacy_requests(session, actor=actor)),
+    )
+
+
+async def list_approvals(session: Session, *, actor: Actor) -> ApprovalList:
+    time_zone = ZoneInfo((await get_facility(session, actor=actor)).time_zone)
+    items: list[PendingApproval] = [
+        *await list_leave_approvals(session, actor, time_zone),
+        *await list_shift_week_approvals(session, actor, time_zone),
+        *await list_cover_approvals(session, actor),
+        *await list_privacy_approvals(session, actor),
+    ]
+    items.sort(key=lambda item: item.due_at)
+    return ApprovalList(items=items, counts=await get_approval_counts(session, actor=actor))
+
+
+async def list_leave_approvals(
+    session: Session, actor: Actor, time_zone: ZoneInfo
+) -> list[PendingLeaveApproval]:
+    statement = select_undecided_leave_requests(actor).limit(MAX_REQUESTS_PER_KIND)
+    return [
+        PendingLeaveApproval(
+            id=request.id,
+            due_at=datetime.combine(request.start_date, time.min, time_zone),
+            leave_request=serialize_leave_request(session, request),
+        )
+        for request in await session.scalars(statement)
+    ]
+
+
+async def list_shift_week_approvals(
+    session: Session, actor: Actor, time_zone: ZoneInfo
+) -> list[PendingShiftWeekApproval]:
+    return [
+        PendingShiftWeekApproval(
+            id=week.id,
+            due_at=datetime.combine(week.week_start, time.min, time_zone),
+            shift_week=week,
+        )
+        for week in await list_approvable_weeks(session, actor=actor)
+    ]
+
+
+async def list_cover_approvals(session: Session, actor: Actor) -> list[PendingCoverApproval]:
+    statement = select_undecided_cover_requests(actor).limit(MAX_REQUESTS_PER_KIND)
+    return [
+        PendingCoverApproval(id=request.id, due_at=request.start_at, cover_request=request)
+        for request in await session.scalars(statement)
+    ]
+
+
+async def list_privacy_approvals(session: Session, actor: Actor) -> list[PendingPrivacyApproval]:
+    return [
+        PendingPrivacyApproval(id=request.id, due_at=request.due_at, privacy_request=request)
+        for request in await list_open_privacy_requests(session, actor=actor)
+    ]
+
+
+async def count_rows(session: Session, statement: Select[Any]) -> int:
+    result = await session.execute(
+        select(func.count()).select_from(statement.order_by(None).subquery())
+    )
+    return result.scalar_one()
