@@ -110,6 +110,7 @@ CREATE TABLE ticket_photos (
     added_by uuid NOT NULL,
     taken_at timestamptz NOT NULL,
     UNIQUE (ticket_id, slot_index),
+    FOREIGN KEY (file_id, facility_id) REFERENCES files (id, facility_id),
     FOREIGN KEY (ticket_id, facility_id) REFERENCES tickets (id, facility_id),
     FOREIGN KEY (facility_id, added_by) REFERENCES staff (facility_id, id)
 );
@@ -262,9 +263,13 @@ CREATE POLICY reader_select ON ticket_photos FOR SELECT
     USING ((SELECT true FROM tickets WHERE tickets.id = ticket_id));
 CREATE POLICY participant_insert ON ticket_photos FOR INSERT WITH CHECK (
     added_by = (SELECT get_current_staff_id()) AND can_edit_ticket_photo(ticket_id, added_by)
+    AND (SELECT owner_id = ticket_id FROM files WHERE files.id = file_id)
 );
 CREATE POLICY participant_delete ON ticket_photos FOR DELETE
     USING (can_edit_ticket_photo(ticket_id, added_by));
+
+CREATE POLICY ticket_reader_select ON files FOR SELECT
+    USING (owner_kind = 'ticket' AND (SELECT true FROM tickets WHERE tickets.id = owner_id));
 
 ALTER TABLE ticket_events ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON ticket_events TO koridor_app;

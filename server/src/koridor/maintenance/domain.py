@@ -1,3 +1,42 @@
-from koridor.http.domain import Domain
+from datetime import timedelta
 
-MAINTENANCE_DOMAIN = Domain()
+from koridor.http.domain import Domain, ScheduledJob
+from koridor.maintenance import (
+    cost_service,
+    item_schemas,
+    photo_service,
+    plan_router,
+    router,
+    ticket_service,
+)
+from koridor.maintenance.errors import MaintenanceErrorCode
+from koridor.maintenance.jobs import process_due_plans
+from koridor.maintenance.queries import load_ticket_change
+from koridor.maintenance.schemas import TicketChange
+from koridor.sync.handlers import OutboxHandler
+
+TICKET_OUTBOX_HANDLER = OutboxHandler(
+    operations={
+        item_schemas.TicketCreateItem: ticket_service.create_ticket,
+        item_schemas.TicketUpdateItem: ticket_service.update_ticket,
+        item_schemas.TicketAssignItem: ticket_service.assign_ticket,
+        item_schemas.TicketClaimItem: ticket_service.claim_ticket,
+        item_schemas.TicketStatusItem: ticket_service.set_ticket_status,
+        item_schemas.TicketLabourCostItem: cost_service.set_labour_cost,
+        item_schemas.TicketMaterialAddItem: cost_service.add_material,
+        item_schemas.TicketMaterialUpdateItem: cost_service.update_material,
+        item_schemas.TicketMaterialRemoveItem: cost_service.remove_material,
+        item_schemas.TicketPhotoAddItem: photo_service.add_photo,
+        item_schemas.TicketPhotoRemoveItem: photo_service.remove_photo,
+    },
+    record_type=TicketChange,
+    load_record=load_ticket_change,
+)
+
+MAINTENANCE_DOMAIN = Domain(
+    routers=[router.router, plan_router.router],
+    error_codes=list(MaintenanceErrorCode),
+    outbox_handlers=[TICKET_OUTBOX_HANDLER],
+    server_event_payloads=[TicketChange],
+    jobs=[ScheduledJob(run=process_due_plans, interval=timedelta(minutes=5))],
+)

@@ -1,0 +1,36 @@
+"""The checks that precede every edit of an existing ticket."""
+
+from uuid import UUID
+
+from koridor.core.actor import Actor, Role
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError, require_permission
+from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.maintenance.errors import MaintenanceErrorCode
+from koridor.maintenance.models import Ticket, TicketStatus
+
+
+async def lock_unclosed_ticket(session: Session, ticket_id: UUID) -> Ticket:
+    # FOR UPDATE would hide a ticket that was just claimed or closed, turning a 409 into a 403.
+    await acquire_advisory_lock(session, f"ticket:{ticket_id}")
+    ticket = await get_record(session, Ticket, ticket_id)
+    if ticket.status == TicketStatus.CLOSED:
+        raise ConflictError(MaintenanceErrorCode.TICKET_CLOSED, f"ticket {ticket.id} is closed")
+    return ticket
+
+
+async def lock_editable_ticket(session: Session, actor: Actor, ticket_id: UUID) -> Ticket:
+    ticket = await lock_unclosed_ticket(session, ticket_id)
+    require_ticket_editor(actor, ticket)
+    return ticket
+
+
+def is_ticket_technician(actor: Actor, ticket: Ticket) -> bool:
+    return ticket.technician_id == actor.id and Role.TECHNICIAN in actor.roles
+
+
+def require_ticket_editor(actor: Actor, ticket: Ticket) -> None:
+    require_permission(
+        is_ticket_technician(actor, ticket) or actor.is_manager_of(ticket.department_id),
+        f"staff {actor.id} is neither the technician nor a manager of ticket {ticket.id}",
+    )

@@ -1,0 +1,183 @@
+"""Ticket reads. Row security limits every statement to the tickets that the actor may see."""
+
+from datetime import datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from koridor.core.actor import Actor, Role
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
+from koridor.core.records import get_record
+from koridor.facilities.queries import get_facility, list_offline_department_ids
+from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
+from koridor.maintenance.schemas import (
+    AssetSuggestion,
+    AssetSuggestionQuery,
+    TicketChange,
+    TicketEventQuery,
+    TicketEventRead,
+    TicketQuery,
+    TicketRead,
+    TicketStatusFilter,
+    TicketSummary,
+)
+from koridor.sync.schemas import OutboxItemBase
+from koridor.tasks.queries import OFFLINE_RETENTION
+
+MAX_SUGGESTION_COUNT = 8
+HISTORY_FILTERS = (TicketStatusFilter.RESOLVED, TicketStatusFilter.CLOSED, TicketStatusFilter.ALL)
+EQUALITY_FILTER_FIELDS = {"department_id", "technician_id", "plan_id", "category"}
+URGENCY_ORDER: SortColumns = (Ticket.urgency_rank, Ticket.reported_at, Ticket.id)
+RECENCY_ORDER: SortColumns = (Ticket.cost_at, Ticket.id)
+
+
+async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) -> Page[TicketRead]:
+    """List open tickets by urgency and age, or HISTORY_FILTERS from the most recent."""
+    equality_filters = query.model_dump(
+        by_alias=False, include=EQUALITY_FILTER_FIELDS, exclude_none=True
+    )
+    statement = (
+        select(Ticket)
+        .filter_by(facility_id=actor.facility_id, **equality_filters)
+        .where(build_status_condition(query.status))
+    )
+    if query.is_mine:
+        statement = statement.where(build_participant_condition(actor))
+    if query.cost_from is not None or query.cost_to is not None:
+        facility = await get_facility(session, actor=actor)
+        statement = statement.where(build_cost_condition(query, ZoneInfo(facility.time_zone)))
+    if query.search is not None:
+        require_search_scope(query)
+        search_term = func.normalize_search_text(query.search)
+        statement = statement.where(func.strpos(Ticket.search_text, search_term) > 0)
+    is_history = query.status in HISTORY_FILTERS
+    rows, cursor = await fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_columns=RECENCY_ORDER if is_history else URGENCY_ORDER,
+        descending=is_history,
+    )
+    return Page[TicketRead](items=rows, next_cursor=cursor)
+
+
+def build_status_condition(status: TicketStatusFilter) -> ColumnElement[bool]:
+    """A condition on `status` also names `is_open`, which selects the matching partial index."""
+    if status == TicketStatusFilter.ALL:
+        return true()
+    if status == TicketStatusFilter.OPEN:
+        return Ticket.is_open.expression
+    if status in HISTORY_FILTERS:
+        return and_(~Ticket.is_open, Ticket.status == TicketStatus(status))
+    return and_(Ticket.is_open, Ticket.status == TicketStatus(status))
+
+
+def build_participant_condition(actor: Actor) -> ColumnElement[bool]:
+    return or_(Ticket.reporter_id == actor.id, Ticket.technician_id == actor.id)
+
+
+def build_cost_condition(query: TicketQuery, time_zone: ZoneInfo) -> ColumnElement[bool]:
+    """Match the tickets that contribute to the cost of the period."""
+    if query.cost_from is None or query.cost_to is None or query.cost_to < query.cost_from:
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT,
+            f"costTo ({query.cost_to}) must be a date on or after costFrom ({query.cost_from})",
+            field="costTo",
+        )
+    return and_(
+        Ticket.cost_at >= datetime.combine(query.cost_from, time.min, time_zone),
+        Ticket.cost_at < datetime.combine(query.cost_to + timedelta(days=1), time.min, time_zone),
+        Ticket.total_cost > 0,
+    )
+
+
+def require_search_scope(query: TicketQuery) -> None:
+    has_scope = query.department_id or query.technician_id or query.plan_id or query.is_mine
+    if query.status in HISTORY_FILTERS and not has_scope:
+        raise InvalidInputError(
+            CoreErrorCode.INVALID_INPUT,
+            f"search with status '{query.status}' requires departmentId, technicianId, planId"
+            " or isMine",
+            field="search",
+        )
+
+
+async def list_offline_tickets(
+    session: Session, *, actor: Actor, query: PageQuery
+) -> Page[TicketRead]:
+    """List open and recently finished tickets: for a technician, those of the whole facility."""
+    is_recently_finished = and_(
+        ~Ticket.is_open, Ticket.updated_at >= get_current_time() - OFFLINE_RETENTION
+    )
+    statement = select(Ticket).where(
+        Ticket.facility_id == actor.facility_id, or_(Ticket.is_open, is_recently_finished)
+    )
+    if Role.TECHNICIAN not in actor.roles:
+        department_ids = await list_offline_department_ids(session, actor=actor)
+        statement = statement.where(
+            or_(Ticket.department_id.in_(department_ids), Ticket.reporter_id == actor.id)
+        )
+    rows, cursor = await fetch_page(session, statement, query=query, sort_columns=URGENCY_ORDER)
+    return Page[TicketRead](items=rows, next_cursor=cursor)
+
+
+async def get_ticket(session: Session, *, ticket_id: UUID) -> TicketRead:
+    return TicketRead.model_validate(await get_record(session, Ticket, ticket_id))
+
+
+async def list_ticket_events(session: Session, *, query: TicketEventQuery) -> Page[TicketEventRead]:
+    statement = select(TicketEvent).where(TicketEvent.ticket_id.in_(query.ticket_ids))
+    rows, cursor = await fetch_page(
+        session, statement, query=query, sort_columns=[TicketEvent.at, TicketEvent.id]
+    )
+    return Page[TicketEventRead](items=rows, next_cursor=cursor)
+
+
+async def list_asset_suggestions(
+    session: Session, *, query: AssetSuggestionQuery
+) -> list[AssetSuggestion]:
+    """List the department's matching assets: an exact match first, then the most recent."""
+    search_term = func.normalize_search_text(query.search)
+    # An asset is represented by its latest open ticket, or by its latest ticket if none is open.
+    representative_ids = (
+        select(Ticket.id)
+        .ext(distinct_on(Ticket.normalized_asset))
+        .where(
+            Ticket.department_id == query.department_id,
+            func.strpos(Ticket.normalized_asset, search_term) > 0,
+        )
+        .order_by(Ticket.normalized_asset, Ticket.is_open.desc(), Ticket.reported_at.desc())
+    )
+    is_exact_match = (Ticket.normalized_asset == search_term).label("is_exact_match")
+    rows = await session.execute(
+        select(Ticket, is_exact_match)
+        .where(Ticket.id.in_(representative_ids))
+        .order_by(is_exact_match.desc(), Ticket.reported_at.desc())
+        .limit(MAX_SUGGESTION_COUNT)
+    )
+    return [
+        AssetSuggestion(
+            asset=ticket.asset,
+            category=ticket.category,
+            is_exact_match=is_exact,
+            open_ticket=TicketSummary.model_validate(ticket) if ticket.is_open else None,
+        )
+        for ticket, is_exact in rows
+    ]
+
+
+async def load_ticket_change(
+    session: Session, _actor: Actor, item: OutboxItemBase
+) -> TicketChange | None:
+    ticket = await session.get(Ticket, item.record_id)
+    if ticket is None:
+        return None
+    events = await session.scalars(
+        select(TicketEvent).filter_by(ticket_id=ticket.id, outbox_item_id=item.id)
+    )
+    return TicketChange.model_validate({"ticket": ticket, "events": list(events)})
