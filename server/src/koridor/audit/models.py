@@ -25,6 +25,7 @@ class AuditAction(StrEnum):
     REPORT_EXPORTED = auto()
     TIMESHEET_EXPORTED = auto()
     PRIVACY_REQUEST_CREATED = auto()
+    PRIVACY_REQUEST_WITHDRAWN = auto()
     PRIVACY_REQUEST_COMPLETED = auto()
     PERSONAL_DATA_EXPORTED = auto()
 

@@ -9,6 +9,7 @@ from koridor.core.models import FacilityRecord
 
 # Law 6698, article 13: the controller answers a request within thirty days.
 RESPONSE_PERIOD = timedelta(days=30)
+DOWNLOAD_PERIOD = timedelta(days=30)
 
 
 class PrivacyRequestKind(StrEnum):
@@ -35,3 +36,9 @@ class PrivacyRequest(FacilityRecord):
     @property
     def due_at(self) -> datetime:
         return self.created_at + RESPONSE_PERIOD
+
+    @property
+    def download_expires_at(self) -> datetime | None:
+        if self.kind != PrivacyRequestKind.DATA or self.completed_at is None:
+            return None
+        return self.completed_at + DOWNLOAD_PERIOD

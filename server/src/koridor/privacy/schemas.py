@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import JsonValue
+
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel
 from koridor.privacy.models import PrivacyRequestKind, PrivacyRequestStatus
@@ -15,6 +17,7 @@ class PrivacyRequestRead(ApiModel):
     due_at: datetime
     completed_at: datetime | None
     completed_by: UUID | None
+    download_expires_at: datetime | None
 
 
 class PrivacyRequestCreate(ApiModel):
@@ -24,3 +27,20 @@ class PrivacyRequestCreate(ApiModel):
 class PrivacyRequestQuery(PageQuery):
     staff_id: UUID | None = None
     status: PrivacyRequestStatus | None = None
+
+
+class PersonalDataPhoto(ApiModel):
+    mime_type: str
+    base64_content: str
+
+
+class PersonalDataFile(ApiModel):
+    controller: str
+    staff_id: UUID
+    generated_at: datetime
+    photo: PersonalDataPhoto | None
+    sections: dict[str, list[dict[str, JsonValue]]]
+    # Sections that only the person may read, when an admin downloads the file for them.
+    withheld_sections: list[str]
+    department_names: dict[UUID, str]
+    team_names: dict[UUID, str]

@@ -1,0 +1,55 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from koridor.core.pagination import Page
+from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.privacy import data_file_service, queries, service
+from koridor.privacy.schemas import PrivacyRequestCreate, PrivacyRequestQuery, PrivacyRequestRead
+
+router = APIRouter(prefix="/privacy-requests", tags=["privacy"])
+
+JSON_FILE_RESPONSE = {
+    "content": {"application/json": {"schema": {"type": "string", "format": "binary"}}}
+}
+
+
+@router.get("")
+async def list_privacy_requests(
+    session: SessionDep, query: Annotated[PrivacyRequestQuery, Query()]
+) -> Page[PrivacyRequestRead]:
+    return await queries.list_privacy_requests(session, query=query)
+
+
+@router.post("", status_code=201)
+async def create_privacy_request(
+    session: SessionDep, actor: ActorDep, body: PrivacyRequestCreate
+) -> PrivacyRequestRead:
+    return await service.create_privacy_request(session, actor=actor, kind=body.kind)
+
+
+@router.post("/{request_id}/withdraw")
+async def withdraw_privacy_request(
+    session: SessionDep, actor: ActorDep, request_id: UUID
+) -> PrivacyRequestRead:
+    return await service.withdraw_privacy_request(session, actor=actor, request_id=request_id)
+
+
+@router.post("/{request_id}/complete")
+async def complete_privacy_request(
+    session: SessionDep, actor: ActorDep, request_id: UUID
+) -> PrivacyRequestRead:
+    return await service.complete_privacy_request(session, actor=actor, request_id=request_id)
+
+
+@router.get("/{request_id}/data-file", response_class=Response, responses={200: JSON_FILE_RESPONSE})
+async def export_personal_data(session: SessionDep, actor: ActorDep, request_id: UUID) -> Response:
+    content = await data_file_service.export_personal_data(
+        session, actor=actor, request_id=request_id
+    )
+    headers = {
+        "Content-Disposition": "attachment; filename=koridor-personal-data.json",
+        "Cache-Control": "no-store",
+    }
+    return Response(content, media_type="application/json", headers=headers)

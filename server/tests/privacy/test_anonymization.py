@@ -1,0 +1,164 @@
+import pytest
+
+from tests.support.auth import request_code, verify_code
+from tests.support.chat import list_messages
+from tests.support.files import list_stored_paths, upload_file
+from tests.support.privacy import complete_request, create_completed_request, create_request
+from tests.support.reports import MARCH
+
+
+@pytest.fixture
+def delete_requester(requester, admin):
+    return lambda: create_completed_request(requester, "deletion", admin=admin)
+
+
+async def find_tables_containing(hospital, texts):
+    """Search every column of the facility's rows, after decrypting the encrypted ones."""
+    cipher = hospital.app.state.context.cipher
+    tables = await hospital.execute_owner_sql(
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
+    )
+    matching_tables = set()
+    for (table,) in tables:
+        rows = await hospital.execute_owner_sql(
+            f"SELECT * FROM {table} t WHERE coalesce(to_jsonb(t) ->> 'facility_id', :id) = :id",
+            id=hospital.id,
+        )
+        content = " ".join(
+            cipher.decrypt_text(value) if isinstance(value, bytes) else str(value)
+            for row in rows
+            for value in row
+        )
+        if any(text in content for text in texts):
+            matching_tables.add(table)
+    return matching_tables
+
+
+@pytest.mark.usefixtures("work_records", "personnel_records", "conversation_id", "photo_id")
+async def test_name_address_and_phone_appear_in_no_table(hospital, requester, delete_requester):
+    identifiers = ["Öztürk", requester.email, "5005550199"]
+    tables_before = await find_tables_containing(hospital, identifiers)
+
+    await delete_requester()
+
+    assert tables_before == {"staff", "staff_contacts", "task_events", "tickets", "messages"}
+    assert await find_tables_containing(hospital, identifiers) == set()
+
+
+@pytest.mark.usefixtures("personnel_records")
+async def test_personnel_notes_are_erased(hospital, delete_requester):
+    await delete_requester()
+
+    assert await find_tables_containing(hospital, ["Wedding", "Snow", "Calm under"]) == set()
+
+
+@pytest.mark.usefixtures("work_records")
+async def test_report_changes_only_in_the_name(admin, delete_requester):
+    parameters = {**MARCH, "language": "en"}
+    report_before = (await admin.get("/reports/export", params=parameters)).text
+
+    await delete_requester()
+
+    report_after = (await admin.get("/reports/export", params=parameters)).text
+    assert '"Deleted user","1","1","100.0"' in report_after
+    assert report_after == report_before.replace("Işıl Öztürk", "Deleted user")
+
+
+async def test_directory_entry_is_anonymized(requester, colleague, delete_requester):
+    await delete_requester()
+
+    directory = (await colleague.get_json("/staff"))["items"]
+
+    entry = next(entry for entry in directory if entry["id"] == requester.id)
+    assert (entry["fullName"], entry["isAnonymized"], entry["roles"]) == ("", True, [])
+
+
+async def test_conversation_keeps_the_rest_of_its_text(
+    colleague, conversation_id, delete_requester
+):
+    await delete_requester()
+
+    messages = await list_messages(colleague, conversation_id)
+
+    assert {message["body"] for message in messages} == {"… here, on ….", "Saved it."}
+
+
+async def test_photo_is_deleted_from_storage(context, photo_id, delete_requester):
+    await delete_requester()
+
+    assert list_stored_paths(context, photo_id) == []
+
+
+async def test_unattached_upload_is_deleted_from_storage(context, requester, delete_requester):
+    file_id = await upload_file(requester)
+
+    await delete_requester()
+
+    assert list_stored_paths(context, file_id) == []
+
+
+@pytest.mark.usefixtures("personnel_records")
+async def test_pending_leave_is_withdrawn(manager, delete_requester):
+    await delete_requester()
+
+    assert await manager.execute_sql("SELECT status FROM leave_requests") == [("withdrawn",)]
+
+
+async def test_sessions_are_deleted(hospital, requester, delete_requester):
+    await delete_requester()
+
+    statement = "SELECT id FROM auth_sessions WHERE staff_id = :id"
+    assert await hospital.execute_owner_sql(statement, id=requester.id) == []
+
+
+async def test_refresh_reports_a_deactivated_account(requester, anonymous_client, delete_requester):
+    await delete_requester()
+
+    body = {"refreshToken": requester.tokens.refresh_token}
+    response = await anonymous_client.post("/auth/refresh", json=body)
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deactivated")
+
+
+async def test_address_no_longer_signs_in(context, requester, anonymous_client, delete_requester):
+    await delete_requester()
+
+    code = await request_code(anonymous_client, context, requester.email)
+
+    assert (await verify_code(anonymous_client, requester.email, code)).json()["tokens"] is None
+
+
+async def test_socket_is_disconnected(requester, connect_socket, delete_requester):
+    socket = await connect_socket(requester)
+
+    await delete_requester()
+
+    assert await socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_last_admin_is_not_anonymized(admin):
+    response = await complete_request(admin, await create_request(admin, "deletion"))
+
+    assert (response.status_code, response.json()["code"]) == (409, "last_admin")
+
+
+async def test_one_of_two_admins_completes_her_own_deletion(hospital, admin):
+    await hospital.create_user(roles=["admin"], department_id=None)
+
+    response = await complete_request(admin, await create_request(admin, "deletion"))
+
+    assert response.json()["status"] == "completed"
+
+
+async def test_manager_is_removed_from_her_department(manager, admin):
+    await create_completed_request(manager, "deletion", admin=admin)
+
+    assert await admin.execute_sql("SELECT staff_id FROM department_managers") == []
+
+
+async def test_pending_data_request_blocks_the_deletion(requester, admin):
+    await create_request(requester, "data")
+
+    response = await complete_request(admin, await create_request(requester, "deletion"))
+
+    assert (response.status_code, response.json()["code"]) == (409, "data_request_pending")
