@@ -14,6 +14,7 @@ from koridor.shifts.assignment_service import (
     assign_staff,
     find_assignment,
     get_assignment,
+    list_assignments,
     unassign_staff,
 )
 from koridor.shifts.events import emit_week_update
@@ -68,19 +69,24 @@ async def save_assignments(
     """Save the assignments that no later edit superseded, and return the superseded fields."""
     shift_ids = {entry.shift_id for entry in assignments}
     shifts = await get_shifts(session, week=week, shift_ids=shift_ids)
-    current_assignments = [
+    rows = await list_assignments(session, shift_ids=shift_ids)
+    roles = {(row.shift_id, row.staff_id): row.role for row in rows}
+    changes = [
+        entry for entry in assignments if roles.get((entry.shift_id, entry.staff_id)) != entry.role
+    ]
+    current_changes = [
         entry
-        for entry in assignments
+        for entry in changes
         if not is_superseded(
             shifts[entry.shift_id], get_assignment_field(entry.staff_id), edited_at
         )
     ]
-    warnings = await assign_staff(session, actor=actor, week=week, assignments=current_assignments)
+    warnings = await assign_staff(session, actor=actor, week=week, assignments=current_changes)
     require_confirmed_warnings(warnings, confirmations)
-    for entry in current_assignments:
+    for entry in current_changes:
         record_edit_time(shifts[entry.shift_id], entry.staff_id, edited_at)
     await emit_week_update(session, actor=actor, week=week)
-    return ["assignments"] if len(current_assignments) < len(assignments) else []
+    return ["assignments"] if len(current_changes) < len(changes) else []
 
 
 def get_assignment_field(staff_id: UUID) -> str:

@@ -37,9 +37,7 @@ async def assign_staff(
         return []
     roles = {AssignmentKey(entry.shift_id, entry.staff_id): entry.role for entry in assignments}
     shifts = await get_shifts(session, week=week, shift_ids={key.shift_id for key in roles})
-    rows = await session.scalars(
-        select(ShiftAssignment).where(ShiftAssignment.shift_id.in_(shifts))
-    )
+    rows = await list_assignments(session, shift_ids=shifts)
     existing = {AssignmentKey(row.shift_id, row.staff_id): row for row in rows}
     new_keys = [key for key in roles if key not in existing]
     require_single_leaders({key: row.role for key, row in existing.items()} | roles)
@@ -70,6 +68,11 @@ async def unassign_staff(
     await session.delete(assignment)
     await session.flush()
     await invalidate_home_departments(session, week=week, staff_ids={staff_id})
+
+
+async def list_assignments(session: Session, *, shift_ids: Iterable[UUID]) -> list[ShiftAssignment]:
+    statement = select(ShiftAssignment).where(ShiftAssignment.shift_id.in_(shift_ids))
+    return list(await session.scalars(statement))
 
 
 async def find_assignment(

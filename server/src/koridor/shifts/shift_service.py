@@ -12,10 +12,11 @@ from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.facilities.queries import get_facility
+from koridor.shifts.assignment_service import list_assignments
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_home_departments
-from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek
+from koridor.shifts.models import Shift, ShiftWeek
 from koridor.shifts.outbox_schemas import (
     MAX_SHIFTS_PER_WEEK,
     ShiftCreateItem,
@@ -135,8 +136,7 @@ async def check_moved_shift(
 
 
 async def list_assigned_staff_ids(session: Session, shift_ids: Collection[UUID]) -> set[UUID]:
-    statement = select(ShiftAssignment.staff_id).where(ShiftAssignment.shift_id.in_(shift_ids))
-    return set(await session.scalars(statement))
+    return {row.staff_id for row in await list_assignments(session, shift_ids=shift_ids)}
 
 
 async def require_valid_periods(

@@ -1,0 +1,146 @@
+from datetime import date
+
+import pytest
+
+from tests.support.leave import insert_leave
+
+TUESDAY = date(2080, 1, 2)
+
+
+def list_warning_kinds(result):
+    if result["status"] == 200:
+        return []
+    return [warning["kind"] for warning in result["error"]["params"]["warnings"]]
+
+
+async def test_approved_leave_needs_confirmation(hospital, week, nurse):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY)
+    shift_id = await week.create_shift("Tue 08:00-16:00")
+
+    result = await week.send_assignment(shift_id, nurse)
+
+    assert (result["status"], result["error"]["code"]) == (409, "shift_warnings_unconfirmed")
+    assert result["error"]["params"] == {
+        "warnings": [{"staffId": nurse.id, "kind": "leave", "shiftIds": [shift_id]}]
+    }
+
+
+@pytest.mark.parametrize(("confirmed_kind", "expected_count"), [("leave", 1), ("rest", 0)])
+async def test_only_the_matching_confirmation_saves(
+    hospital, week, nurse, confirmed_kind, expected_count
+):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY)
+    shift_id = await week.create_shift("Tue 08:00-16:00")
+
+    result = await week.send_assignment(
+        shift_id, nurse, confirmedWarnings=[{"staffId": nurse.id, "kind": confirmed_kind}]
+    )
+
+    assert len(result["record"]["shifts"][0]["assignments"]) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("times", "expected_kinds"),
+    [
+        ("Mon 16:00-00:00", []),
+        ("Mon 16:00-08:00", ["leave"]),
+        ("Tue 23:00-07:00", ["leave"]),
+        ("Wed 00:00-08:00", []),
+    ],
+)
+async def test_leave_covers_whole_local_days(hospital, week, nurse, times, expected_kinds):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY)
+
+    result = await week.send_assignment(await week.create_shift(times), nurse)
+
+    assert list_warning_kinds(result) == expected_kinds
+
+
+async def test_pending_leave_gives_no_warning(hospital, week, nurse):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY, status="pending")
+
+    result = await week.send_assignment(await week.create_shift("Tue 08:00-16:00"), nurse)
+
+    assert result["status"] == 200
+
+
+@pytest.mark.usefixtures("shift_id")
+@pytest.mark.parametrize(
+    ("times", "expected_kinds"),
+    [("Mon 00:00-04:00", ["rest"]), ("Tue 02:59-08:00", ["rest"]), ("Tue 03:00-08:00", [])],
+)
+async def test_rest_under_eleven_hours_warns(week, nurse, times, expected_kinds):
+    result = await week.send_assignment(await week.create_shift(times), nurse)
+
+    assert list_warning_kinds(result) == expected_kinds
+
+
+async def test_rest_counts_across_weeks_and_departments(week, other_department_week, nurse):
+    await other_department_week.get_next_week().create_shift("Mon 08:00-16:00", leader=nurse)
+
+    result = await week.send_assignment(await week.create_shift("Sun 16:00-00:00"), nurse)
+
+    assert list_warning_kinds(result) == ["rest"]
+
+
+@pytest.mark.usefixtures("shift_id")
+async def test_minimum_rest_is_a_facility_setting(hospital, week, nurse):
+    await hospital.execute_owner_sql(
+        "UPDATE facilities SET min_rest_hours = 17 WHERE id = :id", id=hospital.id
+    )
+
+    result = await week.send_assignment(await week.create_shift("Tue 08:00-16:00"), nurse)
+
+    assert list_warning_kinds(result) == ["rest"]
+
+
+@pytest.mark.parametrize(
+    ("times", "expected_kinds"), [("Fri 08:00-05:00", []), ("Fri 08:00-05:01", ["weekly_hours"])]
+)
+async def test_more_than_45_hours_in_all_departments_warns(
+    week, other_department_week, nurse, times, expected_kinds
+):
+    await other_department_week.create_shift("Mon 08:00-08:00", leader=nurse)
+
+    result = await week.send_assignment(await week.create_shift(times), nurse)
+
+    assert list_warning_kinds(result) == expected_kinds
+
+
+async def test_hours_count_in_the_week_in_which_the_shift_starts(week, nurse):
+    await week.create_shift("Sun 23:00-23:00", leader=nurse)
+    next_week = week.get_next_week()
+
+    result = await next_week.send_assignment(await next_week.create_shift("Fri 08:00-08:00"), nurse)
+
+    assert result["status"] == 200
+
+
+async def test_personal_weekly_hours_replace_the_default(hospital, week, other_department_nurse):
+    await hospital.execute_owner_sql(
+        "UPDATE staff_entitlements SET weekly_hours = 20 WHERE staff_id = :id",
+        id=other_department_nurse.id,
+    )
+    shift_id = await week.create_shift("Mon 08:00-08:00")
+
+    result = await week.send_assignment(shift_id, other_department_nurse)
+
+    assert list_warning_kinds(result) == ["weekly_hours"]
+
+
+async def test_moving_a_shift_onto_leave_warns(hospital, week, shift_id, nurse):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY)
+    period = week.build_period("Tue 08:00-16:00")
+
+    result = await week.send_item("shift.update", shiftId=shift_id, period=period)
+
+    assert list_warning_kinds(result) == ["leave"]
+
+
+async def test_role_change_needs_no_second_confirmation(hospital, week, nurse):
+    await insert_leave(hospital, nurse, TUESDAY, TUESDAY)
+    shift_id = await week.create_shift("Tue 08:00-16:00", leader=nurse)
+
+    result = await week.send_assignment(shift_id, nurse, "supervisor")
+
+    assert result["status"] == 200
