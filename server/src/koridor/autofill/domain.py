@@ -1,3 +1,5 @@
+from koridor.autofill.errors import AutofillErrorCode
+from koridor.autofill.router import router
 from koridor.http.domain import Domain
 
-AUTOFILL_DOMAIN = Domain()
+AUTOFILL_DOMAIN = Domain(routers=[router], error_codes=list(AutofillErrorCode))

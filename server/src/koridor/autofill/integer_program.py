@@ -1,0 +1,99 @@
+"""The hard rules as a mixed-integer program, with a binary per person and eligible shift."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from highspy import Highs, HighsModelStatus, SolutionStatus
+from highspy.highs import highs_linear_expression, highs_var
+
+from koridor.autofill.eligibility import find_conflict, get_remaining_duration
+from koridor.autofill.problem import Roster, RosterProblem, RosterShift
+from koridor.timesheets.local_time import ONE_HOUR
+
+Expression = highs_linear_expression
+Variable = highs_var
+
+# Below 1, so that an objective with whole values is minimised exactly.
+OBJECTIVE_TOLERANCE = 0.5
+
+
+def list_rest_cliques(
+    shifts: Collection[RosterShift], min_rest: timedelta
+) -> list[list[RosterShift]]:
+    """Return the maximal groups of shifts whose `[start, end + min_rest)` share an instant."""
+    cliques = []
+    clique: list[RosterShift] = []
+    for shift in sorted(shifts, key=lambda shift: shift.period.start_at):
+        start_at = shift.period.start_at
+        overlapping = [other for other in clique if other.period.end_at + min_rest > start_at]
+        if len(overlapping) < len(clique):
+            cliques.append(clique)
+        clique = [*overlapping, shift]
+    return [clique for clique in [*cliques, clique] if len(clique) > 1]
+
+
+class RosterProgram:
+    def __init__(self, problem: RosterProblem) -> None:
+        self.problem = problem
+        self.highs = Highs()  # type: ignore[no-untyped-call]
+        self.highs.silent()
+        self.highs.setOptionValue("threads", 1)
+        self.highs.setOptionValue("mip_rel_gap", 0.0)
+        self.highs.setOptionValue("mip_abs_gap", OBJECTIVE_TOLERANCE)
+
+        self.by_staff: dict[UUID, dict[RosterShift, Variable]] = {}
+        self.by_shift: dict[RosterShift, dict[UUID, Variable]] = {}
+        for staff_id, schedule in problem.schedules.items():
+            for shift in problem.shifts:
+                if shift.vacancy_count and not find_conflict(schedule, shift.id, shift.period):
+                    is_assigned = self.highs.addBinary()
+                    self.by_staff.setdefault(staff_id, {})[shift] = is_assigned
+                    self.by_shift.setdefault(shift, {})[staff_id] = is_assigned
+
+        for shift, people in self.by_shift.items():
+            self.highs.addConstr(Highs.qsum(people.values()) <= shift.vacancy_count)
+        for staff_id, shifts in self.by_staff.items():
+            schedule = problem.schedules[staff_id]
+            for clique in list_rest_cliques(shifts, schedule.min_rest):
+                self.highs.addConstr(Highs.qsum(shifts[shift] for shift in clique) <= 1)
+            hours = Highs.qsum(shift.hours * shifts[shift] for shift in shifts)
+            self.highs.addConstr(hours <= get_remaining_duration(schedule) / ONE_HOUR)
+
+    def set_objective(self, objective: Expression) -> None:
+        self.highs.setObjective(objective)
+
+    def constrain_objective(self) -> None:
+        """Keep the current objective at its last value while a later one is minimised."""
+        objective, _ = self.highs.getObjective()
+        self.highs.addConstr(objective <= round(self.highs.getObjectiveValue()))
+
+    def improve_roster(
+        self, roster: Roster, *, staff_ids: Collection[UUID], timeout: float
+    ) -> Roster:
+        """Reassign `staff_ids` to lower the objective, for at most `timeout` seconds."""
+        initial_values = {}
+        for staff_id, shifts in self.by_staff.items():
+            for shift, variable in shifts.items():
+                value = initial_values[variable.index] = float(staff_id in roster[shift])
+                bounds = (0.0, 1.0) if staff_id in staff_ids else (value, value)
+                self.highs.changeColBounds(variable.index, *bounds)
+        self.highs.setSolution(
+            len(initial_values), list(initial_values), list(initial_values.values())
+        )
+        self.highs.setOptionValue("time_limit", max(timeout, 0.0))
+        self.highs.run()
+        if not self.has_solution():
+            return roster
+        values = self.highs.getSolution().col_value
+        return roster | {
+            shift: [staff_id for staff_id in people if values[people[staff_id].index] > 0.5]
+            for shift, people in self.by_shift.items()
+        }
+
+    def has_solution(self) -> bool:
+        status = SolutionStatus(self.highs.getInfo().primal_solution_status)
+        return status == SolutionStatus.kSolutionStatusFeasible
+
+    def is_optimal(self) -> bool:
+        return self.highs.getModelStatus() == HighsModelStatus.kOptimal
