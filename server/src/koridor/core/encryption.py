@@ -11,6 +11,10 @@ KEY_ID_LENGTH = 4
 NONCE_LENGTH = 12
 
 
+class UnknownKeyError(LookupError):
+    """The ciphertext was encrypted with a key that ENCRYPTION_KEYS does not hold."""
+
+
 class Cipher:
     """Encrypts with the first of `secrets` and decrypts with any of them."""
 
@@ -28,7 +32,7 @@ class Cipher:
         data_offset = KEY_ID_LENGTH + NONCE_LENGTH
         key_id, nonce = ciphertext[:KEY_ID_LENGTH], ciphertext[KEY_ID_LENGTH:data_offset]
         if key_id not in self._ciphers:
-            raise LookupError(f"ENCRYPTION_KEYS holds no key with id {key_id.hex()}")
+            raise UnknownKeyError(f"ENCRYPTION_KEYS holds no key with id {key_id.hex()}")
         return self._ciphers[key_id].decrypt(nonce, ciphertext[data_offset:], None)
 
     def encrypt_text(self, plaintext: str) -> bytes:
