@@ -10,6 +10,7 @@ from dev.database import create_database, drop_database
 from koridor.app import create_app
 from koridor.core.clock import get_current_time
 from tests.support.hospital import create_test_hospital
+from tests.support.processes import find_free_port
 from tests.support.sockets import SocketClient, serve_app
 from tests.support.tasks import create_task
 from tests.support.users import create_client
@@ -53,6 +54,11 @@ async def server_url(app):
 
 
 @pytest.fixture
+def smtp_port():
+    return find_free_port()
+
+
+@pytest.fixture
 def anonymous_client(app):
     return create_client(app)
 
@@ -61,9 +67,9 @@ def anonymous_client(app):
 async def connect_socket(server_url):
     clients = []
 
-    async def connect(user):
+    async def connect(user, url=server_url):
         clients.append(SocketClient())
-        await clients[-1].connect_with_token(server_url, user.tokens.access_token)
+        await clients[-1].connect_with_token(url, user.tokens.access_token)
         return clients[-1]
 
     yield connect

@@ -1,5 +1,6 @@
 """Assembles the application from its domains."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -12,19 +13,24 @@ from koridor.core.errors import ErrorBody
 from koridor.domains import DOMAINS
 from koridor.http.body_limit import BodyLimitMiddleware
 from koridor.http.error_handler import register_error_handler
+from koridor.http.request_log import RequestLogMiddleware
 from koridor.realtime.connections import register_socket_handlers
 from koridor.scheduler import run_scheduler
 from koridor.sync.router import router as sync_router
+
+logger = logging.getLogger(__name__)
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
+        logger.info("worker started")
         yield
     await context.background_tasks.wait_until_idle()
     await context.socket_server.shutdown()
     await context.database.close_connections()
+    logger.info("worker stopped")
 
 
 def create_api() -> FastAPI:
@@ -40,6 +46,7 @@ def create_api() -> FastAPI:
             api.include_router(router)
     api.include_router(sync_router)
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLogMiddleware)
     register_error_handler(api)
     return api
 

@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from koridor.app import create_app
 from koridor.core.context import AppContext
+from koridor.core.logs import configure_logging
 from koridor.core.mailer import SmtpMailer
 from koridor.core.settings import Settings, SmtpSettings
 from koridor.files.store import DiskFileStore
@@ -12,12 +13,13 @@ from koridor.realtime.server import create_socket_server
 
 
 def create_production_app() -> FastAPI:
-    settings = Settings()
+    settings, smtp_settings = Settings(), SmtpSettings()
+    configure_logging()
     socket_server = create_socket_server(settings.redis_url)
     return create_app(
         AppContext(
             settings=settings,
-            mailer=SmtpMailer(SmtpSettings()),
+            mailer=SmtpMailer(smtp_settings),
             push_gateway=SocketPushGateway(socket_server),
             file_store=DiskFileStore(settings.upload_directory),
             socket_server=socket_server,

@@ -1,37 +1,16 @@
-import socket
-from email import message_from_bytes, policy
-
 import pytest
-from aiosmtpd.controller import Controller
 
 from koridor.auth.mail import create_code_mail
 from koridor.core.errors import UnavailableError
 from koridor.core.mailer import Mail, SmtpMailer
 from koridor.core.settings import SmtpSettings
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture
 def received_messages(smtp_port):
-    handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=smtp_port)
-    controller.start()
-    yield handler.messages
-    controller.stop()
+    with run_smtp_server(smtp_port) as messages:
+        yield messages
 
 
 @pytest.fixture

@@ -16,13 +16,16 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+asyncpg")
 
 
-def create_engine(database_url: str, *, role: str = "none", pool_size: int = 5) -> AsyncEngine:
+def create_engine(
+    database_url: str, *, role: str = "none", pool_size: int = 5, pool_pre_ping: bool = False
+) -> AsyncEngine:
     """`role="none"` keeps the login role, which owns the tables and bypasses row security."""
     return create_async_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
+        pool_pre_ping=pool_pre_ping,
         hide_parameters=True,
         connect_args={"timeout": 10, "server_settings": {"role": role, "jit": "off"}},
     )
@@ -30,7 +33,9 @@ def create_engine(database_url: str, *, role: str = "none", pool_size: int = 5) 
 
 class Database:
     def __init__(self, database_url: str) -> None:
-        self.owner_engine = create_engine(database_url)
+        # The app retries a request that meets a dropped connection. Nothing retries a notification
+        # or a scheduled job, so their engine tests each connection before using it.
+        self.owner_engine = create_engine(database_url, pool_pre_ping=True)
         self.restricted_engine = create_engine(database_url, role=RESTRICTED_ROLE, pool_size=10)
 
     async def close_connections(self) -> None:

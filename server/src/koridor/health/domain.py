@@ -1,3 +1,4 @@
+from koridor.health.router import router
 from koridor.http.domain import Domain
 
-HEALTH_DOMAIN = Domain()
+HEALTH_DOMAIN = Domain(routers=[router])

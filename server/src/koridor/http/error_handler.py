@@ -6,7 +6,9 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from koridor.core.errors import AppError, CoreErrorCode, ErrorBody
+from koridor.core.logs import current_request_id
 from koridor.core.validation import convert_validation_errors
+from koridor.http.request_log import ERROR_CODE_SCOPE_KEY, REQUEST_ID_HEADER
 
 
 def describe_exception(error: BaseException) -> tuple[int, ErrorBody]:
@@ -23,9 +25,13 @@ def describe_exception(error: BaseException) -> tuple[int, ErrorBody]:
     return 500, ErrorBody(code=CoreErrorCode.INTERNAL_ERROR, message="unhandled error", params={})
 
 
-async def handle_exception(_request: Request, error: Exception) -> JSONResponse:
+async def handle_exception(request: Request, error: Exception) -> JSONResponse:
     status_code, body = describe_exception(error)
-    return JSONResponse(body.model_dump(mode="json"), status_code, getattr(error, "headers", None))
+    request.scope[ERROR_CODE_SCOPE_KEY] = body.code
+    headers = dict(getattr(error, "headers", None) or {})
+    # Starlette sends the response to an unhandled error from outside every middleware.
+    headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
+    return JSONResponse(body.model_dump(mode="json"), status_code, headers)
 
 
 def register_error_handler(app: FastAPI) -> None:

@@ -1,0 +1,40 @@
+from redis.asyncio import Redis, RedisError
+from sqlalchemy import select
+
+from koridor.core.context import AppContext
+from koridor.core.transactions import begin_transaction
+from koridor.files.store import FileStore
+from koridor.health.schemas import OptionalService, Readiness
+
+PROBE_KEY = "readiness-probe"
+
+
+async def check_readiness(context: AppContext) -> Readiness:
+    """Raise 503 only for the database: any other outage would unroute every worker at once."""
+    async with begin_transaction(context, context.database.restricted_engine) as session:
+        await session.execute(select(1))
+    unavailable_services = []
+    if not await is_file_store_writable(context.file_store):
+        unavailable_services.append(OptionalService.FILE_STORE)
+    redis_url = context.settings.redis_url
+    if redis_url and not await is_redis_reachable(redis_url):
+        unavailable_services.append(OptionalService.REDIS)
+    return Readiness(unavailable_services=unavailable_services)
+
+
+async def is_file_store_writable(file_store: FileStore) -> bool:
+    try:
+        await file_store.write_file(PROBE_KEY, b"\0")
+        await file_store.delete_file(PROBE_KEY)
+    except OSError:
+        return False
+    return True
+
+
+async def is_redis_reachable(redis_url: str) -> bool:
+    try:
+        async with Redis.from_url(redis_url) as client:
+            await client.ping()
+    except RedisError:
+        return False
+    return True
