@@ -25,6 +25,7 @@ CREATE TABLE cover_requests (
 CREATE UNIQUE INDEX cover_requests_assignment_key ON cover_requests (shift_id, staff_id)
     WHERE status IN ('open', 'accepted');
 CREATE INDEX ON cover_requests (department_id, end_at);
+CREATE INDEX ON cover_requests (staff_id, end_at);
 CREATE INDEX ON cover_requests (week_id);
 
 CREATE TABLE cover_offers (

@@ -1,13 +1,15 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from typing import Self
+from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, func, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from koridor.core.clock import get_current_time
 from koridor.core.models import Base, FacilityRecord
-from koridor.shifts.models import AssignmentColumns
+from koridor.shifts.models import AssignmentColumns, PublishedShift, ShiftRole
+from koridor.staff.models import Staff
 
 
 class CoverStatus(StrEnum):
@@ -43,10 +45,29 @@ class CoverRequest(AssignmentColumns, FacilityRecord):
     def offer_staff_ids(cls) -> Mapped[list[UUID]]:
         staff_ids = (
             select(CoverOffer.staff_id)
-            .where(CoverOffer.request_id == cls.id)
+            .join(Staff, Staff.id == CoverOffer.staff_id)
+            .where(CoverOffer.request_id == cls.id, Staff.is_active)
             .order_by(CoverOffer.created_at)
-            .correlate_except(CoverOffer)
+            .correlate_except(CoverOffer, Staff)
         )
         return column_property(
             func.array(staff_ids.scalar_subquery(), type_=ARRAY(Uuid)), expire_on_flush=False
+        )
+
+    @classmethod
+    def from_shift(
+        cls, shift: PublishedShift, *, staff_id: UUID, role: ShiftRole, created_by: UUID
+    ) -> Self:
+        return cls(
+            id=uuid4(),
+            shift_id=shift.id,
+            week_id=shift.week_id,
+            department_id=shift.department_id,
+            facility_id=shift.facility_id,
+            start_at=shift.start_at,
+            end_at=shift.end_at,
+            location=shift.location,
+            staff_id=staff_id,
+            role=role,
+            created_by=created_by,
         )

@@ -25,6 +25,13 @@ def get_day_range(
     )
 
 
+def get_dates_range(start_date: date, end_date: date, time_zone: tzinfo) -> TimeRange:
+    """Return the range of the days from `start_date` to `end_date`, both included."""
+    return TimeRange(
+        get_day_range(start_date, time_zone).start_at, get_day_range(end_date, time_zone).end_at
+    )
+
+
 def get_overlap_duration(first: Period, second: Period) -> timedelta:
     return max(-get_gap(first, second), timedelta(0))
 
