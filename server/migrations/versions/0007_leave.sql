@@ -50,6 +50,7 @@ CREATE TABLE leave_requests (
     FOREIGN KEY (facility_id, decided_by) REFERENCES staff (facility_id, id)
 );
 CREATE INDEX ON leave_requests (staff_id, start_date, id);
+CREATE INDEX ON leave_requests (facility_id, start_date, id);
 CREATE INDEX ON leave_requests (facility_id, status, end_date);
 
 CREATE TABLE absences (

@@ -52,7 +52,10 @@ async def test_admin_gets_every_kind_from_the_earliest_due(admin):
 
 
 @pytest.mark.usefixtures("approval_of_each_kind")
-async def test_each_kind_is_counted(admin):
+@pytest.mark.parametrize("limit", [1, 200])
+async def test_each_kind_is_counted(admin, monkeypatch, limit):
+    monkeypatch.setattr("koridor.approvals.queries.MAX_REQUESTS_PER_KIND", limit)
+
     assert (await admin.get_json("/approvals"))["counts"] == {
         "leaveRequests": 1,
         "shiftWeeks": 1,

@@ -89,6 +89,14 @@ async def test_month_lists_the_leave_that_shares_a_day_with_it(manager, nurse):
     assert [request["startDate"] for request in page["items"]] == ["2027-01-31", "2027-02-28"]
 
 
+async def test_longest_leave_is_listed_on_its_last_day(manager, nurse):
+    request_id = await create_pending_leave(nurse, "2028-01-01", "2028-12-31", type="unpaid")
+
+    page = await manager.get_json("/leave/requests", startDate="2028-12-31")
+
+    assert [request["id"] for request in page["items"]] == [request_id]
+
+
 @pytest.mark.usefixtures("pending_leave_id")
 async def test_list_filters_by_status(manager, colleague):
     await create_approved_leave(manager, colleague, "2027-02-08", "2027-02-12")

@@ -41,14 +41,21 @@ async def get_approval_counts(session: Session, *, actor: Actor) -> ApprovalCoun
 
 async def list_approvals(session: Session, *, actor: Actor) -> ApprovalList:
     time_zone = ZoneInfo((await get_facility(session, actor=actor)).time_zone)
-    items: list[PendingApproval] = [
-        *await list_leave_approvals(session, actor, time_zone),
-        *await list_shift_week_approvals(session, actor, time_zone),
-        *await list_cover_approvals(session, actor),
-        *await list_privacy_approvals(session, actor),
-    ]
-    items.sort(key=lambda item: item.due_at)
-    return ApprovalList(items=items, counts=await get_approval_counts(session, actor=actor))
+    leave_items = await list_leave_approvals(session, actor, time_zone)
+    week_items = await list_shift_week_approvals(session, actor, time_zone)
+    cover_items = await list_cover_approvals(session, actor)
+    privacy_items = await list_privacy_approvals(session, actor)
+    if MAX_REQUESTS_PER_KIND in (len(leave_items), len(cover_items)):
+        counts = await get_approval_counts(session, actor=actor)
+    else:
+        counts = ApprovalCounts(
+            leave_requests=len(leave_items),
+            shift_weeks=len(week_items),
+            cover_requests=len(cover_items),
+            privacy_requests=len(privacy_items),
+        )
+    items: list[PendingApproval] = [*leave_items, *week_items, *cover_items, *privacy_items]
+    return ApprovalList(items=sorted(items, key=lambda item: item.due_at), counts=counts)
 
 
 async def list_leave_approvals(

@@ -1,5 +1,6 @@
 """Reads. Row security limits every statement to the actor and the staff that they manage."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -10,7 +11,7 @@ from koridor.core.pagination import Page, fetch_page
 from koridor.facilities.queries import get_facility
 from koridor.leave.access import build_supervised_condition, require_self_or_manager
 from koridor.leave.balances import calculate_balances
-from koridor.leave.calendar import get_leave_calendar, list_leave_years
+from koridor.leave.calendar import MAX_DAY_COUNT, get_leave_calendar, list_leave_years
 from koridor.leave.filters import build_staff_conditions
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.leave.schemas import (
@@ -70,6 +71,8 @@ async def list_leave_requests(
         conditions.append(LeaveRequest.status.in_(query.statuses))
     if query.start_date is not None:
         conditions.append(LeaveRequest.end_date >= query.start_date)
+        # The maximum length implies this condition, which bounds the index scan.
+        conditions.append(LeaveRequest.start_date > query.start_date - timedelta(MAX_DAY_COUNT))
     if query.end_date is not None:
         conditions.append(LeaveRequest.start_date <= query.end_date)
     requests, cursor = await fetch_page(
