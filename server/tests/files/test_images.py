@@ -73,8 +73,32 @@ async def test_thumbnail_of_a_transparent_image_is_white(nurse):
     assert thumbnail.getpixel((0, 0)) == (255, 255, 255)
 
 
-async def test_truncated_image_is_refused(nurse):
-    response = await post_file(nurse, build_image(size=(800, 600))[:2000])
+async def test_thin_image_keeps_one_pixel(nurse):
+    file_id = await upload_image(nurse, size=(20000, 1), image_format="PNG")
+
+    assert (await download_image(nurse, file_id)).size == (1600, 1)
+
+
+async def test_16_bit_image_keeps_its_brightness(nurse):
+    file_id = await upload_image(nurse, image_format="PNG", mode="I;16", color=32768)
+
+    assert (await download_image(nurse, file_id)).getpixel((0, 0)) == (128, 128, 128)
+
+
+async def test_photo_with_a_malformed_exif_tag_is_accepted(nurse):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Turns the Make tag into XResolution, whose value must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    file_id = await upload_image(nurse, size=(80, 60), exif=malformed_exif)
+
+    assert (await download_image(nurse, file_id)).size == (60, 80)
+
+
+@pytest.mark.parametrize("byte_count", [10, 2000])
+async def test_truncated_image_is_refused(nurse, byte_count):
+    response = await post_file(nurse, build_image(size=(800, 600))[:byte_count])
 
     assert (response.status_code, response.json()["code"]) == (422, "image_unreadable")
 

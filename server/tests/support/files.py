@@ -6,9 +6,9 @@ from PIL import Image
 PDF_CONTENT = b"%PDF-1.4 night shift roster"
 
 
-def build_image(*, size=(80, 60), image_format="JPEG", mode="RGB", **save_options):
+def build_image(*, size=(80, 60), image_format="JPEG", mode="RGB", color=0, **save_options):
     output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
+    Image.new(mode, size, color).save(output, image_format, **save_options)
     return output.getvalue()
 
 

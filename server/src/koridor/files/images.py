@@ -1,20 +1,34 @@
 """Decodes and re-encodes raster images. CPU-bound: call it in a thread."""
 
+import re
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image
 
 from koridor.core.errors import InvalidInputError
 from koridor.files.errors import FileErrorCode
 
 MIME_TYPES_BY_FORMAT = {"JPEG": "image/jpeg", "PNG": "image/png", "WEBP": "image/webp"}
+SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
 THUMBNAIL_MIME_TYPE = "image/jpeg"
 MAX_DECODED_PIXEL_COUNT = 25_000_000
-MAX_IMAGE_SIZE = (1600, 1600)
-MAX_THUMBNAIL_SIZE = (640, 640)
+MAX_IMAGE_EDGE = 1600
+MAX_THUMBNAIL_EDGE = 640
 IMAGE_QUALITY = 85
 THUMBNAIL_QUALITY = 70
+
+# ImageOps.exif_transpose also rewrites the EXIF block, and fails on any malformed tag in it.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -28,17 +42,17 @@ class NormalizedImage:
 
 def normalize_image(content: bytes) -> NormalizedImage | None:
     """Return an upright copy without metadata, or None if `content` is not JPEG, PNG or WebP."""
+    if not SIGNATURE_PATTERN.match(content):
+        return None
     try:
         image, image_format = decode_image(content)
-    except UnidentifiedImageError:
-        return None
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
             FileErrorCode.IMAGE_TOO_LARGE,
             f"image exceeds {MAX_DECODED_PIXEL_COUNT} pixels",
             maxPixels=MAX_DECODED_PIXEL_COUNT,
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (LookupError, OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidInputError(
             FileErrorCode.IMAGE_UNREADABLE, f"image cannot be decoded: {type(error).__name__}"
         ) from error
@@ -54,23 +68,36 @@ def normalize_image(content: bytes) -> NormalizedImage | None:
 def decode_image(content: bytes) -> tuple[Image.Image, str]:
     with Image.open(BytesIO(content), formats=list(MIME_TYPES_BY_FORMAT)) as source:
         # A JPEG decodes at a reduced scale, so a 50-megapixel photo stays within the limit.
-        source.draft(None, MAX_IMAGE_SIZE)
+        source.draft(None, (MAX_IMAGE_EDGE, MAX_IMAGE_EDGE))
         if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+        image = limit_long_edge(convert_to_rgb(source), MAX_IMAGE_EDGE)
         # Pillow reports a JPEG with embedded previews as MPO.
         image_format = source.format if source.format in MIME_TYPES_BY_FORMAT else "JPEG"
         color_profile = source.info.get("icc_profile") if source.mode == image.mode else None
-    image.thumbnail(MAX_IMAGE_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+    if orientation in TRANSPOSITIONS_BY_ORIENTATION:
+        image = image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
     # Encoders copy entries of `info`, which holds EXIF, XMP and comments, into their output.
     image.info = {"icc_profile": color_profile}
     return image, image_format
 
 
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    # Image.convert clips 16-bit grayscale values instead of scaling them.
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 256).convert("RGB")
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+
+
+def limit_long_edge(image: Image.Image, max_edge: int) -> Image.Image:
+    scale = min(1, max_edge / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height))
+
+
 def create_thumbnail(image: Image.Image) -> bytes:
-    foreground = image.convert("RGBA")
-    foreground.thumbnail(MAX_THUMBNAIL_SIZE)
+    foreground = limit_long_edge(image, MAX_THUMBNAIL_EDGE).convert("RGBA")
     thumbnail = Image.new("RGB", foreground.size, "white")
     thumbnail.paste(foreground, mask=foreground)
     thumbnail.info = image.info
