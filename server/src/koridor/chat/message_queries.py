@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Integer, Uuid, and_, func, literal, select
+from sqlalchemy.orm import Bundle
 
 from koridor.chat.models import Conversation, Message
 from koridor.chat.schemas import (
@@ -21,7 +22,11 @@ from koridor.core.records import get_record
 from koridor.files.models import File
 from koridor.files.service import serialize_file
 
-SELECT_MESSAGES = select(Message, File).outerjoin(File, File.id == Message.file_id)
+# Plain rows with the attributes of Message. A prefetch reads too many to build ORM instances.
+MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
+SELECT_MESSAGES = (
+    select(MESSAGE_COLUMNS, File).select_from(Message).outerjoin(File, File.id == Message.file_id)
+)
 
 
 def serialize_message(session: Session, message: Message, file: File | None) -> MessageRead:
