@@ -1,6 +1,20 @@
+import asyncio
+
 import pytest
+from sqlalchemy import text
 
 from tests.support.chat import list_conversation_ids, list_member_ids, mark_read, send_message
+
+HAS_BLOCKED_TRANSACTION = text(
+    "SELECT EXISTS (SELECT FROM pg_locks"
+    " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+)
+
+
+async def wait_until_blocked_or_done(task, *, blocking_connection):
+    is_blocked = False
+    while not (is_blocked or task.done()):
+        is_blocked = await blocking_connection.scalar(HAS_BLOCKED_TRANSACTION)
 
 
 async def transfer_user(admin, user, department_id):
@@ -66,6 +80,18 @@ async def test_transferred_nurse_cannot_read_the_old_channel(admin, nurse, chann
     await transfer_user(admin, nurse, None)
 
     assert (await nurse.get(f"/conversations/{channel_id}/messages")).status_code == 403
+
+
+async def test_concurrent_transfer_and_manager_removal_end_the_membership(context, admin, manager):
+    async with context.database.owner_engine.begin() as connection:
+        await connection.execute(
+            text("UPDATE staff SET department_id = NULL WHERE id = :id"), {"id": manager.id}
+        )
+        removal = asyncio.create_task(admin.execute_sql("DELETE FROM department_managers"))
+        await wait_until_blocked_or_done(removal, blocking_connection=connection)
+    await removal
+
+    assert await list_conversation_ids(manager) == set()
 
 
 async def test_deactivated_person_leaves_the_channel(hospital, manager, nurse, channel_id):
