@@ -1,3 +1,4 @@
 from koridor.http.domain import Domain
+from koridor.timesheets.router import router
 
-TIMESHEETS_DOMAIN = Domain()
+TIMESHEETS_DOMAIN = Domain(routers=[router])

@@ -1,0 +1,93 @@
+from calendar import monthrange
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import and_, or_, select
+
+from koridor.core.database import Session
+from koridor.facilities.models import Department, Facility
+from koridor.leave.charges import list_dates
+from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
+from koridor.shifts.models import PublishedAssignment
+from koridor.shifts.periods import MAX_SHIFT_DURATION, TimeRange
+from koridor.staff.models import Staff
+from koridor.timesheets.calculation import Attendance, Timesheet, TimesheetRow, calculate_day
+from koridor.timesheets.local_time import ONE_DAY, get_dates_range
+
+TURKISH_ALPHABET = " abcçdefgğhıijklmnoöpqrsştuüvwxyz"
+TURKISH_CASE_FOLDING = str.maketrans("IİÂâÎîÛû", "ıiaaiiuu")
+
+
+def get_name_sort_key(name: str) -> list[int]:
+    """Order by the Turkish alphabet without depending on the database's collations."""
+    return [
+        TURKISH_ALPHABET.index(character) if character in TURKISH_ALPHABET else ord(character)
+        for character in name.translate(TURKISH_CASE_FOLDING).lower()
+    ]
+
+
+async def load_timesheet(
+    session: Session, *, department: Department, year: int, month: int
+) -> Timesheet:
+    """Rows are the department's members and anyone else who worked its published shifts."""
+    facility = await session.get_one(Facility, department.facility_id)
+    time_zone = ZoneInfo(facility.time_zone)
+    dates = list_dates(date(year, month, 1), date(year, month, monthrange(year, month)[1]))
+    attendance = await load_attendance(session, department.id, dates, time_zone)
+    people = await session.execute(
+        select(Staff.id, Staff.full_name, Staff.title).where(
+            or_(
+                and_(Staff.department_id == department.id, Staff.is_active),
+                Staff.id.in_(attendance),
+            )
+        )
+    )
+    rows = []
+    for staff_id, full_name, title in people:
+        days = [
+            calculate_day(attendance[staff_id], day, time_zone, facility.leave_counting)
+            for day in dates
+        ]
+        rows.append(TimesheetRow(full_name, title, days))
+    rows.sort(key=lambda row: get_name_sort_key(row.full_name))
+    return Timesheet(facility.name, department.name, dates, rows)
+
+
+async def load_attendance(
+    session: Session, department_id: UUID, dates: Sequence[date], time_zone: ZoneInfo
+) -> defaultdict[UUID, Attendance]:
+    """Hours belong to the shift's department; leave and absences belong to the person's own."""
+    attendance: defaultdict[UUID, Attendance] = defaultdict(Attendance)
+    month_range = get_dates_range(dates[0], dates[-1], time_zone)
+    shifts = select(
+        PublishedAssignment.staff_id, PublishedAssignment.start_at, PublishedAssignment.end_at
+    ).where(
+        PublishedAssignment.department_id == department_id,
+        PublishedAssignment.start_at > month_range.start_at - MAX_SHIFT_DURATION,
+        PublishedAssignment.start_at < month_range.end_at,
+        PublishedAssignment.end_at > month_range.start_at,
+    )
+    for staff_id, start_at, end_at in await session.execute(shifts):
+        attendance[staff_id].shifts.append(TimeRange(start_at, end_at))
+
+    # The day before the month decides whether a shift that runs into the month was worked.
+    first_date, last_date = dates[0] - ONE_DAY, dates[-1]
+    member_ids = select(Staff.id).where(Staff.department_id == department_id)
+    leave_requests = select(LeaveRequest).where(
+        LeaveRequest.staff_id.in_(member_ids),
+        LeaveRequest.status == LeaveStatus.APPROVED,
+        LeaveRequest.start_date <= last_date,
+        LeaveRequest.end_date >= first_date,
+    )
+    for leave in await session.scalars(leave_requests):
+        leave_dates = list_dates(leave.start_date, leave.end_date)
+        attendance[leave.staff_id].leave_types |= dict.fromkeys(leave_dates, leave.type)
+    absences = select(Absence.staff_id, Absence.date).where(
+        Absence.staff_id.in_(member_ids), Absence.date.between(first_date, last_date)
+    )
+    for staff_id, day in await session.execute(absences):
+        attendance[staff_id].absence_dates.add(day)
+    return attendance
