@@ -131,7 +131,7 @@ async def build_leave_events(session: Session) -> list[AuditEvent]:
             leave.decided_by,
             leave.decided_at,
             subject_staff_id=leave.staff_id,
-            leaveRequestId=leave.id,
+            requestId=leave.id,
             startDate=leave.start_date,
             endDate=leave.end_date,
         )

@@ -1,4 +1,4 @@
-"""Indexes for Home and the reports."""
+"""Indexes and read policies for Home and the reports."""
 
 from migrations.sql_script import execute_sql_script
 

@@ -93,6 +93,27 @@ async def test_open_fault_count_depends_on_the_role(users, role, expected_count)
     assert (await users[role].get_json("/home"))["openTicketCount"] == expected_count
 
 
+@pytest.mark.usefixtures("tickets")
+@pytest.mark.parametrize("role", ["nurse", "technician", "admin"])
+async def test_open_fault_count_agrees_with_the_ticket_list(users, role):
+    home = await users[role].get_json("/home")
+
+    page = await users[role].get_json("/tickets", status="open")
+
+    assert len(page["items"]) == home["openTicketCount"]
+
+
+@pytest.mark.usefixtures("tickets")
+async def test_month_dates_open_the_tickets_behind_the_tile_cost(manager):
+    month = (await manager.get_json("/home"))["month"]
+
+    page = await manager.get_json(
+        "/tickets", status="all", costFrom=month["startDate"], costTo=month["endDate"]
+    )
+
+    assert [ticket["totalCost"] for ticket in page["items"]] == ["20.50", "100.00"]
+
+
 async def test_month_is_in_the_facility_time_zone(nurse):
     assert (await nurse.get_json("/home"))["month"] == {
         "startAt": "2026-04-01T00:00:00+03:00",

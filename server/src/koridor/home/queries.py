@@ -18,6 +18,8 @@ from koridor.home.schemas import (
     SetupChecklist,
 )
 from koridor.maintenance.models import Ticket
+from koridor.maintenance.queries import build_status_condition as build_ticket_status_condition
+from koridor.maintenance.schemas import TicketStatusFilter
 from koridor.reports.cost_queries import get_maintenance_cost_report
 from koridor.reports.schemas import CostSummary, Ratio, TaskGrouping
 from koridor.reports.scope import ReportScope
@@ -55,19 +57,26 @@ async def count_tasks(
     task_count = select(func.count()).where(Task.facility_id == actor.facility_id)
     if assignee_id is not None:
         task_count = task_count.where(Task.assignee_id == assignee_id)
-    statement = select(
-        task_count.where(build_status_condition(TaskStatusFilter.ACTIVE)).label("active_count"),
-        task_count.where(build_status_condition(TaskStatusFilter.OVERDUE)).label("overdue_count"),
-        task_count.where(
-            build_status_condition(TaskStatusFilter.DONE), Task.completed_at >= completed_since
-        ).label("done_count"),
+    active_counts = task_count.add_columns(
+        func.count().filter(build_status_condition(TaskStatusFilter.OVERDUE))
+    ).where(build_status_condition(TaskStatusFilter.ACTIVE))
+    done_count = task_count.where(
+        build_status_condition(TaskStatusFilter.DONE), Task.completed_at >= completed_since
     )
-    counts = (await session.execute(statement)).mappings().one()
-    return HomeTaskCounts(assignee_id=assignee_id, **counts)
+    active_count, overdue_count = (await session.execute(active_counts)).one()
+    return HomeTaskCounts(
+        assignee_id=assignee_id,
+        active_count=active_count,
+        overdue_count=overdue_count,
+        done_count=(await session.execute(done_count)).scalar_one(),
+    )
 
 
 async def count_open_tickets(session: Session, *, actor: Actor) -> int:
-    statement = select(func.count()).where(Ticket.facility_id == actor.facility_id, Ticket.is_open)
+    statement = select(func.count()).where(
+        Ticket.facility_id == actor.facility_id,
+        build_ticket_status_condition(TicketStatusFilter.OPEN),
+    )
     return (await session.execute(statement)).scalar_one()
 
 

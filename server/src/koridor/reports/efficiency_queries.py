@@ -9,12 +9,14 @@ from koridor.maintenance.models import Ticket
 from koridor.reports.schemas import EfficiencyReport, MedianDuration
 from koridor.reports.scope import ReportScope
 from koridor.tasks.models import Task
+from koridor.tasks.queries import build_status_condition
+from koridor.tasks.schemas import TaskStatusFilter
 
 
 async def get_efficiency_report(session: Session, *, scope: ReportScope) -> EfficiencyReport:
     task_conditions = [
         Task.facility_id == scope.facility_id,
-        Task.is_closed.expression,
+        build_status_condition(TaskStatusFilter.DONE),
         Task.department_id.in_(scope.department_ids),
         scope.build_range_condition(Task.completed_at),
     ]

@@ -48,7 +48,9 @@ class ReportScope:
             timestamp < self.get_day_start(self.end_date + timedelta(days=1)),
         )
 
-    def build_period_index(self, timestamp: SQLColumnExpression[datetime]) -> ColumnElement[int]:
+    def build_period_index(
+        self, timestamp: SQLColumnExpression[datetime | None]
+    ) -> ColumnElement[int]:
         """Return the index in `periods` of the period that holds `timestamp`."""
         starts = [self.get_day_start(period.start_date) for period in self.periods]
         return func.width_bucket(timestamp, literal(starts, ARRAY(DateTime(timezone=True)))) - 1

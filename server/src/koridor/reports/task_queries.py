@@ -1,8 +1,14 @@
-"""Completion rate and on-time rate."""
+"""Completion rate and on-time rate.
 
+A task counts in the period in which it is due. An undated task counts only toward the on-time
+rate, as on time, in the period in which it was completed.
+"""
+
+from collections import defaultdict
 from typing import TypeVar
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, func, select, union_all
+from sqlalchemy import Select, SQLColumnExpression, func, select
 
 from koridor.core.database import Session
 from koridor.reports.schemas import (
@@ -18,10 +24,20 @@ from koridor.tasks.models import Task, TaskStatus
 
 KeyT = TypeVar("KeyT")
 
+GROUP_COLUMNS: dict[TaskGrouping, SQLColumnExpression[UUID | None]] = {
+    TaskGrouping.DEPARTMENT: Task.department_id,
+    TaskGrouping.TEAM: Task.team_id,
+    TaskGrouping.ASSIGNEE: Task.assignee_id,
+}
+
 
 async def get_task_report(session: Session, *, scope: ReportScope) -> TaskReport:
-    tasks = select_report_tasks(scope)
-    rates = await aggregate_rates(session, tasks, scope.build_period_index(tasks.c.counted_at))
+    rates = await aggregate_rates(
+        session,
+        scope,
+        dated_key=scope.build_period_index(Task.due_at),
+        undated_key=scope.build_period_index(Task.completed_at),
+    )
     return TaskReport(
         rates=TaskRates(
             completion=sum((rate.completion for rate in rates.values()), Ratio()),
@@ -29,7 +45,7 @@ async def get_task_report(session: Session, *, scope: ReportScope) -> TaskReport
         ),
         interval=scope.interval,
         periods=[
-            TaskReportPeriod(**dict(period), rates=rates.get(index, TaskRates()))
+            TaskReportPeriod(**dict(period), rates=rates[index])
             for index, period in enumerate(scope.periods)
         ],
     )
@@ -38,51 +54,40 @@ async def get_task_report(session: Session, *, scope: ReportScope) -> TaskReport
 async def list_task_performance(
     session: Session, *, scope: ReportScope, grouping: TaskGrouping
 ) -> list[TaskPerformance]:
-    """List the groups that have tasks in the range, from the one with the most tasks."""
-    tasks = select_report_tasks(scope)
-    group_columns = {
-        TaskGrouping.DEPARTMENT: tasks.c.department_id,
-        TaskGrouping.TEAM: tasks.c.team_id,
-        TaskGrouping.ASSIGNEE: tasks.c.assignee_id,
-    }
-    rates = await aggregate_rates(session, tasks, group_columns[grouping])
-    return [TaskPerformance(group_id=group_id, rates=rates[group_id]) for group_id in rates]
-
-
-def select_report_tasks(scope: ReportScope) -> Subquery:
-    """Select the tasks due in the range, and the undated tasks that were completed in it."""
-    tasks = select(
-        Task.department_id, Task.team_id, Task.assignee_id, Task.due_at, Task.completed_at
-    ).where(Task.department_id.in_(scope.department_ids))
-    dated_tasks = tasks.add_columns(Task.due_at.label("counted_at")).where(
-        scope.build_range_condition(Task.due_at), Task.status != TaskStatus.CANCELLED
-    )
-    undated_tasks = tasks.add_columns(Task.completed_at.label("counted_at")).where(
-        Task.due_at.is_(None), scope.build_range_condition(Task.completed_at)
-    )
-    return union_all(dated_tasks, undated_tasks).subquery()
+    """List the groups that have tasks in the range, from the one with the most tasks due."""
+    column = GROUP_COLUMNS[grouping]
+    rates = await aggregate_rates(session, scope, dated_key=column, undated_key=column)
+    groups = [TaskPerformance(group_id=group_id, rates=rates[group_id]) for group_id in rates]
+    return sorted(groups, key=lambda group: (-group.rates.completion.total, str(group.group_id)))
 
 
 async def aggregate_rates(
-    session: Session, tasks: Subquery, group_key: ColumnElement[KeyT]
-) -> dict[KeyT, TaskRates]:
-    statement = (
-        select(
-            group_key.label("group_key"),
-            func.count(tasks.c.due_at).label("due_count"),
-            func.count(tasks.c.due_at)
-            .filter(tasks.c.completed_at.is_not(None))
-            .label("due_and_done_count"),
-            func.count(tasks.c.completed_at).label("done_count"),
-            func.count().filter(tasks.c.completed_at > tasks.c.due_at).label("late_count"),
-        )
-        .group_by("group_key")
-        .order_by(func.count().desc(), "group_key")
+    session: Session,
+    scope: ReportScope,
+    *,
+    dated_key: SQLColumnExpression[KeyT],
+    undated_key: SQLColumnExpression[KeyT],
+) -> defaultdict[KeyT, TaskRates]:
+    # Two statements, because a UNION of them gets no parallel plan under row security.
+    is_in_scope = Task.department_id.in_(scope.department_ids)
+    dated_counts: Select[KeyT, int, int, int] = select(
+        dated_key.label("group_key"),
+        func.count(),
+        func.count(Task.completed_at),
+        func.count().filter(Task.completed_at <= Task.due_at),
+    ).where(
+        is_in_scope, scope.build_range_condition(Task.due_at), Task.status != TaskStatus.CANCELLED
     )
-    return {
-        row.group_key: TaskRates(
-            completion=Ratio(count=row.due_and_done_count, total=row.due_count),
-            on_time=Ratio(count=row.done_count - row.late_count, total=row.done_count),
+    undated_counts: Select[KeyT, int] = select(undated_key.label("group_key"), func.count()).where(
+        is_in_scope, Task.due_at.is_(None), scope.build_range_condition(Task.completed_at)
+    )
+    rates: defaultdict[KeyT, TaskRates] = defaultdict(TaskRates)
+    dated_rows = await session.execute(dated_counts.group_by("group_key"))
+    for key, due_count, done_count, on_time_count in dated_rows:
+        rates[key] = TaskRates(
+            completion=Ratio(count=done_count, total=due_count),
+            on_time=Ratio(count=on_time_count, total=done_count),
         )
-        for row in await session.execute(statement)
-    }
+    for key, done_count in await session.execute(undated_counts.group_by("group_key")):
+        rates[key].on_time += Ratio(count=done_count, total=done_count)
+    return rates
