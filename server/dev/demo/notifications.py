@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 from dev.demo.hospital import DemoHospital
 from koridor.core.actor import Role
 from koridor.core.database import Session
+from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverOffer, CoverRequest
 from koridor.facilities.models import DepartmentManager
 from koridor.leave.models import LeaveRequest, LeaveStatus
@@ -22,7 +23,7 @@ from koridor.staff.models import Staff, StaffRole
 from koridor.tasks.models import Task, TaskStatus
 from koridor.tasks.notifications import KINDS_BY_STATUS
 
-INBOX_PERIOD = timedelta(days=6)
+INBOX_PERIOD = timedelta(days=14)
 UNREAD_PERIOD = timedelta(hours=6)
 LEAVE_DECISION_KINDS = {
     LeaveStatus.APPROVED: NotificationKind.LEAVE_APPROVED,
@@ -71,7 +72,8 @@ async def seed_notifications(session: Session, hospital: DemoHospital) -> None:
     await seed_task_entries(seeder)
     await seed_leave_entries(seeder)
     await seed_week_entries(seeder)
-    await seed_cover_entries(seeder)
+    await seed_cover_request_entries(seeder)
+    await seed_cover_offer_entries(seeder)
     await seed_ticket_entries(seeder)
     await seed_privacy_entries(seeder)
 
@@ -124,7 +126,18 @@ async def seed_week_entries(seeder: InboxSeeder) -> None:
         seeder.add_entries(kind, week.id, week.approver_id, week.published_at, staff_ids)
 
 
-async def seed_cover_entries(seeder: InboxSeeder) -> None:
+async def seed_cover_request_entries(seeder: InboxSeeder) -> None:
+    session = seeder.session
+    for request in await session.scalars(select(CoverRequest)):
+        members = select(Staff.id).filter_by(department_id=request.department_id)
+        member_ids = list(await session.scalars(members.where(Staff.id != request.staff_id)))
+        conflicts = await find_cover_conflicts(session, requests=[request], staff_ids=member_ids)
+        eligible_ids = [staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]]
+        kind = NotificationKind.COVER_REQUESTED
+        seeder.add_entries(kind, request.id, request.created_by, request.created_at, eligible_ids)
+
+
+async def seed_cover_offer_entries(seeder: InboxSeeder) -> None:
     rows = await seeder.session.execute(
         select(CoverOffer, DepartmentManager.staff_id)
         .join(CoverRequest, CoverRequest.id == CoverOffer.request_id)
