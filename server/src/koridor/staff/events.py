@@ -16,6 +16,7 @@ PERSONNEL_TOPICS = (
     QueryTopic.LEAVE,
     QueryTopic.EVALUATIONS,
     QueryTopic.APPROVALS,
+    QueryTopic.SHIFTS,
 )
 
 
