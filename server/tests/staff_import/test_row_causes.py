@@ -39,8 +39,10 @@ def test_cause_holds_the_value_and_the_range():
     assert row.causes[0].params == {"value": "400", "min": 0, "max": 365}
 
 
-@pytest.mark.parametrize(("value", "expected_days"), [("0", 0), ("14,00", 14), ("-", None)])
-def test_leave_days_are_read_as_excel_formats_them(value, expected_days):
+@pytest.mark.parametrize(
+    ("value", "expected_days"), [("0", 0), ("14,00", 14), ("\uff11\uff14", 14), ("-", None)]
+)
+def test_leave_days_are_read_in_any_number_format(value, expected_days):
     row = parse_single_row("Annual leave", value)
 
     assert (row.annual_leave_days, row.causes) == (expected_days, [])
@@ -49,6 +51,10 @@ def test_leave_days_are_read_as_excel_formats_them(value, expected_days):
 @pytest.mark.parametrize("value", ["TEKNİSYEN, Bölüm yöneticisi", "manager / Technician"])
 def test_roles_are_read_in_either_language(value):
     assert parse_single_row("Role", value).roles == ["manager", "technician"]
+
+
+def test_name_keeps_its_zero_width_non_joiner():
+    assert parse_single_row("Name", "Ali\u200creza").full_name == "Ali\u200creza"
 
 
 def test_both_rows_of_a_repeated_address_are_refused():

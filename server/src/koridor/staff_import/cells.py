@@ -18,13 +18,15 @@ from koridor.staff_import.vocabulary import ROLES_BY_KEY, get_lookup_key
 MAX_TEXT_LENGTH = 120
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
-# Control characters, soft hyphens, zero-width characters and direction marks from pasted text.
-INVISIBLE_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\xad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+# Control characters, soft hyphens, zero-width spaces and direction marks from pasted text.
+INVISIBLE_PATTERN = re.compile(
+    r"[\x00-\x08\x0e-\x1f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
+)
 EMPTY_MARKERS = ("-", "–", "—")
 # Such as #N/A and #REF!, or #YOK and #BAŞV! in Turkish Excel.
 FORMULA_ERROR_PATTERN = re.compile(r"#[A-ZĞİŞ/0]+[!?]?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
-WHOLE_NUMBER_PATTERN = re.compile(r"([0-9]{1,15})(?:[.,]00?)?")
+WHOLE_NUMBER_PATTERN = re.compile(r"(\d{1,15})(?:[.,]00?)?")
 ROLE_SEPARATOR_PATTERN = re.compile(r"[,;/+&|]| ve | and ", re.IGNORECASE)
 
 

@@ -1,6 +1,7 @@
 """Reads the rows of an .xlsx or .csv file. The content decides the format, never the name."""
 
 import csv
+import math
 from collections.abc import Iterable, Iterator
 from contextlib import closing
 from io import BytesIO, StringIO
@@ -56,11 +57,17 @@ def collect_rows(row_iterator: Iterable[Cells]) -> list[Cells]:
     return rows
 
 
-def iterate_csv_rows(content: bytes) -> Iterator[Cells]:
-    decoded_content = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded_content is None:
+def decode_text(content: bytes) -> str:
+    # The library scores valid UTF-8 below cp1254 if the text has invisible characters, so its
+    # score neither excludes nor ranks a match.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    if not matches:
         raise create_format_error(f"the file is not text in any of {ENCODINGS}")
-    text = str(decoded_content)
+    return str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
+
+
+def iterate_csv_rows(content: bytes) -> Iterator[Cells]:
+    text = decode_text(content)
     # Without `strict`, an unclosed quote would silently absorb every later row.
     reader = csv.reader(
         StringIO(text, newline=""),
