@@ -1,7 +1,8 @@
 """The hard rules as a mixed-integer program, with a binary per person and eligible shift."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from datetime import timedelta
+from itertools import islice
 from uuid import UUID
 
 from highspy import Highs, HighsModelStatus, SolutionStatus
@@ -16,6 +17,7 @@ Variable = highs_var
 
 # Below 1, so that an objective with whole values is minimised exactly.
 OBJECTIVE_TOLERANCE = 0.5
+MAX_COMBINATION_COUNT = 150
 
 
 def list_rest_cliques(
@@ -31,6 +33,19 @@ def list_rest_cliques(
             cliques.append(clique)
         clique = [*overlapping, shift]
     return [clique for clique in [*cliques, clique] if len(clique) > 1]
+
+
+def iterate_shift_counts(
+    durations: Sequence[timedelta], limit: timedelta
+) -> Iterator[tuple[int, ...]]:
+    """Yield each combination of counts per duration within `limit`, its last count maximal."""
+    max_count = limit // durations[0]
+    if len(durations) == 1:
+        yield (max_count,)
+        return
+    for count in range(max_count + 1):
+        for counts in iterate_shift_counts(durations[1:], limit - count * durations[0]):
+            yield (count, *counts)
 
 
 class RosterProgram:
@@ -57,8 +72,24 @@ class RosterProgram:
             schedule = problem.schedules[staff_id]
             for clique in list_rest_cliques(shifts, schedule.min_rest):
                 self.highs.addConstr(Highs.qsum(shifts[shift] for shift in clique) <= 1)
-            hours = Highs.qsum(shift.hours * shifts[shift] for shift in shifts)
-            self.highs.addConstr(hours <= get_remaining_duration(schedule) / ONE_HOUR)
+            self.constrain_hours(shifts, get_remaining_duration(schedule))
+
+    def constrain_hours(self, shifts: Mapping[RosterShift, Variable], limit: timedelta) -> None:
+        hours = Highs.qsum(shift.hours * shifts[shift] for shift in shifts)
+        self.highs.addConstr(hours <= limit / ONE_HOUR)
+
+        # The rest excludes no roster. It stops the relaxation from spending leftover hours on
+        # fractions of shifts, which makes a short-staffed week of mixed durations slow to solve.
+        durations = sorted({shift.duration for shift in shifts}, reverse=True)
+        combinations = list(islice(iterate_shift_counts(durations, limit), MAX_COMBINATION_COUNT))
+        if not 1 < len(combinations) < MAX_COMBINATION_COUNT:
+            return
+        weights = {counts: self.highs.addVariable(ub=1) for counts in combinations}
+        self.highs.addConstr(Highs.qsum(weights.values()) <= 1)
+        for index, duration in enumerate(durations):
+            count = Highs.qsum(shifts[shift] for shift in shifts if shift.duration == duration)
+            max_count = Highs.qsum(counts[index] * weights[counts] for counts in combinations)
+            self.highs.addConstr(count <= max_count)
 
     def set_objective(self, objective: Expression) -> None:
         self.highs.setObjective(objective)

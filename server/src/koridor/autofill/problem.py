@@ -23,8 +23,12 @@ class RosterShift:
     has_leader: bool = False
 
     @property
+    def duration(self) -> timedelta:
+        return self.period.end_at - self.period.start_at
+
+    @property
     def hours(self) -> float:
-        return (self.period.end_at - self.period.start_at) / ONE_HOUR
+        return self.duration / ONE_HOUR
 
     @property
     def vacancy_count(self) -> int:

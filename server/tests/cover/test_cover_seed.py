@@ -1,0 +1,21 @@
+from dev.demo.cover import seed_cover
+from dev.demo.hospital import seed_organization
+from dev.demo.shifts import seed_shifts
+from koridor.core.transactions import begin_owner_transaction
+from tests.support.users import execute_sql
+
+
+async def test_the_demo_has_one_open_request_with_two_offers(create_isolated_app):
+    context = (await create_isolated_app()).state.context
+
+    async with begin_owner_transaction(context) as session:
+        hospital = await seed_organization(session)
+        await seed_shifts(session, hospital)
+        await seed_cover(session, hospital)
+
+    requests = await execute_sql(
+        context.database.owner_engine,
+        "SELECT status, count(*) FROM cover_requests JOIN cover_offers ON request_id = id"
+        " GROUP BY id",
+    )
+    assert requests == [("open", 2)]
