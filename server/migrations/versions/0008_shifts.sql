@@ -122,7 +122,9 @@ BEGIN
     UPDATE published_shifts
     SET start_at = shifts.start_at, end_at = shifts.end_at, location = shifts.location,
         headcount = shifts.headcount, is_being_revised = false
-    FROM shifts WHERE shifts.id = published_shifts.id AND published_shifts.week_id = NEW.id;
+    FROM shifts
+    WHERE shifts.week_id = NEW.id AND published_shifts.week_id = NEW.id
+        AND shifts.id = published_shifts.id;
 
     INSERT INTO published_shifts
         (id, facility_id, department_id, week_id, start_at, end_at, location, headcount)
@@ -178,7 +180,9 @@ CREATE TRIGGER limit_update BEFORE UPDATE ON shift_weeks
 CREATE FUNCTION get_unavailable_time_ranges(
     staff_ids uuid[], range_start timestamptz, range_end timestamptz, excluded_week_id uuid
 ) RETURNS TABLE (staff_id uuid, start_at timestamptz, end_at timestamptz, kind text)
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
+-- Starting parallel workers for the union costs several times more than its index scans.
+SET max_parallel_workers_per_gather = 0 AS $$
 DECLARE
     facility facilities;
 BEGIN

@@ -85,3 +85,16 @@ async def test_recent_times_carry_their_latest_location_and_headcount(week):
         {"startTime": "08:00:00", "endTime": "16:00:00", "location": "Ward B", "headcount": 4},
         {"startTime": "16:00:00", "endTime": "08:00:00", "location": "Ward A", "headcount": 1},
     ]
+
+
+@pytest.mark.usefixtures("shift_id")
+async def test_week_awaiting_approval_is_summarised_with_its_fill_counts(
+    week, admin, nurse, colleague
+):
+    await week.assign(await week.create_shift("Wed 08:00-16:00", leader=nurse), colleague)
+    await week.post_submission()
+
+    [item] = (await admin.get_json("/approvals"))["items"]
+
+    counts = [item["shiftWeek"][key] for key in ("shiftCount", "assignmentCount", "totalHeadcount")]
+    assert counts == [2, 3, 6]

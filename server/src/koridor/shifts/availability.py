@@ -44,8 +44,10 @@ async def list_staff_availability(
         "range_end": week_range.end_at + WEEK_MARGIN,
         "week_id": week.id,
     }
-    for row in await session.execute(SELECT_UNAVAILABLE_RANGES, parameters):
-        availability[row.staff_id].unavailable_ranges.append(UnavailableRange.model_validate(row))
+    rows = await session.execute(SELECT_UNAVAILABLE_RANGES, parameters)
+    for staff_id, start_at, end_at, kind in rows:
+        time_range = UnavailableRange(start_at=start_at, end_at=end_at, kind=kind)
+        availability[staff_id].unavailable_ranges.append(time_range)
     return list(availability.values())
 
 

@@ -40,6 +40,8 @@ from koridor.shifts.schemas import (
 from koridor.shifts.weeks import get_shift_week
 from koridor.staff.models import Staff
 
+# In Session.info: the record that the transaction emitted, which its outbox result reuses.
+EMITTED_RECORD_KEY = "emitted_shift_week"
 RECENT_TIMES_WINDOW = timedelta(weeks=8)
 SELECT_RECENT_TIMES = text("""
     SELECT
@@ -72,7 +74,8 @@ async def load_week_record(
 ) -> ShiftWeekRead | None:
     if item.payload.department_id not in actor.managed_department_ids:
         return None
-    return await get_week_by_key(session, actor=actor, key=item.payload)
+    emitted_record: ShiftWeekRead | None = session.info.get(EMITTED_RECORD_KEY)
+    return emitted_record or await get_week_by_key(session, actor=actor, key=item.payload)
 
 
 async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
