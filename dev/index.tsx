@@ -1,0 +1,25 @@
+import { App } from "@/app";
+import type { DeviceAdapters } from "@/device/adapters";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { DemoLogins } from "./demo-logins";
+
+const isBrowser = Platform.OS === "web";
+const apiHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(":")[0];
+// End-to-end tests store the address of their own server.
+const apiUrl = (isBrowser && sessionStorage.getItem("dev-api-url")) || `http://${apiHost}:8000`;
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each set loads only on its platform. */
+const adapters: DeviceAdapters = isBrowser
+  ? require("./browser/browser-adapters").browserAdapters
+  : require("@/device/phone-adapters").phoneAdapters;
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+function DevApp(): ReactElement {
+  return <App apiUrl={apiUrl} adapters={adapters} signInAccessory={<DemoLogins />} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,14 @@
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+
+import { App } from "@/app";
+import { phoneAdapters } from "@/device/phone-adapters";
+import { parseApiUrl } from "@/lib/api-url";
+
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+function ProductionApp(): ReactElement {
+  return <App apiUrl={apiUrl} adapters={phoneAdapters} />;
+}
+
+registerRootComponent(ProductionApp);

@@ -1,0 +1,66 @@
+import { isAxiosError } from "axios";
+
+import type { ErrorBody, ErrorCode } from "@/api/generated/api.schemas";
+import { i18n } from "@/locales/i18n";
+
+export type AppErrorCode =
+  ErrorCode | "offline" | "timeout" | "server_unavailable" | "storage_full";
+
+/** The serialisable part of an error. `status` is the HTTP status, or 0 without a response. */
+export interface ErrorDetails {
+  status: number;
+  code: AppErrorCode;
+  params: Record<string, unknown>;
+}
+
+export class AppError extends Error implements ErrorDetails {
+  readonly status: number;
+  readonly code: AppErrorCode;
+  readonly params: Record<string, unknown>;
+
+  constructor(
+    status: number,
+    body: { code: AppErrorCode; message?: string; params?: Record<string, unknown> },
+  ) {
+    super(body.message ?? body.code);
+    this.status = status;
+    this.code = body.code;
+    this.params = body.params ?? {};
+  }
+
+  /** True if the server refused the request itself, so that sending it again cannot succeed. */
+  get isRejection(): boolean {
+    return this.code !== "server_unavailable" && [403, 404, 409, 413, 422].includes(this.status);
+  }
+}
+
+function parseErrorBody(data: unknown, contentType: unknown): ErrorBody | undefined {
+  // A download requests an ArrayBuffer, so its JSON error arrives undecoded.
+  const isEncoded = data instanceof ArrayBuffer && contentType === "application/json";
+  const body: unknown = isEncoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+  return typeof body === "object" && body !== null && "code" in body
+    ? (body as ErrorBody)
+    : undefined;
+}
+
+export function convertToAppError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  const message = String(error);
+  if (!isAxiosError(error)) return new AppError(0, { code: "internal_error", message });
+  if (!error.response) {
+    return new AppError(0, { code: error.code === "ETIMEDOUT" ? "timeout" : "offline", message });
+  }
+  const { status, data, headers } = error.response;
+  // A response without an error body comes from a proxy or a captive portal.
+  return new AppError(
+    status,
+    parseErrorBody(data, headers["content-type"]) ?? { code: "server_unavailable", message },
+  );
+}
+
+export function translateError({ code, params }: ErrorDetails): string {
+  return i18n.t(`errors.${code}`, {
+    replace: params,
+    defaultValue: i18n.t("errors.internal_error"),
+  });
+}

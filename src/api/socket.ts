@@ -1,0 +1,84 @@
+import { io, type Socket } from "socket.io-client";
+
+import { apiStore, REQUEST_TIMEOUT_MS } from "@/api/client";
+import { convertToAppError } from "@/api/errors";
+import type { SocketCredentials, SocketFailure } from "@/api/generated/api.schemas";
+import type { TokenManager } from "@/api/token-manager";
+import { getRetryDelayMs } from "@/lib/backoff";
+import { setServerReachable, useConnectionStore } from "@/stores/connection-store";
+
+// The server disconnects a socket when its 15-minute access token expires.
+const TOKEN_REFRESH_INTERVAL_MS = 12 * 60_000;
+
+export function createSocket(tokenManager: TokenManager): Socket {
+  return io(apiStore.getState().baseUrl, {
+    transports: ["websocket"],
+    autoConnect: false,
+    forceNew: true,
+    // The library does not reconnect after a refusal or a server-side disconnect, so
+    // maintainConnection handles every case.
+    reconnection: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    auth: (provide) => provide({ token: tokenManager.accessToken } satisfies SocketCredentials),
+  });
+}
+
+/** Keeps `socket` connected and authenticated until the returned function is called. */
+export function maintainConnection(socket: Socket, tokenManager: TokenManager): () => void {
+  let failureCount = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  function updateConnection(): void {
+    clearTimeout(reconnectTimer);
+    if (!isStopped && useConnectionStore.getState().isDeviceOnline) socket.connect();
+    else socket.disconnect();
+  }
+
+  function scheduleReconnect(): void {
+    clearTimeout(reconnectTimer);
+    if (!isStopped) reconnectTimer = setTimeout(updateConnection, getRetryDelayMs(failureCount++));
+  }
+
+  async function handleConnectError(error: Error & { data?: SocketFailure }): Promise<void> {
+    socket.disconnect();
+    if (error.data?.status !== 401) {
+      setServerReachable(false);
+      return scheduleReconnect();
+    }
+    const refreshError = await tokenManager.refreshTokens().catch(convertToAppError);
+    // A rejected refresh locks the app; the next sign-in reconnects.
+    if (refreshError?.code !== "invalid_token") scheduleReconnect();
+  }
+
+  socket.on("connect", () => {
+    failureCount = 0;
+    setServerReachable(true);
+  });
+  socket.io.on("ping", () => setServerReachable(true));
+  socket.on("connect_error", handleConnectError);
+  socket.on("disconnect", (reason) => {
+    if (reason !== "io client disconnect") scheduleReconnect();
+  });
+
+  const unsubscribeFromTokens = tokenManager.subscribeToRefresh(() => {
+    if (socket.connected) socket.emit("auth:refresh", { token: tokenManager.accessToken });
+  });
+  const unsubscribeFromNetwork = useConnectionStore.subscribe((state, previous) => {
+    if (state.isDeviceOnline !== previous.isDeviceOnline) updateConnection();
+  });
+  const refreshTimer = setInterval(() => {
+    // After a failure the token expires, and the refused reconnect refreshes it.
+    if (socket.connected) tokenManager.refreshTokens().catch(() => undefined);
+  }, TOKEN_REFRESH_INTERVAL_MS);
+  updateConnection();
+
+  return () => {
+    isStopped = true;
+    clearInterval(refreshTimer);
+    unsubscribeFromTokens();
+    unsubscribeFromNetwork();
+    updateConnection();
+    socket.off();
+  };
+}

@@ -1,0 +1,35 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/banner";
+import { useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
+import { useIsOnline } from "@/stores/connection-store";
+
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isOnline = useIsOnline();
+  const entries = useVisibleOutboxEntries();
+  const pendingCount = entries.filter((entry) => entry.state === "pending").length;
+  const unsavedCount = entries.length - pendingCount;
+  const openOutbox = route.name === "Outbox" ? undefined : () => navigation.navigate("Outbox");
+
+  if (!isOnline) {
+    const message =
+      pendingCount > 0
+        ? t("outbox.offlineWithChanges", { count: pendingCount })
+        : t("outbox.offline");
+    return <Banner tone="warning" icon="offline" message={message} onPress={openOutbox} />;
+  }
+  if (unsavedCount === 0 || !openOutbox) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="error"
+      message={t("outbox.unsavedChanges", { count: unsavedCount })}
+      onPress={openOutbox}
+    />
+  );
+}

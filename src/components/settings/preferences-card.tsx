@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Language } from "@/api/generated/api.schemas";
+import { SelectRow } from "@/components/settings/select-row";
+import { Card } from "@/components/ui/card";
+import type { SelectOption } from "@/components/ui/option-sheet";
+import { useDeviceTypeOptions } from "@/hooks/auth/use-device-unlock";
+import { type ThemePreference, updateSettings, useSettingsStore } from "@/stores/settings-store";
+
+// Each language is named in itself, so that it can be found from the other.
+const LANGUAGE_OPTIONS: SelectOption<Language>[] = [
+  { value: "tr", label: "Türkçe" },
+  { value: "en", label: "English" },
+];
+
+export function PreferencesCard(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettingsStore();
+  const deviceTypeOptions = useDeviceTypeOptions();
+  const themeOptions: SelectOption<ThemePreference>[] = [
+    { value: "system", label: t("settings.themes.system"), icon: "theme" },
+    { value: "light", label: t("settings.themes.light"), icon: "sun" },
+    { value: "dark", label: t("settings.themes.dark"), icon: "moon" },
+  ];
+
+  return (
+    <Card isPadded={false}>
+      <SelectRow
+        title={t("settings.language")}
+        icon="language"
+        tone="info"
+        options={LANGUAGE_OPTIONS}
+        value={settings.language}
+        onChange={(language) => updateSettings({ language })}
+      />
+      <SelectRow
+        title={t("settings.theme")}
+        icon="theme"
+        tone="violet"
+        options={themeOptions}
+        value={settings.theme}
+        onChange={(theme) => updateSettings({ theme })}
+      />
+      <SelectRow
+        title={t("settings.deviceType")}
+        icon="smartphone"
+        tone="success"
+        options={deviceTypeOptions}
+        value={settings.deviceType}
+        onChange={(deviceType) => updateSettings({ deviceType })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActivityRow, CommentRow } from "@/components/ui/activity-row";
+import { Banner } from "@/components/ui/banner";
+import { QueryState } from "@/components/ui/query-state";
+import { SectionHeader } from "@/components/ui/section-header";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import type { IconName } from "@/constants/icons";
+import { TASK_STATUS_STYLES } from "@/constants/tasks";
+import { useTaskEvents } from "@/hooks/tasks/use-task";
+import { useStaffName } from "@/hooks/use-staff-name";
+import type { Task, TaskEvent } from "@/lib/tasks/pending-task-edits";
+import { useDirectory } from "@/providers/directory-provider";
+import { useIsOnline } from "@/stores/connection-store";
+
+function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { getTeam } = useDirectory();
+  const getStaffName = useStaffName();
+  const { kind, actorId, payload, at, isPending } = event;
+  const name = getStaffName(actorId);
+
+  function describeAssignment(): string {
+    if (payload.assigneeId === actorId) return t("tasks.events.claim", { name });
+    const assignee = payload.assigneeId
+      ? getStaffName(payload.assigneeId)
+      : getTeam(payload.teamId)?.name;
+    return assignee
+      ? t("tasks.events.assign", { name, assignee })
+      : t("tasks.events.unassign", { name });
+  }
+
+  function describeEvent(): { icon: IconName; summary: string } {
+    if (payload.status)
+      return {
+        icon: TASK_STATUS_STYLES[payload.status].icon,
+        summary: t(`tasks.events.${payload.status}`, { name }),
+      };
+    if (kind === "progress")
+      return {
+        icon: "progress",
+        summary: t("tasks.events.progress", { name, progress: payload.progress ?? 0 }),
+      };
+    if (kind === "assign") return { icon: "person", summary: describeAssignment() };
+    if (kind === "create") return { icon: "add", summary: t("tasks.events.open", { name }) };
+    return { icon: "edit", summary: t("tasks.events.edit", { name }) };
+  }
+
+  if (kind === "comment")
+    return (
+      <CommentRow authorId={actorId} text={payload.text ?? ""} at={at} isPending={isPending} />
+    );
+  return <ActivityRow {...describeEvent()} note={payload.text} at={at} isPending={isPending} />;
+}
+
+export function TaskActivity({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const events = useTaskEvents(task);
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <SectionHeader title={t("common.activity")} />
+      {events.data || isOnline ? (
+        <QueryState query={events} skeleton={<ListSkeleton rowCount={2} />}>
+          {(data) => data.map((event) => <TaskEventRow key={event.id} event={event} />).reverse()}
+        </QueryState>
+      ) : (
+        <Banner tone="neutral" icon="history" message={t("common.historyNeedsConnection")} />
+      )}
+    </>
+  );
+}

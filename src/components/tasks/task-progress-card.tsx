@@ -1,0 +1,95 @@
+import Slider from "@react-native-community/slider";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { TaskStatus } from "@/api/generated/api.schemas";
+import { Card } from "@/components/ui/card";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { StatusStepper } from "@/components/ui/status-stepper";
+import { Text } from "@/components/ui/text";
+import { useTaskActions } from "@/hooks/tasks/use-task-actions";
+import { useFormatters } from "@/hooks/use-formatters";
+import type { Task } from "@/lib/tasks/pending-task-edits";
+
+const EXCEPTION_COLORS: Partial<Record<TaskStatus, "danger" | "neutral">> = {
+  blocked: "danger",
+  cancelled: "neutral",
+};
+
+/** The slider draws nothing itself: its track and thumb cannot be styled alike on both platforms. */
+function SliderTrack({ progress }: { progress: number }): ReactElement {
+  return (
+    <View aria-hidden className="absolute inset-x-3 inset-y-0 justify-center">
+      <View className="-mx-3">
+        <ProgressBar ratio={progress / 100} />
+      </View>
+      <View
+        className="absolute -ms-[13px] h-[26px] w-[26px] rounded-full border-[3px] border-on-brand bg-brand"
+        style={{ start: `${progress}%` }}
+      />
+    </View>
+  );
+}
+
+export function TaskProgressCard({
+  task,
+  canWork,
+}: {
+  task: Task;
+  canWork: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { setProgress, setStatus } = useTaskActions(task);
+  const [draggedProgress, setDraggedProgress] = useState<number | null>(null);
+  const progress = draggedProgress ?? task.progress;
+  const steps: TaskStatus[] = [
+    "open",
+    task.status === "blocked" ? "blocked" : "in_progress",
+    task.status === "cancelled" ? "cancelled" : "done",
+  ];
+
+  async function commitProgress(value: number): Promise<void> {
+    if (value !== task.progress) {
+      if (task.status === "open") await setStatus("in_progress");
+      await setProgress(value);
+    }
+    setDraggedProgress(null);
+  }
+
+  return (
+    <Card className="gap-3.5">
+      <StatusStepper
+        labels={steps.map((status) => t(`tasks.statuses.${status}`))}
+        currentIndex={steps.indexOf(task.status)}
+        currentColor={EXCEPTION_COLORS[task.status]}
+      />
+      <View className="flex-row items-center justify-between">
+        <Text variant="strong">{t("tasks.progress")}</Text>
+        <Text variant="section">{formatPercent(progress / 100)}</Text>
+      </View>
+      {canWork ? (
+        <View className="-my-2.5">
+          <SliderTrack progress={progress} />
+          <Slider
+            aria-label={t("tasks.progress")}
+            value={task.progress}
+            minimumValue={0}
+            maximumValue={100}
+            step={5}
+            tapToSeek
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            thumbTintColor="transparent"
+            style={{ height: 44, opacity: 0.02 }}
+            onValueChange={(value) => setDraggedProgress(value === task.progress ? null : value)}
+            onSlidingComplete={commitProgress}
+          />
+        </View>
+      ) : (
+        <ProgressBar ratio={progress / 100} label={t("tasks.progress")} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { ColorToken, Tone } from "@/constants/theme";
+import { getInitials } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+import { useThemeColors } from "@/providers/theme-provider";
+
+const TONES: Tone[] = ["info", "violet", "lime", "danger", "warning", "success"];
+
+function getNameTone(fullName: string): Tone {
+  const hash = Array.from(fullName).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return (fullName && TONES[hash % TONES.length]) || "neutral";
+}
+
+export function Avatar({
+  staffId,
+  size = 40,
+}: {
+  staffId: string | null;
+  size?: number;
+}): ReactElement {
+  const colors = useThemeColors();
+  const fullName = useDirectory().getStaff(staffId)?.fullName ?? "";
+  const tone = getNameTone(fullName);
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor: colors[`${tone}-tint`] }}
+    >
+      {fullName ? (
+        <Text
+          color={tone}
+          weight="bold"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.37, lineHeight: size * 0.5 }}
+        >
+          {getInitials(fullName)}
+        </Text>
+      ) : (
+        <Icon name="person" color={tone} size={size * 0.55} />
+      )}
+    </View>
+  );
+}
+
+interface AvatarStackProps {
+  staffIds: string[];
+  size?: number;
+  maxCount?: number;
+  /** The colour behind the stack, which separates overlapping avatars. */
+  ringColor?: ColorToken;
+}
+
+export function AvatarStack({
+  staffIds,
+  size = 28,
+  maxCount = 3,
+  ringColor = "surface-raised",
+}: AvatarStackProps): ReactElement {
+  const backgroundColor = useThemeColors()[ringColor];
+  const hiddenCount = staffIds.length - maxCount;
+
+  return (
+    <View aria-hidden className="flex-row items-center">
+      {staffIds.slice(0, maxCount).map((staffId, index) => (
+        <View
+          key={staffId}
+          className="rounded-full p-px"
+          style={{ backgroundColor, marginStart: index === 0 ? 0 : -size / 5 }}
+        >
+          <Avatar staffId={staffId} size={size} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Text
+          variant="tiny"
+          color={ringColor === "brand" ? "on-brand" : "content-secondary"}
+          className="ms-0.5"
+        >
+          +{hiddenCount}
+        </Text>
+      )}
+    </View>
+  );
+}

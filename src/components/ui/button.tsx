@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, Pressable } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { IconName } from "@/constants/icons";
+import type { ColorToken } from "@/constants/theme";
+import { useThemeColors } from "@/providers/theme-provider";
+
+export const BUTTON_VARIANTS = {
+  primary: { className: "bg-brand", color: "on-brand" },
+  secondary: { className: "bg-surface-inset", color: "content" },
+  danger: { className: "bg-danger-tint", color: "danger" },
+  plain: { className: "bg-transparent", color: "content" },
+} satisfies Record<string, { className: string; color: ColorToken }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof BUTTON_VARIANTS;
+  size?: "regular" | "small";
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon,
+  isLoading,
+  isDisabled,
+  className = "",
+}: ButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const { color, className: variantClass } = BUTTON_VARIANTS[variant];
+  const sizeClass =
+    size === "small" ? "min-h-11 rounded-full px-4" : "min-h-[54px] rounded-control px-5";
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-40" : "opacity-100"} ${className}`}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={20} />
+      )}
+      <Text variant="strong" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { Pressable, View, type ViewProps } from "react-native";
+
+interface CardProps extends ViewProps {
+  onPress?: () => void;
+  /** False for a card of ListRows, which have their own padding. */
+  isPadded?: boolean;
+}
+
+export function Card({
+  onPress,
+  isPadded = true,
+  className = "",
+  ...props
+}: CardProps): ReactElement {
+  const cardClass = `rounded-card bg-surface-raised ${isPadded ? "p-4" : "overflow-hidden py-1"} ${className}`;
+  if (!onPress) return <View className={cardClass} {...props} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`active:opacity-70 ${cardClass}`}
+      {...props}
+    />
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View className="h-px bg-outline" />;
+}

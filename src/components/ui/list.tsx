@@ -1,0 +1,58 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { useScrollProps } from "@/hooks/use-scroll-props";
+
+interface ListProps<Item> {
+  query: QueryResult<Item[]> & { loadNextPage?: () => void };
+  renderItem: (item: Item) => ReactElement;
+  estimatedItemSize: number;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  gap?: number;
+}
+
+/** A virtualised list with its loading, error and empty states and pull to refresh. */
+export function List<Item extends { id: string }>({
+  query,
+  renderItem,
+  estimatedItemSize,
+  emptyState,
+  skeleton,
+  header,
+  footer,
+  gap = 12,
+}: ListProps<Item>): ReactElement {
+  const scrollProps = useScrollProps(query.refetch);
+  const items = getVisibleData(query);
+
+  if (!items?.length) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        {header}
+        {items ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+      </ScrollContent>
+    );
+  }
+  return (
+    <LegendList
+      {...scrollProps}
+      style={{ flex: 1 }}
+      data={items}
+      keyExtractor={(item) => item.id}
+      // Rows are rendered again only when their item or this value changes.
+      extraData={renderItem}
+      renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
+      estimatedItemSize={estimatedItemSize + gap}
+      recycleItems={false}
+      onEndReached={query.loadNextPage}
+      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
+      ListFooterComponent={footer}
+    />
+  );
+}

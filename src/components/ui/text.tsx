@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { type ColorToken, FONT_FAMILIES, TEXT_STYLES } from "@/constants/theme";
+import { useThemeColors } from "@/providers/theme-provider";
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorToken;
+}
+
+export function Text({
+  variant = "body",
+  weight,
+  color = "content",
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useThemeColors();
+  const fontFamily = weight ? FONT_FAMILIES[weight] : TEXT_STYLES[variant].fontFamily;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[TEXT_STYLES[variant], { color: colors[color], fontFamily }, style]}
+      {...props}
+    />
+  );
+}

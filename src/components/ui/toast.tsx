@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ToastManager, { Toast } from "toastify-react-native";
+
+import { convertToAppError, translateError } from "@/api/errors";
+import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { i18n } from "@/locales/i18n";
+
+const TOAST_ICONS = { success: "check", info: "info", warning: "error", danger: "error" } as const;
+
+interface Notice {
+  message: string;
+  title?: string;
+  tone?: keyof typeof TOAST_ICONS;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(notice: Notice): void {
+  Toast.show({ type: "default", props: notice, visibilityTime: notice.tone ? 7000 : 2500 });
+  AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+/** Offers `onRetry` unless the server refused the request itself. */
+export function showErrorToast(cause: unknown, onRetry?: () => void): void {
+  const error = convertToAppError(cause);
+  const action =
+    onRetry && !error.isRejection ? { label: i18n.t("common.retry"), onPress: onRetry } : undefined;
+  showToast({ tone: "danger", message: translateError(error), action });
+}
+
+function ToastCard({ message, title, tone = "success", action }: Notice): ReactElement {
+  return (
+    <View className="w-full max-w-content px-4">
+      <View
+        role="alert"
+        className="flex-row items-center gap-2 rounded-card border border-outline bg-surface-raised p-3"
+        style={{ boxShadow: "0 8px 24px rgba(0, 0, 0, 0.16)" }}
+      >
+        <Pressable onPress={hideToast} className="flex-1 flex-row items-center gap-3">
+          <IconTile icon={TOAST_ICONS[tone]} tone={tone} size={36} />
+          <View className="flex-1">
+            {!!title && (
+              <Text variant="label" numberOfLines={1}>
+                {title}
+              </Text>
+            )}
+            <Text variant={title ? "caption" : "label"}>{message}</Text>
+          </View>
+        </Pressable>
+        {action && (
+          <Button
+            label={action.label}
+            variant="secondary"
+            size="small"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { default: ({ props }: { props: Notice }) => <ToastCard {...props} /> };
+// Below the header, so that a toast never covers the back button.
+const HEADER_HEIGHT = 68;
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastManager config={TOAST_CONFIG} useModal={false} topOffset={insets.top + HEADER_HEIGHT} />
+  );
+}

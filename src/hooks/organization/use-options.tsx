@@ -1,0 +1,40 @@
+/** Options for the select fields that several domains share. */
+import { useTranslation } from "react-i18next";
+
+import { LeaveCounting, Role, type StaffRead } from "@/api/generated/api.schemas";
+import { Avatar } from "@/components/ui/avatar";
+import type { SelectOption } from "@/components/ui/option-sheet";
+import { joinDetails } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function buildNameOptions(records: { id: string; name: string }[]): SelectOption<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function useStaffOptions(staffList: StaffRead[]): SelectOption<string>[] {
+  const { getDepartment } = useDirectory();
+  return staffList.map(({ id, fullName, title, departmentId }) => ({
+    value: id,
+    label: fullName,
+    description: joinDetails(title, getDepartment(departmentId)?.name),
+    leading: <Avatar staffId={id} />,
+  }));
+}
+
+export function useRoleOptions(): SelectOption<Role>[] {
+  const { t } = useTranslation();
+  return Object.values(Role).map((role) => ({
+    value: role,
+    label: t(`common.roles.${role}`),
+    description: t(`organization.roleDescriptions.${role}`),
+  }));
+}
+
+export function useLeaveCountingOptions(): SelectOption<LeaveCounting>[] {
+  const { t } = useTranslation();
+  return Object.values(LeaveCounting).map((value) => ({
+    value,
+    label: t(`organization.leaveCounting.${value}.label`),
+    description: t(`organization.leaveCounting.${value}.description`),
+  }));
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from "expo-crypto";
+
+import type { TaskCreate, TaskRead, TaskStatus } from "@/api/generated/api.schemas";
+import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
+import { pickChangedFields } from "@/lib/collections";
+
+/** Each resolves with whether the edit was stored. */
+interface TaskActions {
+  setStatus: (status: TaskStatus, note?: string) => Promise<boolean>;
+  setProgress: (progress: number) => Promise<boolean>;
+  setAssignee: (assigneeId: string | null) => Promise<boolean>;
+  claimTask: () => Promise<boolean>;
+  addComment: (text: string) => Promise<boolean>;
+}
+
+export function useTaskActions({ id: recordId, updatedAt }: TaskRead): TaskActions {
+  const queueEdit = useQueueEdit();
+  const options = { seenUpdatedAt: updatedAt };
+  return {
+    setStatus: (status, note) =>
+      queueEdit({ kind: "task.set_status", recordId, payload: { status, note } }, options),
+    setProgress: (progress) =>
+      queueEdit({ kind: "task.set_progress", recordId, payload: { progress } }, options),
+    setAssignee: (assigneeId) =>
+      queueEdit({ kind: "task.update", recordId, payload: { assigneeId } }, options),
+    claimTask: () => queueEdit({ kind: "task.claim", recordId }, options),
+    addComment: (text) => queueEdit({ kind: "task.comment", recordId, payload: { text } }, options),
+  };
+}
+
+/** The returned function resolves with the id of the new task. */
+export function useCreateTask(): (payload: TaskCreate) => Promise<string> {
+  const submitEdit = useSubmitEdit();
+  return async (payload) => {
+    const recordId = randomUUID();
+    await submitEdit({ kind: "task.create", recordId, payload });
+    return recordId;
+  };
+}
+
+/** Sends only what differs from `initial`, so that others' edits to the other fields survive. */
+export function useUpdateTask(
+  task: TaskRead,
+): (edited: TaskCreate, initial: TaskCreate) => Promise<void> {
+  const submitEdit = useSubmitEdit();
+  return async (edited, initial) => {
+    const payload = pickChangedFields(initial, edited);
+    if (Object.keys(payload).length === 0) return;
+    await submitEdit(
+      { kind: "task.update", recordId: task.id, payload },
+      { seenUpdatedAt: task.updatedAt },
+    );
+  };
+}

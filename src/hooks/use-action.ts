@@ -1,0 +1,32 @@
+import { useRef, useState } from "react";
+
+import { showErrorToast } from "@/components/ui/toast";
+import { playCommitHaptic } from "@/device/haptics";
+
+export interface Action<Arguments extends unknown[]> {
+  /** Resolves with whether the action succeeded. A call while it is running is ignored. */
+  run: (...args: Arguments) => Promise<boolean>;
+  isRunning: boolean;
+}
+
+/** Wraps what a button does: one run per double tap, a haptic on success, a toast on failure. */
+export function useAction<Arguments extends unknown[]>(
+  perform: (...args: Arguments) => Promise<unknown>,
+): Action<Arguments> {
+  const [isRunning, setIsRunning] = useState(false);
+  const isRunningRef = useRef(false);
+
+  async function run(...args: Arguments): Promise<boolean> {
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    const [result] = await Promise.allSettled([perform(...args)]);
+    isRunningRef.current = false;
+    setIsRunning(false);
+    if (result.status === "rejected") showErrorToast(result.reason, () => run(...args));
+    else playCommitHaptic();
+    return result.status === "fulfilled";
+  }
+
+  return { run, isRunning };
+}

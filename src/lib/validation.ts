@@ -1,0 +1,26 @@
+import { z } from "zod";
+
+import { i18n } from "@/locales/i18n";
+
+/** `limits` is an entry of the generated API_LIMITS, so the form applies the server's bounds. */
+export function createTextSchema(limits: { minLength?: number; maxLength: number }): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(limits.minLength ?? 0, { error: () => i18n.t("common.validation.required") })
+    .max(limits.maxLength, {
+      error: () => i18n.t("common.validation.tooLong", { count: limits.maxLength }),
+    });
+}
+
+/** A required choice, which is an empty string until the user makes it. */
+export const selectionSchema = z
+  .string()
+  .min(1, { error: () => i18n.t("common.validation.choose") });
+
+export const emailSchema = z
+  .string()
+  .trim()
+  // A Turkish keyboard capitalises "i" as "İ", which toLowerCase() expands to two code points.
+  .overwrite((email) => email.replace(/İ/g, "i").toLowerCase())
+  .regex(z.regexes.email, { error: () => i18n.t("common.validation.email") });

@@ -1,0 +1,33 @@
+import { indexById } from "@/lib/collections";
+
+export interface VersionedRecord {
+  id: string;
+  version: number;
+}
+
+/** On equal versions the cached object is kept, so that its row does not render again. */
+export function selectNewer<T extends { version: number }>(cached: T | undefined, incoming: T): T {
+  return cached && cached.version >= incoming.version ? cached : incoming;
+}
+
+export function upsertRecords<T extends VersionedRecord>(
+  cached: readonly T[] | undefined,
+  incoming: readonly T[],
+): T[] {
+  const recordsById = indexById(cached ?? []);
+  for (const record of incoming) {
+    recordsById.set(record.id, selectNewer(recordsById.get(record.id), record));
+  }
+  return [...recordsById.values()];
+}
+
+/** Unites two copies of an append-only history, oldest event first. */
+export function mergeEvents<T extends { id: string; at: string }>(
+  cached: readonly T[] | undefined,
+  incoming: readonly T[],
+): T[] {
+  return [...indexById([...incoming, ...(cached ?? [])]).values()].sort(
+    (first, second) =>
+      Date.parse(first.at) - Date.parse(second.at) || (first.id < second.id ? -1 : 1),
+  );
+}

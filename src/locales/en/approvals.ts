@@ -1,0 +1,3 @@
+export const approvals = {};
+
+export const approvalsErrors = {};

@@ -1,0 +1,3 @@
+export const autofill = {};
+
+export const autofillErrors = {};

@@ -1,0 +1,72 @@
+import { approvals, approvalsErrors } from "@/locales/en/approvals";
+import { auth, authErrors } from "@/locales/en/auth";
+import { autofill, autofillErrors } from "@/locales/en/autofill";
+import { chat, chatErrors } from "@/locales/en/chat";
+import { common, commonErrors } from "@/locales/en/common";
+import { cover, coverErrors } from "@/locales/en/cover";
+import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
+import { files, filesErrors } from "@/locales/en/files";
+import { home, homeErrors } from "@/locales/en/home";
+import { leave, leaveErrors } from "@/locales/en/leave";
+import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
+import { notifications, notificationsErrors } from "@/locales/en/notifications";
+import { organization, organizationErrors } from "@/locales/en/organization";
+import { outbox } from "@/locales/en/outbox";
+import { plans, plansErrors } from "@/locales/en/plans";
+import { privacy, privacyErrors } from "@/locales/en/privacy";
+import { reports, reportsErrors } from "@/locales/en/reports";
+import { settings } from "@/locales/en/settings";
+import { shifts, shiftsErrors } from "@/locales/en/shifts";
+import { staff, staffErrors } from "@/locales/en/staff";
+import { staffImport, staffImportErrors } from "@/locales/en/staff-import";
+import { tasks, tasksErrors } from "@/locales/en/tasks";
+import { timesheets, timesheetsErrors } from "@/locales/en/timesheets";
+
+export const en = {
+  approvals,
+  auth,
+  autofill,
+  chat,
+  common,
+  cover,
+  evaluations,
+  files,
+  home,
+  leave,
+  maintenance,
+  notifications,
+  organization,
+  outbox,
+  plans,
+  privacy,
+  reports,
+  settings,
+  shifts,
+  staff,
+  staffImport,
+  tasks,
+  timesheets,
+  errors: {
+    ...approvalsErrors,
+    ...authErrors,
+    ...autofillErrors,
+    ...chatErrors,
+    ...commonErrors,
+    ...coverErrors,
+    ...evaluationsErrors,
+    ...filesErrors,
+    ...homeErrors,
+    ...leaveErrors,
+    ...maintenanceErrors,
+    ...notificationsErrors,
+    ...organizationErrors,
+    ...plansErrors,
+    ...privacyErrors,
+    ...reportsErrors,
+    ...shiftsErrors,
+    ...staffErrors,
+    ...staffImportErrors,
+    ...tasksErrors,
+    ...timesheetsErrors,
+  },
+};

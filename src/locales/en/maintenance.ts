@@ -1,0 +1,3 @@
+export const maintenance = {};
+
+export const maintenanceErrors = {};

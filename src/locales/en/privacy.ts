@@ -1,0 +1,3 @@
+export const privacy = {};
+
+export const privacyErrors = {};

@@ -1,0 +1,16 @@
+export const settings = {
+  title: "Settings",
+  preferences: "Preferences",
+  administration: "Administration",
+  data: "Your data",
+  language: "Language",
+  theme: "Theme",
+  deviceType: "This phone",
+  themes: { system: "System", light: "Light", dark: "Dark" },
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutMessage: "Your Koridor data is erased from this phone. It stays on the server.",
+  signOutUnsent_one: "{{count}} change has not been sent. Signing out erases it for good.",
+  signOutUnsent_other: "{{count}} changes have not been sent. Signing out erases them for good.",
+  signOutAndDiscard: "Erase and sign out",
+};

@@ -1,0 +1,3 @@
+export const shifts = {};
+
+export const shiftsErrors = {};

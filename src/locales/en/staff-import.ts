@@ -1,0 +1,3 @@
+export const staffImport = {};
+
+export const staffImportErrors = {};

@@ -1,0 +1,3 @@
+export const timesheets = {};
+
+export const timesheetsErrors = {};

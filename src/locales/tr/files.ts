@@ -1,0 +1,5 @@
+import type * as en from "@/locales/en/files";
+
+export const files: typeof en.files = {};
+
+export const filesErrors: typeof en.filesErrors = {};

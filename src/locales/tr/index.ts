@@ -1,0 +1,72 @@
+import { approvals, approvalsErrors } from "@/locales/tr/approvals";
+import { auth, authErrors } from "@/locales/tr/auth";
+import { autofill, autofillErrors } from "@/locales/tr/autofill";
+import { chat, chatErrors } from "@/locales/tr/chat";
+import { common, commonErrors } from "@/locales/tr/common";
+import { cover, coverErrors } from "@/locales/tr/cover";
+import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
+import { files, filesErrors } from "@/locales/tr/files";
+import { home, homeErrors } from "@/locales/tr/home";
+import { leave, leaveErrors } from "@/locales/tr/leave";
+import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
+import { notifications, notificationsErrors } from "@/locales/tr/notifications";
+import { organization, organizationErrors } from "@/locales/tr/organization";
+import { outbox } from "@/locales/tr/outbox";
+import { plans, plansErrors } from "@/locales/tr/plans";
+import { privacy, privacyErrors } from "@/locales/tr/privacy";
+import { reports, reportsErrors } from "@/locales/tr/reports";
+import { settings } from "@/locales/tr/settings";
+import { shifts, shiftsErrors } from "@/locales/tr/shifts";
+import { staff, staffErrors } from "@/locales/tr/staff";
+import { staffImport, staffImportErrors } from "@/locales/tr/staff-import";
+import { tasks, tasksErrors } from "@/locales/tr/tasks";
+import { timesheets, timesheetsErrors } from "@/locales/tr/timesheets";
+
+export const tr = {
+  approvals,
+  auth,
+  autofill,
+  chat,
+  common,
+  cover,
+  evaluations,
+  files,
+  home,
+  leave,
+  maintenance,
+  notifications,
+  organization,
+  outbox,
+  plans,
+  privacy,
+  reports,
+  settings,
+  shifts,
+  staff,
+  staffImport,
+  tasks,
+  timesheets,
+  errors: {
+    ...approvalsErrors,
+    ...authErrors,
+    ...autofillErrors,
+    ...chatErrors,
+    ...commonErrors,
+    ...coverErrors,
+    ...evaluationsErrors,
+    ...filesErrors,
+    ...homeErrors,
+    ...leaveErrors,
+    ...maintenanceErrors,
+    ...notificationsErrors,
+    ...organizationErrors,
+    ...plansErrors,
+    ...privacyErrors,
+    ...reportsErrors,
+    ...shiftsErrors,
+    ...staffErrors,
+    ...staffImportErrors,
+    ...tasksErrors,
+    ...timesheetsErrors,
+  },
+};

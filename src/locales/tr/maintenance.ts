@@ -1,0 +1,5 @@
+import type * as en from "@/locales/en/maintenance";
+
+export const maintenance: typeof en.maintenance = {};
+
+export const maintenanceErrors: typeof en.maintenanceErrors = {};

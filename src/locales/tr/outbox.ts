@@ -1,0 +1,26 @@
+import type * as en from "@/locales/en/outbox";
+
+export const outbox: typeof en.outbox = {
+  title: "Bekleyen değişiklikler",
+  change: "Değişiklik",
+  review: "İncele",
+  waiting: "Bekliyor",
+  offline: "Çevrimdışısınız",
+  offlineWithChanges_one: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
+  offlineWithChanges_other: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
+  unsavedChanges_one: "{{count}} değişiklik kaydedilemedi",
+  unsavedChanges_other: "{{count}} değişiklik kaydedilemedi",
+  states: {
+    pending: "Gönderilecek",
+    failed: "Gönderilemedi",
+    rejected: "Kaydedilmedi",
+    superseded: "Yenisi geçerli",
+  },
+  supersededReason: "Aynı bilgiyi sizden sonra başkası değiştirdiği için onun kaydı geçerli oldu.",
+  discard: "Sil",
+  discardTitle: "Bu değişiklik silinsin mi?",
+  discardMessage: "Değişiklik bu telefondan silinir ve geri alınamaz.",
+  discardConfirm: "Değişikliği sil",
+  emptyTitle: "Her şey gönderildi",
+  emptyMessage: "Bağlantı yokken yaptığınız değişiklikler, bağlantı gelene kadar burada bekler.",
+};

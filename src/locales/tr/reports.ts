@@ -1,0 +1,5 @@
+import type * as en from "@/locales/en/reports";
+
+export const reports: typeof en.reports = {};
+
+export const reportsErrors: typeof en.reportsErrors = {};

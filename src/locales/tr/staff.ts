@@ -1,0 +1,5 @@
+import type * as en from "@/locales/en/staff";
+
+export const staff: typeof en.staff = {};
+
+export const staffErrors: typeof en.staffErrors = {};

@@ -1,0 +1,20 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import type { ReactElement } from "react";
+
+import { RootStack } from "@/navigation/root-stack";
+import { useColorScheme, useThemeColors } from "@/providers/theme-provider";
+
+const Navigation = createStaticNavigation(RootStack);
+
+// With initialRouteName, a deep link opens above the tabs and its back button leads to them.
+const LINKING = { enabled: true, prefixes: [createURL("/")], config: { initialRouteName: "Tabs" } };
+
+export function AppNavigation(): ReactElement {
+  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: useThemeColors().surface },
+  };
+  return <Navigation theme={theme} linking={LINKING} documentTitle={{ enabled: false }} />;
+}

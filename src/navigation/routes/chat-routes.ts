@@ -1,0 +1,3 @@
+export const chatTab = {};
+
+export const chatRoutes = {};

@@ -1,0 +1,3 @@
+export const maintenanceTab = {};
+
+export const maintenanceRoutes = {};

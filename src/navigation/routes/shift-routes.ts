@@ -1,0 +1,3 @@
+export const shiftTab = {};
+
+export const shiftRoutes = {};

@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+
+import { hideToast } from "@/components/ui/toast";
+import { useClockTicks } from "@/hooks/use-now";
+import { SignedInApp } from "@/navigation/signed-in-app";
+import { useSessionActions, useSessionState } from "@/providers/session-provider";
+import { SheetProvider } from "@/providers/sheet-provider";
+import { UserSessionProvider } from "@/providers/user-session-provider";
+import { SignInScreen } from "@/screens/auth/sign-in-screen";
+
+/** Chooses between sign-in, the lock screen and the app, and tracks activity for the idle lock. */
+export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode }): ReactElement {
+  const session = useSessionState((state) => state.userSession);
+  const email = useSessionState((state) => state.email);
+  const isLocked = useSessionState((state) => state.lockReason !== null);
+  const { lockIfIdle, recordActivity } = useSessionActions();
+  useClockTicks(lockIfIdle);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    hideToast();
+    // Android's back button would otherwise navigate the hidden screens.
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isLocked]);
+
+  function handleTouch(): boolean {
+    recordActivity();
+    return false;
+  }
+
+  return (
+    <View className="flex-1" onStartShouldSetResponderCapture={handleTouch}>
+      {session && (
+        // Hidden rather than unmounted, so that a half-written form survives the lock.
+        <View
+          key={session.staffId}
+          className="flex-1"
+          style={{ display: isLocked ? "none" : "flex" }}
+        >
+          <UserSessionProvider session={session}>
+            <SignedInApp />
+          </UserSessionProvider>
+        </View>
+      )}
+      {(!session || isLocked) && (
+        <SheetProvider key={email}>
+          <SignInScreen lockedEmail={email} accessory={signInAccessory} />
+        </SheetProvider>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { getOrganization, listStaff } from "@/api/generated/api";
+import { fetchAllPages } from "@/api/pagination";
+import { buildDirectory, type Directory, type DirectoryData } from "@/lib/directory";
+import { defineQuery } from "@/offline/queries";
+import type { UserSession } from "@/offline/user-session";
+
+export const directoryQuery = defineQuery<DirectoryData>(["directory"], async () => {
+  const [organization, staff] = await Promise.all([getOrganization(), fetchAllPages(listStaff)]);
+  return { ...organization, staff };
+});
+
+// Building sorts every name in the facility, so it happens once per response.
+const directoriesByData = new WeakMap<DirectoryData, Directory>();
+
+export function getDirectory(data: DirectoryData, staffId: string): Directory {
+  const directory = directoriesByData.get(data) ?? buildDirectory(data, staffId);
+  directoriesByData.set(data, directory);
+  return directory;
+}
+
+export function getCachedDirectory({ queryClient, staffId }: UserSession): Directory | undefined {
+  const data = queryClient.getQueryData(directoryQuery.queryKey);
+  return data && getDirectory(data, staffId);
+}

@@ -1,0 +1,3 @@
+import type { OfflineModule } from "@/offline/offline-module";
+
+export const filesModule: OfflineModule = {};

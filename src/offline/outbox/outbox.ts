@@ -1,0 +1,112 @@
+import { randomUUID } from "expo-crypto";
+import { createStore } from "zustand/vanilla";
+
+import { createSerialQueue } from "@/lib/serial-queue";
+import type { EncryptedStorage } from "@/offline/encrypted-storage";
+import type { EnqueueOptions, OutboxDraft, OutboxEntry } from "@/offline/outbox/outbox-entry";
+
+const KEY_PREFIX = "outbox/";
+
+function getStorageKey(entry: OutboxEntry): string {
+  return `${KEY_PREFIX}${entry.sequence}`;
+}
+
+/** The durable queue of edits. Each change reaches the disk before it reaches `store`. */
+export class Outbox {
+  readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+  private readonly runSerially = createSerialQueue();
+  private lastSequence = 0;
+  private lastEditTime = 0;
+
+  constructor(private readonly storage: EncryptedStorage) {}
+
+  get entries(): OutboxEntry[] {
+    return this.store.getState().entries;
+  }
+
+  async restoreEntries(): Promise<void> {
+    const entries = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
+    entries.sort((first, second) => first.sequence - second.sequence);
+    this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    this.store.setState({ entries });
+  }
+
+  enqueueItem(
+    draft: OutboxDraft,
+    { seenUpdatedAt, fileIds = [], ...options }: EnqueueOptions = {},
+  ): Promise<OutboxEntry> {
+    const entry: OutboxEntry = {
+      sequence: ++this.lastSequence,
+      item: { ...draft, id: randomUUID(), updatedAt: this.allocateEditTime(seenUpdatedAt) },
+      state: "pending",
+      attempts: 0,
+      fileIds,
+      ...options,
+    };
+    return this.runSerially(async () => {
+      await this.storage.writeValue(getStorageKey(entry), entry);
+      this.store.setState({ entries: [...this.entries, entry] });
+      return entry;
+    });
+  }
+
+  /** Does nothing if the entry was removed meanwhile. */
+  updateEntry({ sequence }: OutboxEntry, changes: Partial<OutboxEntry>): Promise<void> {
+    return this.runSerially(async () => {
+      const current = this.entries.find((entry) => entry.sequence === sequence);
+      if (!current) return;
+      const updated = { ...current, ...changes };
+      await this.storage.writeValue(getStorageKey(updated), updated);
+      this.store.setState({
+        entries: this.entries.map((entry) => (entry === current ? updated : entry)),
+      });
+    });
+  }
+
+  /**
+   * The server may have applied a `failed` item, so it keeps its id. Any other item has a stored
+   * result that its id would only replay, so it is sent as a new edit.
+   */
+  retryEntry(entry: OutboxEntry): Promise<void> {
+    const item =
+      entry.state === "failed"
+        ? entry.item
+        : { ...entry.item, id: randomUUID(), updatedAt: this.allocateEditTime() };
+    return this.updateEntry(entry, { item, state: "pending", attempts: 0, error: undefined });
+  }
+
+  removeEntries(entries: OutboxEntry[]): Promise<void> {
+    const keys = entries.map(getStorageKey);
+    return this.runSerially(async () => {
+      await this.storage.deleteValues(keys);
+      this.store.setState({
+        entries: this.entries.filter((entry) => !keys.includes(getStorageKey(entry))),
+      });
+    });
+  }
+
+  /** Resolves with the entry if the server refuses it within `timeoutMs`, otherwise with null. */
+  waitForRejection({ sequence }: OutboxEntry, timeoutMs: number): Promise<OutboxEntry | null> {
+    return new Promise((resolve) => {
+      const finishWaiting = (entry: OutboxEntry | null): void => {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve(entry);
+      };
+      const timer = setTimeout(() => finishWaiting(null), timeoutMs);
+      const unsubscribe = this.store.subscribe(({ entries }) => {
+        const entry = entries.find((other) => other.sequence === sequence);
+        if (entry?.state !== "pending") finishWaiting(entry?.state === "rejected" ? entry : null);
+      });
+    });
+  }
+
+  private allocateEditTime(seenUpdatedAt?: string): string {
+    this.lastEditTime = Math.max(
+      Date.now(),
+      this.lastEditTime + 1,
+      seenUpdatedAt ? Date.parse(seenUpdatedAt) + 1 : 0,
+    );
+    return new Date(this.lastEditTime).toISOString();
+  }
+}

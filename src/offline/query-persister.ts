@@ -1,0 +1,100 @@
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+
+import { createSerialQueue } from "@/lib/serial-queue";
+import { decodeJson, encodeJson, type EncryptedStorage } from "@/offline/encrypted-storage";
+
+interface StoredQuery {
+  queryKey: QueryKey;
+  queryHash: string;
+  data: unknown;
+  updatedAt: number;
+}
+
+const FILE_PREFIX = "query-";
+const WRITE_DELAY_MS = 250;
+
+/** Keeps an encrypted file for each query under `persistedKeys`. */
+export class QueryPersister {
+  private readonly fileNamesByHash = new Map<string, string>();
+  private readonly changedHashes = new Set<string>();
+  private readonly runSerially = createSerialQueue();
+  private writeTimer: ReturnType<typeof setTimeout> | undefined;
+  private unsubscribe: (() => void) | undefined;
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly storage: EncryptedStorage,
+    persistedKeys: QueryKey[],
+  ) {
+    for (const queryKey of persistedKeys) {
+      queryClient.setQueryDefaults(queryKey, { gcTime: Infinity, meta: { isPersisted: true } });
+    }
+  }
+
+  /** Loads the stored queries into the cache, then starts to persist its changes. */
+  async restoreQueries(): Promise<void> {
+    const fileNames = await this.storage.listFiles(FILE_PREFIX);
+    await Promise.all(fileNames.map((fileName) => this.restoreQuery(fileName)));
+    this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
+      const hasChanged =
+        event.type === "removed" || (event.type === "updated" && event.action.type === "success");
+      if (hasChanged && event.query.meta?.isPersisted) this.scheduleWrite(event.query.queryHash);
+    });
+  }
+
+  /** Resolves once every change made so far is on disk. */
+  flushChanges(): Promise<void> {
+    clearTimeout(this.writeTimer);
+    this.writeTimer = undefined;
+    return this.runSerially(async () => {
+      for (const queryHash of [...this.changedHashes]) {
+        this.changedHashes.delete(queryHash);
+        try {
+          await this.writeQuery(queryHash);
+        } catch (error) {
+          this.changedHashes.add(queryHash);
+          throw error;
+        }
+      }
+    });
+  }
+
+  async close(): Promise<void> {
+    this.unsubscribe?.();
+    await this.flushIgnoringErrors();
+    this.changedHashes.clear();
+  }
+
+  /** The server still has the data, and a failed write is repeated by the next flush. */
+  private flushIgnoringErrors(): Promise<void> {
+    return this.flushChanges().catch(() => undefined);
+  }
+
+  private scheduleWrite(queryHash: string): void {
+    this.changedHashes.add(queryHash);
+    this.writeTimer ??= setTimeout(() => this.flushIgnoringErrors(), WRITE_DELAY_MS);
+  }
+
+  private async restoreQuery(fileName: string): Promise<void> {
+    const bytes = await this.storage.readFile(fileName);
+    if (!bytes) return;
+    const { queryKey, queryHash, data, updatedAt } = decodeJson<StoredQuery>(bytes);
+    this.fileNamesByHash.set(queryHash, fileName);
+    this.queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
+
+  private async writeQuery(queryHash: string): Promise<void> {
+    const fileName = this.fileNamesByHash.get(queryHash) ?? FILE_PREFIX + randomUUID();
+    this.fileNamesByHash.set(queryHash, fileName);
+    const query = this.queryClient.getQueryCache().get(queryHash);
+    if (query?.state.data === undefined) return this.storage.deleteFile(fileName);
+    const stored: StoredQuery = {
+      queryKey: query.queryKey,
+      queryHash,
+      data: query.state.data,
+      updatedAt: query.state.dataUpdatedAt,
+    };
+    await this.storage.writeFile(fileName, encodeJson(stored));
+  }
+}

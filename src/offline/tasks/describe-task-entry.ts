@@ -1,0 +1,49 @@
+import { isTaskItem, type TaskItem } from "@/lib/tasks/pending-task-edits";
+import { i18n } from "@/locales/i18n";
+import type { EntryDescription } from "@/offline/offline-module";
+import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
+import { getTaskQuery, offlineTasksQuery } from "@/offline/tasks/task-queries";
+import type { UserSession } from "@/offline/user-session";
+
+function findTaskTitle({ queryClient, outbox }: UserSession, taskId: string): string | undefined {
+  for (const { item } of outbox.entries) {
+    if (item.kind === "task.create" && item.recordId === taskId) return item.payload.title;
+  }
+  const offlineTask = queryClient
+    .getQueryData(offlineTasksQuery.queryKey)
+    ?.find(({ id }) => id === taskId);
+  return (offlineTask ?? queryClient.getQueryData(getTaskQuery(taskId).queryKey))?.title;
+}
+
+function describeEdit(item: TaskItem): Pick<EntryDescription, "action" | "text"> {
+  switch (item.kind) {
+    case "task.create":
+      return { action: i18n.t("tasks.new"), text: item.payload.description };
+    case "task.update":
+      return {
+        action: i18n.t("tasks.edits.update"),
+        text: [item.payload.title, item.payload.description].filter(Boolean).join("\n"),
+      };
+    case "task.set_status":
+      return {
+        action: i18n.t("tasks.edits.status", {
+          status: i18n.t(`tasks.statuses.${item.payload.status}`),
+        }),
+        text: item.payload.note,
+      };
+    case "task.set_progress":
+      return { action: i18n.t("tasks.edits.progress", { progress: item.payload.progress }) };
+    case "task.claim":
+      return { action: i18n.t("tasks.edits.claim") };
+    case "task.comment":
+      return { action: i18n.t("tasks.comment"), text: item.payload.text };
+  }
+}
+
+export function describeTaskEntry(
+  session: UserSession,
+  { item }: OutboxEntry,
+): EntryDescription | undefined {
+  if (!isTaskItem(item)) return undefined;
+  return { icon: "tasks", subject: findTaskTitle(session, item.recordId), ...describeEdit(item) };
+}

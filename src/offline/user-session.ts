@@ -1,0 +1,130 @@
+import { hashKey, type QueryKey } from "@tanstack/react-query";
+import type { Socket } from "socket.io-client";
+
+import { apiStore } from "@/api/client";
+import type { QueryInvalidation, SessionTokens } from "@/api/generated/api.schemas";
+import { createSocket, maintainConnection } from "@/api/socket";
+import type { TokenManager } from "@/api/token-manager";
+import type { DeviceAdapters } from "@/device/adapters";
+import { directoryQuery } from "@/offline/directory/directory-query";
+import { EncryptedStorage } from "@/offline/encrypted-storage";
+import { OFFLINE_MODULES } from "@/offline/modules";
+import { Outbox } from "@/offline/outbox/outbox";
+import { OutboxSender } from "@/offline/outbox/outbox-sender";
+import { createOutboxTransport } from "@/offline/outbox/outbox-transport";
+import { createQueryClient } from "@/offline/queries";
+import { QueryPersister } from "@/offline/query-persister";
+import { useConnectionStore } from "@/stores/connection-store";
+
+const INVALIDATION_DELAY_MS = 200;
+
+/** Everything that belongs to one signed-in person: storage, cache, outbox and socket. */
+export class UserSession {
+  readonly queryClient = createQueryClient();
+  readonly persister: QueryPersister;
+  readonly outbox: Outbox;
+  readonly socket: Socket;
+  private readonly sender: OutboxSender;
+  private readonly invalidationTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private cleanupFunctions: ((() => void) | void)[] = [];
+
+  private constructor(
+    readonly staffId: string,
+    readonly tokenManager: TokenManager,
+    readonly adapters: DeviceAdapters,
+    readonly storage: EncryptedStorage,
+  ) {
+    const persistedKeys = OFFLINE_MODULES.flatMap((module) => module.persistedKeys ?? []);
+    this.persister = new QueryPersister(this.queryClient, storage, [
+      directoryQuery.queryKey,
+      ...persistedKeys,
+    ]);
+    this.outbox = new Outbox(storage);
+    this.socket = createSocket(tokenManager);
+    this.sender = new OutboxSender(this.outbox, createOutboxTransport(this));
+  }
+
+  static async open(
+    staffId: string,
+    tokenManager: TokenManager,
+    adapters: DeviceAdapters,
+  ): Promise<UserSession> {
+    const session = new UserSession(
+      staffId,
+      tokenManager,
+      adapters,
+      await EncryptedStorage.open(staffId, adapters),
+    );
+    // Restored first: a live event or an outbox result would otherwise overwrite stored data.
+    await Promise.all([session.persister.restoreQueries(), session.outbox.restoreEntries()]);
+    session.startSynchronization();
+    return session;
+  }
+
+  /** False once another person may be signed in. Check it between the steps of a long operation. */
+  get isOpen(): boolean {
+    return apiStore.getState().tokenManager === this.tokenManager;
+  }
+
+  /** Refetches what the phone keeps, which also drops what the user may no longer see. */
+  async refetchOfflineSet(): Promise<void> {
+    void this.queryClient.invalidateQueries();
+    await this.queryClient.prefetchQuery(directoryQuery);
+    if (!this.isOpen) return;
+    await Promise.allSettled(OFFLINE_MODULES.map((module) => module.prefetchQueries?.(this)));
+  }
+
+  /** Refetches the open and the persisted queries under `queryKey`, once for a burst of calls. */
+  scheduleInvalidation(queryKey: QueryKey, delayMs = INVALIDATION_DELAY_MS): void {
+    const keyHash = hashKey(queryKey);
+    if (this.invalidationTimers.has(keyHash)) return;
+    const timer = setTimeout(() => {
+      this.invalidationTimers.delete(keyHash);
+      void this.queryClient.invalidateQueries({ queryKey });
+      void this.queryClient.refetchQueries({
+        queryKey,
+        type: "inactive",
+        predicate: (query) =>
+          query.meta?.isPersisted === true && query.options.queryFn !== undefined,
+      });
+    }, delayMs);
+    this.invalidationTimers.set(keyHash, timer);
+  }
+
+  async resumeWithTokens(tokens: SessionTokens): Promise<void> {
+    await this.tokenManager.replaceTokens(tokens);
+    this.socket.disconnect().connect();
+  }
+
+  async close(): Promise<void> {
+    this.sender.stop();
+    this.cleanupFunctions.splice(0).forEach((cleanUp) => cleanUp?.());
+    this.invalidationTimers.forEach((timer) => clearTimeout(timer));
+    if (this.isOpen) apiStore.setState({ tokenManager: null });
+    await this.persister.close();
+    this.queryClient.clear();
+  }
+
+  async eraseData(): Promise<void> {
+    await this.close();
+    await this.storage.eraseAll();
+    await Promise.all(OFFLINE_MODULES.map((module) => module.eraseDeviceData?.(this)));
+  }
+
+  private startSynchronization(): void {
+    apiStore.setState({ tokenManager: this.tokenManager });
+    this.socket.on("connect", () => {
+      void this.sender.replayOutbox();
+      void this.refetchOfflineSet();
+    });
+    this.socket.on("query:invalidate", ({ topics }: QueryInvalidation) =>
+      topics.forEach((topic) => this.scheduleInvalidation([topic])),
+    );
+    this.cleanupFunctions = [
+      ...OFFLINE_MODULES.map((module) => module.subscribeToEvents?.(this)),
+      useConnectionStore.subscribe(() => void this.sender.replayOutbox()),
+      maintainConnection(this.socket, this.tokenManager),
+    ];
+    this.sender.start();
+  }
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ErrorBoundary } from "@/components/ui/error-boundary";
+import { ToastHost } from "@/components/ui/toast";
+import type { DeviceAdapters } from "@/device/adapters";
+import { DeviceContext } from "@/providers/device-provider";
+import { SessionProvider } from "@/providers/session-provider";
+import { ThemeProvider } from "@/providers/theme-provider";
+
+export interface AppProvidersProps {
+  apiUrl: string;
+  adapters: DeviceAdapters;
+  children: ReactNode;
+}
+
+export function AppProviders({ apiUrl, adapters, children }: AppProvidersProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <DeviceContext value={adapters}>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <SessionProvider apiUrl={apiUrl}>{children}</SessionProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </DeviceContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,30 @@
+import { useQuery } from "@tanstack/react-query";
+import { createContext, type PropsWithChildren, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { ErrorState } from "@/components/ui/error-state";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useRequiredContext } from "@/hooks/use-required-context";
+import type { Directory } from "@/lib/directory";
+import { directoryQuery, getDirectory } from "@/offline/directory/directory-query";
+import { useUserSession } from "@/providers/user-session-provider";
+
+const DirectoryContext = createContext<Directory | null>(null);
+
+export function useDirectory(): Directory {
+  return useRequiredContext(DirectoryContext, "DirectoryProvider");
+}
+
+/** Renders its children once the directory is known, so that no screen waits for it. */
+export function DirectoryProvider({ children }: PropsWithChildren): ReactElement {
+  const { staffId } = useUserSession();
+  const { data, error, refetch } = useQuery(directoryQuery);
+
+  if (data)
+    return <DirectoryContext value={getDirectory(data, staffId)}>{children}</DirectoryContext>;
+  return (
+    <View className="w-full max-w-content flex-1 justify-center self-center px-5">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
+
+import { type Confirmation, ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useRequiredContext } from "@/hooks/use-required-context";
+
+type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
+
+interface ConfirmationRequest {
+  confirmation: Confirmation;
+  resolve: (isConfirmed: boolean) => void;
+  isOpen: boolean;
+}
+
+const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+
+/** Returns a function that asks in a bottom sheet and resolves with the answer. */
+export function useConfirmation(): RequestConfirmation {
+  return useRequiredContext(ConfirmationContext, "SheetProvider");
+}
+
+/** Sheets render here, so their content sees only the contexts above this provider. */
+export function SheetProvider({ children }: PropsWithChildren): ReactElement {
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+
+  const requestConfirmation: RequestConfirmation = (confirmation) =>
+    new Promise((resolve) => setRequest({ confirmation, resolve, isOpen: true }));
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      <BottomSheetModalProvider>
+        {children}
+        {request && (
+          <ConfirmSheet
+            {...request.confirmation}
+            isOpen={request.isOpen}
+            onAnswer={(isConfirmed) => {
+              setRequest({ ...request, isOpen: false });
+              request.resolve(isConfirmed);
+            }}
+          />
+        )}
+      </BottomSheetModalProvider>
+    </ConfirmationContext>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { NoAccessScreen } from "@/components/ui/query-screen";
+import { Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { joinDetails } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function DepartmentListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { departments, activeStaff, isAdmin } = useDirectory();
+  const getStaffName = useStaffName();
+  const newDepartment = {
+    label: t("organization.newDepartment"),
+    icon: "add",
+    onPress: () => navigation.navigate("DepartmentForm"),
+  } as const;
+
+  if (!isAdmin) return <NoAccessScreen title={t("organization.title")} />;
+  return (
+    <Screen
+      title={t("organization.title")}
+      actions={<IconButton variant="primary" {...newDepartment} />}
+    >
+      <ScrollContent>
+        {departments.length === 0 && <NoDepartmentsState />}
+        {departments.map(({ id, name, managerIds }) => (
+          <Card key={id} isPadded={false}>
+            <ListRow
+              icon="building"
+              tone="info"
+              title={name}
+              description={joinDetails(
+                t("common.people", {
+                  count: activeStaff.filter((staff) => staff.departmentId === id).length,
+                }),
+                managerIds.map(getStaffName).join(", ") || t("organization.noManager"),
+              )}
+              onPress={() => navigation.navigate("Department", { departmentId: id })}
+            />
+          </Card>
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
+}

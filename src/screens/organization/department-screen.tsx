@@ -1,0 +1,85 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StaffSection } from "@/components/organization/staff-section";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
+import { Footer, Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function DepartmentScreen({
+  route,
+}: StaticScreenProps<{ departmentId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getDepartment, activeStaff, teams, isAdmin } = useDirectory();
+  const { departmentId } = route.params;
+  const department = getDepartment(departmentId);
+  const departmentTeams = teams.filter((team) => team.departmentId === departmentId);
+
+  if (!department) return <NotFoundScreen />;
+  if (!isAdmin) return <NoAccessScreen title={department.name} />;
+  return (
+    <Screen
+      title={department.name}
+      actions={
+        <IconButton
+          icon="edit"
+          label={t("organization.editDepartment")}
+          onPress={() => navigation.navigate("DepartmentForm", { departmentId })}
+        />
+      }
+    >
+      <ScrollContent>
+        <StaffSection
+          title={t("organization.managers")}
+          staffList={activeStaff.filter(({ id }) => department.managerIds.includes(id))}
+          emptyMessage={t("organization.noManagerMessage")}
+        />
+        <SectionHeader
+          title={t("organization.teams")}
+          action={{
+            label: t("organization.newTeam"),
+            icon: "add",
+            onPress: () => navigation.navigate("TeamForm", { departmentId }),
+          }}
+        />
+        <Card isPadded={departmentTeams.length === 0}>
+          {departmentTeams.length === 0 && (
+            <Text color="content-secondary">{t("organization.noTeamsMessage")}</Text>
+          )}
+          {departmentTeams.map((team) => (
+            <ListRow
+              key={team.id}
+              icon="team"
+              tone="violet"
+              title={team.name}
+              description={t("common.people", { count: team.memberIds.length })}
+              onPress={() => navigation.navigate("TeamForm", { departmentId, teamId: team.id })}
+            />
+          ))}
+        </Card>
+        <StaffSection
+          title={t("organization.staff")}
+          staffList={activeStaff.filter((staff) => staff.departmentId === departmentId)}
+          emptyMessage={t("organization.noStaffMessage")}
+        />
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t("organization.invite")}
+          icon="assignPerson"
+          className="flex-1"
+          onPress={() => navigation.navigate("InviteStaff", { departmentId })}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { API_LIMITS } from "@/api/generated/limits";
+import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
+import { FormScreen } from "@/components/ui/form-screen";
+import { NoAccessScreen } from "@/components/ui/query-screen";
+import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useSaveTeam } from "@/hooks/organization/use-organization-mutations";
+import { createTextSchema } from "@/lib/validation";
+import { useDirectory } from "@/providers/directory-provider";
+
+const schema = z.object({
+  name: createTextSchema(API_LIMITS.TeamUpdate.name),
+  memberIds: z.array(z.string()),
+});
+
+export function TeamFormScreen({
+  route,
+}: StaticScreenProps<{ departmentId: string; teamId?: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getTeam, activeStaff, isAdmin } = useDirectory();
+  const { departmentId, teamId } = route.params;
+  const team = getTeam(teamId);
+  const staffOptions = useStaffOptions(
+    activeStaff.filter((staff) => staff.departmentId === departmentId),
+  );
+  const saveTeam = useSaveTeam(departmentId, team?.id);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: team?.name ?? "", memberIds: team?.memberIds ?? [] },
+  });
+  const title = t(team ? "organization.editTeam" : "organization.newTeam");
+
+  if (!isAdmin) return <NoAccessScreen title={title} />;
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      onSubmit={(values) => saveTeam(values).then(navigation.goBack)}
+      needsConnection
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("organization.teamName")}
+        placeholder={t("organization.teamPlaceholder")}
+      />
+      <FormMultiSelectField
+        control={form.control}
+        name="memberIds"
+        label={t("organization.members")}
+        hint={t(
+          staffOptions.length > 0 ? "organization.membersHint" : "organization.noStaffMessage",
+        )}
+        options={staffOptions}
+      />
+    </FormScreen>
+  );
+}

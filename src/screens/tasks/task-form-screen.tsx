@@ -1,0 +1,71 @@
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TaskCreate } from "@/api/generated/api.schemas";
+import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { TaskForm } from "@/components/tasks/task-form";
+import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
+import { Screen } from "@/components/ui/screen";
+import { useTask } from "@/hooks/tasks/use-task";
+import { useCreateTask, useUpdateTask } from "@/hooks/tasks/use-task-actions";
+import type { Task } from "@/lib/tasks/pending-task-edits";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function NewTaskScreen({
+  route,
+}: StaticScreenProps<{ departmentId?: string } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { managedDepartments, currentStaff, isAdmin } = useDirectory();
+  const createTask = useCreateTask();
+  const preferredId = route.params?.departmentId ?? currentStaff.departmentId;
+  const department = managedDepartments.find(
+    ({ id }) => id === preferredId || managedDepartments.length === 1,
+  );
+
+  async function submitForm(payload: TaskCreate): Promise<void> {
+    navigation.dispatch(StackActions.replace("TaskDetail", { taskId: await createTask(payload) }));
+  }
+
+  if (managedDepartments.length > 0)
+    return (
+      <TaskForm
+        title={t("tasks.new")}
+        task={{ departmentId: department?.id }}
+        onSubmit={submitForm}
+      />
+    );
+  if (!isAdmin) return <NoAccessScreen title={t("tasks.new")} />;
+  return (
+    <Screen title={t("tasks.new")}>
+      <NoDepartmentsState />
+    </Screen>
+  );
+}
+
+function EditTaskForm({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManagerOf } = useDirectory();
+  const updateTask = useUpdateTask(task);
+
+  if (!isManagerOf(task.departmentId)) return <NoAccessScreen title={t("tasks.edit")} />;
+  return (
+    <TaskForm
+      title={t("tasks.edit")}
+      task={task}
+      onSubmit={(edited, initial) => updateTask(edited, initial).then(navigation.goBack)}
+    />
+  );
+}
+
+export function EditTaskScreen({ route }: StaticScreenProps<{ taskId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useTask(route.params.taskId);
+  return (
+    <QueryScreen title={t("tasks.edit")} query={query}>
+      {(task) => <EditTaskForm task={task} />}
+    </QueryScreen>
+  );
+}

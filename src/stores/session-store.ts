@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from "zustand";
+
+import type { AppError } from "@/api/errors";
+import type { SessionTokens } from "@/api/generated/api.schemas";
+import { TokenManager } from "@/api/token-manager";
+import type { DeviceAdapters } from "@/device/adapters";
+import { type Account, deleteAccount, loadAccount, saveAccount } from "@/offline/account-storage";
+import { ActivityTracker } from "@/offline/activity-tracker";
+import { UserSession } from "@/offline/user-session";
+import { updateSettings, useSettingsStore } from "@/stores/settings-store";
+
+export interface SessionActions {
+  restoreSession: () => Promise<void>;
+  startSession: (email: string, tokens: SessionTokens) => Promise<void>;
+  /** Signs out and erases the user's data from the phone. */
+  endSession: () => Promise<void>;
+  lockIfIdle: () => void;
+  recordActivity: () => void;
+  unlockWithDevice: (prompt: string) => Promise<void>;
+}
+
+export interface SessionState {
+  userSession: UserSession | null;
+  email: string | null;
+  lockReason: "idle" | "refresh_rejected" | null;
+  wasDeactivated: boolean;
+  actions: SessionActions;
+}
+
+/** "Personal" is one person's answer, so the next person is asked again. */
+function resetPersonalDevice(): void {
+  if (useSettingsStore.getState().deviceType === "personal") updateSettings({ deviceType: null });
+}
+
+export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionState> {
+  const { secureStore, deviceUnlock } = adapters;
+  const activity = new ActivityTracker();
+
+  return createStore<SessionState>((set, get) => {
+    function openUserSession({ tokens }: Account): Promise<UserSession> {
+      // A response can arrive after its user has signed out.
+      const isCurrent = (): boolean => get().userSession?.tokenManager === tokenManager;
+      const tokenManager: TokenManager = new TokenManager(tokens, {
+        async saveTokens(newTokens) {
+          const { email } = get();
+          if (isCurrent() && email) await saveAccount(secureStore, { email, tokens: newTokens });
+        },
+        onRefreshRejected(error) {
+          if (isCurrent()) handleRejectedRefresh(error);
+        },
+      });
+      return UserSession.open(tokens.staffId, tokenManager, adapters);
+    }
+
+    function handleRejectedRefresh(error: AppError): void {
+      if (error.code !== "account_deactivated") return set({ lockReason: "refresh_rejected" });
+      set({ wasDeactivated: true });
+      void endSession();
+    }
+
+    async function restoreSession(): Promise<void> {
+      const account = await loadAccount(secureStore);
+      if (!account) return;
+      await activity.restoreActivity();
+      const userSession = await openUserSession(account);
+      set({ userSession, email: account.email, lockReason: activity.isIdle() ? "idle" : null });
+    }
+
+    async function startSession(email: string, tokens: SessionTokens): Promise<void> {
+      let { userSession } = get();
+      if (userSession?.staffId === tokens.staffId) {
+        set({ email });
+        await userSession.resumeWithTokens(tokens);
+      } else {
+        await saveAccount(secureStore, { email, tokens });
+        // A locked user's store and outbox stay on the phone, encrypted, for their next sign-in.
+        userSession?.tokenManager.revokeTokens();
+        await userSession?.close();
+        resetPersonalDevice();
+        userSession = await openUserSession({ email, tokens });
+      }
+      activity.recordActivity();
+      set({ userSession, email, lockReason: null, wasDeactivated: false });
+    }
+
+    async function endSession(): Promise<void> {
+      const { userSession } = get();
+      set({ userSession: null, email: null, lockReason: null });
+      resetPersonalDevice();
+      userSession?.tokenManager.revokeTokens();
+      await Promise.all([deleteAccount(secureStore), userSession?.eraseData()]);
+    }
+
+    function lockIfIdle(): void {
+      const { userSession, lockReason } = get();
+      if (userSession && !lockReason && activity.isIdle()) set({ lockReason: "idle" });
+    }
+
+    function recordActivity(): void {
+      lockIfIdle();
+      if (!get().lockReason) activity.recordActivity();
+    }
+
+    async function unlockWithDevice(prompt: string): Promise<void> {
+      if ((await deviceUnlock.authenticateUser(prompt)) && get().lockReason === "idle") {
+        activity.recordActivity();
+        set({ lockReason: null });
+      }
+    }
+
+    return {
+      userSession: null,
+      email: null,
+      lockReason: null,
+      wasDeactivated: false,
+      actions: {
+        restoreSession,
+        startSession,
+        endSession,
+        lockIfIdle,
+        recordActivity,
+        unlockWithDevice,
+      },
+    };
+  });
+}
