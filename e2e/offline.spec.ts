@@ -1,0 +1,164 @@
+import { ApiServer } from "./support/api-server";
+import { expect, test as baseTest } from "./support/fixtures";
+import type { Phone } from "./support/phone";
+import { addComment, createTask, dragProgressToMiddle, listEventKinds } from "./support/tasks";
+
+const test = baseTest.extend<{ taskId: string; offlinePhone: Phone; apiServer: ApiServer }>({
+  taskId: async ({ hospital }, provide) => provide(await createTask(hospital)),
+
+  /** The nurse's phone in airplane mode, showing her task. */
+  offlinePhone: async ({ hospital, openPhone, taskId }, provide) => {
+    const phone = await openPhone(hospital.nurse, `/tasks/${taskId}`);
+    await phone.getText(/created the task/).waitFor();
+    await phone.goOffline();
+    await provide(phone);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  apiServer: async ({}, provide) => {
+    const server = await ApiServer.create();
+    await server.start();
+    await provide(server);
+    await server.kill();
+  },
+});
+
+test("a task finished offline is pending, then reaches the manager", async ({
+  hospital,
+  openPhone,
+  offlinePhone,
+  taskId,
+}) => {
+  const managerPhone = await openPhone(hospital.manager, `/tasks/${taskId}`);
+  await offlinePhone.pressButton("Start");
+  await offlinePhone.pressButton("Mark done");
+  await expect(offlinePhone.getText("Waiting to send")).toBeVisible();
+
+  await offlinePhone.goOnline();
+
+  await expect(managerPhone.getText("Zeynep Aydın finished the task")).toBeVisible();
+  await expect(offlinePhone.getText("Waiting to send")).toBeHidden();
+});
+
+test("two edits survive an offline restart and arrive once, in order", async ({
+  hospital,
+  offlinePhone,
+  taskId,
+}) => {
+  await offlinePhone.pressButton("Start");
+  await addComment(offlinePhone, "Drawer 2 is done");
+  await offlinePhone.restartApp();
+  await expect(offlinePhone.getText("You're offline · 2 changes waiting")).toBeVisible();
+
+  await offlinePhone.goOnline();
+
+  await expect
+    .poll(() => listEventKinds(hospital, taskId))
+    .toEqual(["create", "status", "comment"]);
+});
+
+test("a status change to a task closed meanwhile gives a notice and blocks nothing", async ({
+  hospital,
+  offlinePhone,
+  taskId,
+}) => {
+  await offlinePhone.pressButton("Start");
+  await addComment(offlinePhone, "I had started");
+  await hospital.manager.sendItem({
+    kind: "task.set_status",
+    recordId: taskId,
+    payload: { status: "cancelled" },
+  });
+
+  await offlinePhone.goOnline();
+
+  await expect(offlinePhone.getText(/This task was closed in the meantime/)).toBeVisible();
+  expect(await listEventKinds(hospital, taskId)).toEqual(["create", "comment", "status"]);
+});
+
+test("a rejected comment keeps its text and can be retried", async ({
+  hospital,
+  offlinePhone,
+  taskId,
+}) => {
+  const { admin, nurse, otherDepartmentId } = hospital;
+  await addComment(offlinePhone, "Worth keeping");
+  await admin.sendItem({
+    kind: "task.update",
+    recordId: taskId,
+    payload: { departmentId: otherDepartmentId, assigneeId: null },
+  });
+  await offlinePhone.goOnline();
+  await offlinePhone.pressRow("1 change was not saved");
+  await expect(offlinePhone.getText("Worth keeping")).toBeVisible();
+  await admin.sendItem({
+    kind: "task.update",
+    recordId: taskId,
+    payload: { assigneeId: nurse.id },
+  });
+
+  await offlinePhone.pressButton("Try again");
+
+  await expect.poll(() => listEventKinds(hospital, taskId)).toContain("comment");
+});
+
+test("a discarded edit is undone on screen", async ({ offlinePhone }) => {
+  await offlinePhone.pressButton("Start");
+  await offlinePhone.pressRow("1 change waiting");
+
+  await offlinePhone.pressButton("Discard");
+  await offlinePhone.pressButton("Discard change");
+  await offlinePhone.pressButton("Back");
+
+  await expect(offlinePhone.getButton("Start")).toBeVisible();
+});
+
+test("an offline progress edit and a later title edit both survive", async ({
+  hospital,
+  offlinePhone,
+  taskId,
+}) => {
+  await dragProgressToMiddle(offlinePhone);
+  await offlinePhone.getText(/2 changes waiting/).waitFor();
+  await hospital.manager.sendItem({
+    kind: "task.update",
+    recordId: taskId,
+    payload: { title: "Restock both carts" },
+  });
+
+  await offlinePhone.goOnline();
+
+  await expect
+    .poll(() => hospital.manager.callApi("GET", `/tasks/${taskId}`))
+    .toMatchObject({ title: "Restock both carts", progress: 50 });
+});
+
+test("device storage holds no readable title, comment or token", async ({ offlinePhone }) => {
+  await addComment(offlinePhone, "Confidential comment");
+  await offlinePhone.restartApp();
+  await expect(offlinePhone.getText("Restock the crash cart")).toBeVisible();
+
+  const contents = Object.values(await offlinePhone.readDeviceStorage());
+
+  const decodedContents = contents.map((text) => Buffer.from(text, "base64").toString());
+  expect([...contents, ...decodedContents].join()).not.toMatch(/crash cart|Confidential|eyJhbGci/);
+});
+
+test("live updates resume after a server restart", async ({
+  hospital,
+  openPhone,
+  taskId,
+  apiServer,
+}) => {
+  const options = { apiUrl: apiServer.url };
+  const managerPhone = await openPhone(hospital.manager, `/tasks/${taskId}`, options);
+  await managerPhone.getText(/created the task/).waitFor();
+  await apiServer.kill();
+  await expect(managerPhone.getText("You're offline")).toBeVisible();
+  await apiServer.start();
+  await expect(managerPhone.getText("You're offline")).toBeHidden();
+
+  await (await openPhone(hospital.nurse, `/tasks/${taskId}`, options)).pressButton("Start");
+
+  await expect(managerPhone.getText("Zeynep Aydın started work")).toBeVisible();
+});

@@ -1,0 +1,37 @@
+import { DEMO_USERS, test } from "./fixtures";
+import { createUniqueEmail } from "../support/api";
+import { enterMailedCode, restartAfterIdleTimeout } from "../support/auth";
+
+test("sign-in", async ({ openPhone, captureScreen, t }) => {
+  const email = createUniqueEmail();
+  const phone = await openPhone(null);
+  await captureScreen(phone, "auth/email");
+  await phone.fillField(t("auth.email"), email);
+  await phone.pressButton(t("auth.sendCode"));
+  await phone.fillField(t("auth.code"), "482");
+  await captureScreen(phone, "auth/code");
+  await enterMailedCode(phone, email, t("auth.code"));
+  await phone.pressButton(t("auth.createFacility"));
+  await captureScreen(phone, "auth/create-facility");
+  await phone.fillField(t("auth.facilityName"), "Liman Tıp Merkezi");
+  await phone.fillField(t("auth.yourName"), "Deniz Ak");
+  await phone.pressButton(t("auth.createFacility"));
+  await phone.chooseOption(t("auth.device.personal"));
+  await captureScreen(phone, "auth/device-type");
+});
+
+test("no membership", async ({ openPhone, captureScreen, t }) => {
+  const email = createUniqueEmail();
+  const phone = await openPhone(null);
+  await phone.fillField(t("auth.email"), email);
+  await phone.pressButton(t("auth.sendCode"));
+  await enterMailedCode(phone, email, t("auth.code"));
+  await phone.pressButton(t("auth.joinInstead"));
+  await captureScreen(phone, "auth/no-membership");
+});
+
+test("lock", async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(DEMO_USERS.nurse);
+  await restartAfterIdleTimeout(phone);
+  await captureScreen(phone, "auth/locked");
+});

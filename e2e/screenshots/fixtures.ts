@@ -1,0 +1,44 @@
+import type { TFunction } from "i18next";
+
+import { i18n } from "@/locales/i18n";
+
+import { DEMO_EMAILS } from "../../dev/demo-accounts";
+import { test as baseTest } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+
+export const DEMO_USERS = {
+  admin: { email: DEMO_EMAILS.admin },
+  manager: { email: DEMO_EMAILS.manager },
+  nurse: { email: DEMO_EMAILS.staff },
+  technician: { email: DEMO_EMAILS.technician },
+};
+
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+const LAYOUT_DELAY_MS = 500;
+
+interface ScreenshotFixtures {
+  t: TFunction;
+  /** Saves the current screen at both sizes and in both themes. */
+  captureScreen: (phone: Phone, name: string) => Promise<void>;
+}
+
+export const test = baseTest.extend<ScreenshotFixtures>({
+  t: async ({ language }, provide) => provide(i18n.getFixedT(language)),
+
+  captureScreen: async ({ language }, provide) =>
+    provide(async ({ page }, name) => {
+      for (const viewport of VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        for (const colorScheme of ["dark", "light"] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(LAYOUT_DELAY_MS);
+          await page.screenshot({
+            path: `screenshots/${name}.${language}.${colorScheme}.${viewport.width}.png`,
+          });
+        }
+      }
+    }),
+});

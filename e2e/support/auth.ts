@@ -1,0 +1,52 @@
+import type { Page } from "@playwright/test";
+
+import type { Language } from "@/api/generated/api.schemas";
+import type { DeviceType } from "@/stores/settings-store";
+
+import { listMails, signInWithoutCode } from "./api";
+import type { Phone } from "./phone";
+
+export async function enterMailedCode(phone: Phone, email: string, fieldLabel = "Six-digit code") {
+  await phone.getField(fieldLabel).waitFor();
+  const code = (await listMails(email)).at(-1)!.subject.slice(-6);
+  await phone.fillField(fieldLabel, code);
+}
+
+export async function signInWithCode(phone: Phone, email: string) {
+  await phone.fillField("E-mail", email);
+  await phone.pressButton("Send code");
+  await enterMailedCode(phone, email);
+}
+
+/** Answers the questions of a first sign-in on this phone. */
+export async function completeFirstSignIn(phone: Phone) {
+  await phone.chooseOption("Personal");
+  await phone.pressButton("Continue");
+}
+
+/** Restarts the app as if it had last been touched 31 minutes ago. */
+export async function restartAfterIdleTimeout(phone: Phone) {
+  await phone.page.evaluate(() =>
+    localStorage.setItem("last-active-at", String(Date.now() - 31 * 60_000)),
+  );
+  await phone.restartApp();
+}
+
+/** Writes what a completed sign-in leaves on the phone. */
+export async function storeSession(
+  page: Page,
+  email: string,
+  language: Language,
+  deviceType: DeviceType,
+) {
+  const { tokens } = await signInWithoutCode(email, language);
+  await page.addInitScript(
+    ({ account, settings }) => {
+      if (localStorage.getItem("settings")) return;
+      localStorage.setItem("settings", JSON.stringify({ state: settings, version: 0 }));
+      localStorage.setItem("last-active-at", String(Date.now()));
+      sessionStorage.setItem("account", JSON.stringify(account));
+    },
+    { account: { email, tokens }, settings: { language, deviceType } },
+  );
+}
