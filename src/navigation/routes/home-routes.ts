@@ -1,1 +1,3 @@
-export const homeTab = {};
+import { HomeScreen } from "@/screens/home/home-screen";
+
+export const homeTab = { Home: { screen: HomeScreen, linking: "" } };

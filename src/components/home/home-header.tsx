@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Logo } from "@/components/ui/logo";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const staffId = useDirectory().currentStaff.id;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t("home.profile")}
+        onPress={() => navigation.navigate("Settings")}
+        className="active:opacity-70"
+      >
+        <Avatar staffId={staffId} size={44} />
+      </Pressable>
+      <View aria-hidden className="flex-1 items-center">
+        <Logo />
+      </View>
+      <View className="w-11" />
+    </>
+  );
+}
