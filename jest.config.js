@@ -18,6 +18,7 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     roots: ["<rootDir>/tests", "<rootDir>/src"],
+    modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],

@@ -1,4 +1,8 @@
+import timers from "node:timers";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 
 import { useConnectionStore } from "@/stores/connection-store";
 
@@ -22,6 +26,30 @@ jest.mock("expo-crypto", () => ({
 jest.mock("socket.io-client", () => ({
   io: () => new (jest.requireActual("./fake-socket").FakeSocket)(),
 }));
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path: string) => `koridor:/${path}`,
+}));
+// A real sheet shows its content only after native layout and an animation.
+jest.mock("@gorhom/bottom-sheet", () => {
+  const mock = jest.requireActual("@gorhom/bottom-sheet/mock");
+  class BottomSheetModal extends mock.BottomSheetModal {
+    dismiss() {
+      this.props.onDismiss();
+    }
+  }
+  return { ...mock, BottomSheetModal };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+// A query's five-minute garbage collection timer must not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
+});
 
 beforeEach(async () => {
   await AsyncStorage.clear();

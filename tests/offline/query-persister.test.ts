@@ -1,0 +1,42 @@
+import { getTaskEventsQuery, getTaskQuery, offlineTasksQuery } from "@/offline/tasks/task-queries";
+
+import { createFakeAdapters } from "../support/fake-adapters";
+import { buildTask } from "../support/tasks";
+import { openTestSession } from "../support/user-session";
+
+const EVENTS_KEY = getTaskEventsQuery("task").queryKey;
+const DETAIL_KEY = getTaskQuery("task").queryKey;
+
+async function storeQueries() {
+  const adapters = createFakeAdapters();
+  const session = await openTestSession(adapters);
+  session.queryClient.setQueryData(offlineTasksQuery.queryKey, [buildTask()]);
+  session.queryClient.setQueryData(EVENTS_KEY, []);
+  session.queryClient.setQueryData(DETAIL_KEY, buildTask());
+  await session.close();
+  return adapters;
+}
+
+test("the offline set is restored after a restart", async () => {
+  const { queryClient } = await openTestSession(await storeQueries());
+
+  expect(queryClient.getQueryData(offlineTasksQuery.queryKey)).toEqual([buildTask()]);
+});
+
+test("a query outside the offline set is not stored", async () => {
+  const { queryClient } = await openTestSession(await storeQueries());
+
+  expect(queryClient.getQueryData(DETAIL_KEY)).toBeUndefined();
+});
+
+test("a damaged file loses only its own query", async () => {
+  const adapters = await storeQueries();
+  const [offlineSetFile] = adapters.files.values();
+  offlineSetFile!.fill(0, 20, 40);
+
+  const { queryClient } = await openTestSession(adapters);
+
+  expect(
+    [offlineTasksQuery.queryKey, EVENTS_KEY].map((key) => queryClient.getQueryData(key)),
+  ).toEqual([undefined, []]);
+});

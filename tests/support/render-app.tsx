@@ -1,0 +1,47 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking, ScrollView } from "react-native";
+
+import type { SessionTokens } from "@/api/generated/api.schemas";
+import { App } from "@/app";
+import type { DeviceAdapters } from "@/device/adapters";
+import { saveAccount } from "@/offline/account-storage";
+import { updateSettings } from "@/stores/settings-store";
+
+import { createFakeAdapters } from "./fake-adapters";
+
+interface RenderOptions {
+  adapters?: DeviceAdapters;
+  apiUrl?: string;
+  /** Null renders a fresh install. The default is the nurse of DIRECTORY_ROUTES. */
+  tokens?: SessionTokens | null;
+}
+
+const NURSE_TOKENS = { staffId: "nurse", accessToken: "access", refreshToken: "refresh" };
+
+/** Starts the whole app at the deep link `path`. */
+export async function renderApp(
+  path: string,
+  {
+    adapters = createFakeAdapters(),
+    apiUrl = "https://koridor.test",
+    tokens = NURSE_TOKENS,
+  }: RenderOptions = {},
+) {
+  if (tokens) {
+    await saveAccount(adapters.secureStore, { email: "nurse@example.org", tokens });
+    await AsyncStorage.setItem("last-active-at", String(Date.now()));
+    updateSettings({ deviceType: "personal" });
+  }
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(`koridor://${path}`);
+  render(<App apiUrl={apiUrl} adapters={adapters} />);
+  await screen.findAllByRole("heading");
+}
+
+/** A virtualised list renders its rows only after it has been measured. */
+export function layOutLists() {
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView)) {
+    fireEvent(scrollView, "layout", { nativeEvent: { layout } });
+  }
+}
