@@ -24,3 +24,20 @@ export const emailSchema = z
   // A Turkish keyboard capitalises "i" as "İ", which toLowerCase() expands to two code points.
   .overwrite((email) => email.replace(/İ/g, "i").toLowerCase())
   .regex(z.regexes.email, { error: () => i18n.t("common.validation.email") });
+
+/** Parses the text of a numeric field. `limits` is an entry of API_LIMITS. */
+export function createIntegerSchema({
+  minimum,
+  maximum,
+}: {
+  minimum: number;
+  maximum: number;
+}): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .refine((text) => /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= maximum, {
+      error: () => i18n.t("common.validation.integer", { minimum, maximum }),
+    })
+    .transform(Number);
+}

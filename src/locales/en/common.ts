@@ -25,7 +25,9 @@ export const common = {
   historyNeedsConnection: "The history loads when you are back online.",
   loading: "Loading",
   moreActions: "More actions",
+  nextMonth: "Next month",
   note: "Note",
+  previousMonth: "Previous month",
   retry: "Try again",
   save: "Save",
   savingNeedsConnection: "Saving this form needs a connection.",
@@ -69,6 +71,7 @@ export const common = {
     required: "Fill in this field.",
     tooLong: "Use at most {{count}} characters.",
     choose: "Make a choice.",
+    integer: "Enter a whole number from {{minimum}} to {{maximum}}.",
     email: "Enter an address such as name@hospital.org.",
   },
 };

@@ -32,7 +32,9 @@ export const common: typeof en.common = {
   historyNeedsConnection: "Geçmiş, bağlantı gelince yüklenir.",
   loading: "Yükleniyor",
   moreActions: "Diğer işlemler",
+  nextMonth: "Sonraki ay",
   note: "Not",
+  previousMonth: "Önceki ay",
   retry: "Tekrar dene",
   save: "Kaydet",
   savingNeedsConnection: "Bu formu kaydetmek için bağlantı gerekir.",
@@ -76,6 +78,7 @@ export const common: typeof en.common = {
     required: "Bu alanı doldurun.",
     tooLong: "En fazla {{count}} karakter yazın.",
     choose: "Bir seçim yapın.",
+    integer: "{{minimum}} ile {{maximum}} arasında bir tam sayı yazın.",
     email: "ad@hastane.org gibi bir adres yazın.",
   },
 };
