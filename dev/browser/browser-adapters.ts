@@ -2,7 +2,9 @@ import type { DeviceAdapters } from "@/device/adapters";
 import { TextInput } from "react-native";
 
 import { BrowserDateTimePicker } from "./date-time-picker";
+import { browserFilePicker, browserFileSharing, browserTemporaryFiles } from "./file-exchange";
 import { browserFileStorage } from "./file-storage";
+import { grantAllPermissions } from "./permissions";
 
 import "./preview.css";
 
@@ -14,10 +16,14 @@ export const browserAdapters: DeviceAdapters = {
     removeItem: async (key) => sessionStorage.removeItem(key),
   },
   fileStorage: browserFileStorage,
+  temporaryFiles: browserTemporaryFiles,
+  filePicker: browserFilePicker,
+  fileSharing: browserFileSharing,
   deviceUnlock: {
     isAvailable: async () => true,
     authenticateUser: async (prompt) => window.confirm(prompt),
   },
+  openSystemSettings: async () => grantAllPermissions(),
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
 };

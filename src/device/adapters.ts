@@ -19,6 +19,53 @@ export interface FileStorage {
   deleteDirectory: (directory: string) => Promise<void>;
 }
 
+export interface FileContent {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+/** The plaintext copies that pickers, uploads and other apps need. */
+export interface TemporaryFiles {
+  readFile: (uri: string) => Promise<Uint8Array>;
+  deleteFile: (uri: string) => Promise<void>;
+  deleteAllFiles: () => Promise<void>;
+  /** Calls `send` with `content` as a FormData value, which is valid until `send` settles. */
+  sendAsFormPart: <T>(content: FileContent, send: (part: Blob) => Promise<T>) => Promise<T>;
+}
+
+export type FileSource = "camera" | "library" | "documents";
+
+export interface PickOptions {
+  maxCount: number;
+  /** Applies to the source `documents`. */
+  mimeTypes?: string[];
+  /** Offers the system's square crop. It requires a `maxCount` of 1. */
+  isSquare?: boolean;
+}
+
+/** `uri` is a temporary file, which the caller deletes. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  isImage: boolean;
+  sizeBytes?: number;
+}
+
+export interface FilePicker {
+  /** Resolves with an empty list if the user cancels. */
+  pickFiles: (
+    source: FileSource,
+    options: PickOptions,
+  ) => Promise<PickedFile[] | "permission_denied">;
+}
+
+export interface FileSharing {
+  openFile: (content: FileContent) => Promise<void>;
+  shareFile: (content: FileContent) => Promise<void>;
+}
+
 /** The phone's biometrics or passcode. */
 export interface DeviceUnlock {
   isAvailable: () => Promise<boolean>;
@@ -42,7 +89,12 @@ export interface DateTimePickerProps {
 export interface DeviceAdapters {
   secureStore: SecureStore;
   fileStorage: FileStorage;
+  temporaryFiles: TemporaryFiles;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
   deviceUnlock: DeviceUnlock;
+  /** Opens the app's page in the system settings, where a denied permission is granted. */
+  openSystemSettings: () => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

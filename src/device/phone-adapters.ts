@@ -1,15 +1,23 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { openSettings } from "expo-linking";
 
 import type { DeviceAdapters } from "@/device/adapters";
 import { PhoneDateTimePicker } from "@/device/date-time-picker";
 import { phoneDeviceUnlock } from "@/device/device-unlock";
+import { phoneFilePicker } from "@/device/file-picker";
+import { phoneFileSharing } from "@/device/file-sharing";
 import { phoneFileStorage } from "@/device/file-storage";
 import { phoneSecureStore } from "@/device/secure-store";
+import { phoneTemporaryFiles } from "@/device/temporary-files";
 
 export const phoneAdapters: DeviceAdapters = {
   secureStore: phoneSecureStore,
   fileStorage: phoneFileStorage,
+  temporaryFiles: phoneTemporaryFiles,
+  filePicker: phoneFilePicker,
+  fileSharing: phoneFileSharing,
   deviceUnlock: phoneDeviceUnlock,
+  openSystemSettings: openSettings,
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -6,6 +6,7 @@ import type { DeviceAdapters } from "@/device/adapters";
 export function createFakeAdapters() {
   const secrets = new Map<string, string>();
   const files = new Map<string, Uint8Array>();
+  const temporaryFilesByUri = new Map<string, Uint8Array>();
   const listPaths = (directory: string) =>
     [...files.keys()].filter((path) => path.startsWith(`${directory}/`));
 
@@ -24,9 +25,18 @@ export function createFakeAdapters() {
       deleteDirectory: async (directory) =>
         listPaths(directory).forEach((path) => files.delete(path)),
     },
+    temporaryFiles: {
+      readFile: async (uri) => temporaryFilesByUri.get(uri)!,
+      deleteFile: async (uri) => void temporaryFilesByUri.delete(uri),
+      deleteAllFiles: async () => temporaryFilesByUri.clear(),
+      sendAsFormPart: ({ bytes }, send) => send(new Blob([new Uint8Array(bytes)])),
+    },
+    filePicker: { pickFiles: jest.fn() },
+    fileSharing: { openFile: jest.fn(), shareFile: jest.fn() },
+    openSystemSettings: jest.fn(),
     deviceUnlock: { isAvailable: async () => true, authenticateUser: async () => true },
     DateTimePicker: () => null,
     SheetTextInput: TextInput,
   };
-  return { ...adapters, files };
+  return { ...adapters, files, temporaryFilesByUri };
 }

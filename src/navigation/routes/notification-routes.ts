@@ -1,1 +1,3 @@
-export const notificationRoutes = {};
+import { fileRoutes } from "@/navigation/routes/file-routes";
+
+export const notificationRoutes = { ...fileRoutes };

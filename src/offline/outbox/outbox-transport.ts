@@ -1,8 +1,9 @@
 import { REQUEST_TIMEOUT_MS } from "@/api/client";
-import { AppError } from "@/api/errors";
+import { AppError, convertToAppError } from "@/api/errors";
 import { replayOutbox } from "@/api/generated/api";
 import type { OutboxResult, SocketFailure } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
+import { cacheAcceptedFiles, sendEntryWithFiles } from "@/offline/files/outbox-files";
 import { OFFLINE_MODULES } from "@/offline/modules";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import type { OutboxTransport } from "@/offline/outbox/outbox-sender";
@@ -48,7 +49,7 @@ async function emitEntry(
   throw new AppError(acknowledgement.status, acknowledgement.error);
 }
 
-async function sendBatch(session: UserSession, batch: OutboxEntry[]): Promise<OutboxResult[]> {
+async function sendItems(session: UserSession, batch: OutboxEntry[]): Promise<OutboxResult[]> {
   const [entry] = batch;
   const event = entry && batch.length === 1 && getSocketEvent(session, entry);
   if (event) return [await emitEntry(session, event, entry)];
@@ -67,9 +68,31 @@ async function persistResults(session: UserSession, results: OutboxResult[]): Pr
 }
 
 export function createOutboxTransport(session: UserSession): OutboxTransport {
+  // While the server cannot store files, the records that wait for an upload go last.
+  const deferredRecordIds = new Set<string>();
+
   return {
-    selectBatch: (pendingEntries) => selectBatch(session, pendingEntries),
-    sendBatch: (batch) => sendBatch(session, batch),
-    persistResults: (results) => persistResults(session, results),
+    selectBatch(pendingEntries) {
+      const entries = pendingEntries.filter(({ item }) => !deferredRecordIds.has(item.recordId));
+      if (entries.length > 0) return selectBatch(session, entries);
+      deferredRecordIds.clear();
+      return selectBatch(session, pendingEntries);
+    },
+    async sendBatch(batch) {
+      const [entry] = batch;
+      if (!entry?.fileIds.length) return sendItems(session, batch);
+      try {
+        return await sendEntryWithFiles(session, entry, (current) => sendItems(session, [current]));
+      } catch (error) {
+        if (convertToAppError(error).code === "file_store_unavailable") {
+          deferredRecordIds.add(entry.item.recordId);
+        }
+        throw error;
+      }
+    },
+    async persistResults(results, batch) {
+      await persistResults(session, results);
+      await cacheAcceptedFiles(session, batch, results);
+    },
   };
 }
