@@ -4,9 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TAB_BAR_HEIGHT } from "@/constants/theme";
+import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
 
 const TAB_ICONS = {
   Home: "home",
@@ -21,10 +23,11 @@ type TabName = keyof typeof TAB_ICONS;
 interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
+  unreadCount: number;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`common.tabs.${name}`);
   return (
@@ -32,6 +35,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      aria-valuetext={unreadCount > 0 ? t("chat.unreadCount", { count: unreadCount }) : undefined}
       onPress={onPress}
       className="grow items-center justify-center gap-0.5 active:opacity-60"
     >
@@ -43,6 +47,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
           size={20}
           color={isSelected ? "on-brand" : "content-secondary"}
         />
+        <Badge count={unreadCount} placement="corner" />
       </View>
       <Text
         variant="tiny"
@@ -58,6 +63,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <View
       className="absolute w-full max-w-[480px] self-center px-4"
@@ -73,6 +79,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             key={route.key}
             name={route.name as TabName}
             isSelected={index === state.index}
+            unreadCount={route.name === "Chat" ? unreadMessageCount : 0}
             onPress={() => navigation.navigate(route.name, route.params)}
           />
         ))}

@@ -1,5 +1,98 @@
 import type * as en from "@/locales/en/chat";
 
-export const chat: typeof en.chat = {};
+export const chat: typeof en.chat = {
+  new: "Yeni sohbet",
+  start: "Sohbet başlat",
+  emptyTitle: "Henüz sohbet yok",
+  emptyMessage: "Bir çalışma arkadaşınıza yazın veya grup kurun.",
+  searchPlaceholder: "Sohbetlerde ve mesajlarda ara",
+  searchScope: "Arama, bu telefondaki son mesajları kapsar.",
+  filters: { all: "Tümü", unread: "Okunmamış", groups: "Gruplar", direct: "Kişiler" },
+  unreadCount_zero: "Okunmamış mesaj yok",
+  unreadCount_one: "{{count}} okunmamış mesaj",
+  unreadCount_other: "{{count}} okunmamış mesaj",
+  draft: "Taslak",
+  privacyReminder: "Sohbette hasta adı ve bilgisi paylaşmayın.",
+  colleagues: "Çalışma arkadaşları",
+  searchColleagues: "Ad, unvan veya birim",
+  noColleagues: "Henüz başka personel yok",
+  noColleaguesHint: "Yöneticinin davet ettiği kişiler burada görünür.",
+  kinds: { department: "Birim kanalı", group: "Grup", direct: "Bire bir sohbet" },
+  kindDescriptions: {
+    department:
+      "Birimin personeli ve sorumluları kendiliğinden üye olur. Bu kanalı başka kimse okuyamaz.",
+    group:
+      "Bu grubu yalnızca üyeleri okuyabilir. Her üye grubun adını değiştirebilir, kişi ekleyip çıkarabilir.",
+    direct: "Bu sohbeti yalnızca ikiniz okuyabilirsiniz. Yöneticiler açamaz.",
+  },
+  details: "Sohbet bilgisi",
+  members: "Üyeler",
+  memberCount_one: "{{count}} üye",
+  memberCount_other: "{{count}} üye",
+  message: "Mesaj",
+  noMessages: "Henüz mesaj yok",
+  noMessagesHint: "İlk mesajı siz yazın. Yalnızca bu sohbetin üyeleri okuyabilir.",
+  newMessages: "Yeni mesajlar",
+  missingMessages: "Bazı mesajlar henüz yüklenmedi",
+  loadOlder: "Eski mesajları yükle",
+  scrollToEnd: "Son mesaja git",
+  inactivePeer: "Bu hesap artık etkin olmadığı için mesaj alamaz.",
+  delivery: {
+    sending: "Gönderiliyor",
+    failed: "Gönderilemedi",
+    sent: "{{time}} · Gönderildi",
+    read: "{{time}} · Okundu",
+    readBy: "{{time}} · {{readerCount}} kişi okudu",
+  },
+  failures: {
+    unreachable: "Sunucuya ulaşılamadığı için mesaj gönderilemedi.",
+    notMember: "Artık bu sohbette olmadığınız için mesaj gönderilemedi.",
+  },
+  messageDetails: "Mesaj bilgisi",
+  readers: "Okuyanlar",
+  nonReaders: "Henüz okumayanlar",
+  copy: "Metni kopyala",
+  copied: "Kopyalandı",
+  sendAgain: "Yeniden gönder",
+  discard: { action: "Mesajı sil", title: "Gönderilemeyen mesaj silinsin mi?", confirm: "Sil" },
+  events: {
+    group_created: "{{actor}}, “{{name}}” grubunu kurdu",
+    group_renamed: "{{actor}}, grubun adını “{{name}}” olarak değiştirdi",
+    members_added: "{{actor}} gruba ekledi: {{members}}",
+    member_removed: "{{actor}} gruptan çıkardı: {{members}}",
+    member_left: "{{actor}} gruptan ayrıldı",
+  },
+  group: {
+    new: "Yeni grup",
+    create: "Grubu kur",
+    name: "Grup adı",
+    namePlaceholder: "Gece ekibi",
+    membersHint: "Siz de eklenirsiniz. Her üye daha sonra kişi ekleyebilir.",
+    membersRequired: "En az bir kişi seçin.",
+    rename: "Grup adını değiştir",
+    addMembers: "Üye ekle",
+    addSelected_zero: "Ekle",
+    addSelected_one: "{{count}} kişiyi ekle",
+    addSelected_other: "{{count}} kişiyi ekle",
+    historyHint: "Yeni üyeler önceki mesajları da okuyabilir.",
+  },
+  member: { self: "Siz", inactive: "Hesap etkin değil", sendMessage: "Mesaj gönder" },
+  remove: {
+    action: "Gruptan çıkar",
+    title: "{{name}} gruptan çıkarılsın mı?",
+    message: "Grubun mesajlarına ve dosyalarına artık erişemez.",
+    confirm: "Çıkar",
+  },
+  leave: {
+    action: "Gruptan ayrıl",
+    title: "Gruptan ayrılmak istiyor musunuz?",
+    message:
+      "Grubun mesajları ve dosyaları telefonunuzdan silinir. Bir üye sizi yeniden ekleyebilir.",
+    confirm: "Ayrıl",
+  },
+};
 
-export const chatErrors: typeof en.chatErrors = {};
+export const chatErrors: typeof en.chatErrors = {
+  group_too_large: "Bir grupta en fazla {{maxMemberCount}} üye olabilir.",
+  message_empty: "Bir mesaj yazın veya dosya ekleyin.",
+};

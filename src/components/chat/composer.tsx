@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Footer } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-input";
+import { MAX_MESSAGE_LENGTH, useComposer } from "@/hooks/chat/use-composer";
+
+interface ComposerProps {
+  conversationId: string;
+  onQueued: () => void;
+}
+
+const INPUT_STYLE = {
+  maxHeight: 124,
+  paddingHorizontal: 16,
+  // iOS ignores paddingVertical on a multiline input.
+  paddingTop: 12,
+  paddingBottom: 12,
+};
+
+export function Composer({ conversationId, onQueued }: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const composer = useComposer(conversationId, onQueued);
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Footer>
+        <View className="-mb-1.5 flex-1 gap-1.5">
+          <View className="flex-row items-end gap-2">
+            <View className="min-h-11 flex-1 flex-row items-center rounded-control bg-surface-inset">
+              <TextInput
+                multiline
+                aria-label={t("chat.message")}
+                placeholder={t("chat.message")}
+                value={composer.text}
+                onChangeText={composer.changeText}
+                style={INPUT_STYLE}
+              />
+            </View>
+            <IconButton
+              icon="arrowUp"
+              variant="primary"
+              label={t("common.send")}
+              isDisabled={!composer.canSend}
+              onPress={composer.sendMessage}
+            />
+          </View>
+          <Text
+            aria-live="polite"
+            variant="tiny"
+            weight="medium"
+            color={composer.isTooLong ? "danger" : "content-secondary"}
+            className="text-center"
+          >
+            {composer.isTooLong
+              ? t("common.validation.tooLong", { count: MAX_MESSAGE_LENGTH })
+              : t("chat.privacyReminder")}
+          </Text>
+        </View>
+      </Footer>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ConversationRead, StaffRead } from "@/api/generated/api.schemas";
+import { ActionSheet, type MenuAction } from "@/components/ui/action-menu";
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { ListRow } from "@/components/ui/list-row";
+import { useRemoveGroupMember } from "@/hooks/chat/use-group-mutations";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
+import { useAction } from "@/hooks/use-action";
+import { useSheet } from "@/hooks/use-sheet";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { joinDetails } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+import { useConfirmation } from "@/providers/sheet-provider";
+
+interface MemberCardProps {
+  conversation: ConversationRead;
+  staff: StaffRead;
+}
+
+export function MemberCard({ conversation, staff }: MemberCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { currentStaff, getDepartment } = useDirectory();
+  const requestConfirmation = useConfirmation();
+  const sheet = useSheet();
+  const openDirectChat = useOpenDirectChat();
+  const removeGroupMember = useRemoveGroupMember(conversation.id);
+  const name = useStaffName()(staff.id);
+  const isSelf = staff.id === currentStaff.id;
+  const description = staff.isActive
+    ? joinDetails(staff.title, getDepartment(staff.departmentId)?.name)
+    : t("chat.member.inactive");
+
+  const remove = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("chat.remove.title", { name }),
+      message: t("chat.remove.message"),
+      confirmLabel: t("chat.remove.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeGroupMember(staff.id);
+  });
+
+  const actions: MenuAction[] = [];
+  if (staff.isActive && conversation.kind !== "direct") {
+    actions.push({
+      title: t("chat.member.sendMessage"),
+      icon: "chat",
+      onPress: () => openDirectChat.run(staff.id),
+    });
+  }
+  if (conversation.kind === "group") {
+    actions.push({
+      title: t("chat.remove.action"),
+      icon: "personOff",
+      tone: "danger",
+      onPress: remove.run,
+    });
+  }
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar staffId={staff.id} />}
+        title={name}
+        description={description}
+        trailing={isSelf ? <Chip label={t("chat.member.self")} /> : undefined}
+        onPress={isSelf ? undefined : sheet.open}
+      />
+      <ActionSheet {...sheet.props} title={name} subtitle={description} actions={actions} />
+    </Card>
+  );
+}

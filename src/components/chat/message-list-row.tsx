@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { ConversationRead } from "@/api/generated/api.schemas";
+import {
+  DaySeparator,
+  GapSeparator,
+  GroupEvent,
+  UnreadSeparator,
+} from "@/components/chat/message-separators";
+import { OwnMessage } from "@/components/chat/own-message";
+import { ReceivedMessage } from "@/components/chat/received-message";
+import { getDelivery } from "@/lib/chat/conversation-rules";
+import type { MessageRow } from "@/lib/chat/message-rows";
+import { useUserSession } from "@/providers/user-session-provider";
+
+interface MessageListRowProps {
+  row: MessageRow;
+  conversation: ConversationRead;
+  onShowDetails: (messageId: string) => void;
+}
+
+export function MessageListRow({
+  row,
+  conversation,
+  onShowDetails,
+}: MessageListRowProps): ReactElement {
+  const { staffId } = useUserSession();
+  const isDirect = conversation.kind === "direct";
+
+  switch (row.type) {
+    case "day":
+      return <DaySeparator localDate={row.localDate} />;
+    case "unread":
+      return <UnreadSeparator />;
+    case "gap":
+      return <GapSeparator />;
+    case "event":
+      return <GroupEvent message={row.message} />;
+    case "bubble": {
+      const props = { ...row, isDirect, onShowDetails };
+      return (
+        <View className={row.isLastInGroup ? "pb-3" : "pb-[3px]"}>
+          {row.message.senderId === staffId ? (
+            <OwnMessage {...props} {...getDelivery(conversation, row.message)} />
+          ) : (
+            <ReceivedMessage {...props} />
+          )}
+        </View>
+      );
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+
+import type { ConversationRead } from "@/api/generated/api.schemas";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { DELIVERY_STYLES } from "@/constants/chat";
+import { useMessageText } from "@/hooks/chat/use-message-text";
+import { useStaffName } from "@/hooks/use-staff-name";
+import type { ChatMessage } from "@/lib/chat/chat-messages";
+import { getDelivery } from "@/lib/chat/conversation-rules";
+import { useUserSession } from "@/providers/user-session-provider";
+
+interface MessagePreviewProps {
+  conversation: ConversationRead;
+  message: ChatMessage;
+  lineCount: number;
+}
+
+/** A message as the chat list shows it, for a parent that lays its children out in a row. */
+export function MessagePreview({
+  conversation,
+  message,
+  lineCount,
+}: MessagePreviewProps): ReactElement {
+  const getStaffName = useStaffName();
+  const getMessageText = useMessageText();
+  const isOwn = message.senderId === useUserSession().staffId;
+  const isUserMessage = message.kind === "user";
+  const hasSenderName = isUserMessage && !isOwn && conversation.kind !== "direct";
+  const text = getMessageText(message);
+
+  return (
+    <>
+      {isOwn && isUserMessage && (
+        <Icon {...DELIVERY_STYLES[getDelivery(conversation, message).status]} size={16} />
+      )}
+      <Text
+        variant="caption"
+        color="content-secondary"
+        numberOfLines={lineCount}
+        className="flex-1"
+      >
+        {hasSenderName ? `${getStaffName(message.senderId)}: ${text}` : text}
+      </Text>
+    </>
+  );
+}

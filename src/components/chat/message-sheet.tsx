@@ -1,0 +1,86 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ConversationRead } from "@/api/generated/api.schemas";
+import { ReadReceiptList } from "@/components/chat/read-receipt-list";
+import type { MenuAction } from "@/components/ui/action-menu";
+import { Banner } from "@/components/ui/banner";
+import { ListRow } from "@/components/ui/list-row";
+import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import { showToast } from "@/components/ui/toast";
+import { useFailedMessage } from "@/hooks/chat/use-failed-message";
+import { useAction } from "@/hooks/use-action";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { type ChatMessage, hasMessageFailed } from "@/lib/chat/chat-messages";
+import { joinDetails } from "@/lib/text";
+import { useUserSession } from "@/providers/user-session-provider";
+
+interface MessageSheetProps extends SheetVisibility {
+  conversation: ConversationRead;
+  message: ChatMessage;
+}
+
+export function MessageSheet({
+  conversation,
+  message,
+  ...visibility
+}: MessageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { staffId } = useUserSession();
+  const getStaffName = useStaffName();
+  const sentTime = useFormatters().formatDateTime(message.sentAt, useNow());
+  const { reason, retryMessage, discardMessage } = useFailedMessage(message.id);
+  const copyText = useAction(async () => {
+    await setStringAsync(message.body);
+    showToast({ message: t("chat.copied") });
+  });
+
+  const actions: MenuAction[] = [];
+  if (message.body !== "")
+    actions.push({ title: t("chat.copy"), icon: "copy", onPress: copyText.run });
+  if (hasMessageFailed(message)) {
+    actions.unshift({
+      title: t("chat.sendAgain"),
+      icon: "retry",
+      tone: "lime",
+      onPress: retryMessage,
+    });
+    actions.push({
+      title: t("chat.discard.action"),
+      icon: "delete",
+      tone: "danger",
+      onPress: discardMessage,
+    });
+  }
+
+  return (
+    <Sheet
+      {...visibility}
+      title={t("chat.messageDetails")}
+      subtitle={joinDetails(getStaffName(message.senderId), sentTime)}
+    >
+      {!!reason && <Banner tone="danger" icon="error" message={reason} />}
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.title}
+            {...action}
+            isPadded={false}
+            trailing={null}
+            onPress={() => {
+              visibility.onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+      {message.senderId === staffId && message.sequenceNumber !== null && (
+        <ReadReceiptList conversation={conversation} message={message} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
+import { Avatar } from "@/components/ui/avatar";
+import { ListRow } from "@/components/ui/list-row";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { getReadReceipts } from "@/lib/chat/conversation-rules";
+import { useDirectory } from "@/providers/directory-provider";
+
+function ReceiptSection({
+  title,
+  staffIds,
+}: {
+  title: string;
+  staffIds: string[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const getStaffName = useStaffName();
+  const staffList = useDirectory().allStaff.filter(({ id }) => staffIds.includes(id));
+  if (staffList.length === 0) return null;
+  return (
+    <View role="group" aria-label={title}>
+      <SectionHeader title={title} detail={t("common.people", { count: staffList.length })} />
+      {staffList.map((staff) => (
+        <ListRow
+          key={staff.id}
+          leading={<Avatar staffId={staff.id} size={38} />}
+          title={getStaffName(staff.id)}
+          description={staff.title}
+          isPadded={false}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface ReadReceiptListProps {
+  conversation: ConversationRead;
+  message: MessageRead;
+}
+
+export function ReadReceiptList({ conversation, message }: ReadReceiptListProps): ReactElement {
+  const { t } = useTranslation();
+  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message);
+  return (
+    <>
+      <ReceiptSection title={t("chat.readers")} staffIds={readerIds} />
+      <ReceiptSection title={t("chat.nonReaders")} staffIds={nonReaderIds} />
+    </>
+  );
+}

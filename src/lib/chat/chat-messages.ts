@@ -1,0 +1,43 @@
+import type { MessageRead, MessageSendItem } from "@/api/generated/api.schemas";
+
+/** A message in the outbox. It has no sequence number until the server accepts it. */
+export interface UnsentMessage extends Omit<MessageRead, "sequenceNumber"> {
+  sequenceNumber: null;
+  fileId: string | null;
+  hasFailed: boolean;
+}
+
+export type ChatMessage = MessageRead | UnsentMessage;
+
+export function buildUnsentMessage(
+  { recordId, payload, updatedAt }: MessageSendItem,
+  senderId: string,
+  hasFailed: boolean,
+): UnsentMessage {
+  return {
+    id: payload.messageId,
+    conversationId: recordId,
+    sequenceNumber: null,
+    senderId,
+    kind: "user",
+    body: payload.body,
+    attachment: null,
+    subjectStaffIds: [],
+    sentAt: updatedAt,
+    fileId: payload.fileId ?? null,
+    hasFailed,
+  };
+}
+
+export function hasMessageFailed(message: ChatMessage): boolean {
+  return message.sequenceNumber === null && message.hasFailed;
+}
+
+/** `message:new` can arrive before the ack, so a message can be in both lists. */
+export function appendUnsentMessages(
+  history: MessageRead[],
+  unsentMessages: UnsentMessage[],
+): ChatMessage[] {
+  const sentIds = new Set(history.map(({ id }) => id));
+  return [...history, ...unsentMessages.filter(({ id }) => !sentIds.has(id))];
+}

@@ -1,0 +1,61 @@
+import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
+import type { ChatMessage } from "@/lib/chat/chat-messages";
+import type { Directory } from "@/lib/directory";
+import { i18n } from "@/locales/i18n";
+
+export type DeliveryStatus = "sending" | "failed" | "sent" | "readBySome" | "readByAll";
+
+export interface Delivery {
+  status: DeliveryStatus;
+  readerCount: number;
+}
+
+interface ReadReceipts {
+  readerIds: string[];
+  nonReaderIds: string[];
+}
+
+/** Returns the other member of a direct chat, or null for any other kind. */
+export function getPeerId({ kind, members }: ConversationRead, staffId: string): string | null {
+  if (kind !== "direct") return null;
+  return members.find((member) => member.staffId !== staffId)?.staffId ?? null;
+}
+
+export function getConversationTitle(conversation: ConversationRead, directory: Directory): string {
+  switch (conversation.kind) {
+    case "department":
+      return (
+        directory.getDepartment(conversation.departmentId)?.name ?? i18n.t("chat.kinds.department")
+      );
+    case "group":
+      return conversation.name ?? i18n.t("chat.kinds.group");
+    case "direct":
+      return (
+        directory.getStaff(getPeerId(conversation, directory.currentStaff.id))?.fullName ||
+        i18n.t("common.formerStaff")
+      );
+  }
+}
+
+/** Splits the members, other than the sender, by whether they have read a message. */
+export function getReadReceipts(
+  { members }: ConversationRead,
+  { senderId, sequenceNumber }: MessageRead,
+): ReadReceipts {
+  const receipts: ReadReceipts = { readerIds: [], nonReaderIds: [] };
+  for (const { staffId, lastReadSequenceNumber } of members) {
+    if (staffId === senderId) continue;
+    receipts[lastReadSequenceNumber >= sequenceNumber ? "readerIds" : "nonReaderIds"].push(staffId);
+  }
+  return receipts;
+}
+
+export function getDelivery(conversation: ConversationRead, message: ChatMessage): Delivery {
+  if (message.sequenceNumber === null) {
+    return { status: message.hasFailed ? "failed" : "sending", readerCount: 0 };
+  }
+  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message);
+  const readerCount = readerIds.length;
+  if (readerCount === 0) return { status: "sent", readerCount };
+  return { status: nonReaderIds.length > 0 ? "readBySome" : "readByAll", readerCount };
+}

@@ -1,0 +1,87 @@
+/** Keeps the stored messages consistent with the conversation list and the directory. */
+import { matchQuery, type QueryCacheNotifyEvent } from "@tanstack/react-query";
+
+import {
+  CONVERSATIONS_KEY,
+  getCachedConversations,
+  MESSAGES_KEY,
+  storeMessages,
+} from "@/offline/chat/chat-cache";
+import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
+import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
+import { fetchMissingMessages } from "@/offline/chat/fetch-messages";
+import { directoryQuery } from "@/offline/directory/directory-query";
+import type { UserSession } from "@/offline/user-session";
+
+const RETRY_DELAY_MS = 5000;
+
+function removeOtherConversations(session: UserSession, conversationIds: string[]): void {
+  const queryCache = session.queryClient.getQueryCache();
+  for (const query of queryCache.findAll({ queryKey: MESSAGES_KEY })) {
+    const conversationId = String(query.queryKey.at(-1));
+    if (conversationIds.includes(conversationId)) continue;
+    queryCache.remove(query);
+  }
+  for (const conversationId of Object.keys(getDrafts(session))) {
+    if (!conversationIds.includes(conversationId)) saveDraft(session, conversationId, "");
+  }
+}
+
+async function synchronizeMessages(session: UserSession): Promise<void> {
+  const conversationIds = getCachedConversations(session).map(({ id }) => id);
+  removeOtherConversations(session, conversationIds);
+  await fetchMissingMessages(session, conversationIds);
+}
+
+function handleHistoryEvent(session: UserSession, { type, query }: QueryCacheNotifyEvent): void {
+  if (type === "updated") removeDeliveredEntries(session);
+  // Trims the older pages that a closed conversation had loaded.
+  if (type === "observerRemoved" && query.state.data) {
+    storeMessages(session, query.queryKey.at(-1), []);
+  }
+}
+
+function countAnonymizedStaff({ queryClient }: UserSession): number | undefined {
+  const staffList = queryClient.getQueryData(directoryQuery.queryKey)?.staff;
+  return staffList?.filter((staff) => staff.isAnonymized).length;
+}
+
+export function subscribeToCacheChanges(session: UserSession): () => void {
+  const { queryClient, socket } = session;
+  let anonymizedCount = countAnonymizedStaff(session);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** While the socket is down there is no need: the next connect refetches the list. */
+  function scheduleRetry(): void {
+    clearTimeout(retryTimer);
+    if (!socket.connected) return;
+    retryTimer = setTimeout(() => session.scheduleInvalidation(CONVERSATIONS_KEY), RETRY_DELAY_MS);
+  }
+
+  /** A deletion request redacts messages on the server, so the stored copies are fetched again. */
+  function dropRedactedMessages(): void {
+    const previousCount = anonymizedCount;
+    anonymizedCount = countAnonymizedStaff(session);
+    if (previousCount === undefined || previousCount === anonymizedCount) return;
+    queryClient.setQueriesData({ queryKey: MESSAGES_KEY }, []);
+    session.scheduleInvalidation(CONVERSATIONS_KEY);
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const { query } = event;
+    if (matchQuery({ queryKey: MESSAGES_KEY }, query)) return handleHistoryEvent(session, event);
+    if (event.type !== "updated") return;
+    const isFetched = event.action.type === "success" && !event.action.manual;
+    if (matchQuery({ queryKey: CONVERSATIONS_KEY }, query)) {
+      if (isFetched) synchronizeMessages(session).catch(scheduleRetry);
+      if (event.action.type === "error") scheduleRetry();
+    }
+    if (isFetched && matchQuery({ queryKey: directoryQuery.queryKey, exact: true }, query)) {
+      dropRedactedMessages();
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(retryTimer);
+  };
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChatCard } from "@/components/chat/chat-card";
+import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
+import { FilterBar, FilterPill } from "@/components/ui/filter-pill";
+import { IconButton } from "@/components/ui/icon-button";
+import { List } from "@/components/ui/list";
+import { TabScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useChatList } from "@/hooks/chat/use-chat-list";
+import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useHeaderSearch } from "@/hooks/use-header-search";
+import { CHAT_FILTERS, type ChatFilter } from "@/lib/chat/chat-list";
+
+const SEARCH_DELAY_MS = 150;
+
+export function ChatListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const search = useHeaderSearch(t("chat.searchPlaceholder"));
+  const searchText = useDebouncedValue(search.text, SEARCH_DELAY_MS);
+  const [filter, setFilter] = useState<ChatFilter>("all");
+  const chatList = useChatList(filter, searchText);
+  const unreadCount = useUnreadMessageCount();
+  const startChat = (): void => navigation.navigate("NewChat");
+
+  function clearFilters(): void {
+    search.clear();
+    setFilter("all");
+  }
+
+  const emptyState =
+    searchText || filter !== "all" ? (
+      <NoMatchesState onClear={clearFilters} />
+    ) : (
+      <EmptyState
+        icon="chat"
+        title={t("chat.emptyTitle")}
+        message={t("chat.emptyMessage")}
+        action={{ label: t("chat.start"), icon: "add", onPress: startChat }}
+      />
+    );
+
+  return (
+    <TabScreen
+      title={t("common.tabs.Chat")}
+      subtitle={chatList.data && t("chat.unreadCount", { count: unreadCount })}
+      actions={
+        <>
+          {search.button}
+          <IconButton icon="add" variant="primary" label={t("chat.new")} onPress={startChat} />
+        </>
+      }
+      toolbar={
+        <>
+          {search.field}
+          <FilterBar>
+            {CHAT_FILTERS.map((value) => (
+              <FilterPill
+                key={value}
+                label={t(`chat.filters.${value}`)}
+                isSelected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </FilterBar>
+        </>
+      }
+    >
+      <List
+        query={chatList}
+        renderItem={(item) => <ChatCard {...item} />}
+        estimatedItemSize={72}
+        gap={8}
+        emptyState={emptyState}
+        footer={
+          <Text variant="caption" color="content-secondary" className="px-4 pt-2 text-center">
+            {t(searchText ? "chat.searchScope" : "chat.privacyReminder")}
+          </Text>
+        }
+      />
+    </TabScreen>
+  );
+}

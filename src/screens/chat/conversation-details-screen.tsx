@@ -1,0 +1,82 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ConversationRead } from "@/api/generated/api.schemas";
+import { AddMembersButton } from "@/components/chat/add-members-button";
+import { ConversationAvatar } from "@/components/chat/conversation-avatar";
+import { GroupActionsCard } from "@/components/chat/group-actions-card";
+import { MemberCard } from "@/components/chat/member-card";
+import { Card, Divider } from "@/components/ui/card";
+import { List } from "@/components/ui/list";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { Footer, Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useConversationSubtitle } from "@/hooks/chat/use-conversation-subtitle";
+import { useConversation } from "@/hooks/chat/use-conversations";
+import { useRefresh } from "@/hooks/use-refresh";
+import { getConversationTitle } from "@/lib/chat/conversation-rules";
+import { useDirectory } from "@/providers/directory-provider";
+
+function ConversationDetails({ conversation }: { conversation: ConversationRead }): ReactElement {
+  const { t } = useTranslation();
+  const directory = useDirectory();
+  const refetch = useRefresh("chat", "directory");
+  const subtitle = useConversationSubtitle(conversation);
+  const memberIds = new Set(conversation.members.map(({ staffId }) => staffId));
+  const members = directory.allStaff.filter(({ id }) => memberIds.has(id));
+  const isGroup = conversation.kind === "group";
+
+  const header = (
+    <>
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-3.5">
+          <ConversationAvatar conversation={conversation} size={60} />
+          <View className="flex-1">
+            <Text variant="heading">{getConversationTitle(conversation, directory)}</Text>
+            <Text color="content-secondary">{subtitle}</Text>
+          </View>
+        </View>
+        <Divider />
+        <Text variant="caption" color="content-secondary">
+          {t(`chat.kindDescriptions.${conversation.kind}`)}
+        </Text>
+      </Card>
+      {isGroup && <GroupActionsCard group={conversation} />}
+      <SectionHeader title={t("chat.members")} />
+    </>
+  );
+
+  return (
+    <Screen title={t("chat.details")}>
+      <List
+        query={{ data: members, error: null, refetch }}
+        renderItem={(staff) => <MemberCard conversation={conversation} staff={staff} />}
+        estimatedItemSize={64}
+        gap={8}
+        header={header}
+        emptyState={<ListSkeleton />}
+      />
+      {isGroup && (
+        <Footer>
+          <AddMembersButton group={conversation} />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
+
+export function ConversationDetailsScreen({
+  route,
+}: StaticScreenProps<{ conversationId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useConversation(route.params.conversationId);
+  return (
+    <QueryScreen title={t("chat.details")} query={query}>
+      {(conversation) => <ConversationDetails conversation={conversation} />}
+    </QueryScreen>
+  );
+}

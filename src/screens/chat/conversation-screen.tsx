@@ -1,0 +1,80 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { type ReactElement, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ConversationRead } from "@/api/generated/api.schemas";
+import { Composer } from "@/components/chat/composer";
+import { ConversationHeader } from "@/components/chat/conversation-header";
+import { MessageList } from "@/components/chat/message-list";
+import { MessagesSkeleton } from "@/components/chat/messages-skeleton";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { QueryPlaceholder } from "@/components/ui/query-state";
+import { Footer, ScreenFrame } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { Text } from "@/components/ui/text";
+import { useConversation } from "@/hooks/chat/use-conversations";
+import { useMessageHistory } from "@/hooks/chat/use-message-history";
+import { getPeerId } from "@/lib/chat/conversation-rules";
+import { useDirectory } from "@/providers/directory-provider";
+
+interface ConversationProps {
+  conversation: ConversationRead;
+  initialMessageId: string | undefined;
+}
+
+function Conversation({ conversation, initialMessageId }: ConversationProps): ReactElement {
+  const { t } = useTranslation();
+  const { currentStaff, getStaff } = useDirectory();
+  const history = useMessageHistory(conversation);
+  const listRef = useRef<LegendListRef>(null);
+  const peer = getStaff(getPeerId(conversation, currentStaff.id));
+
+  return (
+    <ScreenFrame header={<ConversationHeader conversation={conversation} />}>
+      {history.data ? (
+        <MessageList
+          conversation={conversation}
+          history={history.data}
+          initialMessageId={initialMessageId}
+          listRef={listRef}
+        />
+      ) : (
+        <ScrollContent>
+          <QueryPlaceholder query={history} skeleton={<MessagesSkeleton />} />
+        </ScrollContent>
+      )}
+      {peer && !peer.isActive ? (
+        <Footer>
+          <Text color="content-secondary" className="flex-1 text-center">
+            {t("chat.inactivePeer")}
+          </Text>
+        </Footer>
+      ) : (
+        <Composer
+          conversationId={conversation.id}
+          onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function ConversationScreen({
+  route,
+}: StaticScreenProps<{ conversationId: string; messageId?: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { conversationId, messageId } = route.params;
+  const query = useConversation(conversationId);
+  return (
+    <QueryScreen title={t("common.tabs.Chat")} query={query}>
+      {(conversation) => (
+        <Conversation
+          key={conversationId}
+          conversation={conversation}
+          initialMessageId={messageId}
+        />
+      )}
+    </QueryScreen>
+  );
+}
