@@ -36,6 +36,23 @@ async def test_invited_address_joins_by_signing_in(anonymous_client, context, ad
     assert response.json()["tokens"]["staffId"] == staff["id"]
 
 
+@pytest.mark.parametrize(("role", "is_manager"), [("manager", True), ("staff", False)])
+async def test_only_an_invited_manager_manages_their_department(
+    hospital, admin, invite, role, is_manager
+):
+    changes = {"roles": [role], "departmentId": hospital.department_id}
+
+    staff = (await admin.post("/staff", json=invite | changes)).json()
+
+    departments = (await admin.get_json("/organization"))["departments"]
+    manager_ids = {department["id"]: department["managerIds"] for department in departments}
+    assert (staff["id"] in manager_ids[hospital.department_id]) is is_manager
+
+
+async def test_manager_without_a_department_can_be_invited(admin, invite):
+    assert (await admin.post("/staff", json=invite | {"roles": ["manager"]})).status_code == 201
+
+
 async def test_address_in_use_is_refused(admin, nurse, invite):
     response = await admin.post("/staff", json=invite | {"email": nurse.email.upper()})
 

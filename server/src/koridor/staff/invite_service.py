@@ -5,7 +5,7 @@ from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.auth.access import begin_actor_transaction
 from koridor.auth.tokens import AccessClaims
-from koridor.core.actor import Actor
+from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
@@ -13,6 +13,7 @@ from koridor.core.mailer import Mail
 from koridor.core.records import get_record
 from koridor.facilities.events import publish_directory_change
 from koridor.facilities.queries import get_facility
+from koridor.staff.access_service import replace_managed_departments
 from koridor.staff.errors import StaffErrorCode, convert_email_taken_error
 from koridor.staff.mail import create_invite_mail
 from koridor.staff.models import Staff, StaffContact, StaffRole
@@ -20,8 +21,11 @@ from koridor.staff.schemas import StaffInvite, StaffRead
 
 
 async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -> StaffRead:
+    """A person invited with the manager role manages the department that they join."""
     actor.require_admin()
     staff = await insert_staff(session, facility_id=actor.facility_id, invite=invite)
+    if Role.MANAGER in invite.roles and invite.department_id is not None:
+        await replace_managed_departments(session, staff, {invite.department_id})
     record_audit_event(
         session,
         actor=actor,
