@@ -43,7 +43,7 @@ async def test_published_shift_is_listed_once(hospital, admin, nurse, week):
         {
             "shiftId": shift_id,
             "departmentId": hospital.department_id,
-            "weekStart": "2080-01-01",
+            "weekId": week.id,
             "startAt": "2080-01-02T05:00:00Z",
             "endAt": "2080-01-02T13:00:00Z",
         }

@@ -1,6 +1,6 @@
 """The work to reassign when a person is deactivated."""
 
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select, union
@@ -11,7 +11,7 @@ from koridor.core.database import Session
 from koridor.core.records import get_record
 from koridor.core.schemas import ApiModel
 from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
-from koridor.shifts.models import PublishedAssignment, ShiftAssignment, ShiftWeek
+from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.staff.models import Staff
 from koridor.tasks.models import Task
 from koridor.tasks.queries import PRIORITY_ORDER
@@ -32,7 +32,7 @@ class StaffOpenTicket(ApiModel):
 class StaffFutureShift(ApiModel):
     shift_id: UUID
     department_id: UUID
-    week_start: date
+    week_id: UUID
     start_at: datetime
     end_at: datetime
 
@@ -76,11 +76,7 @@ async def get_open_work(session: Session, *, actor: Actor, staff_id: UUID) -> St
 
 def select_future_shifts(
     model: type[ShiftAssignment | PublishedAssignment], staff_id: UUID
-) -> Select[UUID, UUID, date, datetime, datetime]:
-    return (
-        select(
-            model.shift_id, model.department_id, ShiftWeek.week_start, model.start_at, model.end_at
-        )
-        .join(ShiftWeek, ShiftWeek.id == model.week_id)
-        .where(model.staff_id == staff_id, model.end_at > get_current_time())
-    )
+) -> Select[UUID, UUID, UUID, datetime, datetime]:
+    return select(
+        model.shift_id, model.department_id, model.week_id, model.start_at, model.end_at
+    ).where(model.staff_id == staff_id, model.end_at > get_current_time())
