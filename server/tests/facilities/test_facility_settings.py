@@ -32,6 +32,13 @@ async def test_everyone_reads_the_updated_settings(hospital, admin, nurse):
 
 
 @pytest.mark.parametrize(
+    ("name", "is_listed"), [("Europe/Istanbul", True), ("US/Eastern", False), ("CET", False)]
+)
+async def test_only_geographic_time_zones_are_listed(admin, name, is_listed):
+    assert (name in await admin.get_json("/time-zones")) is is_listed
+
+
+@pytest.mark.parametrize(
     ("field", "value"),
     [
         ("name", " "),

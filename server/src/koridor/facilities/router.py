@@ -15,6 +15,7 @@ from koridor.facilities.schemas import (
     TeamRead,
     TeamUpdate,
 )
+from koridor.facilities.time_zones import list_geographic_time_zones
 from koridor.http.dependencies import ActorDep, ContextDep, SessionDep
 
 router = APIRouter(tags=["facilities"])
@@ -30,6 +31,11 @@ async def update_facility(
     session: SessionDep, actor: ActorDep, body: FacilityUpdate
 ) -> FacilityRead:
     return await facility_service.update_facility(session, actor=actor, values=body)
+
+
+@router.get("/time-zones")
+async def list_time_zones(_actor: ActorDep) -> list[str]:
+    return list_geographic_time_zones()
 
 
 @router.get("/organization")

@@ -1,14 +1,12 @@
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
 from koridor.core.schemas import ApiModel, Language, Name, Token
 from koridor.facilities.models import LeaveCounting
+from koridor.facilities.time_zones import validate_time_zone
 from koridor.staff.schemas import WeeklyHours
-
-TIME_ZONE_NAMES = available_timezones()
 
 
 class FacilityCreate(ApiModel):
@@ -27,12 +25,6 @@ class FacilityRead(ApiModel):
     leave_counting: LeaveCounting
     min_rest_hours: int
     weekly_hours: int
-
-
-def validate_time_zone(name: str) -> str:
-    if name not in TIME_ZONE_NAMES:
-        raise ValueError("must be an IANA time zone name, such as Europe/Istanbul")
-    return name
 
 
 class FacilityUpdate(ApiModel):
