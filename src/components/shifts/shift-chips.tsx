@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ShiftRole, ShiftWeekStatus } from "@/api/generated/api.schemas";
+import { Chip } from "@/components/ui/chip";
+import { SHIFT_ROLE_STYLES, WEEK_STATUS_TONES } from "@/constants/shifts";
+
+export function RoleChip({ role }: { role: ShiftRole }): ReactElement {
+  const { t } = useTranslation();
+  const { tone, icon } = SHIFT_ROLE_STYLES[role];
+  return (
+    <Chip
+      label={t(`shifts.roles.${role}`)}
+      tone={tone}
+      icon={role === "leader" ? icon : undefined}
+    />
+  );
+}
+
+export function WeekStatusChip({ status }: { status: ShiftWeekStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t(`shifts.statuses.${status}`)} tone={WEEK_STATUS_TONES[status]} />;
+}
