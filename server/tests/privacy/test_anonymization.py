@@ -60,8 +60,8 @@ async def test_report_changes_only_in_the_name(admin, delete_requester):
     await delete_requester()
 
     report_after = (await admin.get("/reports/export", params=parameters)).text
-    assert '"Deleted user","1","1","100.0"' in report_after
-    assert report_after == report_before.replace("Işıl Öztürk", "Deleted user")
+    assert '"Former staff member","1","1","100.0"' in report_after
+    assert report_after == report_before.replace("Işıl Öztürk", "Former staff member")
 
 
 async def test_directory_entry_is_anonymized(requester, colleague, delete_requester):
