@@ -8,7 +8,8 @@ export class Phone {
 
   /** Screens under the current one stay mounted, so only visible text counts. */
   getText(text: string | RegExp) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    const onActiveScreen = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(text, { exact: true }).and(onActiveScreen).filter({ visible: true });
   }
 
   getButton(name: string | RegExp) {

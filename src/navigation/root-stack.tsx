@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { NotFoundScreen } from "@/components/ui/query-screen";
 import { RootLayout } from "@/navigation/root-layout";
 import { chatRoutes, chatTab } from "@/navigation/routes/chat-routes";
+import { fileRoutes } from "@/navigation/routes/file-routes";
 import { homeTab } from "@/navigation/routes/home-routes";
 import { leaveRoutes } from "@/navigation/routes/leave-routes";
 import { maintenanceRoutes, maintenanceTab } from "@/navigation/routes/maintenance-routes";
@@ -31,6 +32,7 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: { screen: Tabs },
     ...chatRoutes,
+    ...fileRoutes,
     ...leaveRoutes,
     ...maintenanceRoutes,
     ...notificationRoutes,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,9 +13,11 @@ export interface MenuAction extends Pick<ListRowProps, "title" | "description" |
 
 interface ActionSheetProps extends Omit<SheetProps, "children"> {
   actions: MenuAction[];
+  /** Rendered under the actions. */
+  children?: ReactNode;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <View>
@@ -32,6 +34,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           />
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }

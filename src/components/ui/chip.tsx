@@ -12,9 +12,10 @@ interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  hasMenu?: boolean;
 }
 
-export function Chip({ label, tone = "neutral", icon }: ChipProps): ReactElement {
+export function Chip({ label, tone = "neutral", icon, hasMenu }: ChipProps): ReactElement {
   const backgroundColor = useThemeColors()[`${tone}-tint`];
   return (
     <View
@@ -25,6 +26,7 @@ export function Chip({ label, tone = "neutral", icon }: ChipProps): ReactElement
       <Text variant="small" color={tone} className="shrink">
         {label}
       </Text>
+      {hasMenu && <Icon name="chevronDown" color={tone} size={14} />}
     </View>
   );
 }

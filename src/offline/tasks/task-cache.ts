@@ -47,7 +47,6 @@ export function storeTaskChange(session: UserSession, { task, events }: TaskChan
   }
 
   session.scheduleInvalidation(TASK_PAGES_KEY, REFETCH_DELAY_MS);
-  session.scheduleInvalidation(["home"], REFETCH_DELAY_MS);
 }
 
 /** Fetches the offline tasks and the history of the user's own, and drops other tasks' history. */
