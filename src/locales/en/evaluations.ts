@@ -1,3 +1,43 @@
-export const evaluations = {};
+export const evaluations = {
+  title: "Evaluations",
+  evaluate: "Evaluate",
+  new: "New evaluation",
+  edit: "Edit evaluation",
+  showAll: "All scores and comments",
+  saved: "Evaluation saved",
+  emptyTitle: "No evaluations yet",
+  emptyMessage: "Each manager can give one evaluation a quarter.",
+  count_one: "{{count}} evaluation",
+  count_other: "{{count}} evaluations",
+  period: "Quarter",
+  quarter: "Q{{quarter}} {{year}}",
+  shortQuarter: "Q{{quarter}} {{year}}",
+  evaluatedByYou: "Evaluated by you",
+  editExisting: "You have evaluated this quarter. Edit that evaluation",
+  criteria: {
+    quality: "Quality",
+    punctuality: "Punctuality",
+    teamwork: "Teamwork",
+    initiative: "Initiative",
+  },
+  scores: {
+    score1: "Unsatisfactory",
+    score2: "Needs improvement",
+    score3: "Meets expectations",
+    score4: "Very good",
+    score5: "Outstanding",
+  },
+  scoreRequired: "Choose a score from 1 to 5.",
+  comment: "Comment (optional)",
+  visibilityHint: "The person can read the scores and the comment as soon as you save.",
+  delete: "Delete evaluation",
+  deleteTitle: "Delete this evaluation?",
+  deleteMessage: "Its scores and comment cannot be brought back.",
+  deleteConfirm: "Yes, delete it",
+};
 
-export const evaluationsErrors = {};
+export const evaluationsErrors = {
+  evaluation_exists: "You have already evaluated this person for that quarter.",
+  evaluation_in_future: "Choose this quarter or an earlier one.",
+  self_evaluation: "You cannot evaluate yourself.",
+};

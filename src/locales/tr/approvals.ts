@@ -1,5 +1,44 @@
 import type * as en from "@/locales/en/approvals";
 
-export const approvals: typeof en.approvals = {};
+export const approvals: typeof en.approvals = {
+  title: "Onaylar",
+  waiting: "Onayınızı bekleyenler",
+  emptyTitle: "Bekleyen onay yok",
+  emptyMessage: "Kararınızı bekleyen çizelgeler ve talepler burada görünür.",
+  offline: "Karar vermek için bağlantı gerekir.",
+  truncated: "Bekleyen başka talepler de var. Bunları sonuçlandırdıkça listeye gelirler.",
+  filters: {
+    all: "Tümü",
+    shift_week: "Çizelge",
+    leave_request: "İzin",
+    cover_request: "Devir",
+    privacy_request: "KVKK",
+  },
+  kinds: {
+    shift_week: "Vardiya çizelgesi",
+    leave_request: "İzin talebi",
+    cover_request: "Devir talebi",
+    privacy_request: "KVKK başvurusu",
+  },
+  counts: {
+    shift_week_one: "{{count}} çizelge",
+    shift_week_other: "{{count}} çizelge",
+    leave_request_one: "{{count}} izin talebi",
+    leave_request_other: "{{count}} izin talebi",
+    cover_request_one: "{{count}} devir talebi",
+    cover_request_other: "{{count}} devir talebi",
+    privacy_request_one: "{{count}} KVKK başvurusu",
+    privacy_request_other: "{{count}} KVKK başvurusu",
+  },
+  filled: "{{assignmentCount}}/{{totalHeadcount}} dolu",
+  offers_one: "{{count}} gönüllü",
+  offers_other: "{{count}} gönüllü",
+  privacyKinds: {
+    data: "Verilerinin kopyasını istiyor",
+    deletion: "Hesabının silinmesini istiyor",
+  },
+  startsOn: "Başlangıç: {{day}}",
+  dueOn: "Son gün: {{day}}",
+};
 
 export const approvalsErrors: typeof en.approvalsErrors = {};

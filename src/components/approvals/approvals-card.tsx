@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useApprovals } from "@/hooks/approvals/use-approvals";
+import { joinDetails } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+
+/** Home's summary of what waits for a decision. Renders nothing for staff who approve nothing. */
+export function ApprovalsCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManagerOrAdmin } = useDirectory();
+  const { data, error, kindCounts, totalCount } = useApprovals();
+
+  function describeCounts(): string {
+    if (!data) return t("common.states.loadFailed");
+    if (totalCount === 0) return t("approvals.emptyTitle");
+    return joinDetails(
+      ...kindCounts.map(({ kind, count }) => t(`approvals.counts.${kind}`, { count })),
+    );
+  }
+
+  if (!isManagerOrAdmin) return null;
+  if (!data && !error) return <ListSkeleton rowCount={1} />;
+  return (
+    <Card className="flex-row items-center gap-3" onPress={() => navigation.navigate("Approvals")}>
+      <IconTile icon="approval" tone={totalCount > 0 ? "warning" : "neutral"} />
+      <View className="flex-1">
+        <Text variant="strong">{t("approvals.waiting")}</Text>
+        <Text variant="caption" color="content-secondary">
+          {describeCounts()}
+        </Text>
+      </View>
+      <Badge count={totalCount} />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { LeaveBalance } from "@/api/generated/api.schemas";
+import { SectionQueryState } from "@/components/leave/section-query-state";
+import { Card } from "@/components/ui/card";
+import { SelectPill } from "@/components/ui/filter-pill";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { useLeaveBalances } from "@/hooks/leave/use-leave";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useToday } from "@/hooks/use-now";
+import { getYear } from "@/lib/leave/leave-charge";
+
+const BALANCE_FIELDS = ["entitledDays", "approvedDays", "pendingDays"] as const;
+
+function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const [selectedYear, setSelectedYear] = useState(getYear(useToday()));
+  const balance = balances.find(({ year }) => year === selectedYear) ?? balances.at(-1);
+  if (!balance) return null;
+
+  return (
+    <Card testID="leave-balance" className="gap-3">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="label" color="content-secondary">
+            {t("leave.balance.remainingDays")}
+          </Text>
+          <Text variant="display" color={balance.remainingDays < 0 ? "danger" : "content"}>
+            {t("leave.days", { count: balance.remainingDays })}
+          </Text>
+        </View>
+        <SelectPill
+          title={t("leave.balance.year")}
+          options={balances.map(({ year }) => ({ value: year, label: String(year) }))}
+          value={balance.year}
+          onChange={setSelectedYear}
+        />
+      </View>
+      <ProgressBar
+        ratio={balance.entitledDays > 0 ? balance.remainingDays / balance.entitledDays : 0}
+        label={t("leave.balance.remainingDays")}
+      />
+      <View className="flex-row gap-3">
+        {BALANCE_FIELDS.map((field) => (
+          <View key={field} accessible className="flex-1">
+            <Text variant="section">{formatNumber(balance[field])}</Text>
+            <Text variant="caption" color="content-secondary">
+              {t(`leave.balance.${field}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function LeaveBalanceCard({ staffId }: { staffId: string }): ReactElement {
+  return (
+    <SectionQueryState query={useLeaveBalances(staffId)}>
+      {(balances) => <YearBalanceCard balances={balances} />}
+    </SectionQueryState>
+  );
+}

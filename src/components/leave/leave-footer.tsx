@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LeaveRequestDetail } from "@/api/generated/api.schemas";
+import { LeaveDecisionSheet } from "@/components/leave/leave-decision-sheet";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Footer } from "@/components/ui/screen";
+import { type LeaveDecisionKind, useWithdrawLeave } from "@/hooks/leave/use-leave-actions";
+import { useSheet } from "@/hooks/use-sheet";
+import { useUserSession } from "@/providers/user-session-provider";
+
+export function LeaveFooter({
+  request,
+  canDecide,
+}: Pick<LeaveRequestDetail, "request" | "canDecide">): ReactElement {
+  const { t } = useTranslation();
+  const isOwn = useUserSession().staffId === request.staffId;
+  const withdrawLeave = useWithdrawLeave(request.id);
+  const [decisionKind, setDecisionKind] = useState<LeaveDecisionKind>("approve");
+  const sheet = useSheet();
+
+  function buildDecisionButton(kind: LeaveDecisionKind): ButtonProps {
+    return {
+      label: t(`leave.decisions.${kind}.action`),
+      onPress() {
+        setDecisionKind(kind);
+        sheet.open();
+      },
+    };
+  }
+
+  function listButtons(): ButtonProps[] {
+    if (request.status === "approved" && canDecide) return [buildDecisionButton("cancel")];
+    if (request.status !== "pending") return [];
+    const withdrawButton = { label: t("leave.withdrawal.action"), onPress: withdrawLeave };
+    if (!canDecide) return isOwn ? [withdrawButton] : [];
+    return [
+      isOwn ? withdrawButton : buildDecisionButton("reject"),
+      { ...buildDecisionButton("approve"), variant: "primary", icon: "check" },
+    ];
+  }
+  const buttons = listButtons();
+
+  return (
+    <>
+      {buttons.length > 0 && (
+        <Footer>
+          {buttons.map((button) => (
+            <Button key={button.label} variant="secondary" className="flex-1" {...button} />
+          ))}
+        </Footer>
+      )}
+      <LeaveDecisionSheet {...sheet.props} request={request} kind={decisionKind} />
+    </>
+  );
+}

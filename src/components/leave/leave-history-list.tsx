@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LeaveBalanceCard } from "@/components/leave/leave-balance-card";
+import { LeaveRequestCard } from "@/components/leave/leave-request-card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { getVisibleData } from "@/components/ui/query-state";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useLeaveHistory } from "@/hooks/leave/use-leave";
+
+/** One person's balance above their requests. */
+export function LeaveHistoryList({ staffId }: { staffId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useLeaveHistory(staffId);
+  const requests = getVisibleData(query);
+  const header = requests && (
+    <>
+      <LeaveBalanceCard staffId={staffId} />
+      {requests.length > 0 && <SectionHeader title={t("leave.requests")} />}
+    </>
+  );
+  return (
+    <List
+      query={query}
+      header={header}
+      renderItem={(request) => <LeaveRequestCard request={request} />}
+      estimatedItemSize={64}
+      gap={8}
+      emptyState={
+        <EmptyState icon="leave" title={t("leave.emptyTitle")} message={t("leave.emptyMessage")} />
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LeaveRequestDetail } from "@/api/generated/api.schemas";
+import { AbsenceCard } from "@/components/leave/absence-card";
+import { AffectedShiftsSection } from "@/components/leave/affected-shifts-section";
+import { StaffLeaveRow } from "@/components/leave/staff-leave-row";
+import { Card } from "@/components/ui/card";
+import { SectionHeader } from "@/components/ui/section-header";
+
+/** What else falls on the dates of a request: shifts, colleagues' leave and recorded absences. */
+export function LeaveImpact({ detail }: { detail: LeaveRequestDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { affectedShifts, colleagueRequests, absences } = detail;
+
+  return (
+    <>
+      <AffectedShiftsSection shifts={affectedShifts} />
+      {colleagueRequests.length > 0 && (
+        <>
+          <SectionHeader title={t("leave.impact.colleagues")} />
+          <Card isPadded={false}>
+            {colleagueRequests.map((request) => (
+              <StaffLeaveRow
+                key={request.id}
+                request={request}
+                onPress={() =>
+                  navigation.dispatch(StackActions.push("LeaveRequest", { requestId: request.id }))
+                }
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {absences.length > 0 && <SectionHeader title={t("leave.impact.absences")} />}
+      {absences.map((absence) => (
+        <AbsenceCard key={absence.id} absence={absence} />
+      ))}
+    </>
+  );
+}

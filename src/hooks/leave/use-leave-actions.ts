@@ -1,0 +1,48 @@
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+
+import { approveLeave, cancelLeave, rejectLeave } from "@/api/generated/api";
+import type { LeaveRequestCreate, LeaveRequestRead } from "@/api/generated/api.schemas";
+import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
+import { useServerMutation } from "@/hooks/use-server-mutation";
+import { useConfirmation } from "@/providers/sheet-provider";
+
+const DECISION_REQUESTS = { approve: approveLeave, reject: rejectLeave, cancel: cancelLeave };
+
+export type LeaveDecisionKind = keyof typeof DECISION_REQUESTS;
+
+/** The returned function resolves with the id of the new request. */
+export function useRequestLeave(): (payload: LeaveRequestCreate) => Promise<string> {
+  const submitEdit = useSubmitEdit();
+  return async (payload) => {
+    const recordId = randomUUID();
+    await submitEdit({ kind: "leave.request", recordId, payload });
+    return recordId;
+  };
+}
+
+/** The returned function asks for confirmation first. */
+export function useWithdrawLeave(requestId: string): () => Promise<void> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const queueEdit = useQueueEdit();
+  return async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("leave.withdrawal.title"),
+      message: t("leave.withdrawal.message"),
+      confirmLabel: t("leave.withdrawal.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await queueEdit({ kind: "leave.withdraw", recordId: requestId });
+  };
+}
+
+export function useDecideLeave(
+  requestId: string,
+  kind: LeaveDecisionKind,
+): (note: string) => Promise<LeaveRequestRead> {
+  return useServerMutation(
+    (note: string) => DECISION_REQUESTS[kind](requestId, { note }),
+    ["leave", "approvals"],
+  );
+}
