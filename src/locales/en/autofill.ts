@@ -1,3 +1,61 @@
-export const autofill = {};
+export const autofill = {
+  title: "Auto-fill",
+  vacancies_zero: "No open places",
+  vacancies_one: "{{count}} open place",
+  vacancies_other: "{{count}} open places",
+  rulesTitle: "How it fills",
+  rules: {
+    existing: "Keeps everyone you have assigned",
+    availability: "No clashes, and nobody on approved leave",
+    hours: "At least {{hours}} h of rest, within weekly hours",
+    leader: "One leader per shift, preferring those who have led",
+    balance: "Spreads hours, nights and weekends evenly",
+  },
+  excluded: "Leave out",
+  excludedNobody: "Nobody",
+  excludedHint: "They keep their current shifts and get no new ones.",
+  propose: "Propose assignments",
+  needsConnection: "Auto-fill needs a connection.",
+  waitingForEdits: "Auto-fill is available once your changes to this week are sent.",
+  solvingTitle: "Looking for the best schedule",
+  solvingMessage: "This takes up to {{seconds}} seconds. Nothing is saved until you apply it.",
+  noShifts: {
+    title: "No shifts to fill",
+    message: "Add this week’s shifts first. Auto-fill then assigns people to them.",
+  },
+  notDraft: {
+    title: "This week is not a draft",
+    message: "Auto-fill works on draft and returned weeks.",
+  },
+  backToWeek: "Back to the schedule",
+  added_zero: "No new assignments",
+  added_one: "{{count}} new assignment",
+  added_other: "{{count}} new assignments",
+  notSaved: "Proposal, not saved",
+  allFilled: "Every shift is full",
+  timedOut: "The search ran out of time. A fuller schedule may exist.",
+  proposeAgain: "Propose again",
+  views: { shifts: "Shifts", people: "People", unfilled: "Unfilled ({{shortageCount}})" },
+  promotion: "Becomes leader",
+  addedShifts_one: "+{{count}} shift",
+  addedShifts_other: "+{{count}} shifts",
+  alreadyAssigned: "Already assigned: {{names}}",
+  unfilled_one: "{{count}} place stays open",
+  unfilled_other: "{{count}} places stay open",
+  reasons: {
+    overlap: "{{count}} on another shift at that time",
+    leave: "{{count}} on leave",
+    rest: "{{count}} without enough rest",
+    weekly_hours: "{{count}} at their weekly hours",
+  },
+  noOtherStaff: "Nobody else is available in the department",
+  apply: "Apply",
+  discard: "Discard",
+  applied: "The assignments were added to the draft.",
+};
 
-export const autofillErrors = {};
+export const autofillErrors = {
+  autofill_outdated: "The week or someone’s availability changed after this proposal was made.",
+  autofill_too_large:
+    "This week is too large for auto-fill: at most {{maxAssignmentCount}} open places, and {{maxPairCount}} for people × shifts. Leave some people out, or assign some by hand.",
+};

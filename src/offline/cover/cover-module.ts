@@ -1,3 +1,7 @@
+import { coverRequestsQuery } from "@/offline/cover/cover-queries";
 import type { OfflineModule } from "@/offline/offline-module";
 
-export const coverModule: OfflineModule = {};
+export const coverModule: OfflineModule = {
+  persistedKeys: [coverRequestsQuery.queryKey],
+  prefetchQueries: ({ queryClient }) => queryClient.prefetchQuery(coverRequestsQuery),
+};

@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CoverageCard } from "@/components/autofill/coverage-card";
+import { ProposedShiftList, ProposedWorkloadList } from "@/components/autofill/proposal-lists";
+import { Banner } from "@/components/ui/banner";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Footer } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import type { Autofill, Proposal } from "@/hooks/autofill/use-autofill";
+import { getCoverage } from "@/lib/autofill/proposal-preview";
+import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+
+const VIEWS = ["shifts", "people", "unfilled"] as const;
+
+interface ProposalReviewProps {
+  week: ShiftWeekKey;
+  proposal: Proposal;
+  autofill: Autofill;
+}
+
+function ProposalFooter({ proposal, autofill }: Omit<ProposalReviewProps, "week">): ReactElement {
+  const { t } = useTranslation();
+  const { isOutdated, requestProposal, applyProposal, discardProposal } = autofill;
+
+  function getMainAction(): ButtonProps | undefined {
+    if (isOutdated) return { label: t("autofill.proposeAgain"), onPress: requestProposal.run };
+    if (proposal.assignments.length === 0) return undefined;
+    return {
+      label: t("autofill.apply"),
+      icon: "check",
+      isLoading: applyProposal.isRunning,
+      onPress: () => applyProposal.run(proposal),
+    };
+  }
+  const mainAction = getMainAction();
+
+  return (
+    <Footer>
+      <Button
+        label={t("autofill.discard")}
+        variant="secondary"
+        className={mainAction ? "flex-none" : "flex-1"}
+        isDisabled={applyProposal.isRunning}
+        onPress={discardProposal}
+      />
+      {mainAction && <Button className="flex-1" {...mainAction} />}
+    </Footer>
+  );
+}
+
+export function ProposalReview({ week, proposal, autofill }: ProposalReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>("shifts");
+  const { headcount, vacancyCount } = getCoverage(proposal.shifts);
+  const addedCount = proposal.shifts.reduce((sum, shift) => sum + shift.addedCount, 0);
+  const shownShifts = proposal.shifts.filter(
+    (shift) => shift.shortage || (view === "shifts" && shift.proposedAssignments.length > 0),
+  );
+
+  return (
+    <>
+      {/* The key scrolls back to the top, where the outdated notice appears. */}
+      <ScrollContent key={String(autofill.isOutdated)}>
+        {autofill.isOutdated && (
+          <Banner tone="warning" icon="error" message={t("errors.autofill_outdated")} />
+        )}
+        <CoverageCard
+          week={week}
+          title={t("autofill.added", { count: addedCount })}
+          detail={t("autofill.notSaved")}
+          headcount={headcount}
+          vacancyCount={vacancyCount - addedCount}
+        />
+        {!proposal.isCoverageOptimal && <Banner message={t("autofill.timedOut")} />}
+        <SegmentedControl
+          options={VIEWS.map((value) => ({
+            value,
+            label: t(`autofill.views.${value}`, { shortageCount: proposal.shortages.length }),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+        {view === "people" ? (
+          <ProposedWorkloadList workloads={proposal.workloads} />
+        ) : (
+          <ProposedShiftList shifts={shownShifts} />
+        )}
+      </ScrollContent>
+      <ProposalFooter proposal={proposal} autofill={autofill} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/constants/theme";
+import type { CoverState } from "@/lib/cover/cover-rules";
+
+export const COVER_STATE_STYLES: Record<CoverState, { icon: IconName; tone: Tone }> = {
+  open: { icon: "swap", tone: "violet" },
+  accepted: { icon: "clock", tone: "warning" },
+  filled: { icon: "check", tone: "success" },
+  cancelled: { icon: "close", tone: "neutral" },
+  expired: { icon: "history", tone: "neutral" },
+};
