@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
-import { Avatar } from "@/components/ui/avatar";
+import { StaffRow } from "@/components/staff/staff-row";
 import { Card } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
@@ -13,26 +12,31 @@ interface StaffSectionProps {
   title: string;
   staffList: StaffRead[];
   emptyMessage: string;
+  /** Truncates a long list, which is not virtualised here, and adds a row that opens all of it. */
+  onShowAll?: () => void;
 }
 
-export function StaffSection({ title, staffList, emptyMessage }: StaffSectionProps): ReactElement {
+const MAX_ROW_COUNT = 20;
+
+export function StaffSection({
+  title,
+  staffList,
+  emptyMessage,
+  onShowAll,
+}: StaffSectionProps): ReactElement {
   const { t } = useTranslation();
+  const visibleStaff = onShowAll ? staffList.slice(0, MAX_ROW_COUNT) : staffList;
   return (
     <>
       <SectionHeader title={title} detail={t("common.people", { count: staffList.length })} />
       <Card isPadded={staffList.length === 0}>
         {staffList.length === 0 && <Text color="content-secondary">{emptyMessage}</Text>}
-        {staffList.map((staff) => (
-          <ListRow
-            key={staff.id}
-            leading={<Avatar staffId={staff.id} />}
-            title={staff.fullName}
-            description={staff.title}
-            trailing={
-              staff.joinedAt ? undefined : <Chip tone="warning" label={t("organization.invited")} />
-            }
-          />
+        {visibleStaff.map((staff) => (
+          <StaffRow key={staff.id} staff={staff} />
         ))}
+        {visibleStaff.length < staffList.length && (
+          <ListRow icon="people" title={t("organization.showAllStaff")} onPress={onShowAll} />
+        )}
       </Card>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { StoredImage } from "@/components/files/stored-image";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { ColorToken, Tone } from "@/constants/theme";
@@ -15,15 +16,8 @@ function getNameTone(fullName: string): Tone {
   return (fullName && TONES[hash % TONES.length]) || "neutral";
 }
 
-export function Avatar({
-  staffId,
-  size = 40,
-}: {
-  staffId: string | null;
-  size?: number;
-}): ReactElement {
+function Initials({ fullName, size }: { fullName: string; size: number }): ReactElement {
   const colors = useThemeColors();
-  const fullName = useDirectory().getStaff(staffId)?.fullName ?? "";
   const tone = getNameTone(fullName);
 
   return (
@@ -45,6 +39,27 @@ export function Avatar({
         <Icon name="person" color={tone} size={size * 0.55} />
       )}
     </View>
+  );
+}
+
+/** The person's photo. Their initials stand in until it has loaded, and if they have none. */
+export function Avatar({
+  staffId,
+  size = 40,
+}: {
+  staffId: string | null;
+  size?: number;
+}): ReactElement {
+  const staff = useDirectory().getStaff(staffId);
+  const initials = <Initials fullName={staff?.fullName ?? ""} size={size} />;
+
+  if (!staff?.photoFileId) return initials;
+  return (
+    <StoredImage
+      fileId={staff.photoFileId}
+      style={{ width: size, height: size, borderRadius: size / 2 }}
+      fallback={initials}
+    />
   );
 }
 

@@ -4,11 +4,19 @@ import { useTranslation } from "react-i18next";
 import { LeaveCounting, Role, type StaffRead } from "@/api/generated/api.schemas";
 import { Avatar } from "@/components/ui/avatar";
 import type { SelectOption } from "@/components/ui/option-sheet";
+import { ROLE_STYLES } from "@/constants/staff";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function buildNameOptions(records: { id: string; name: string }[]): SelectOption<string>[] {
   return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+/** Every department, then null for "no department". */
+export function useOptionalDepartmentOptions(): SelectOption<string | null>[] {
+  const { t } = useTranslation();
+  const { departments } = useDirectory();
+  return [...buildNameOptions(departments), { value: null, label: t("organization.noDepartment") }];
 }
 
 export function useStaffOptions(staffList: StaffRead[]): SelectOption<string>[] {
@@ -27,6 +35,7 @@ export function useRoleOptions(): SelectOption<Role>[] {
     value: role,
     label: t(`common.roles.${role}`),
     description: t(`organization.roleDescriptions.${role}`),
+    ...ROLE_STYLES[role],
   }));
 }
 

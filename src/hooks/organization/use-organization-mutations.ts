@@ -3,11 +3,14 @@ import {
   createTeam,
   inviteStaff,
   updateDepartment,
+  updateFacility,
   updateTeam,
 } from "@/api/generated/api";
 import type {
   DepartmentRead,
   DepartmentWrite,
+  FacilityRead,
+  FacilityUpdate,
   StaffInvite,
   StaffRead,
   TeamRead,
@@ -15,6 +18,10 @@ import type {
 } from "@/api/generated/api.schemas";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useSettingsStore } from "@/stores/settings-store";
+
+export function useSaveFacility(): (values: FacilityUpdate) => Promise<FacilityRead> {
+  return useServerMutation((values: FacilityUpdate) => updateFacility(values), ["directory"]);
+}
 
 export function useSaveDepartment(
   departmentId?: string,

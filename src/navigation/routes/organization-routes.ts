@@ -1,6 +1,7 @@
 import { DepartmentFormScreen } from "@/screens/organization/department-form-screen";
 import { DepartmentListScreen } from "@/screens/organization/department-list-screen";
 import { DepartmentScreen } from "@/screens/organization/department-screen";
+import { FacilitySettingsScreen } from "@/screens/organization/facility-settings-screen";
 import { InviteStaffScreen } from "@/screens/organization/invite-staff-screen";
 import { TeamFormScreen } from "@/screens/organization/team-form-screen";
 
@@ -10,4 +11,5 @@ export const organizationRoutes = {
   Department: { screen: DepartmentScreen, linking: "departments/:departmentId" },
   TeamForm: { screen: TeamFormScreen, linking: "departments/:departmentId/team" },
   InviteStaff: { screen: InviteStaffScreen, linking: "invite" },
+  FacilitySettings: { screen: FacilitySettingsScreen, linking: "settings/facility" },
 };

@@ -70,6 +70,7 @@ export function DepartmentScreen({
           title={t("organization.staff")}
           staffList={activeStaff.filter((staff) => staff.departmentId === departmentId)}
           emptyMessage={t("organization.noStaffMessage")}
+          onShowAll={() => navigation.navigate("StaffDirectory", { departmentId })}
         />
       </ScrollContent>
       <Footer>

@@ -1,41 +1,31 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import type { z } from "zod";
 
-import { Role } from "@/api/generated/api.schemas";
-import { API_LIMITS } from "@/api/generated/limits";
-import { FormMultiSelectField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
+import { IdentityFields } from "@/components/staff/identity-fields";
+import { Banner } from "@/components/ui/banner";
+import { FormMultiSelectField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
-import { EMAIL_INPUT_PROPS } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
-import { buildNameOptions, useRoleOptions } from "@/hooks/organization/use-options";
+import { useRoleOptions } from "@/hooks/organization/use-options";
 import { type InviteValues, useInviteStaff } from "@/hooks/organization/use-organization-mutations";
-import { createTextSchema, emailSchema } from "@/lib/validation";
-import { i18n } from "@/locales/i18n";
+import { inviteFormSchema } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
-
-const schema = z.object({
-  fullName: createTextSchema(API_LIMITS.StaffInvite.fullName),
-  email: emailSchema,
-  title: createTextSchema(API_LIMITS.StaffInvite.title),
-  departmentId: z.string().nullable(),
-  roles: z.array(z.enum(Role)).min(1, { error: () => i18n.t("common.validation.choose") }),
-});
 
 export function InviteStaffScreen({
   route,
 }: StaticScreenProps<{ departmentId: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { departments, isAdmin } = useDirectory();
+  const { getDepartment, isAdmin } = useDirectory();
   const roleOptions = useRoleOptions();
   const inviteStaff = useInviteStaff();
-  const form = useForm<z.infer<typeof schema>>({
-    resolver: zodResolver(schema),
+  const form = useForm<z.infer<typeof inviteFormSchema>>({
+    resolver: zodResolver(inviteFormSchema),
     defaultValues: {
       fullName: "",
       email: "",
@@ -44,6 +34,11 @@ export function InviteStaffScreen({
       roles: ["staff"],
     },
   });
+  const [roles, departmentId] = useWatch({
+    control: form.control,
+    name: ["roles", "departmentId"],
+  });
+  const department = getDepartment(departmentId);
 
   async function submitForm(values: InviteValues): Promise<void> {
     const { fullName } = await inviteStaff(values);
@@ -60,42 +55,21 @@ export function InviteStaffScreen({
       submitLabel={t("organization.sendInvite")}
       needsConnection
     >
-      <FormTextField
-        control={form.control}
-        name="fullName"
-        label={t("organization.fullName")}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("auth.email")}
-        hint={t("organization.emailHint")}
-        {...EMAIL_INPUT_PROPS}
-        autoComplete="off"
-      />
-      <FormTextField
-        control={form.control}
-        name="title"
-        label={t("organization.jobTitle")}
-        placeholder={t("organization.jobTitlePlaceholder")}
-      />
-      <FormSelectField
-        control={form.control}
-        name="departmentId"
-        label={t("common.department")}
-        options={[
-          { value: null, label: t("organization.noDepartment") },
-          ...buildNameOptions(departments),
-        ]}
-      />
+      <FormProvider {...form}>
+        <IdentityFields emailHint={t("organization.emailHint")} />
+      </FormProvider>
       <FormMultiSelectField
         control={form.control}
         name="roles"
         label={t("organization.roles")}
         options={roleOptions}
       />
+      {roles.includes("manager") &&
+        (department ? (
+          <Banner message={t("organization.willManage", { name: department.name })} />
+        ) : (
+          <Banner tone="warning" message={t("staff.roles.noManagedDepartment")} />
+        ))}
     </FormScreen>
   );
 }

@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Language, type StaffImportPreview } from "@/api/generated/api.schemas";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { Footer } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Sheet } from "@/components/ui/sheet";
+import { IMPORT_OUTCOME_TONES } from "@/constants/staff";
+import type { ImportApproval } from "@/hooks/staff-import/use-import-preview";
+import { useAction } from "@/hooks/use-action";
+import { useSheet } from "@/hooks/use-sheet";
+import { LISTED_OUTCOMES } from "@/lib/staff-import/import-rows";
+import { useSettingsStore } from "@/stores/settings-store";
+
+interface ImportFooterProps {
+  preview: StaffImportPreview;
+  isOutdated: boolean;
+  onConfirm: (approval: ImportApproval) => Promise<void>;
+}
+
+export function ImportFooter({
+  preview,
+  isOutdated,
+  onConfirm,
+}: ImportFooterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const appLanguage = useSettingsStore((state) => state.language);
+  const [inviteLanguage, setInviteLanguage] = useState(appLanguage);
+  const confirmImport = useAction(() => {
+    sheet.close();
+    return onConfirm({ digest: preview.digest, inviteLanguage });
+  });
+  const rowCount = preview.created.length + preview.updated.length;
+
+  if (rowCount === 0) return null;
+  return (
+    <Footer>
+      <Button
+        label={t("staffImport.importPeople", { count: rowCount })}
+        className="flex-1"
+        isLoading={isOutdated || confirmImport.isRunning}
+        onPress={sheet.open}
+      />
+      <Sheet {...sheet.props} title={t("staffImport.confirmTitle")}>
+        {LISTED_OUTCOMES.filter((outcome) => preview[outcome].length > 0).map((outcome) => (
+          <Banner
+            key={outcome}
+            tone={IMPORT_OUTCOME_TONES[outcome]}
+            message={t(`staffImport.effects.${outcome}`, { count: preview[outcome].length })}
+          />
+        ))}
+        {preview.created.length > 0 && (
+          <Field label={t("staffImport.inviteLanguage")}>
+            <SegmentedControl
+              options={Object.values(Language).map((value) => ({
+                value,
+                label: t(`staffImport.languages.${value}`),
+              }))}
+              value={inviteLanguage}
+              onChange={setInviteLanguage}
+            />
+          </Field>
+        )}
+        <Button label={t("staffImport.confirm")} className="mt-2" onPress={confirmImport.run} />
+      </Sheet>
+    </Footer>
+  );
+}

@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StaffImportResult } from "@/api/generated/api.schemas";
+import { ImportCountsRow } from "@/components/staff-import/import-counts-row";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Footer } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+
+interface ImportResultProps {
+  result: StaffImportResult;
+  onChooseFile: () => void;
+}
+
+export function ImportResult({ result, onChooseFile }: ImportResultProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createdCount, createdDepartmentCount, refusedCount } = result;
+  return (
+    <>
+      <ScrollContent>
+        <EmptyState
+          icon="checkCircle"
+          tone="success"
+          title={t("staffImport.done")}
+          message={createdCount > 0 ? t("staffImport.invitesSending") : undefined}
+        />
+        <Card isPadded={false}>
+          <ImportCountsRow counts={result} />
+        </Card>
+        {createdDepartmentCount > 0 && (
+          <Banner
+            icon="building"
+            message={t("staffImport.departmentsCreated", { count: createdDepartmentCount })}
+            onPress={() => navigation.navigate("Departments")}
+          />
+        )}
+        {refusedCount > 0 && (
+          <Banner tone="warning" message={t("staffImport.correctRows")} onPress={onChooseFile} />
+        )}
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t("staffImport.showStaff")}
+          icon="people"
+          className="flex-1"
+          onPress={() => navigation.dispatch(StackActions.popTo("StaffDirectory"))}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StaffImportPreview } from "@/api/generated/api.schemas";
+import { ImportRowCard } from "@/components/staff-import/import-row-card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import {
+  getVisibleOutcome,
+  LISTED_OUTCOMES,
+  type ListedOutcome,
+} from "@/lib/staff-import/import-rows";
+
+interface ImportRowListProps {
+  preview: StaffImportPreview;
+  summary: ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ImportRowList({ preview, summary, onRefresh }: ImportRowListProps): ReactElement {
+  const { t } = useTranslation();
+  const [selectedOutcome, setSelectedOutcome] = useState<ListedOutcome>();
+  const outcome = getVisibleOutcome(preview, selectedOutcome);
+  const items = outcome
+    ? preview[outcome].map((row) => ({ id: `${outcome}-${row.rowNumber}`, row, outcome }))
+    : [];
+  const options = LISTED_OUTCOMES.filter((value) => preview[value].length > 0).map((value) => ({
+    value,
+    label: t(`staffImport.outcomes.${value}`),
+  }));
+
+  return (
+    <List
+      query={{ data: items, error: null, refetch: onRefresh }}
+      renderItem={(item) => <ImportRowCard row={item.row} outcome={item.outcome} />}
+      estimatedItemSize={110}
+      header={
+        <>
+          {summary}
+          {options.length > 1 && (
+            <SegmentedControl options={options} value={outcome} onChange={setSelectedOutcome} />
+          )}
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="checkCircle"
+          tone="success"
+          title={t("staffImport.noChanges")}
+          message={t("staffImport.noChangesMessage")}
+        />
+      }
+    />
+  );
+}

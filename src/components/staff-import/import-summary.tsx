@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { FileRead, StaffImportPreview } from "@/api/generated/api.schemas";
+import { ImportCountsRow } from "@/components/staff-import/import-counts-row";
+import { Banner } from "@/components/ui/banner";
+import { Card, Divider } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { countOutcomes } from "@/lib/staff-import/import-rows";
+
+interface ImportSummaryProps {
+  file: FileRead;
+  preview: StaffImportPreview;
+  createDepartments: boolean;
+  onCreateDepartmentsChange: (createDepartments: boolean) => void;
+  onChooseFile: () => void;
+}
+
+const MAX_LISTED_NAMES = 40;
+
+function listNames(names: string[]): string {
+  const hiddenCount = names.length - MAX_LISTED_NAMES;
+  return names.slice(0, MAX_LISTED_NAMES).join(", ") + (hiddenCount > 0 ? ` +${hiddenCount}` : "");
+}
+
+export function ImportSummary({
+  file,
+  preview,
+  createDepartments,
+  onCreateDepartmentsChange,
+  onChooseFile,
+}: ImportSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { unknownDepartments, ignoredHeaders } = preview;
+  return (
+    <>
+      <Card isPadded={false}>
+        <ListRow
+          icon="spreadsheet"
+          tone="success"
+          title={file.name}
+          description={t("staffImport.chooseAnotherFile")}
+          onPress={onChooseFile}
+        />
+        <Divider />
+        <ImportCountsRow counts={countOutcomes(preview)} />
+      </Card>
+      {unknownDepartments.length > 0 && (
+        <Card isPadded={false}>
+          <SwitchRow
+            title={t("staffImport.createDepartments", { count: unknownDepartments.length })}
+            description={listNames(
+              unknownDepartments.map(({ name, rowCount }) => `${name} (${rowCount})`),
+            )}
+            value={createDepartments}
+            onChange={onCreateDepartmentsChange}
+          />
+        </Card>
+      )}
+      {ignoredHeaders.length > 0 && (
+        <Banner message={t("staffImport.ignoredHeaders", { headers: listNames(ignoredHeaders) })} />
+      )}
+    </>
+  );
+}

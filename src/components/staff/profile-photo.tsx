@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, Pressable, View } from "react-native";
+
+import { updateStaffPhoto } from "@/api/generated/api";
+import type { StaffRead } from "@/api/generated/api.schemas";
+import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
+import { useFilePicker } from "@/hooks/files/use-file-picker";
+import { useUploadFile } from "@/hooks/files/use-local-file";
+import { useAction } from "@/hooks/use-action";
+import { useServerMutation } from "@/hooks/use-server-mutation";
+import { useConfirmation } from "@/providers/sheet-provider";
+import { useThemeColors } from "@/providers/theme-provider";
+
+const AVATAR_SIZE = 96;
+
+function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const requestConfirmation = useConfirmation();
+  const uploadFile = useUploadFile();
+  const savePhoto = useServerMutation(
+    (fileId: string | null) => updateStaffPhoto(staff.id, { fileId }),
+    ["directory"],
+  );
+  const removePhoto = useAction(() => savePhoto(null));
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("staff.photo.removeTitle"),
+      confirmLabel: t("staff.photo.remove"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removePhoto.run();
+  }
+
+  const picker = useFilePicker({
+    sources: ["camera", "library"],
+    isSquare: true,
+    title: t("staff.photo.title"),
+    extraActions: staff.photoFileId
+      ? [
+          {
+            title: t("staff.photo.remove"),
+            icon: "delete",
+            tone: "danger",
+            onPress: confirmRemoval,
+          },
+        ]
+      : [],
+    onPick: ([file]) => file && uploadFile(file.id).then(({ id }) => savePhoto(id)),
+  });
+  const isBusy = picker.isBusy || removePhoto.isRunning;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t("staff.photo.change")}
+        aria-busy={isBusy}
+        disabled={isBusy}
+        onPress={() => picker.open()}
+        className="active:opacity-70"
+      >
+        <Avatar staffId={staff.id} size={AVATAR_SIZE} />
+        <View className="absolute -bottom-0.5 -end-0.5 h-9 w-9 items-center justify-center rounded-full border-[3px] border-surface bg-brand">
+          {isBusy ? (
+            <ActivityIndicator color={colors["on-brand"]} />
+          ) : (
+            <Icon name="camera" color="on-brand" size={17} />
+          )}
+        </View>
+      </Pressable>
+      {picker.sheet}
+    </>
+  );
+}
+
+interface ProfilePhotoProps {
+  staff: StaffRead;
+  isEditable: boolean;
+}
+
+export function ProfilePhoto({ staff, isEditable }: ProfilePhotoProps): ReactElement {
+  if (isEditable) return <EditablePhoto staff={staff} />;
+  return <Avatar staffId={staff.id} size={AVATAR_SIZE} />;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StaffRead } from "@/api/generated/api.schemas";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { ROLE_STYLES } from "@/constants/staff";
+import { listManagedDepartments } from "@/lib/staff/staff-rules";
+import { useDirectory } from "@/providers/directory-provider";
+
+function joinNames(records: { name: string }[]): string {
+  return records.map(({ name }) => name).join(", ");
+}
+
+export function ProfileWorkCard({ staff }: { staff: StaffRead }): ReactElement {
+  const { t } = useTranslation();
+  const directory = useDirectory();
+  const teams = directory.teams.filter(({ memberIds }) => memberIds.includes(staff.id));
+  const managedDepartments = listManagedDepartments(staff.id, directory);
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        icon="building"
+        tone="info"
+        title={directory.getDepartment(staff.departmentId)?.name ?? t("organization.noDepartment")}
+        description={t("common.department")}
+      />
+      {teams.length > 0 && (
+        <ListRow
+          icon="team"
+          tone="violet"
+          title={joinNames(teams)}
+          description={t("staff.teams", { count: teams.length })}
+        />
+      )}
+      {managedDepartments.length > 0 && (
+        <ListRow
+          {...ROLE_STYLES.manager}
+          title={joinNames(managedDepartments)}
+          description={t("staff.managedDepartments")}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { StaffProfile, StaffUpdate } from "@/api/generated/api.schemas";
+import { IdentityFields } from "@/components/staff/identity-fields";
+import { FormTextField } from "@/components/ui/form-fields";
+import { FormScreen } from "@/components/ui/form-screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useUpdateStaff } from "@/hooks/staff/use-staff-mutations";
+import { getStaffChanges, getStaffFormValues, staffFormSchema } from "@/lib/staff/staff-form";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currentStaff, facility } = useDirectory();
+  const updateStaff = useUpdateStaff(profile.staff.id);
+  // Changes are relative to the opened profile, so saving keeps another person's concurrent edit.
+  const [initialProfile] = useState(profile);
+  const form = useForm({
+    resolver: zodResolver(staffFormSchema),
+    defaultValues: getStaffFormValues(initialProfile),
+  });
+  const isSelf = profile.staff.id === currentStaff.id;
+
+  async function submitForm(values: StaffUpdate): Promise<void> {
+    await updateStaff(getStaffChanges(initialProfile, values));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={t("staff.form.title")} form={form} onSubmit={submitForm} needsConnection>
+      <FormProvider {...form}>
+        <IdentityFields
+          emailHint={t(isSelf ? "staff.form.ownEmailHint" : "staff.form.emailHint")}
+          departmentHint={t("staff.form.departmentHint")}
+        />
+      </FormProvider>
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t("staff.phone")}
+        hint={t("staff.form.phoneHint")}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <SectionHeader title={t("staff.workingTerms")} />
+      <FormTextField
+        control={form.control}
+        name="annualLeaveDays"
+        label={t("staff.form.annualLeaveDays")}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={form.control}
+        name="weeklyHours"
+        label={t("staff.weeklyHours")}
+        hint={t("staff.form.weeklyHoursHint", { hours: facility.weeklyHours })}
+        placeholder={String(facility.weeklyHours)}
+        inputMode="numeric"
+      />
+    </FormScreen>
+  );
+}

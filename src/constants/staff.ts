@@ -1,0 +1,22 @@
+import type { Role } from "@/api/generated/api.schemas";
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/constants/theme";
+
+export const ROLE_STYLES: Record<Role, { icon: IconName; tone: Tone }> = {
+  admin: { icon: "privacy", tone: "violet" },
+  manager: { icon: "star", tone: "info" },
+  staff: { icon: "person", tone: "neutral" },
+  technician: { icon: "maintenance", tone: "success" },
+};
+
+export const STAFF_STATUS_TONES = {
+  invited: "warning",
+  deactivated: "danger",
+} satisfies Record<string, Tone>;
+
+export const IMPORT_OUTCOME_TONES = {
+  created: "success",
+  updated: "info",
+  refused: "danger",
+  unchanged: "neutral",
+} satisfies Record<string, Tone>;

@@ -1,0 +1,61 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import type { StaffOpenWork } from "@/api/generated/api.schemas";
+import type { ListRowProps } from "@/components/ui/list-row";
+import type { QueryResult } from "@/components/ui/query-state";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
+import { joinDetails } from "@/lib/text";
+import { getOpenWorkQuery } from "@/offline/staff/staff-queries";
+import { useDirectory } from "@/providers/directory-provider";
+
+type OpenWorkRow = ListRowProps & { id: string };
+
+/** The person's open tasks, tickets and future shifts, as rows that open each record. */
+export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getDepartment } = useDirectory();
+  const { formatDateTime, formatTime } = useFormatters();
+  const now = useNow();
+  // Refetches whenever the admin returns from reassigning a record.
+  const { data, error, refetch } = useQuery({
+    ...getOpenWorkQuery(staffId),
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
+
+  const describeRecord = (kind: "task" | "ticket" | "shift", departmentId: string): string =>
+    joinDetails(t(`staff.openWork.${kind}`), getDepartment(departmentId)?.name);
+
+  function buildRows({ tasks, tickets, shifts }: StaffOpenWork): OpenWorkRow[] {
+    return [
+      ...tasks.map<OpenWorkRow>((task) => ({
+        id: task.id,
+        icon: "tasks",
+        tone: "info",
+        title: task.title,
+        description: describeRecord("task", task.departmentId),
+        onPress: () => navigation.navigate("TaskDetail", { taskId: task.id }),
+      })),
+      ...tickets.map<OpenWorkRow>((ticket) => ({
+        id: ticket.id,
+        icon: "maintenance",
+        tone: "warning",
+        title: ticket.asset,
+        description: describeRecord("ticket", ticket.departmentId),
+      })),
+      ...shifts.map<OpenWorkRow>((shift) => ({
+        id: shift.shiftId,
+        icon: "calendar",
+        tone: "violet",
+        title: `${formatDateTime(shift.startAt, now)} – ${formatTime(shift.endAt)}`,
+        description: describeRecord("shift", shift.departmentId),
+      })),
+    ];
+  }
+
+  return { data: data && buildRows(data), error, refetch };
+}

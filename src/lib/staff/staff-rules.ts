@@ -1,0 +1,43 @@
+import type { DepartmentRead, StaffRead } from "@/api/generated/api.schemas";
+import type { Directory } from "@/lib/directory";
+
+export const STAFF_STATUSES = ["active", "invited", "deactivated"] as const;
+export type StaffStatus = (typeof STAFF_STATUSES)[number];
+
+export interface ProfilePermissions {
+  isSelf: boolean;
+  /** Contact details, working terms, leave, absences and evaluations. */
+  canViewPrivateData: boolean;
+  canChangePhoto: boolean;
+  canAdminister: boolean;
+}
+
+export function getStaffStatus({ isActive, joinedAt }: StaffRead): StaffStatus {
+  if (!isActive) return "deactivated";
+  return joinedAt === null ? "invited" : "active";
+}
+
+/** Decides what the profile offers. The server enforces the same rules. */
+export function getProfilePermissions(staff: StaffRead, directory: Directory): ProfilePermissions {
+  const isSelf = staff.id === directory.currentStaff.id;
+  const canAdminister = directory.isAdmin && !staff.isAnonymized;
+  return {
+    isSelf,
+    canViewPrivateData:
+      isSelf || (directory.isManagerOf(staff.departmentId) && !staff.isAnonymized),
+    canChangePhoto: isSelf || canAdminister,
+    canAdminister,
+  };
+}
+
+export function isLastAdmin(staffId: string, { activeStaff }: Directory): boolean {
+  const admins = activeStaff.filter(({ roles }) => roles.includes("admin"));
+  return admins.length === 1 && admins[0]?.id === staffId;
+}
+
+export function listManagedDepartments(
+  staffId: string,
+  { departments }: Directory,
+): DepartmentRead[] {
+  return departments.filter(({ managerIds }) => managerIds.includes(staffId));
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { FileRead, StaffImportResult } from "@/api/generated/api.schemas";
+import { ImportGuide } from "@/components/staff-import/import-guide";
+import { ImportResult } from "@/components/staff-import/import-result";
+import { ImportReview } from "@/components/staff-import/import-review";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { NoAccessScreen } from "@/components/ui/query-screen";
+import { Footer, Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { useFilePicker } from "@/hooks/files/use-file-picker";
+import { useUploadFile } from "@/hooks/files/use-local-file";
+import { useDirectory } from "@/providers/directory-provider";
+import { useIsOnline } from "@/stores/connection-store";
+
+type ImportStep =
+  | { name: "guide" }
+  | { name: "review"; file: FileRead }
+  | { name: "result"; result: StaffImportResult };
+
+// File providers disagree on the type of a CSV file. The server checks the content.
+const MIME_TYPES = [
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "application/vnd.ms-excel",
+  "application/csv",
+  "text/*",
+];
+
+export function StaffImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isAdmin } = useDirectory();
+  const isOnline = useIsOnline();
+  const uploadFile = useUploadFile();
+  const [step, setStep] = useState<ImportStep>({ name: "guide" });
+  const picker = useFilePicker({
+    sources: ["documents"],
+    mimeTypes: MIME_TYPES,
+    onPick: async ([file]) => {
+      if (file) setStep({ name: "review", file: await uploadFile(file.id) });
+    },
+  });
+
+  if (!isAdmin) return <NoAccessScreen title={t("staffImport.title")} />;
+  return (
+    <Screen title={t("staffImport.title")}>
+      {step.name === "guide" && (
+        <>
+          <ScrollContent>
+            {!isOnline && <Banner message={t("staffImport.needsConnection")} />}
+            <ImportGuide />
+          </ScrollContent>
+          <Footer>
+            <Button
+              label={t("staffImport.chooseFile")}
+              icon="upload"
+              className="flex-1"
+              isLoading={picker.isBusy}
+              onPress={picker.open}
+            />
+          </Footer>
+        </>
+      )}
+      {step.name === "review" && (
+        <ImportReview
+          key={step.file.id}
+          file={step.file}
+          onChooseFile={picker.open}
+          onImported={(result) => setStep({ name: "result", result })}
+        />
+      )}
+      {step.name === "result" && <ImportResult result={step.result} onChooseFile={picker.open} />}
+      {picker.sheet}
+    </Screen>
+  );
+}
