@@ -41,6 +41,7 @@ export default defineConfig<ProjectOptions>({
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmarks", testDir: "e2e/benchmarks", testMatch: "*.benchmark.ts" },
     ...(["tr", "en"] as const).map((language) => ({
       name: `screenshots-${language}`,
       testDir: "e2e/screenshots",

@@ -44,10 +44,6 @@ export async function createHospital() {
     inviteUser("Mert Demir", departmentId),
     inviteUser("Okan Koç", null, "technician"),
   ]);
-  await admin.callApi("PUT", `/departments/${departmentId}`, {
-    name: "Intensive Care",
-    managerIds: [manager.id],
-  });
   return {
     admin,
     manager,
