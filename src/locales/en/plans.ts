@@ -1,3 +1,28 @@
-export const plans = {};
+export const plans = {
+  title: "Maintenance plans",
+  all: "All plans",
+  plan: "Maintenance plan",
+  new: "New plan",
+  edit: "Edit plan",
+  emptyTitle: "No maintenance plans yet",
+  emptyMessage: "A plan opens a ticket by itself each time a repeating job is due.",
+  day_one: "{{date}}, {{count}} job",
+  day_other: "{{date}}, {{count}} jobs",
+  emptyDay: "No maintenance on this day",
+  nextJobDay: "Next: {{day}}",
+  states: { planned: "Planned", open: "Open ticket", done: "Done" },
+  descriptionPlaceholder: "What is to be done each time?",
+  interval: "Repeat every (days)",
+  everyInterval_one: "Every day",
+  everyInterval_other: "Every {{count}} days",
+  nextDue: "Next due",
+  nextDueHint: "The ticket opens on that day, or at once if the day has come.",
+  paused: "Paused",
+  pausedMessage: "This plan opens no tickets until it is resumed.",
+  pause: "Pause",
+  resume: "Resume",
+  noTickets: "No tickets yet",
+  noTicketsMessage: "The tickets that this plan opens are listed here.",
+};
 
 export const plansErrors = {};

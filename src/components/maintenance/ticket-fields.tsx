@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type DepartmentRead, type TicketCreate, TicketUrgency } from "@/api/generated/api.schemas";
+import { FormSegmentedField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
+import { useCategoryOptions } from "@/hooks/maintenance/use-category-options";
+import { buildNameOptions } from "@/hooks/organization/use-options";
+import type { TicketFormValues } from "@/lib/maintenance/ticket-forms";
+
+export type TicketFormControl = Control<TicketFormValues, unknown, TicketCreate>;
+
+interface TicketFieldsProps {
+  control: TicketFormControl;
+  departments: DepartmentRead[];
+}
+
+/** The fields after the asset, which a new report and an edit share. */
+export function TicketFields({ control, departments }: TicketFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const categoryOptions = useCategoryOptions();
+  const urgencyOptions = Object.values(TicketUrgency).map((urgency) => ({
+    value: urgency,
+    label: t(`maintenance.urgencies.${urgency}`),
+  }));
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <FormSelectField
+          control={control}
+          name="category"
+          label={t("maintenance.category")}
+          options={categoryOptions}
+          className="flex-1"
+        />
+        <FormSelectField
+          control={control}
+          name="departmentId"
+          label={t("common.department")}
+          options={buildNameOptions(departments)}
+          className="flex-1"
+        />
+      </View>
+      <FormSegmentedField
+        control={control}
+        name="urgency"
+        label={t("maintenance.urgency")}
+        options={urgencyOptions}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t("common.description")}
+        placeholder={t("maintenance.descriptionPlaceholder")}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { DepartmentRead, TicketRead, TicketStatus } from "@/api/generated/api.schemas";
+import { API_LIMITS } from "@/api/generated/limits";
+import type { Directory } from "@/lib/directory";
+
+export const MAX_PHOTO_COUNT = API_LIMITS.TicketCreate.photoFileIds.maxItems;
+
+/** A ticket with the unsent edits applied. `number` is null until the server accepts the report. */
+export interface Ticket extends Omit<TicketRead, "number"> {
+  number: number | null;
+  isPending?: boolean;
+}
+
+export interface TicketPermissions {
+  /** Change the details, the status and the costs, and remove any photo. */
+  canEdit: boolean;
+  canAssign: boolean;
+  canClaim: boolean;
+  /** Add photos, and remove one's own. */
+  canAddPhotos: boolean;
+}
+
+export type TicketStep =
+  "claim" | "assign" | "start" | "resume" | "hold" | "resolve" | "reopen" | "close";
+
+export interface NextSteps {
+  primary: TicketStep;
+  secondary?: TicketStep;
+}
+
+const EDITOR_STEPS: Record<TicketStatus, NextSteps | null> = {
+  reported: { primary: "assign", secondary: "resolve" },
+  assigned: { primary: "start", secondary: "hold" },
+  in_progress: { primary: "resolve", secondary: "hold" },
+  on_hold: { primary: "resume", secondary: "resolve" },
+  resolved: { primary: "close", secondary: "reopen" },
+  closed: null,
+};
+
+export function isTicketOpen({ status }: { status: string }): boolean {
+  return status !== "resolved" && status !== "closed";
+}
+
+export function isTicketEditor(ticket: Ticket, directory: Directory): boolean {
+  const isAssignee = directory.isTechnician && ticket.technicianId === directory.currentStaff.id;
+  return isAssignee || directory.isManagerOf(ticket.departmentId);
+}
+
+/** Decides which controls to show. The server and the database enforce the same rules. */
+export function getTicketPermissions(ticket: Ticket, directory: Directory): TicketPermissions {
+  const isClosed = ticket.status === "closed";
+  const canEdit = !isClosed && isTicketEditor(ticket, directory);
+  return {
+    canEdit,
+    canAssign: canEdit && isTicketOpen(ticket),
+    canClaim: directory.isTechnician && ticket.status === "reported",
+    canAddPhotos: canEdit || (!isClosed && ticket.reporterId === directory.currentStaff.id),
+  };
+}
+
+export function getNextSteps(
+  status: TicketStatus,
+  permissions: TicketPermissions,
+): NextSteps | null {
+  const editorSteps = permissions.canEdit ? EDITOR_STEPS[status] : null;
+  return permissions.canClaim ? { ...editorSteps, primary: "claim" } : editorSteps;
+}
+
+/** The departments whose tickets and plans the user reads. */
+export function listReadableDepartments(directory: Directory): DepartmentRead[] {
+  return directory.isTechnician ? directory.departments : directory.visibleDepartments;
+}

@@ -1,0 +1,62 @@
+import { formatAmountInput } from "@/lib/maintenance/amount-input";
+import { isTicketItem, type TicketItem } from "@/lib/maintenance/pending-ticket-edits";
+import { getEventKind } from "@/lib/maintenance/pending-ticket-events";
+import { joinDetails } from "@/lib/text";
+import { i18n } from "@/locales/i18n";
+import { getTicketQuery, offlineTicketsQuery } from "@/offline/maintenance/ticket-queries";
+import type { EntryDescription } from "@/offline/offline-module";
+import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
+import type { UserSession } from "@/offline/user-session";
+
+function findTicketAsset(
+  { queryClient, outbox }: UserSession,
+  ticketId: string,
+): string | undefined {
+  const ticket =
+    queryClient.getQueryData(offlineTicketsQuery.queryKey)?.find(({ id }) => id === ticketId) ??
+    queryClient.getQueryData(getTicketQuery(ticketId).queryKey);
+  const report = outbox.entries
+    .map(({ item }) => item)
+    .filter((item) => item.kind === "ticket.create")
+    .find(({ recordId }) => recordId === ticketId);
+  return (ticket ?? report?.payload)?.asset;
+}
+
+function describeAction(item: TicketItem): string {
+  const status =
+    item.kind === "ticket.set_status" && i18n.t(`maintenance.statuses.${item.payload.status}`);
+  return i18n.t(`maintenance.edits.${getEventKind(item)}`, { status });
+}
+
+function getTypedText(item: TicketItem): string | undefined {
+  switch (item.kind) {
+    case "ticket.create":
+      return item.payload.description;
+    case "ticket.update":
+      return joinDetails(item.payload.asset, item.payload.description);
+    case "ticket.set_status":
+      return item.payload.note;
+    case "ticket.set_labour_cost":
+      return formatAmountInput(item.payload.labourCost);
+    case "ticket.add_material":
+    case "ticket.update_material": {
+      const { name, quantity = "", unit, unitCost = "" } = item.payload;
+      return joinDetails(name, formatAmountInput(quantity), unit, formatAmountInput(unitCost));
+    }
+    default:
+      return undefined;
+  }
+}
+
+export function describeTicketEntry(
+  session: UserSession,
+  { item }: OutboxEntry,
+): EntryDescription | undefined {
+  if (!isTicketItem(item)) return undefined;
+  return {
+    icon: item.kind === "ticket.create" ? "fault" : "maintenance",
+    action: describeAction(item),
+    subject: findTicketAsset(session, item.recordId),
+    text: getTypedText(item),
+  };
+}

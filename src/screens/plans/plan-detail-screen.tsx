@@ -1,0 +1,62 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { MaintenancePlanRead } from "@/api/generated/api.schemas";
+import { TicketCard } from "@/components/maintenance/ticket-card";
+import { PlanSummaryCard } from "@/components/plans/plan-card";
+import { PlanFooter } from "@/components/plans/plan-footer";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useTicketPages } from "@/hooks/maintenance/use-ticket-list";
+import { usePlan } from "@/hooks/plans/use-plans";
+import { canEditPlan } from "@/lib/plans/plan-rules";
+import { useDirectory } from "@/providers/directory-provider";
+
+function PlanDetail({ plan }: { plan: MaintenancePlanRead }): ReactElement {
+  const { t } = useTranslation();
+  const canEdit = canEditPlan(plan, useDirectory());
+  const tickets = useTicketPages({ planId: plan.id, status: "all" });
+
+  return (
+    <Screen title={t("plans.plan")}>
+      <List
+        query={tickets}
+        renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        estimatedItemSize={108}
+        header={
+          <>
+            {!plan.isActive && (
+              <Banner tone="warning" icon="pause" message={t("plans.pausedMessage")} />
+            )}
+            <PlanSummaryCard plan={plan} />
+            <SectionHeader title={t("maintenance.segments.tickets")} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="history"
+            tone="neutral"
+            title={t("plans.noTickets")}
+            message={t("plans.noTicketsMessage")}
+          />
+        }
+      />
+      {canEdit && <PlanFooter plan={plan} />}
+    </Screen>
+  );
+}
+
+export function PlanDetailScreen({ route }: StaticScreenProps<{ planId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = usePlan(route.params.planId);
+  return (
+    <QueryScreen title={t("plans.plan")} query={query}>
+      {(plan) => <PlanDetail plan={plan} />}
+    </QueryScreen>
+  );
+}
