@@ -5,6 +5,7 @@ import { BrowserDateTimePicker } from "./date-time-picker";
 import { browserFilePicker, browserFileSharing, browserTemporaryFiles } from "./file-exchange";
 import { browserFileStorage } from "./file-storage";
 import { grantAllPermissions } from "./permissions";
+import { recordingPushGateway } from "./push-gateway";
 
 import "./preview.css";
 
@@ -19,10 +20,12 @@ export const browserAdapters: DeviceAdapters = {
   temporaryFiles: browserTemporaryFiles,
   filePicker: browserFilePicker,
   fileSharing: browserFileSharing,
+  pushGateway: recordingPushGateway,
   deviceUnlock: {
     isAvailable: async () => true,
     authenticateUser: async (prompt) => window.confirm(prompt),
   },
+  hideInAppSwitcher: () => () => undefined,
   openSystemSettings: async () => grantAllPermissions(),
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,

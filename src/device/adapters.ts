@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 import type { TextInputProps } from "react-native";
 
-import type { Language } from "@/api/generated/api.schemas";
+import type { Language, NotificationCategory, Push } from "@/api/generated/api.schemas";
 import type { ColorScheme } from "@/constants/theme";
 
 export interface SecureStore {
@@ -66,6 +66,37 @@ export interface FileSharing {
   shareFile: (content: FileContent) => Promise<void>;
 }
 
+/** `undetermined` means that the system would still show its permission dialog. */
+export type PermissionStatus = "granted" | "denied" | "undetermined";
+
+/** A shift reminder. The system shows it at `fireAt`, in epoch ms, even if the app is closed. */
+export interface Reminder extends Pick<Push, "title" | "body" | "path"> {
+  id: string;
+  fireAt: number;
+}
+
+/** What a system notification opens, and for whom. */
+export interface NotificationTarget extends Pick<Push, "path"> {
+  staffId: string;
+  /** Its inbox entry, if it has one. */
+  notificationId?: string | null;
+}
+
+export interface PushGateway {
+  /** Makes the server deliver the signed-in user's pushes to the device that `token` names. */
+  register: (token: string) => Promise<void>;
+  /** Shows `push` as a system notification. */
+  send: (staffId: string, push: Push) => Promise<void>;
+  replaceReminders: (staffId: string, reminders: Reminder[]) => Promise<void>;
+  dismissNotifications: (isMatch: (target: NotificationTarget) => boolean) => Promise<void>;
+  /** Also reports the last tap that no listener has received, such as one that started the app. */
+  subscribeToTaps: (listener: (target: NotificationTarget) => void) => () => void;
+  /** Creates or renames the Android channels. */
+  defineChannels: (names: Record<NotificationCategory, string>) => Promise<void>;
+  getPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<void>;
+}
+
 /** The phone's biometrics or passcode. */
 export interface DeviceUnlock {
   isAvailable: () => Promise<boolean>;
@@ -92,7 +123,10 @@ export interface DeviceAdapters {
   temporaryFiles: TemporaryFiles;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  pushGateway: PushGateway;
   deviceUnlock: DeviceUnlock;
+  /** Hides the app's content in the app switcher until the returned function is called. */
+  hideInAppSwitcher: () => () => void;
   /** Opens the app's page in the system settings, where a denied permission is granted. */
   openSystemSettings: () => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -2,11 +2,13 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { openSettings } from "expo-linking";
 
 import type { DeviceAdapters } from "@/device/adapters";
+import { hideInAppSwitcher } from "@/device/app-switcher";
 import { PhoneDateTimePicker } from "@/device/date-time-picker";
 import { phoneDeviceUnlock } from "@/device/device-unlock";
 import { phoneFilePicker } from "@/device/file-picker";
 import { phoneFileSharing } from "@/device/file-sharing";
 import { phoneFileStorage } from "@/device/file-storage";
+import { phonePushGateway } from "@/device/push-gateway";
 import { phoneSecureStore } from "@/device/secure-store";
 import { phoneTemporaryFiles } from "@/device/temporary-files";
 
@@ -16,7 +18,9 @@ export const phoneAdapters: DeviceAdapters = {
   temporaryFiles: phoneTemporaryFiles,
   filePicker: phoneFilePicker,
   fileSharing: phoneFileSharing,
+  pushGateway: phonePushGateway,
   deviceUnlock: phoneDeviceUnlock,
+  hideInAppSwitcher,
   openSystemSettings: openSettings,
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,

@@ -1,3 +1,38 @@
-export const notifications = {};
+export const notifications = {
+  title: "Notifications",
+  new: "New",
+  unreadCount: "{{count}} unread",
+  markAllRead: "Mark all read",
+  emptyTitle: "No notifications yet",
+  emptyMessage: "News about your tasks, shifts, fault reports and leave appears here.",
+  categories: {
+    tasks: "Tasks",
+    shifts: "Shifts",
+    maintenance: "Maintenance",
+    chat: "Chat",
+    leave: "Leave",
+    approvals: "Approvals",
+  },
+  permission: {
+    title: "Notifications are off",
+    message: "Allow them on this phone to get alerts and shift reminders.",
+    allow: "Allow notifications",
+  },
+  settings: {
+    title: "Notification settings",
+    descriptions: {
+      tasks: "Assignments, comments and status",
+      shifts: "Schedules, cover and reminders",
+      maintenance: "Faults and planned work",
+      chat: "New messages and groups",
+      leave: "Decisions on your leave",
+      approvals: "Requests that wait for you",
+    },
+    inboxNote:
+      "What you switch off makes no alert. It still appears in Notifications, and messages in Chat.",
+    deliveryNote:
+      "Alerts arrive while Koridor is open. Shift reminders also appear while it is closed.",
+  },
+};
 
 export const notificationsErrors = {};

@@ -1,5 +1,40 @@
 import type * as en from "@/locales/en/notifications";
 
-export const notifications: typeof en.notifications = {};
+export const notifications: typeof en.notifications = {
+  title: "Bildirimler",
+  new: "Yeni",
+  unreadCount: "{{count}} okunmamış",
+  markAllRead: "Tümünü okundu say",
+  emptyTitle: "Henüz bildirim yok",
+  emptyMessage: "Görev, vardiya, arıza ve izinlerinizle ilgili gelişmeler burada görünür.",
+  categories: {
+    tasks: "Görevler",
+    shifts: "Vardiyalar",
+    maintenance: "Bakım",
+    chat: "Sohbet",
+    leave: "İzin",
+    approvals: "Onaylar",
+  },
+  permission: {
+    title: "Bildirim izni kapalı",
+    message: "Uyarıları ve vardiya hatırlatmalarını almak için bu telefonda izin verin.",
+    allow: "Bildirimlere izin ver",
+  },
+  settings: {
+    title: "Bildirim ayarları",
+    descriptions: {
+      tasks: "Atama, yorum ve durum",
+      shifts: "Çizelge, devir ve hatırlatma",
+      maintenance: "Arızalar ve planlı bakım",
+      chat: "Yeni mesajlar ve gruplar",
+      leave: "İzin taleplerinizin sonucu",
+      approvals: "Sizi bekleyen talepler",
+    },
+    inboxNote:
+      "Kapattığınız konularda uyarı gelmez. Gelişmeleri yine Bildirimler'de, mesajları Sohbet'te görürsünüz.",
+    deliveryNote:
+      "Uyarılar Koridor açıkken gelir. Vardiya hatırlatmaları uygulama kapalıyken de gösterilir.",
+  },
+};
 
 export const notificationsErrors: typeof en.notificationsErrors = {};

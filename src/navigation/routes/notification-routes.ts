@@ -1,3 +1,7 @@
-import { fileRoutes } from "@/navigation/routes/file-routes";
+import { InboxScreen } from "@/screens/notifications/inbox-screen";
+import { NotificationSettingsScreen } from "@/screens/notifications/notification-settings-screen";
 
-export const notificationRoutes = { ...fileRoutes };
+export const notificationRoutes = {
+  Notifications: { screen: InboxScreen, linking: "notifications" },
+  NotificationSettings: { screen: NotificationSettingsScreen, linking: "settings/notifications" },
+};

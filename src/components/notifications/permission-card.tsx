@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
+
+/** Shown while the phone blocks the app's notifications. */
+export function PermissionCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, requestPermission } = useNotificationPermission();
+
+  if (status === null || status === "granted") return null;
+  return (
+    <Card className="gap-2 pt-2">
+      <ListRow
+        icon="bellOff"
+        tone="warning"
+        title={t("notifications.permission.title")}
+        description={t("notifications.permission.message")}
+        isPadded={false}
+      />
+      <Button
+        size="small"
+        label={t(status === "denied" ? "files.openSettings" : "notifications.permission.allow")}
+        onPress={requestPermission.run}
+      />
+    </Card>
+  );
+}

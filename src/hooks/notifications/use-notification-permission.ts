@@ -1,0 +1,31 @@
+import { useEffect, useState } from "react";
+
+import type { PermissionStatus } from "@/device/adapters";
+import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useDevice } from "@/providers/device-provider";
+
+interface NotificationPermission {
+  /** Null until the system has answered. */
+  status: PermissionStatus | null;
+  /** Shows the system's dialog, or its settings once it no longer shows the dialog. */
+  requestPermission: Action<[]>;
+}
+
+export function useNotificationPermission(): NotificationPermission {
+  const { pushGateway, openSystemSettings } = useDevice();
+  const isForeground = useIsForeground();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  // Read again on each return to the app, which may be from the system settings.
+  useEffect(() => {
+    if (isForeground) void pushGateway.getPermission().then(setStatus);
+  }, [pushGateway, isForeground]);
+
+  const requestPermission = useAction(async () => {
+    await (status === "denied" ? openSystemSettings() : pushGateway.requestPermission());
+    setStatus(await pushGateway.getPermission());
+  });
+
+  return { status, requestPermission };
+}

@@ -1,0 +1,92 @@
+import { useBottomSheetModal } from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent } from "react";
+
+import type { Push } from "@/api/generated/api.schemas";
+import type { NotificationTarget } from "@/device/adapters";
+import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
+import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
+import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
+import { i18n } from "@/locales/i18n";
+import { isCategoryEnabled } from "@/offline/notifications/preferences";
+import { updateReminderSchedule } from "@/offline/notifications/reminders";
+import { useDevice } from "@/providers/device-provider";
+import { useSessionState } from "@/providers/session-provider";
+import { useUserSession } from "@/providers/user-session-provider";
+import { useSettingsStore } from "@/stores/settings-store";
+
+function useSystemSetup(isForeground: boolean): void {
+  const session = useUserSession();
+  const { pushGateway } = useDevice();
+  const language = useSettingsStore((state) => state.language);
+
+  useEffect(() => {
+    const names = i18n.t("notifications.categories", { lng: language, returnObjects: true });
+    // Android shows its permission dialog only once a channel exists.
+    void pushGateway.defineChannels(names).then(async () => {
+      if ((await pushGateway.getPermission()) === "undetermined")
+        await pushGateway.requestPermission();
+    });
+  }, [pushGateway, language]);
+
+  // iOS refuses reminders without the permission, which is granted outside the app.
+  useEffect(() => {
+    if (isForeground) void updateReminderSchedule(session);
+  }, [session, isForeground]);
+}
+
+/** Shows each push, except for the record at `visiblePath`, whose notifications it dismisses. */
+function useIncomingPushes(visiblePath: string | null): void {
+  const session = useUserSession();
+  const { pushGateway } = useDevice();
+  const { socket, staffId } = session;
+
+  const showPush = useEffectEvent((push: Push) => {
+    // The server checks the toggles too, but may not have received the latest one.
+    if (push.path !== visiblePath && isCategoryEnabled(session, push.category)) {
+      // iOS rejects if the permission is denied; the inbox still has the entry.
+      pushGateway.send(staffId, push).catch(() => undefined);
+    }
+  });
+
+  useEffect(() => {
+    const listener = (push: Push): void => showPush(push);
+    socket.on("push:send", listener);
+    return () => void socket.off("push:send", listener);
+  }, [socket]);
+
+  useEffect(() => {
+    if (visiblePath === null) return;
+    // On a shared phone, this also removes what a locked previous user left.
+    void pushGateway.dismissNotifications(
+      (target) => target.path === visiblePath || target.staffId !== staffId,
+    );
+  }, [pushGateway, staffId, visiblePath]);
+}
+
+/** While `canNavigate` is false the gateway keeps the last tap, so it opens after unlocking. */
+function useNotificationTaps(canNavigate: boolean): void {
+  const { staffId } = useUserSession();
+  const { pushGateway } = useDevice();
+  const sheets = useBottomSheetModal();
+  const openNotification = useOpenNotification();
+
+  const handleTap = useEffectEvent((target: NotificationTarget) => {
+    if (target.staffId !== staffId) return;
+    sheets.dismissAll();
+    openNotification(target);
+  });
+
+  useEffect(() => {
+    if (canNavigate) return pushGateway.subscribeToTaps((target) => handleTap(target));
+  }, [pushGateway, canNavigate]);
+}
+
+export function usePushNotifications(): void {
+  const isLocked = useSessionState((state) => state.lockReason !== null);
+  const isForeground = useIsForeground();
+  const focusedPath = useFocusedPath();
+
+  useSystemSetup(isForeground);
+  useIncomingPushes(isForeground && !isLocked ? focusedPath : null);
+  useNotificationTaps(focusedPath !== null && !isLocked);
+}
