@@ -1,6 +1,9 @@
 import type { ShiftRole, ShiftWeekStatus } from "@/api/generated/api.schemas";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
+import type { Conflict } from "@/lib/shifts/conflicts";
+import type { ChangeLine } from "@/lib/shifts/describe-change";
+import type { ShiftMark, ShiftType } from "@/lib/shifts/week-grid";
 
 export const SHIFT_ROLE_STYLES: Record<ShiftRole, { icon: IconName; tone: Tone }> = {
   leader: { icon: "star", tone: "lime" },
@@ -8,9 +11,35 @@ export const SHIFT_ROLE_STYLES: Record<ShiftRole, { icon: IconName; tone: Tone }
   supervisor: { icon: "badge", tone: "violet" },
 };
 
+export const SHIFT_CHANGE_STYLES: Record<ChangeLine["kind"], { icon: IconName; tone: Tone }> = {
+  added: { icon: "add", tone: "success" },
+  deleted: { icon: "remove", tone: "danger" },
+  edited: { icon: "edit", tone: "info" },
+};
+
 export const WEEK_STATUS_TONES: Record<ShiftWeekStatus, Tone> = {
   draft: "neutral",
   submitted: "info",
   published: "success",
   returned: "danger",
+};
+
+export const SHIFT_TYPE_TONES: Record<ShiftType, Tone> = {
+  day: "lime",
+  evening: "info",
+  night: "violet",
+  fullDay: "success",
+};
+
+export const SHIFT_MARK_TONES: Record<ShiftMark["kind"], Tone> = {
+  noLeader: "danger",
+  onLeave: "violet",
+  needs: "warning",
+};
+
+export const CONFLICT_TONES: Record<Conflict["kind"], Tone> = {
+  clash: "danger",
+  leave: "warning",
+  rest: "warning",
+  weekly_hours: "warning",
 };

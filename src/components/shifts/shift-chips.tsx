@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { ShiftRole, ShiftWeekStatus } from "@/api/generated/api.schemas";
 import { Chip } from "@/components/ui/chip";
-import { SHIFT_ROLE_STYLES, WEEK_STATUS_TONES } from "@/constants/shifts";
+import { CONFLICT_TONES, SHIFT_ROLE_STYLES, WEEK_STATUS_TONES } from "@/constants/shifts";
+import type { Conflict } from "@/lib/shifts/conflicts";
 
 export function RoleChip({ role }: { role: ShiftRole }): ReactElement {
   const { t } = useTranslation();
@@ -20,4 +21,9 @@ export function RoleChip({ role }: { role: ShiftRole }): ReactElement {
 export function WeekStatusChip({ status }: { status: ShiftWeekStatus }): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`shifts.statuses.${status}`)} tone={WEEK_STATUS_TONES[status]} />;
+}
+
+export function ConflictChip({ kind }: { kind: Conflict["kind"] }): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t(`shifts.conflicts.${kind}`)} tone={CONFLICT_TONES[kind]} />;
 }

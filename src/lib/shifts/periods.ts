@@ -60,6 +60,14 @@ export function hasOverlap(first: ShiftPeriod, second: ShiftPeriod): boolean {
   return getGapHours(first, second) < 0;
 }
 
+/** The server and the phone write one instant differently, so the strings are not compared. */
+export function isSamePeriod(first: ShiftPeriod, second: ShiftPeriod): boolean {
+  return (
+    Date.parse(first.startAt) === Date.parse(second.startAt) &&
+    Date.parse(first.endAt) === Date.parse(second.endAt)
+  );
+}
+
 export function sortByStart<T extends ShiftPeriod>(periods: readonly T[]): T[] {
   return [...periods].sort(
     (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),

@@ -7,7 +7,13 @@ import type {
 } from "@/api/generated/api.schemas";
 import { countDaysBetween, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
-import { getDurationHours, isNightShift, mergePeriods } from "@/lib/shifts/periods";
+import {
+  buildPeriod,
+  getDurationHours,
+  hasOverlap,
+  isNightShift,
+  mergePeriods,
+} from "@/lib/shifts/periods";
 
 export interface ScheduleSettings {
   timeZone: string;
@@ -63,6 +69,11 @@ export function listSchedules(week: ShiftWeekRead, settings: ScheduleSettings): 
   const people = [...week.availability, ...week.shifts.flatMap((shift) => shift.assignments)];
   const staffIds = new Set(people.map(({ staffId }) => staffId));
   return Array.from(staffIds, (staffId) => buildSchedule(week, staffId, settings));
+}
+
+export function isOnLeave({ leavePeriods, timeZone }: Schedule, localDate: string): boolean {
+  const day = buildPeriod(localDate, { startTime: "00:00", endTime: "00:00" }, timeZone);
+  return leavePeriods.some((period) => hasOverlap(day, period));
 }
 
 /** A shift counts in the week in which it starts, whichever department it is in. */

@@ -17,7 +17,7 @@ export const shifts = {
   assignmentCount_other: "{{count}} assignments",
   filled: "{{filledCount}} of {{headcount}} filled",
   clash: "Clash: {{name}} already works {{shift}}.",
-  warnings: { title: "Save despite these warnings?", confirm: "Save anyway", section: "Warnings" },
+  warnings: { title: "Save despite these warnings?", confirm: "Save anyway" },
   workload: {
     nights_one: "{{count}} night",
     nights_other: "{{count}} nights",
@@ -37,9 +37,8 @@ export const shifts = {
     goToCurrent: "Go to this week",
     emptyTitle: "No shifts this week",
     emptyMessage: "Start from an earlier week, or add the shifts yourself.",
-    autofill: "Auto-fill",
+    firstWeekMessage: "Add each shift time once, for all of its days.",
     autofillDescription: "Suggests people for the open places",
-    timesheet: "Timesheet",
     timesheetDescription: "A month's hours as a spreadsheet",
     returnNote: "Returned by {{name}}: {{note}}",
     revision: "Staff still see the published week. See what changed",
@@ -87,7 +86,6 @@ export const shifts = {
     location: "Location",
     locationPlaceholder: "Ward, floor or room",
     headcount: "People needed",
-    headcountInvalid: "Enter a number from {{minimum}} to {{maximum}}.",
     decrease: "One fewer",
     increase: "One more",
   },
@@ -109,6 +107,8 @@ export const shifts = {
     rest: "{{hours}} of rest",
     limit: "Limit {{hours}}",
     assigned: "Assigned",
+    refused: "Nobody was assigned",
+    changeSelection: "Change the selection",
     roleOf: "Role of {{name}}",
   },
   member: {
@@ -120,12 +120,13 @@ export const shifts = {
     },
     replacesLeader: "{{name}} becomes a participant",
     remove: "Remove from shift",
+    askForCover: "Ask for cover",
     removeTitle: "Remove {{name}} from this shift?",
     removeConfirm: "Yes, remove",
-    askForCover: "Ask for cover",
   },
   copy: {
     title: "Copy a previous week",
+    menuDescription: "With or without its people",
     target: "Its shifts are added to {{week}}.",
     source: "Week to copy",
     includeStaff: "Copy the people too",
@@ -171,6 +172,7 @@ export const shifts = {
   changes: {
     title: "Changes since publication",
     none: "The week is the same as its published version.",
+    pending: "Changes that are waiting on this phone are listed once they are sent.",
     kinds: { added: "Added", deleted: "Deleted", edited: "Changed" },
     time: "Previously {{before}}",
     location: "Location: {{before}} → {{after}}",
@@ -180,6 +182,7 @@ export const shifts = {
     role: "{{name}}: {{before}} → {{after}}",
   },
   own: {
+    subtitle: "Your published shifts",
     emptyTitle: "No upcoming shifts",
     emptyMessage: "Your shifts appear here once their week is published.",
     today: "Today's shift",
@@ -190,6 +193,7 @@ export const shifts = {
     beingRevised: "Being revised",
     beingRevisedMessage:
       "This week is being revised. The shift stands until a change is published.",
+    askForCover: "Ask for cover",
     reminderTitle: "Your shift starts soon",
   },
   edits: {

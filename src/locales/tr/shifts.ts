@@ -17,7 +17,6 @@ export const shifts: typeof en.shifts = {
   warnings: {
     title: "Uyarılara rağmen kaydedilsin mi?",
     confirm: "Yine de kaydet",
-    section: "Uyarılar",
   },
   workload: {
     nights_one: "{{count}} gece",
@@ -38,9 +37,8 @@ export const shifts: typeof en.shifts = {
     goToCurrent: "Bu haftaya dön",
     emptyTitle: "Bu haftada vardiya yok",
     emptyMessage: "Önceki bir haftadan başlayın veya vardiyaları kendiniz ekleyin.",
-    autofill: "Otomatik doldur",
+    firstWeekMessage: "Her vardiya saatini, tüm günleri için tek seferde ekleyin.",
     autofillDescription: "Boş yerler için personel önerir",
-    timesheet: "Puantaj",
     timesheetDescription: "Aylık çalışma saatleri tablosu",
     returnNote: "{{name}} iade etti: {{note}}",
     revision: "Personel hâlâ yayındaki haftayı görüyor. Değişikliklere bakın",
@@ -88,7 +86,6 @@ export const shifts: typeof en.shifts = {
     location: "Yer",
     locationPlaceholder: "Servis, kat veya oda",
     headcount: "Gereken kişi sayısı",
-    headcountInvalid: "{{minimum}} ile {{maximum}} arasında bir sayı yazın.",
     decrease: "Bir azalt",
     increase: "Bir artır",
   },
@@ -110,6 +107,8 @@ export const shifts: typeof en.shifts = {
     rest: "{{hours}} dinlenme",
     limit: "Sınır {{hours}}",
     assigned: "Atanmış",
+    refused: "Atama yapılmadı",
+    changeSelection: "Seçimi değiştir",
     roleOf: "{{name}} için rol",
   },
   member: {
@@ -121,12 +120,13 @@ export const shifts: typeof en.shifts = {
     },
     replacesLeader: "{{name}} görevli olur",
     remove: "Vardiyadan çıkar",
+    askForCover: "Yerine birini ara",
     removeTitle: "{{name}} vardiyadan çıkarılsın mı?",
     removeConfirm: "Evet, çıkar",
-    askForCover: "Yerine birini iste",
   },
   copy: {
     title: "Önceki bir haftayı kopyala",
+    menuDescription: "Kişilerle birlikte veya boş olarak",
     target: "Vardiyaları {{week}} haftasına eklenir.",
     source: "Kopyalanacak hafta",
     includeStaff: "Kişileri de kopyala",
@@ -173,6 +173,7 @@ export const shifts: typeof en.shifts = {
   changes: {
     title: "Yayından beri değişenler",
     none: "Hafta, yayındaki hâliyle aynı.",
+    pending: "Bu telefonda bekleyen değişiklikler, gönderildikten sonra listelenir.",
     kinds: { added: "Eklendi", deleted: "Silindi", edited: "Değişti" },
     time: "Önceden {{before}}",
     location: "Yer: {{before}} → {{after}}",
@@ -182,6 +183,7 @@ export const shifts: typeof en.shifts = {
     role: "{{name}}: {{before}} → {{after}}",
   },
   own: {
+    subtitle: "Yayınlanan vardiyalarınız",
     emptyTitle: "Yaklaşan vardiyanız yok",
     emptyMessage: "Hafta yayınlanınca vardiyalarınız burada görünür.",
     today: "Bugünkü vardiya",
@@ -191,6 +193,7 @@ export const shifts: typeof en.shifts = {
     inProgress: "Sürüyor",
     beingRevised: "Güncelleniyor",
     beingRevisedMessage: "Bu hafta güncelleniyor. Değişiklik yayınlanana kadar vardiyanız geçerli.",
+    askForCover: "Yerime birini ara",
     reminderTitle: "Vardiyanız yaklaşıyor",
   },
   edits: {

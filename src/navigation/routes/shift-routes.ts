@@ -1,3 +1,11 @@
-export const shiftTab = {};
+import { EditShiftScreen, NewShiftScreen } from "@/screens/shifts/shift-form-screen";
+import { ShiftWeekScreen } from "@/screens/shifts/shift-week-screen";
+import { ShiftsScreen } from "@/screens/shifts/shifts-screen";
 
-export const shiftRoutes = {};
+export const shiftTab = { Shifts: { screen: ShiftsScreen, linking: "shifts" } };
+
+export const shiftRoutes = {
+  NewShift: { screen: NewShiftScreen, linking: "shifts/:departmentId/:weekStart/new" },
+  EditShift: { screen: EditShiftScreen, linking: "shifts/:departmentId/:weekStart/:shiftId/edit" },
+  ShiftWeek: { screen: ShiftWeekScreen, linking: "shift-weeks/:weekId" },
+};

@@ -1,3 +1,17 @@
+import type { ShiftWeekRead } from "@/api/generated/api.schemas";
 import type { OfflineModule } from "@/offline/offline-module";
+import { describeShiftEntry } from "@/offline/shifts/describe-shift-entry";
+import { prefetchShifts, storeWeekUpdate } from "@/offline/shifts/shift-cache";
+import { ownShiftsQuery, SHIFT_WEEKS_KEY } from "@/offline/shifts/shift-queries";
 
-export const shiftsModule: OfflineModule = {};
+export const shiftsModule: OfflineModule = {
+  persistedKeys: [ownShiftsQuery.queryKey, SHIFT_WEEKS_KEY],
+  prefetchQueries: prefetchShifts,
+  describeEntry: describeShiftEntry,
+  subscribeToEvents(session) {
+    session.socket.on("shift-week:update", (week: ShiftWeekRead) => storeWeekUpdate(session, week));
+  },
+  storeRecord(session, record) {
+    if (record.recordType === "shift_week") storeWeekUpdate(session, record);
+  },
+};

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ShiftWeekCopyResult } from "@/api/generated/api.schemas";
+import { WarningsBanner } from "@/components/shifts/warnings-banner";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { ListRow } from "@/components/ui/list-row";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { joinDetails } from "@/lib/text";
+
+export function CopyResultSheet({
+  result: { week, createdShiftCount, createdAssignmentCount, skippedAssignments, warnings },
+  ...visibility
+}: SheetVisibility & { result: ShiftWeekCopyResult }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShift } = useShiftFormatters();
+  const getStaffName = useStaffName();
+  const counts = joinDetails(
+    createdShiftCount > 0 && t("shifts.shiftCount", { count: createdShiftCount }),
+    createdAssignmentCount > 0 && t("shifts.assignmentCount", { count: createdAssignmentCount }),
+  );
+
+  return (
+    <Sheet
+      {...visibility}
+      title={t("shifts.copy.resultTitle")}
+      subtitle={counts ? t("shifts.copy.added", { counts }) : t("shifts.copy.nothingAdded")}
+    >
+      {skippedAssignments.length > 0 && (
+        <View>
+          <SectionHeader title={t("shifts.copy.skipped")} />
+          {skippedAssignments.map(({ shiftId, staffId, reason }) => {
+            const shift = week.shifts.find(({ id }) => id === shiftId);
+            return (
+              <ListRow
+                key={shiftId + staffId}
+                isPadded={false}
+                leading={<Avatar staffId={staffId} />}
+                title={getStaffName(staffId)}
+                description={shift && formatShift(shift)}
+                trailing={<Chip tone="warning" label={t(`shifts.copy.reasons.${reason}`)} />}
+              />
+            );
+          })}
+        </View>
+      )}
+      <WarningsBanner warnings={warnings} />
+      <Button label={t("common.done")} onPress={visibility.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { ShiftMember } from "@/api/generated/api.schemas";
+import { ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
+import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { useConflictDetail } from "@/hooks/shifts/use-conflict-detail";
+import { useStaffName } from "@/hooks/use-staff-name";
+import type { Conflict } from "@/lib/shifts/conflicts";
+import { useDirectory } from "@/providers/directory-provider";
+
+interface MemberRowProps {
+  shiftId: string;
+  member: ShiftMember;
+  conflict?: Conflict;
+  onPress?: () => void;
+}
+
+export function MemberRow({
+  shiftId,
+  member: { staffId, role },
+  conflict,
+  onPress,
+}: MemberRowProps): ReactElement {
+  const { getStaff } = useDirectory();
+  const getStaffName = useStaffName();
+  const conflictDetail = useConflictDetail(conflict);
+
+  return (
+    <ListRow
+      isPadded={false}
+      leading={<Avatar staffId={staffId} />}
+      title={getStaffName(staffId)}
+      description={conflictDetail ?? getStaff(staffId)?.title}
+      onPress={onPress}
+      trailing={
+        <View className="max-w-[50%] flex-row items-center gap-2">
+          <View className="shrink items-end gap-1">
+            <RoleChip role={role} />
+            {conflict && <ConflictChip kind={conflict.kind} />}
+          </View>
+          {onPress && <Icon name="more" size={20} color="content-secondary" />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import type { ShiftRead } from "@/api/generated/api.schemas";
+import { AvatarStack } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { SHIFT_MARK_TONES } from "@/constants/shifts";
+import type { ColorToken } from "@/constants/theme";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
+import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
+import type { GridLayout } from "@/lib/shifts/grid-layout";
+import type { ShiftMark } from "@/lib/shifts/week-grid";
+import { joinDetails } from "@/lib/text";
+import { useThemeColors } from "@/providers/theme-provider";
+
+interface ShiftCellProps {
+  shift: ShiftRead;
+  marks: ShiftMark[];
+  layout: GridLayout;
+  selection?: ShiftSelection;
+  onPressShift?: (shiftId: string) => void;
+}
+
+const AVATAR_SIZE = 23;
+const AVATAR_STEP = 21;
+const CELL_PADDING = 20;
+
+function getAvatarCount(staffCount: number, cellWidth: number): number {
+  const capacity = Math.floor((cellWidth - CELL_PADDING) / AVATAR_STEP);
+  // The count of hidden people takes the last position.
+  return staffCount > capacity ? capacity - 1 : capacity;
+}
+
+export function ShiftCell({
+  shift,
+  marks,
+  layout,
+  selection,
+  onPressShift,
+}: ShiftCellProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const { formatShift } = useShiftFormatters();
+  const staffIds = shift.assignments.map(({ staffId }) => staffId);
+  const isSelecting = !!selection?.isActive;
+  const isSelected = !!selection?.shiftIds.includes(shift.id);
+
+  const [mark] = marks;
+  const tone = mark && SHIFT_MARK_TONES[mark.kind];
+  const background: ColorToken = tone ? `${tone}-tint` : "surface-raised";
+  const fill = `${staffIds.length}/${shift.headcount}`;
+  const markLabels = marks.map(({ kind, count }) => t(`shifts.grid.${kind}`, { count }));
+  const toggleShift = selection && (() => selection.toggleShifts([shift]));
+
+  return (
+    <Pressable
+      testID="shift-cell"
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelecting ? isSelected : undefined}
+      aria-label={joinDetails(formatShift(shift), shift.location, fill, ...markLabels)}
+      disabled={!onPressShift}
+      onPress={isSelecting ? toggleShift : () => onPressShift?.(shift.id)}
+      onLongPress={toggleShift}
+      className="justify-center gap-0.5 rounded-tile border-2 ps-1.5 active:opacity-70"
+      style={{
+        height: layout.cellHeight,
+        backgroundColor: colors[background],
+        borderColor: colors[isSelected ? "indicator" : background],
+      }}
+    >
+      <View className="h-[25px] justify-center">
+        {staffIds.length > 0 ? (
+          <AvatarStack
+            staffIds={staffIds}
+            size={AVATAR_SIZE}
+            maxCount={getAvatarCount(staffIds.length, layout.cellWidth)}
+            ringColor="surface-raised"
+          />
+        ) : (
+          <Icon name="assignPerson" size={20} color={tone} />
+        )}
+      </View>
+      {layout.hasLocations && (
+        <Text variant="tiny" numberOfLines={1}>
+          {shift.location}
+        </Text>
+      )}
+      <Text
+        variant="tiny"
+        weight={mark ? "bold" : "medium"}
+        color={tone ?? "content-secondary"}
+        numberOfLines={1}
+      >
+        {!mark || mark.kind === "needs" ? joinDetails(fill, markLabels[0]) : markLabels[0]}
+      </Text>
+      {isSelected && (
+        <View className="absolute -end-1.5 -top-1.5 rounded-full bg-indicator p-0.5">
+          <Icon name="check" size={14} color="surface" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ShiftWeekRead } from "@/api/generated/api.schemas";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { listSchedules, type Schedule } from "@/lib/shifts/schedule";
+import { compareNames } from "@/lib/text";
+import { useDirectory } from "@/providers/directory-provider";
+
+/** The schedule of each person of the week, sorted by name. */
+export function useSchedules(week: ShiftWeekRead | undefined): Schedule[] {
+  const { facility } = useDirectory();
+  const getStaffName = useStaffName();
+  if (!week) return [];
+  return listSchedules(week, facility).sort((first, second) =>
+    compareNames(getStaffName(first.staffId), getStaffName(second.staffId)),
+  );
+}

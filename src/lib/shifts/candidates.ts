@@ -1,0 +1,60 @@
+import type { ShiftRead, ShiftWeekRead, StaffRead } from "@/api/generated/api.schemas";
+import { type Conflict, findConflicts } from "@/lib/shifts/conflicts";
+import {
+  buildSchedule,
+  getScheduledHours,
+  isAssigned,
+  type ScheduleSettings,
+} from "@/lib/shifts/schedule";
+
+/** A person as the assign sheet offers them for the selected shifts. */
+export interface Candidate {
+  staff: StaffRead;
+  /** Undefined while the schedule of a person from another department is not known. */
+  hours: { current: number; projected: number } | undefined;
+  /** The most severe conflict that assigning them would cause. */
+  conflict: Conflict | undefined;
+  isOnEveryShift: boolean;
+}
+
+export function buildCandidate(
+  week: ShiftWeekRead,
+  shifts: ShiftRead[],
+  staff: StaffRead,
+  settings: ScheduleSettings,
+): Candidate {
+  const schedule = buildSchedule(week, staff.id, settings);
+  const newShifts = shifts.filter((shift) => !isAssigned(shift, staff.id));
+  const hours = {
+    current: getScheduledHours(schedule),
+    projected: getScheduledHours({
+      ...schedule,
+      weekShifts: [...schedule.weekShifts, ...newShifts],
+    }),
+  };
+  return {
+    staff,
+    hours: week.availability.some(({ staffId }) => staffId === staff.id) ? hours : undefined,
+    conflict: findConflicts(schedule, newShifts)[0],
+    isOnEveryShift: newShifts.length === 0,
+  };
+}
+
+const CONFLICT_RANKS = { weekly_hours: 2, rest: 3, leave: 4, clash: 5 };
+
+function getRank({ conflict, isOnEveryShift }: Candidate, needsLeader: boolean): number {
+  if (isOnEveryShift) return needsLeader ? 0 : 6;
+  return conflict ? CONFLICT_RANKS[conflict.kind] : 1;
+}
+
+/**
+ * Free people come first, those with the fewest hours at the top. People who are already on the
+ * shifts come last, unless one of them may have to become the leader.
+ */
+export function sortCandidates(candidates: Candidate[], needsLeader: boolean): Candidate[] {
+  return [...candidates].sort(
+    (first, second) =>
+      getRank(first, needsLeader) - getRank(second, needsLeader) ||
+      (first.hours?.current ?? 0) - (second.hours?.current ?? 0),
+  );
+}

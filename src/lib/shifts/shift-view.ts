@@ -1,0 +1,28 @@
+import { getWeekStart } from "@/lib/dates/local-date";
+import type { Directory } from "@/lib/directory";
+import { parseWeekStart } from "@/lib/shifts/periods";
+
+export const SHIFT_VIEWS = ["mine", "week", "people"] as const;
+
+export type ShiftViewParams = {
+  view: (typeof SHIFT_VIEWS)[number];
+  /** Undefined only if the user manages no department. */
+  departmentId?: string;
+  weekStart: string;
+};
+
+/** Completes route parameters, which a deep link can set to any string. */
+export function parseShiftViewParams(
+  params: Partial<ShiftViewParams> | undefined,
+  { managedDepartments, currentStaff, isManagerOrAdmin }: Directory,
+  today: string,
+): ShiftViewParams {
+  const defaultDepartment =
+    managedDepartments.find(({ id }) => id === currentStaff.departmentId) ?? managedDepartments[0];
+  const requestedView = SHIFT_VIEWS.find((view) => view === params?.view) ?? "week";
+  return {
+    view: isManagerOrAdmin ? requestedView : "mine",
+    departmentId: params?.departmentId ?? defaultDepartment?.id,
+    weekStart: parseWeekStart(params?.weekStart) ?? getWeekStart(today),
+  };
+}

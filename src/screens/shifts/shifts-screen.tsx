@@ -1,0 +1,38 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { OwnShiftList } from "@/components/shifts/own-shift-list";
+import { ViewSwitch } from "@/components/shifts/shift-view-controls";
+import { WeekPlanner } from "@/components/shifts/week-planner";
+import { TabScreen } from "@/components/ui/screen";
+import { useToday } from "@/hooks/use-now";
+import { parseShiftViewParams, type ShiftViewParams } from "@/lib/shifts/shift-view";
+import { useDirectory } from "@/providers/directory-provider";
+
+export function ShiftsScreen({
+  route,
+}: StaticScreenProps<Partial<ShiftViewParams> | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const directory = useDirectory();
+  const params = parseShiftViewParams(route.params, directory, useToday());
+  const isOwnView = params.view === "mine";
+  const changeParams = (changes: Partial<ShiftViewParams>): void =>
+    navigation.dispatch(CommonActions.setParams(changes));
+
+  if (!isOwnView && params.departmentId)
+    return (
+      <WeekPlanner departmentId={params.departmentId} params={params} onChange={changeParams} />
+    );
+  return (
+    <TabScreen
+      title={t("common.tabs.Shifts")}
+      subtitle={isOwnView ? t("shifts.own.subtitle") : directory.facility.name}
+      toolbar={directory.isManagerOrAdmin && <ViewSwitch params={params} onChange={changeParams} />}
+    >
+      {isOwnView ? <OwnShiftList /> : <NoDepartmentsState />}
+    </TabScreen>
+  );
+}
