@@ -3,3 +3,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* On a phone, a multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
