@@ -72,7 +72,7 @@ export function CandidateRow({
           onPress={() => onPressRole()}
           className="max-w-[40%] items-end justify-center gap-1 py-1 ps-2 active:opacity-60"
         >
-          <Chip label={t(`shifts.roles.${role}`)} tone={SHIFT_ROLE_STYLES[role].tone} />
+          <Chip label={t(`shifts.roles.${role}`)} tone={SHIFT_ROLE_STYLES[role].tone} hasMenu />
           {conflictChip}
         </Pressable>
       )}

@@ -10,12 +10,14 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { SheetVisibility } from "@/components/ui/sheet";
 import { SHIFT_ROLE_STYLES } from "@/constants/shifts";
+import { useRequestCover } from "@/hooks/cover/use-request-cover";
 import { useShiftActions } from "@/hooks/shifts/use-shift-actions";
 import { useValueSheet } from "@/hooks/shifts/use-value-sheet";
+import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { findWeekConflicts } from "@/lib/shifts/conflicts";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
-import { getLeaderId } from "@/lib/shifts/week-rules";
+import { canRequestCover, getLeaderId } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 interface ManagedShiftSheetProps extends SheetVisibility {
@@ -34,7 +36,9 @@ export function ManagedShiftSheet({
   const navigation = useNavigation();
   const { facility } = useDirectory();
   const getStaffName = useStaffName();
+  const now = useNow();
   const { setRole, removeMember, deleteShifts } = useShiftActions(week);
+  const requestCover = useRequestCover();
   const memberSheet = useValueSheet<ShiftMember>();
   const { departmentId, weekStart } = week;
   const leaderId = getLeaderId(shift);
@@ -56,8 +60,15 @@ export function ManagedShiftSheet({
             : undefined,
         onPress: () => setRole(shift, staffId, role),
       }));
+    const coverAction: MenuAction = {
+      title: t("shifts.member.askForCover"),
+      icon: "swap",
+      tone: "info",
+      onPress: () => closeAndRun(() => requestCover.run({ shiftId: shift.id, staffId })),
+    };
     return [
       ...actions,
+      ...(canRequestCover(week, shift, staffId, now) ? [coverAction] : []),
       {
         title: t("shifts.member.remove"),
         icon: "personOff",

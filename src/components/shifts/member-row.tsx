@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ShiftMember } from "@/api/generated/api.schemas";
+import { CoverStatusChip } from "@/components/cover/cover-status-chip";
 import { ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
@@ -40,6 +41,7 @@ export function MemberRow({
           <View className="shrink items-end gap-1">
             <RoleChip role={role} />
             {conflict && <ConflictChip kind={conflict.kind} />}
+            <CoverStatusChip shiftId={shiftId} staffId={staffId} />
           </View>
           {onPress && <Icon name="more" size={20} color="content-secondary" />}
         </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CoverStatusChip } from "@/components/cover/cover-status-chip";
 import { DayLabel } from "@/components/shifts/day-label";
 import { RoleChip } from "@/components/shifts/shift-chips";
 import { AvatarStack } from "@/components/ui/avatar";
@@ -23,7 +24,7 @@ export function OwnShiftCard({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { facility, getDepartment } = useDirectory();
+  const { facility, currentStaff, getDepartment } = useDirectory();
   const { formatTimeRange } = useShiftFormatters();
   const date = getLocalDate(shift.startAt, facility.timeZone);
   const isCurrent = date === useToday() || shift.isInProgress;
@@ -48,6 +49,7 @@ export function OwnShiftCard({
           <RoleChip role={shift.role} />
           {shift.isInProgress && <Chip tone="success" label={t("shifts.own.inProgress")} />}
           {shift.isBeingRevised && <Chip tone="info" label={t("shifts.own.beingRevised")} />}
+          <CoverStatusChip shiftId={shift.id} staffId={currentStaff.id} />
         </View>
         <AvatarStack staffIds={shift.colleagueIds} />
       </View>

@@ -2,13 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CoverRequestsSection } from "@/components/cover/cover-requests-section";
 import { OwnShiftCard } from "@/components/shifts/own-shift-card";
 import { ShiftSheet } from "@/components/shifts/shift-sheet";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SectionHeader } from "@/components/ui/section-header";
 import type { SheetVisibility } from "@/components/ui/sheet";
+import { useRequestCover } from "@/hooks/cover/use-request-cover";
 import { type OwnShift, useOwnShifts } from "@/hooks/shifts/use-own-shifts";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
@@ -49,9 +52,19 @@ function OwnWeek({ weekStart, shifts, onPressShift }: OwnWeekProps): ReactElemen
 
 function OwnShiftSheet(props: SheetVisibility & { shift: OwnShift }): ReactElement {
   const { t } = useTranslation();
+  const { currentStaff } = useDirectory();
+  const requestCover = useRequestCover();
   return (
     <ShiftSheet {...props}>
       {props.shift.isBeingRevised && <Banner message={t("shifts.own.beingRevisedMessage")} />}
+      <Button
+        label={t("shifts.own.askForCover")}
+        icon="swap"
+        onPress={() => {
+          props.onClose();
+          void requestCover.run({ shiftId: props.shift.id, staffId: currentStaff.id });
+        }}
+      />
     </ShiftSheet>
   );
 }
@@ -71,6 +84,7 @@ export function OwnShiftList(): ReactElement {
     <>
       <List
         query={{ data: data && weeks, error, refetch }}
+        header={<CoverRequestsSection />}
         renderItem={({ id, shifts }) => (
           <OwnWeek weekStart={id} shifts={shifts} onPressShift={sheet.openShift} />
         )}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +7,7 @@ import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useToday } from "@/hooks/use-now";
 import { getWeekStart } from "@/lib/dates/local-date";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
+import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
 interface WeekMenuProps {
   week: ShiftWeek;
@@ -15,16 +17,31 @@ interface WeekMenuProps {
 
 export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatWeek } = useShiftFormatters();
   const currentWeekStart = getWeekStart(useToday());
-  const { weekStart } = week;
+  const { departmentId, weekStart } = week;
+  const canAutofill = isDraftOrReturned(week) && week.shifts.length > 0;
 
   const actions: (MenuAction | false)[] = [
+    canAutofill && {
+      title: t("autofill.title"),
+      description: t("shifts.week.autofillDescription"),
+      icon: "autoFill",
+      tone: "lime",
+      onPress: () => navigation.navigate("Autofill", { departmentId, weekStart }),
+    },
     {
       title: t("shifts.copy.title"),
       description: t("shifts.copy.menuDescription"),
       icon: "copy",
       onPress: onCopy,
+    },
+    {
+      title: t("timesheets.title"),
+      description: t("shifts.week.timesheetDescription"),
+      icon: "spreadsheet",
+      onPress: () => navigation.navigate("Timesheet", { departmentId }),
     },
     weekStart !== currentWeekStart && {
       title: t("shifts.week.goToCurrent"),

@@ -3,6 +3,7 @@ import type { OfflineModule } from "@/offline/offline-module";
 import { describeShiftEntry } from "@/offline/shifts/describe-shift-entry";
 import { prefetchShifts, storeWeekUpdate } from "@/offline/shifts/shift-cache";
 import { ownShiftsQuery, SHIFT_WEEKS_KEY } from "@/offline/shifts/shift-queries";
+import { maintainReminders } from "@/offline/shifts/shift-reminders";
 
 export const shiftsModule: OfflineModule = {
   persistedKeys: [ownShiftsQuery.queryKey, SHIFT_WEEKS_KEY],
@@ -10,6 +11,7 @@ export const shiftsModule: OfflineModule = {
   describeEntry: describeShiftEntry,
   subscribeToEvents(session) {
     session.socket.on("shift-week:update", (week: ShiftWeekRead) => storeWeekUpdate(session, week));
+    return maintainReminders(session);
   },
   storeRecord(session, record) {
     if (record.recordType === "shift_week") storeWeekUpdate(session, record);
