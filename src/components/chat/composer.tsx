@@ -4,35 +4,50 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ComposerFiles } from "@/components/chat/composer-files";
 import { IconButton } from "@/components/ui/icon-button";
 import { Footer } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { MAX_MESSAGE_LENGTH, useComposer } from "@/hooks/chat/use-composer";
+import { useFilePicker } from "@/hooks/files/use-file-picker";
 
 interface ComposerProps {
   conversationId: string;
   onQueued: () => void;
 }
 
+const MAX_FILES_PER_PICK = 5;
 const INPUT_STYLE = {
   maxHeight: 124,
   paddingHorizontal: 16,
-  // iOS ignores paddingVertical on a multiline input.
-  paddingTop: 12,
-  paddingBottom: 12,
+  paddingVertical: 12,
 };
 
 export function Composer({ conversationId, onQueued }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const composer = useComposer(conversationId, onQueued);
+  const filePicker = useFilePicker({
+    sources: ["camera", "library", "documents"],
+    maxCount: MAX_FILES_PER_PICK,
+    onPick: composer.addFiles,
+  });
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Footer>
         <View className="-mb-1.5 flex-1 gap-1.5">
+          {composer.files.length > 0 && (
+            <ComposerFiles files={composer.files} onRemove={composer.removeFile} />
+          )}
           <View className="flex-row items-end gap-2">
+            <IconButton
+              icon="add"
+              label={t("files.attach")}
+              isDisabled={filePicker.isBusy}
+              onPress={filePicker.open}
+            />
             <View className="min-h-11 flex-1 flex-row items-center rounded-control bg-surface-inset">
               <TextInput
                 multiline
@@ -48,7 +63,7 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
               variant="primary"
               label={t("common.send")}
               isDisabled={!composer.canSend}
-              onPress={composer.sendMessage}
+              onPress={composer.sendDraft}
             />
           </View>
           <Text
@@ -64,6 +79,7 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
           </Text>
         </View>
       </Footer>
+      {filePicker.sheet}
     </KeyboardStickyView>
   );
 }

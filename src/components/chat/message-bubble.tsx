@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
+import { DocumentAttachment, ImageAttachment } from "@/components/chat/message-attachment";
 import { Text } from "@/components/ui/text";
+import { useAttachment, useOpenAttachment } from "@/hooks/chat/use-attachment";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 
 interface MessageBubbleProps {
@@ -21,8 +23,14 @@ export function MessageBubble({
   onShowDetails,
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
+  const file = useAttachment(message);
+  const { openAttachment, isOpening } = useOpenAttachment(message.conversationId);
+  const isImage = !!file?.width;
   const sideClass = isOwn ? "rounded-br-md bg-brand" : "rounded-bl-md bg-surface-raised";
-  const joinedClass = isOwn ? "rounded-tr-md" : "rounded-tl-md";
+  const groupedClass = isOwn ? "rounded-tr-md" : "rounded-tl-md";
+  // An image nearly fills its bubble, so the text around it needs padding of its own.
+  const sizeClass = isImage ? "w-64 p-1" : "min-w-11 px-3.5 py-2.5";
+  const textClass = isImage ? "px-2.5 py-1" : "p-0";
 
   return (
     <Pressable
@@ -30,12 +38,20 @@ export function MessageBubble({
       testID="message-bubble"
       accessibilityActions={[{ name: "longpress", label: t("chat.messageDetails") }]}
       onAccessibilityAction={onShowDetails}
-      onPress={onShowDetails}
+      onPress={() => (file ? openAttachment(file) : onShowDetails())}
       onLongPress={onShowDetails}
-      className={`min-h-11 min-w-11 max-w-[82%] justify-center gap-0.5 rounded-card px-3.5 py-2.5 active:opacity-80 ${sideClass} ${isFirstInGroup ? "" : joinedClass}`}
+      className={`min-h-11 max-w-[82%] justify-center gap-0.5 rounded-card active:opacity-80 ${sizeClass} ${sideClass} ${isFirstInGroup ? "" : groupedClass}`}
     >
-      {header}
-      {message.body !== "" && <Text color={isOwn ? "on-brand" : "content"}>{message.body}</Text>}
+      {!!header && <View className={textClass}>{header}</View>}
+      {file && isImage && <ImageAttachment file={file} />}
+      {file && !isImage && (
+        <DocumentAttachment file={file} isOnBrand={isOwn} isOpening={isOpening} />
+      )}
+      {message.body !== "" && (
+        <Text color={isOwn ? "on-brand" : "content"} className={textClass}>
+          {message.body}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -3,16 +3,17 @@ import type { LegendListRef } from "@legendapp/list/react-native";
 import { type ReactElement, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardGestureArea, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardGestureArea } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
 import { HistoryHeader } from "@/components/chat/history-header";
 import { MessageListRow } from "@/components/chat/message-list-row";
 import { MessageSheet } from "@/components/chat/message-sheet";
+import { ScrollToEndButton } from "@/components/chat/scroll-to-end-button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { useOlderMessages } from "@/hooks/chat/use-message-history";
+import { useMessageScrolling } from "@/hooks/chat/use-message-scrolling";
 import { useReadTracking } from "@/hooks/chat/use-read-tracking";
 import { useUnsentMessages } from "@/hooks/chat/use-unsent-messages";
 import { useScrollProps } from "@/hooks/use-scroll-props";
@@ -24,7 +25,6 @@ import { useDirectory } from "@/providers/directory-provider";
 interface MessageListProps {
   conversation: ConversationRead;
   history: MessageRead[];
-  /** The message to open at. Without it the list opens at the first unread message or the end. */
   initialMessageId: string | undefined;
   listRef: RefObject<LegendListRef | null>;
 }
@@ -34,7 +34,6 @@ const POSITION_ANCHORING = {
   data: true,
   shouldRestorePosition: (row: MessageRow) => "message" in row,
 };
-const INITIAL_ROW_OFFSET = 80;
 
 export function MessageList({
   conversation,
@@ -57,12 +56,7 @@ export function MessageList({
     timeZone: facility.timeZone,
     unreadCursor,
   });
-  const [initialIndex] = useState(() =>
-    rows.findIndex((row) =>
-      initialMessageId ? row.id === initialMessageId : row.type === "unread",
-    ),
-  );
-  const [isEndVisible, setIsEndVisible] = useState(true);
+  const scrolling = useMessageScrolling(listRef, rows, initialMessageId);
   const [selectedMessageId, setSelectedMessageId] = useState<string>();
   const selectedMessage = messages.find(({ id }) => id === selectedMessageId);
   const sheet = useSheet();
@@ -89,10 +83,7 @@ export function MessageList({
           )}
           estimatedItemSize={70}
           recycleItems={false}
-          initialScrollAtEnd={initialIndex < 0}
-          initialScrollIndex={
-            initialIndex < 0 ? undefined : { index: initialIndex, viewOffset: INITIAL_ROW_OFFSET }
-          }
+          {...scrolling.initialScrollProps}
           maintainScrollAtEnd
           maintainVisibleContentPosition={POSITION_ANCHORING}
           keyboardOffset={insets.bottom}
@@ -100,8 +91,9 @@ export function MessageList({
           keyboardShouldPersistTaps="handled"
           onStartReached={olderMessages.loadPage}
           onViewableItemsChanged={({ viewableItems }) => {
-            recordVisibleRows(viewableItems.map(({ item }) => item));
-            setIsEndVisible(viewableItems.some(({ index }) => index >= rows.length - 2));
+            const visibleRows = viewableItems.map(({ item }) => item);
+            recordVisibleRows(visibleRows);
+            scrolling.recordVisibleRows(visibleRows);
           }}
           ListHeaderComponent={olderMessages.hasMore ? <HistoryHeader {...olderMessages} /> : null}
           ListEmptyComponent={
@@ -113,23 +105,11 @@ export function MessageList({
           }
         />
       </KeyboardGestureArea>
-      {!isEndVisible && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={{ position: "absolute", bottom: 12, end: 20 }}
-        >
-          <View
-            className="rounded-full border border-outline"
-            style={{ boxShadow: "0 4px 12px rgba(0, 0, 0, 0.14)" }}
-          >
-            <IconButton
-              icon="chevronDown"
-              label={t("chat.scrollToEnd")}
-              badgeCount={conversation.unreadCount}
-              onPress={() => listRef.current?.scrollToEnd()}
-            />
-          </View>
-        </KeyboardStickyView>
+      {!scrolling.isNearEnd && (
+        <ScrollToEndButton
+          unreadCount={conversation.unreadCount}
+          onPress={() => listRef.current?.scrollToEnd()}
+        />
       )}
       {selectedMessage && (
         <MessageSheet {...sheet.props} conversation={conversation} message={selectedMessage} />

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { DELIVERY_STYLES } from "@/constants/chat";
+import { useAttachment } from "@/hooks/chat/use-attachment";
 import { useMessageText } from "@/hooks/chat/use-message-text";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
@@ -22,17 +24,23 @@ export function MessagePreview({
   message,
   lineCount,
 }: MessagePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const file = useAttachment(message);
   const getStaffName = useStaffName();
   const getMessageText = useMessageText();
   const isOwn = message.senderId === useUserSession().staffId;
   const isUserMessage = message.kind === "user";
   const hasSenderName = isUserMessage && !isOwn && conversation.kind !== "direct";
-  const text = getMessageText(message);
+  const fileLabel = file?.width ? t("chat.photo") : file?.name;
+  const text = getMessageText(message) || (fileLabel ?? "");
 
   return (
     <>
       {isOwn && isUserMessage && (
         <Icon {...DELIVERY_STYLES[getDelivery(conversation, message).status]} size={16} />
+      )}
+      {file && (
+        <Icon name={file.width ? "image" : "document"} color="content-secondary" size={16} />
       )}
       <Text
         variant="caption"

@@ -1,16 +1,16 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { ReadReceiptList } from "@/components/chat/read-receipt-list";
-import type { MenuAction } from "@/components/ui/action-menu";
+import { ActionSheet, type MenuAction } from "@/components/ui/action-menu";
 import { Banner } from "@/components/ui/banner";
-import { ListRow } from "@/components/ui/list-row";
-import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import type { SheetVisibility } from "@/components/ui/sheet";
 import { showToast } from "@/components/ui/toast";
+import { useAttachment } from "@/hooks/chat/use-attachment";
 import { useFailedMessage } from "@/hooks/chat/use-failed-message";
+import { useShareFile } from "@/hooks/files/use-file-sharing";
 import { useAction } from "@/hooks/use-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
@@ -34,6 +34,8 @@ export function MessageSheet({
   const getStaffName = useStaffName();
   const sentTime = useFormatters().formatDateTime(message.sentAt, useNow());
   const { reason, retryMessage, discardMessage } = useFailedMessage(message.id);
+  const file = useAttachment(message);
+  const shareFile = useShareFile();
   const copyText = useAction(async () => {
     await setStringAsync(message.body);
     showToast({ message: t("chat.copied") });
@@ -42,6 +44,8 @@ export function MessageSheet({
   const actions: MenuAction[] = [];
   if (message.body !== "")
     actions.push({ title: t("chat.copy"), icon: "copy", onPress: copyText.run });
+  if (file)
+    actions.push({ title: t("chat.shareFile"), icon: "share", onPress: () => shareFile.run(file) });
   if (hasMessageFailed(message)) {
     actions.unshift({
       title: t("chat.sendAgain"),
@@ -58,29 +62,16 @@ export function MessageSheet({
   }
 
   return (
-    <Sheet
+    <ActionSheet
+      actions={actions}
       {...visibility}
       title={t("chat.messageDetails")}
       subtitle={joinDetails(getStaffName(message.senderId), sentTime)}
     >
       {!!reason && <Banner tone="danger" icon="error" message={reason} />}
-      <View>
-        {actions.map((action) => (
-          <ListRow
-            key={action.title}
-            {...action}
-            isPadded={false}
-            trailing={null}
-            onPress={() => {
-              visibility.onClose();
-              action.onPress();
-            }}
-          />
-        ))}
-      </View>
       {message.senderId === staffId && message.sequenceNumber !== null && (
         <ReadReceiptList conversation={conversation} message={message} />
       )}
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -9,7 +9,7 @@ import { enqueueReadMark } from "@/offline/chat/chat-outbox";
 import { useUserSession } from "@/providers/user-session-provider";
 
 interface ReadTracking {
-  /** The position of the new-messages marker, which stays put as the messages are read. */
+  /** The position of the new-messages marker, which does not move as the messages are read. */
   unreadCursor: number | null;
   recordVisibleRows: (rows: MessageRow[]) => void;
 }
@@ -27,14 +27,14 @@ export function useReadTracking(
   const hasUnread = unreadCount > 0;
   const readCursor = getReadSequenceNumber(conversation, session.staffId);
   const contiguousEnd = findContiguousEnd(history);
-  const [seenSequenceNumber, setSeenSequenceNumber] = useState(0);
+  const [visibleSequenceNumber, setVisibleSequenceNumber] = useState(0);
   const [unreadCursor, setUnreadCursor] = useState(hasUnread ? readCursor : null);
 
   // Messages that arrive while the user is away or offline move the marker; live ones do not.
   const hasMissedMessages = hasUnread && (!isScreenVisible || contiguousEnd < lastSequenceNumber);
   if (hasMissedMessages && unreadCursor !== readCursor) setUnreadCursor(readCursor);
 
-  const markSequenceNumber = Math.min(seenSequenceNumber, contiguousEnd);
+  const markSequenceNumber = Math.min(visibleSequenceNumber, contiguousEnd);
   const isMarkDue = isScreenVisible && hasUnread && markSequenceNumber > readCursor;
   useEffect(() => {
     if (!isMarkDue) return;
@@ -53,7 +53,7 @@ export function useReadTracking(
       const sequenceNumbers = rows.map(
         (row) => ("message" in row && row.message.sequenceNumber) || 0,
       );
-      setSeenSequenceNumber((current) => Math.max(current, ...sequenceNumbers));
+      setVisibleSequenceNumber(Math.max(0, ...sequenceNumbers));
     },
   };
 }

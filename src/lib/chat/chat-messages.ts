@@ -41,3 +41,11 @@ export function appendUnsentMessages(
   const sentIds = new Set(history.map(({ id }) => id));
   return [...history, ...unsentMessages.filter(({ id }) => !sentIds.has(id))];
 }
+
+export function listAttachmentIds(messages: MessageRead[]): string[] {
+  return messages.flatMap(({ attachment }) => attachment?.id ?? []);
+}
+
+export function listImageIds(messages: MessageRead[]): string[] {
+  return listAttachmentIds(messages.filter(({ attachment }) => attachment?.width));
+}

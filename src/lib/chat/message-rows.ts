@@ -60,7 +60,7 @@ export function buildMessageRows(
       rows.push({ type: "day", id: localDate, localDate });
       latestDate = localDate;
     }
-    if (message === firstUnreadMessage) rows.push({ type: "unread", id: "unread" });
+    if (message === firstUnreadMessage) rows.push({ type: "unread", id: `unread-${id}` });
     if (message.kind !== "user") {
       rows.push({ type: "event", id, message });
       continue;

@@ -4,8 +4,10 @@ import type {
   MessageRead,
   ReadMarkChange,
 } from "@/api/generated/api.schemas";
+import { listAttachmentIds } from "@/lib/chat/chat-messages";
 import { applyMessage, applyReadMark, mergeConversation } from "@/lib/chat/conversation-updates";
 import { getRetentionCursor, mergeMessages } from "@/lib/chat/message-history";
+import { deleteCachedFiles } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
 
 export const CONVERSATIONS_KEY = ["chat", "conversations"] as const;
@@ -55,6 +57,12 @@ export function storeConversation(session: UserSession, fetched: ConversationRea
   replaceConversation(session, mergeWithCache(session, fetched));
 }
 
+/** A downloaded file leaves the phone together with its message. */
+export function deleteAttachments(session: UserSession, messages: MessageRead[]): void {
+  const fileIds = listAttachmentIds(messages);
+  if (fileIds.length > 0) void deleteCachedFiles(session, fileIds);
+}
+
 /** An open conversation keeps all that it has loaded; any other is trimmed to the retained range. */
 export function storeMessages(
   session: UserSession,
@@ -66,11 +74,14 @@ export function storeMessages(
   const cursor = isConversationOpen(session, conversationId)
     ? 0
     : getRetentionCursor(conversation, session.staffId);
+  const history = mergeMessages(getCachedMessages(session, conversationId), messages);
   session.queryClient.setQueryData(
     [...MESSAGES_KEY, conversationId],
-    mergeMessages(getCachedMessages(session, conversationId), messages).filter(
-      ({ sequenceNumber }) => sequenceNumber > cursor,
-    ),
+    history.filter(({ sequenceNumber }) => sequenceNumber > cursor),
+  );
+  deleteAttachments(
+    session,
+    history.filter(({ sequenceNumber }) => sequenceNumber <= cursor),
   );
 }
 

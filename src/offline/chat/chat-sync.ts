@@ -1,9 +1,12 @@
 /** Keeps the stored messages consistent with the conversation list and the directory. */
 import { matchQuery, type QueryCacheNotifyEvent } from "@tanstack/react-query";
 
+import { listImageIds } from "@/lib/chat/chat-messages";
 import {
   CONVERSATIONS_KEY,
+  deleteAttachments,
   getCachedConversations,
+  getCachedMessages,
   MESSAGES_KEY,
   storeMessages,
 } from "@/offline/chat/chat-cache";
@@ -11,15 +14,19 @@ import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
 import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
 import { fetchMissingMessages } from "@/offline/chat/fetch-messages";
 import { directoryQuery } from "@/offline/directory/directory-query";
+import { prefetchThumbnails } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
 
 const RETRY_DELAY_MS = 5000;
+// The latest messages of each conversation whose images are downloaded ahead of time.
+const THUMBNAIL_MESSAGE_COUNT = 20;
 
 function removeOtherConversations(session: UserSession, conversationIds: string[]): void {
   const queryCache = session.queryClient.getQueryCache();
   for (const query of queryCache.findAll({ queryKey: MESSAGES_KEY })) {
     const conversationId = String(query.queryKey.at(-1));
     if (conversationIds.includes(conversationId)) continue;
+    deleteAttachments(session, getCachedMessages(session, conversationId));
     queryCache.remove(query);
   }
   for (const conversationId of Object.keys(getDrafts(session))) {
@@ -31,6 +38,10 @@ async function synchronizeMessages(session: UserSession): Promise<void> {
   const conversationIds = getCachedConversations(session).map(({ id }) => id);
   removeOtherConversations(session, conversationIds);
   await fetchMissingMessages(session, conversationIds);
+  const recentMessages = conversationIds.flatMap((id) =>
+    getCachedMessages(session, id).slice(-THUMBNAIL_MESSAGE_COUNT),
+  );
+  await prefetchThumbnails(session, listImageIds(recentMessages));
 }
 
 function handleHistoryEvent(session: UserSession, { type, query }: QueryCacheNotifyEvent): void {
@@ -63,6 +74,9 @@ export function subscribeToCacheChanges(session: UserSession): () => void {
     const previousCount = anonymizedCount;
     anonymizedCount = countAnonymizedStaff(session);
     if (previousCount === undefined || previousCount === anonymizedCount) return;
+    for (const { id } of getCachedConversations(session)) {
+      deleteAttachments(session, getCachedMessages(session, id));
+    }
     queryClient.setQueriesData({ queryKey: MESSAGES_KEY }, []);
     session.scheduleInvalidation(CONVERSATIONS_KEY);
   }

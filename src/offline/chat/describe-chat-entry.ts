@@ -2,6 +2,7 @@ import { getConversationTitle } from "@/lib/chat/conversation-rules";
 import { i18n } from "@/locales/i18n";
 import { getCachedConversation } from "@/offline/chat/chat-cache";
 import { getCachedDirectory } from "@/offline/directory/directory-query";
+import { findLocalFile } from "@/offline/files/file-access";
 import type { EntryDescription } from "@/offline/offline-module";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import type { UserSession } from "@/offline/user-session";
@@ -22,11 +23,13 @@ export function describeChatEntry(
   if (item.kind !== "message.send") return undefined;
   const conversation = getCachedConversation(session, item.recordId);
   const directory = getCachedDirectory(session);
+  const { body, fileId } = item.payload;
+  const fileName = fileId && findLocalFile(session, fileId)?.name;
   return {
     icon: "chat",
     action: i18n.t("chat.message"),
     subject: conversation && directory && getConversationTitle(conversation, directory),
-    text: item.payload.body,
+    text: [fileName, body].filter(Boolean).join("\n"),
     reason: getFailureReason(entry),
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ChatCard } from "@/components/chat/chat-card";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
@@ -77,9 +78,11 @@ export function ChatListScreen(): ReactElement {
         gap={8}
         emptyState={emptyState}
         footer={
-          <Text variant="caption" color="content-secondary" className="px-4 pt-2 text-center">
-            {t(searchText ? "chat.searchScope" : "chat.privacyReminder")}
-          </Text>
+          <View className="px-4 pt-2">
+            <Text variant="caption" color="content-secondary" className="text-center">
+              {t(searchText ? "chat.searchScope" : "chat.privacyReminder")}
+            </Text>
+          </View>
         }
       />
     </TabScreen>

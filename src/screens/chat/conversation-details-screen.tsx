@@ -6,17 +6,16 @@ import { View } from "react-native";
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { AddMembersButton } from "@/components/chat/add-members-button";
 import { ConversationAvatar } from "@/components/chat/conversation-avatar";
+import { ConversationGate } from "@/components/chat/conversation-gate";
 import { GroupActionsCard } from "@/components/chat/group-actions-card";
 import { MemberCard } from "@/components/chat/member-card";
 import { Card, Divider } from "@/components/ui/card";
 import { List } from "@/components/ui/list";
-import { QueryScreen } from "@/components/ui/query-screen";
 import { Footer, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useConversationSubtitle } from "@/hooks/chat/use-conversation-subtitle";
-import { useConversation } from "@/hooks/chat/use-conversations";
 import { useRefresh } from "@/hooks/use-refresh";
 import { getConversationTitle } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -72,11 +71,9 @@ function ConversationDetails({ conversation }: { conversation: ConversationRead 
 export function ConversationDetailsScreen({
   route,
 }: StaticScreenProps<{ conversationId: string }>): ReactElement {
-  const { t } = useTranslation();
-  const query = useConversation(route.params.conversationId);
   return (
-    <QueryScreen title={t("chat.details")} query={query}>
+    <ConversationGate conversationId={route.params.conversationId}>
       {(conversation) => <ConversationDetails conversation={conversation} />}
-    </QueryScreen>
+    </ConversationGate>
   );
 }

@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Composer } from "@/components/chat/composer";
+import { ConversationGate } from "@/components/chat/conversation-gate";
 import { ConversationHeader } from "@/components/chat/conversation-header";
 import { MessageList } from "@/components/chat/message-list";
 import { MessagesSkeleton } from "@/components/chat/messages-skeleton";
-import { QueryScreen } from "@/components/ui/query-screen";
 import { QueryPlaceholder } from "@/components/ui/query-state";
 import { Footer, ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Text } from "@/components/ui/text";
-import { useConversation } from "@/hooks/chat/use-conversations";
 import { useMessageHistory } from "@/hooks/chat/use-message-history";
 import { getPeerId } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -63,11 +62,9 @@ function Conversation({ conversation, initialMessageId }: ConversationProps): Re
 export function ConversationScreen({
   route,
 }: StaticScreenProps<{ conversationId: string; messageId?: string }>): ReactElement {
-  const { t } = useTranslation();
   const { conversationId, messageId } = route.params;
-  const query = useConversation(conversationId);
   return (
-    <QueryScreen title={t("common.tabs.Chat")} query={query}>
+    <ConversationGate conversationId={conversationId}>
       {(conversation) => (
         <Conversation
           key={conversationId}
@@ -75,6 +72,6 @@ export function ConversationScreen({
           initialMessageId={messageId}
         />
       )}
-    </QueryScreen>
+    </ConversationGate>
   );
 }

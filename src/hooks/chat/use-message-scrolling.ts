@@ -1,0 +1,59 @@
+import type { LegendListProps, LegendListRef } from "@legendapp/list/react-native";
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { useIsScreenVisible } from "@/hooks/chat/use-is-screen-visible";
+import type { MessageRow } from "@/lib/chat/message-rows";
+
+interface MessageScrolling {
+  initialScrollProps: Pick<LegendListProps, "initialScrollAtEnd" | "initialScrollIndex">;
+  isNearEnd: boolean;
+  recordVisibleRows: (visibleRows: MessageRow[]) => void;
+}
+
+// Leaves the preceding message visible above the target row.
+const VIEW_OFFSET = 80;
+const END_ROW_COUNT = 2;
+
+/** Opens at `initialMessageId`, or else at the new-messages marker, or else at the end. */
+export function useMessageScrolling(
+  listRef: RefObject<LegendListRef | null>,
+  rows: MessageRow[],
+  initialMessageId: string | undefined,
+): MessageScrolling {
+  const isScreenVisible = useIsScreenVisible();
+  const markerIndex = rows.findIndex(({ type }) => type === "unread");
+  const markerId = rows[markerIndex]?.id;
+  const shownMarkerIdRef = useRef(markerId);
+  const [initialIndex] = useState(() =>
+    rows.findIndex(({ id }) => id === (initialMessageId ?? markerId)),
+  );
+  const [isNearEnd, setIsNearEnd] = useState(true);
+
+  // After a catch-up, following the end would skip the missed messages and mark them read.
+  const showMovedMarker = useEffectEvent(() => {
+    if (isNearEnd)
+      void listRef.current?.scrollToIndex({
+        index: markerIndex,
+        viewOffset: VIEW_OFFSET,
+        animated: false,
+      });
+  });
+  useEffect(() => {
+    if (!isScreenVisible || !markerId || markerId === shownMarkerIdRef.current) return;
+    shownMarkerIdRef.current = markerId;
+    showMovedMarker();
+  }, [isScreenVisible, markerId]);
+
+  return {
+    initialScrollProps:
+      initialIndex < 0
+        ? { initialScrollAtEnd: true }
+        : { initialScrollIndex: { index: initialIndex, viewOffset: VIEW_OFFSET } },
+    isNearEnd,
+    recordVisibleRows: (visibleRows) => {
+      const endRowIds = rows.slice(-END_ROW_COUNT).map(({ id }) => id);
+      if (visibleRows.length > 0)
+        setIsNearEnd(visibleRows.some(({ id }) => endRowIds.includes(id)));
+    },
+  };
+}
