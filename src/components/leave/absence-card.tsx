@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import type { AbsenceRead } from "@/api/generated/api.schemas";
 import { ActionSheet } from "@/components/ui/action-menu";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ABSENCE_STYLE } from "@/constants/leave";
 import { useAbsenceActions } from "@/hooks/leave/use-absence-actions";
@@ -27,7 +28,14 @@ export function AbsenceCard({
   return (
     <>
       <Card testID="absence-card" isPadded={false} onPress={canEdit ? sheet.open : undefined}>
-        {children ?? <ListRow {...ABSENCE_STYLE} title={date} description={absence.reason} />}
+        {children ?? (
+          <ListRow
+            {...ABSENCE_STYLE}
+            title={date}
+            description={absence.reason}
+            trailing={canEdit && <Icon name="more" color="content-secondary" />}
+          />
+        )}
       </Card>
       <ActionSheet
         {...sheet.props}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LeaveRequestDetail } from "@/api/generated/api.schemas";
 import { AbsenceCard } from "@/components/leave/absence-card";
-import { AffectedShiftsSection } from "@/components/leave/affected-shifts-section";
+import { AffectedShiftList } from "@/components/leave/affected-shift-list";
 import { StaffLeaveRow } from "@/components/leave/staff-leave-row";
 import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -17,7 +17,8 @@ export function LeaveImpact({ detail }: { detail: LeaveRequestDetail }): ReactEl
 
   return (
     <>
-      <AffectedShiftsSection shifts={affectedShifts} />
+      <SectionHeader title={t("leave.impact.shifts")} />
+      <AffectedShiftList shifts={affectedShifts} />
       {colleagueRequests.length > 0 && (
         <>
           <SectionHeader title={t("leave.impact.colleagues")} />

@@ -23,13 +23,13 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }): ReactE
         {...LEAVE_TYPE_STYLES[request.type]}
         title={formatPeriod(request)}
         description={formatTypeAndDays(request)}
-        trailing={<LeaveStatusChip status={request.status} />}
+        trailing={
+          <View className="items-end gap-1">
+            <LeaveStatusChip status={request.status} />
+            {request.hasUnsentEdit && <PendingChip />}
+          </View>
+        }
       />
-      {request.hasUnsentEdit && (
-        <View className="flex-row px-4 pb-3">
-          <PendingChip />
-        </View>
-      )}
     </Card>
   );
 }

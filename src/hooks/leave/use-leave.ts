@@ -47,7 +47,8 @@ export function useLeaveHistory(staffId: string): PagedResult<LeaveRequest> {
   );
 
   if (!isOwn || !ownLeave) return { ...pages, refetch };
-  const olderRequests = pages.data?.filter(({ endDate }) => endDate < ownLeave.calendar.minDate);
+  const offlineIds = new Set(ownLeave.requests.map(({ id }) => id));
+  const olderRequests = pages.data?.filter(({ id }) => !offlineIds.has(id));
   return { ...pages, refetch, data: [...ownLeave.requests, ...(olderRequests ?? [])] };
 }
 
@@ -65,13 +66,10 @@ export function useLeaveDetail(requestId: string): QueryResult<LeaveDetail> {
   if (!ownLeave || !ownRequest) return { data, error, refetch };
   const context = data ?? {
     canDecide: false,
+    balances: ownLeave.balances,
     absences: [],
     affectedShifts: [],
     colleagueRequests: [],
   };
-  return {
-    data: { ...context, request: ownRequest, balances: ownLeave.balances },
-    error: null,
-    refetch,
-  };
+  return { data: { ...context, request: ownRequest }, error: null, refetch };
 }

@@ -55,9 +55,8 @@ export const leave = {
     shifts: "Shifts on these days",
     shiftsHint:
       "Approval does not remove these shifts. The shift week flags them to be reassigned.",
-    noShifts: "No shifts fall on these days.",
+    noShifts: "No shift needs to be reassigned.",
     otherDepartment: "Another department",
-    leader: "Shift leader",
     colleagues: "Also away in the department",
     absences: "Absences on these days",
   },

@@ -55,10 +55,10 @@ export const leave: typeof en.leave = {
   },
   impact: {
     shifts: "Bu günlerdeki vardiyalar",
-    shiftsHint: "Onay bu vardiyaları silmez. Yeniden atanmaları için çizelgede işaretlenirler.",
-    noShifts: "Bu günlere denk gelen vardiya yok.",
+    shiftsHint:
+      "Onay bu vardiyaları silmez. Yeniden atanmaları için haftalık planda işaretlenirler.",
+    noShifts: "Yeniden atanacak vardiya yok.",
     otherDepartment: "Başka bir birim",
-    leader: "Vardiya sorumlusu",
     colleagues: "Birimde aynı günlerdeki izinler",
     absences: "Bu günlerdeki devamsızlıklar",
   },

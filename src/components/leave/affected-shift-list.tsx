@@ -5,14 +5,13 @@ import type { LeaveAffectedShift } from "@/api/generated/api.schemas";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
-export function AffectedShiftsSection({ shifts }: { shifts: LeaveAffectedShift[] }): ReactElement {
+export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }): ReactElement {
   const { t } = useTranslation();
   const { getDepartment } = useDirectory();
   const { formatDateTime, formatTime } = useFormatters();
@@ -22,7 +21,6 @@ export function AffectedShiftsSection({ shifts }: { shifts: LeaveAffectedShift[]
     return <Banner tone="success" icon="checkCircle" message={t("leave.impact.noShifts")} />;
   return (
     <>
-      <SectionHeader title={t("leave.impact.shifts")} detail={String(shifts.length)} />
       <Card isPadded={false}>
         {shifts.map(({ startAt, endAt, departmentId, role }) => (
           <ListRow
@@ -32,7 +30,7 @@ export function AffectedShiftsSection({ shifts }: { shifts: LeaveAffectedShift[]
             title={`${formatDateTime(startAt, now)} – ${formatTime(endAt)}`}
             description={joinDetails(
               getDepartment(departmentId)?.name ?? t("leave.impact.otherDepartment"),
-              role === "leader" && t("leave.impact.leader"),
+              role && t(`shifts.roles.${role}`),
             )}
           />
         ))}
