@@ -25,6 +25,7 @@ function AndroidPicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps
       firstDayOfWeek: 1,
       onValueChange: (_event, date) => onConfirm(formatValue(mode, date)),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
   useEffect(() => {

@@ -1,0 +1,38 @@
+import type { AxiosProgressEvent } from "axios";
+
+import type { RequestOptions } from "@/api/client";
+import { runTransfer } from "@/api/transfer";
+
+jest.useFakeTimers();
+
+/** Starts a request that gets no response, and rejects when it is aborted. */
+function startTransfer() {
+  let options!: RequestOptions;
+  const error = runTransfer((requestOptions) => {
+    options = requestOptions;
+    return new Promise((_resolve, reject) => options.signal?.addEventListener?.("abort", reject));
+  }).catch((cause: unknown) => cause);
+  return { options, error };
+}
+
+test.each(["onUploadProgress", "onDownloadProgress"] as const)(
+  "a transfer outlasts 15 s while %s is called",
+  (callbackName) => {
+    const { options } = startTransfer();
+
+    for (const progress of [0.2, 0.4, 0.6, 0.8]) {
+      jest.advanceTimersByTime(14_000);
+      options[callbackName]?.({ progress } as AxiosProgressEvent);
+    }
+
+    expect(options).toMatchObject({ timeout: 0, signal: { aborted: false } });
+  },
+);
+
+test("a transfer times out after 15 s without progress", async () => {
+  const { error } = startTransfer();
+
+  jest.advanceTimersByTime(15_000);
+
+  expect(await error).toMatchObject({ code: "timeout" });
+});
