@@ -1,4 +1,5 @@
 import { ApiServer } from "./support/api-server";
+import { DEV_SERVER_ARGUMENTS } from "./support/environment";
 import { expect, test as baseTest } from "./support/fixtures";
 import type { Phone } from "./support/phone";
 import { addComment, createTask, dragProgressToMiddle, listEventKinds } from "./support/tasks";
@@ -16,7 +17,7 @@ const test = baseTest.extend<{ taskId: string; offlinePhone: Phone; apiServer: A
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   apiServer: async ({}, provide) => {
-    const server = await ApiServer.create();
+    const server = await ApiServer.create(DEV_SERVER_ARGUMENTS);
     await server.start();
     await provide(server);
     await server.kill();

@@ -2,34 +2,41 @@ import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 
-import { expect } from "@playwright/test";
-
-import { DEV_SERVER_ARGUMENTS } from "./environment";
-
-/** A second API process on the shared database, which one test may stop and start. */
+/** A development server on a free port, which its test starts and stops. */
 export class ApiServer {
   readonly url: string;
   private process: ChildProcess | undefined;
 
-  private constructor(private readonly port: number) {
+  private constructor(
+    private readonly port: number,
+    private readonly pythonArguments: string[],
+  ) {
     this.url = `http://127.0.0.1:${port}`;
   }
 
-  static async create() {
+  static async create(pythonArguments: string[]) {
     const listener = createServer().listen(0, "127.0.0.1");
     await once(listener, "listening");
     const { port } = listener.address() as AddressInfo;
     await once(listener.close(), "close");
-    return new ApiServer(port);
+    return new ApiServer(port, pythonArguments);
   }
 
-  async start() {
-    this.process = spawn(
+  start() {
+    const child = spawn(
       ".venv/bin/python",
-      [...DEV_SERVER_ARGUMENTS, "--port", String(this.port)],
-      { cwd: "server", stdio: "ignore" },
+      [...this.pythonArguments, "--port", String(this.port)],
+      { cwd: "server", stdio: ["ignore", "ignore", "pipe"] },
     );
-    await expect(() => fetch(this.url)).toPass({ timeout: 120_000 });
+    this.process = child;
+    return new Promise<void>((resolve, reject) => {
+      let output = "";
+      child.stderr.on("data", (chunk) => {
+        output += chunk;
+        if (output.includes(`running on ${this.url}`)) resolve();
+      });
+      child.on("exit", (code) => reject(new Error(`server exited with code ${code}: ${output}`)));
+    });
   }
 
   async kill() {
