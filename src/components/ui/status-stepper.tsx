@@ -40,6 +40,8 @@ export function StatusStepper({
           />
           <Text
             variant="small"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             weight={index === currentIndex ? "bold" : "regular"}
             color={index === currentIndex ? currentColor : "content-secondary"}
           >
