@@ -1,15 +1,19 @@
 import { randomUUID } from "node:crypto";
 
 import type { ShiftAssignmentWrite, ShiftWeekRead } from "@/api/generated/api.schemas";
-import { addLocalDays } from "@/lib/dates/local-date";
+import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
+import { getLocalDate } from "@/lib/dates/time-zone";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { buildPeriod } from "@/lib/shifts/periods";
 
 import type { ApiUser } from "./api";
 import type { Hospital } from "./hospital";
+import type { Phone } from "./phone";
 
 /** A Monday that stays in the future, so that tests can assert literal dates. */
 export const WEEK_START = "2040-03-05";
+
+const TIME_ZONE = "Europe/Istanbul";
 
 export interface ShiftOptions {
   /** 0 is Monday. */
@@ -39,7 +43,7 @@ function buildShift(weekStart: string, options: ShiftOptions) {
   const { leader, participants = [] } = options;
   const id = randomUUID();
   const times = { startTime: start, endTime: end };
-  const period = buildPeriod(addLocalDays(weekStart, day), times, "Europe/Istanbul");
+  const period = buildPeriod(addLocalDays(weekStart, day), times, TIME_ZONE);
   const assignments = [...(leader ? [leader] : []), ...participants].map(
     (user): ShiftAssignmentWrite => ({
       shiftId: id,
@@ -85,4 +89,37 @@ export function submitWeek(hospital: Hospital, week: ShiftWeekRead) {
 export async function publishWeek(hospital: Hospital, week: ShiftWeekRead) {
   const { id, version } = await submitWeek(hospital, week);
   return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, { version });
+}
+
+export function toggleCheckbox({ page }: Phone, name: string) {
+  return page.getByRole("checkbox", { name }).click();
+}
+
+/** `shiftLabel` is a part of the cell's label, such as "Mon 5 Mar · 08:00". */
+export async function openAssignSheet(phone: Phone, shiftLabel: string) {
+  await phone.pressRow(shiftLabel);
+  await phone.pressButton("Assign staff");
+}
+
+export async function assignStaff(phone: Phone, ...names: string[]) {
+  for (const name of names) await toggleCheckbox(phone, name);
+  await phone.pressButton("Assign to selected shifts");
+}
+
+/** Gives `user` approved leave from `startDate` to `endDate`, both included. */
+export async function grantLeave(
+  hospital: Hospital,
+  user: ApiUser,
+  startDate: string,
+  endDate = startDate,
+) {
+  const recordId = randomUUID();
+  const payload = { type: "unpaid", startDate, endDate } as const;
+  await user.sendItem({ kind: "leave.request", recordId, payload });
+  await hospital.admin.callApi("POST", `/leave/requests/${recordId}/approve`, {});
+}
+
+/** For tests with leave, which cannot be requested as far ahead as WEEK_START. */
+export function getUpcomingWeekStart(weekOffset: number) {
+  return addLocalDays(getWeekStart(getLocalDate(Date.now(), TIME_ZONE)), 7 * weekOffset);
 }

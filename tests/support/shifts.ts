@@ -1,0 +1,60 @@
+import type {
+  ShiftPeriod,
+  ShiftRead,
+  ShiftWeekRead,
+  UnavailableRange,
+} from "@/api/generated/api.schemas";
+import { addLocalDays } from "@/lib/dates/local-date";
+import { buildPeriod } from "@/lib/shifts/periods";
+
+const WEEK_START = "2027-01-11";
+
+export const SCHEDULE_SETTINGS = { timeZone: "Europe/Istanbul", weeklyHours: 45 };
+
+/** `day` 0 is Monday 11 January 2027, and `hours` is a range such as "08-16". */
+export function buildTestPeriod(day: number, hours: string): ShiftPeriod {
+  const times = { startTime: `${hours.slice(0, 2)}:00`, endTime: `${hours.slice(3)}:00` };
+  return buildPeriod(addLocalDays(WEEK_START, day), times, SCHEDULE_SETTINGS.timeZone);
+}
+
+/** The first of `staffIds` is the leader. */
+export function buildShift(day: number, hours: string, ...staffIds: string[]): ShiftRead {
+  return {
+    id: `${day}/${hours}`,
+    ...buildTestPeriod(day, hours),
+    location: "Ward A",
+    headcount: 2,
+    assignments: staffIds.map((staffId, index) => ({
+      staffId,
+      role: index === 0 ? "leader" : "participant",
+    })),
+  };
+}
+
+export function buildWeek(
+  shifts: ShiftRead[],
+  nurseRanges: UnavailableRange[] = [],
+): ShiftWeekRead {
+  return {
+    recordType: "shift_week",
+    id: "week",
+    departmentId: "department",
+    weekStart: WEEK_START,
+    status: "draft",
+    version: 1,
+    submittedBy: null,
+    submittedAt: null,
+    approverId: null,
+    note: null,
+    publishedAt: null,
+    shifts,
+    changes: [],
+    recentTimes: [],
+    minRestHours: 11,
+    availability: [
+      { staffId: "nurse", weeklyHours: 40, unavailableRanges: nurseRanges },
+      { staffId: "colleague", weeklyHours: 45, unavailableRanges: [] },
+      { staffId: "manager", weeklyHours: 45, unavailableRanges: [] },
+    ],
+  };
+}
