@@ -14,9 +14,9 @@ export const STAFF_STATUS_TONES = {
   deactivated: "danger",
 } satisfies Record<string, Tone>;
 
-export const IMPORT_OUTCOME_TONES = {
-  created: "success",
-  updated: "info",
-  refused: "danger",
-  unchanged: "neutral",
-} satisfies Record<string, Tone>;
+export const IMPORT_OUTCOME_STYLES = {
+  created: { icon: "assignPerson", tone: "success" },
+  updated: { icon: "edit", tone: "info" },
+  refused: { icon: "cancel", tone: "danger" },
+  unchanged: { icon: "check", tone: "neutral" },
+} satisfies Record<string, { icon: IconName; tone: Tone }>;

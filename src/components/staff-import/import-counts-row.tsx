@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { IMPORT_OUTCOME_TONES } from "@/constants/staff";
+import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 import { useFormatters } from "@/hooks/use-formatters";
 import { type ImportCounts, LISTED_OUTCOMES } from "@/lib/staff-import/import-rows";
 
@@ -26,7 +26,7 @@ export function ImportCountsRow({ counts }: { counts: ImportCounts }): ReactElem
           >
             <Text
               variant="heading"
-              color={count === 0 ? "content-secondary" : IMPORT_OUTCOME_TONES[outcome]}
+              color={count === 0 ? "content-secondary" : IMPORT_OUTCOME_STYLES[outcome].tone}
             >
               {formatNumber(count)}
             </Text>

@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Language, type StaffImportPreview } from "@/api/generated/api.schemas";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
+import { ListRow } from "@/components/ui/list-row";
 import { Footer } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Sheet } from "@/components/ui/sheet";
-import { IMPORT_OUTCOME_TONES } from "@/constants/staff";
+import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 import type { ImportApproval } from "@/hooks/staff-import/use-import-preview";
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
@@ -46,13 +47,16 @@ export function ImportFooter({
         onPress={sheet.open}
       />
       <Sheet {...sheet.props} title={t("staffImport.confirmTitle")}>
-        {LISTED_OUTCOMES.filter((outcome) => preview[outcome].length > 0).map((outcome) => (
-          <Banner
-            key={outcome}
-            tone={IMPORT_OUTCOME_TONES[outcome]}
-            message={t(`staffImport.effects.${outcome}`, { count: preview[outcome].length })}
-          />
-        ))}
+        <View>
+          {LISTED_OUTCOMES.filter((outcome) => preview[outcome].length > 0).map((outcome) => (
+            <ListRow
+              isPadded={false}
+              key={outcome}
+              {...IMPORT_OUTCOME_STYLES[outcome]}
+              title={t(`staffImport.effects.${outcome}`, { count: preview[outcome].length })}
+            />
+          ))}
+        </View>
         {preview.created.length > 0 && (
           <Field label={t("staffImport.inviteLanguage")}>
             <SegmentedControl

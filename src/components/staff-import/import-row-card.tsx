@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import { IMPORT_OUTCOME_TONES } from "@/constants/staff";
+import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 import {
   describeImportRow,
   type ImportRow,
@@ -33,7 +33,7 @@ export function ImportRowCard({ row, outcome }: ImportRowCardProps): ReactElemen
         </View>
         <Chip
           label={t("staffImport.row", { rowNumber: row.rowNumber })}
-          tone={IMPORT_OUTCOME_TONES[outcome]}
+          tone={IMPORT_OUTCOME_STYLES[outcome].tone}
         />
       </View>
       <View className="gap-0.5">

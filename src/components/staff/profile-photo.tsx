@@ -7,6 +7,7 @@ import type { StaffRead } from "@/api/generated/api.schemas";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
+import { useImageViewer } from "@/hooks/files/use-image-viewer";
 import { useUploadFile } from "@/hooks/files/use-local-file";
 import { useAction } from "@/hooks/use-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
@@ -83,6 +84,21 @@ interface ProfilePhotoProps {
 }
 
 export function ProfilePhoto({ staff, isEditable }: ProfilePhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const openImageViewer = useImageViewer();
+  const { photoFileId } = staff;
+  const avatar = <Avatar staffId={staff.id} size={AVATAR_SIZE} />;
+
   if (isEditable) return <EditablePhoto staff={staff} />;
-  return <Avatar staffId={staff.id} size={AVATAR_SIZE} />;
+  if (photoFileId === null) return avatar;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("staff.photo.title")}
+      onPress={() => openImageViewer({ fileIds: [photoFileId], title: staff.fullName })}
+      className="active:opacity-70"
+    >
+      {avatar}
+    </Pressable>
+  );
 }

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,15 +7,22 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ROLE_STYLES } from "@/constants/staff";
 import { listManagedDepartments } from "@/lib/staff/staff-rules";
+import { getProfileQuery } from "@/offline/staff/staff-queries";
 import { useDirectory } from "@/providers/directory-provider";
+
+interface ProfileWorkCardProps {
+  staff: StaffRead;
+  canViewHours: boolean;
+}
 
 function joinNames(records: { name: string }[]): string {
   return records.map(({ name }) => name).join(", ");
 }
 
-export function ProfileWorkCard({ staff }: { staff: StaffRead }): ReactElement {
+export function ProfileWorkCard({ staff, canViewHours }: ProfileWorkCardProps): ReactElement {
   const { t } = useTranslation();
   const directory = useDirectory();
+  const { data: profile } = useQuery({ ...getProfileQuery(staff.id), enabled: canViewHours });
   const teams = directory.teams.filter(({ memberIds }) => memberIds.includes(staff.id));
   const managedDepartments = listManagedDepartments(staff.id, directory);
 
@@ -39,6 +47,16 @@ export function ProfileWorkCard({ staff }: { staff: StaffRead }): ReactElement {
           {...ROLE_STYLES.manager}
           title={joinNames(managedDepartments)}
           description={t("staff.managedDepartments")}
+        />
+      )}
+      {canViewHours && profile?.entitlement && (
+        <ListRow
+          icon="clock"
+          tone="lime"
+          title={t("staff.hours", {
+            count: profile.entitlement.weeklyHours ?? directory.facility.weeklyHours,
+          })}
+          description={t("staff.weeklyHours")}
         />
       )}
     </Card>

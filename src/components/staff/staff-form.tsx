@@ -12,11 +12,13 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { useUpdateStaff } from "@/hooks/staff/use-staff-mutations";
 import { getStaffChanges, getStaffFormValues, staffFormSchema } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
+import { useConfirmation } from "@/providers/sheet-provider";
 
 export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currentStaff, facility } = useDirectory();
+  const requestConfirmation = useConfirmation();
   const updateStaff = useUpdateStaff(profile.staff.id);
   // Changes are relative to the opened profile, so saving keeps another person's concurrent edit.
   const [initialProfile] = useState(profile);
@@ -26,8 +28,19 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
   });
   const isSelf = profile.staff.id === currentStaff.id;
 
+  // A mistyped address locks its owner out, and nobody can correct that of the only admin.
+  function confirmEmailChange(email: string): Promise<boolean> {
+    return requestConfirmation({
+      title: t("staff.form.emailChangeTitle"),
+      message: t("staff.form.emailChangeMessage", { email }),
+      confirmLabel: t("staff.form.emailChangeConfirm"),
+    });
+  }
+
   async function submitForm(values: StaffUpdate): Promise<void> {
-    await updateStaff(getStaffChanges(initialProfile, values));
+    const changes = getStaffChanges(initialProfile, values);
+    if (changes.email && !(await confirmEmailChange(changes.email))) return;
+    await updateStaff(changes);
     navigation.goBack();
   }
 

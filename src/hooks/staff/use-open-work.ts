@@ -46,6 +46,7 @@ export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
         tone: "warning",
         title: ticket.asset,
         description: describeRecord("ticket", ticket.departmentId),
+        onPress: () => navigation.navigate("TicketDetail", { ticketId: ticket.id }),
       })),
       ...shifts.map<OpenWorkRow>((shift) => ({
         id: shift.shiftId,
@@ -53,6 +54,7 @@ export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
         tone: "violet",
         title: `${formatDateTime(shift.startAt, now)} – ${formatTime(shift.endAt)}`,
         description: describeRecord("shift", shift.departmentId),
+        onPress: () => navigation.navigate("ShiftWeek", { weekId: shift.weekId }),
       })),
     ];
   }

@@ -63,7 +63,7 @@ function describeCause({ code, column, params }: StaffImportCause, t: TFunction)
 
 function describeChanges(row: StaffImportUpdatedRow, t: TFunction): string[] {
   return row.changedColumns.map((column) => {
-    const previousValue = formatValue(row.previousValues, column, t) || "—";
+    const previousValue = formatValue(row.previousValues, column, t) || t("staffImport.emptyValue");
     return prefixColumn(column, `${previousValue} → ${formatValue(row.values, column, t)}`, t);
   });
 }

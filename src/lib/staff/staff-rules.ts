@@ -1,12 +1,13 @@
 import type { DepartmentRead, StaffRead } from "@/api/generated/api.schemas";
 import type { Directory } from "@/lib/directory";
+import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
 
 export const STAFF_STATUSES = ["active", "invited", "deactivated"] as const;
 export type StaffStatus = (typeof STAFF_STATUSES)[number];
 
 export interface ProfilePermissions {
   isSelf: boolean;
-  /** Contact details, working terms, leave, absences and evaluations. */
+  /** Contact details, weekly hours, leave, absences and evaluations. */
   canViewPrivateData: boolean;
   canChangePhoto: boolean;
   canAdminister: boolean;
@@ -23,8 +24,7 @@ export function getProfilePermissions(staff: StaffRead, directory: Directory): P
   const canAdminister = directory.isAdmin && !staff.isAnonymized;
   return {
     isSelf,
-    canViewPrivateData:
-      isSelf || (directory.isManagerOf(staff.departmentId) && !staff.isAnonymized),
+    canViewPrivateData: canReadPersonnelRecords(directory, staff.id) && !staff.isAnonymized,
     canChangePhoto: isSelf || canAdminister,
     canAdminister,
   };

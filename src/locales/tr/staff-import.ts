@@ -10,7 +10,7 @@ export const staffImport: typeof en.staffImport = {
   rulesTitle: "Nasıl çalışır?",
   rules: {
     columns:
-      "Ad soyad ve e-posta zorunludur. Başlıklar Türkçe veya İngilizce, her sırada olabilir.",
+      "Ad soyad ve e-posta zorunludur. Başlıklar Türkçe veya İngilizce olabilir; sıraları fark etmez.",
     matching: "Kişiler e-postayla eşleştirilir. Boş hücre kayıtlı bilgiyi değiştirmez.",
     roles: "Roller yalnızca eklenir; yönetici rolü verilmez. Yeni sorumlu kendi birimini yönetir.",
     invites: "Dosyayı kaç kez aktarırsanız aktarın, her yeni kişiye tek davet gider.",
@@ -19,6 +19,7 @@ export const staffImport: typeof en.staffImport = {
   needsConnection: "Aktarım için bağlantı gerekir.",
   chooseFile: "Dosya seç",
   chooseAnotherFile: "Başka dosya seç",
+  uploading: "Dosya yükleniyor…",
   reading: "{{name}} okunuyor…",
   fileRefused: "{{name}} aktarılamıyor",
   uploadExpired: "Yüklenen dosya sunucuda 24 saat saklanır. Dosyayı yeniden seçin.",
@@ -27,6 +28,7 @@ export const staffImport: typeof en.staffImport = {
   createDepartments_other: "Bu birimleri oluştur",
   ignoredHeaders: "Aktarılmayan sütunlar: {{headers}}",
   row: "Satır {{rowNumber}}",
+  emptyValue: "(boş)",
   noName: "Adı yok",
   leaveDays_one: "{{count}} gün izin",
   leaveDays_other: "{{count}} gün izin",

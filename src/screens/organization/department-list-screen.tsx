@@ -9,20 +9,27 @@ import { ListRow } from "@/components/ui/list-row";
 import { NoAccessScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { useStaffName } from "@/hooks/use-staff-name";
+import { useRefresh } from "@/hooks/use-refresh";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function DepartmentListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { departments, activeStaff, isAdmin } = useDirectory();
-  const getStaffName = useStaffName();
+  const { departments, activeStaff, getStaff, isAdmin } = useDirectory();
+  const refreshDirectory = useRefresh("directory");
   const newDepartment = {
     label: t("organization.newDepartment"),
     icon: "add",
     onPress: () => navigation.navigate("DepartmentForm"),
   } as const;
+
+  function listActiveNames(staffIds: string[]): string {
+    return staffIds
+      .map(getStaff)
+      .flatMap((staff) => (staff?.isActive ? staff.fullName : []))
+      .join(", ");
+  }
 
   if (!isAdmin) return <NoAccessScreen title={t("organization.title")} />;
   return (
@@ -30,7 +37,7 @@ export function DepartmentListScreen(): ReactElement {
       title={t("organization.title")}
       actions={<IconButton variant="primary" {...newDepartment} />}
     >
-      <ScrollContent>
+      <ScrollContent onRefresh={refreshDirectory}>
         {departments.length === 0 && <NoDepartmentsState />}
         {departments.map(({ id, name, managerIds }) => (
           <Card key={id} isPadded={false}>
@@ -42,7 +49,7 @@ export function DepartmentListScreen(): ReactElement {
                 t("common.people", {
                   count: activeStaff.filter((staff) => staff.departmentId === id).length,
                 }),
-                managerIds.map(getStaffName).join(", ") || t("organization.noManager"),
+                listActiveNames(managerIds) || t("organization.noManager"),
               )}
               onPress={() => navigation.navigate("Department", { departmentId: id })}
             />

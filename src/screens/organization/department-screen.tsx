@@ -12,6 +12,7 @@ import { Footer, Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
+import { useRefresh } from "@/hooks/use-refresh";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function DepartmentScreen({
@@ -19,7 +20,8 @@ export function DepartmentScreen({
 }: StaticScreenProps<{ departmentId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getDepartment, activeStaff, teams, isAdmin } = useDirectory();
+  const { getDepartment, getStaff, activeStaff, teams, isAdmin } = useDirectory();
+  const refreshDirectory = useRefresh("directory");
   const { departmentId } = route.params;
   const department = getDepartment(departmentId);
   const departmentTeams = teams.filter((team) => team.departmentId === departmentId);
@@ -37,7 +39,7 @@ export function DepartmentScreen({
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent onRefresh={refreshDirectory}>
         <StaffSection
           title={t("organization.managers")}
           staffList={activeStaff.filter(({ id }) => department.managerIds.includes(id))}
@@ -61,7 +63,9 @@ export function DepartmentScreen({
               icon="team"
               tone="violet"
               title={team.name}
-              description={t("common.people", { count: team.memberIds.length })}
+              description={t("common.people", {
+                count: team.memberIds.filter((id) => getStaff(id)?.isActive).length,
+              })}
               onPress={() => navigation.navigate("TeamForm", { departmentId, teamId: team.id })}
             />
           ))}

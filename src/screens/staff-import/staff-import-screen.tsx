@@ -44,7 +44,13 @@ export function StaffImportScreen(): ReactElement {
 
   if (!isAdmin) return <NoAccessScreen title={t("staffImport.title")} />;
   return (
-    <Screen title={t("staffImport.title")}>
+    <Screen
+      title={t("staffImport.title")}
+      toolbar={
+        picker.isBusy &&
+        step.name !== "guide" && <Banner icon="upload" message={t("staffImport.uploading")} />
+      }
+    >
       {step.name === "guide" && (
         <>
           <ScrollContent>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddStaffButton } from "@/components/staff/add-staff-button";
 import { DirectoryListItem } from "@/components/staff/directory-list-item";
+import { NoColleaguesState } from "@/components/staff/no-colleagues-state";
 import { StaffFilterBar } from "@/components/staff/staff-filter-bar";
 import { NoMatchesState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
@@ -13,11 +14,15 @@ import { useDirectoryRows } from "@/hooks/staff/use-directory-rows";
 import type { StaffFilter } from "@/lib/staff/directory-rows";
 import { useDirectory } from "@/providers/directory-provider";
 
+// Below the real 56 points. The list sizes its container pool from this value when it mounts, and
+// a list that mounts with a few matches needs spare containers to fill the screen later.
+const ESTIMATED_ROW_HEIGHT = 30;
+
 export function StaffDirectoryScreen({
   route,
 }: StaticScreenProps<{ departmentId?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const { isAdmin, getDepartment } = useDirectory();
+  const { isAdmin, allStaff, getDepartment } = useDirectory();
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<StaffFilter>({
     departmentId: getDepartment(route.params?.departmentId)?.id,
@@ -50,8 +55,9 @@ export function StaffDirectoryScreen({
         key={JSON.stringify([filter, search === ""])}
         query={rows}
         renderItem={(row) => <DirectoryListItem row={row} />}
-        estimatedItemSize={56}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         gap={0}
+        footer={allStaff.length === 1 ? <NoColleaguesState /> : undefined}
         emptyState={<NoMatchesState onClear={clearFilters} />}
       />
     </Screen>

@@ -2,11 +2,14 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ProfileEvaluationsSection } from "@/components/evaluations/profile-evaluations-section";
+import { ProfileLeaveSection } from "@/components/leave/profile-leave-section";
+import { ProfileContactSection } from "@/components/staff/profile-contact-section";
 import { ProfileFooter } from "@/components/staff/profile-footer";
 import { ProfileHeader } from "@/components/staff/profile-header";
 import { ProfileMenu } from "@/components/staff/profile-menu";
-import { ProfilePrivateDetails } from "@/components/staff/profile-private-details";
 import { ProfileWorkCard } from "@/components/staff/profile-work-card";
+import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { NotFoundScreen } from "@/components/ui/query-screen";
@@ -44,8 +47,19 @@ export function StaffProfileScreen({
             />
           </Card>
         )}
-        {!staff.isAnonymized && <ProfileWorkCard staff={staff} />}
-        {permissions.canViewPrivateData && <ProfilePrivateDetails staffId={staff.id} />}
+        {!staff.isAnonymized && (
+          <ProfileWorkCard staff={staff} canViewHours={permissions.canViewPrivateData} />
+        )}
+        {permissions.canViewPrivateData && (
+          <>
+            <ProfileContactSection staffId={staff.id} />
+            <ProfileLeaveSection staffId={staff.id} />
+            <ProfileEvaluationsSection staffId={staff.id} />
+          </>
+        )}
+        {!permissions.canViewPrivateData && staff.isActive && (
+          <Banner tone="neutral" icon="lock" message={t("staff.privateDataHidden")} />
+        )}
       </ScrollContent>
       <ProfileFooter staff={staff} permissions={permissions} />
     </Screen>
