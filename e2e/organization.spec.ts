@@ -1,5 +1,6 @@
 import { createUniqueEmail, listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { createTask } from "./support/tasks";
 
 test("an admin creates a department with a manager", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.admin, "/departments");
@@ -48,6 +49,45 @@ test("an invite is e-mailed", async ({ hospital, openPhone }) => {
   await expect
     .poll(() => listMails(email))
     .toMatchObject([{ subject: "Liman Hospital invited you to Koridor" }]);
+});
+
+test("a person invited as a manager manages their department", async ({ hospital, openPhone }) => {
+  const email = createUniqueEmail();
+  const phone = await openPhone(hospital.admin, `/departments/${hospital.otherDepartmentId}`);
+
+  await phone.pressButton("Invite a person");
+  await phone.fillField("Full name", "İsmail Polat");
+  await phone.fillField("E-mail", email);
+  await phone.toggleOptions("Roles", "Manager");
+  await phone.pressButton("Send invite");
+  await phone.getText("İsmail Polat is invited.").waitFor();
+
+  const managerPhone = await openPhone({ email }, "/tasks/new");
+  await expect(managerPhone.getField("Title")).toBeVisible();
+});
+
+test("a department's people open their profiles", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/departments/${hospital.departmentId}`);
+
+  await phone.pressRow("Zeynep Aydın");
+
+  await expect(phone.getText(hospital.nurse.email)).toBeVisible();
+});
+
+test("a new facility time zone changes the times on a nurse's phone", async ({
+  hospital,
+  openPhone,
+}) => {
+  await createTask(hospital, { dueAt: "2080-01-15T12:00:00Z" });
+  const nursePhone = await openPhone(hospital.nurse, "/tasks");
+  const phone = await openPhone(hospital.admin, "/settings/facility");
+
+  await phone.pressRow("Time zone:");
+  await phone.page.getByRole("searchbox").fill("berlin");
+  await phone.chooseOption("Berlin");
+  await phone.pressButton("Save");
+
+  await expect(nursePhone.getText("15 Jan 2080 13:00")).toBeVisible();
 });
 
 test("a nurse has no access to the organisation", async ({ hospital, openPhone }) => {

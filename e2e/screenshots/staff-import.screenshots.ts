@@ -1,0 +1,45 @@
+import { test } from "./fixtures";
+import { createUniqueEmail } from "../support/api";
+import { chooseFiles } from "../support/files";
+import { createCsvFile } from "../support/staff";
+
+test("staff import", async ({ hospital, openPhone, captureScreen, t }) => {
+  const file = createCsvFile(
+    "Sicil No;Ad Soyad;E-posta;Unvan;Birim;Telefon;Rol;Yıllık izin",
+    `101;İsmail Polat;${createUniqueEmail()};Hemşire;Acil Servis;5005550101;;20`,
+    `102;Gül Işık;${createUniqueEmail()};Sorumlu hemşire;Acil Servis;;Birim sorumlusu;26`,
+    `103;Zeynep Aydın;${hospital.nurse.email};Hemşire;Radiology;5005550102;;`,
+    `104;Mert Demir;${hospital.colleague.email};;;;;`,
+    "105;Deniz Ak;deniz.example.org;Ebe;;9,05E+11;;",
+  );
+  const phone = await openPhone(hospital.admin, "/staff/import");
+  await captureScreen(phone, "staff-import/guide");
+  await chooseFiles(phone.getButton(t("staffImport.chooseFile")), [file]);
+  await phone.page.getByRole("switch").click();
+  await phone.getButton(t("staffImport.importPeople", { count: 3 })).waitFor();
+  await captureScreen(phone, "staff-import/refused");
+  await phone.pressTab(t("staffImport.outcomes.updated"));
+  await captureScreen(phone, "staff-import/updated");
+  await phone.pressTab(t("staffImport.outcomes.created"));
+  await captureScreen(phone, "staff-import/created");
+  await phone.pressButton(t("staffImport.importPeople", { count: 3 }));
+  await captureScreen(phone, "staff-import/confirmation");
+  await phone.pressButton(t("staffImport.confirm"));
+  await phone.getText(t("staffImport.done")).waitFor();
+  await captureScreen(phone, "staff-import/result");
+});
+
+test("staff import states", async ({ hospital, openPhone, captureScreen, t }) => {
+  const unchangedFile = createCsvFile("Ad Soyad;E-posta", `Mert Demir;${hospital.colleague.email}`);
+  const phone = await openPhone(hospital.admin, "/staff/import");
+  const anotherFileButton = phone.getText(t("staffImport.chooseAnotherFile"));
+  await chooseFiles(phone.getButton(t("staffImport.chooseFile")), [unchangedFile]);
+  await phone.getText(t("staffImport.noChanges")).waitFor();
+  await captureScreen(phone, "staff-import/no-changes");
+  await chooseFiles(anotherFileButton, [createCsvFile("Ad Soyad;Birim", "Deniz Ak;Acil")]);
+  await phone.getText(t("staffImport.fileRefused", { name: "personel.csv" })).waitFor();
+  await captureScreen(phone, "staff-import/file-refused");
+  await phone.page.route("**/staff-import/preview", () => undefined);
+  await chooseFiles(anotherFileButton, [unchangedFile]);
+  await captureScreen(phone, "staff-import/loading");
+});

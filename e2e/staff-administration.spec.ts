@@ -1,0 +1,114 @@
+import { listMails } from "./support/api";
+import { expect, test } from "./support/fixtures";
+import type { Phone } from "./support/phone";
+import { chooseProfileAction, createInvite, toggleRole } from "./support/staff";
+import { createTask } from "./support/tasks";
+
+const LAST_ADMIN_MESSAGE = /The facility needs at least one active admin/;
+
+async function readStorageKeys(phone: Phone) {
+  return Object.keys(await phone.readDeviceStorage()).join();
+}
+
+test("an admin moves a nurse to another department", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}`);
+
+  await chooseProfileAction(phone, "Edit profile");
+  await phone.selectOption("Department", "Radiology");
+  await phone.pressButton("Save");
+
+  await phone.getButton("More actions").waitFor();
+  await expect(phone.getText("Radiology")).toBeVisible();
+});
+
+test("another person's e-mail address is refused at the field", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/edit`);
+
+  await phone.fillField("E-mail", hospital.colleague.email);
+  await phone.pressButton("Save");
+  await phone.pressButton("Change address");
+
+  await expect(phone.getText("Someone already uses this address.")).toBeVisible();
+});
+
+test("a nurse who is made a manager can create tasks at once", async ({ hospital, openPhone }) => {
+  const nursePhone = await openPhone(hospital.nurse, "/tasks");
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}`);
+
+  await chooseProfileAction(phone, "Change roles");
+  await toggleRole(phone, "Manager");
+  await phone.pressButton("Save");
+
+  await expect(nursePhone.getButton("Create a task")).toBeVisible();
+});
+
+test("the last admin cannot be demoted", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.admin.id}/roles`);
+
+  await toggleRole(phone, "Technician");
+  await toggleRole(phone, "Admin");
+  await phone.pressButton("Save");
+
+  await expect(phone.getText(LAST_ADMIN_MESSAGE)).toBeVisible();
+});
+
+test("the last admin cannot be deactivated", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.admin.id}`);
+
+  await chooseProfileAction(phone, "Deactivate account");
+
+  await expect(phone.getText(LAST_ADMIN_MESSAGE)).toBeVisible();
+  await expect(phone.getButton("Deactivate account")).toBeDisabled();
+});
+
+test("a task leaves the open work once the admin reassigns it", async ({ hospital, openPhone }) => {
+  await createTask(hospital);
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/deactivation`);
+
+  await phone.pressRow("Restock the crash cart");
+  await phone.pressButton("More actions");
+  await phone.pressRow("Reassign");
+  await phone.chooseOption("Mert Demir");
+  await phone.pressButton("Back");
+
+  await expect(phone.getText("No open tasks, tickets or future shifts.")).toBeVisible();
+});
+
+test("a deactivated nurse is signed out at the next sync and her phone's store is erased", async ({
+  hospital,
+  openPhone,
+}) => {
+  const nursePhone = await openPhone(hospital.nurse, "/tasks");
+  await expect.poll(() => readStorageKeys(nursePhone)).toContain(hospital.nurse.id);
+  await nursePhone.goOffline();
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/deactivation`);
+  await phone.pressButton("Deactivate account");
+  await phone.pressButton("Deactivate");
+  await phone.getText("Zeynep Aydın is deactivated.").waitFor();
+
+  await nursePhone.goOnline();
+
+  await expect(nursePhone.getText(/Your account has been deactivated/)).toBeVisible();
+  await expect.poll(() => readStorageKeys(nursePhone)).not.toContain(hospital.nurse.id);
+});
+
+test("an admin finds a deactivated nurse and reactivates her", async ({ hospital, openPhone }) => {
+  await hospital.admin.callApi("POST", `/staff/${hospital.nurse.id}/deactivate`);
+  const phone = await openPhone(hospital.admin, "/staff");
+
+  await phone.pressButton("Status");
+  await phone.chooseOption("Deactivated");
+  await phone.pressRow("Zeynep Aydın");
+  await phone.pressButton("Reactivate account");
+
+  await expect(phone.getButton("Send a message")).toBeVisible();
+});
+
+test("an admin resends an invite", async ({ hospital, openPhone }) => {
+  const invite = await createInvite(hospital, "İsmail Polat");
+  const phone = await openPhone(hospital.admin, `/staff/${invite.id}`);
+
+  await phone.pressButton("Resend invite");
+
+  await expect.poll(() => listMails(invite.email)).toHaveLength(2);
+});

@@ -1,0 +1,87 @@
+import { createUniqueEmail, listMails } from "./support/api";
+import { chooseFiles, readSharedFile } from "./support/files";
+import { expect, test as baseTest } from "./support/fixtures";
+import type { Phone } from "./support/phone";
+import { createCsvFile } from "./support/staff";
+
+const HEADER = "Ad Soyad;E-posta;Birim";
+const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
+const test = baseTest.extend<{ phone: Phone }>({
+  phone: async ({ hospital, openPhone }, provide) =>
+    provide(await openPhone(hospital.admin, "/staff/import")),
+});
+
+function previewFile(phone: Phone, ...lines: string[]) {
+  return chooseFiles(phone.getButton("Choose a file"), [createCsvFile(...lines)]);
+}
+
+async function confirmImport(phone: Phone) {
+  await phone.pressButton("Import 1 person");
+  await phone.pressButton("Start import");
+}
+
+test("an import creates a person in a new department", async ({ phone }) => {
+  await previewFile(phone, HEADER, `İsmail Polat;${createUniqueEmail()};Acil Servis`);
+
+  await phone.page.getByRole("switch", { name: "Create this department" }).click();
+  await confirmImport(phone);
+  await phone.pressButton("Show staff");
+
+  await expect(phone.getText("Acil Servis")).toBeVisible();
+  await expect(phone.getButton(/İsmail Polat.*Invited/)).toBeVisible();
+});
+
+test("a refused row shows its number and cause", async ({ phone }) => {
+  await previewFile(phone, "Personel listesi", HEADER, "", "Deniz Ak;deniz.example.org;Radiology");
+
+  await expect(phone.getText("Row 4")).toBeVisible();
+  await expect(phone.getText("E-mail: “deniz.example.org” is not a valid address.")).toBeVisible();
+});
+
+test("importing a file twice changes nothing and invites nobody twice", async ({ phone }) => {
+  const email = createUniqueEmail();
+  await previewFile(phone, HEADER, `İsmail Polat;${email};Radiology`);
+  await confirmImport(phone);
+  await phone.getText("Import complete").waitFor();
+
+  await phone.restartApp();
+  await previewFile(phone, HEADER, `İsmail Polat;${email};Radiology`);
+
+  await expect(phone.getText("Nothing to import")).toBeVisible();
+  expect(await listMails(email)).toHaveLength(1);
+});
+
+test("a file without an e-mail column is refused with the cause", async ({ phone }) => {
+  await previewFile(phone, "Ad Soyad;Birim;Unvan", "Deniz Ak;Radiology;Hemşire");
+
+  await expect(phone.getText("The file has no “E-mail” column.")).toBeVisible();
+});
+
+test("a confirmation that reaches the server twice gives a new preview", async ({
+  hospital,
+  phone,
+}) => {
+  await previewFile(phone, HEADER, `Zeynep Aydın;${hospital.nurse.email};Radiology`);
+  await phone.page.route(
+    "**/staff-import/confirm",
+    async (route) => {
+      await route.fetch();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await confirmImport(phone);
+
+  await expect(phone.getText(/The staff list has changed/)).toBeVisible();
+  await expect(phone.getText("Nothing to import")).toBeVisible();
+});
+
+test("the template has headers that the import recognises", async ({ phone }) => {
+  const template = await readSharedFile(phone.getButton("Get the template"));
+
+  await chooseFiles(phone.getButton("Choose a file"), [{ ...template, mimeType: XLSX_TYPE }]);
+
+  await expect(phone.getText("There are no rows under the header.")).toBeVisible();
+});
