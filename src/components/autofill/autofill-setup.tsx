@@ -14,8 +14,8 @@ import { MultiSelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import type { Autofill } from "@/hooks/autofill/use-autofill";
 import { useStaffOptions } from "@/hooks/organization/use-options";
-import { getCoverage } from "@/lib/autofill/proposal-preview";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
+import { getFill } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 import { useIsOnline } from "@/stores/connection-store";
 
@@ -39,7 +39,7 @@ export function AutofillSetup({
   const memberOptions = useStaffOptions(
     useDirectory().activeStaff.filter(({ departmentId }) => departmentId === week.departmentId),
   );
-  const coverage = getCoverage(week.shifts);
+  const { filledCount, headcount } = getFill(week.shifts);
 
   return (
     <>
@@ -47,9 +47,8 @@ export function AutofillSetup({
         {!isOnline && <Banner message={t("autofill.needsConnection")} />}
         {isOnline && week.isPending && <Banner message={t("autofill.waitingForEdits")} />}
         <CoverageCard
-          {...coverage}
           week={week}
-          title={t("autofill.vacancies", { count: coverage.vacancyCount })}
+          title={t("autofill.vacancies", { count: headcount - filledCount })}
           detail={t("shifts.shiftCount", { count: week.shifts.length })}
         />
         <MultiSelectField

@@ -2,33 +2,27 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { ShiftWeekRead } from "@/api/generated/api.schemas";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
-import type { Coverage } from "@/lib/autofill/proposal-preview";
-import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+import { getFill } from "@/lib/shifts/week-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
-interface CoverageCardProps extends Coverage {
-  week: ShiftWeekKey;
+interface CoverageCardProps {
+  week: ShiftWeekRead;
   title: string;
   detail: string;
 }
 
-export function CoverageCard({
-  week,
-  title,
-  detail,
-  headcount,
-  vacancyCount,
-}: CoverageCardProps): ReactElement {
+export function CoverageCard({ week, title, detail }: CoverageCardProps): ReactElement {
   const { t } = useTranslation();
   const { getDepartment } = useDirectory();
   const { formatWeek } = useShiftFormatters();
-  const filledCount = headcount - vacancyCount;
+  const { filledCount, headcount } = getFill(week.shifts);
   const fillLabel = t("shifts.filled", { filledCount, headcount });
 
   return (

@@ -2,25 +2,26 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CoverageCard } from "@/components/autofill/coverage-card";
-import { ProposedShiftList, ProposedWorkloadList } from "@/components/autofill/proposal-lists";
+import {
+  ProposedWeek,
+  ProposedWorkloads,
+  UnfilledShifts,
+} from "@/components/autofill/proposal-views";
 import { Banner } from "@/components/ui/banner";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { Autofill, Proposal } from "@/hooks/autofill/use-autofill";
-import { getCoverage } from "@/lib/autofill/proposal-preview";
-import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 
 const VIEWS = ["shifts", "people", "unfilled"] as const;
 
 interface ProposalReviewProps {
-  week: ShiftWeekKey;
   proposal: Proposal;
   autofill: Autofill;
 }
 
-function ProposalFooter({ proposal, autofill }: Omit<ProposalReviewProps, "week">): ReactElement {
+function ProposalFooter({ proposal, autofill }: ProposalReviewProps): ReactElement {
   const { t } = useTranslation();
   const { isOutdated, requestProposal, applyProposal, discardProposal } = autofill;
 
@@ -50,14 +51,10 @@ function ProposalFooter({ proposal, autofill }: Omit<ProposalReviewProps, "week"
   );
 }
 
-export function ProposalReview({ week, proposal, autofill }: ProposalReviewProps): ReactElement {
+export function ProposalReview({ proposal, autofill }: ProposalReviewProps): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>("shifts");
-  const { headcount, vacancyCount } = getCoverage(proposal.shifts);
   const addedCount = proposal.shifts.reduce((sum, shift) => sum + shift.addedCount, 0);
-  const shownShifts = proposal.shifts.filter(
-    (shift) => shift.shortage || (view === "shifts" && shift.proposedAssignments.length > 0),
-  );
 
   return (
     <>
@@ -67,11 +64,9 @@ export function ProposalReview({ week, proposal, autofill }: ProposalReviewProps
           <Banner tone="warning" icon="error" message={t("errors.autofill_outdated")} />
         )}
         <CoverageCard
-          week={week}
+          week={proposal.filledWeek}
           title={t("autofill.added", { count: addedCount })}
           detail={t("autofill.notSaved")}
-          headcount={headcount}
-          vacancyCount={vacancyCount - addedCount}
         />
         {!proposal.isCoverageOptimal && <Banner message={t("autofill.timedOut")} />}
         <SegmentedControl
@@ -82,11 +77,9 @@ export function ProposalReview({ week, proposal, autofill }: ProposalReviewProps
           value={view}
           onChange={setView}
         />
-        {view === "people" ? (
-          <ProposedWorkloadList workloads={proposal.workloads} />
-        ) : (
-          <ProposedShiftList shifts={shownShifts} />
-        )}
+        {view === "shifts" && <ProposedWeek proposal={proposal} />}
+        {view === "people" && <ProposedWorkloads workloads={proposal.workloads} />}
+        {view === "unfilled" && <UnfilledShifts shifts={proposal.shifts} />}
       </ScrollContent>
       <ProposalFooter proposal={proposal} autofill={autofill} />
     </>

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CoverCandidate } from "@/api/generated/api.schemas";
+import { ConflictChip } from "@/components/shifts/shift-chips";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { CheckMark } from "@/components/ui/check-mark";
-import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -38,13 +38,6 @@ function CandidateRow({
       )}
     />
   );
-}
-
-function ConflictChip({ conflict }: Pick<CoverCandidate, "conflict">): ReactElement | null {
-  const { t } = useTranslation();
-  if (conflict === null) return null;
-  if (conflict === "overlap") return <Chip label={t("shifts.conflicts.clash")} tone="danger" />;
-  return <Chip label={t(`shifts.conflicts.${conflict}`)} tone="warning" />;
 }
 
 function MessageButton({ staffId }: { staffId: string }): ReactElement | null {
@@ -85,19 +78,20 @@ export function CoverCandidateList({
           </Text>
         )}
         {offers.map((offer) => (
-          <CandidateRow
-            key={offer.staffId}
-            candidate={offer}
-            role="radio"
-            aria-checked={offer === selectedOffer}
-            onPress={() => selectOffer(offer.staffId)}
-            trailing={
-              <View className="flex-row items-center gap-2">
-                <ConflictChip conflict={offer.conflict} />
-                <CheckMark isChecked={offer === selectedOffer} />
+          <View key={offer.staffId}>
+            <CandidateRow
+              candidate={offer}
+              role="radio"
+              aria-checked={offer === selectedOffer}
+              onPress={() => selectOffer(offer.staffId)}
+              trailing={<CheckMark isChecked={offer === selectedOffer} />}
+            />
+            {offer.conflict && (
+              <View className="items-start pb-2 pe-4 ps-[68px]">
+                <ConflictChip kind={offer.conflict === "overlap" ? "clash" : offer.conflict} />
               </View>
-            }
-          />
+            )}
+          </View>
         ))}
       </Card>
       {otherCandidates.length > 0 && (

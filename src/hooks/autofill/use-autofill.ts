@@ -6,11 +6,13 @@ import { applyAutofill, proposeAutofill } from "@/api/generated/api";
 import type { AutofillProposal, ShiftWeekRead } from "@/api/generated/api.schemas";
 import { type Action, useAction } from "@/hooks/use-action";
 import { listProposedShifts, type ProposedShift } from "@/lib/autofill/proposal-preview";
+import { applyShiftEdit } from "@/lib/shifts/pending-shift-edits";
 import { getShiftWeekQuery, storeShiftWeek } from "@/offline/shifts/shift-queries";
 
 /** A proposal with the shifts that it was made for, which later live updates do not change. */
 export interface Proposal extends AutofillProposal {
   shifts: ProposedShift[];
+  filledWeek: ShiftWeekRead;
 }
 
 export interface Autofill {
@@ -30,6 +32,15 @@ function isOutdatedError(error: unknown): boolean {
   return OUTDATED_ERROR_CODES.includes(convertToAppError(error).code);
 }
 
+function buildProposal(draft: ShiftWeekRead, result: AutofillProposal): Proposal {
+  const filledShifts = applyShiftEdit(draft.shifts, { kind: "shift.assign", payload: result });
+  return {
+    ...result,
+    shifts: listProposedShifts(draft.shifts, result),
+    filledWeek: { ...draft, shifts: filledShifts },
+  };
+}
+
 export function useAutofill(week: ShiftWeekRead, onApplied: () => void): Autofill {
   const queryClient = useQueryClient();
   const [excludedStaffIds, setExcludedStaffIds] = useState<string[]>([]);
@@ -40,10 +51,10 @@ export function useAutofill(week: ShiftWeekRead, onApplied: () => void): Autofil
   });
 
   const requestProposal = useAction(async () => {
-    const { shifts } = await queryClient.fetchQuery({ ...getShiftWeekQuery(week), staleTime: 0 });
+    const draft = await queryClient.fetchQuery({ ...getShiftWeekQuery(week), staleTime: 0 });
     const result = await proposeAutofill(week.id, { excludedStaffIds });
     reset();
-    setProposal({ ...result, shifts: listProposedShifts(shifts, result) });
+    setProposal(buildProposal(draft, result));
   });
 
   const applyProposal = useAction((acceptedProposal: Proposal) =>

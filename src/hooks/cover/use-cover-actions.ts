@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { cancelCoverRequest, offerCover, withdrawCoverOffer } from "@/api/generated/api";
@@ -16,6 +17,7 @@ export function useCoverActions(
   permissions: CoverPermissions,
 ): CoverAction[] {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const offer = useAction(useServerMutation(offerCover, ["cover"]));
   const withdrawal = useAction(useServerMutation(withdrawCoverOffer, ["cover"]));
@@ -45,6 +47,12 @@ export function useCoverActions(
       variant: "secondary",
       isLoading: withdrawal.isRunning,
       onPress: () => withdrawal.run(request.id),
+    },
+    permissions.canOpenWeek && {
+      label: t("cover.openWeek"),
+      icon: "calendar",
+      variant: "secondary",
+      onPress: () => navigation.navigate("ShiftWeek", { weekId: request.weekId }),
     },
     permissions.canCancel && {
       label: t("cover.cancel"),

@@ -20,21 +20,6 @@ export interface ProposedShift extends ShiftRead {
   shortage: AutofillShortage | undefined;
 }
 
-export interface Coverage {
-  headcount: number;
-  vacancyCount: number;
-}
-
-/** People beyond one shift's headcount fill no vacancy of another. */
-export function getCoverage(shifts: readonly ShiftRead[]): Coverage {
-  const coverage = { headcount: 0, vacancyCount: 0 };
-  for (const { headcount, assignments } of shifts) {
-    coverage.headcount += headcount;
-    coverage.vacancyCount += Math.max(0, headcount - assignments.length);
-  }
-  return coverage;
-}
-
 /** Joins each shift with its part of the proposal, earliest shift first. */
 export function listProposedShifts(
   shifts: readonly ShiftRead[],

@@ -36,6 +36,7 @@ export const autofill = {
   timedOut: "The search ran out of time. A fuller schedule may exist.",
   proposeAgain: "Propose again",
   views: { shifts: "Shifts", people: "People", unfilled: "Unfilled ({{shortageCount}})" },
+  changes: "What changes",
   promotion: "Becomes leader",
   addedShifts_one: "+{{count}} shift",
   addedShifts_other: "+{{count}} shifts",

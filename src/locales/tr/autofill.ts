@@ -38,6 +38,7 @@ export const autofill: typeof en.autofill = {
   timedOut: "Arama süresi doldu. Daha dolu bir plan mümkün olabilir.",
   proposeAgain: "Yeniden hazırla",
   views: { shifts: "Vardiyalar", people: "Kişiler", unfilled: "Eksik ({{shortageCount}})" },
+  changes: "Değişiklikler",
   promotion: "Sorumlu olur",
   addedShifts_one: "+{{count}} vardiya",
   addedShifts_other: "+{{count}} vardiya",

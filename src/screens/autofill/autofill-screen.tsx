@@ -12,6 +12,7 @@ import { showToast } from "@/components/ui/toast";
 import { useAutofill } from "@/hooks/autofill/use-autofill";
 import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
 import type { ShiftWeek, ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
 function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
     showToast({ message: t("autofill.applied") });
     navigation.goBack();
   });
-  const isEditable = week.status === "draft" || week.status === "returned";
+  const isEditable = isDraftOrReturned(week);
 
   if (!isEditable || week.shifts.length === 0) {
     const reason = isEditable ? "noShifts" : "notDraft";
@@ -35,7 +36,7 @@ function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
   }
   if (autofill.requestProposal.isRunning) return <AutofillProgress />;
   if (!autofill.proposal) return <AutofillSetup week={week} autofill={autofill} />;
-  return <ProposalReview week={week} proposal={autofill.proposal} autofill={autofill} />;
+  return <ProposalReview proposal={autofill.proposal} autofill={autofill} />;
 }
 
 export function AutofillScreen({ route }: StaticScreenProps<ShiftWeekKey>): ReactElement {

@@ -1,0 +1,92 @@
+import { DEMO_USERS, test } from "./fixtures";
+import { getAutofillPath } from "../support/autofill";
+import { createCoverRequest } from "../support/cover";
+import type { Hospital } from "../support/hospital";
+import { createWeek, fetchWeek } from "../support/shifts";
+
+const LOCATION = "3. kat, B blok";
+
+function inviteNurses(hospital: Hospital) {
+  const names = ["Selin Şahin", "Burak Öz", "Fatma Nur Karaosmanoğlu", "Can Yılmaz"];
+  return Promise.all(names.map((name) => hospital.inviteUser(name, hospital.departmentId)));
+}
+
+test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
+  await inviteNurses(hospital);
+  const phone = await openPhone(hospital.manager, getAutofillPath(await fetchWeek(hospital)));
+  await phone.getText(t("autofill.noShifts.title")).waitFor();
+  await captureScreen(phone, "autofill/no-shifts");
+  await createWeek(
+    hospital,
+    [0, 1, 2, 3, 4, 5, 6].flatMap((day) => [
+      { day, location: LOCATION, headcount: 3, participants: day < 2 ? [hospital.nurse] : [] },
+      { day, location: LOCATION, headcount: 2, start: "20:00", end: "08:00" },
+    ]),
+  );
+  await phone.toggleOptions(t("autofill.excluded"), "Elif Kaya");
+  await captureScreen(phone, "autofill/setup");
+  await phone.page.route(
+    "**/autofill/propose",
+    (route) => captureScreen(phone, "autofill/progress").then(() => route.continue()),
+    { times: 1 },
+  );
+  await phone.pressButton(t("autofill.propose"));
+  await phone.getText(t("autofill.notSaved")).waitFor();
+  await captureScreen(phone, "autofill/shifts");
+  await phone.pressTab(t("autofill.views.people"));
+  await captureScreen(phone, "autofill/people");
+  await phone.page.getByRole("tab").last().click();
+  await createWeek(hospital, [{ start: "10:00", end: "18:00" }]);
+  await phone.getButton(t("autofill.proposeAgain")).waitFor();
+  await captureScreen(phone, "autofill/outdated");
+  await phone.pressButton(t("autofill.discard"));
+  await phone.goOffline();
+  await captureScreen(phone, "autofill/offline");
+});
+
+test("cover as a colleague", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.colleague, "/cover");
+  await phone.getText(t("cover.emptyTitle")).waitFor();
+  await captureScreen(phone, "cover/empty");
+  const requestId = await createCoverRequest(hospital);
+  await phone.getText(t("cover.youCanOffer")).waitFor();
+  await captureScreen(phone, "cover/list");
+  await phone.pressRow(t("cover.youCanOffer"));
+  await captureScreen(phone, "cover/open");
+  await phone.pressButton(t("cover.offer"));
+  await phone.getText(t("cover.offerSent")).waitFor();
+  await captureScreen(phone, "cover/offered");
+  await hospital.nurse.callApi("POST", `/cover-requests/${requestId}/cancel`);
+  await phone.getText(t("cover.states.cancelled")).waitFor();
+  await captureScreen(phone, "cover/cancelled");
+});
+
+test("cover as the manager", async ({ hospital, openPhone, captureScreen, t }) => {
+  const volunteers = [hospital.colleague, ...(await inviteNurses(hospital)).slice(1, 3)];
+  const otherShifts = [{ day: 1, leader: hospital.colleague }];
+  const requestId = await createCoverRequest(hospital, { volunteers, otherShifts });
+  await createWeek(hospital, [{ start: "20:00", end: "08:00", leader: volunteers[2] }]);
+  const phone = await openPhone(hospital.manager, `/cover/${requestId}`);
+  await phone.getButton(t("cover.accept")).waitFor();
+  await captureScreen(phone, "cover/offers");
+  await phone.pressButton(t("cover.accept"));
+  await phone.getButton(t("cover.acceptConfirm")).waitFor();
+  await captureScreen(phone, "cover/accept-sheet");
+  await phone.pressButton(t("cover.acceptConfirm"));
+  await phone.getText(t("cover.states.accepted")).waitFor();
+  await captureScreen(phone, "cover/accepted");
+});
+
+test("cover in the demo hospital", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=mine");
+  await phone.getText(t("cover.requests")).waitFor();
+  await captureScreen(phone, "cover/section");
+});
+
+test("timesheet", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.manager, `/timesheets/${hospital.departmentId}`);
+  await captureScreen(phone, "timesheets/export");
+  await phone.pressButton(t("common.nextMonth"));
+  await phone.goOffline();
+  await captureScreen(phone, "timesheets/offline");
+});

@@ -1,0 +1,5 @@
+import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+
+export function getAutofillPath({ departmentId, weekStart }: ShiftWeekKey) {
+  return `/autofill/${departmentId}/${weekStart}`;
+}
