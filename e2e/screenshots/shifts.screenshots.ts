@@ -62,6 +62,34 @@ test("assigning", async ({ hospital, openPhone, captureScreen, t }) => {
   await captureScreen(phone, "shifts/member-actions");
 });
 
+test("pending edit", async ({ hospital, openPhone, captureScreen, t }) => {
+  const week = await createWeek(hospital, [{}, { day: 1 }], { weekStart: "2040-04-30" });
+  const phone = await openPhone(hospital.manager, getWeekPath(week));
+  await phone.page.getByTestId("shift-cell").first().click();
+  await phone.goOffline();
+  await phone.pressButton(t("shifts.assign.title"));
+  for (const name of ["Elif", "Zeynep", "Mert"]) await toggleCheckbox(phone, name);
+  await phone.pressButton(t("shifts.assign.submit"));
+  await captureScreen(phone, "shifts/week-pending");
+});
+
+test("upcoming night shift", async ({ hospital, openPhone, captureScreen }) => {
+  const shift = {
+    day: 2,
+    start: "20:00",
+    end: "08:00",
+    leader: hospital.nurse,
+    participants: [hospital.colleague],
+  };
+  await publishWeek(
+    hospital,
+    await createWeek(hospital, [shift], { weekStart: getUpcomingWeekStart(1) }),
+  );
+  const phone = await openPhone(hospital.nurse);
+  await phone.page.getByTestId("next-shift-card").waitFor();
+  await captureScreen(phone, "shifts/next-night-shift");
+});
+
 test("many shift times", async ({ hospital, openPhone, captureScreen, t }) => {
   const times = ["08-16", "16-08", "08-08", "07-15", "12-20", "19-09", "20-08", "22-04"];
   const shifts = times.map((range, index) => ({

@@ -50,6 +50,12 @@ export function CandidateRow({
       : t("shifts.assign.hoursThisWeek", { hours: formatHours(hours.current) });
   }
 
+  // A chip leaves no room for two details on one line.
+  function describeCandidate(): string {
+    if (!statusChip) return joinDetails(origin, describeHours());
+    return [conflictDetail, describeHours()].filter(Boolean).join("\n");
+  }
+
   // The role button lies between the name and the check mark, so the row has three targets.
   return (
     <View className="flex-row">
@@ -60,7 +66,7 @@ export function CandidateRow({
           isPadded={false}
           leading={<Avatar staffId={staff.id} />}
           title={staff.fullName}
-          description={joinDetails(conflictDetail ?? origin, describeHours())}
+          description={describeCandidate()}
           trailing={role ? null : statusChip}
           onPress={onToggle}
         />

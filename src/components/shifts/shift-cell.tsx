@@ -18,6 +18,7 @@ import { useThemeColors } from "@/providers/theme-provider";
 interface ShiftCellProps {
   shift: ShiftRead;
   marks: ShiftMark[];
+  isPending: boolean;
   layout: GridLayout;
   selection?: ShiftSelection;
   onPressShift?: (shiftId: string) => void;
@@ -36,6 +37,7 @@ function getAvatarCount(staffCount: number, cellWidth: number): number {
 export function ShiftCell({
   shift,
   marks,
+  isPending,
   layout,
   selection,
   onPressShift,
@@ -59,7 +61,13 @@ export function ShiftCell({
       testID="shift-cell"
       role={isSelecting ? "checkbox" : "button"}
       aria-checked={isSelecting ? isSelected : undefined}
-      aria-label={joinDetails(formatShift(shift), shift.location, fill, ...markLabels)}
+      aria-label={joinDetails(
+        formatShift(shift),
+        shift.location,
+        fill,
+        ...markLabels,
+        isPending && t("outbox.states.pending"),
+      )}
       disabled={!onPressShift}
       onPress={isSelecting ? toggleShift : () => onPressShift?.(shift.id)}
       onLongPress={toggleShift}
@@ -95,9 +103,11 @@ export function ShiftCell({
       >
         {!mark || mark.kind === "needs" ? joinDetails(fill, markLabels[0]) : markLabels[0]}
       </Text>
-      {isSelected && (
-        <View className="absolute -end-1.5 -top-1.5 rounded-full bg-indicator p-0.5">
-          <Icon name="check" size={14} color="surface" />
+      {(isSelected || isPending) && (
+        <View
+          className={`absolute -end-1.5 -top-1.5 rounded-full p-0.5 ${isSelected ? "bg-indicator" : "bg-warning"}`}
+        >
+          <Icon name={isSelected ? "check" : "clock"} size={14} color="surface" />
         </View>
       )}
     </Pressable>

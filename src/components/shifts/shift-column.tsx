@@ -29,6 +29,7 @@ interface ShiftColumnProps extends GridControls {
   column: GridColumn;
   rows: GridRow[];
   conflicts: Conflict[];
+  pendingShiftIds: string[] | undefined;
   layout: GridLayout;
 }
 
@@ -36,6 +37,7 @@ export function ShiftColumn({
   column,
   rows,
   conflicts,
+  pendingShiftIds,
   onPressEmptyCell,
   ...cellProps
 }: ShiftColumnProps): ReactElement {
@@ -52,6 +54,7 @@ export function ShiftColumn({
           key={shift.id}
           shift={shift}
           marks={listShiftMarks(shift, conflicts)}
+          isPending={!!pendingShiftIds?.includes(shift.id)}
           {...cellProps}
         />
       ));

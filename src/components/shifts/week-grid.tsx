@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import type { ShiftWeekRead } from "@/api/generated/api.schemas";
 import { DayColumn } from "@/components/shifts/day-column";
 import { type GridControls, ShiftColumn } from "@/components/shifts/shift-column";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -11,15 +10,13 @@ import { Text } from "@/components/ui/text";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/constants/theme";
 import { findWeekConflicts } from "@/lib/shifts/conflicts";
 import { getGridLayout, GRID_GAP } from "@/lib/shifts/grid-layout";
+import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { buildWeekGrid } from "@/lib/shifts/week-grid";
 import { getFill } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** Days by shift times. Columns that do not fit scroll sideways, beside the pinned days. */
-export function WeekGrid({
-  week,
-  ...controls
-}: GridControls & { week: ShiftWeekRead }): ReactElement {
+export function WeekGrid({ week, ...controls }: GridControls & { week: ShiftWeek }): ReactElement {
   const { t } = useTranslation();
   const { facility } = useDirectory();
   const { width, fontScale } = useWindowDimensions();
@@ -49,6 +46,7 @@ export function WeekGrid({
                 column={column}
                 rows={rows}
                 conflicts={conflicts}
+                pendingShiftIds={week.pendingShiftIds}
                 layout={layout}
                 {...controls}
               />

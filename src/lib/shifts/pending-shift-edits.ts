@@ -20,6 +20,7 @@ export type ShiftEdit = EditOf<ShiftItem>;
 
 export interface ShiftWeek extends ShiftWeekRead {
   isPending?: boolean;
+  pendingShiftIds?: string[];
   /** The server's copy is still published, and the user has already agreed to revise it. */
   isRevisionConfirmed?: boolean;
 }
@@ -79,11 +80,13 @@ export function applyPendingShiftItems(
 ): ShiftWeek {
   const weekItems = items.filter(isShiftItem).filter(({ recordId }) => recordId === week.id);
   if (weekItems.length === 0) return week;
+  const shifts = sortByStart(weekItems.reduce(applyShiftEdit, week.shifts));
   return {
     ...week,
-    shifts: sortByStart(weekItems.reduce(applyShiftEdit, week.shifts)),
+    shifts,
     status: "draft",
     isPending: true,
+    pendingShiftIds: shifts.filter((shift) => !week.shifts.includes(shift)).map(({ id }) => id),
     isRevisionConfirmed:
       week.status === "published" && weekItems.some(({ payload }) => payload.isRevisionConfirmed),
   };

@@ -15,7 +15,7 @@ export const shifts: typeof en.shifts = {
   filled: "{{filledCount}}/{{headcount}} dolu",
   clash: "Çakışma: {{name}} zaten {{shift}} vardiyasında.",
   warnings: {
-    title: "Uyarılara rağmen kaydedilsin mi?",
+    title: "Yine de kaydedilsin mi?",
     confirm: "Yine de kaydet",
   },
   workload: {
@@ -102,7 +102,7 @@ export const shifts: typeof en.shifts = {
     submit: "Seçili vardiyalara ata",
     search: "İsimle ara",
     searchHint: "Başka bir birimden personel eklemek için isimle arayın.",
-    hoursThisWeek: "bu hafta {{hours}}",
+    hoursThisWeek: "Bu hafta {{hours}}",
     away: "{{dates}} izinli",
     rest: "{{hours}} dinlenme",
     limit: "Sınır {{hours}}",

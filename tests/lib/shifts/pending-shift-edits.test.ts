@@ -27,6 +27,20 @@ test("an edit that was queued before publication does not confirm a revision", (
   expect(week.isRevisionConfirmed).toBe(false);
 });
 
+test("only the edited shift is marked as pending", () => {
+  const { payload, ...item } = buildDeleteItem("week", false);
+  const edit = {
+    kind: "shift.update",
+    payload: { ...payload, shiftId: SHIFT.id, headcount: 4 },
+  } as const;
+
+  const week = applyPendingShiftItems(buildWeek([SHIFT, buildShift(1, "08-16")]), [
+    { ...item, ...edit },
+  ]);
+
+  expect(week.pendingShiftIds).toEqual(["0/08-16"]);
+});
+
 test("another week's edit leaves the week untouched", () => {
   expect(applyPendingShiftItems(PUBLISHED_WEEK, [buildDeleteItem("other", true)])).toBe(
     PUBLISHED_WEEK,
