@@ -1,1 +1,3 @@
-export const reportRoutes = {};
+import { ReportsScreen } from "@/screens/reports/reports-screen";
+
+export const reportRoutes = { Reports: { screen: ReportsScreen, linking: "reports" } };
