@@ -18,10 +18,11 @@ export async function signInWithCode(phone: Phone, email: string) {
   await enterMailedCode(phone, email);
 }
 
-/** Answers the questions of a first sign-in on this phone. */
+/** Answers the question and dismisses the privacy notice of a first sign-in on this phone. */
 export async function completeFirstSignIn(phone: Phone) {
   await phone.chooseOption("Personal");
   await phone.pressButton("Continue");
+  await phone.pressButton("I have read this");
 }
 
 /** Restarts the app as if it had last been touched 31 minutes ago. */
@@ -41,12 +42,17 @@ export async function storeSession(
 ) {
   const { tokens } = await signInWithoutCode(email, language);
   await page.addInitScript(
-    ({ account, settings }) => {
+    ({ account, settings, dismissals }) => {
       if (localStorage.getItem("settings")) return;
       localStorage.setItem("settings", JSON.stringify({ state: settings, version: 0 }));
+      localStorage.setItem("dismissals", JSON.stringify({ state: dismissals, version: 0 }));
       localStorage.setItem("last-active-at", String(Date.now()));
       sessionStorage.setItem("account", JSON.stringify(account));
     },
-    { account: { email, tokens }, settings: { language, deviceType } },
+    {
+      account: { email, tokens },
+      settings: { language, deviceType },
+      dismissals: { privacyNotice: [tokens!.staffId] },
+    },
   );
 }

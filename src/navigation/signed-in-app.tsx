@@ -1,17 +1,20 @@
 import type { ReactElement } from "react";
 
+import { PrivacyNoticeGate } from "@/components/privacy/privacy-notice-gate";
 import { AppNavigation } from "@/navigation/app-navigation";
 import { DirectoryProvider } from "@/providers/directory-provider";
 import { DeviceTypeScreen } from "@/screens/auth/device-type-screen";
 import { useSettingsStore } from "@/stores/settings-store";
 
-/** The questions of a first sign-in, then the app. */
+/** The question and the notice of a first sign-in, then the app. */
 export function SignedInApp(): ReactElement {
   const hasDeviceType = useSettingsStore((state) => state.deviceType !== null);
   if (!hasDeviceType) return <DeviceTypeScreen />;
   return (
     <DirectoryProvider>
-      <AppNavigation />
+      <PrivacyNoticeGate>
+        <AppNavigation />
+      </PrivacyNoticeGate>
     </DirectoryProvider>
   );
 }

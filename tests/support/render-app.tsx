@@ -6,6 +6,7 @@ import type { SessionTokens } from "@/api/generated/api.schemas";
 import { App } from "@/app";
 import type { DeviceAdapters } from "@/device/adapters";
 import { saveAccount } from "@/offline/account-storage";
+import { useDismissalStore } from "@/stores/dismissal-store";
 import { updateSettings } from "@/stores/settings-store";
 
 import { createFakeAdapters } from "./fake-adapters";
@@ -32,6 +33,7 @@ export async function renderApp(
     await saveAccount(adapters.secureStore, { email: "nurse@example.org", tokens });
     await AsyncStorage.setItem("last-active-at", String(Date.now()));
     updateSettings({ deviceType: "personal" });
+    useDismissalStore.setState({ privacyNotice: [tokens.staffId] });
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`koridor://${path}`);
   render(<App apiUrl={apiUrl} adapters={adapters} />);

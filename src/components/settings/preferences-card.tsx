@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Language } from "@/api/generated/api.schemas";
 import { SelectRow } from "@/components/settings/select-row";
 import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
 import type { SelectOption } from "@/components/ui/option-sheet";
 import { useDeviceTypeOptions } from "@/hooks/auth/use-device-unlock";
 import { type ThemePreference, updateSettings, useSettingsStore } from "@/stores/settings-store";
@@ -16,6 +18,7 @@ const LANGUAGE_OPTIONS: SelectOption<Language>[] = [
 
 export function PreferencesCard(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const settings = useSettingsStore();
   const deviceTypeOptions = useDeviceTypeOptions();
   const themeOptions: SelectOption<ThemePreference>[] = [
@@ -41,6 +44,12 @@ export function PreferencesCard(): ReactElement {
         options={themeOptions}
         value={settings.theme}
         onChange={(theme) => updateSettings({ theme })}
+      />
+      <ListRow
+        title={t("notifications.settings.title")}
+        icon="bell"
+        tone="warning"
+        onPress={() => navigation.navigate("NotificationSettings")}
       />
       <SelectRow
         title={t("settings.deviceType")}

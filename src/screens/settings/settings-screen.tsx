@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdministrationCard } from "@/components/settings/administration-card";
 import { PreferencesCard } from "@/components/settings/preferences-card";
 import { SignOutButton } from "@/components/settings/sign-out-button";
 import { Avatar } from "@/components/ui/avatar";
@@ -34,24 +35,18 @@ export function SettingsScreen(): ReactElement {
         {isAdmin && (
           <>
             <SectionHeader title={t("settings.administration")} />
-            <Card isPadded={false}>
-              <ListRow
-                icon="building"
-                tone="info"
-                title={t("organization.title")}
-                onPress={() => navigation.navigate("Departments")}
-              />
-              <ListRow
-                icon="assignPerson"
-                tone="lime"
-                title={t("organization.invite")}
-                onPress={() => navigation.navigate("InviteStaff")}
-              />
-            </Card>
+            <AdministrationCard />
           </>
         )}
         <SectionHeader title={t("settings.data")} />
         <Card isPadded={false}>
+          <ListRow
+            icon="lock"
+            tone="violet"
+            title={t("privacy.title")}
+            description={t("privacy.hint")}
+            onPress={() => navigation.navigate("Privacy")}
+          />
           <ListRow
             icon="sync"
             tone="warning"

@@ -1,0 +1,31 @@
+import type { AuditAction } from "@/api/generated/api.schemas";
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/constants/theme";
+
+export const AUDIT_CATEGORIES = ["administration", "approvals", "exports", "privacy"] as const;
+
+export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
+
+export const AUDIT_ACTIONS: Record<
+  AuditAction,
+  { category: AuditCategory; icon: IconName; tone: Tone }
+> = {
+  staff_invited: { category: "administration", icon: "assignPerson", tone: "lime" },
+  staff_imported: { category: "administration", icon: "upload", tone: "lime" },
+  staff_updated: { category: "administration", icon: "edit", tone: "neutral" },
+  staff_deactivated: { category: "administration", icon: "personOff", tone: "danger" },
+  staff_reactivated: { category: "administration", icon: "person", tone: "success" },
+  roles_changed: { category: "administration", icon: "badge", tone: "warning" },
+  facility_updated: { category: "administration", icon: "hospital", tone: "neutral" },
+  leave_approved: { category: "approvals", icon: "leave", tone: "success" },
+  leave_rejected: { category: "approvals", icon: "leave", tone: "danger" },
+  leave_cancelled: { category: "approvals", icon: "leave", tone: "neutral" },
+  shift_week_approved: { category: "approvals", icon: "calendar", tone: "success" },
+  shift_week_returned: { category: "approvals", icon: "calendar", tone: "warning" },
+  report_exported: { category: "exports", icon: "reports", tone: "info" },
+  timesheet_exported: { category: "exports", icon: "spreadsheet", tone: "info" },
+  personal_data_exported: { category: "exports", icon: "download", tone: "info" },
+  privacy_request_created: { category: "privacy", icon: "privacy", tone: "violet" },
+  privacy_request_withdrawn: { category: "privacy", icon: "privacy", tone: "neutral" },
+  privacy_request_completed: { category: "privacy", icon: "privacy", tone: "success" },
+};

@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  completePrivacyRequest,
+  createPrivacyRequest,
+  getStaffOpenWork,
+  withdrawPrivacyRequest,
+} from "@/api/generated/api";
+import type { PrivacyRequestKind, PrivacyRequestRead } from "@/api/generated/api.schemas";
+import type { Confirmation } from "@/components/ui/confirm-sheet";
+import { showToast } from "@/components/ui/toast";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useServerMutation } from "@/hooks/use-server-mutation";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { useConfirmation } from "@/providers/sheet-provider";
+
+export function useCreatePrivacyRequest(kind: PrivacyRequestKind): Action<[]> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const sendRequest = useServerMutation(createPrivacyRequest, ["privacy"]);
+
+  return useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`privacy.create.${kind}.question`),
+      message: t(`privacy.create.${kind}.message`),
+      confirmLabel: t("privacy.create.send"),
+      isDestructive: kind === "deletion",
+    });
+    if (!isConfirmed) return;
+    await sendRequest({ kind });
+    showToast({ message: t("privacy.create.sent") });
+  });
+}
+
+export function useWithdrawPrivacyRequest(requestId: string): Action<[]> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const withdrawRequest = useServerMutation(withdrawPrivacyRequest, ["privacy"]);
+
+  return useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("privacy.withdraw.question"),
+      message: t("privacy.withdraw.message"),
+      confirmLabel: t("privacy.withdraw.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await withdrawRequest(requestId);
+  });
+}
+
+export function useCompletePrivacyRequest({ id, kind, staffId }: PrivacyRequestRead): Action<[]> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const name = useStaffName()(staffId);
+  const completeRequest = useServerMutation(completePrivacyRequest, ["privacy"]);
+
+  async function describeOpenWork(): Promise<string[]> {
+    const { tasks, tickets, shifts } = await getStaffOpenWork(staffId);
+    const counts = [
+      tasks.length > 0 && t("privacy.openWork.tasks", { count: tasks.length }),
+      tickets.length > 0 && t("privacy.openWork.tickets", { count: tickets.length }),
+      shifts.length > 0 && t("privacy.openWork.shifts", { count: shifts.length }),
+    ].filter(Boolean);
+    return counts.length > 0 ? [t("privacy.openWork.summary", { work: counts.join(", ") })] : [];
+  }
+
+  async function buildConfirmation(): Promise<Confirmation> {
+    const isDestructive = kind === "deletion";
+    const warnings = isDestructive ? await describeOpenWork() : [];
+    return {
+      title: t(`privacy.complete.${kind}.question`, { name }),
+      message: [t(`privacy.complete.${kind}.message`), ...warnings].join("\n\n"),
+      confirmLabel: t(`privacy.complete.${kind}.confirm`),
+      isDestructive,
+    };
+  }
+
+  return useAction(async () => {
+    if (!(await requestConfirmation(await buildConfirmation()))) return;
+    await completeRequest(id);
+    showToast({ message: t(`privacy.complete.${kind}.done`) });
+  });
+}
