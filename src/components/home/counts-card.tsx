@@ -14,7 +14,7 @@ import { useIsOnline } from "@/stores/connection-store";
 export function CountsCard({ summary }: { summary: HomeSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatRecentTime } = useFormatters();
-  const { openTaskList } = useOpenList();
+  const { openTaskList, openTicketList } = useOpenList();
   const isOnline = useIsOnline();
   const now = useNow();
   const { tasks, month } = summary;
@@ -35,6 +35,11 @@ export function CountsCard({ summary }: { summary: HomeSummary }): ReactElement 
       name: "done",
       count: tasks.doneCount,
       onPress: () => openTaskList({ scope, status: "done", completedSince: month.startAt }),
+    },
+    {
+      name: "faults",
+      count: summary.openTicketCount,
+      onPress: () => openTicketList({ status: "open" }),
     },
   ] as const;
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { NotificationBell } from "@/components/notifications/notification-bell";
 import { Avatar } from "@/components/ui/avatar";
 import { Logo } from "@/components/ui/logo";
 import { useDirectory } from "@/providers/directory-provider";
@@ -17,7 +18,7 @@ export function HomeHeader(): ReactElement {
       <Pressable
         role="button"
         aria-label={t("home.profile")}
-        onPress={() => navigation.navigate("Settings")}
+        onPress={() => navigation.navigate("StaffProfile", { staffId })}
         className="active:opacity-70"
       >
         <Avatar staffId={staffId} size={44} />
@@ -25,7 +26,7 @@ export function HomeHeader(): ReactElement {
       <View aria-hidden className="flex-1 items-center">
         <Logo />
       </View>
-      <View className="w-11" />
+      <NotificationBell />
     </>
   );
 }

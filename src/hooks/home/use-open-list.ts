@@ -1,9 +1,11 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 
+import type { TicketFilter } from "@/lib/maintenance/ticket-filter";
 import type { TaskFilter } from "@/lib/tasks/task-filter";
 
 interface ListNavigation {
   openTaskList: (filter: TaskFilter) => void;
+  openTicketList: (filter: TicketFilter) => void;
 }
 
 /** Opens a sibling tab with exactly the given filter, so that the list agrees with its figure. */
@@ -24,6 +26,10 @@ export function useOpenList(): ListNavigation {
     openTaskList(params) {
       resetTab("Tasks");
       navigation.navigate("Tabs", { screen: "Tasks", params });
+    },
+    openTicketList(params) {
+      resetTab("Maintenance");
+      navigation.navigate("Tabs", { screen: "Maintenance", params });
     },
   };
 }

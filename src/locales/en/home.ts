@@ -28,6 +28,7 @@ export const home = {
     hide: "Hide the set-up list",
     hideTitle: "Hide the set-up list?",
     hideMessage: "You can still add departments and invite people from Settings.",
+    hideConfirm: "Hide",
     stepDone: "Done",
     steps: {
       hasDepartments: { title: "Add a department", hint: "Tasks and shifts belong to one." },

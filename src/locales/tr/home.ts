@@ -30,6 +30,7 @@ export const home: typeof en.home = {
     hide: "Kurulum listesini gizle",
     hideTitle: "Kurulum listesi gizlensin mi?",
     hideMessage: "Birim eklemeye ve personel davet etmeye Ayarlar'dan devam edebilirsiniz.",
+    hideConfirm: "Gizle",
     stepDone: "Tamamlandı",
     steps: {
       hasDepartments: { title: "Birim ekleyin", hint: "Her iş bir birime bağlıdır." },

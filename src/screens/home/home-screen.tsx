@@ -1,8 +1,15 @@
 import type { ReactElement } from "react";
 
+import { ApprovalsCard } from "@/components/approvals/approvals-card";
 import { CountsCard, CountsSkeleton } from "@/components/home/counts-card";
+import { DepartmentsSection } from "@/components/home/departments-section";
 import { Greeting } from "@/components/home/greeting";
 import { HomeHeader } from "@/components/home/home-header";
+import { NextTasksSection } from "@/components/home/next-tasks-section";
+import { NextTicketsSection } from "@/components/home/next-tickets-section";
+import { SetupCard } from "@/components/home/setup-card";
+import { Shortcuts } from "@/components/home/shortcuts";
+import { NextShiftCard } from "@/components/shifts/next-shift-card";
 import { QueryState } from "@/components/ui/query-state";
 import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
@@ -17,9 +24,16 @@ export function HomeScreen(): ReactElement {
     <ScreenFrame header={<HomeHeader />}>
       <ScrollContent onRefresh={refreshHome}>
         <Greeting />
+        {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
+        <NextShiftCard />
         <QueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}
         </QueryState>
+        <ApprovalsCard />
+        <Shortcuts />
+        {summary.data && <DepartmentsSection summary={summary.data} />}
+        <NextTicketsSection />
+        <NextTasksSection />
       </ScrollContent>
     </ScreenFrame>
   );
