@@ -1,5 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
@@ -30,6 +30,9 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(query.refetch);
   const items = getVisibleData(query);
+  // Under `display: none` (the lock, a covered screen) every new row measures zero, and the list
+  // would mount all of them. So it keeps its items until it is visible again.
+  const [frozenItems, setFrozenItems] = useState<Item[] | null>(null);
 
   if (!items?.length) {
     return (
@@ -40,19 +43,24 @@ export function List<Item extends { id: string }>({
     );
   }
   return (
-    <LegendList
-      {...scrollProps}
-      style={{ flex: 1 }}
-      data={items}
-      keyExtractor={(item) => item.id}
-      // Rows are rendered again only when their item or this value changes.
-      extraData={renderItem}
-      renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
-      estimatedItemSize={estimatedItemSize + gap}
-      recycleItems={false}
-      onEndReached={query.loadNextPage}
-      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
-      ListFooterComponent={footer}
-    />
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setFrozenItems(nativeEvent.layout.height === 0 ? items : null)}
+    >
+      <LegendList
+        {...scrollProps}
+        style={{ flex: 1 }}
+        data={frozenItems ?? items}
+        keyExtractor={(item) => item.id}
+        // Rows are rendered again only when their item or this value changes.
+        extraData={renderItem}
+        renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
+        estimatedItemSize={estimatedItemSize + gap}
+        recycleItems={false}
+        onEndReached={query.loadNextPage}
+        ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
+        ListFooterComponent={footer}
+      />
+    </View>
   );
 }
