@@ -13,7 +13,7 @@ interface AssetHeaderProps {
   record: Pick<TicketRead, "asset" | "category" | "departmentId">;
   /** Shown before the department, instead of the category. */
   detail?: string;
-  /** True where the asset is the heading of a screen. */
+  /** True where the asset is the heading of a screen. `trailing` then wraps under a long name. */
   isHeading?: boolean;
   trailing?: ReactNode;
 }
@@ -33,9 +33,12 @@ export function AssetHeader({
       <IconTile {...CATEGORY_STYLES[record.category]} />
       <View className="flex-1">
         {isHeading ? (
-          <Text role="heading" variant="section" selectable>
-            {record.asset}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
+            <Text role="heading" variant="section" selectable className="shrink">
+              {record.asset}
+            </Text>
+            {trailing}
+          </View>
         ) : (
           <Text variant="strong" numberOfLines={2}>
             {record.asset}
@@ -45,7 +48,7 @@ export function AssetHeader({
           {joinDetails(detail ?? t(`maintenance.categories.${record.category}`), department?.name)}
         </Text>
       </View>
-      {trailing}
+      {!isHeading && trailing}
     </View>
   );
 }

@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectPill } from "@/components/ui/filter-pill";
-import { buildNameOptions } from "@/hooks/organization/use-options";
-import { listReadableDepartments } from "@/lib/maintenance/ticket-rules";
-import { useDirectory } from "@/providers/directory-provider";
+import { useDepartmentFilterOptions } from "@/hooks/maintenance/use-department-filter-options";
 
 interface DepartmentPillProps {
   value: string | undefined;
@@ -13,12 +11,6 @@ interface DepartmentPillProps {
 
 export function DepartmentPill(props: DepartmentPillProps): ReactElement {
   const { t } = useTranslation();
-  const departmentOptions = buildNameOptions(listReadableDepartments(useDirectory()));
-  return (
-    <SelectPill
-      {...props}
-      title={t("common.department")}
-      options={[{ value: undefined, label: t("common.allDepartments") }, ...departmentOptions]}
-    />
-  );
+  const options = useDepartmentFilterOptions();
+  return <SelectPill {...props} title={t("common.department")} options={options} />;
 }

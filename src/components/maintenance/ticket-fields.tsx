@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { type DepartmentRead, type TicketCreate, TicketUrgency } from "@/api/generated/api.schemas";
 import { FormSegmentedField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
@@ -27,27 +26,23 @@ export function TicketFields({ control, departments }: TicketFieldsProps): React
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <FormSelectField
-          control={control}
-          name="category"
-          label={t("maintenance.category")}
-          options={categoryOptions}
-          className="flex-1"
-        />
-        <FormSelectField
-          control={control}
-          name="departmentId"
-          label={t("common.department")}
-          options={buildNameOptions(departments)}
-          className="flex-1"
-        />
-      </View>
+      <FormSelectField
+        control={control}
+        name="category"
+        label={t("maintenance.category")}
+        options={categoryOptions}
+      />
       <FormSegmentedField
         control={control}
         name="urgency"
         label={t("maintenance.urgency")}
         options={urgencyOptions}
+      />
+      <FormSelectField
+        control={control}
+        name="departmentId"
+        label={t("common.department")}
+        options={buildNameOptions(departments)}
       />
       <FormTextField
         control={control}

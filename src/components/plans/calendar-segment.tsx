@@ -2,23 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DepartmentPill } from "@/components/maintenance/department-pill";
 import type { SegmentProps } from "@/components/maintenance/tickets-segment";
-import { MonthGrid } from "@/components/plans/month-grid";
+import { CalendarLegend, MonthGrid } from "@/components/plans/month-grid";
 import { OccurrenceCard } from "@/components/plans/occurrence-card";
 import { Card } from "@/components/ui/card";
-import { FilterBar, FilterPill } from "@/components/ui/filter-pill";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
+import { SelectSheet } from "@/components/ui/select-sheet";
 import { ListSkeleton } from "@/components/ui/skeleton";
+import { useDepartmentFilterOptions } from "@/hooks/maintenance/use-department-filter-options";
 import { useNewPlanAction } from "@/hooks/plans/use-new-plan-action";
 import { useOccurrences } from "@/hooks/plans/use-plans";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow, useToday } from "@/hooks/use-now";
+import { useSheet } from "@/hooks/use-sheet";
 
 export function CalendarSegment({
   segmentedControl,
@@ -31,6 +32,8 @@ export function CalendarSegment({
   const now = useNow();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
+  const departmentOptions = useDepartmentFilterOptions();
+  const departmentSheet = useSheet();
   const occurrences = useOccurrences(selectedDate, filter.departmentId);
   const nextDate = occurrences.data?.find(({ dueDate }) => dueDate > selectedDate)?.dueDate;
   const newPlanAction = useNewPlanAction({
@@ -52,33 +55,36 @@ export function CalendarSegment({
   return (
     <TabScreen
       title={t("common.tabs.Maintenance")}
-      subtitle={t("maintenance.plannedJob")}
-      actions={newPlanAction && <IconButton variant="primary" {...newPlanAction} />}
+      subtitle={departmentOptions.find(({ value }) => value === filter.departmentId)?.label}
+      actions={
+        <>
+          {selectedDate !== today && (
+            <IconButton
+              icon="calendar"
+              label={t("common.today")}
+              onPress={() => setSelectedDate(today)}
+            />
+          )}
+          <IconButton icon="filter" label={t("common.department")} onPress={departmentSheet.open} />
+          {newPlanAction && <IconButton variant="primary" {...newPlanAction} />}
+        </>
+      }
       toolbar={segmentedControl}
     >
       <ScrollContent onRefresh={occurrences.refetch}>
-        <FilterBar>
-          <FilterPill
-            label={t("common.today")}
-            isSelected={false}
-            onPress={() => setSelectedDate(today)}
-          />
-          <DepartmentPill
-            value={filter.departmentId}
-            onChange={(departmentId) => onFilterChange({ ...filter, departmentId })}
-          />
-          <FilterPill
-            label={t("plans.all")}
-            isSelected={false}
-            onPress={() => navigation.navigate("Plans")}
-          />
-        </FilterBar>
         <MonthGrid
           selectedDate={selectedDate}
           occurrences={occurrences.data ?? []}
           onSelect={setSelectedDate}
         />
-        <SectionHeader title={formatDay(selectedDate, now)} />
+        <SectionHeader
+          title={formatDay(selectedDate, now)}
+          action={{
+            label: t("plans.all"),
+            icon: "repeat",
+            onPress: () => navigation.navigate("Plans"),
+          }}
+        />
         <QueryState query={occurrences} skeleton={<ListSkeleton rowCount={1} />}>
           {(data) => {
             const cards = data
@@ -89,7 +95,15 @@ export function CalendarSegment({
             return cards.length > 0 ? cards : emptyDay;
           }}
         </QueryState>
+        <CalendarLegend />
       </ScrollContent>
+      <SelectSheet
+        {...departmentSheet.props}
+        title={t("common.department")}
+        options={departmentOptions}
+        value={filter.departmentId}
+        onChange={(departmentId) => onFilterChange({ ...filter, departmentId })}
+      />
     </TabScreen>
   );
 }

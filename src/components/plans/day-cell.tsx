@@ -15,9 +15,14 @@ import {
 } from "@/lib/plans/plan-rules";
 import { useThemeColors } from "@/providers/theme-provider";
 
+interface OccurrenceMarkerProps {
+  state: OccurrenceState;
+  isOnBrand?: boolean;
+}
+
 /** A ring, a square or a dot, so that the states differ by more than colour. */
-export function OccurrenceMarker({ state }: { state: OccurrenceState }): ReactElement {
-  const color = useThemeColors()[OCCURRENCE_TONES[state]];
+export function OccurrenceMarker({ state, isOnBrand }: OccurrenceMarkerProps): ReactElement {
+  const color = useThemeColors()[isOnBrand ? "on-brand" : OCCURRENCE_TONES[state]];
   return (
     <View
       className={`h-2 w-2 border-2 ${state === "open" ? "rounded-sm" : "rounded-full"}`}
@@ -49,22 +54,18 @@ export function DayCell({ date, selectedDate, occurrences, onPress }: DayCellPro
       aria-label={t("plans.day", { date: formatDate(date), count: occurrences.length })}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-11 flex-1 items-center gap-0.5 active:opacity-60"
+      className={`min-h-11 flex-1 items-center justify-center rounded-tile active:opacity-60 ${isSelected ? "bg-brand" : backgroundClass}`}
     >
-      <View
-        className={`h-[30px] w-9 items-center justify-center rounded-xl ${isSelected ? "bg-brand" : backgroundClass}`}
+      <Text
+        weight={isInMonth ? "semibold" : "regular"}
+        color={isSelected ? "on-brand" : textColor}
+        maxFontSizeMultiplier={1.3}
       >
-        <Text
-          weight={isInMonth ? "semibold" : "regular"}
-          color={isSelected ? "on-brand" : textColor}
-          maxFontSizeMultiplier={1.3}
-        >
-          {formatDate(date, "d")}
-        </Text>
-      </View>
-      <View className="flex-row gap-0.5">
+        {formatDate(date, "d")}
+      </Text>
+      <View className="h-2 flex-row gap-0.5">
         {OCCURRENCE_STATES.filter((state) => states.includes(state)).map((state) => (
-          <OccurrenceMarker key={state} state={state} />
+          <OccurrenceMarker key={state} state={state} isOnBrand={isSelected} />
         ))}
       </View>
     </Pressable>

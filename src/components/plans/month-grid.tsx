@@ -15,10 +15,10 @@ import { OCCURRENCE_STATES } from "@/lib/plans/plan-rules";
 
 const DAYS_PER_WEEK = 7;
 
-function Legend(): ReactElement {
+export function CalendarLegend(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pb-2 pt-1">
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
       {OCCURRENCE_STATES.map((state) => (
         <View key={state} className="flex-row items-center gap-1.5">
           <OccurrenceMarker state={state} />
@@ -39,14 +39,13 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ selectedDate, occurrences, onSelect }: MonthGridProps): ReactElement {
-  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { fromDate, toDate } = getMonthGridRange(selectedDate);
   const dates = listLocalDates(fromDate, toDate);
   const occurrencesByDate = groupBy(occurrences, ({ dueDate }) => dueDate);
 
   return (
-    <Card isPadded={false} className="px-1.5">
+    <Card isPadded={false} className="px-1.5 pb-2">
       <MonthNavigator monthStart={getMonthStart(selectedDate)} onChange={onSelect} />
       <View aria-hidden className="flex-row pb-1">
         {dates.slice(0, DAYS_PER_WEEK).map((date) => (
@@ -74,7 +73,6 @@ export function MonthGrid({ selectedDate, occurrences, onSelect }: MonthGridProp
           ))}
         </View>
       ))}
-      <Legend />
     </Card>
   );
 }

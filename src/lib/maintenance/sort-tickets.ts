@@ -15,7 +15,14 @@ export function compareByRecency(first: Ticket, second: Ticket): number {
   return Date.parse(getCostTime(second)) - Date.parse(getCostTime(first));
 }
 
-/** The server's order: open tickets by urgency and then oldest first, a history newest first. */
+/**
+ * Unsent reports come first, so that the user notices them. The others follow in the server's
+ * order: open tickets by urgency and then oldest first, a history newest first.
+ */
 export function sortTickets(tickets: readonly Ticket[], filter: TicketFilter): Ticket[] {
-  return [...tickets].sort(isHistoryFilter(filter) ? compareByRecency : compareByUrgency);
+  const compareTickets = isHistoryFilter(filter) ? compareByRecency : compareByUrgency;
+  return [
+    ...tickets.filter(({ number }) => number === null),
+    ...tickets.filter(({ number }) => number !== null).sort(compareTickets),
+  ];
 }

@@ -67,7 +67,7 @@ export const maintenance: typeof en.maintenance = {
     start: "İşe başla",
     resume: "Devam et",
     hold: "Beklet",
-    resolve: "Çözüldü",
+    resolve: "Sonuçlandır",
     reopen: "Yeniden aç",
     close: "Kaydı kapat",
   },
