@@ -9,7 +9,9 @@ import type {
   TicketStatus,
 } from "@/api/generated/api.schemas";
 
+import { createTestPhoto, pickFiles } from "./files";
 import type { Hospital } from "./hospital";
+import type { Phone } from "./phone";
 
 /** Reports a fault as the nurse, and returns the ticket's id. */
 export async function createTicket(hospital: Hospital, overrides: Partial<TicketCreate> = {}) {
@@ -79,4 +81,11 @@ export function createPlan(hospital: Hospital, overrides: Partial<MaintenancePla
     ...overrides,
   };
   return hospital.technician.callApi<MaintenancePlanRead>("POST", "/maintenance-plans", body);
+}
+
+/** Adds photos from the library to the open report or ticket. */
+export async function addPhotos(phone: Phone, photoCount: number, buttonLabel = "Add a photo") {
+  await phone.pressButton(buttonLabel);
+  await pickFiles(phone.page, "library", Array(photoCount).fill(createTestPhoto()));
+  await phone.waitForSheetsToClose();
 }

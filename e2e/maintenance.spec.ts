@@ -1,0 +1,339 @@
+import type { PageTicketRead } from "@/api/generated/api.schemas";
+
+import { denyPermission } from "./support/files";
+import { expect, test } from "./support/fixtures";
+import {
+  addMaterial,
+  addPhotos,
+  createStartedTicket,
+  createTicket,
+  fetchTicket,
+  setLabourCost,
+  setTicketStatus,
+} from "./support/maintenance";
+import type { Phone } from "./support/phone";
+
+async function fillReport(phone: Phone, asset: string) {
+  await phone.fillField("Asset or location", asset);
+  await phone.selectOption("Category", "Plumbing");
+}
+
+async function submitMaterial(phone: Phone, quantity: string, unitCost: string) {
+  await phone.pressButton("Add material");
+  await phone.fillField("Material", "Cable");
+  await phone.fillField("Quantity", quantity);
+  await phone.fillField("Unit cost (TRY)", unitCost);
+  await phone.pressButton("Save");
+}
+
+async function submitNote(phone: Phone, note: string) {
+  const sheet = phone.page.getByRole("dialog");
+  await sheet.getByRole("textbox").fill(note);
+  await sheet.getByRole("button").click();
+  await phone.waitForSheetsToClose();
+}
+
+test("a critical report with a photo appears first on the technician's phone", async ({
+  hospital,
+  openPhone,
+}) => {
+  await createTicket(hospital);
+  const technicianPhone = await openPhone(hospital.technician, "/maintenance");
+  const nursePhone = await openPhone(hospital.nurse, "/maintenance");
+
+  await nursePhone.pressButton("Report a fault");
+  await fillReport(nursePhone, "Sink in room 4");
+  await addPhotos(nursePhone, 1);
+  await nursePhone.getButton("Photo 1").waitFor();
+  await nursePhone.pressTab("Critical");
+  await nursePhone.pressButton("Send report");
+
+  await expect(technicianPhone.page.getByTestId("ticket-card")).toHaveText([
+    /Sink in room 4/,
+    /Infusion pump 12/,
+  ]);
+  await technicianPhone.pressRow("Sink in room 4");
+  await expect(technicianPhone.getButton("Photo 1").locator("img")).toBeVisible();
+});
+
+test("a suggested asset points out its open ticket", async ({ hospital, openPhone }) => {
+  await createTicket(hospital);
+  const phone = await openPhone(hospital.colleague, "/tickets/new");
+
+  await phone.fillField("Asset or location", "infu");
+  await phone.pressButton("Infusion pump 12");
+  await phone.pressRow("Ticket 1 is already open for this asset");
+
+  await expect(phone.getText("Zeynep Aydın reported the fault")).toBeVisible();
+});
+
+test("with the camera denied, the text report still saves", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.nurse, "/tickets/new");
+  await denyPermission(phone.page, "camera");
+  await fillReport(phone, "Sink in room 4");
+  await phone.pressButton("Add a photo");
+  await phone.pressButton("Take photo");
+  await expect(phone.getText("Camera access is off")).toBeVisible();
+
+  await phone.pressButton("Not now");
+  await phone.pressButton("Send report");
+
+  await expect(phone.getText("Ticket 1")).toBeVisible();
+});
+
+test("an offline report with photos survives a restart and arrives once", async ({
+  hospital,
+  openPhone,
+}) => {
+  const phone = await openPhone(hospital.nurse, "/tickets/new");
+  await fillReport(phone, "Sink in room 4");
+  await phone.goOffline();
+  await addPhotos(phone, 2);
+  await phone.getButton("Photo 2").waitFor();
+  await phone.pressButton("Send report");
+  await phone.getText("Fault report").waitFor();
+
+  await phone.restartApp();
+  await expect(phone.getText(/^This report has not reached anyone yet/)).toBeVisible();
+  await phone.goOnline();
+
+  await expect(phone.getText("Ticket 1")).toBeVisible();
+  const { items } = await hospital.admin.callApi<PageTicketRead>("GET", "/tickets");
+  expect(items.map(({ asset, photos }) => [asset, photos.length])).toEqual([["Sink in room 4", 2]]);
+});
+
+test("a sixth photo is blocked", async ({ hospital, openPhone }) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.nurse, `/tickets/${ticketId}`);
+
+  await addPhotos(phone, 6);
+
+  await expect(phone.getText("A ticket holds 5 photos. Remove one to add another.")).toBeVisible();
+  await expect(phone.getButton("Add a photo")).toBeHidden();
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).photos).toHaveLength(5);
+});
+
+test("a photo opens in the viewer at its position", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.nurse, `/tickets/${await createTicket(hospital)}`);
+  await addPhotos(phone, 2);
+
+  await phone.pressButton("Photo 2");
+
+  await expect(phone.getText("2 / 2")).toBeVisible();
+});
+
+test("the reporter removes her photo", async ({ hospital, openPhone }) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.nurse, `/tickets/${ticketId}`);
+  await addPhotos(phone, 1);
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).photos).toHaveLength(1);
+
+  await phone.pressButton("Remove: Photo 1");
+  await phone.pressButton("Yes, remove it");
+
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).photos).toEqual([]);
+});
+
+test("two phones that add the fifth photo at once leave five", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  const nursePhone = await openPhone(hospital.nurse, `/tickets/${ticketId}`);
+  const phones = [nursePhone, await openPhone(hospital.technician, `/tickets/${ticketId}`)];
+  await addPhotos(nursePhone, 4);
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).photos).toHaveLength(4);
+  for (const phone of phones) {
+    await phone.getText("4 of 5").waitFor();
+    await phone.goOffline();
+    await addPhotos(phone, 1);
+    await phone.getText("5 of 5").waitFor();
+  }
+
+  await Promise.all(phones.map((phone) => phone.goOnline()));
+
+  await expect
+    .poll(() => Promise.all(phones.map((phone) => phone.getText("1 change was not saved").count())))
+    .toEqual(expect.arrayContaining([0, 1]));
+  expect((await fetchTicket(hospital, ticketId)).photos).toHaveLength(5);
+});
+
+test("labour 500 and 2 × 75,50 total ₺651,00 in Turkish", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`, { language: "tr" });
+
+  await phone.pressRow("İşçilik");
+  await phone.fillField("Tutar (TRY)", "500");
+  await phone.pressButton("Kaydet");
+  await phone.pressButton("Malzeme ekle");
+  await phone.fillField("Malzeme", "Basınç sensörü");
+  await phone.fillField("Miktar", "2");
+  await phone.fillField("Birim fiyat (TRY)", "75,50");
+  await phone.pressButton("Kaydet");
+
+  await expect(phone.getText("₺651,00")).toBeVisible();
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).totalCost).toBe("651.00");
+});
+
+test("a zero quantity and a negative cost are refused at their fields", async ({
+  hospital,
+  openPhone,
+}) => {
+  const phone = await openPhone(hospital.manager, `/tickets/${await createTicket(hospital)}`);
+
+  await submitMaterial(phone, "0", "-5");
+
+  await expect(phone.page.getByRole("alert")).toHaveText([
+    "Enter more than zero.",
+    "This cannot be negative.",
+  ]);
+});
+
+test("the total follows an edited and a removed material", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await addMaterial(hospital, ticketId);
+  await addMaterial(hospital, ticketId, { name: "Battery" });
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
+  await phone.pressRow("Pressure sensor");
+  await phone.pressButton("Edit material");
+  await phone.fillField("Quantity", "3");
+  await phone.pressButton("Save");
+  await phone.pressRow("Battery");
+  await phone.pressButton("Remove material");
+  await phone.pressButton("Yes, remove it");
+
+  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺226.50");
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).totalCost).toBe("226.50");
+});
+
+test("a technician works a whole ticket offline, and both sides round 1.005 to 1.01", async ({
+  hospital,
+  openPhone,
+}) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.technician, "/maintenance");
+  await phone.getText("Infusion pump 12").waitFor();
+  await phone.goOffline();
+
+  await phone.pressRow("Infusion pump 12");
+  await phone.pressButton("Take this ticket");
+  await phone.pressButton("Start work");
+  await addPhotos(phone, 1);
+  await submitMaterial(phone, "0.5", "2.01");
+  await phone.pressButton("Resolve");
+  await submitNote(phone, "Replaced the cable");
+  await phone.pressButton("Close ticket");
+  await phone.pressButton("Yes, close it");
+  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺1.01");
+  await phone.goOnline();
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({
+      status: "closed",
+      resolution: "Replaced the cable",
+      totalCost: "1.01",
+      photos: [{ addedBy: hospital.technician.id }],
+    });
+});
+
+test("resolving without a note is refused", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Resolve");
+  await phone.pressButton("Mark resolved");
+
+  await expect(phone.getText("Add a note that says how it was resolved.")).toBeVisible();
+});
+
+test("a cost that arrives after the ticket was closed is refused with a notice", async ({
+  hospital,
+  openPhone,
+}) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  const phone = await openPhone(hospital.manager, "/maintenance?status=resolved");
+  await phone.pressRow("Infusion pump 12");
+  await phone.getButton("Add material").waitFor();
+  await phone.goOffline();
+  await submitMaterial(phone, "1", "10");
+  await setTicketStatus(hospital, ticketId, "closed");
+
+  await phone.goOnline();
+
+  await expect(phone.getText("This ticket is closed, so your change was not saved.")).toBeVisible();
+  await expect(phone.getButton("Add material")).toBeHidden();
+});
+
+test("a reopened ticket can be put on hold", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Reopen");
+  await submitNote(phone, "");
+  await phone.pressButton("Put on hold");
+  await submitNote(phone, "Waiting for a part");
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({ status: "on_hold", resolution: null });
+});
+
+test("a manager assigns a technician", async ({ hospital, openPhone }) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Assign technician");
+  await phone.chooseOption("Okan Koç");
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({ status: "assigned", technicianId: hospital.technician.id });
+});
+
+test("an edit keeps a change that was made while the form was open", async ({
+  hospital,
+  openPhone,
+}) => {
+  const recordId = await createTicket(hospital);
+  const phone = await openPhone(hospital.admin, `/tickets/${recordId}/edit`);
+  await phone.pressTab("High");
+  await hospital.manager.sendItem({
+    kind: "ticket.update",
+    recordId,
+    payload: { asset: "Pump 21" },
+  });
+
+  await phone.pressButton("Save");
+
+  await expect
+    .poll(() => fetchTicket(hospital, recordId))
+    .toMatchObject({ asset: "Pump 21", urgency: "high" });
+});
+
+test("the department and status filters narrow the list", async ({ hospital, openPhone }) => {
+  await createTicket(hospital);
+  await createStartedTicket(hospital, { asset: "Ventilator 3" });
+  await createStartedTicket(hospital, { asset: "MRI", departmentId: hospital.otherDepartmentId });
+  const phone = await openPhone(hospital.admin, "/maintenance");
+
+  await phone.pressButton("Department");
+  await phone.chooseOption("Intensive Care");
+  await phone.pressButton("Status");
+  await phone.chooseOption("In progress");
+
+  await expect(phone.page.getByTestId("ticket-card")).toHaveText([/Ventilator 3/]);
+});
+
+test("the list behind Home's cost figure adds up to it", async ({ hospital, openPhone }) => {
+  await setLabourCost(hospital, await createTicket(hospital), "500");
+  await addMaterial(hospital, await createTicket(hospital, { asset: "Ventilator 3" }));
+  await createTicket(hospital, { asset: "Door handle" });
+  const phone = await openPhone(hospital.manager, "/maintenance?segment=calendar&isMine=true");
+  await phone.pressTab("Home");
+
+  await phone.pressRow("₺651");
+
+  await expect(phone.page.getByTestId("cost-period")).toContainText("₺651.00");
+  await expect(phone.page.getByTestId("ticket-card")).toHaveText([/₺151.00/, /₺500.00/]);
+});
