@@ -70,7 +70,7 @@ export function EvaluationForm({ staffId, evaluation }: EvaluationFormProps): Re
       {evaluation ? (
         <SectionHeader title={t("evaluations.quarter", parseQuarter(evaluation.period))} />
       ) : (
-        <QuarterField control={form.control} staffId={staffId} />
+        <QuarterField form={form} staffId={staffId} />
       )}
       <Card className="gap-4">
         {CRITERIA.map((criterion) => (

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { type Control, useFormState, useWatch } from "react-hook-form";
+import { type UseFormReturn, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { EvaluationRead } from "@/api/generated/api.schemas";
@@ -16,14 +16,15 @@ import { useUserSession } from "@/providers/user-session-provider";
 const QUARTER_OPTION_COUNT = 8;
 
 interface QuarterFieldProps {
-  control: Control<EvaluationValues>;
+  form: UseFormReturn<EvaluationValues>;
   staffId: string;
 }
 
 /** Chooses the quarter of a new evaluation, and leads to the user's existing one for it. */
-export function QuarterField({ control, staffId }: QuarterFieldProps): ReactElement {
+export function QuarterField({ form, staffId }: QuarterFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { control, resetField } = form;
   const evaluatorId = useUserSession().staffId;
   const quarters = listRecentQuarters(useToday(), QUARTER_OPTION_COUNT);
   const evaluations = useQuery(getEvaluationsQuery(staffId)).data;
@@ -46,6 +47,8 @@ export function QuarterField({ control, staffId }: QuarterFieldProps): ReactElem
           label: t("evaluations.quarter", parseQuarter(period)),
           description: findOwnEvaluation(period) && t("evaluations.evaluatedByYou"),
         }))}
+        // A chosen quarter alone must not make the form dirty, or leaving it would ask to discard.
+        onValueChange={(period) => resetField("period", { defaultValue: period })}
       />
       {isDuplicate && (
         <Banner

@@ -6,16 +6,14 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { useFormatters } from "@/hooks/use-formatters";
-import { useNow } from "@/hooks/use-now";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }): ReactElement {
   const { t } = useTranslation();
   const { getDepartment } = useDirectory();
-  const { formatDateTime, formatTime } = useFormatters();
-  const now = useNow();
+  const { formatShift } = useShiftFormatters();
 
   if (shifts.length === 0)
     return <Banner tone="success" icon="checkCircle" message={t("leave.impact.noShifts")} />;
@@ -27,7 +25,7 @@ export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }):
             key={`${startAt}/${endAt}`}
             icon={role === "leader" ? "star" : "calendar"}
             tone="warning"
-            title={`${formatDateTime(startAt, now)} – ${formatTime(endAt)}`}
+            title={formatShift({ startAt, endAt })}
             description={joinDetails(
               getDepartment(departmentId)?.name ?? t("leave.impact.otherDepartment"),
               role && t(`shifts.roles.${role}`),

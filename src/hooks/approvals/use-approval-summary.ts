@@ -1,11 +1,10 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { PendingApproval } from "@/api/generated/api.schemas";
 import { useLeaveFormatters } from "@/hooks/leave/use-leave-formatters";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useStaffName } from "@/hooks/use-staff-name";
-import { addLocalDays } from "@/lib/dates/local-date";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -21,7 +20,7 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getDepartment } = useDirectory();
-  const { formatDateRange, formatTime } = useFormatters();
+  const { formatTimeRange, formatWeek } = useShiftFormatters();
   const { formatPeriod, formatTypeAndDays } = useLeaveFormatters();
   const getStaffName = useStaffName();
 
@@ -41,12 +40,11 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
       return {
         title: getDepartment(departmentId)?.name ?? t("common.department"),
         description: joinDetails(
-          formatDateRange(weekStart, addLocalDays(weekStart, 6)),
+          formatWeek(weekStart),
           t("approvals.filled", { assignmentCount, totalHeadcount }),
         ),
         requesterId: submittedBy,
-        openDetail: () =>
-          navigation.dispatch(StackActions.push("ShiftWeek", { weekId: approval.id })),
+        openDetail: () => navigation.navigate("ShiftWeek", { weekId: approval.id }),
       };
     }
     case "cover_request": {
@@ -54,12 +52,11 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
       return {
         title: getStaffName(staffId),
         description: joinDetails(
-          `${formatTime(startAt)} – ${formatTime(endAt)}`,
+          formatTimeRange({ startAt, endAt }),
           t("approvals.offers", { count: offerStaffIds.length }),
         ),
         requesterId: staffId,
-        openDetail: () =>
-          navigation.dispatch(StackActions.push("CoverRequest", { requestId: approval.id })),
+        openDetail: () => navigation.navigate("CoverRequest", { requestId: approval.id }),
       };
     }
     case "privacy_request": {
@@ -68,7 +65,7 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
         title: getStaffName(staffId),
         description: t(`approvals.privacyKinds.${kind}`),
         requesterId: staffId,
-        openDetail: () => navigation.dispatch(StackActions.push("PrivacyRequests")),
+        openDetail: () => navigation.navigate("PrivacyRequests"),
       };
     }
   }
