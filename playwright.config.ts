@@ -37,7 +37,7 @@ export default defineConfig<ProjectOptions>({
     viewport: { width: 390, height: 844 },
     // Not the facility's zone, so that a time shown in the phone's own zone fails a test.
     timezoneId: "America/New_York",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
