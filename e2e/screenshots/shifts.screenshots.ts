@@ -155,10 +155,8 @@ test("review", async ({ hospital, openPhone, captureScreen, t }) => {
   await captureScreen(phone, "shifts/own-empty");
 });
 
-test("own shifts", async ({ openPhone, captureScreen, t }) => {
-  const phone = await openPhone(DEMO_USERS.nurse);
-  await captureScreen(phone, "shifts/next-shift");
-  await phone.pressTab(t("common.tabs.Shifts"));
+test("own shifts", async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(DEMO_USERS.nurse, "/shifts");
   await captureScreen(phone, "shifts/own");
   await phone.page.getByTestId("own-shift-card").first().click();
   await captureScreen(phone, "shifts/own-sheet");

@@ -31,7 +31,8 @@ export function WeekBar({ weekStart, week, onChangeWeek, onAssign }: WeekBarProp
   return (
     <View className="-mb-2 -mt-1 flex-row items-center gap-1.5">
       <PeriodNavigator
-        label={formatWeek(weekStart)}
+        // On a small phone a range across two months wraps, which it must do at the dash.
+        label={formatWeek(weekStart).replace(/(\d) /g, "$1\u00a0")}
         previousLabel={t("shifts.week.previous")}
         nextLabel={t("shifts.week.next")}
         onPrevious={() => onChangeWeek(addLocalDays(weekStart, -7))}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { SheetVisibility } from "@/components/ui/sheet";
 import { useSheet } from "@/hooks/use-sheet";
 
-export interface ValueSheet<Value> {
+interface ValueSheet<Value> {
   /** Stays set after closing, so that the sheet keeps its content while it slides away. */
   value: Value | undefined;
   open: (value: Value) => void;

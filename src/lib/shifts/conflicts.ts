@@ -24,7 +24,7 @@ type ConflictCause =
 
 export type Conflict = ConflictCause & { staffId: string; shiftId: string };
 
-export interface EditCheck {
+interface EditCheck {
   clashes: ShiftClash[];
   warnings: ShiftWarning[];
   hasSecondLeader: boolean;
