@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -23,6 +24,7 @@ interface MemberCardProps {
 
 export function MemberCard({ conversation, staff }: MemberCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { currentStaff, getDepartment } = useDirectory();
   const requestConfirmation = useConfirmation();
   const sheet = useSheet();
@@ -44,7 +46,13 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
     if (isConfirmed) await removeGroupMember(staff.id);
   });
 
-  const actions: MenuAction[] = [];
+  const actions: MenuAction[] = [
+    {
+      title: t("chat.member.viewProfile"),
+      icon: "person",
+      onPress: () => navigation.navigate("StaffProfile", { staffId: staff.id }),
+    },
+  ];
   if (staff.isActive && conversation.kind !== "direct") {
     actions.push({
       title: t("chat.member.sendMessage"),

@@ -34,6 +34,8 @@ const POSITION_ANCHORING = {
   data: true,
   shouldRestorePosition: (row: MessageRow) => "message" in row,
 };
+// The list sizes its pool of row containers from this estimate.
+const MIN_ROW_HEIGHT = 32;
 
 export function MessageList({
   conversation,
@@ -81,7 +83,7 @@ export function MessageList({
           renderItem={({ item }) => (
             <MessageListRow row={item} conversation={conversation} onShowDetails={showDetails} />
           )}
-          estimatedItemSize={70}
+          estimatedItemSize={MIN_ROW_HEIGHT}
           recycleItems={false}
           {...scrolling.initialScrollProps}
           maintainScrollAtEnd

@@ -82,7 +82,12 @@ export const chat = {
     addSelected_other: "Add {{count}} people",
     historyHint: "New members can read the earlier messages.",
   },
-  member: { self: "You", inactive: "Account not active", sendMessage: "Send a message" },
+  member: {
+    self: "You",
+    inactive: "Account not active",
+    viewProfile: "View profile",
+    sendMessage: "Send a message",
+  },
   remove: {
     action: "Remove from group",
     title: "Remove {{name}}?",

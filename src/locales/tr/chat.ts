@@ -85,7 +85,12 @@ export const chat: typeof en.chat = {
     addSelected_other: "{{count}} kişiyi ekle",
     historyHint: "Yeni üyeler önceki mesajları da okuyabilir.",
   },
-  member: { self: "Siz", inactive: "Hesap etkin değil", sendMessage: "Mesaj gönder" },
+  member: {
+    self: "Siz",
+    inactive: "Hesap etkin değil",
+    viewProfile: "Profili gör",
+    sendMessage: "Mesaj gönder",
+  },
   remove: {
     action: "Gruptan çıkar",
     title: "{{name}} gruptan çıkarılsın mı?",

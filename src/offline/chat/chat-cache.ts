@@ -4,10 +4,10 @@ import type {
   MessageRead,
   ReadMarkChange,
 } from "@/api/generated/api.schemas";
-import { listAttachmentIds } from "@/lib/chat/chat-messages";
+import { listAttachmentIds, listImageIds } from "@/lib/chat/chat-messages";
 import { applyMessage, applyReadMark, mergeConversation } from "@/lib/chat/conversation-updates";
 import { getRetentionCursor, mergeMessages } from "@/lib/chat/message-history";
-import { deleteCachedFiles } from "@/offline/files/file-access";
+import { deleteCachedFiles, prefetchThumbnails } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
 
 export const CONVERSATIONS_KEY = ["chat", "conversations"] as const;
@@ -94,6 +94,10 @@ export function storeMessageChange(session: UserSession, { message }: MessageCha
   if (!conversation) return;
   replaceConversation(session, applyMessage(conversation, message, session.staffId));
   storeMessages(session, conversation.id, [message]);
+  // An open conversation downloads its images as it shows them.
+  if (message.attachment && !isConversationOpen(session, conversation.id)) {
+    void prefetchThumbnails(session, listImageIds([message]));
+  }
 }
 
 export function storeReadMarkChange(
