@@ -1,0 +1,125 @@
+import {
+  buildNumberedBodies,
+  createDirectChat,
+  createGroup,
+  postMessages,
+  sendMessage,
+} from "./support/chat";
+import { expect, test } from "./support/fixtures";
+
+test("a new direct chat reaches the colleague's list, and reading it clears the tab badge", async ({
+  hospital,
+  openPhone,
+}) => {
+  const technicianPhone = await openPhone(hospital.technician, "/chat");
+  const chatTab = technicianPhone.page.getByRole("tab", { name: "Chat" });
+  await expect(technicianPhone.getText("No chats yet")).toBeVisible();
+  const phone = await openPhone(hospital.nurse, "/chat");
+  await phone.pressButton("New chat");
+  await phone.pressRow("Okan Koç");
+
+  await sendMessage(phone, "Is the pump ready?");
+
+  await expect(chatTab).toHaveText("1Chat");
+  await technicianPhone.pressRow("Is the pump ready?");
+  await expect(phone.getText(/· Read$/)).toBeVisible();
+  await technicianPhone.pressButton("Back");
+  await expect(chatTab).toHaveText("Chat");
+});
+
+test("search opens a chat at the matching message", async ({ hospital, openPhone }) => {
+  const bodies = buildNumberedBodies(80);
+  bodies[30] = "İlaç dolabı sayımı";
+  await postMessages(hospital.nurse, hospital.departmentId, bodies);
+  const phone = await openPhone(hospital.nurse, "/chat");
+
+  await phone.pressButton("Search");
+  await phone.page.getByRole("searchbox").fill("ilac");
+  await phone.pressRow("İlaç dolabı sayımı");
+
+  await expect(
+    phone.page.getByTestId("message-list").getByText("İlaç dolabı sayımı"),
+  ).toBeInViewport();
+});
+
+test("a new group appears for its members", async ({ hospital, openPhone }) => {
+  const technicianPhone = await openPhone(hospital.technician, "/chat");
+  const phone = await openPhone(hospital.nurse, "/chat/new");
+  await phone.pressRow("New group");
+  await phone.fillField("Group name", "Night team");
+  await phone.toggleOptions("Members", "Mert Demir", "Okan Koç");
+
+  await phone.pressButton("Create group");
+
+  await expect(phone.getText("Group · 3 members")).toBeVisible();
+  await expect(
+    technicianPhone.getText("Zeynep Aydın created the group “Night team”"),
+  ).toBeVisible();
+});
+
+test("renaming, adding and removing are recorded in the group", async ({ hospital, openPhone }) => {
+  const groupId = await createGroup(hospital.colleague, "Night team", [hospital.nurse]);
+  const phone = await openPhone(hospital.nurse, `/chat/${groupId}`);
+  await phone.pressButton("Chat details: Night team");
+
+  await phone.pressRow("Rename group");
+  await phone.fillField("Group name", "Weekend team");
+  await phone.pressButton("Save");
+  await phone.pressButton("Add members");
+  await phone.page.getByRole("checkbox", { name: "Okan Koç" }).click();
+  await phone.pressButton("Add 1 person");
+  await phone.pressRow("Mert Demir");
+  await phone.pressButton("Remove from group");
+  await phone.pressButton("Remove");
+  await phone.pressButton("Back");
+
+  await expect(phone.getText("Zeynep Aydın renamed the group to “Weekend team”")).toBeVisible();
+  await expect(phone.getText("Zeynep Aydın added Okan Koç")).toBeVisible();
+  await expect(phone.getText("Zeynep Aydın removed Mert Demir")).toBeVisible();
+});
+
+test("leaving a group removes it from the list", async ({ hospital, openPhone }) => {
+  const groupId = await createGroup(hospital.nurse, "Night team", [hospital.technician]);
+  const phone = await openPhone(hospital.technician, `/chat/${groupId}/details`);
+
+  await phone.pressRow("Leave group");
+  await phone.pressButton("Leave");
+
+  await expect(phone.getText("No chats yet")).toBeVisible();
+});
+
+test("a nurse who moves to another department loses the old channel at once", async ({
+  hospital,
+  openPhone,
+}) => {
+  const { admin, nurse, colleague, departmentId, otherDepartmentId } = hospital;
+  await postMessages(colleague, departmentId, ["Before the move"]);
+  const phone = await openPhone(nurse, `/chat/${departmentId}`);
+  await phone.getText("Before the move").waitFor();
+
+  await admin.callApi("PATCH", `/staff/${nurse.id}`, { departmentId: otherDepartmentId });
+  await postMessages(colleague, departmentId, ["After the move"]);
+
+  await expect(phone.getText("You are not in this chat")).toBeVisible();
+  await phone.pressButton("Go to your chats");
+  await expect(phone.page.getByTestId("chat-card")).toHaveText([/^Radiology/]);
+});
+
+test("an admin cannot open other people's direct chat", async ({ hospital, openPhone }) => {
+  const conversationId = await createDirectChat(hospital.nurse, hospital.colleague);
+
+  const phone = await openPhone(hospital.admin, `/chat/${conversationId}`);
+
+  await expect(phone.getText("You are not in this chat")).toBeVisible();
+});
+
+test("a chat with a deactivated colleague has no composer", async ({ hospital, openPhone }) => {
+  const conversationId = await createDirectChat(hospital.nurse, hospital.colleague);
+  const phone = await openPhone(hospital.nurse, `/chat/${conversationId}`);
+  await phone.getField("Message").waitFor();
+
+  await hospital.admin.callApi("POST", `/staff/${hospital.colleague.id}/deactivate`);
+
+  await expect(phone.getText(/no longer active/)).toBeVisible();
+  await expect(phone.getField("Message")).toBeHidden();
+});
