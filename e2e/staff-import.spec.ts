@@ -17,7 +17,7 @@ function previewFile(phone: Phone, ...lines: string[]) {
 }
 
 async function confirmImport(phone: Phone) {
-  await phone.pressButton("Import 1 person");
+  await phone.pressButton(/^Import \d+ /);
   await phone.pressButton("Start import");
 }
 
@@ -30,6 +30,19 @@ test("an import creates a person in a new department", async ({ phone }) => {
 
   await expect(phone.getText("Acil Servis")).toBeVisible();
   await expect(phone.getButton(/İsmail Polat.*Invited/)).toBeVisible();
+});
+
+test("an open directory shows 300 imported people", async ({ hospital, openPhone }) => {
+  const lines = Array.from({ length: 300 }, () => `Deniz Ak;${createUniqueEmail()};Radiology`);
+  const phone = await openPhone(hospital.admin, "/staff");
+  await phone.pressButton("Add staff");
+  await phone.pressRow("Import staff");
+
+  await previewFile(phone, HEADER, ...lines);
+  await confirmImport(phone);
+  await phone.pressButton("Show staff");
+
+  await expect(phone.getText("300 people")).toBeVisible();
 });
 
 test("a refused row shows its number and cause", async ({ phone }) => {
