@@ -5,7 +5,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from koridor.core.errors import AppError, CoreErrorCode, ErrorBody
+from koridor.core.errors import AppError, CoreErrorCode, ErrorBody, InvalidInputError
 from koridor.core.logs import current_request_id
 from koridor.core.validation import convert_validation_errors
 from koridor.http.request_log import ERROR_CODE_SCOPE_KEY, REQUEST_ID_HEADER
@@ -17,6 +17,9 @@ def describe_exception(error: BaseException) -> tuple[int, ErrorBody]:
     # FastAPI wraps an error raised while it reads the body, such as the size limit.
     if isinstance(error, HTTPException) and isinstance(error.__cause__, AppError):
         error = error.__cause__
+    # FastAPI answers a body that it cannot decode with 400, a status that the app would retry.
+    if isinstance(error, HTTPException) and error.status_code == 400:
+        error = InvalidInputError(CoreErrorCode.INVALID_INPUT, error.detail)
     if isinstance(error, AppError):
         return error.status_code, error.body
     if isinstance(error, HTTPException):
