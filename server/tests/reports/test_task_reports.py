@@ -130,6 +130,6 @@ async def test_department_filter_narrows_an_admin_report(hospital, admin):
 
 @pytest.mark.usefixtures("march_tasks")
 async def test_report_never_crosses_a_facility(hospital, other_facility_admin):
-    filters = {"departmentId": hospital.department_id}
+    parameters = {**MARCH, "departmentId": hospital.department_id}
 
-    assert await list_completion(other_facility_admin, "department", **filters) == []
+    assert (await other_facility_admin.get("/reports/tasks", params=parameters)).status_code == 403

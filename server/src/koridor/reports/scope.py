@@ -64,8 +64,11 @@ async def resolve_report_scope(
         actor.is_admin or bool(department_ids), f"staff {actor.id} manages no department"
     )
     if query.department_id is not None:
-        actor.require_manager_of(query.department_id)
         department_ids &= {query.department_id}
+        require_permission(
+            bool(department_ids),
+            f"staff {actor.id} does not manage department {query.department_id}",
+        )
     validate_date_range(query.start_date, query.end_date)
     facility = await get_facility(session, actor=actor)
     return ReportScope(
