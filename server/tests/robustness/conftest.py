@@ -1,0 +1,50 @@
+"""Two populated facilities in a database of their own, which is restored after every write."""
+
+import logging
+
+import pytest
+
+from tests.robustness.dataset import create_dataset
+from tests.robustness.operations import get_status
+from tests.robustness.snapshot import create_snapshot
+
+
+@pytest.fixture(scope="session")
+async def populated_app(create_isolated_app):
+    return await create_isolated_app(allow_multiple_facilities=True)
+
+
+@pytest.fixture(scope="session")
+async def dataset(populated_app):
+    return await create_dataset(populated_app)
+
+
+@pytest.fixture(scope="session")
+async def other_dataset(populated_app):
+    return await create_dataset(populated_app)
+
+
+@pytest.fixture(scope="session")
+async def restore_snapshot(populated_app, dataset, other_dataset):
+    return await create_snapshot(populated_app.state.context)
+
+
+@pytest.fixture
+async def send_request(restore_snapshot):
+    """Yield a function that sends a request and undoes its effect."""
+
+    async def send_and_restore(operation, user, request):
+        response = await operation.send_request(user, request)
+        if operation.method != "GET" and get_status(response) < 400:
+            await restore_snapshot()
+        return response
+
+    yield send_and_restore
+    # A refused request can write too, as a wrong sign-in code counts its attempt.
+    await restore_snapshot()
+
+
+@pytest.fixture
+def list_logged_errors(caplog):
+    """A failed notification or e-mail is only logged, after a successful response."""
+    return lambda: [record.message for record in caplog.records if record.levelno >= logging.ERROR]
