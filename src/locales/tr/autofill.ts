@@ -10,7 +10,7 @@ export const autofill: typeof en.autofill = {
     existing: "Yaptığınız atamaları korur",
     availability: "Çakışma oluşturmaz, izinli personeli yazmaz",
     hours: "En az {{hours}} saat dinlendirir, haftalık süreyi aşmaz",
-    leader: "Her vardiyaya bir sorumlu atar, deneyimlileri önceler",
+    leader: "Her vardiyaya bir sorumlu atar, deneyimlilere öncelik verir",
     balance: "Saatleri, geceleri ve hafta sonlarını dengeli dağıtır",
   },
   excluded: "Hariç tutulanlar",
@@ -20,7 +20,7 @@ export const autofill: typeof en.autofill = {
   needsConnection: "Otomatik doldurma için bağlantı gerekir.",
   waitingForEdits: "Bu haftadaki değişiklikleriniz gönderilince öneri hazırlayabilirsiniz.",
   solvingTitle: "En uygun plan aranıyor",
-  solvingMessage: "En fazla {{seconds}} saniye sürer. Siz uygulamadan hiçbir şey kaydedilmez.",
+  solvingMessage: "En fazla {{seconds}} saniye sürer. Siz onaylamadan hiçbir şey kaydedilmez.",
   noShifts: {
     title: "Doldurulacak vardiya yok",
     message: "Önce bu haftanın vardiyalarını ekleyin, ardından personeli otomatik atayın.",

@@ -66,9 +66,9 @@ export const cover: typeof en.cover = {
   acceptTitle: "Vardiyayı {{name}} devralsın mı?",
   acceptMessage_zero: "Haftalık plan yeniden onaya gider. Vardiya, plan onaylanınca devredilir.",
   acceptMessage_one:
-    "Haftalık plan, yayımlanmamış diğer {{count}} değişiklikle birlikte yeniden onaya gider. Vardiya, plan onaylanınca devredilir.",
+    "Haftalık plan, yayınlanmamış diğer {{count}} değişiklikle birlikte yeniden onaya gider. Vardiya, plan onaylanınca devredilir.",
   acceptMessage_other:
-    "Haftalık plan, yayımlanmamış diğer {{count}} değişiklikle birlikte yeniden onaya gider. Vardiya, plan onaylanınca devredilir.",
+    "Haftalık plan, yayınlanmamış diğer {{count}} değişiklikle birlikte yeniden onaya gider. Vardiya, plan onaylanınca devredilir.",
   acceptConfirm: "Kabul et ve onaya gönder",
   openWeek: "Haftalık planı aç",
   cancel: "Talebi iptal et",

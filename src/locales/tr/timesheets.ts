@@ -4,12 +4,12 @@ export const timesheets: typeof en.timesheets = {
   title: "Puantaj",
   month: "Ay",
   format: "Excel · yatay A4",
-  unfinishedMonth: "Ay henüz bitmediği için yayımlanmış ileri tarihli vardiyalar da sayılır.",
+  unfinishedMonth: "Ay henüz bitmediği için yayınlanmış ileri tarihli vardiyalar da sayılır.",
   contentsTitle: "Dosyanın içeriği",
   contents: {
     days: {
       title: "Kişi ve gün bazında saatler",
-      description: "Yalnızca yayımlanmış vardiyalardan",
+      description: "Yalnızca yayınlanmış vardiyalardan",
     },
     totals: {
       title: "Gece, hafta sonu ve tatil toplamı",

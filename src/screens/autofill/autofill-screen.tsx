@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/screen";
 import { showToast } from "@/components/ui/toast";
 import { useAutofill } from "@/hooks/autofill/use-autofill";
 import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import type { ShiftWeek, ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
@@ -21,6 +22,8 @@ function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
     showToast({ message: t("autofill.applied") });
     navigation.goBack();
   });
+  // Apply replaces Propose, so an instant proposal would receive the second tap of a double tap.
+  const isProposalSettled = useDebouncedValue(autofill.proposal) === autofill.proposal;
   const isEditable = isDraftOrReturned(week);
 
   if (!isEditable || week.shifts.length === 0) {
@@ -34,7 +37,9 @@ function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
       />
     );
   }
-  if (autofill.requestProposal.isRunning) return <AutofillProgress />;
+  if (autofill.requestProposal.isRunning || (autofill.proposal && !isProposalSettled)) {
+    return <AutofillProgress />;
+  }
   if (!autofill.proposal) return <AutofillSetup week={week} autofill={autofill} />;
   return <ProposalReview proposal={autofill.proposal} autofill={autofill} />;
 }

@@ -28,7 +28,7 @@ NOTES = (
         "Grey: weekend · Yellow: public holiday (half days start at 13:00) · Night: 20:00–06:00",
     ),
     Translation(
-        "Saatler bu birimin yayımlanmış vardiyalarından alınır ve gece yarısında bölünür. "
+        "Saatler bu birimin yayınlanmış vardiyalarından alınır ve gece yarısında bölünür. "
         "İzinli ya da devamsız bir günde başlayan vardiya sayılmaz.",
         "Hours come from this department’s published shifts, split at midnight. "
         "A shift that starts on a day of leave or absence is not counted.",
