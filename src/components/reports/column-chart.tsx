@@ -52,13 +52,13 @@ function WideColumn({ height, valueLabel, isSelected }: ColumnProps): ReactEleme
   );
 }
 
-/** Only the selected column has room for its value, so a track shows the scale. */
+/** Only the selected column has room for its value, so a line marks the top of the scale. */
 function NarrowColumn({ height, valueLabel, isSelected }: ColumnProps): ReactElement {
   return (
     <>
       {isSelected && <ValueLabel text={valueLabel} />}
       <View
-        className="mx-0.5 justify-end self-stretch rounded-md bg-surface"
+        className="justify-end self-stretch border-t border-outline px-0.5"
         style={{ height: PLOT_HEIGHT }}
       >
         <View
