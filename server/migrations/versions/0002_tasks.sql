@@ -58,8 +58,10 @@ CREATE INDEX ON task_events (task_id, outbox_item_id);
 
 ALTER TABLE tasks ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE ON tasks TO koridor_app;
+-- The first condition spares an admin's aggregates a search of the department array on each row.
 CREATE POLICY reader_select ON tasks FOR SELECT USING (
-    department_id = ANY ((SELECT get_visible_department_ids())::uuid[])
+    facility_id = (SELECT get_administered_facility_id())
+    OR department_id = ANY ((SELECT get_visible_department_ids())::uuid[])
     OR assignee_id = (SELECT get_current_staff_id())
 );
 CREATE POLICY manager_insert ON tasks FOR INSERT WITH CHECK (

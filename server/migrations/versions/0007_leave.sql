@@ -112,6 +112,7 @@ BEGIN
         EXECUTE format(
             'CREATE POLICY self_or_manager_select ON %I FOR SELECT USING (
                 staff_id = (SELECT get_current_staff_id())
+                OR facility_id = (SELECT get_administered_facility_id())
                 OR staff_id IN (SELECT list_managed_staff_ids())
             )', table_name);
     END LOOP;

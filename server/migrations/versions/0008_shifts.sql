@@ -180,9 +180,7 @@ CREATE TRIGGER limit_update BEFORE UPDATE ON shift_weeks
 CREATE FUNCTION get_unavailable_time_ranges(
     staff_ids uuid[], range_start timestamptz, range_end timestamptz, excluded_week_id uuid
 ) RETURNS TABLE (staff_id uuid, start_at timestamptz, end_at timestamptz, kind text)
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
--- Starting parallel workers for the union costs several times more than its index scans.
-SET max_parallel_workers_per_gather = 0 AS $$
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     facility facilities;
 BEGIN
@@ -274,6 +272,7 @@ CREATE POLICY reader_select ON published_shifts FOR SELECT USING (
 
 ALTER TABLE published_assignments ENABLE ROW LEVEL SECURITY;
 CREATE POLICY reader_select ON published_assignments FOR SELECT USING (
-    department_id = ANY ((SELECT get_managed_department_ids())::uuid[])
+    facility_id = (SELECT get_administered_facility_id())
+    OR department_id = ANY ((SELECT get_managed_department_ids())::uuid[])
     OR shift_id IN (SELECT list_own_published_shift_ids())
 );

@@ -1,5 +1,6 @@
 """Assembles the application from its domains."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -24,6 +25,8 @@ logger = logging.getLogger(__name__)
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # A full collection would otherwise scan every imported module and pause all requests.
+    gc.freeze()
     with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
         logger.info("worker started")
         yield

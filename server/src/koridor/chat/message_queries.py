@@ -110,10 +110,11 @@ async def sync_messages(session: Session, *, request: MessageSyncRequest) -> lis
 async def load_message_change(
     session: Session, actor: Actor, item: MessageSendItem
 ) -> MessageChange | None:
-    statement = SELECT_MESSAGES.where(
-        Message.id == item.payload.message_id,
-        Message.conversation_id == item.record_id,
-        Message.sender_id == actor.id,
-    )
+    # With the sender in the statement, the planner scans the sender's messages instead of the key.
+    statement = SELECT_MESSAGES.where(Message.id == item.payload.message_id)
     row = (await session.execute(statement)).one_or_none()
-    return MessageChange(message=serialize_message(session, *row)) if row else None
+    if row is None:
+        return None
+    message = serialize_message(session, *row)
+    is_same_send = (message.conversation_id, message.sender_id) == (item.record_id, actor.id)
+    return MessageChange(message=message) if is_same_send else None

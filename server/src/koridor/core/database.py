@@ -10,6 +10,8 @@ if TYPE_CHECKING:
     from koridor.core.context import AppContext
 
 RESTRICTED_ROLE = "koridor_app"
+# The application has more distinct statements than the default caches hold.
+STATEMENT_CACHE_SIZE = 1000
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -27,7 +29,15 @@ def create_engine(
         pool_timeout=10,
         pool_pre_ping=pool_pre_ping,
         hide_parameters=True,
-        connect_args={"timeout": 10, "server_settings": {"role": role, "jit": "off"}},
+        # The most recently used connection has the most prepared statements and cached plans.
+        pool_use_lifo=True,
+        query_cache_size=STATEMENT_CACHE_SIZE,
+        connect_args={
+            "timeout": 10,
+            "prepared_statement_cache_size": STATEMENT_CACHE_SIZE,
+            # Starting either takes longer than a request's index scans. Reports enable workers.
+            "server_settings": {"role": role, "jit": "off", "max_parallel_workers_per_gather": "0"},
+        },
     )
 
 

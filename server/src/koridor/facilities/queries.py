@@ -9,7 +9,10 @@ from koridor.facilities.schemas import DepartmentRead, FacilityRead, Organizatio
 
 
 async def get_facility(session: Session, *, actor: Actor) -> Facility:
-    return await session.get_one(Facility, actor.facility_id)
+    facility = await session.get_one(Facility, actor.facility_id)
+    # The identity map is weak; this reference spares later calls their query.
+    session.info["facility"] = facility
+    return facility
 
 
 async def list_manager_ids(session: Session, *, department_id: UUID) -> set[UUID]:
