@@ -79,7 +79,7 @@ async def test_each_push_is_in_the_language_of_its_recipient(
     await notify_users(nurse, colleague, kind="shift_week_published")
 
     assert [(await list_pushes(user))[0].body for user in (nurse, colleague)] == [
-        "Vardiyalarınız yayımlandı.",
+        "Vardiyalarınız yayınlandı.",
         "Your shifts have been published.",
     ]
 

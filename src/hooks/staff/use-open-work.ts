@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { StaffOpenWork } from "@/api/generated/api.schemas";
 import type { ListRowProps } from "@/components/ui/list-row";
 import type { QueryResult } from "@/components/ui/query-state";
-import { useFormatters } from "@/hooks/use-formatters";
-import { useNow } from "@/hooks/use-now";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { joinDetails } from "@/lib/text";
 import { getOpenWorkQuery } from "@/offline/staff/staff-queries";
 import { useDirectory } from "@/providers/directory-provider";
@@ -18,8 +17,7 @@ export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getDepartment } = useDirectory();
-  const { formatDateTime, formatTime } = useFormatters();
-  const now = useNow();
+  const { formatShift } = useShiftFormatters();
   // Refetches whenever the admin returns from reassigning a record.
   const { data, error, refetch } = useQuery({
     ...getOpenWorkQuery(staffId),
@@ -52,7 +50,7 @@ export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
         id: shift.shiftId,
         icon: "calendar",
         tone: "violet",
-        title: `${formatDateTime(shift.startAt, now)} – ${formatTime(shift.endAt)}`,
+        title: formatShift(shift),
         description: describeRecord("shift", shift.departmentId),
         onPress: () => navigation.navigate("ShiftWeek", { weekId: shift.weekId }),
       })),

@@ -21,7 +21,7 @@ export const autofill = {
   solvingMessage: "This takes up to {{seconds}} seconds. Nothing is saved until you apply it.",
   noShifts: {
     title: "No shifts to fill",
-    message: "Add this week’s shifts first. Auto-fill then assigns people to them.",
+    message: "Add this week's shifts first. Auto-fill then assigns people to them.",
   },
   notDraft: {
     title: "This week is not a draft",
@@ -56,7 +56,7 @@ export const autofill = {
 };
 
 export const autofillErrors = {
-  autofill_outdated: "The week or someone’s availability changed after this proposal was made.",
+  autofill_outdated: "The week or someone's availability changed after this proposal was made.",
   autofill_too_large:
     "This week is too large for auto-fill: at most {{maxAssignmentCount}} open places, and {{maxPairCount}} for people × shifts. Leave some people out, or assign some by hand.",
 };

@@ -32,7 +32,7 @@ export const auth: typeof en.auth = {
   expiredLockMessage: "Oturumunuz sona erdi. Devam etmek için yeni bir kodla giriş yapın.",
   lockKeepsData: "Gönderilmemiş değişiklikleriniz saklanıyor",
   unlock: "Kilidi aç",
-  unlockPrompt: "Koridor’un kilidini açın",
+  unlockPrompt: "Koridor'un kilidini açın",
   emailMeCode: "E-postama kod gönder",
   device: {
     title: "Bu telefon kimin?",

@@ -100,7 +100,7 @@ export const maintenance: typeof en.maintenance = {
     photo: "Fotoğraf {{position}}",
     add: "Fotoğraf ekle",
     privacyHint: "Fotoğrafta hasta veya hasta bilgisi görünmesin.",
-    limitHint: "Bir kayıtta en çok {{maxCount}} fotoğraf olur. Yenisi için birini kaldırın.",
+    limitHint: "Bir kayıtta en fazla {{maxCount}} fotoğraf olur. Yenisi için birini kaldırın.",
     remove: "Kaldır: {{label}}",
     removeTitle: "Fotoğraf kaldırılsın mı?",
     removeMessage: "Fotoğraf kayıttan herkes için silinir.",
@@ -131,7 +131,7 @@ export const maintenance: typeof en.maintenance = {
     zeroQuantity: "Sıfırdan büyük olmalı.",
     ambiguous: "{{integer}} ya da {{decimal}} biçiminde yazın.",
     tooLarge: "Bu sayı çok büyük.",
-    tooPrecise: "En çok {{count}} ondalık basamak kullanın.",
+    tooPrecise: "En fazla {{count}} ondalık basamak kullanın.",
   },
   edits: {
     create: "Arıza bildirimi",
@@ -167,7 +167,7 @@ export const maintenance: typeof en.maintenance = {
 };
 
 export const maintenanceErrors: typeof en.maintenanceErrors = {
-  material_limit_reached: "Bir kayıtta en çok {{maxCount}} malzeme satırı olabilir.",
+  material_limit_reached: "Bir kayıtta en fazla {{maxCount}} malzeme satırı olabilir.",
   material_removed: "Bu malzeme bu arada kaldırıldığı için değişikliğiniz kaydedilmedi.",
   photo_limit_reached: "Kayıtta zaten {{maxCount}} fotoğraf olduğu için sizinki eklenmedi.",
   resolution_required: "Sorunun nasıl çözüldüğünü yazın.",

@@ -24,7 +24,7 @@ export const notifications: typeof en.notifications = {
     title: "Bildirim ayarları",
     descriptions: {
       tasks: "Atama, yorum ve durum",
-      shifts: "Çizelge, devir ve hatırlatma",
+      shifts: "Plan, devir ve hatırlatma",
       maintenance: "Arızalar ve planlı bakım",
       chat: "Yeni mesajlar ve gruplar",
       leave: "İzin taleplerinizin sonucu",

@@ -20,7 +20,7 @@ export const reports: typeof en.reports = {
   showReport: "Raporu göster",
   emptyTitle: "Bu dönemde kayıt yok",
   emptyMessage:
-    "Görev, yayımlanmış vardiya veya bakım kaydı bulunmuyor. Daha uzun bir dönem seçin.",
+    "Görev, yayınlanmış vardiya veya bakım kaydı bulunmuyor. Daha uzun bir dönem seçin.",
   rates: { completion: "Tamamlama", onTime: "Zamanında", fill: "Doluluk" },
   fraction: "{{part}} / {{total}}",
   noData: "Veri yok",
@@ -32,7 +32,7 @@ export const reports: typeof en.reports = {
   emptyRatios: {
     completion: "Bitmesi gereken görev yok",
     onTime: "Tamamlanan görev yok",
-    fill: "Yayımlanmış vardiya yok",
+    fill: "Yayınlanmış vardiya yok",
   },
   chartTitles: {
     completion: "{{interval}} görev tamamlama",
@@ -68,8 +68,8 @@ export const reports: typeof en.reports = {
   },
   fill: {
     title: "Birimlere göre vardiya doluluğu",
-    description: "Yayımlanmış vardiyalar, en düşükten başlar",
-    empty: "Bu dönem için yayımlanmış vardiya yok.",
+    description: "Yayınlanmış vardiyalar, en düşükten başlar",
+    empty: "Bu dönem için yayınlanmış vardiya yok.",
   },
   formulasTitle: "Nasıl hesaplanır?",
   formulas: {
@@ -85,7 +85,7 @@ export const reports: typeof en.reports = {
     },
     fill: {
       title: "Vardiya doluluğu",
-      description: "Yayımlanmış vardiyalarda atanan kişi sayısının gereken kişi sayısına oranı.",
+      description: "Yayınlanmış vardiyalarda atanan kişi sayısının gereken kişi sayısına oranı.",
     },
     cost: {
       title: "Bakım maliyeti",

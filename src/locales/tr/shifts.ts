@@ -157,7 +157,7 @@ export const shifts: typeof en.shifts = {
   },
   review: {
     action: "İncele",
-    title: "Vardiya haftası",
+    title: "Vardiya planı",
     submittedBy: "Onaya gönderdi · {{time}}",
     publishedBy: "Onayladı · {{time}}",
     changed: "Bu hafta siz açtıktan sonra değişti. Karar vermeden önce yeniden inceleyin.",
@@ -168,7 +168,7 @@ export const shifts: typeof en.shifts = {
     returnTitle: "Ne değişmeli?",
     returnMessage: "Bu notu haftayı gönderen kişi görür.",
     returnConfirm: "Haftayı iade et",
-    openPlanner: "Çizelgede aç",
+    openPlanner: "Haftalık planda aç",
   },
   changes: {
     title: "Yayından beri değişenler",

@@ -88,9 +88,9 @@ export const staff: typeof en.staff = {
     title: "Devredilecek işler",
     message_one: "{{count}} iş bu kişinin üzerinde kalır. Devretmek için açın.",
     message_other: "{{count}} iş bu kişinin üzerinde kalır. Devretmek için her birini açın.",
-    empty: "Açık görevi, arıza kaydı veya ileri tarihli vardiyası yok.",
+    empty: "Açık görevi, bakım kaydı veya ileri tarihli vardiyası yok.",
     task: "Görev",
-    ticket: "Arıza kaydı",
+    ticket: "Bakım kaydı",
     shift: "Vardiya",
   },
 };

@@ -1,6 +1,6 @@
 """Dates in notification titles. strftime would follow the process locale, not the reader's."""
 
-from datetime import date, datetime
+from datetime import date, datetime, time
 
 from koridor.core.schemas import Language
 
@@ -29,4 +29,6 @@ def format_day_range(first_day: date, last_day: date, language: Language) -> str
 
 
 def format_time_range(start_at: datetime, end_at: datetime, language: Language) -> str:
-    return f"{format_day(start_at, language)} · {start_at:%H:%M}–{end_at:%H:%M}"
+    """Write a midnight `end_at` as 24:00, as the app's shift screens do."""
+    end_time = "24:00" if end_at.time() == time.min else f"{end_at:%H:%M}"
+    return f"{format_day(start_at, language)} · {start_at:%H:%M}–{end_time}"

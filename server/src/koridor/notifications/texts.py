@@ -26,7 +26,7 @@ DEFAULT_TITLES = {
     SubjectType.SHIFT_WEEK: Translation("Vardiya planı", "Shift schedule"),
     SubjectType.COVER_REQUEST: Translation("Vardiya devri", "Shift cover"),
     SubjectType.TICKET: Translation("Bakım kaydı", "Maintenance ticket"),
-    SubjectType.PRIVACY_REQUEST: Translation("Kişisel veri başvurusu", "Privacy request"),
+    SubjectType.PRIVACY_REQUEST: Translation("KVKK başvurusu", "Privacy request"),
 }
 
 BODIES = {
@@ -81,11 +81,11 @@ BODIES = {
         "{actor} vardiya planını onayladı.", "{actor} approved the schedule."
     ),
     NotificationKind.SHIFT_WEEK_RETURNED: Translation(
-        "{actor} vardiya planını düzeltme için geri gönderdi.",
+        "{actor} vardiya planını düzeltme için iade etti.",
         "{actor} returned the schedule for changes.",
     ),
     NotificationKind.SHIFT_WEEK_PUBLISHED: Translation(
-        "Vardiyalarınız yayımlandı.", "Your shifts have been published."
+        "Vardiyalarınız yayınlandı.", "Your shifts have been published."
     ),
     NotificationKind.SHIFT_WEEK_CHANGED: Translation(
         "Vardiyalarınızda değişiklik var.", "Your shifts have changed."
