@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { CoverRequestDetail } from "@/api/generated/api.schemas";
 import { CoverProgressCard } from "@/components/cover/cover-progress-card";
 import { CoverSummaryCard } from "@/components/cover/cover-summary-card";
-import { StaffSection } from "@/components/organization/staff-section";
+import { StaffSection } from "@/components/staff/staff-section";
 import { Banner } from "@/components/ui/banner";
 import { Footer } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";

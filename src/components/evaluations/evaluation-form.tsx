@@ -8,7 +8,7 @@ import { createEvaluation, updateEvaluation } from "@/api/generated/api";
 import type { EvaluationRead } from "@/api/generated/api.schemas";
 import { QuarterField } from "@/components/evaluations/quarter-field";
 import { ScoreField } from "@/components/evaluations/score-field";
-import { StaffSummaryRow } from "@/components/leave/staff-summary-row";
+import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { Card } from "@/components/ui/card";
 import { FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import type { EvaluationTrendPoint } from "@/api/generated/api.schemas";
 import { ScoreBars } from "@/components/evaluations/score-bars";
-import { ColumnChart } from "@/components/reports/column-chart";
 import { Card, Divider } from "@/components/ui/card";
+import { ColumnChart } from "@/components/ui/column-chart";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { MAX_SCORE } from "@/lib/evaluations/evaluation-rules";

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EvaluationTrendCard } from "@/components/evaluations/evaluation-trend-card";
-import { SectionQueryState } from "@/components/leave/section-query-state";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
+import { SectionQueryState } from "@/components/ui/section-query-state";
 import { canEvaluateStaff } from "@/lib/evaluations/evaluation-rules";
 import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
 import { getEvaluationTrendQuery } from "@/offline/evaluations/evaluation-queries";

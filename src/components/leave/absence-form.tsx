@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { createAbsence, updateAbsence } from "@/api/generated/api";
 import type { AbsenceCreate } from "@/api/generated/api.schemas";
-import { StaffSummaryRow } from "@/components/leave/staff-summary-row";
+import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { Card } from "@/components/ui/card";
 import { FormDateTimeField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";

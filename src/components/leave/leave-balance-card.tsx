@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { LeaveBalance } from "@/api/generated/api.schemas";
-import { SectionQueryState } from "@/components/leave/section-query-state";
 import { Card } from "@/components/ui/card";
 import { SelectPill } from "@/components/ui/filter-pill";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { SectionQueryState } from "@/components/ui/section-query-state";
 import { Text } from "@/components/ui/text";
 import { useLeaveBalances } from "@/hooks/leave/use-leave";
 import { useFormatters } from "@/hooks/use-formatters";

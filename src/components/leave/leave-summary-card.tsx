@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { LeaveStatusChip } from "@/components/leave/leave-status-chip";
-import { StaffSummaryRow } from "@/components/leave/staff-summary-row";
+import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { Card, Divider } from "@/components/ui/card";
 import { PendingChip } from "@/components/ui/chip";
 import { IconTile } from "@/components/ui/icon-tile";

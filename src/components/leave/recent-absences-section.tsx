@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AbsenceCard } from "@/components/leave/absence-card";
-import { SectionQueryState } from "@/components/leave/section-query-state";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
+import { SectionQueryState } from "@/components/ui/section-query-state";
 import { Text } from "@/components/ui/text";
 import { canRecordTimeOff } from "@/lib/leave/leave-permissions";
 import { getAbsencesQuery } from "@/offline/leave/leave-queries";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ReportInterval } from "@/api/generated/api.schemas";
-import { ColumnChart, MAX_WIDE_COLUMN_COUNT } from "@/components/reports/column-chart";
 import { Card } from "@/components/ui/card";
+import { ColumnChart, MAX_WIDE_COLUMN_COUNT } from "@/components/ui/column-chart";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useRatioFormatters } from "@/hooks/reports/use-ratio-formatters";

@@ -9,7 +9,7 @@ import { ListSheet, Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useConflictMessages } from "@/hooks/shifts/use-conflict-messages";
 import { useSaveShiftEdit } from "@/hooks/shifts/use-save-shift-edit";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
-import { useValueSheet } from "@/hooks/shifts/use-value-sheet";
+import { useValueSheet } from "@/hooks/use-value-sheet";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { joinDetails } from "@/lib/text";
 

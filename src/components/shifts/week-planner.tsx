@@ -21,8 +21,8 @@ import { TabScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useShiftSelection } from "@/hooks/shifts/use-shift-selection";
 import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
-import { useValueSheet } from "@/hooks/shifts/use-value-sheet";
 import { useSheet } from "@/hooks/use-sheet";
+import { useValueSheet } from "@/hooks/use-value-sheet";
 
 /** A manager's side of the Shifts tab: one department's week, by shift or by person. */
 export function WeekPlanner({

@@ -1,6 +1,6 @@
 import type { ShiftRead } from "@/api/generated/api.schemas";
 import type { SheetVisibility } from "@/components/ui/sheet";
-import { useValueSheet } from "@/hooks/shifts/use-value-sheet";
+import { useValueSheet } from "@/hooks/use-value-sheet";
 
 interface ShiftSheetControl<Shift> {
   openShift: (shiftId: string) => void;

@@ -35,5 +35,3 @@ export const approvals = {
   startsOn: "Start: {{day}}",
   dueOn: "Deadline: {{day}}",
 };
-
-export const approvalsErrors = {};

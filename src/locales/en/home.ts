@@ -39,5 +39,3 @@ export const home = {
     },
   },
 };
-
-export const homeErrors = {};

@@ -1,4 +1,5 @@
-import { approvals, approvalsErrors } from "@/locales/en/approvals";
+import type { AppErrorCode } from "@/api/errors";
+import { approvals } from "@/locales/en/approvals";
 import { auth, authErrors } from "@/locales/en/auth";
 import { autofill, autofillErrors } from "@/locales/en/autofill";
 import { chat, chatErrors } from "@/locales/en/chat";
@@ -6,13 +7,13 @@ import { common, commonErrors } from "@/locales/en/common";
 import { cover, coverErrors } from "@/locales/en/cover";
 import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
 import { files, filesErrors } from "@/locales/en/files";
-import { home, homeErrors } from "@/locales/en/home";
+import { home } from "@/locales/en/home";
 import { leave, leaveErrors } from "@/locales/en/leave";
 import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
-import { notifications, notificationsErrors } from "@/locales/en/notifications";
+import { notifications } from "@/locales/en/notifications";
 import { organization, organizationErrors } from "@/locales/en/organization";
 import { outbox } from "@/locales/en/outbox";
-import { plans, plansErrors } from "@/locales/en/plans";
+import { plans } from "@/locales/en/plans";
 import { privacy, privacyErrors } from "@/locales/en/privacy";
 import { reports, reportsErrors } from "@/locales/en/reports";
 import { settings } from "@/locales/en/settings";
@@ -20,7 +21,7 @@ import { shifts, shiftsErrors } from "@/locales/en/shifts";
 import { staff, staffErrors } from "@/locales/en/staff";
 import { staffImport, staffImportErrors } from "@/locales/en/staff-import";
 import { tasks, tasksErrors } from "@/locales/en/tasks";
-import { timesheets, timesheetsErrors } from "@/locales/en/timesheets";
+import { timesheets } from "@/locales/en/timesheets";
 
 export const en = {
   approvals,
@@ -47,7 +48,6 @@ export const en = {
   tasks,
   timesheets,
   errors: {
-    ...approvalsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,
@@ -55,18 +55,14 @@ export const en = {
     ...coverErrors,
     ...evaluationsErrors,
     ...filesErrors,
-    ...homeErrors,
     ...leaveErrors,
     ...maintenanceErrors,
-    ...notificationsErrors,
     ...organizationErrors,
-    ...plansErrors,
     ...privacyErrors,
     ...reportsErrors,
     ...shiftsErrors,
     ...staffErrors,
     ...staffImportErrors,
     ...tasksErrors,
-    ...timesheetsErrors,
-  },
+  } satisfies Record<AppErrorCode, string>,
 };

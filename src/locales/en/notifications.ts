@@ -34,5 +34,3 @@ export const notifications = {
       "Alerts arrive while Koridor is open. Shift reminders also appear while it is closed.",
   },
 };
-
-export const notificationsErrors = {};

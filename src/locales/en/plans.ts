@@ -24,5 +24,3 @@ export const plans = {
   noTickets: "No tickets yet",
   noTicketsMessage: "The tickets that this plan opens are listed here.",
 };
-
-export const plansErrors = {};

@@ -16,5 +16,3 @@ export const timesheets = {
   needsConnection: "Exporting needs a connection.",
   export: "Export timesheet",
 };
-
-export const timesheetsErrors = {};

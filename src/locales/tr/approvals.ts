@@ -40,5 +40,3 @@ export const approvals: typeof en.approvals = {
   startsOn: "Başlangıç: {{day}}",
   dueOn: "Son gün: {{day}}",
 };
-
-export const approvalsErrors: typeof en.approvalsErrors = {};

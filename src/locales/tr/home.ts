@@ -44,5 +44,3 @@ export const home: typeof en.home = {
     },
   },
 };
-
-export const homeErrors: typeof en.homeErrors = {};

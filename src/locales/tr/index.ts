@@ -1,4 +1,4 @@
-import { approvals, approvalsErrors } from "@/locales/tr/approvals";
+import { approvals } from "@/locales/tr/approvals";
 import { auth, authErrors } from "@/locales/tr/auth";
 import { autofill, autofillErrors } from "@/locales/tr/autofill";
 import { chat, chatErrors } from "@/locales/tr/chat";
@@ -6,13 +6,13 @@ import { common, commonErrors } from "@/locales/tr/common";
 import { cover, coverErrors } from "@/locales/tr/cover";
 import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
 import { files, filesErrors } from "@/locales/tr/files";
-import { home, homeErrors } from "@/locales/tr/home";
+import { home } from "@/locales/tr/home";
 import { leave, leaveErrors } from "@/locales/tr/leave";
 import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
-import { notifications, notificationsErrors } from "@/locales/tr/notifications";
+import { notifications } from "@/locales/tr/notifications";
 import { organization, organizationErrors } from "@/locales/tr/organization";
 import { outbox } from "@/locales/tr/outbox";
-import { plans, plansErrors } from "@/locales/tr/plans";
+import { plans } from "@/locales/tr/plans";
 import { privacy, privacyErrors } from "@/locales/tr/privacy";
 import { reports, reportsErrors } from "@/locales/tr/reports";
 import { settings } from "@/locales/tr/settings";
@@ -20,7 +20,7 @@ import { shifts, shiftsErrors } from "@/locales/tr/shifts";
 import { staff, staffErrors } from "@/locales/tr/staff";
 import { staffImport, staffImportErrors } from "@/locales/tr/staff-import";
 import { tasks, tasksErrors } from "@/locales/tr/tasks";
-import { timesheets, timesheetsErrors } from "@/locales/tr/timesheets";
+import { timesheets } from "@/locales/tr/timesheets";
 
 export const tr = {
   approvals,
@@ -47,7 +47,6 @@ export const tr = {
   tasks,
   timesheets,
   errors: {
-    ...approvalsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,
@@ -55,18 +54,14 @@ export const tr = {
     ...coverErrors,
     ...evaluationsErrors,
     ...filesErrors,
-    ...homeErrors,
     ...leaveErrors,
     ...maintenanceErrors,
-    ...notificationsErrors,
     ...organizationErrors,
-    ...plansErrors,
     ...privacyErrors,
     ...reportsErrors,
     ...shiftsErrors,
     ...staffErrors,
     ...staffImportErrors,
     ...tasksErrors,
-    ...timesheetsErrors,
   },
 };

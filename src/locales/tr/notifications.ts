@@ -36,5 +36,3 @@ export const notifications: typeof en.notifications = {
       "Uyarılar Koridor açıkken gelir. Vardiya hatırlatmaları uygulama kapalıyken de gösterilir.",
   },
 };
-
-export const notificationsErrors: typeof en.notificationsErrors = {};

@@ -26,5 +26,3 @@ export const plans: typeof en.plans = {
   noTickets: "Henüz kayıt yok",
   noTicketsMessage: "Bu planın açtığı kayıtlar burada listelenir.",
 };
-
-export const plansErrors: typeof en.plansErrors = {};

@@ -21,5 +21,3 @@ export const timesheets: typeof en.timesheets = {
   needsConnection: "Dışa aktarmak için bağlantı gerekir.",
   export: "Puantajı dışa aktar",
 };
-
-export const timesheetsErrors: typeof en.timesheetsErrors = {};

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EvaluationCard } from "@/components/evaluations/evaluation-card";
-import { StaffRecordsScreen } from "@/components/leave/staff-records-screen";
+import { StaffRecordsScreen } from "@/components/staff/staff-records-screen";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";

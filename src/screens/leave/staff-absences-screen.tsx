@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AbsenceCard } from "@/components/leave/absence-card";
-import { StaffRecordsScreen } from "@/components/leave/staff-records-screen";
+import { StaffRecordsScreen } from "@/components/staff/staff-records-screen";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { getAbsencesQuery } from "@/offline/leave/leave-queries";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LeaveHistoryList } from "@/components/leave/leave-history-list";
-import { StaffRecordsScreen } from "@/components/leave/staff-records-screen";
+import { StaffRecordsScreen } from "@/components/staff/staff-records-screen";
 
 export function StaffLeaveScreen({ route }: StaticScreenProps<{ staffId: string }>): ReactElement {
   const { t } = useTranslation();

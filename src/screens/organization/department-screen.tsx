@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StaffSection } from "@/components/organization/staff-section";
+import { StaffSection } from "@/components/staff/staff-section";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { StaffSummaryRow } from "@/components/leave/staff-summary-row";
+import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
 import { Screen, type ScreenProps } from "@/components/ui/screen";
 import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
