@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
+import type { NotificationPermission } from "@/hooks/notifications/use-notification-permission";
 
 /** Shown while the phone blocks the app's notifications. */
-export function PermissionCard(): ReactElement | null {
+export function PermissionCard({
+  status,
+  requestPermission,
+}: NotificationPermission): ReactElement {
   const { t } = useTranslation();
-  const { status, requestPermission } = useNotificationPermission();
-
-  if (status === null || status === "granted") return null;
   return (
     <Card className="gap-2 pt-2">
       <ListRow

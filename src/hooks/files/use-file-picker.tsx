@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { FileRead } from "@/api/generated/api.schemas";
@@ -43,8 +43,13 @@ export function useFilePicker({
   const sheet = useSheet();
   const pickFiles = usePickFiles();
   const [isPicking, setIsPicking] = useState(false);
+  // The form can change while photos are converted, so the files go to the latest `onPick`.
+  const onPickRef = useRef(onPick);
+  useEffect(() => {
+    onPickRef.current = onPick;
+  });
   // An action of its own, so that its retry repeats `onPick` and not the picking.
-  const deliverFiles = useAction(async (files: FileRead[]) => onPick(files));
+  const deliverFiles = useAction(async (files: FileRead[]) => onPickRef.current(files));
   const isBusy = isPicking || deliverFiles.isRunning;
 
   async function pickFromSource(source: FileSource): Promise<void> {

@@ -5,9 +5,9 @@ import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useDevice } from "@/providers/device-provider";
 
-interface NotificationPermission {
-  /** Null until the system has answered. */
-  status: PermissionStatus | null;
+export interface NotificationPermission {
+  /** `granted` until the system has answered, so that no warning flashes. */
+  status: PermissionStatus;
   /** Shows the system's dialog, or its settings once it no longer shows the dialog. */
   requestPermission: Action<[]>;
 }
@@ -15,7 +15,7 @@ interface NotificationPermission {
 export function useNotificationPermission(): NotificationPermission {
   const { pushGateway, openSystemSettings } = useDevice();
   const isForeground = useIsForeground();
-  const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const [status, setStatus] = useState<PermissionStatus>("granted");
 
   // Read again on each return to the app, which may be from the system settings.
   useEffect(() => {

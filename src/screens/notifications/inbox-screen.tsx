@@ -11,6 +11,7 @@ import { List } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useInbox } from "@/hooks/notifications/use-inbox";
+import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
 import { useQueueEdit } from "@/hooks/outbox/use-outbox";
 
@@ -18,6 +19,7 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inbox = useInbox();
+  const permission = useNotificationPermission();
   const openNotification = useOpenNotification();
   const queueEdit = useQueueEdit();
   const newestId = inbox.data?.[0]?.id;
@@ -56,9 +58,8 @@ export function InboxScreen(): ReactElement {
     >
       <List
         query={inbox}
-        estimatedItemSize={100}
-        gap={10}
-        header={<PermissionCard />}
+        estimatedItemSize={96}
+        header={permission.status === "granted" ? undefined : <PermissionCard {...permission} />}
         renderItem={(notification) => (
           <NotificationCard notification={notification} onPress={() => openEntry(notification)} />
         )}

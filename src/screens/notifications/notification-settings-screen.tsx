@@ -10,15 +10,17 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { NOTIFICATION_APPEARANCES } from "@/constants/notifications";
 import { useCategoryToggles } from "@/hooks/notifications/use-category-toggles";
+import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { disabledCategories, setEnabled } = useCategoryToggles();
+  const permission = useNotificationPermission();
 
   return (
     <Screen title={t("notifications.settings.title")}>
       <ScrollContent>
-        <PermissionCard />
+        {permission.status !== "granted" && <PermissionCard {...permission} />}
         <Card isPadded={false}>
           {Object.values(NotificationCategory).map((category) => (
             <SwitchRow
