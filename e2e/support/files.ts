@@ -7,6 +7,7 @@ import type { FileSource } from "@/device/adapters";
 import { files as englishTexts } from "@/locales/en/files";
 import { files as turkishTexts } from "@/locales/tr/files";
 
+import type { Phone } from "./phone";
 import type { PermissionName } from "../../dev/browser/permissions";
 
 export interface TestFile {
@@ -76,23 +77,21 @@ export function pickFiles(page: Page, source: FileSource, files: TestFile[]) {
   return chooseFiles(page.getByRole("dialog").getByRole("button", { name }).last(), files);
 }
 
-export function setPermissionStatus(
-  page: Page,
-  name: PermissionName,
-  status: "denied" | "undetermined",
-) {
+export function denyPermission(page: Page, name: PermissionName) {
   return page.evaluate(
     (statuses) => sessionStorage.setItem("dev-permissions", JSON.stringify(statuses)),
-    { [name]: status },
+    { [name]: "denied" },
   );
-}
-
-export function denyPermission(page: Page, name: PermissionName) {
-  return setPermissionStatus(page, name, "denied");
 }
 
 /** Presses `trigger` and returns the file that the app opens or shares: a download in a browser. */
 export async function readSharedFile(trigger: Locator) {
   const [download] = await Promise.all([trigger.page().waitForEvent("download"), trigger.click()]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+/** Adds `files` to the composer of the open conversation. */
+export async function attachFiles(phone: Phone, source: FileSource, files: TestFile[]) {
+  await phone.pressButton(new RegExp(`^(${englishTexts.attach}|${turkishTexts.attach})$`));
+  await pickFiles(phone.page, source, files);
 }
