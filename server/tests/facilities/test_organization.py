@@ -1,3 +1,6 @@
+from tests.support.staff import list_audit_details
+
+
 async def set_managers(admin, department_id, *managers):
     body = {"name": "Intensive Care", "managerIds": [manager.id for manager in managers]}
     return await admin.put(f"/departments/{department_id}", json=body)
@@ -37,6 +40,22 @@ async def test_removed_manager_is_disconnected(hospital, admin, manager, connect
     await set_managers(admin, hospital.department_id)
 
     assert await socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_giving_a_manager_a_second_department_is_audited(
+    hospital, admin, other_department_manager
+):
+    await set_managers(admin, hospital.department_id, other_department_manager)
+
+    events = await list_audit_details(admin, "roles_changed")
+    assert [event["addedDepartmentIds"] for event in events] == [[hospital.department_id]]
+
+
+async def test_removing_a_manager_is_audited(hospital, admin, manager):
+    await set_managers(admin, hospital.department_id)
+
+    events = await list_audit_details(admin, "roles_changed")
+    assert [event["removedDepartmentIds"] for event in events] == [[hospital.department_id]]
 
 
 async def test_manager_from_another_facility_is_refused(hospital, admin, other_facility_admin):

@@ -216,7 +216,12 @@ async def test_role_added_to_an_existing_person_is_audited(admin, nurse):
     await import_rows(admin, build_rows(nurse.email))
 
     assert await list_audit_details(admin, "roles_changed") == [
-        {"addedRoles": ["technician"], "removedRoles": []}
+        {
+            "addedRoles": ["technician"],
+            "removedRoles": [],
+            "addedDepartmentIds": [],
+            "removedDepartmentIds": [],
+        }
     ]
 
 

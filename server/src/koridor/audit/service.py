@@ -1,10 +1,10 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 
 from koridor.audit.models import AuditAction, AuditEvent
-from koridor.core.actor import Actor
+from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 
 
@@ -27,4 +27,29 @@ def record_audit_event(
             department_id=department_id,
             details=to_jsonable_python(details or {}),
         )
+    )
+
+
+def record_role_change(
+    session: Session,
+    *,
+    actor: Actor,
+    staff_id: UUID,
+    added_roles: Iterable[Role] = (),
+    removed_roles: Iterable[Role] = (),
+    added_department_ids: Iterable[UUID] = (),
+    removed_department_ids: Iterable[UUID] = (),
+) -> None:
+    """Append a change of the roles of `staff_id`, or of the departments that they manage."""
+    record_audit_event(
+        session,
+        actor=actor,
+        action=AuditAction.ROLES_CHANGED,
+        subject_staff_id=staff_id,
+        details={
+            "addedRoles": sorted(added_roles),
+            "removedRoles": sorted(removed_roles),
+            "addedDepartmentIds": sorted(added_department_ids),
+            "removedDepartmentIds": sorted(removed_department_ids),
+        },
     )

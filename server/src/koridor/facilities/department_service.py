@@ -3,8 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from koridor.audit.models import AuditAction
-from koridor.audit.service import record_audit_event
+from koridor.audit.service import record_role_change
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.records import get_record
@@ -13,6 +12,7 @@ from koridor.facilities.models import Department, DepartmentManager
 from koridor.facilities.names import require_unique_name
 from koridor.facilities.queries import list_manager_ids
 from koridor.facilities.schemas import DepartmentRead, DepartmentWrite
+from koridor.staff.locks import lock_staff_administration
 from koridor.staff.models import StaffRole
 from koridor.staff.queries import require_active_staff
 
@@ -20,7 +20,7 @@ from koridor.staff.queries import require_active_staff
 async def create_department(
     session: Session, *, actor: Actor, values: DepartmentWrite
 ) -> DepartmentRead:
-    actor.require_admin()
+    await lock_staff_administration(session, actor=actor)
     department = Department(id=uuid4(), facility_id=actor.facility_id)
     return await save_department(session, actor, department, values)
 
@@ -28,7 +28,7 @@ async def create_department(
 async def update_department(
     session: Session, *, actor: Actor, department_id: UUID, values: DepartmentWrite
 ) -> DepartmentRead:
-    actor.require_admin()
+    await lock_staff_administration(session, actor=actor)
     department = await get_record(session, Department, department_id, for_update=True)
     return await save_department(session, actor, department, values)
 
@@ -40,12 +40,7 @@ async def save_department(
     department.name = values.name
     session.add(department)
     current_ids = await list_manager_ids(session, department_id=department.id)
-    await session.execute(
-        delete(DepartmentManager).where(
-            DepartmentManager.department_id == department.id,
-            DepartmentManager.staff_id.not_in(values.manager_ids),
-        )
-    )
+    await remove_managers(session, actor, department, current_ids - values.manager_ids)
     await add_managers(session, actor, department, values.manager_ids - current_ids)
     publish_directory_change(
         session, facility_id=actor.facility_id, access_changed_for=values.manager_ids ^ current_ids
@@ -64,17 +59,33 @@ async def add_managers(
     await require_active_staff(session, staff_ids=staff_ids, field="managerIds")
     rows = [{"staff_id": staff_id, "facility_id": actor.facility_id} for staff_id in staff_ids]
     session.add_all(DepartmentManager(department_id=department.id, **row) for row in rows)
-    promoted_ids = await session.scalars(
+    statement = (
         insert(StaffRole)
         .values([{**row, "role": Role.MANAGER} for row in rows])
         .on_conflict_do_nothing()
         .returning(StaffRole.staff_id)
     )
-    for staff_id in promoted_ids:
-        record_audit_event(
+    promoted_ids = set(await session.scalars(statement))
+    for staff_id in staff_ids:
+        record_role_change(
             session,
             actor=actor,
-            action=AuditAction.ROLES_CHANGED,
-            subject_staff_id=staff_id,
-            details={"addedRoles": [Role.MANAGER], "removedRoles": []},
+            staff_id=staff_id,
+            added_roles=[Role.MANAGER] if staff_id in promoted_ids else [],
+            added_department_ids=[department.id],
+        )
+
+
+async def remove_managers(
+    session: Session, actor: Actor, department: Department, staff_ids: set[UUID]
+) -> None:
+    await session.execute(
+        delete(DepartmentManager).where(
+            DepartmentManager.department_id == department.id,
+            DepartmentManager.staff_id.in_(staff_ids),
+        )
+    )
+    for staff_id in staff_ids:
+        record_role_change(
+            session, actor=actor, staff_id=staff_id, removed_department_ids=[department.id]
         )

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from koridor.audit.models import AuditAction
-from koridor.audit.service import record_audit_event
+from koridor.audit.service import record_audit_event, record_role_change
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.facilities.events import publish_directory_change
@@ -27,19 +27,15 @@ async def update_roles(
     department_ids = values.managed_department_ids if Role.MANAGER in values.roles else set()
     previous_department_ids = await replace_managed_departments(session, staff, department_ids)
     previous_roles = set(map(Role, staff.roles))
-    changes = {
-        "addedRoles": sorted(values.roles - previous_roles),
-        "removedRoles": sorted(previous_roles - values.roles),
-        "addedDepartmentIds": sorted(department_ids - previous_department_ids),
-        "removedDepartmentIds": sorted(previous_department_ids - department_ids),
-    }
-    if any(changes.values()):
-        record_audit_event(
+    if values.roles != previous_roles or department_ids != previous_department_ids:
+        record_role_change(
             session,
             actor=actor,
-            action=AuditAction.ROLES_CHANGED,
-            subject_staff_id=staff_id,
-            details=changes,
+            staff_id=staff_id,
+            added_roles=values.roles - previous_roles,
+            removed_roles=previous_roles - values.roles,
+            added_department_ids=department_ids - previous_department_ids,
+            removed_department_ids=previous_department_ids - department_ids,
         )
         await replace_roles(session, staff, values.roles)
         publish_directory_change(

@@ -5,7 +5,7 @@ from functools import partial
 from uuid import UUID
 
 from koridor.audit.models import AuditAction
-from koridor.audit.service import record_audit_event
+from koridor.audit.service import record_audit_event, record_role_change
 from koridor.auth.access import begin_actor_transaction
 from koridor.auth.tokens import AccessClaims
 from koridor.core.actor import Actor
@@ -110,13 +110,7 @@ def audit_import(
     )
     for row in preview.updated:
         if added_roles := set(row.values.roles) - set(row.previous_values.roles):
-            record_audit_event(
-                session,
-                actor=actor,
-                action=AuditAction.ROLES_CHANGED,
-                subject_staff_id=row.staff_id,
-                details={"addedRoles": sorted(added_roles), "removedRoles": []},
-            )
+            record_role_change(session, actor=actor, staff_id=row.staff_id, added_roles=added_roles)
 
 
 async def schedule_invites(
