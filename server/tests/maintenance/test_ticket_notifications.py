@@ -4,6 +4,7 @@ import pytest
 
 from koridor.maintenance.jobs import process_due_plans
 from tests.support.maintenance import assign_ticket, create_ticket, insert_plan, set_ticket_status
+from tests.support.staff import set_roles
 
 
 @pytest.fixture
@@ -66,6 +67,17 @@ async def test_reporter_is_notified_of_each_accepted_status_change(
     await set_ticket_status(technician, ticket_id, status)
 
     assert (await list_push_kinds(nurse))[previous_push_count:] == expected_kinds
+
+
+@pytest.mark.parametrize(("role", "is_notified"), [("technician", True), ("staff", False)])
+async def test_technician_is_notified_only_while_they_have_the_role(
+    admin, technician, ticket_id, list_push_kinds, role, is_notified
+):
+    await set_roles(admin, technician.id, role)
+
+    await set_ticket_status(admin, ticket_id, "resolved")
+
+    assert ("ticket_resolved" in await list_push_kinds(technician)) == is_notified
 
 
 async def test_planned_ticket_notifies_technicians(context, hospital, technician, list_push_kinds):

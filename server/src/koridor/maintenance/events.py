@@ -1,7 +1,7 @@
 """Ticket history, live updates and notifications."""
 
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
@@ -82,3 +82,13 @@ async def notify_technicians(session: Session, ticket: Ticket, kind: Notificatio
         record_id=ticket.id,
         recipient_ids=staff_ids,
     )
+
+
+async def list_participant_ids(session: Session, ticket: Ticket) -> list[UUID | None]:
+    """A push names the asset, so it skips a technician who has since lost the role."""
+    technician_ids = await list_active_staff_ids(
+        session, facility_id=ticket.facility_id, role=Role.TECHNICIAN
+    )
+    if ticket.technician_id in technician_ids:
+        return [ticket.reporter_id, ticket.technician_id]
+    return [ticket.reporter_id]

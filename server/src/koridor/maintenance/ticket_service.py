@@ -14,6 +14,7 @@ from koridor.maintenance.access import (
 )
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.events import (
+    list_participant_ids,
     list_reader_rooms,
     notify_technicians,
     publish_ticket,
@@ -167,7 +168,7 @@ async def set_ticket_status(session: Session, *, actor: Actor, item: TicketStatu
             kind=get_status_notification_kind(ticket.status, status),
             actor_id=actor.id,
             record_id=ticket.id,
-            recipient_ids=[ticket.reporter_id, ticket.technician_id],
+            recipient_ids=await list_participant_ids(session, ticket),
         )
 
     changes: dict[str, object] = {"status": status}
