@@ -70,6 +70,20 @@ CREATE TRIGGER resolve_cover AFTER UPDATE ON shift_weeks FOR EACH ROW
     WHEN (OLD.status <> 'published' AND NEW.status = 'published')
     EXECUTE FUNCTION resolve_cover_requests();
 
+-- A transferred person can no longer read the request, so they could not withdraw the offer.
+CREATE FUNCTION withdraw_previous_cover_offers() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    DELETE FROM cover_offers offer USING cover_requests request
+    WHERE offer.request_id = request.id AND offer.staff_id = NEW.id
+        AND request.department_id = OLD.department_id AND request.status = 'open';
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER withdraw_previous_cover_offers AFTER UPDATE OF department_id ON staff
+    FOR EACH ROW WHEN (OLD.department_id IS DISTINCT FROM NEW.department_id)
+    EXECUTE FUNCTION withdraw_previous_cover_offers();
+
 ALTER TABLE cover_requests ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE (status, replacement_id) ON cover_requests TO koridor_app;
 -- The assigned person may belong to another department.

@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from tests.support.cover import create_request, offer_cover, post_request
+from tests.support.cover import accept_offer, create_request, offer_cover, post_request
 from tests.support.leave import insert_leave
 
 WEDNESDAY = date(2080, 1, 3)
@@ -89,6 +89,31 @@ async def test_only_managers_and_eligible_colleagues_are_notified(
     assert await list_cover_pushes(second_colleague) == []
 
 
+async def test_admins_are_notified_when_the_department_has_no_active_manager(
+    hospital, admin, manager, nurse, colleague, shift_id, list_cover_pushes
+):
+    await hospital.deactivate_user(manager)
+
+    await offer_cover(await create_request(nurse, shift_id), colleague)
+
+    assert await list_cover_pushes(admin) == ["cover_offered", "cover_requested"]
+
+
+async def test_a_requester_from_another_department_refetches_after_publishing(
+    week, admin, colleague, other_department_nurse, connect_socket
+):
+    shift_id = await week.create_shift(leader=other_department_nurse)
+    await week.publish(admin)
+    request_path = await create_request(other_department_nurse, shift_id)
+    await offer_cover(request_path, colleague)
+    await accept_offer(week.manager, request_path, colleague)
+    socket = await connect_socket(other_department_nurse)
+
+    await week.post_decision(admin, "approve")
+
+    assert {"topics": ["cover"]} in await socket.list_events("query:invalidate")
+
+
 async def test_the_department_refetches_after_a_request(nurse, colleague, shift_id, connect_socket):
     socket = await connect_socket(colleague)
 
@@ -139,6 +164,12 @@ async def test_an_offer_can_be_withdrawn(offered_path, colleague):
     response = await colleague.delete(f"{offered_path}/offer")
 
     assert response.json()["offerStaffIds"] == []
+
+
+async def test_a_transfer_withdraws_the_persons_offer(hospital, offered_path, admin, colleague):
+    await admin.patch(f"/staff/{colleague.id}", json={"departmentId": hospital.other_department_id})
+
+    assert (await admin.get_json(offered_path))["offerStaffIds"] == []
 
 
 async def test_a_deactivated_persons_offer_is_hidden(hospital, offered_path, manager, colleague):

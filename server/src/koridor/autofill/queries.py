@@ -14,11 +14,7 @@ from koridor.shifts.periods import TimeRange
 from koridor.shifts.queries import list_working_shifts
 from koridor.shifts.rules import has_leader
 from koridor.staff.models import Staff
-
-
-async def list_active_member_ids(session: Session, *, department_id: UUID) -> set[UUID]:
-    statement = select(Staff.id).where(Staff.department_id == department_id, Staff.is_active)
-    return set(await session.scalars(statement))
+from koridor.staff.queries import list_active_member_ids
 
 
 async def list_past_leader_ids(session: Session, *, staff_ids: Collection[UUID]) -> set[UUID]:

@@ -3,7 +3,6 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from koridor.autofill.queries import list_active_member_ids
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
@@ -12,12 +11,12 @@ from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverRequest
 from koridor.cover.queries import get_cover_request
 from koridor.cover.schemas import CoverRequestDetail
-from koridor.facilities.queries import list_manager_ids
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.realtime import rooms
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
+from koridor.staff.queries import list_active_member_ids, list_manager_or_admin_ids
 
 
 async def publish_cover_change(
@@ -50,12 +49,21 @@ def notify_about_request(
     )
 
 
+async def list_cover_approver_ids(session: Session, request: CoverRequest) -> set[UUID]:
+    return await list_manager_or_admin_ids(
+        session,
+        facility_id=request.facility_id,
+        department_id=request.department_id,
+        requester_id=request.staff_id,
+    )
+
+
 async def notify_eligible_staff(context: AppContext, actor: Actor, request: CoverRequest) -> None:
     """Choose recipients as the owner: row security hides colleagues' schedules from `actor`."""
     async with begin_owner_transaction(context) as session:
         member_ids = await list_active_member_ids(session, department_id=request.department_id)
         conflicts = await find_cover_conflicts(session, requests=[request], staff_ids=member_ids)
         eligible_ids = {staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]}
-        manager_ids = await list_manager_ids(session, department_id=request.department_id)
-        staff_ids = (eligible_ids | manager_ids) - {request.staff_id}
+        approver_ids = await list_cover_approver_ids(session, request)
+        staff_ids = (eligible_ids | approver_ids) - {request.staff_id}
         notify_about_request(session, actor, request, NotificationKind.COVER_REQUESTED, staff_ids)

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import Select, func, or_, select
 
 from koridor.autofill.eligibility import find_conflict
-from koridor.autofill.queries import list_active_member_ids
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
@@ -18,6 +17,7 @@ from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_gap
 from koridor.shifts.rules import StaffSchedule
+from koridor.staff.queries import list_active_member_ids
 from koridor.timesheets.local_time import ONE_HOUR
 
 # Schedules are loaded at least this far on both sides of any shift of the week.

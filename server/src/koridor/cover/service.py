@@ -12,10 +12,14 @@ from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.errors import CoverErrorCode
-from koridor.cover.events import notify_about_request, notify_eligible_staff, publish_cover_change
+from koridor.cover.events import (
+    list_cover_approver_ids,
+    notify_about_request,
+    notify_eligible_staff,
+    publish_cover_change,
+)
 from koridor.cover.models import CoverOffer, CoverRequest, CoverStatus
 from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail
-from koridor.facilities.queries import list_manager_ids
 from koridor.notifications.kinds import NotificationKind
 from koridor.shifts.approval_service import submit_shift_week
 from koridor.shifts.assignment_service import assign_staff, find_assignment, unassign_staff
@@ -72,8 +76,7 @@ async def offer_cover(session: Session, *, actor: Actor, request_id: UUID) -> Co
         session.add(
             CoverOffer(request_id=request.id, staff_id=actor.id, facility_id=actor.facility_id)
         )
-        manager_ids = await list_manager_ids(session, department_id=request.department_id)
-        staff_ids = [request.created_by, *manager_ids]
+        staff_ids = [request.created_by, *await list_cover_approver_ids(session, request)]
         notify_about_request(session, actor, request, NotificationKind.COVER_OFFERED, staff_ids)
     return await publish_cover_change(session, actor, request)
 

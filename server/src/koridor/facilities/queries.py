@@ -20,10 +20,6 @@ async def list_manager_ids(session: Session, *, department_id: UUID) -> set[UUID
     return set(await session.scalars(statement))
 
 
-async def list_team_member_ids(session: Session, *, team_id: UUID) -> set[UUID]:
-    return set(await session.scalars(select(TeamMember.staff_id).filter_by(team_id=team_id)))
-
-
 async def get_organization(session: Session, *, actor: Actor) -> OrganizationRead:
     manager_ids = select(DepartmentManager.staff_id).filter_by(department_id=Department.id)
     member_ids = select(TeamMember.staff_id).filter_by(team_id=Team.id)

@@ -4,15 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select
 
-from koridor.core.actor import Actor, Role
+from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ForbiddenError
 from koridor.core.records import acquire_advisory_lock, get_record
-from koridor.facilities.models import DepartmentManager
 from koridor.leave.errors import LeaveErrorCode
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.staff.models import Staff
-from koridor.staff.queries import list_active_staff_ids
 
 
 def build_supervised_condition(staff_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -44,22 +42,6 @@ async def require_self_or_manager(session: Session, *, actor: Actor, staff_id: U
 async def acquire_leave_lock(session: Session, *, staff_id: UUID) -> None:
     """Serialise the writes to one person's leave and absences, which check each other's rows."""
     await acquire_advisory_lock(session, f"leave:{staff_id}")
-
-
-async def list_approver_ids(session: Session, *, staff: Staff) -> set[UUID]:
-    """Return the other active managers of the department of `staff`, or else the admins."""
-    manager_ids = await session.scalars(
-        select(Staff.id)
-        .join(DepartmentManager, DepartmentManager.staff_id == Staff.id)
-        .where(
-            DepartmentManager.department_id == staff.department_id,
-            Staff.id != staff.id,
-            Staff.is_active,
-        )
-    )
-    return set(manager_ids) or await list_active_staff_ids(
-        session, facility_id=staff.facility_id, role=Role.ADMIN
-    )
 
 
 def list_self_and_manager_rooms(staff: Staff) -> set[str]:

@@ -11,7 +11,7 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, require_permission
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility
-from koridor.leave.access import acquire_leave_lock, get_supervised_staff, list_approver_ids
+from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.balances import require_sufficient_balance
 from koridor.leave.calendar import get_leave_calendar, validate_leave_period
 from koridor.leave.charges import calculate_days_by_year
@@ -30,7 +30,7 @@ from koridor.leave.serializers import encrypt_note
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.staff.models import Staff
-from koridor.staff.queries import require_active_staff
+from koridor.staff.queries import list_manager_or_admin_ids, require_active_staff
 
 PREVIOUS_STATUSES = {
     LeaveStatus.APPROVED: LeaveStatus.PENDING,
@@ -65,7 +65,12 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
         kind=NotificationKind.LEAVE_REQUESTED,
         actor_id=actor.id,
         record_id=request.id,
-        recipient_ids=await list_approver_ids(session, staff=requester),
+        recipient_ids=await list_manager_or_admin_ids(
+            session,
+            facility_id=actor.facility_id,
+            department_id=actor.department_id,
+            requester_id=actor.id,
+        ),
     )
 
 

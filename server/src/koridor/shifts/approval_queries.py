@@ -4,10 +4,9 @@ from sqlalchemy import func, select
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
-from koridor.facilities.queries import list_manager_ids
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekSummary
-from koridor.staff.queries import list_active_staff_ids
+from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
 
 
 async def list_approvable_weeks(session: Session, *, actor: Actor) -> list[ShiftWeekSummary]:
@@ -37,6 +36,5 @@ async def list_approver_ids(
 ) -> set[UUID]:
     facility_id = submitter.facility_id
     admin_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
-    manager_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.MANAGER)
-    manager_ids &= await list_manager_ids(session, department_id=department_id)
+    manager_ids = await list_active_manager_ids(session, department_id=department_id)
     return (admin_ids | manager_ids) - {submitter.id}

@@ -13,7 +13,7 @@ from koridor.core.records import get_record
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
-from koridor.realtime.rooms import get_admins_room, get_department_room
+from koridor.realtime.rooms import get_admins_room, get_department_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.approval_queries import list_approver_ids
 from koridor.shifts.changes import list_affected_staff_ids
@@ -67,8 +67,12 @@ async def approve_shift_week(
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     invalidate_own_shifts(session, assigned_ids | affected_ids)
     await invalidate_home_departments(session, week=week, staff_ids=affected_ids)
-    # Publishing also settles the week's cover requests.
-    cover_rooms = [get_department_room(week.department_id), get_admins_room(week.facility_id)]
+    # Publishing also settles the week's cover requests, including those of borrowed staff.
+    cover_rooms = [
+        get_department_room(week.department_id),
+        get_admins_room(week.facility_id),
+        *map(get_staff_room, affected_ids),
+    ]
     invalidate_queries(session, QueryTopic.COVER, rooms=cover_rooms)
     notify_staff(session, actor, week, staff_kind, affected_ids)
     report_decision(

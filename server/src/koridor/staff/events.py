@@ -17,6 +17,7 @@ PERSONNEL_TOPICS = (
     QueryTopic.EVALUATIONS,
     QueryTopic.APPROVALS,
     QueryTopic.SHIFTS,
+    QueryTopic.COVER,
 )
 
 

@@ -8,6 +8,7 @@ from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.pagination import Page, PageQuery, fetch_page
 from koridor.core.records import get_record
+from koridor.facilities.models import DepartmentManager
 from koridor.leave.models import StaffEntitlement
 from koridor.staff.errors import StaffErrorCode
 from koridor.staff.models import Staff, StaffContact, StaffRole
@@ -37,6 +38,31 @@ async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Ro
         .where(StaffRole.facility_id == facility_id, StaffRole.role == role, Staff.is_active)
     )
     return set(await session.scalars(statement))
+
+
+async def list_active_member_ids(session: Session, *, department_id: UUID) -> set[UUID]:
+    statement = select(Staff.id).where(Staff.department_id == department_id, Staff.is_active)
+    return set(await session.scalars(statement))
+
+
+async def list_active_manager_ids(session: Session, *, department_id: UUID | None) -> set[UUID]:
+    statement = (
+        select(Staff.id)
+        .join(DepartmentManager, DepartmentManager.staff_id == Staff.id)
+        .where(DepartmentManager.department_id == department_id, Staff.is_active)
+    )
+    return set(await session.scalars(statement))
+
+
+async def list_manager_or_admin_ids(
+    session: Session, *, facility_id: UUID, department_id: UUID | None, requester_id: UUID
+) -> set[UUID]:
+    """Return the department's active managers except `requester_id`, or else the admins."""
+    manager_ids = await list_active_manager_ids(session, department_id=department_id)
+    manager_ids.discard(requester_id)
+    if manager_ids:
+        return manager_ids
+    return await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
 
 
 async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:
