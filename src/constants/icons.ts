@@ -3,11 +3,9 @@ import roundAccessTimeFilled from "@iconify-icons/ic/round-access-time-filled";
 import roundAdd from "@iconify-icons/ic/round-add";
 import roundAddAPhoto from "@iconify-icons/ic/round-add-a-photo";
 import roundAddComment from "@iconify-icons/ic/round-add-comment";
-import roundAlarm from "@iconify-icons/ic/round-alarm";
 import roundApartment from "@iconify-icons/ic/round-apartment";
 import roundApproval from "@iconify-icons/ic/round-approval";
 import roundArrowUpward from "@iconify-icons/ic/round-arrow-upward";
-import roundAttachFile from "@iconify-icons/ic/round-attach-file";
 import roundAutoAwesome from "@iconify-icons/ic/round-auto-awesome";
 import roundBadge from "@iconify-icons/ic/round-badge";
 import roundBeachAccess from "@iconify-icons/ic/round-beach-access";
@@ -93,11 +91,9 @@ import type { SFSymbol } from "expo-symbols";
 /** An SF Symbol for iOS and a rounded Material icon for Android. */
 export const ICONS = {
   add: { ios: "plus", material: roundAdd },
-  alarm: { ios: "alarm.fill", material: roundAlarm },
   approval: { ios: "checkmark.seal.fill", material: roundApproval },
   arrowUp: { ios: "arrow.up", material: roundArrowUpward },
   assignPerson: { ios: "person.fill.badge.plus", material: roundPersonAddAlt1 },
-  attachment: { ios: "paperclip", material: roundAttachFile },
   autoFill: { ios: "sparkles", material: roundAutoAwesome },
   back: { ios: "chevron.left", material: roundChevronLeft },
   badge: { ios: "person.text.rectangle.fill", material: roundBadge },

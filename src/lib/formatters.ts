@@ -3,7 +3,7 @@ import { enGB } from "date-fns/locale/en-GB";
 import { tr } from "date-fns/locale/tr";
 
 import type { FacilityRead, Language } from "@/api/generated/api.schemas";
-import { countDaysBetween } from "@/lib/dates/local-date";
+import { countDaysBetween, getYear } from "@/lib/dates/local-date";
 import { getLocalDate, getLocalTime, type Instant } from "@/lib/dates/time-zone";
 import { i18n } from "@/locales/i18n";
 
@@ -13,6 +13,8 @@ export interface Formatters {
   formatDate: (localDate: string, pattern?: string) => string;
   /** "11 – 17 Jan" or "28 Dec – 3 Jan". */
   formatDateRange: (startDate: string, endDate: string) => string;
+  /** "1 – 31 Mar 2026" or "1 Dec 2025 – 31 Mar 2026". */
+  formatDateRangeWithYear: (startDate: string, endDate: string) => string;
   /** "Today", "Yesterday", "Tomorrow" or "Fri 15 Jan", with the year if it is not the current one. */
   formatDay: (localDate: string, now: number) => string;
   formatTime: (instant: Instant) => string;
@@ -45,27 +47,30 @@ export function createFormatters(
     return format(parseISO(localDate), pattern, { locale: dateLocale });
   }
 
+  function formatDateRange(startDate: string, endDate: string): string {
+    const end = formatDate(endDate, "d MMM");
+    if (startDate === endDate) return end;
+    const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+    return `${formatDate(startDate, isSameMonth ? "d" : "d MMM")} – ${end}`;
+  }
+
   function formatDay(localDate: string, now: number): string {
     const today = getLocalDate(now, timeZone);
     const dayOffset = countDaysBetween(today, localDate);
     if (dayOffset === 0) return t("common.today");
     if (dayOffset === 1) return t("common.tomorrow");
     if (dayOffset === -1) return t("common.yesterday");
-    return formatDate(
-      localDate,
-      localDate.slice(0, 4) === today.slice(0, 4) ? dayPattern : undefined,
-    );
+    return formatDate(localDate, getYear(localDate) === getYear(today) ? dayPattern : undefined);
   }
 
   return {
     formatDate,
     formatDay,
-    formatDateRange(startDate, endDate) {
-      const end = formatDate(endDate, "d MMM");
-      if (startDate === endDate) return end;
-      const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-      return `${formatDate(startDate, isSameMonth ? "d" : "d MMM")} – ${end}`;
-    },
+    formatDateRange,
+    formatDateRangeWithYear: (startDate, endDate) =>
+      getYear(startDate) === getYear(endDate)
+        ? `${formatDateRange(startDate, endDate)} ${getYear(endDate)}`
+        : `${formatDate(startDate)} – ${formatDate(endDate)}`,
     formatTime: (instant) => getLocalTime(instant, timeZone),
     formatDateTime: (instant, now) =>
       `${formatDay(getLocalDate(instant, timeZone), now)} ${getLocalTime(instant, timeZone)}`,

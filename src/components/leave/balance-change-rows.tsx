@@ -5,7 +5,8 @@ import { View } from "react-native";
 import type { LeaveBalance } from "@/api/generated/api.schemas";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
-import { getDaysInYear, getYear, type LeaveCharge } from "@/lib/leave/leave-charge";
+import { getYear } from "@/lib/dates/local-date";
+import { getDaysInYear, type LeaveCharge } from "@/lib/leave/leave-charge";
 
 function DayCount({ label, dayCount }: { label: string; dayCount: number }): ReactElement {
   const { formatNumber } = useFormatters();

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useLeaveBalances } from "@/hooks/leave/use-leave";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-now";
-import { getYear } from "@/lib/leave/leave-charge";
+import { getYear } from "@/lib/dates/local-date";
 
 const BALANCE_FIELDS = ["entitledDays", "approvedDays", "pendingDays"] as const;
 

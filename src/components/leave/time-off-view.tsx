@@ -14,7 +14,7 @@ import { List } from "@/components/ui/list";
 import { MonthNavigator } from "@/components/ui/month-navigator";
 import { Footer } from "@/components/ui/screen";
 import { ABSENCE_STYLE, LEAVE_TYPE_STYLES } from "@/constants/leave";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
 import { useToday } from "@/hooks/use-now";
 import { useSheet } from "@/hooks/use-sheet";
 import { getMonthStart } from "@/lib/dates/local-date";
@@ -60,6 +60,7 @@ function RecordTimeOffFooter(): ReactElement {
 export function TimeOffView(): ReactElement {
   const { t } = useTranslation();
   const { managedDepartments } = useDirectory();
+  const departmentOptions = useDepartmentFilterOptions(managedDepartments);
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [departmentId, setDepartmentId] = useState<string>();
@@ -74,10 +75,7 @@ export function TimeOffView(): ReactElement {
         {managedDepartments.length > 1 && (
           <SelectPill
             title={t("common.department")}
-            options={[
-              { value: undefined, label: t("common.allDepartments") },
-              ...buildNameOptions(managedDepartments),
-            ]}
+            options={departmentOptions}
             value={departmentId}
             onChange={setDepartmentId}
           />

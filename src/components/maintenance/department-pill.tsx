@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectPill } from "@/components/ui/filter-pill";
-import { useDepartmentFilterOptions } from "@/hooks/maintenance/use-department-filter-options";
+import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import { listReadableDepartments } from "@/lib/maintenance/ticket-rules";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface DepartmentPillProps {
   value: string | undefined;
@@ -11,6 +13,6 @@ interface DepartmentPillProps {
 
 export function DepartmentPill(props: DepartmentPillProps): ReactElement {
   const { t } = useTranslation();
-  const options = useDepartmentFilterOptions();
+  const options = useDepartmentFilterOptions(listReadableDepartments(useDirectory()));
   return <SelectPill {...props} title={t("common.department")} options={options} />;
 }

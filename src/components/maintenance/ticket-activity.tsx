@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActivityRow } from "@/components/ui/activity-row";
-import { Banner } from "@/components/ui/banner";
-import { QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
-import { SectionHeader } from "@/components/ui/section-header";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ActivitySection } from "@/components/ui/activity-section";
+import { type QueryResult } from "@/components/ui/query-state";
 import { TICKET_EVENT_ICONS } from "@/constants/maintenance";
 import { useMaterialSummary } from "@/hooks/maintenance/use-material-summary";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -13,7 +11,6 @@ import { useStaffName } from "@/hooks/use-staff-name";
 import type { TicketEvent } from "@/lib/maintenance/pending-ticket-events";
 import { classifyEvent } from "@/lib/maintenance/ticket-history";
 import { joinDetails } from "@/lib/text";
-import { useIsOnline } from "@/stores/connection-store";
 
 interface TicketEventRowProps {
   event: TicketEvent;
@@ -45,21 +42,12 @@ function TicketEventRow({ event, history }: TicketEventRowProps): ReactElement {
 }
 
 export function TicketActivity({ events }: { events: QueryResult<TicketEvent[]> }): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const placeholder = isOnline ? (
-    <QueryPlaceholder query={events} skeleton={<ListSkeleton rowCount={2} />} />
-  ) : (
-    <Banner tone="neutral" icon="history" message={t("common.historyNeedsConnection")} />
-  );
-  const rows = events.data?.map((event, _, history) => (
-    <TicketEventRow key={event.id} event={event} history={history} />
-  ));
-
   return (
-    <>
-      <SectionHeader title={t("common.activity")} />
-      {rows?.reverse() ?? placeholder}
-    </>
+    <ActivitySection
+      query={events}
+      renderEvent={(event, history) => (
+        <TicketEventRow key={event.id} event={event} history={history} />
+      )}
+    />
   );
 }

@@ -14,12 +14,14 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SelectSheet } from "@/components/ui/select-sheet";
 import { ListSkeleton } from "@/components/ui/skeleton";
-import { useDepartmentFilterOptions } from "@/hooks/maintenance/use-department-filter-options";
+import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
 import { useNewPlanAction } from "@/hooks/plans/use-new-plan-action";
 import { useOccurrences } from "@/hooks/plans/use-plans";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useSheet } from "@/hooks/use-sheet";
+import { listReadableDepartments } from "@/lib/maintenance/ticket-rules";
+import { useDirectory } from "@/providers/directory-provider";
 
 export function CalendarSegment({
   segmentedControl,
@@ -32,7 +34,7 @@ export function CalendarSegment({
   const now = useNow();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
-  const departmentOptions = useDepartmentFilterOptions();
+  const departmentOptions = useDepartmentFilterOptions(listReadableDepartments(useDirectory()));
   const departmentSheet = useSheet();
   const occurrences = useOccurrences(selectedDate, filter.departmentId);
   const nextDate = occurrences.data?.find(({ dueDate }) => dueDate > selectedDate)?.dueDate;

@@ -9,7 +9,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useRatioFormatters } from "@/hooks/reports/use-ratio-formatters";
 import { useFormatters } from "@/hooks/use-formatters";
-import { formatRangeWithYear } from "@/lib/reports/range-label";
 import { computeRate, type RateName, type RateSeries } from "@/lib/reports/report";
 import { joinDetails } from "@/lib/text";
 
@@ -27,20 +26,20 @@ interface RateChartCardProps {
 
 export function RateChartCard({ name, series }: RateChartCardProps): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDate, formatDateRangeWithYear } = useFormatters();
   const { formatRate, describeRatio } = useRatioFormatters();
   const [pickedIndex, setPickedIndex] = useState<number | null>(null);
   const { interval, periods } = series;
 
-  const columns = periods.map(({ ratio, ...range }) => {
-    const dates = formatRangeWithYear(range, formatters);
+  const columns = periods.map(({ ratio, startDate, endDate }) => {
+    const dates = formatDateRangeWithYear(startDate, endDate);
     const result = joinDetails(ratio.total > 0 && formatRate(ratio), describeRatio(name, ratio));
     return {
       dates,
       result,
       rate: computeRate(ratio),
       valueLabel: formatRate(ratio),
-      axisLabel: formatters.formatDate(range.startDate, AXIS_PATTERNS[interval]),
+      axisLabel: formatDate(startDate, AXIS_PATTERNS[interval]),
       description: `${dates}: ${result}`,
     };
   });

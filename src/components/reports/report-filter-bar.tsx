@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { DateRangeSheet } from "@/components/reports/date-range-sheet";
 import { FilterBar, FilterPill, SelectPill } from "@/components/ui/filter-pill";
 import { SelectSheet } from "@/components/ui/select-sheet";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions, useDepartmentFilterOptions } from "@/hooks/organization/use-options";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSheet } from "@/hooks/use-sheet";
-import { formatRangeWithYear } from "@/lib/reports/range-label";
 import { RANGE_PRESETS, type RangePreset, type ReportFilter } from "@/lib/reports/report-filter";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -18,11 +17,12 @@ interface ReportFilterBarProps {
 
 export function ReportFilterBar({ filter, onChange }: ReportFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDateRangeWithYear } = useFormatters();
   const presetSheet = useSheet();
   const dateSheet = useSheet();
-  const departmentOptions = buildNameOptions(useDirectory().managedDepartments);
-  const onlyOption = departmentOptions.length === 1 ? departmentOptions[0] : undefined;
+  const { managedDepartments } = useDirectory();
+  const departmentOptions = useDepartmentFilterOptions(managedDepartments);
+  const onlyDepartment = managedDepartments.length === 1 ? managedDepartments[0] : undefined;
 
   function selectPreset(preset: RangePreset | undefined): void {
     if (preset) onChange({ preset, startDate: undefined, endDate: undefined });
@@ -35,20 +35,16 @@ export function ReportFilterBar({ filter, onChange }: ReportFilterBarProps): Rea
         label={
           filter.preset
             ? t(`reports.presets.${filter.preset}`)
-            : formatRangeWithYear(filter, formatters)
+            : formatDateRangeWithYear(filter.startDate, filter.endDate)
         }
         isSelected
         hasMenu
         onPress={presetSheet.open}
       />
       <SelectPill
-        title={t(onlyOption ? "common.department" : "common.allDepartments")}
-        options={
-          onlyOption
-            ? departmentOptions
-            : [{ value: undefined, label: t("common.allDepartments") }, ...departmentOptions]
-        }
-        value={filter.departmentId ?? onlyOption?.value}
+        title={t(onlyDepartment ? "common.department" : "common.allDepartments")}
+        options={onlyDepartment ? buildNameOptions([onlyDepartment]) : departmentOptions}
+        value={filter.departmentId ?? onlyDepartment?.id}
         onChange={(departmentId) => onChange({ departmentId })}
       />
       <SelectSheet

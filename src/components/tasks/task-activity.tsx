@@ -2,17 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActivityRow, CommentRow } from "@/components/ui/activity-row";
-import { Banner } from "@/components/ui/banner";
-import { QueryState } from "@/components/ui/query-state";
-import { SectionHeader } from "@/components/ui/section-header";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ActivitySection } from "@/components/ui/activity-section";
 import type { IconName } from "@/constants/icons";
 import { TASK_STATUS_STYLES } from "@/constants/tasks";
 import { useTaskEvents } from "@/hooks/tasks/use-task";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { Task, TaskEvent } from "@/lib/tasks/pending-task-edits";
 import { useDirectory } from "@/providers/directory-provider";
-import { useIsOnline } from "@/stores/connection-store";
 
 function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
   const { t } = useTranslation();
@@ -55,20 +51,11 @@ function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
 }
 
 export function TaskActivity({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation();
   const events = useTaskEvents(task);
-  const isOnline = useIsOnline();
-
   return (
-    <>
-      <SectionHeader title={t("common.activity")} />
-      {events.data || isOnline ? (
-        <QueryState query={events} skeleton={<ListSkeleton rowCount={2} />}>
-          {(data) => data.map((event) => <TaskEventRow key={event.id} event={event} />).reverse()}
-        </QueryState>
-      ) : (
-        <Banner tone="neutral" icon="history" message={t("common.historyNeedsConnection")} />
-      )}
-    </>
+    <ActivitySection
+      query={events}
+      renderEvent={(event) => <TaskEventRow key={event.id} event={event} />}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { TaskStatusFilter } from "@/api/generated/api.schemas";
 import { FilterBar, FilterPill, SelectPill } from "@/components/ui/filter-pill";
 import { SelectSheet } from "@/components/ui/select-sheet";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
 import { useSheet } from "@/hooks/use-sheet";
 import type { TaskFilter } from "@/lib/tasks/task-filter";
 import { useDirectory } from "@/providers/directory-provider";
@@ -17,6 +17,7 @@ interface TaskFilterBarProps {
 export function TaskFilterBar({ filter, onChange }: TaskFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { visibleDepartments, getDepartment } = useDirectory();
+  const departmentOptions = useDepartmentFilterOptions(visibleDepartments);
   const departmentSheet = useSheet();
   const hasDepartmentMenu = visibleDepartments.length > 1;
   const selectScope = (scope: TaskFilter["scope"], departmentId?: string): void =>
@@ -58,10 +59,7 @@ export function TaskFilterBar({ filter, onChange }: TaskFilterBarProps): ReactEl
       <SelectSheet
         {...departmentSheet.props}
         title={t("common.department")}
-        options={[
-          { value: undefined, label: t("common.allDepartments") },
-          ...buildNameOptions(visibleDepartments),
-        ]}
+        options={departmentOptions}
         value={filter.departmentId}
         onChange={(departmentId) => selectScope("department", departmentId)}
       />

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { LeaveRequestRead } from "@/api/generated/api.schemas";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-now";
-import { getTotalDays, getYear, type LeavePeriod } from "@/lib/leave/leave-charge";
+import { getYear } from "@/lib/dates/local-date";
+import { getTotalDays, type LeavePeriod } from "@/lib/leave/leave-charge";
 import { joinDetails } from "@/lib/text";
 
 interface LeaveFormatters {
@@ -15,16 +16,14 @@ interface LeaveFormatters {
 
 export function useLeaveFormatters(): LeaveFormatters {
   const { t } = useTranslation();
-  const { formatDate, formatDateRange } = useFormatters();
+  const { formatDateRange, formatDateRangeWithYear } = useFormatters();
   const currentYear = getYear(useToday());
 
   return {
-    formatPeriod({ startDate, endDate }) {
-      const year = getYear(startDate);
-      if (year !== getYear(endDate)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
-      const range = formatDateRange(startDate, endDate);
-      return year === currentYear ? range : `${range} ${year}`;
-    },
+    formatPeriod: ({ startDate, endDate }) =>
+      getYear(startDate) === currentYear && getYear(endDate) === currentYear
+        ? formatDateRange(startDate, endDate)
+        : formatDateRangeWithYear(startDate, endDate),
     formatTypeAndDays: (request) =>
       joinDetails(
         t(`leave.types.${request.type}`),

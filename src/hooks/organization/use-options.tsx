@@ -1,7 +1,12 @@
 /** Options for the select fields that several domains share. */
 import { useTranslation } from "react-i18next";
 
-import { LeaveCounting, Role, type StaffRead } from "@/api/generated/api.schemas";
+import {
+  type DepartmentRead,
+  LeaveCounting,
+  Role,
+  type StaffRead,
+} from "@/api/generated/api.schemas";
 import { Avatar } from "@/components/ui/avatar";
 import type { SelectOption } from "@/components/ui/option-sheet";
 import { ROLE_STYLES } from "@/constants/staff";
@@ -17,6 +22,17 @@ export function useOptionalDepartmentOptions(): SelectOption<string | null>[] {
   const { t } = useTranslation();
   const { departments } = useDirectory();
   return [...buildNameOptions(departments), { value: null, label: t("organization.noDepartment") }];
+}
+
+/** Undefined for "all departments", then each of `departments`. */
+export function useDepartmentFilterOptions(
+  departments: DepartmentRead[],
+): SelectOption<string | undefined>[] {
+  const { t } = useTranslation();
+  return [
+    { value: undefined, label: t("common.allDepartments") },
+    ...buildNameOptions(departments),
+  ];
 }
 
 export function useStaffOptions(staffList: StaffRead[]): SelectOption<string>[] {

@@ -4,6 +4,7 @@ import { exportTimesheet } from "@/api/generated/api";
 import type { DepartmentRead } from "@/api/generated/api.schemas";
 import { useShareExport } from "@/hooks/files/use-file-sharing";
 import type { Action } from "@/hooks/use-action";
+import { getYear } from "@/lib/dates/local-date";
 import { getTimesheetFileName } from "@/lib/timesheets/timesheet-month";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -17,7 +18,7 @@ export function useTimesheetExport(): Action<[department: DepartmentRead, monthS
     run(department, monthStart) {
       const params = {
         departmentId: department.id,
-        year: Number(monthStart.slice(0, 4)),
+        year: getYear(monthStart),
         month: Number(monthStart.slice(5, 7)),
         language,
       };

@@ -9,7 +9,7 @@ import {
   startOfISOWeek,
 } from "date-fns";
 
-export function formatLocalDate(date: Date): string {
+function formatLocalDate(date: Date): string {
   return lightFormat(date, "yyyy-MM-dd");
 }
 
@@ -30,6 +30,10 @@ export function listLocalDates(startDate: string, endDate: string): string[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
     addLocalDays(startDate, index),
   );
+}
+
+export function getYear(localDate: string): number {
+  return Number(localDate.slice(0, 4));
 }
 
 export function getWeekStart(localDate: string): string {

@@ -1,13 +1,9 @@
 /** How many days leave costs. The server applies the same rules and is authoritative. */
 import type { LeaveBalance, LeaveCalendar, LeaveRequestRead } from "@/api/generated/api.schemas";
-import { listLocalDates } from "@/lib/dates/local-date";
+import { getYear, listLocalDates } from "@/lib/dates/local-date";
 
 export type LeavePeriod = Pick<LeaveRequestRead, "startDate" | "endDate">;
 export type LeaveCharge = LeavePeriod & Pick<LeaveRequestRead, "startYearDays" | "nextYearDays">;
-
-export function getYear(localDate: string): number {
-  return Number(localDate.slice(0, 4));
-}
 
 export function calculateCharge(
   { startDate, endDate }: LeavePeriod,

@@ -5,7 +5,6 @@ import { type AuditEventRead, PrivacyRequestKind, Role } from "@/api/generated/a
 import { addLocalDays } from "@/lib/dates/local-date";
 import type { Directory } from "@/lib/directory";
 import type { Formatters } from "@/lib/formatters";
-import { formatRangeWithYear } from "@/lib/reports/range-label";
 
 const FIELD_NAMES = [
   "fullName",
@@ -51,11 +50,8 @@ export interface AuditTextContext extends Pick<Directory, "getDepartment"> {
 
 function describePeriod(details: AuditDetails, formatters: Formatters): string | undefined {
   const { startDate, endDate, weekStart, year, month } = details;
-  if (startDate && endDate) return formatRangeWithYear({ startDate, endDate }, formatters);
-  if (weekStart) {
-    const week = { startDate: weekStart, endDate: addLocalDays(weekStart, 6) };
-    return formatRangeWithYear(week, formatters);
-  }
+  if (startDate && endDate) return formatters.formatDateRangeWithYear(startDate, endDate);
+  if (weekStart) return formatters.formatDateRangeWithYear(weekStart, addLocalDays(weekStart, 6));
   if (!year || !month) return undefined;
   return formatters.formatDate(`${year}-${String(month).padStart(2, "0")}-01`, "MMMM yyyy");
 }

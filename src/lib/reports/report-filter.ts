@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   getMonthStart,
   getWeekStart,
+  getYear,
 } from "@/lib/dates/local-date";
 import { i18n } from "@/locales/i18n";
 
@@ -57,7 +58,7 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange {
     case "last6Weeks":
       return { startDate: addLocalDays(getWeekStart(today), -5 * 7), endDate: today };
     case "thisYear":
-      return { startDate: `${today.slice(0, 4)}-01-01`, endDate: today };
+      return { startDate: `${getYear(today)}-01-01`, endDate: today };
     case "last12Months":
       return { startDate: addLocalMonths(monthStart, -11), endDate: today };
   }
