@@ -1,8 +1,10 @@
 import { getWeekStart } from "@/lib/dates/local-date";
 
 import { createCoverRequest } from "./support/cover";
+import { YEAR } from "./support/dates";
 import { expect, test } from "./support/fixtures";
-import { requestLeave, YEAR } from "./support/leave";
+import { buildOneDayPeriod, requestLeave } from "./support/leave";
+import { createPrivacyRequest } from "./support/privacy";
 import { createWeek, submitWeek } from "./support/shifts";
 
 test("Home counts a new request without a refresh", async ({ hospital, openPhone }) => {
@@ -29,7 +31,7 @@ test("an approved request leaves the list", async ({ hospital, openPhone }) => {
 
 test("a filter narrows the list to one kind", async ({ hospital, openPhone }) => {
   await requestLeave(hospital.nurse);
-  await hospital.colleague.callApi("POST", "/privacy-requests", { kind: "data" });
+  await createPrivacyRequest(hospital.colleague, "data");
   await submitWeek(hospital, await createWeek(hospital, [{ leader: hospital.nurse }]));
   const phone = await openPhone(hospital.admin, "/approvals");
   await phone.getButton("All · 3").waitFor();
@@ -60,10 +62,7 @@ test("a shift week opens its review", async ({ hospital, openPhone }) => {
 test("the approver sees the shifts that the leave would hit", async ({ hospital, openPhone }) => {
   const weekStart = getWeekStart(`${YEAR + 1}-03-15`);
   await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart });
-  const requestId = await requestLeave(hospital.nurse, {
-    startDate: weekStart,
-    endDate: weekStart,
-  });
+  const requestId = await requestLeave(hospital.nurse, buildOneDayPeriod(weekStart));
 
   const phone = await openPhone(hospital.manager, `/leave/${requestId}`);
 

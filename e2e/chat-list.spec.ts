@@ -66,7 +66,7 @@ test("renaming, adding and removing are recorded in the group", async ({ hospita
   await phone.fillField("Group name", "Weekend team");
   await phone.pressButton("Save");
   await phone.pressButton("Add members");
-  await phone.page.getByRole("checkbox", { name: "Okan Koç" }).click();
+  await phone.toggleCheckbox("Okan Koç");
   await phone.pressButton("Add 1 person");
   await phone.pressRow("Mert Demir");
   await phone.pressButton("Remove from group");

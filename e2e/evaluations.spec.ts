@@ -1,5 +1,6 @@
+import { YEAR } from "./support/dates";
 import { expect, test } from "./support/fixtures";
-import { createEvaluation, YEAR } from "./support/leave";
+import { createEvaluation } from "./support/leave";
 import type { Phone } from "./support/phone";
 
 async function chooseScores({ page }: Phone, scores: Record<string, number>) {

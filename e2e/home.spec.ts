@@ -3,8 +3,8 @@ import { completeFirstSignIn, signInWithCode } from "./support/auth";
 import { expect, test } from "./support/fixtures";
 import { createFacility } from "./support/hospital";
 import { createTicket, setLabourCost } from "./support/maintenance";
-import { createDoneTask, getRateTab } from "./support/reports";
-import { createTask } from "./support/tasks";
+import { getRateTab } from "./support/reports";
+import { createDoneTask, createTask } from "./support/tasks";
 
 test("a new facility's admin gets zero counts and empty lists", async ({ openPhone }) => {
   const phone = await openPhone(null);

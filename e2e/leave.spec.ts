@@ -1,3 +1,4 @@
+import { TODAY, YEAR } from "./support/dates";
 import { expect, test } from "./support/fixtures";
 import {
   buildLeavePeriod,
@@ -6,8 +7,6 @@ import {
   enableWorkingDayCounting,
   requestLeave,
   setNurseEntitlement,
-  TODAY,
-  YEAR,
 } from "./support/leave";
 import type { Phone } from "./support/phone";
 

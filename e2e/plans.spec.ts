@@ -1,13 +1,14 @@
 import { addLocalMonths, getMonthStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 
+import { TIME_ZONE } from "./support/dates";
 import { expect, test } from "./support/fixtures";
 import { createPlan } from "./support/maintenance";
 
 const CALENDAR_PATH = "/maintenance?segment=calendar";
 
 function getNextMonthStart() {
-  return addLocalMonths(getMonthStart(getLocalDate(Date.now(), "Europe/Istanbul")), 1);
+  return addLocalMonths(getMonthStart(getLocalDate(Date.now(), TIME_ZONE)), 1);
 }
 
 test("a plan that is due today puts its ticket in the calendar", async ({

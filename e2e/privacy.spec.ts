@@ -2,8 +2,8 @@ import { completeFirstSignIn, signInWithCode } from "./support/auth";
 import { readSharedFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { completePrivacyRequest, createPrivacyRequest } from "./support/privacy";
-import { createDoneTask, DUE_IN_MARCH, getBar, MARCH_REPORT_PATH } from "./support/reports";
-import { createTask } from "./support/tasks";
+import { DUE_IN_MARCH, getBar, MARCH_REPORT_PATH } from "./support/reports";
+import { createDoneTask, createTask } from "./support/tasks";
 
 test("a second person's first sign-in shows the notice with its controller", async ({
   hospital,

@@ -1,16 +1,9 @@
 import { readSharedFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { addMaterial, createTicket, setLabourCost } from "./support/maintenance";
-import {
-  createDoneTask,
-  DUE_IN_MARCH,
-  getBar,
-  getRateTab,
-  MARCH_REPORT_PATH,
-  setTaskStatus,
-} from "./support/reports";
+import { DUE_IN_MARCH, getBar, getRateTab, MARCH_REPORT_PATH } from "./support/reports";
 import { createWeek, publishWeek } from "./support/shifts";
-import { createTask } from "./support/tasks";
+import { createDoneTask, createTask, setTaskStatus } from "./support/tasks";
 
 test("a nurse's link to Reports shows no access", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.nurse, "/reports");

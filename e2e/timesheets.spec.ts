@@ -4,6 +4,7 @@ import { addLocalDays, addLocalMonths, getWeekStart } from "@/lib/dates/local-da
 import { getLocalDate } from "@/lib/dates/time-zone";
 import { getDefaultMonthStart } from "@/lib/timesheets/timesheet-month";
 
+import { TIME_ZONE } from "./support/dates";
 import { readSharedFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { createWeek, publishWeek } from "./support/shifts";
@@ -18,7 +19,7 @@ function readWorkbookRows(input: Buffer): unknown[][] {
 }
 
 test("the exported workbook holds the chosen month's hours", async ({ hospital, openPhone }) => {
-  const defaultMonth = getDefaultMonthStart(getLocalDate(Date.now(), "Europe/Istanbul"));
+  const defaultMonth = getDefaultMonthStart(getLocalDate(Date.now(), TIME_ZONE));
   const weekStart = getWeekStart(addLocalDays(addLocalMonths(defaultMonth, 1), 14));
   const shift = { start: "16:00", end: "08:00", leader: hospital.nurse };
   await publishWeek(hospital, await createWeek(hospital, [shift], { weekStart }));

@@ -2,7 +2,8 @@ import { listRecentQuarters } from "@/lib/evaluations/quarters";
 
 import { DEMO_USERS, test } from "./fixtures";
 import { ApiUser } from "../support/api";
-import { createEvaluation, TODAY } from "../support/leave";
+import { TODAY } from "../support/dates";
+import { createEvaluation } from "../support/leave";
 
 test("evaluation list", async ({ openPhone, captureScreen, t }) => {
   const nurse = await ApiUser.signIn(DEMO_USERS.nurse.email);

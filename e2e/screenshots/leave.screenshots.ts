@@ -2,6 +2,7 @@ import { addLocalDays } from "@/lib/dates/local-date";
 
 import { DEMO_USERS, test } from "./fixtures";
 import { ApiUser } from "../support/api";
+import { TODAY, YEAR } from "../support/dates";
 import { API_URL } from "../support/environment";
 import {
   buildLeavePeriod,
@@ -10,8 +11,6 @@ import {
   enableWorkingDayCounting,
   requestLeave,
   setNurseEntitlement,
-  TODAY,
-  YEAR,
 } from "../support/leave";
 
 test("own leave", async ({ openPhone, captureScreen, t }) => {

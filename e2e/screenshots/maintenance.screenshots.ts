@@ -2,6 +2,7 @@ import { addLocalDays } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 
 import { DEMO_USERS, test } from "./fixtures";
+import { TIME_ZONE } from "../support/dates";
 import {
   addMaterial,
   addPhotos,
@@ -58,7 +59,7 @@ test("fault report", async ({ openPhone, captureScreen, t }) => {
 });
 
 test("cost period", async ({ openPhone, captureScreen }) => {
-  const today = getLocalDate(Date.now(), "Europe/Istanbul");
+  const today = getLocalDate(Date.now(), TIME_ZONE);
   const period = `costFrom=${addLocalDays(today, -30)}&costTo=${today}`;
   const phone = await openPhone(DEMO_USERS.manager, `/maintenance?status=all&${period}`);
   await phone.page.getByTestId("cost-period").getByText("₺").waitFor();

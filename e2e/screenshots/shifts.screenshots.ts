@@ -1,14 +1,13 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { API_URL } from "../support/environment";
+import { buildOneDayPeriod, createApprovedLeave } from "../support/leave";
 import {
   createWeek,
   fetchWeek,
   getUpcomingWeekStart,
   getWeekPath,
-  grantLeave,
   publishWeek,
   submitWeek,
-  toggleCheckbox,
 } from "../support/shifts";
 
 test("week planner", async ({ openPhone, captureScreen, t }) => {
@@ -40,18 +39,18 @@ test("assigning", async ({ hospital, openPhone, captureScreen, t }) => {
   const week = await createWeek(hospital, [{}, { day: 1 }, { day: 2 }, lateShift], {
     weekStart: getUpcomingWeekStart(1),
   });
-  await grantLeave(hospital, nurse, week.weekStart);
+  await createApprovedLeave(hospital, buildOneDayPeriod(week.weekStart));
   const phone = await openPhone(hospital.manager, getWeekPath(week));
   await phone.pressButton(t("shifts.grid.selectGroup", { group: "08–16" }));
   await captureScreen(phone, "shifts/selection");
   await phone.pressButton(t("shifts.assign.action"));
-  for (const name of ["Burak", "Ümmügülsüm"]) await toggleCheckbox(phone, name);
+  for (const name of ["Burak", "Ümmügülsüm"]) await phone.toggleCheckbox(name);
   await captureScreen(phone, "shifts/assign");
-  for (const name of ["Zeynep", "Mert"]) await toggleCheckbox(phone, name);
+  for (const name of ["Zeynep", "Mert"]) await phone.toggleCheckbox(name);
   await phone.pressButton(t("shifts.assign.submit"));
   await captureScreen(phone, "shifts/assign-refused");
   await phone.pressButton(t("shifts.assign.changeSelection"));
-  await toggleCheckbox(phone, "Mert");
+  await phone.toggleCheckbox("Mert");
   await phone.pressButton(t("shifts.assign.submit"));
   await captureScreen(phone, "shifts/assign-warnings");
   await phone.pressButton(t("shifts.warnings.confirm"));
@@ -68,7 +67,7 @@ test("pending edit", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.page.getByTestId("shift-cell").first().click();
   await phone.goOffline();
   await phone.pressButton(t("shifts.assign.title"));
-  for (const name of ["Elif", "Zeynep", "Mert"]) await toggleCheckbox(phone, name);
+  for (const name of ["Elif", "Zeynep", "Mert"]) await phone.toggleCheckbox(name);
   await phone.pressButton(t("shifts.assign.submit"));
   await captureScreen(phone, "shifts/week-pending");
 });
@@ -105,7 +104,7 @@ test("many shift times", async ({ hospital, openPhone, captureScreen, t }) => {
   };
   await createWeek(hospital, [...shifts, staffedShift], { weekStart: getUpcomingWeekStart(1) });
   const week = await fetchWeek(hospital, { weekStart: getUpcomingWeekStart(2) });
-  await grantLeave(hospital, hospital.colleague, week.weekStart);
+  await createApprovedLeave(hospital, buildOneDayPeriod(week.weekStart), hospital.colleague);
   const phone = await openPhone(hospital.manager, getWeekPath(week));
   await phone.getText(t("shifts.week.emptyTitle")).waitFor();
   await captureScreen(phone, "shifts/week-empty");

@@ -7,19 +7,18 @@ import type {
   LeaveRequestCreate,
   OrganizationRead,
 } from "@/api/generated/api.schemas";
-import { getLocalDate } from "@/lib/dates/time-zone";
-import { getYear } from "@/lib/leave/leave-charge";
 
 import type { ApiUser } from "./api";
+import { TODAY, YEAR } from "./dates";
 import type { Hospital } from "./hospital";
-
-export const TODAY = getLocalDate(Date.now(), "Europe/Istanbul");
-/** Leave may lie anywhere in the previous, current or next year, so tests build dates from this. */
-export const YEAR = getYear(TODAY);
 
 /** `start` and `end` are "MM-dd" in the current year. */
 export function buildLeavePeriod(start: string, end: string) {
   return { startDate: `${YEAR}-${start}`, endDate: `${YEAR}-${end}` };
+}
+
+export function buildOneDayPeriod(localDate: string) {
+  return { startDate: localDate, endDate: localDate };
 }
 
 /** Requests leave, by default annual leave for 8–12 February, and returns the request's id. */

@@ -39,6 +39,10 @@ export class Phone {
     return this.getField(label).fill(value);
   }
 
+  toggleCheckbox(name: string | RegExp) {
+    return this.page.getByRole("checkbox", { name }).first().click();
+  }
+
   async chooseOption(option: string) {
     await this.page.getByRole("radio", { name: option }).first().click();
     await this.waitForSheetsToClose();
@@ -51,7 +55,7 @@ export class Phone {
 
   async toggleOptions(fieldLabel: string, ...options: string[]) {
     await this.pressRow(`${fieldLabel}:`);
-    for (const name of options) await this.page.getByRole("checkbox", { name }).first().click();
+    for (const name of options) await this.toggleCheckbox(name);
     await this.confirmSheet(fieldLabel);
   }
 

@@ -7,13 +7,12 @@ import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { buildPeriod } from "@/lib/shifts/periods";
 
 import type { ApiUser } from "./api";
+import { TIME_ZONE } from "./dates";
 import type { Hospital } from "./hospital";
 import type { Phone } from "./phone";
 
 /** A Monday that stays in the future, so that tests can assert literal dates. */
 export const WEEK_START = "2040-03-05";
-
-const TIME_ZONE = "Europe/Istanbul";
 
 export interface ShiftOptions {
   /** 0 is Monday. */
@@ -91,10 +90,6 @@ export async function publishWeek(hospital: Hospital, week: ShiftWeekRead) {
   return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, { version });
 }
 
-export function toggleCheckbox({ page }: Phone, name: string) {
-  return page.getByRole("checkbox", { name }).click();
-}
-
 /** `shiftLabel` is a part of the cell's label, such as "Mon 5 Mar · 08:00". */
 export async function openAssignSheet(phone: Phone, shiftLabel: string) {
   await phone.pressRow(shiftLabel);
@@ -102,21 +97,8 @@ export async function openAssignSheet(phone: Phone, shiftLabel: string) {
 }
 
 export async function assignStaff(phone: Phone, ...names: string[]) {
-  for (const name of names) await toggleCheckbox(phone, name);
+  for (const name of names) await phone.toggleCheckbox(name);
   await phone.pressButton("Assign to selected shifts");
-}
-
-/** Gives `user` approved leave from `startDate` to `endDate`, both included. */
-export async function grantLeave(
-  hospital: Hospital,
-  user: ApiUser,
-  startDate: string,
-  endDate = startDate,
-) {
-  const recordId = randomUUID();
-  const payload = { type: "unpaid", startDate, endDate } as const;
-  await user.sendItem({ kind: "leave.request", recordId, payload });
-  await hospital.admin.callApi("POST", `/leave/requests/${recordId}/approve`, {});
 }
 
 /** For tests with leave, which cannot be requested as far ahead as WEEK_START. */

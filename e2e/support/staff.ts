@@ -41,5 +41,5 @@ export async function chooseProfileAction(phone: Phone, action: string) {
 }
 
 export function toggleRole(phone: Phone, role: string) {
-  return phone.page.getByRole("checkbox", { name: new RegExp(`^${role}`) }).click();
+  return phone.toggleCheckbox(new RegExp(`^${role}`));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { PageTaskEventRead, TaskCreate } from "@/api/generated/api.schemas";
+import type { PageTaskEventRead, TaskCreate, TaskStatus } from "@/api/generated/api.schemas";
 
 import type { Hospital } from "./hospital";
 import type { Phone } from "./phone";
@@ -20,6 +20,17 @@ export async function createTask(hospital: Hospital, overrides: Partial<TaskCrea
   };
   await hospital.admin.sendItem({ kind: "task.create", recordId, payload });
   return recordId;
+}
+
+export function setTaskStatus({ admin }: Hospital, recordId: string, status: TaskStatus) {
+  return admin.sendItem({ kind: "task.set_status", recordId, payload: { status } });
+}
+
+export async function createDoneTask(hospital: Hospital, overrides?: Partial<TaskCreate>) {
+  const taskId = await createTask(hospital, overrides);
+  await setTaskStatus(hospital, taskId, "in_progress");
+  await setTaskStatus(hospital, taskId, "done");
+  return taskId;
 }
 
 export async function listEventKinds(hospital: Hospital, taskId: string) {
