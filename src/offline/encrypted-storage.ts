@@ -110,8 +110,11 @@ export class EncryptedStorage {
     );
   }
 
-  private decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array> {
+  private async decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array> {
     // On Android, fromCombined accepts bytes but not base64.
-    return aesDecryptAsync(AESSealedData.fromCombined(ciphertext), this.key);
+    const sealedData = AESSealedData.fromCombined(ciphertext);
+    const plaintext = await aesDecryptAsync(sealedData, this.key);
+    // Before Android 10, the result ends with one extra zero for each byte of the tag.
+    return plaintext.slice(0, ciphertext.length - sealedData.ivSize - sealedData.tagSize);
   }
 }
