@@ -13,6 +13,7 @@ from koridor.core.context import AppContext
 from koridor.core.errors import ErrorBody
 from koridor.domains import DOMAINS
 from koridor.http.body_limit import BodyLimitMiddleware
+from koridor.http.cache_control import NoStoreMiddleware
 from koridor.http.error_handler import register_error_handler
 from koridor.http.request_log import RequestLogMiddleware
 from koridor.realtime.connections import register_socket_handlers
@@ -49,6 +50,7 @@ def create_api() -> FastAPI:
             api.include_router(router)
     api.include_router(sync_router)
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(NoStoreMiddleware)
     api.add_middleware(RequestLogMiddleware)
     register_error_handler(api)
     return api

@@ -45,6 +45,4 @@ def build_download_headers(download: transfer_service.Download) -> dict[str, str
         "Content-Disposition": f"{disposition}; filename*=UTF-8''{quote(download.name, safe='')}",
         "X-Content-Type-Options": "nosniff",
         "Content-Security-Policy": "default-src 'none'; sandbox",
-        # The phone's HTTP cache would keep the content on disk in plaintext.
-        "Cache-Control": "no-store",
     }

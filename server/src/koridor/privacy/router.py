@@ -48,8 +48,5 @@ async def export_personal_data(session: SessionDep, actor: ActorDep, request_id:
     content = await data_file_service.export_personal_data(
         session, actor=actor, request_id=request_id
     )
-    headers = {
-        "Content-Disposition": "attachment; filename=koridor-personal-data.json",
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": "attachment; filename=koridor-personal-data.json"}
     return Response(content, media_type="application/json", headers=headers)

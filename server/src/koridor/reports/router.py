@@ -74,8 +74,5 @@ async def export_report(
 ) -> Response:
     content = await export_service.export_report(session, actor=actor, query=query)
     file_name = f"koridor-{query.start_date}-{query.end_date}.csv"
-    headers = {
-        "Content-Disposition": f"attachment; filename={file_name}",
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f"attachment; filename={file_name}"}
     return Response(content, media_type="text/csv", headers=headers)

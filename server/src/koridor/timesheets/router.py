@@ -20,5 +20,5 @@ async def export_timesheet(
     return Response(
         await service.export_timesheet(session, actor=actor, query=query),
         media_type=XLSX_MEDIA_TYPE,
-        headers={"Content-Disposition": disposition, "Cache-Control": "no-store"},
+        headers={"Content-Disposition": disposition},
     )
