@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import { watchNetwork } from "@/device/network";
 import { useConnectionStore } from "@/stores/connection-store";
@@ -22,4 +23,13 @@ test("the library's request to a third party is disabled", () => {
 
   const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall!;
   expect(configuration.reachabilityShouldRun?.()).toBe(false);
+});
+
+test("the network state is read again when the app resumes", () => {
+  watchNetwork();
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  emitAppState("active");
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
