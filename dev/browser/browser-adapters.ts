@@ -26,6 +26,7 @@ export const browserAdapters: DeviceAdapters = {
     authenticateUser: async (prompt) => window.confirm(prompt),
   },
   hideInAppSwitcher: () => () => undefined,
+  setNativeColorScheme: () => undefined,
   openSystemSettings: async () => grantAllPermissions(),
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,

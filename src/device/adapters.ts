@@ -127,6 +127,8 @@ export interface DeviceAdapters {
   deviceUnlock: DeviceUnlock;
   /** Hides the app's content in the app switcher until the returned function is called. */
   hideInAppSwitcher: () => () => void;
+  /** Themes the native dialogs and pickers. "unspecified" follows the phone's setting. */
+  setNativeColorScheme: (colorScheme: ColorScheme | "unspecified") => void;
   /** Opens the app's page in the system settings, where a denied permission is granted. */
   openSystemSettings: () => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

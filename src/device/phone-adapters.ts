@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { openSettings } from "expo-linking";
+import { Appearance } from "react-native";
 
 import type { DeviceAdapters } from "@/device/adapters";
 import { hideInAppSwitcher } from "@/device/app-switcher";
@@ -21,6 +22,7 @@ export const phoneAdapters: DeviceAdapters = {
   pushGateway: phonePushGateway,
   deviceUnlock: phoneDeviceUnlock,
   hideInAppSwitcher,
+  setNativeColorScheme: Appearance.setColorScheme,
   openSystemSettings: openSettings,
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,

@@ -11,6 +11,7 @@ import {
 import { useColorScheme as useSystemColorScheme, View } from "react-native";
 
 import { type ColorScheme, THEME_COLORS, type ThemeColors } from "@/constants/theme";
+import { useDevice } from "@/providers/device-provider";
 import { useSettingsStore } from "@/stores/settings-store";
 
 const CSS_VARIABLES = { light: vars(THEME_COLORS.light), dark: vars(THEME_COLORS.dark) };
@@ -25,9 +26,14 @@ export function useThemeColors(): ThemeColors {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { setNativeColorScheme } = useDevice();
   const preference = useSettingsStore((state) => state.theme);
   const systemScheme = useSystemColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = preference === "system" ? systemScheme : preference;
+
+  useEffect(() => {
+    setNativeColorScheme(preference === "system" ? "unspecified" : preference);
+  }, [setNativeColorScheme, preference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(THEME_COLORS[colorScheme].surface);

@@ -44,6 +44,7 @@ export function createFakeAdapters() {
       requestPermission: async () => undefined,
     },
     hideInAppSwitcher: () => () => undefined,
+    setNativeColorScheme: jest.fn(),
     openSystemSettings: jest.fn(),
     deviceUnlock: { isAvailable: async () => true, authenticateUser: async () => true },
     DateTimePicker: () => null,
