@@ -22,6 +22,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={props["aria-live"] === "polite" ? "polite" : undefined}
       style={[TEXT_STYLES[variant], { color: colors[color], fontFamily }, style]}
       {...props}
     />
