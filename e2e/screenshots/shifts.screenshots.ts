@@ -32,7 +32,7 @@ test("week planner", async ({ openPhone, captureScreen, t }) => {
 });
 
 test("assigning", async ({ hospital, openPhone, captureScreen, t }) => {
-  const { nurse, colleague, departmentId } = hospital;
+  const { colleague, departmentId } = hospital;
   await hospital.inviteUser("Ümmügülsüm Karaosmanoğlu", departmentId);
   await hospital.inviteUser("Burak Öz", departmentId);
   const lateShift = { day: 1, start: "12:00", end: "20:00", headcount: 1, leader: colleague };

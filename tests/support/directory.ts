@@ -1,10 +1,10 @@
 import type { OrganizationRead, StaffRead } from "@/api/generated/api.schemas";
 import { buildDirectory } from "@/lib/directory";
 
-function buildStaff(id: string, fullName: string, overrides: Partial<StaffRead> = {}): StaffRead {
+export function buildStaff(id: string, overrides: Partial<StaffRead> = {}): StaffRead {
   return {
     id,
-    fullName,
+    fullName: id,
     departmentId: "department",
     title: "",
     roles: ["staff"],
@@ -17,11 +17,11 @@ function buildStaff(id: string, fullName: string, overrides: Partial<StaffRead> 
 }
 
 const STAFF = [
-  buildStaff("admin", "Ayşe Yıldırım", { roles: ["admin"], departmentId: null }),
-  buildStaff("manager", "Elif Kaya", { roles: ["manager"] }),
-  buildStaff("nurse", "Zeynep Aydın"),
-  buildStaff("colleague", "Mert Demir"),
-  buildStaff("technician", "Okan Koç", { roles: ["technician"], departmentId: null }),
+  buildStaff("admin", { fullName: "Ayşe Yıldırım", roles: ["admin"], departmentId: null }),
+  buildStaff("manager", { fullName: "Elif Kaya", roles: ["manager"] }),
+  buildStaff("nurse", { fullName: "Zeynep Aydın" }),
+  buildStaff("colleague", { fullName: "Mert Demir" }),
+  buildStaff("technician", { fullName: "Okan Koç", roles: ["technician"], departmentId: null }),
 ];
 
 const ORGANIZATION: OrganizationRead = {

@@ -3,16 +3,12 @@ import { buildDirectory } from "@/lib/directory";
 
 import { buildTestDirectory } from "./directory";
 
-const { facility, currentStaff: nurse } = buildTestDirectory("nurse");
-
-export function buildStaff(id: string, overrides: Partial<StaffRead> = {}): StaffRead {
-  return { ...nurse, id, fullName: id, departmentId: "intensive-care", ...overrides };
-}
+const { facility } = buildTestDirectory("nurse");
 
 /** The directory as `viewer` sees it. The staff id "manager" manages Intensive Care. */
 export function buildStaffDirectory(viewer: StaffRead, ...otherStaff: StaffRead[]) {
   const departments = [
-    { id: "intensive-care", name: "Yoğun Bakım", managerIds: ["manager"] },
+    { id: "department", name: "Yoğun Bakım", managerIds: ["manager"] },
     { id: "paediatrics", name: "Çocuk", managerIds: [] },
     { id: "dialysis", name: "Diyaliz", managerIds: [] },
   ];

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
-import { Avatar } from "@/components/ui/avatar";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { SectionHeader } from "@/components/ui/section-header";
-import { useStaffName } from "@/hooks/use-staff-name";
 import { getReadReceipts } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -18,17 +16,16 @@ function ReceiptSection({
   staffIds: string[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const getStaffName = useStaffName();
   const staffList = useDirectory().allStaff.filter(({ id }) => staffIds.includes(id));
   if (staffList.length === 0) return null;
   return (
     <View role="group" aria-label={title}>
       <SectionHeader title={title} detail={t("common.people", { count: staffList.length })} />
       {staffList.map((staff) => (
-        <ListRow
+        <PersonRow
           key={staff.id}
-          leading={<Avatar staffId={staff.id} size={38} />}
-          title={getStaffName(staff.id)}
+          staffId={staff.id}
+          avatarSize={38}
           description={staff.title}
           isPadded={false}
         />

@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import type { CoverCandidate } from "@/api/generated/api.schemas";
 import { ConflictChip } from "@/components/shifts/shift-chips";
-import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { CheckMark } from "@/components/ui/check-mark";
 import { IconButton } from "@/components/ui/icon-button";
-import { ListRow, type ListRowProps } from "@/components/ui/list-row";
+import type { ListRowProps } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
@@ -24,12 +24,10 @@ function CandidateRow({
 }: { candidate: CoverCandidate } & Omit<ListRowProps, "title">): ReactElement {
   const { t } = useTranslation();
   const { formatHours } = useShiftFormatters();
-  const getStaffName = useStaffName();
   return (
-    <ListRow
+    <PersonRow
       {...rowProps}
-      leading={<Avatar staffId={staffId} />}
-      title={getStaffName(staffId)}
+      staffId={staffId}
       description={joinDetails(
         restHours === null
           ? t("cover.fullRest")

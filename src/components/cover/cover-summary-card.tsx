@@ -5,9 +5,8 @@ import { View } from "react-native";
 import type { CoverRequestDetail } from "@/api/generated/api.schemas";
 import { CoverRequestChip } from "@/components/cover/cover-status-chip";
 import { RoleChip } from "@/components/shifts/shift-chips";
-import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useStaffName } from "@/hooks/use-staff-name";
@@ -43,20 +42,18 @@ export function CoverSummaryCard({ request }: { request: CoverRequestDetail }): 
       </View>
       <Divider />
       <View className="-my-2">
-        <ListRow
+        <PersonRow
           isPadded={false}
-          leading={<Avatar staffId={staffId} />}
-          title={getStaffName(staffId)}
+          staffId={staffId}
           description={joinDetails(
             t("cover.originalHolder"),
             createdBy !== staffId && t("cover.requestedBy", { name: getStaffName(createdBy) }),
           )}
         />
         {replacementId !== null && (
-          <ListRow
+          <PersonRow
             isPadded={false}
-            leading={<Avatar staffId={replacementId} />}
-            title={getStaffName(replacementId)}
+            staffId={replacementId}
             description={t("cover.replacement")}
           />
         )}

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { LeaveRequestRead } from "@/api/generated/api.schemas";
 import { LeaveStatusChip } from "@/components/leave/leave-status-chip";
-import { Avatar } from "@/components/ui/avatar";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useStaffName } from "@/hooks/use-staff-name";
 import { joinDetails } from "@/lib/text";
 
 interface StaffLeaveRowProps {
@@ -18,11 +16,9 @@ interface StaffLeaveRowProps {
 export function StaffLeaveRow({ request, onPress }: StaffLeaveRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const getStaffName = useStaffName();
   return (
-    <ListRow
-      leading={<Avatar staffId={request.staffId} />}
-      title={getStaffName(request.staffId)}
+    <PersonRow
+      staffId={request.staffId}
       description={joinDetails(
         formatDateRange(request.startDate, request.endDate),
         t(`leave.shortTypes.${request.type}`),

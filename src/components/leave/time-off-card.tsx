@@ -5,13 +5,11 @@ import { useTranslation } from "react-i18next";
 import { AbsenceCard } from "@/components/leave/absence-card";
 import { MonthTimeline } from "@/components/leave/month-timeline";
 import { StaffLeaveRow } from "@/components/leave/staff-leave-row";
-import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { ABSENCE_STYLE, LEAVE_STATUS_STYLES } from "@/constants/leave";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useStaffName } from "@/hooks/use-staff-name";
 import type { TimeOff } from "@/lib/leave/time-off";
 
 interface TimeOffCardProps {
@@ -23,16 +21,14 @@ export function TimeOffCard({ entry, monthStart }: TimeOffCardProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const getStaffName = useStaffName();
   const { tone } = entry.kind === "absence" ? ABSENCE_STYLE : LEAVE_STATUS_STYLES[entry.status];
   const timeline = <MonthTimeline monthStart={monthStart} period={entry} tone={tone} />;
 
   if (entry.kind === "absence") {
     return (
       <AbsenceCard absence={entry}>
-        <ListRow
-          leading={<Avatar staffId={entry.staffId} />}
-          title={getStaffName(entry.staffId)}
+        <PersonRow
+          staffId={entry.staffId}
           description={formatDate(entry.date, "d MMM")}
           trailing={<Chip label={t("leave.absences.absent")} tone={tone} />}
         />

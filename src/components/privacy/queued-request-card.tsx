@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import type { PrivacyRequestRead } from "@/api/generated/api.schemas";
 import { PrivacyRequestCard } from "@/components/privacy/privacy-request-card";
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { useCompletePrivacyRequest } from "@/hooks/privacy/use-privacy-actions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
-import { useStaffName } from "@/hooks/use-staff-name";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -18,7 +16,6 @@ export function QueuedRequestCard({ request }: { request: PrivacyRequestRead }):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRecentTime } = useFormatters();
-  const getStaffName = useStaffName();
   const now = useNow();
   const completeRequest = useCompletePrivacyRequest(request);
   const { kind, staffId, createdAt } = request;
@@ -28,10 +25,9 @@ export function QueuedRequestCard({ request }: { request: PrivacyRequestRead }):
     <PrivacyRequestCard
       request={request}
       heading={
-        <ListRow
+        <PersonRow
           isPadded={false}
-          leading={<Avatar staffId={staffId} />}
-          title={getStaffName(staffId)}
+          staffId={staffId}
           description={joinDetails(t(`privacy.kinds.${kind}`), formatRecentTime(createdAt, now))}
           onPress={hasProfile ? () => navigation.navigate("StaffProfile", { staffId }) : undefined}
         />

@@ -4,14 +4,12 @@ import { View } from "react-native";
 
 import type { ShiftWeekCopyResult } from "@/api/generated/api.schemas";
 import { WarningsBanner } from "@/components/shifts/warnings-banner";
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
-import { useStaffName } from "@/hooks/use-staff-name";
 import { joinDetails } from "@/lib/text";
 
 export function CopyResultSheet({
@@ -20,7 +18,6 @@ export function CopyResultSheet({
 }: SheetVisibility & { result: ShiftWeekCopyResult }): ReactElement {
   const { t } = useTranslation();
   const { formatShift } = useShiftFormatters();
-  const getStaffName = useStaffName();
   const counts = joinDetails(
     createdShiftCount > 0 && t("shifts.shiftCount", { count: createdShiftCount }),
     createdAssignmentCount > 0 && t("shifts.assignmentCount", { count: createdAssignmentCount }),
@@ -38,11 +35,10 @@ export function CopyResultSheet({
           {skippedAssignments.map(({ shiftId, staffId, reason }) => {
             const shift = week.shifts.find(({ id }) => id === shiftId);
             return (
-              <ListRow
+              <PersonRow
                 key={shiftId + staffId}
                 isPadded={false}
-                leading={<Avatar staffId={staffId} />}
-                title={getStaffName(staffId)}
+                staffId={staffId}
                 description={shift && formatShift(shift)}
                 trailing={<Chip tone="warning" label={t(`shifts.copy.reasons.${reason}`)} />}
               />

@@ -4,11 +4,9 @@ import { View } from "react-native";
 import type { ShiftMember } from "@/api/generated/api.schemas";
 import { CoverStatusChip } from "@/components/cover/cover-status-chip";
 import { ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
-import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { useConflictDetail } from "@/hooks/shifts/use-conflict-detail";
-import { useStaffName } from "@/hooks/use-staff-name";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -26,14 +24,12 @@ export function MemberRow({
   onPress,
 }: MemberRowProps): ReactElement {
   const { getStaff } = useDirectory();
-  const getStaffName = useStaffName();
   const conflictDetail = useConflictDetail(conflict);
 
   return (
-    <ListRow
+    <PersonRow
       isPadded={false}
-      leading={<Avatar staffId={staffId} />}
-      title={getStaffName(staffId)}
+      staffId={staffId}
       description={conflictDetail ?? getStaff(staffId)?.title}
       onPress={onPress}
       trailing={

@@ -3,14 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { WeekStatusChip } from "@/components/shifts/shift-chips";
-import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
-import { useStaffName } from "@/hooks/use-staff-name";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getFill } from "@/lib/shifts/week-rules";
 import { joinDetails } from "@/lib/text";
@@ -20,7 +18,6 @@ import { useDirectory } from "@/providers/directory-provider";
 function LastStepRow({ week }: { week: ShiftWeek }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const getStaffName = useStaffName();
   const now = useNow();
   const isPublished = week.status === "published";
   const staffId = isPublished ? week.approverId : week.submittedBy;
@@ -30,9 +27,9 @@ function LastStepRow({ week }: { week: ShiftWeek }): ReactElement | null {
   return (
     <>
       <Divider />
-      <ListRow
-        leading={<Avatar staffId={staffId} size={38} />}
-        title={getStaffName(staffId)}
+      <PersonRow
+        staffId={staffId}
+        avatarSize={38}
         description={t(isPublished ? "shifts.review.publishedBy" : "shifts.review.submittedBy", {
           time: formatDateTime(stepAt, now),
         })}

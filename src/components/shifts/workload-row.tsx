@@ -2,11 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar } from "@/components/ui/avatar";
-import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
-import { useStaffName } from "@/hooks/use-staff-name";
 import type { Workload } from "@/lib/shifts/schedule";
 import { joinDetails } from "@/lib/text";
 
@@ -20,15 +18,13 @@ interface WorkloadRowProps {
 export function WorkloadRow({ workload, detail, isPadded }: WorkloadRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatHours } = useShiftFormatters();
-  const getStaffName = useStaffName();
   const { staffId, hours, weeklyHours, nightCount, weekendCount } = workload;
   const isOverLimit = hours > weeklyHours;
 
   return (
-    <ListRow
+    <PersonRow
       isPadded={isPadded}
-      leading={<Avatar staffId={staffId} />}
-      title={getStaffName(staffId)}
+      staffId={staffId}
       description={joinDetails(
         detail,
         t("shifts.workload.nights", { count: nightCount }),

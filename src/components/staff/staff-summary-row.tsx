@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/ui/avatar";
-import { ListRow, type ListRowProps } from "@/components/ui/list-row";
-import { useStaffName } from "@/hooks/use-staff-name";
+import type { ListRowProps } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -12,13 +11,11 @@ export function StaffSummaryRow({
   ...rowProps
 }: { staffId: string } & Pick<ListRowProps, "onPress" | "isPadded">): ReactElement {
   const { getStaff, getDepartment } = useDirectory();
-  const getStaffName = useStaffName();
   const staff = getStaff(staffId);
   return (
-    <ListRow
+    <PersonRow
       {...rowProps}
-      leading={<Avatar staffId={staffId} />}
-      title={getStaffName(staffId)}
+      staffId={staffId}
       description={joinDetails(staff?.title, getDepartment(staff?.departmentId)?.name)}
     />
   );

@@ -1,6 +1,7 @@
 import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 import type { Directory } from "@/lib/directory";
+import { getStaffName } from "@/lib/staff/staff-name";
 import { i18n } from "@/locales/i18n";
 
 export type DeliveryStatus = "sending" | "failed" | "sent" | "readBySome" | "readByAll";
@@ -30,10 +31,7 @@ export function getConversationTitle(conversation: ConversationRead, directory: 
     case "group":
       return conversation.name ?? i18n.t("chat.kinds.group");
     case "direct":
-      return (
-        directory.getStaff(getPeerId(conversation, directory.currentStaff.id))?.fullName ||
-        i18n.t("common.formerStaff")
-      );
+      return getStaffName(directory, getPeerId(conversation, directory.currentStaff.id));
   }
 }
 

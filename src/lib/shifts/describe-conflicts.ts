@@ -2,6 +2,7 @@ import type { Language, ShiftClash, ShiftWarning } from "@/api/generated/api.sch
 import { groupBy } from "@/lib/collections";
 import type { Directory } from "@/lib/directory";
 import { createShiftFormatters } from "@/lib/shifts/shift-formatters";
+import { getStaffName } from "@/lib/staff/staff-name";
 import { joinDetails } from "@/lib/text";
 import { i18n } from "@/locales/i18n";
 
@@ -10,10 +11,6 @@ type StaffDirectory = Pick<Directory, "facility" | "getStaff">;
 interface CodedError {
   code: string;
   params: Record<string, unknown>;
-}
-
-function getStaffName({ getStaff }: StaffDirectory, staffId: string): string {
-  return getStaff(staffId)?.fullName || i18n.t("common.formerStaff");
 }
 
 /** Empty unless the server asks for warnings to be confirmed. */

@@ -5,7 +5,8 @@ import {
   type StaffFilter,
 } from "@/lib/staff/directory-rows";
 
-import { buildStaff, buildStaffDirectory } from "../../support/staff";
+import { buildStaff } from "../../support/directory";
+import { buildStaffDirectory } from "../../support/staff";
 
 const directory = buildStaffDirectory(
   buildStaff("ismail", { fullName: "İsmail Polat", title: "Hemşire" }),
@@ -46,7 +47,7 @@ test("the user's department comes first and staff without a department last", ()
   const rows = buildDirectoryRows(directory.activeStaff, directory);
 
   expect(rows.filter((row) => row.kind === "department").map((row) => row.departmentId)).toEqual([
-    "intensive-care",
+    "department",
     "paediatrics",
     "dialysis",
     null,

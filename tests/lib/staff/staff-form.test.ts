@@ -6,7 +6,7 @@ import {
   staffFormSchema,
 } from "@/lib/staff/staff-form";
 
-import { buildStaff } from "../../support/staff";
+import { buildStaff } from "../../support/directory";
 
 const profile: StaffProfile = {
   staff: buildStaff("nurse"),

@@ -1,6 +1,7 @@
 import { getProfilePermissions, isLastAdmin } from "@/lib/staff/staff-rules";
 
-import { buildStaff, buildStaffDirectory } from "../../support/staff";
+import { buildStaff } from "../../support/directory";
+import { buildStaffDirectory } from "../../support/staff";
 
 const admin = buildStaff("admin", { roles: ["admin"] });
 const manager = buildStaff("manager", { roles: ["manager"] });
