@@ -44,16 +44,25 @@ async def test_assignment_notifies_the_technician(
 
 @pytest.mark.usefixtures("ticket_id")
 async def test_claim_notifies_the_reporter(nurse, list_push_kinds):
-    assert await list_push_kinds(nurse) == ["ticket_status_changed"]
+    assert await list_push_kinds(nurse) == ["ticket_technician_assigned"]
+
+
+async def test_removing_the_technician_notifies_the_reporter(
+    nurse, manager, ticket_id, list_push_kinds
+):
+    await assign_ticket(manager, ticket_id, None)
+
+    assert (await list_push_kinds(nurse))[-1] == "ticket_technician_removed"
 
 
 @pytest.mark.parametrize(
     ("previous_status", "status", "expected_kinds"),
     [
-        ("in_progress", "on_hold", ["ticket_status_changed"]),
+        ("in_progress", "on_hold", ["ticket_put_on_hold"]),
+        ("on_hold", "in_progress", ["ticket_started"]),
         ("in_progress", "resolved", ["ticket_resolved"]),
         ("resolved", "in_progress", ["ticket_reopened"]),
-        ("resolved", "closed", ["ticket_status_changed"]),
+        ("resolved", "closed", ["ticket_closed"]),
         ("in_progress", "in_progress", []),
         ("in_progress", "closed", []),
     ],

@@ -45,6 +45,15 @@ NEXT_OPEN_TICKET_STATUSES = {
     TicketStatus.ON_HOLD: {TicketStatus.IN_PROGRESS, TicketStatus.RESOLVED},
 }
 
+STATUS_NOTIFICATION_KINDS = {
+    TicketStatus.REPORTED: NotificationKind.TICKET_TECHNICIAN_REMOVED,
+    TicketStatus.ASSIGNED: NotificationKind.TICKET_TECHNICIAN_ASSIGNED,
+    TicketStatus.IN_PROGRESS: NotificationKind.TICKET_STARTED,
+    TicketStatus.ON_HOLD: NotificationKind.TICKET_PUT_ON_HOLD,
+    TicketStatus.RESOLVED: NotificationKind.TICKET_RESOLVED,
+    TicketStatus.CLOSED: NotificationKind.TICKET_CLOSED,
+}
+
 
 async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateItem) -> None:
     ticket = Ticket(
@@ -145,7 +154,7 @@ async def set_technician(
     notify_staff(kind=NotificationKind.TICKET_ASSIGNED, recipient_ids=[technician_id])
     if ticket.status != previous_status and ticket.reporter_id != technician_id:
         notify_staff(
-            kind=NotificationKind.TICKET_STATUS_CHANGED, recipient_ids=[ticket.reporter_id]
+            kind=STATUS_NOTIFICATION_KINDS[ticket.status], recipient_ids=[ticket.reporter_id]
         )
     return []
 
@@ -203,8 +212,6 @@ def require_status_transition(ticket: Ticket, status: TicketStatus) -> None:
 def get_status_notification_kind(
     previous_status: TicketStatus, status: TicketStatus
 ) -> NotificationKind:
-    if status == TicketStatus.RESOLVED:
-        return NotificationKind.TICKET_RESOLVED
     if previous_status == TicketStatus.RESOLVED and status != TicketStatus.CLOSED:
         return NotificationKind.TICKET_REOPENED
-    return NotificationKind.TICKET_STATUS_CHANGED
+    return STATUS_NOTIFICATION_KINDS[status]

@@ -50,10 +50,15 @@ class NotificationKind(StrEnum):
     COVER_CANCELLED = auto()
 
     # The ticket. PLANNED is a ticket that a maintenance plan created; it has no actor.
+    # The technician gets ASSIGNED; the reporter gets TECHNICIAN_ASSIGNED.
     TICKET_REPORTED = auto()
     TICKET_PLANNED = auto()
     TICKET_ASSIGNED = auto()
-    TICKET_STATUS_CHANGED = auto()
+    TICKET_TECHNICIAN_ASSIGNED = auto()
+    TICKET_TECHNICIAN_REMOVED = auto()
+    TICKET_STARTED = auto()
+    TICKET_PUT_ON_HOLD = auto()
+    TICKET_CLOSED = auto()
     TICKET_RESOLVED = auto()
     TICKET_REOPENED = auto()
 

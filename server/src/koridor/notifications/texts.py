@@ -121,8 +121,20 @@ BODIES = {
     NotificationKind.TICKET_ASSIGNED: Translation(
         "{actor} bu işi size atadı.", "{actor} assigned this ticket to you."
     ),
-    NotificationKind.TICKET_STATUS_CHANGED: Translation(
-        "{actor} kaydın durumunu güncelledi.", "{actor} updated the ticket’s status."
+    NotificationKind.TICKET_TECHNICIAN_ASSIGNED: Translation(
+        "Kayda bir teknisyen atandı.", "A technician now has the ticket."
+    ),
+    NotificationKind.TICKET_TECHNICIAN_REMOVED: Translation(
+        "Kayıt yeniden teknisyen bekliyor.", "The ticket is waiting for a technician again."
+    ),
+    NotificationKind.TICKET_STARTED: Translation(
+        "{actor} çalışmaya başladı.", "{actor} started work."
+    ),
+    NotificationKind.TICKET_PUT_ON_HOLD: Translation(
+        "{actor} işi beklemeye aldı.", "{actor} put the work on hold."
+    ),
+    NotificationKind.TICKET_CLOSED: Translation(
+        "{actor} kaydı kapattı.", "{actor} closed the ticket."
     ),
     NotificationKind.TICKET_RESOLVED: Translation(
         "{actor} kaydı çözüldü olarak işaretledi.", "{actor} resolved the ticket."
