@@ -296,7 +296,8 @@ CREATE POLICY member_select ON facilities FOR SELECT
 CREATE POLICY admin_update ON facilities FOR UPDATE
     USING (id = (SELECT get_administered_facility_id()));
 
-GRANT SELECT, INSERT, UPDATE ON departments, teams, staff, staff_contacts TO koridor_app;
+GRANT SELECT, INSERT, UPDATE, DELETE ON departments, teams TO koridor_app;
+GRANT SELECT, INSERT, UPDATE ON staff, staff_contacts TO koridor_app;
 GRANT SELECT, INSERT, DELETE ON staff_roles, department_managers, team_members TO koridor_app;
 
 DO $$

@@ -14,7 +14,8 @@ CREATE TABLE conversations (
     CHECK ((kind = 'group') = (name IS NOT NULL)),
     CHECK ((kind = 'direct') = (peer_id IS NOT NULL)),
     UNIQUE (id, facility_id),
-    FOREIGN KEY (facility_id, department_id) REFERENCES departments (facility_id, id),
+    FOREIGN KEY (facility_id, department_id) REFERENCES departments (facility_id, id)
+        ON DELETE CASCADE,
     FOREIGN KEY (facility_id, created_by) REFERENCES staff (facility_id, id),
     FOREIGN KEY (facility_id, peer_id) REFERENCES staff (facility_id, id)
 );

@@ -43,6 +43,8 @@ ACCESS_RULES = [
             "updateDepartment",
             "createTeam",
             "updateTeam",
+            "deleteDepartment",
+            "deleteTeam",
             "updateStaffRoles",
             "deactivateStaff",
         ],

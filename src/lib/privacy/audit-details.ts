@@ -58,7 +58,8 @@ function describePeriod(details: AuditDetails, formatters: Formatters): string |
 
 function describeChanges(details: AuditDetails, { t, getDepartment }: AuditTextContext): string[] {
   const getRoleName = (role: Role): string => t(`common.roles.${role}`);
-  const getDepartmentName = (id: string): string => getDepartment(id)?.name ?? "";
+  const getDepartmentName = (id: string): string =>
+    getDepartment(id)?.name ?? t("organization.deletedDepartment");
   const changedFields = FIELD_NAMES.filter((name) => details.changedFields?.includes(name));
   const changes = [
     ["addedRoles", details.addedRoles?.map(getRoleName)],

@@ -8,6 +8,14 @@ export const organization = {
   noDepartments: "No departments yet",
   noDepartmentsMessage: "Tasks, shifts and faults each belong to a department.",
   noDepartment: "No department",
+  deletedDepartment: "Deleted department",
+  delete: {
+    department: "Delete department",
+    team: "Delete team",
+    title: "Delete {{name}}?",
+    message: "This cannot be undone.",
+    confirm: "Yes, delete it",
+  },
   managers: "Managers",
   managersHint: "Managers assign tasks, plan shifts and approve leave in this department.",
   noManager: "No manager",
@@ -66,6 +74,9 @@ export const organization = {
 };
 
 export const organizationErrors = {
+  department_in_use:
+    "This department has staff, managers, teams or past records, so it cannot be deleted.",
+  team_in_use: "Tasks were given to this team, so it cannot be deleted.",
   email_taken: "Someone already uses this address.",
   facility_creation_closed:
     "A facility has just been created on this server. Ask its admin for an invite.",

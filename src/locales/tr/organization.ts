@@ -10,6 +10,14 @@ export const organization: typeof en.organization = {
   noDepartments: "Henüz birim yok",
   noDepartmentsMessage: "Görevler, vardiyalar ve arızalar bir birime bağlıdır.",
   noDepartment: "Birimi yok",
+  deletedDepartment: "Silinmiş birim",
+  delete: {
+    department: "Birimi sil",
+    team: "Ekibi sil",
+    title: "{{name}} silinsin mi?",
+    message: "Bu işlem geri alınamaz.",
+    confirm: "Evet, sil",
+  },
   managers: "Sorumlular",
   managersHint: "Sorumlular bu birimde görev verir, vardiya planlar ve izin onaylar.",
   noManager: "Sorumlusu yok",
@@ -68,6 +76,8 @@ export const organization: typeof en.organization = {
 };
 
 export const organizationErrors: typeof en.organizationErrors = {
+  department_in_use: "Personeli, sorumlusu, ekibi veya geçmiş kaydı olan birim silinemez.",
+  team_in_use: "Görev verilmiş bir ekip silinemez.",
   email_taken: "Bu adresi başka biri kullanıyor.",
   facility_creation_closed:
     "Bu sunucuda az önce bir kurum oluşturuldu. Yöneticisinden davet isteyin.",

@@ -2,6 +2,8 @@ from enum import StrEnum, auto
 
 
 class FacilityErrorCode(StrEnum):
+    DEPARTMENT_IN_USE = auto()
     FACILITY_CREATION_CLOSED = auto()
     NAME_TAKEN = auto()
     STAFF_NOT_IN_DEPARTMENT = auto()
+    TEAM_IN_USE = auto()

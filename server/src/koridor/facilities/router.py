@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from koridor.auth.schemas import SessionTokens
-from koridor.facilities import department_service, facility_service, queries, team_service
+from koridor.facilities import deletion, department_service, facility_service, queries, team_service
 from koridor.facilities.schemas import (
     DepartmentRead,
     DepartmentWrite,
@@ -59,6 +59,11 @@ async def update_department(
     )
 
 
+@router.delete("/departments/{department_id}", status_code=204)
+async def delete_department(session: SessionDep, actor: ActorDep, department_id: UUID) -> None:
+    await deletion.delete_department(session, actor=actor, department_id=department_id)
+
+
 @router.post("/teams", status_code=201)
 async def create_team(session: SessionDep, actor: ActorDep, body: TeamCreate) -> TeamRead:
     return await team_service.create_team(session, actor=actor, values=body)
@@ -69,3 +74,8 @@ async def update_team(
     session: SessionDep, actor: ActorDep, team_id: UUID, body: TeamUpdate
 ) -> TeamRead:
     return await team_service.update_team(session, actor=actor, team_id=team_id, values=body)
+
+
+@router.delete("/teams/{team_id}", status_code=204)
+async def delete_team(session: SessionDep, actor: ActorDep, team_id: UUID) -> None:
+    await deletion.delete_team(session, actor=actor, team_id=team_id)
