@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dev.demo.chat_texts import CHANNEL_MESSAGES, DIRECT_MESSAGES, GROUPS, DemoGroup, DemoMessage
+from dev.demo.files import store_file
 from dev.demo.hospital import DemoHospital
 from koridor.chat.models import (
     Conversation,
@@ -16,7 +17,6 @@ from koridor.chat.models import (
 )
 from koridor.core.database import Session
 from koridor.files.models import FileOwnerKind
-from koridor.files.service import store_file
 
 CONVERSATION_AGE = timedelta(days=5)
 UNREAD_PERIOD = timedelta(hours=1)

@@ -8,7 +8,6 @@ from dev.demo.leave import get_supervisor
 from koridor.core.database import Session
 from koridor.evaluations.models import Evaluation
 from koridor.evaluations.service import format_quarter
-from koridor.leave.serializers import encrypt_note
 
 QUARTER_COUNT = 4
 
@@ -75,7 +74,7 @@ async def seed_evaluations(session: Session, hospital: DemoHospital) -> None:
                     punctuality=punctuality,
                     teamwork=teamwork,
                     initiative=initiative,
-                    encrypted_comment=encrypt_note(session, comment),
+                    encrypted_comment=session.context.cipher.encrypt_optional_text(comment),
                     updated_at=evaluated_at,
                 )
             )

@@ -3,7 +3,6 @@
 from dataclasses import dataclass, field
 from datetime import datetime, time, timedelta
 from random import Random
-from zoneinfo import ZoneInfo
 
 from dev.demo.roster import DEPARTMENTS, DemoDepartment
 from koridor.core.actor import Role
@@ -43,7 +42,7 @@ async def seed_organization(session: Session) -> DemoHospital:
     facility = Facility(name="Çınaraltı Hastanesi")
     session.add(facility)
     await session.flush()
-    hospital = DemoHospital(facility, get_current_time().astimezone(ZoneInfo(facility.time_zone)))
+    hospital = DemoHospital(facility, get_current_time().astimezone(facility.zone_info))
     await seed_staff(session, hospital, "Ayşe Yıldırım", "Hastane müdürü", {Role.ADMIN}, None)
     for definition in DEPARTMENTS:
         await seed_department(session, hospital, definition)

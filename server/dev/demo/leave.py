@@ -9,7 +9,6 @@ from dev.demo.leave_texts import DEMO_ABSENCES, DEMO_LEAVE, DemoLeave
 from koridor.core.database import Session
 from koridor.leave.charges import calculate_days_by_year
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus, LeaveType, StaffEntitlement
-from koridor.leave.serializers import encrypt_note
 from koridor.staff.models import Staff
 
 
@@ -57,14 +56,16 @@ def build_request(session: Session, hospital: DemoHospital, demo: DemoLeave) -> 
         start_year_days=days_by_year[start_date.year],
         next_year_days=days_by_year.get(start_date.year + 1, 0),
         status=demo.status,
-        encrypted_note=encrypt_note(session, demo.note),
+        encrypted_note=session.context.cipher.encrypt_optional_text(demo.note),
         created_by=member.id,
         created_at=choose_creation_time(hospital, demo, start_date),
     )
     if demo.status not in (LeaveStatus.PENDING, LeaveStatus.WITHDRAWN):
         request.decided_by = get_supervisor(hospital, member).id
         request.decided_at = request.created_at + timedelta(hours=5, minutes=12)
-        request.encrypted_decision_note = encrypt_note(session, demo.decision_note)
+        request.encrypted_decision_note = session.context.cipher.encrypt_optional_text(
+            demo.decision_note
+        )
     return request
 
 
@@ -86,7 +87,7 @@ def build_absence(
         facility_id=member.facility_id,
         staff_id=member.id,
         date=day,
-        encrypted_reason=encrypt_note(session, reason),
+        encrypted_reason=session.context.cipher.encrypt_optional_text(reason),
         recorded_by=get_supervisor(hospital, member).id,
         recorded_at=datetime.combine(day, time(10, 30), hospital.now.tzinfo),
     )

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+from dev.demo.files import store_file
 from dev.demo.hospital import DemoHospital
 from dev.demo.maintenance_history_texts import COMMON_FAULTS, DEPARTMENT_FAULTS, PLANS, DemoPlan
 from dev.demo.maintenance_photos import DrawPhoto, render_photo
@@ -13,7 +14,6 @@ from dev.demo.maintenance_texts import CURRENT_TICKETS, DemoTicket, DemoWork
 from dev.demo.tasks import HISTORY_DAY_COUNT
 from koridor.core.database import Session
 from koridor.files.models import FileOwnerKind
-from koridor.files.service import store_file
 from koridor.maintenance.jobs import build_planned_ticket
 from koridor.maintenance.models import (
     MaintenanceCategory,

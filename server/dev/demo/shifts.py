@@ -10,10 +10,11 @@ from sqlalchemy import insert, select
 
 from dev.demo.hospital import DemoHospital
 from koridor.core.database import Session
+from koridor.core.periods import Period, TimeRange
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.shifts.assignment_service import build_assignment_values
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek, ShiftWeekStatus
-from koridor.shifts.periods import Period, TimeRange, get_week_range
+from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.weeks import get_week_id
 

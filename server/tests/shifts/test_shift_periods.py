@@ -1,6 +1,7 @@
 from datetime import date, datetime, timedelta
 
-from koridor.shifts.periods import TimeRange, get_total_duration, get_week_range, move_shift_period
+from koridor.core.periods import TimeRange, get_total_duration
+from koridor.shifts.periods import get_week_range, move_shift_period
 
 
 def parse_range(start_at, end_at):

@@ -29,7 +29,7 @@ async def insert_leave(hospital, user, start_date, end_date, **overrides):
 def set_leave_clock(monkeypatch, timestamp):
     """Fix the time from which leave, absences and evaluations derive the facility's date."""
     current_time = datetime.fromisoformat(timestamp)
-    monkeypatch.setattr("koridor.leave.calendar.get_current_time", lambda: current_time)
+    monkeypatch.setattr("koridor.core.local_time.get_current_time", lambda: current_time)
 
 
 async def request_leave(user, start_date, end_date, **overrides):

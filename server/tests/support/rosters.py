@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 from koridor.autofill.problem import RosterProblem, RosterShift
-from koridor.shifts.periods import TimeRange
+from koridor.core.periods import TimeRange
 from koridor.shifts.rules import StaffSchedule
 
 WEEK_START = datetime.fromisoformat("2027-02-01T00:00+03:00")

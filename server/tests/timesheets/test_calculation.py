@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from koridor.shifts.periods import TimeRange
+from koridor.core.periods import TimeRange
 from koridor.timesheets.calculation import Attendance, calculate_day
 
 ISTANBUL = ZoneInfo("Europe/Istanbul")

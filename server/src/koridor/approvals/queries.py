@@ -1,6 +1,5 @@
 """Merges what each domain reports as waiting for the actor's decision."""
 
-from datetime import datetime, time
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -17,6 +16,7 @@ from koridor.approvals.schemas import (
 )
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.local_time import get_day_start
 from koridor.cover.queries import select_undecided_cover_requests
 from koridor.facilities.queries import get_facility
 from koridor.leave.queries import select_undecided_leave_requests
@@ -40,7 +40,7 @@ async def get_approval_counts(session: Session, *, actor: Actor) -> ApprovalCoun
 
 
 async def list_approvals(session: Session, *, actor: Actor) -> ApprovalList:
-    time_zone = ZoneInfo((await get_facility(session, actor=actor)).time_zone)
+    time_zone = (await get_facility(session, actor=actor)).zone_info
     leave_items = await list_leave_approvals(session, actor, time_zone)
     week_items = await list_shift_week_approvals(session, actor, time_zone)
     cover_items = await list_cover_approvals(session, actor)
@@ -65,7 +65,7 @@ async def list_leave_approvals(
     return [
         PendingLeaveApproval(
             id=request.id,
-            due_at=datetime.combine(request.start_date, time.min, time_zone),
+            due_at=get_day_start(request.start_date, time_zone),
             leave_request=serialize_leave_request(session, request),
         )
         for request in await session.scalars(statement)
@@ -78,7 +78,7 @@ async def list_shift_week_approvals(
     return [
         PendingShiftWeekApproval(
             id=week.id,
-            due_at=datetime.combine(week.week_start, time.min, time_zone),
+            due_at=get_day_start(week.week_start, time_zone),
             shift_week=week,
         )
         for week in await list_approvable_weeks(session, actor=actor)

@@ -4,7 +4,7 @@ from datetime import timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from koridor.shifts.periods import Period
+from koridor.core.periods import Period
 from koridor.shifts.rules import StaffSchedule
 
 

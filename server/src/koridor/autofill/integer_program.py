@@ -10,7 +10,7 @@ from highspy.highs import highs_linear_expression, highs_var
 
 from koridor.autofill.eligibility import find_conflict, get_remaining_duration
 from koridor.autofill.problem import Roster, RosterProblem, RosterShift
-from koridor.timesheets.local_time import ONE_HOUR
+from koridor.core.local_time import ONE_HOUR
 
 Expression = highs_linear_expression
 Variable = highs_var

@@ -8,7 +8,7 @@ from highspy import Highs
 from koridor.autofill.eligibility import get_remaining_duration
 from koridor.autofill.integer_program import Expression, RosterProgram, Variable
 from koridor.autofill.problem import Workload, get_week_workload, get_workload
-from koridor.timesheets.local_time import ONE_HOUR
+from koridor.core.local_time import ONE_HOUR
 
 # Moving one shift away from an even spread costs twice its weight, so leaders only break ties.
 SHORTAGE_WEIGHT = 4

@@ -5,9 +5,9 @@ from dataclasses import dataclass, replace
 from datetime import timedelta, tzinfo
 from uuid import UUID
 
-from koridor.shifts.periods import Period, get_total_duration, has_start_within
+from koridor.core.local_time import ONE_HOUR, get_night_duration, is_weekend
+from koridor.core.periods import Period, get_total_duration, has_start_within
 from koridor.shifts.rules import StaffSchedule
-from koridor.timesheets.local_time import ONE_HOUR, get_night_duration, is_weekend
 
 # An evening shift of 16:00–24:00 has exactly this much night time and is not a night shift.
 NIGHT_SHIFT_THRESHOLD = timedelta(hours=4)

@@ -12,8 +12,8 @@ from koridor.autofill.schemas import (
     AutofillWorkload,
 )
 from koridor.autofill.solver import RosterSolution
+from koridor.core.local_time import ONE_HOUR
 from koridor.shifts.rules import StaffSchedule
-from koridor.timesheets.local_time import ONE_HOUR
 
 
 def build_proposal(

@@ -1,16 +1,15 @@
 from collections.abc import Collection
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from koridor.autofill.problem import RosterProblem, RosterShift
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.periods import TimeRange
 from koridor.facilities.queries import get_facility
 from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import ShiftAssignment, ShiftRole, ShiftWeek
-from koridor.shifts.periods import TimeRange
 from koridor.shifts.queries import list_working_shifts
 from koridor.shifts.rules import has_leader
 from koridor.staff.models import Staff
@@ -48,6 +47,6 @@ async def load_roster_problem(
     return RosterProblem(
         shifts=shifts,
         schedules=await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids),
-        time_zone=ZoneInfo(facility.time_zone),
+        time_zone=facility.zone_info,
         past_leader_ids=await list_past_leader_ids(session, staff_ids=staff_ids | assigned_ids),
     )

@@ -40,3 +40,10 @@ class Cipher:
 
     def decrypt_text(self, ciphertext: bytes) -> str:
         return self.decrypt_bytes(ciphertext).decode()
+
+    def encrypt_optional_text(self, plaintext: str) -> bytes | None:
+        """Return None for empty `plaintext`, for a nullable column."""
+        return self.encrypt_text(plaintext) if plaintext else None
+
+    def decrypt_optional_text(self, ciphertext: bytes | None) -> str:
+        return self.decrypt_text(ciphertext) if ciphertext else ""

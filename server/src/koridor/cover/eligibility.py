@@ -10,14 +10,15 @@ from sqlalchemy import func, select, union
 
 from koridor.autofill.eligibility import ScheduleConflict, find_conflict
 from koridor.core.database import Session
+from koridor.core.local_time import get_dates_range
+from koridor.core.periods import TimeRange
 from koridor.cover.models import CoverRequest
 from koridor.facilities.models import Facility
 from koridor.leave.models import LeaveRequest, LeaveStatus, StaffEntitlement
 from koridor.shifts.availability import WEEK_MARGIN
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
-from koridor.shifts.periods import TimeRange, get_week_range
+from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
-from koridor.timesheets.local_time import get_dates_range
 
 
 async def find_cover_conflicts(
@@ -36,7 +37,7 @@ async def find_cover_conflicts(
         max(week.end_at for week in weeks.values()) + WEEK_MARGIN,
     )
     shifts = await load_shift_periods(session, staff_ids, window)
-    leave = await load_leave_periods(session, staff_ids, window, ZoneInfo(facility.time_zone))
+    leave = await load_leave_periods(session, staff_ids, window, facility.zone_info)
     limits = await session.execute(
         select(
             StaffEntitlement.staff_id,

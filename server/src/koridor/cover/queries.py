@@ -8,17 +8,17 @@ from koridor.autofill.eligibility import find_conflict
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
+from koridor.core.local_time import ONE_HOUR
 from koridor.core.pagination import Page, PageQuery, fetch_page
+from koridor.core.periods import get_gap
 from koridor.core.records import get_record
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverRequest, CoverStatus
 from koridor.cover.schemas import CoverCandidate, CoverRequestDetail, CoverRequestRead
 from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import ShiftWeek
-from koridor.shifts.periods import get_gap
 from koridor.shifts.rules import StaffSchedule
 from koridor.staff.queries import list_active_member_ids
-from koridor.timesheets.local_time import ONE_HOUR
 
 # Schedules are loaded at least this far on both sides of any shift of the week.
 REST_HORIZON = timedelta(hours=48)

@@ -9,6 +9,7 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
+from koridor.core.periods import Period
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.errors import CoverErrorCode
@@ -24,7 +25,6 @@ from koridor.notifications.kinds import NotificationKind
 from koridor.shifts.approval_service import submit_shift_week
 from koridor.shifts.assignment_service import assign_staff, find_assignment, unassign_staff
 from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftWeek
-from koridor.shifts.periods import Period
 from koridor.shifts.rules import require_confirmed_warnings
 from koridor.shifts.schemas import ShiftAssignmentWrite
 

@@ -15,7 +15,6 @@ from koridor.evaluations.schemas import (
     EvaluationTrendPoint,
 )
 from koridor.leave.access import require_self_or_manager
-from koridor.leave.serializers import decrypt_note
 
 TREND_QUARTER_COUNT = 8
 SCORE_COLUMNS = (
@@ -35,7 +34,7 @@ def serialize_evaluation(session: Session, evaluation: Evaluation) -> Evaluation
         period=evaluation.period,
         scores=scores,
         average_score=fmean(scores.model_dump().values()),
-        comment=decrypt_note(session, evaluation.encrypted_comment),
+        comment=session.context.cipher.decrypt_optional_text(evaluation.encrypted_comment),
         updated_at=evaluation.updated_at,
     )
 

@@ -7,6 +7,7 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from koridor.core.local_time import get_local_date
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.evaluations.errors import EvaluationErrorCode
 from koridor.evaluations.models import Evaluation
@@ -14,8 +15,6 @@ from koridor.evaluations.queries import serialize_evaluation
 from koridor.evaluations.schemas import EvaluationCreate, EvaluationRead, EvaluationUpdate
 from koridor.facilities.queries import get_facility
 from koridor.leave.access import list_self_and_manager_rooms
-from koridor.leave.calendar import get_local_date
-from koridor.leave.serializers import encrypt_note
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.models import Staff
@@ -36,7 +35,8 @@ async def create_evaluation(
         raise ForbiddenError(
             EvaluationErrorCode.SELF_EVALUATION, f"staffId ({staff.id}) must not be the evaluator"
         )
-    current_period = format_quarter(get_local_date(await get_facility(session, actor=actor)))
+    facility = await get_facility(session, actor=actor)
+    current_period = format_quarter(get_local_date(facility.zone_info))
     if values.period > current_period:
         raise InvalidInputError(
             EvaluationErrorCode.EVALUATION_IN_FUTURE,
@@ -96,7 +96,7 @@ async def save_evaluation(
     evaluation.punctuality = values.scores.punctuality
     evaluation.teamwork = values.scores.teamwork
     evaluation.initiative = values.scores.initiative
-    evaluation.encrypted_comment = encrypt_note(session, values.comment)
+    evaluation.encrypted_comment = session.context.cipher.encrypt_optional_text(values.comment)
     evaluation.updated_at = get_current_time()
     session.add(evaluation)
     await session.flush()

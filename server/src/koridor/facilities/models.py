@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -24,6 +25,10 @@ class Facility(Base):
     min_rest_hours: Mapped[int] = mapped_column(default=11)
     weekly_hours: Mapped[int] = mapped_column(default=45)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def zone_info(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
 
 
 class Department(FacilityRecord):

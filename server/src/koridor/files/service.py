@@ -1,7 +1,7 @@
 """What other domains use to own files."""
 
 from functools import partial
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, update
 
@@ -12,8 +12,6 @@ from koridor.files.content import (
     FileContent,
     FileVariant,
     delete_content,
-    prepare_content,
-    write_content,
 )
 from koridor.files.errors import FileErrorCode
 from koridor.files.models import File, FileOwnerKind
@@ -73,34 +71,6 @@ async def detach_file(session: Session, *, file_id: UUID) -> None:
     deleted_id = await session.scalar(delete(File).filter_by(id=file_id).returning(File.id))
     require_permission(deleted_id is not None, f"file {file_id} is absent, hidden or unattached")
     session.run_after_commit(partial(delete_content, session.context, file_id))
-
-
-async def store_file(
-    session: Session,
-    *,
-    facility_id: UUID,
-    uploader_id: UUID,
-    name: str,
-    mime_type: str,
-    content: bytes,
-    owner_kind: FileOwnerKind,
-    owner_id: UUID,
-) -> File:
-    """Store `content` as a file that is already attached. It requires an owner transaction."""
-    file_content = await prepare_content(content, declared_mime_type=mime_type)
-    file = build_file(
-        session,
-        file_id=uuid4(),
-        facility_id=facility_id,
-        uploader_id=uploader_id,
-        name=name,
-        content=file_content,
-    )
-    await write_content(session.context, file.id, file_content)
-    file.is_stored, file.owner_kind, file.owner_id = True, owner_kind, owner_id
-    session.add(file)
-    await session.flush()
-    return file
 
 
 def build_file(

@@ -1,13 +1,13 @@
 """The figures of Home. Each uses the conditions of the list or the report that it opens."""
 
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import exists, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
+from koridor.core.local_time import get_day_start
 from koridor.facilities.models import Department, DepartmentManager
 from koridor.facilities.queries import get_facility
 from koridor.home.schemas import (
@@ -33,13 +33,13 @@ from koridor.tasks.schemas import TaskStatusFilter
 
 async def get_home_summary(session: Session, *, actor: Actor) -> HomeSummary:
     facility = await get_facility(session, actor=actor)
-    time_zone = ZoneInfo(facility.time_zone)
+    time_zone = facility.zone_info
     now = get_current_time()
     today = now.astimezone(time_zone).date()
     scope = ReportScope(
         facility.id, actor.managed_department_ids, today.replace(day=1), today, time_zone
     )
-    month_start_at = scope.get_day_start(scope.start_date)
+    month_start_at = get_day_start(scope.start_date, time_zone)
     return HomeSummary(
         generated_at=now,
         month=HomeMonth(start_at=month_start_at, start_date=scope.start_date, end_date=today),

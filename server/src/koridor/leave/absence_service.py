@@ -9,6 +9,7 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError
+from koridor.core.local_time import get_local_date
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility
 from koridor.leave.access import (
@@ -16,12 +17,11 @@ from koridor.leave.access import (
     get_supervised_staff,
     list_self_and_manager_rooms,
 )
-from koridor.leave.calendar import get_local_date
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.leave.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
-from koridor.leave.serializers import encrypt_note, serialize_absence
+from koridor.leave.serializers import serialize_absence
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.queries import require_active_staff
@@ -51,7 +51,8 @@ async def save_absence(
 ) -> AbsenceRead:
     staff = await get_supervised_staff(session, actor=actor, staff_id=absence.staff_id)
     await require_active_staff(session, staff_ids={staff.id}, field="staffId")
-    today = get_local_date(await get_facility(session, actor=actor))
+    facility = await get_facility(session, actor=actor)
+    today = get_local_date(facility.zone_info)
     if values.date > today:
         raise InvalidInputError(
             LeaveErrorCode.ABSENCE_IN_FUTURE,
@@ -62,7 +63,7 @@ async def save_absence(
         await acquire_leave_lock(session, staff_id=staff.id)
         await require_unrecorded_date(session, staff_id=staff.id, day=values.date)
     absence.date = values.date
-    absence.encrypted_reason = encrypt_note(session, values.reason)
+    absence.encrypted_reason = session.context.cipher.encrypt_optional_text(values.reason)
     absence.recorded_by = actor.id
     absence.recorded_at = get_current_time()
     session.add(absence)

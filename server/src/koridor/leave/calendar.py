@@ -2,12 +2,11 @@
 
 from datetime import date
 from functools import cache
-from zoneinfo import ZoneInfo
 
-from koridor.core.clock import get_current_time
 from koridor.core.errors import InvalidInputError
+from koridor.core.local_time import get_local_date, list_dates
 from koridor.facilities.models import Facility, LeaveCounting
-from koridor.leave.charges import get_day_weight, list_dates
+from koridor.leave.charges import get_day_weight
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.public_holidays import get_public_holidays
 from koridor.leave.schemas import LeaveCalendar, LeaveDayWeight, LeaveHoliday, LeavePeriod
@@ -15,12 +14,8 @@ from koridor.leave.schemas import LeaveCalendar, LeaveDayWeight, LeaveHoliday, L
 MAX_DAY_COUNT = 366
 
 
-def get_local_date(facility: Facility) -> date:
-    return get_current_time().astimezone(ZoneInfo(facility.time_zone)).date()
-
-
 def list_leave_years(facility: Facility) -> range:
-    current_year = get_local_date(facility).year
+    current_year = get_local_date(facility.zone_info).year
     return range(current_year - 1, current_year + 2)
 
 

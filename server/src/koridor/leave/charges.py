@@ -2,19 +2,14 @@
 
 from calendar import SUNDAY
 from collections import defaultdict
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 
+from koridor.core.local_time import list_dates
 from koridor.facilities.models import LeaveCounting
 from koridor.leave.public_holidays import find_public_holiday
 
 WEEKLY_REST_DAY = SUNDAY
-
-
-def list_dates(start_date: date, end_date: date) -> list[date]:
-    """Return every date from `start_date` to `end_date`, both included."""
-    day_count = (end_date - start_date).days + 1
-    return [start_date + timedelta(days=offset) for offset in range(day_count)]
 
 
 def get_day_weight(day: date, counting: LeaveCounting) -> Decimal:

@@ -1,13 +1,12 @@
 """One leave request with everything that its approver needs."""
 
-from datetime import datetime, time, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, func, literal, null, select
+from sqlalchemy import select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.local_time import get_dates_range
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility
 from koridor.leave.access import can_decide_leave
@@ -21,7 +20,9 @@ from koridor.leave.schemas import (
     LeaveRequestRead,
 )
 from koridor.leave.serializers import serialize_absence, serialize_leave_request
+from koridor.shifts.availability import load_unavailable_ranges
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
+from koridor.shifts.schemas import UnavailabilityKind
 from koridor.staff.models import Staff
 
 
@@ -55,26 +56,23 @@ async def list_affected_shifts(
     session: Session, actor: Actor, request: LeaveRequest
 ) -> list[LeaveAffectedShift]:
     """List the requester's draft and published shifts, in any department, during the leave."""
-    time_zone = ZoneInfo((await get_facility(session, actor=actor)).time_zone)
-    start_at = datetime.combine(request.start_date, time.min, time_zone)
-    end_at = datetime.combine(request.end_date + timedelta(days=1), time.min, time_zone)
-    ranges = func.get_unavailable_time_ranges(
-        literal([request.staff_id], ARRAY(Uuid)), start_at, end_at, null()
-    ).table_valued("start_at", "end_at", "kind")
-    periods = await session.execute(
-        select(ranges.c.start_at, ranges.c.end_at)
-        .where(ranges.c.kind == "shift")
-        .order_by(ranges.c.start_at, ranges.c.end_at)
+    facility = await get_facility(session, actor=actor)
+    leave_range = get_dates_range(request.start_date, request.end_date, facility.zone_info)
+    ranges_by_staff = await load_unavailable_ranges(
+        session, staff_ids=[request.staff_id], period=leave_range, excluded_week_id=None
     )
     shifts_by_period = {
-        (period.start_at, period.end_at): LeaveAffectedShift.model_validate(period)
-        for period in periods
+        (entry.start_at, entry.end_at): LeaveAffectedShift.model_validate(entry)
+        for entry in ranges_by_staff[request.staff_id]
+        if entry.kind == UnavailabilityKind.SHIFT
     }
     # Row security shows the assignments of managed departments only. The published one prevails.
     for model in (ShiftAssignment, PublishedAssignment):
         assignments = await session.execute(
             select(model.start_at, model.end_at, model.department_id, model.role).where(
-                model.staff_id == request.staff_id, model.end_at > start_at, model.start_at < end_at
+                model.staff_id == request.staff_id,
+                model.end_at > leave_range.start_at,
+                model.start_at < leave_range.end_at,
             )
         )
         for assignment in assignments:

@@ -26,7 +26,6 @@ from koridor.leave.schemas import (
     LeaveWithdrawItem,
     SickLeaveCreate,
 )
-from koridor.leave.serializers import encrypt_note
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.staff.models import Staff
@@ -52,7 +51,7 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
         facility_id=actor.facility_id,
         staff_id=actor.id,
         type=item.payload.type,
-        encrypted_note=encrypt_note(session, item.payload.note),
+        encrypted_note=session.context.cipher.encrypt_optional_text(item.payload.note),
         created_by=actor.id,
         created_at=item.updated_at,
     )
@@ -94,7 +93,7 @@ async def decide_leave(
     set_leave_status(request, status)
     request.decided_by = actor.id
     request.decided_at = get_current_time()
-    request.encrypted_decision_note = encrypt_note(session, note)
+    request.encrypted_decision_note = session.context.cipher.encrypt_optional_text(note)
     kind = NOTIFICATION_KINDS_BY_STATUS[status]
     return await publish_leave_decision(
         session, request, actor=actor, requester=requester, kind=kind
@@ -115,7 +114,7 @@ async def record_sick_leave(
         created_by=actor.id,
         decided_by=actor.id,
         decided_at=get_current_time(),
-        encrypted_decision_note=encrypt_note(session, values.note),
+        encrypted_decision_note=session.context.cipher.encrypt_optional_text(values.note),
     )
     await set_leave_period(session, request, actor=actor, period=values)
     session.add(request)

@@ -1,6 +1,5 @@
 """Ticket reads. Row security limits every statement to the tickets that the actor may see."""
 
-from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,6 +10,7 @@ from koridor.core.actor import Actor, Role
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.local_time import get_dates_range
 from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility, list_offline_department_ids
@@ -50,7 +50,7 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
         statement = statement.where(build_participant_condition(actor))
     if query.cost_from is not None or query.cost_to is not None:
         facility = await get_facility(session, actor=actor)
-        statement = statement.where(build_cost_condition(query, ZoneInfo(facility.time_zone)))
+        statement = statement.where(build_cost_condition(query, facility.zone_info))
     if query.search is not None:
         require_search_scope(query)
         search_term = func.normalize_search_text(query.search)
@@ -89,9 +89,10 @@ def build_cost_condition(query: TicketQuery, time_zone: ZoneInfo) -> ColumnEleme
             f"costTo ({query.cost_to}) must be a date on or after costFrom ({query.cost_from})",
             field="costTo",
         )
+    cost_range = get_dates_range(query.cost_from, query.cost_to, time_zone)
     return and_(
-        Ticket.cost_at >= datetime.combine(query.cost_from, time.min, time_zone),
-        Ticket.cost_at < datetime.combine(query.cost_to + timedelta(days=1), time.min, time_zone),
+        Ticket.cost_at >= cost_range.start_at,
+        Ticket.cost_at < cost_range.end_at,
         Ticket.total_cost > 0,
     )
 

@@ -1,7 +1,7 @@
 """The departments and the time range that a report covers."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -19,6 +19,7 @@ from sqlalchemy import (
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError, require_permission
+from koridor.core.local_time import get_dates_range, get_day_start
 from koridor.facilities.queries import get_facility
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.periods import list_periods, select_interval
@@ -37,7 +38,7 @@ ENABLE_PARALLEL_PLANS = select(
 @dataclass(frozen=True)
 class ReportScope:
     facility_id: UUID
-    # Narrower than row security, which also shows a manager her own tasks and tickets elsewhere.
+    # Narrower than row security, which also shows a manager their own tasks and tickets elsewhere.
     department_ids: frozenset[UUID]
     start_date: date
     end_date: date
@@ -51,22 +52,17 @@ class ReportScope:
     def periods(self) -> list[ReportPeriod]:
         return list_periods(self.start_date, self.end_date)
 
-    def get_day_start(self, day: date) -> datetime:
-        return datetime.combine(day, time.min, self.time_zone)
-
     def build_range_condition(
         self, timestamp: SQLColumnExpression[datetime | None]
     ) -> ColumnElement[bool]:
-        return and_(
-            timestamp >= self.get_day_start(self.start_date),
-            timestamp < self.get_day_start(self.end_date + timedelta(days=1)),
-        )
+        date_range = get_dates_range(self.start_date, self.end_date, self.time_zone)
+        return and_(timestamp >= date_range.start_at, timestamp < date_range.end_at)
 
     def build_period_index(
         self, timestamp: SQLColumnExpression[datetime | None]
     ) -> ColumnElement[int]:
         """Return the index in `periods` of the period that holds `timestamp`."""
-        starts = [self.get_day_start(period.start_date) for period in self.periods]
+        starts = [get_day_start(period.start_date, self.time_zone) for period in self.periods]
         return func.width_bucket(timestamp, literal(starts, ARRAY(DateTime(timezone=True)))) - 1
 
 
@@ -87,7 +83,7 @@ async def resolve_report_scope(
     await session.execute(ENABLE_PARALLEL_PLANS)
     facility = await get_facility(session, actor=actor)
     return ReportScope(
-        facility.id, department_ids, query.start_date, query.end_date, ZoneInfo(facility.time_zone)
+        facility.id, department_ids, query.start_date, query.end_date, facility.zone_info
     )
 
 

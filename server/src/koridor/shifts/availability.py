@@ -1,5 +1,6 @@
 """When people can work, including commitments that row security hides from the manager."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
@@ -8,6 +9,7 @@ from sqlalchemy import select, text
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.periods import Period, TimeRange
 from koridor.facilities.queries import get_facility
 from koridor.shifts.models import ShiftAssignment, ShiftWeek
 from koridor.shifts.periods import get_week_range
@@ -34,21 +36,36 @@ async def list_staff_availability(
     facility = await get_facility(session, actor=actor)
     week_range = get_week_range(week.week_start, facility.time_zone)
     limits = await session.execute(SELECT_HOUR_LIMITS, {"staff_ids": list(staff_ids)})
-    availability = {
-        staff_id: StaffAvailability(staff_id=staff_id, weekly_hours=hours, unavailable_ranges=[])
+    ranges_by_staff = await load_unavailable_ranges(
+        session,
+        staff_ids=staff_ids,
+        period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
+        excluded_week_id=week.id,
+    )
+    return [
+        StaffAvailability(
+            staff_id=staff_id, weekly_hours=hours, unavailable_ranges=ranges_by_staff[staff_id]
+        )
         for staff_id, hours in limits
-    }
+    ]
+
+
+async def load_unavailable_ranges(
+    session: Session, *, staff_ids: Collection[UUID], period: Period, excluded_week_id: UUID | None
+) -> defaultdict[UUID, list[UnavailableRange]]:
+    """Return, by staff id, the approved leave and the shifts that overlap `period`, in order."""
     parameters = {
         "staff_ids": list(staff_ids),
-        "range_start": week_range.start_at - WEEK_MARGIN,
-        "range_end": week_range.end_at + WEEK_MARGIN,
-        "week_id": week.id,
+        "range_start": period.start_at,
+        "range_end": period.end_at,
+        "week_id": excluded_week_id,
     }
     rows = await session.execute(SELECT_UNAVAILABLE_RANGES, parameters)
+    ranges_by_staff = defaultdict(list)
     for staff_id, start_at, end_at, kind in rows:
         time_range = UnavailableRange(start_at=start_at, end_at=end_at, kind=kind)
-        availability[staff_id].unavailable_ranges.append(time_range)
-    return list(availability.values())
+        ranges_by_staff[staff_id].append(time_range)
+    return ranges_by_staff
 
 
 async def load_schedules(

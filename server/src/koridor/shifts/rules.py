@@ -7,15 +7,9 @@ from itertools import islice
 from uuid import UUID
 
 from koridor.core.errors import ConflictError
+from koridor.core.periods import Period, get_gap, get_total_duration, has_overlap, has_start_within
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import ShiftRole
-from koridor.shifts.periods import (
-    Period,
-    get_gap,
-    get_total_duration,
-    has_overlap,
-    has_start_within,
-)
 from koridor.shifts.schemas import (
     ShiftClash,
     ShiftRead,

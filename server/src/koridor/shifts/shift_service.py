@@ -10,6 +10,7 @@ from sqlalchemy import delete, func, select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
+from koridor.core.periods import Period, has_start_within
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.facilities.queries import get_facility
 from koridor.shifts.assignment_service import list_assignments
@@ -24,12 +25,7 @@ from koridor.shifts.outbox_schemas import (
     ShiftUpdateItem,
     ShiftWrite,
 )
-from koridor.shifts.periods import (
-    Period,
-    get_week_range,
-    has_start_within,
-    has_valid_shift_duration,
-)
+from koridor.shifts.periods import get_week_range, has_valid_shift_duration
 from koridor.shifts.queries import find_shifts, get_shifts
 from koridor.shifts.rules import check_schedules, require_confirmed_warnings
 from koridor.shifts.schemas import ShiftRead, ShiftWarning

@@ -4,18 +4,18 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, time, timedelta, tzinfo
 
+from koridor.core.local_time import ONE_HOUR, get_day_range, get_night_duration, is_weekend
+from koridor.core.periods import (
+    Period,
+    TimeRange,
+    get_overlap_duration,
+    get_total_duration,
+    has_overlap,
+)
 from koridor.facilities.models import LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.models import LeaveType
 from koridor.leave.public_holidays import HALF_DAY_START_TIME, find_public_holiday
-from koridor.shifts.periods import Period, TimeRange, get_total_duration, has_overlap
-from koridor.timesheets.local_time import (
-    ONE_HOUR,
-    get_day_range,
-    get_night_duration,
-    get_overlap_duration,
-    is_weekend,
-)
 
 
 @dataclass

@@ -8,14 +8,14 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import and_, or_, select
 
 from koridor.core.database import Session
+from koridor.core.local_time import ONE_DAY, get_dates_range, list_dates
+from koridor.core.periods import TimeRange
 from koridor.facilities.models import Department, Facility
-from koridor.leave.charges import list_dates
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.shifts.models import PublishedAssignment
-from koridor.shifts.periods import MAX_SHIFT_DURATION, TimeRange
+from koridor.shifts.periods import MAX_SHIFT_DURATION
 from koridor.staff.models import Staff
 from koridor.timesheets.calculation import Attendance, Timesheet, TimesheetRow, calculate_day
-from koridor.timesheets.local_time import ONE_DAY, get_dates_range
 
 TURKISH_ALPHABET = " abcçdefgğhıijklmnoöpqrsştuüvwxyz"
 TURKISH_CASE_FOLDING = str.maketrans("IİÂâÎîÛû", "ıiaaiiuu")
@@ -34,7 +34,7 @@ async def load_timesheet(
 ) -> Timesheet:
     """Rows are the department's members and anyone else who worked its published shifts."""
     facility = await session.get_one(Facility, department.facility_id)
-    time_zone = ZoneInfo(facility.time_zone)
+    time_zone = facility.zone_info
     dates = list_dates(date(year, month, 1), date(year, month, monthrange(year, month)[1]))
     attendance = await load_attendance(session, department.id, dates, time_zone)
     people = await session.execute(

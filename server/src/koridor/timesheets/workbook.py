@@ -13,6 +13,7 @@ from openpyxl.worksheet.page import PageMargins
 from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
 
+from koridor.core.local_time import is_weekend
 from koridor.core.schemas import Language
 from koridor.leave.public_holidays import find_public_holiday
 from koridor.notifications.date_texts import MONTH_NAMES
@@ -20,7 +21,6 @@ from koridor.notifications.texts import Translation
 from koridor.reports.export_labels import LABELS as REPORT_LABELS
 from koridor.timesheets import labels
 from koridor.timesheets.calculation import Timesheet, TimesheetDay, TimesheetRow
-from koridor.timesheets.local_time import is_weekend
 
 TOTAL_COLUMNS: dict[Translation, Callable[[TimesheetDay], float]] = {
     labels.TOTAL_HOURS: lambda day: day.hours,

@@ -1,9 +1,10 @@
-"""Local days, nights and weekends. Results are in UTC, so daylight saving time is counted."""
+"""Local days, nights and weekends. Ranges are in UTC, so daylight saving time is counted."""
 
 from calendar import SATURDAY
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
 
-from koridor.shifts.periods import Period, TimeRange, get_gap
+from koridor.core.clock import get_current_time
+from koridor.core.periods import Period, TimeRange, get_overlap_duration
 
 ONE_DAY = timedelta(days=1)
 ONE_HOUR = timedelta(hours=1)
@@ -11,8 +12,23 @@ NIGHT_START = time(20)
 NIGHT_END = time(6)
 
 
+def get_local_date(time_zone: tzinfo) -> date:
+    return get_current_time().astimezone(time_zone).date()
+
+
+def list_dates(start_date: date, end_date: date) -> list[date]:
+    """Return every date from `start_date` to `end_date`, both included."""
+    day_count = (end_date - start_date).days + 1
+    return [start_date + timedelta(days=offset) for offset in range(day_count)]
+
+
 def convert_local_time(day: date, local_time: time, time_zone: tzinfo) -> datetime:
     return datetime.combine(day, local_time, time_zone).astimezone(UTC)
+
+
+def get_day_start(day: date, time_zone: tzinfo) -> datetime:
+    """Return local midnight, with its local offset."""
+    return datetime.combine(day, time.min, time_zone)
 
 
 def get_day_range(
@@ -30,10 +46,6 @@ def get_dates_range(start_date: date, end_date: date, time_zone: tzinfo) -> Time
     return TimeRange(
         get_day_range(start_date, time_zone).start_at, get_day_range(end_date, time_zone).end_at
     )
-
-
-def get_overlap_duration(first: Period, second: Period) -> timedelta:
-    return max(-get_gap(first, second), timedelta(0))
 
 
 def get_night_duration(period: Period, time_zone: tzinfo) -> timedelta:
