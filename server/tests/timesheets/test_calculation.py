@@ -33,15 +33,6 @@ def test_the_hour_that_daylight_saving_time_repeats_is_counted():
     assert (result.hours, result.night_hours) == (9, 7)
 
 
-def test_a_shift_that_ends_on_the_first_day_of_leave_keeps_its_hours():
-    day = date(2027, 2, 2)
-    attendance = build_attendance(
-        "2027-02-01T16:00+03:00", "2027-02-02T08:00+03:00", leave_types={day: "annual"}
-    )
-
-    assert calculate_day(attendance, day, ISTANBUL, "calendar_days").hours == 8
-
-
 def test_sick_leave_excuses_an_absence():
     day = date(2027, 2, 2)
     attendance = Attendance(leave_types={day: "sick"}, absence_dates={day})

@@ -95,6 +95,53 @@ async def test_an_absence_removes_its_shift_from_both_months(
     assert (january["31"], january["Absent days"], february["Total hours"]) == ("AB", 1, 0)
 
 
+async def test_a_shift_that_ends_on_the_first_day_of_leave_keeps_its_hours(
+    export_sheet, hospital, week, admin, nurse
+):
+    await week.create_shift("Mon 16:00-08:00", leader=nurse)
+    await week.publish(admin)
+    await insert_leave(hospital, nurse, date(2027, 1, 26), date(2027, 1, 26))
+
+    assert get_row(await export_sheet(), "Ada Er")["Total hours"] == 16
+
+
+async def test_leave_removes_the_shift_of_a_person_from_another_department(
+    export_sheet, hospital, week, admin, other_department_nurse
+):
+    await week.create_shift("Mon 00:00-08:00", leader=other_department_nurse)
+    await week.publish(admin)
+    await insert_leave(hospital, other_department_nurse, date(2027, 1, 25), date(2027, 1, 25))
+
+    assert get_row(await export_sheet(), "Total")["Total hours"] == 0
+
+
+async def test_an_absence_removes_its_shift_after_a_transfer(
+    export_sheet, hospital, week, admin, nurse
+):
+    await week.create_shift("Mon 08:00-16:00", leader=nurse)
+    await week.publish(admin)
+    owners = {"facility_id": hospital.id, "staff_id": nurse.id, "recorded_by": admin.id}
+    await hospital.insert_rows(Absence(date=date(2027, 1, 25), **owners))
+
+    await admin.patch(f"/staff/{nurse.id}", json={"departmentId": hospital.other_department_id})
+
+    assert get_row(await export_sheet(), "Total")["Total hours"] == 0
+
+
+async def test_worked_shifts_are_hidden_from_other_managers(
+    hospital, week, admin, nurse, other_department_manager
+):
+    await week.create_shift(leader=nurse)
+    await week.publish(admin)
+
+    rows = await other_department_manager.execute_sql(
+        "SELECT * FROM list_worked_shifts(:id, '2027-01-01', '2027-02-01')",
+        id=hospital.department_id,
+    )
+
+    assert rows == []
+
+
 @pytest.mark.parametrize(
     ("name", "expected_text"),
     [("=1+1", "=1+1"), ("007", "007"), ("#N/A", "#N/A"), ("Ada\x07Er", "Ada Er")],

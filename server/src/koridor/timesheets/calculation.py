@@ -20,6 +20,7 @@ from koridor.leave.public_holidays import HALF_DAY_START_TIME, find_public_holid
 
 @dataclass
 class Attendance:
+    # Without the shifts that start on a day of leave or absence.
     shifts: list[Period] = field(default_factory=list)
     leave_types: dict[date, LeaveType] = field(default_factory=dict)
     absence_dates: set[date] = field(default_factory=set)
@@ -59,7 +60,7 @@ def calculate_day(
     periods = [
         TimeRange(max(shift.start_at, day_range.start_at), min(shift.end_at, day_range.end_at))
         for shift in attendance.shifts
-        if has_overlap(shift, day_range) and is_worked(attendance, shift, time_zone)
+        if has_overlap(shift, day_range)
     ]
     hours = get_total_duration(periods) / ONE_HOUR
     leave_type = attendance.leave_types.get(day)
@@ -73,12 +74,6 @@ def calculate_day(
         # Sick leave that is recorded afterwards excuses the absence.
         is_absent=day in attendance.absence_dates and leave_type is None,
     )
-
-
-def is_worked(attendance: Attendance, shift: Period, time_zone: tzinfo) -> bool:
-    """A shift that starts on a day of leave or absence stays published but earns no hours."""
-    start_day = shift.start_at.astimezone(time_zone).date()
-    return start_day not in attendance.leave_types and start_day not in attendance.absence_dates
 
 
 def calculate_holiday_hours(periods: Iterable[Period], day: date, time_zone: tzinfo) -> float:

@@ -5,18 +5,19 @@ from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, or_, select, text
 
 from koridor.core.database import Session
-from koridor.core.local_time import ONE_DAY, get_dates_range, list_dates
+from koridor.core.local_time import get_dates_range, list_dates
 from koridor.core.periods import TimeRange
 from koridor.facilities.models import Department, Facility
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
-from koridor.shifts.models import PublishedAssignment
-from koridor.shifts.periods import MAX_SHIFT_DURATION
 from koridor.staff.models import Staff
 from koridor.timesheets.calculation import Attendance, Timesheet, TimesheetRow, calculate_day
 
+SELECT_WORKED_SHIFTS = text(
+    "SELECT * FROM list_worked_shifts(:department_id, :range_start, :range_end)"
+)
 TURKISH_ALPHABET = " abcçdefgğhıijklmnoöpqrsştuüvwxyz"
 TURKISH_CASE_FOLDING = str.maketrans("IİÂâÎîÛû", "ıiaaiiuu")
 
@@ -62,19 +63,15 @@ async def load_attendance(
     """Hours belong to the shift's department; leave and absences belong to the person's own."""
     attendance: defaultdict[UUID, Attendance] = defaultdict(Attendance)
     month_range = get_dates_range(dates[0], dates[-1], time_zone)
-    shifts = select(
-        PublishedAssignment.staff_id, PublishedAssignment.start_at, PublishedAssignment.end_at
-    ).where(
-        PublishedAssignment.department_id == department_id,
-        PublishedAssignment.start_at > month_range.start_at - MAX_SHIFT_DURATION,
-        PublishedAssignment.start_at < month_range.end_at,
-        PublishedAssignment.end_at > month_range.start_at,
-    )
-    for staff_id, start_at, end_at in await session.execute(shifts):
+    parameters = {
+        "department_id": department_id,
+        "range_start": month_range.start_at,
+        "range_end": month_range.end_at,
+    }
+    for staff_id, start_at, end_at in await session.execute(SELECT_WORKED_SHIFTS, parameters):
         attendance[staff_id].shifts.append(TimeRange(start_at, end_at))
 
-    # The day before the month decides whether a shift that runs into the month was worked.
-    first_date, last_date = dates[0] - ONE_DAY, dates[-1]
+    first_date, last_date = dates[0], dates[-1]
     member_ids = select(Staff.id).where(Staff.department_id == department_id)
     leave_requests = select(LeaveRequest).where(
         LeaveRequest.staff_id.in_(member_ids),
