@@ -1,14 +1,12 @@
 """One migrated database and one application per test process; one new facility per test."""
 
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 
-from dev.context import create_dev_context
-from dev.database import create_database, drop_database
-from koridor.app import create_app
 from koridor.core.clock import get_current_time
+from tests.support.applications import open_isolated_app
 from tests.support.hospital import create_test_hospital
 from tests.support.processes import find_free_port
 from tests.support.sockets import SocketClient, serve_app
@@ -17,29 +15,16 @@ from tests.support.users import create_client
 
 
 @pytest.fixture(scope="session")
-async def create_isolated_app(tmp_path_factory):
-    """Return a factory of applications that each have a new, empty database."""
-    contexts = {}
-
-    async def create(**options):
-        database_name = f"koridor_test_{uuid4().hex}"
-        contexts[database_name] = create_dev_context(
-            await create_database(database_name),
-            upload_directory=tmp_path_factory.mktemp("uploads"),
-            **options,
-        )
-        return create_app(contexts[database_name])
-
-    yield create
-    for database_name, context in contexts.items():
-        await context.background_tasks.wait_until_idle()
-        await context.database.close_connections()
-        await drop_database(database_name)
+async def app(tmp_path_factory):
+    async with open_isolated_app(tmp_path_factory.mktemp("uploads")) as app:
+        yield app
 
 
-@pytest.fixture(scope="session")
-async def app(create_isolated_app):
-    return await create_isolated_app()
+@pytest.fixture
+async def empty_app(tmp_path_factory):
+    """An application whose database, and connections, last for one test."""
+    async with open_isolated_app(tmp_path_factory.mktemp("uploads")) as app:
+        yield app
 
 
 @pytest.fixture(scope="session")

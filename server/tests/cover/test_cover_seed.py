@@ -5,8 +5,8 @@ from koridor.core.transactions import begin_owner_transaction
 from tests.support.users import execute_sql
 
 
-async def test_the_demo_has_one_open_request_with_two_offers(create_isolated_app):
-    context = (await create_isolated_app()).state.context
+async def test_the_demo_has_one_open_request_with_two_offers(empty_app):
+    context = empty_app.state.context
 
     async with begin_owner_transaction(context) as session:
         hospital = await seed_organization(session)

@@ -1,14 +1,7 @@
 import asyncio
 
-import pytest
-
 from tests.support.auth import request_code, verify_code
 from tests.support.users import create_client
-
-
-@pytest.fixture
-async def empty_app(create_isolated_app):
-    return await create_isolated_app()
 
 
 async def build_facility_body(app, email):

@@ -16,9 +16,9 @@ NEW_KEY = SecretStr("n" * 32)
 
 
 @pytest.fixture
-async def app(create_isolated_app):
+def app(empty_app):
     """Rotation rewrites the whole database, so each test has its own."""
-    return await create_isolated_app()
+    return empty_app
 
 
 @pytest.fixture

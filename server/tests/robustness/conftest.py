@@ -7,11 +7,14 @@ import pytest
 from tests.robustness.dataset import create_dataset
 from tests.robustness.operations import get_status
 from tests.robustness.snapshot import create_snapshot
+from tests.support.applications import open_isolated_app
 
 
 @pytest.fixture(scope="session")
-async def populated_app(create_isolated_app):
-    return await create_isolated_app(allow_multiple_facilities=True)
+async def populated_app(tmp_path_factory):
+    upload_directory = tmp_path_factory.mktemp("uploads")
+    async with open_isolated_app(upload_directory, allow_multiple_facilities=True) as app:
+        yield app
 
 
 @pytest.fixture(scope="session")

@@ -1,0 +1,21 @@
+from contextlib import asynccontextmanager
+from uuid import uuid4
+
+from dev.context import create_dev_context
+from dev.database import create_database, drop_database
+from koridor.app import create_app
+
+
+@asynccontextmanager
+async def open_isolated_app(upload_directory, **options):
+    """Yield an application on a new, empty database, and drop the database afterwards."""
+    database_name = f"koridor_test_{uuid4().hex}"
+    context = create_dev_context(
+        await create_database(database_name), upload_directory=upload_directory, **options
+    )
+    try:
+        yield create_app(context)
+    finally:
+        await context.background_tasks.wait_until_idle()
+        await context.database.close_connections()
+        await drop_database(database_name)
