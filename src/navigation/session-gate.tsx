@@ -37,11 +37,13 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={handleTouch}>
       {session && (
-        // Hidden rather than unmounted, so that a half-written form survives the lock.
+        // Hidden rather than unmounted, so that a half-written form survives the lock. Under
+        // `display: none`, iOS would destroy the native stack and Android reset scroll positions.
         <View
           key={session.staffId}
-          className="flex-1"
-          style={{ display: isLocked ? "none" : "flex" }}
+          collapsable={false}
+          aria-hidden={isLocked}
+          className={`absolute inset-0 ${isLocked ? "pointer-events-none invisible" : ""}`}
         >
           <UserSessionProvider session={session}>
             <SignedInApp />
