@@ -1,9 +1,9 @@
-import Slider from "@react-native-community/slider";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { TaskStatus } from "@/api/generated/api.schemas";
+import { ProgressSlider } from "@/components/tasks/progress-slider";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { StatusStepper } from "@/components/ui/status-stepper";
@@ -16,21 +16,6 @@ const EXCEPTION_COLORS: Partial<Record<TaskStatus, "danger" | "neutral">> = {
   blocked: "danger",
   cancelled: "neutral",
 };
-
-/** The slider draws nothing itself: its track and thumb cannot be styled alike on both platforms. */
-function SliderTrack({ progress }: { progress: number }): ReactElement {
-  return (
-    <View aria-hidden className="absolute inset-x-3 inset-y-0 justify-center">
-      <View className="-mx-3">
-        <ProgressBar ratio={progress / 100} />
-      </View>
-      <View
-        className="absolute -ms-[13px] h-[26px] w-[26px] rounded-full border-[3px] border-on-brand bg-brand"
-        style={{ start: `${progress}%` }}
-      />
-    </View>
-  );
-}
 
 export function TaskProgressCard({
   task,
@@ -70,23 +55,12 @@ export function TaskProgressCard({
         <Text variant="section">{formatPercent(progress / 100)}</Text>
       </View>
       {canWork ? (
-        <View className="-my-2.5">
-          <SliderTrack progress={progress} />
-          <Slider
-            aria-label={t("tasks.progress")}
-            value={task.progress}
-            minimumValue={0}
-            maximumValue={100}
-            step={5}
-            tapToSeek
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            style={{ height: 44, opacity: 0.02 }}
-            onValueChange={(value) => setDraggedProgress(value === task.progress ? null : value)}
-            onSlidingComplete={commitProgress}
-          />
-        </View>
+        <ProgressSlider
+          savedProgress={task.progress}
+          progress={progress}
+          onDrag={(value) => setDraggedProgress(value === task.progress ? null : value)}
+          onCommit={commitProgress}
+        />
       ) : (
         <ProgressBar ratio={progress / 100} label={t("tasks.progress")} />
       )}

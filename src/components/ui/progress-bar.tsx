@@ -6,6 +6,7 @@ export function ProgressBar({ ratio, label }: { ratio: number; label?: string })
   const percent = Math.round(Math.min(Math.max(ratio, 0), 1) * 100);
   return (
     <View
+      accessible={!!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
