@@ -40,8 +40,8 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
-          // iOS delivers no touches to a view with an opacity below 0.01.
+          // iOS delivers no touches to a view with an opacity below 0.01. The opacity also hides
+          // the caret, since `caretHidden` would disable the paste menu on Android.
           style={[StyleSheet.absoluteFill, { opacity: 0.02, color: "transparent" }]}
         />
       </View>

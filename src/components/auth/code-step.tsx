@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { convertToAppError, translateError } from "@/api/errors";
 import { AuthLayout } from "@/components/auth/auth-layout";
@@ -27,6 +28,7 @@ export function CodeStep({
   const { t } = useTranslation();
   const [code, setCode] = useState("");
   const [error, setError] = useState<string>();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   function showCodeError(cause: unknown): void {
@@ -48,6 +50,11 @@ export function CodeStep({
     if (value.length === CODE_LENGTH) void submit.run(value);
   }
 
+  // Above the keyboard of a small phone, a second footer button would cover the code.
+  const changeEmailButton = (
+    <Button label={t("auth.useAnotherEmail")} variant="plain" onPress={onChangeEmail} />
+  );
+
   return (
     <AuthLayout
       title={t("auth.codeTitle")}
@@ -64,7 +71,7 @@ export function CodeStep({
             isLoading={submit.isRunning}
             onPress={() => submit.run(code)}
           />
-          <Button label={t("auth.useAnotherEmail")} variant="plain" onPress={onChangeEmail} />
+          {!isKeyboardVisible && changeEmailButton}
         </>
       }
     >
@@ -83,6 +90,7 @@ export function CodeStep({
           onPress={resend.run}
         />
       )}
+      {isKeyboardVisible && changeEmailButton}
     </AuthLayout>
   );
 }

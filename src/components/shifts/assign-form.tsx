@@ -1,6 +1,8 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { type ShiftMember, type ShiftRead, ShiftRole } from "@/api/generated/api.schemas";
 import { CandidateRow } from "@/components/shifts/candidate-row";
@@ -32,6 +34,8 @@ export function AssignForm({ week, shifts, onSubmit }: AssignFormProps): ReactEl
   const [nextRole, setNextRole] = useState<ShiftRole>(
     shifts.some(getLeaderId) ? "participant" : "leader",
   );
+  // Above the keyboard, a small phone has room only for the search field and its results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const roleSheet = useValueSheet<string>();
   const selectedIds = members.map(({ staffId }) => staffId);
   const candidates = useCandidates(week, shifts, search, selectedIds);
@@ -60,7 +64,10 @@ export function AssignForm({ week, shifts, onSubmit }: AssignFormProps): ReactEl
         candidate={item}
         departmentId={week.departmentId}
         role={role}
-        onToggle={() => setRole(item.staff.id, role ? undefined : nextRole)}
+        onToggle={() => {
+          Keyboard.dismiss();
+          setRole(item.staff.id, role ? undefined : nextRole);
+        }}
         onPressRole={() => roleSheet.open(item.staff.id)}
       />
     );
@@ -69,7 +76,9 @@ export function AssignForm({ week, shifts, onSubmit }: AssignFormProps): ReactEl
   const editedId = roleSheet.value;
   return (
     <>
-      <SegmentedControl options={roleOptions} value={nextRole} onChange={setNextRole} />
+      {!isKeyboardVisible && (
+        <SegmentedControl options={roleOptions} value={nextRole} onChange={setNextRole} />
+      )}
       <SearchField value={search} onChange={setSearch} placeholder={t("shifts.assign.search")} />
       <BottomSheetFlatList
         data={candidates}
@@ -82,12 +91,14 @@ export function AssignForm({ week, shifts, onSubmit }: AssignFormProps): ReactEl
           search ? null : <Banner tone="neutral" message={t("shifts.assign.searchHint")} />
         }
       />
-      <Button
-        label={t("shifts.assign.submit")}
-        isDisabled={members.length === 0}
-        isLoading={submit.isRunning}
-        onPress={submit.run}
-      />
+      {!isKeyboardVisible && (
+        <Button
+          label={t("shifts.assign.submit")}
+          isDisabled={members.length === 0}
+          isLoading={submit.isRunning}
+          onPress={submit.run}
+        />
+      )}
       {editedId !== undefined && (
         <SelectSheet
           {...roleSheet.props}

@@ -30,7 +30,7 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(query.refetch);
   const items = getVisibleData(query);
-  // Under `display: none` (the lock, a covered screen) every new row measures zero, and the list
+  // Under `display: none` (a covered screen) every new row measures zero, and the list
   // would mount all of them. So it keeps its items until it is visible again.
   const [frozenItems, setFrozenItems] = useState<Item[] | null>(null);
 
@@ -56,6 +56,7 @@ export function List<Item extends { id: string }>({
         extraData={renderItem}
         renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
         estimatedItemSize={estimatedItemSize + gap}
+        keyboardDismissMode="on-drag"
         recycleItems={false}
         onEndReached={query.loadNextPage}
         ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
