@@ -25,7 +25,13 @@ function listPickedImages({ assets }: ImagePickerResult): PickedFile[] {
 
 async function takePhoto(options: PickOptions): Promise<PickedFile[] | "permission_denied"> {
   if (!(await requestCameraPermissionsAsync()).granted) return "permission_denied";
-  return listPickedImages(await launchCameraAsync(buildImageOptions(options)));
+  try {
+    return listPickedImages(await launchCameraAsync(buildImageOptions(options)));
+  } catch (error) {
+    // Before Android 10, launching the camera also asks for the storage permission.
+    if ((error as { code?: string }).code !== "ERR_USER_REJECTED_PERMISSIONS") throw error;
+    return "permission_denied";
+  }
 }
 
 /** The system's photo picker runs outside the app, so it needs no permission. */

@@ -35,6 +35,12 @@ test.each(["camera", "library", "documents"] as const)(
   },
 );
 
+test("a storage permission denied while the camera launches is reported", async () => {
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+
+  expect(await pickFiles("camera", { maxCount: 1 })).toBe("permission_denied");
+});
+
 test("a denied camera permission is reported", async () => {
   mockCameraPermission(PermissionStatus.DENIED);
 
