@@ -38,16 +38,16 @@ async def get_evaluation(session: SessionDep, evaluation_id: UUID) -> Evaluation
 
 @router.post("", status_code=201)
 async def create_evaluation(
-    session: SessionDep, actor: ActorDep, values: EvaluationCreate
+    session: SessionDep, actor: ActorDep, body: EvaluationCreate
 ) -> EvaluationRead:
-    return await service.create_evaluation(session, actor=actor, values=values)
+    return await service.create_evaluation(session, actor=actor, values=body)
 
 
 @router.put("/{evaluation_id}")
 async def update_evaluation(
-    session: SessionDep, evaluation_id: UUID, values: EvaluationUpdate
+    session: SessionDep, evaluation_id: UUID, body: EvaluationUpdate
 ) -> EvaluationRead:
-    return await service.update_evaluation(session, evaluation_id=evaluation_id, values=values)
+    return await service.update_evaluation(session, evaluation_id=evaluation_id, values=body)
 
 
 @router.delete("/{evaluation_id}", status_code=204)

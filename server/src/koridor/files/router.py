@@ -1,5 +1,4 @@
 from functools import partial
-from typing import Any
 from urllib.parse import quote
 from uuid import UUID
 
@@ -10,12 +9,9 @@ from koridor.files.content import DEFAULT_MIME_TYPE, FileVariant
 from koridor.files.schemas import FileRead
 from koridor.files.upload_form import describe_upload_body, read_upload
 from koridor.http.dependencies import ClaimsDep, ContextDep
+from koridor.http.downloads import describe_download
 
 router = APIRouter(prefix="/files", tags=["files"])
-
-BINARY_RESPONSE: dict[str, Any] = {
-    "content": {DEFAULT_MIME_TYPE: {"schema": {"type": "string", "format": "binary"}}}
-}
 
 
 @router.post("", openapi_extra={"requestBody": describe_upload_body()})
@@ -25,7 +21,7 @@ async def upload_file(context: ContextDep, claims: ClaimsDep, request: Request) 
     )
 
 
-@router.get("/{file_id}", response_class=Response, responses={200: BINARY_RESPONSE})
+@router.get("/{file_id}", response_class=Response, responses=describe_download(DEFAULT_MIME_TYPE))
 async def download_file(
     context: ContextDep,
     claims: ClaimsDep,

@@ -19,18 +19,16 @@ async def list_absences(
 
 
 @router.post("", status_code=201)
-async def create_absence(
-    session: SessionDep, actor: ActorDep, values: AbsenceCreate
-) -> AbsenceRead:
-    return await absence_service.create_absence(session, actor=actor, values=values)
+async def create_absence(session: SessionDep, actor: ActorDep, body: AbsenceCreate) -> AbsenceRead:
+    return await absence_service.create_absence(session, actor=actor, values=body)
 
 
 @router.put("/{absence_id}")
 async def update_absence(
-    session: SessionDep, actor: ActorDep, absence_id: UUID, values: AbsenceUpdate
+    session: SessionDep, actor: ActorDep, absence_id: UUID, body: AbsenceUpdate
 ) -> AbsenceRead:
     return await absence_service.update_absence(
-        session, actor=actor, absence_id=absence_id, values=values
+        session, actor=actor, absence_id=absence_id, values=body
     )
 
 

@@ -48,37 +48,37 @@ async def get_leave_request(
 
 @router.post("/requests/{request_id}/approve")
 async def approve_leave(
-    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: LeaveDecision
 ) -> LeaveRequestRead:
     return await service.decide_leave(
-        session, actor=actor, request_id=request_id, status=LeaveStatus.APPROVED, note=decision.note
+        session, actor=actor, request_id=request_id, status=LeaveStatus.APPROVED, note=body.note
     )
 
 
 @router.post("/requests/{request_id}/reject")
 async def reject_leave(
-    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: LeaveDecision
 ) -> LeaveRequestRead:
     return await service.decide_leave(
-        session, actor=actor, request_id=request_id, status=LeaveStatus.REJECTED, note=decision.note
+        session, actor=actor, request_id=request_id, status=LeaveStatus.REJECTED, note=body.note
     )
 
 
 @router.post("/requests/{request_id}/cancel")
 async def cancel_leave(
-    session: SessionDep, actor: ActorDep, request_id: UUID, decision: LeaveDecision
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: LeaveDecision
 ) -> LeaveRequestRead:
     return await service.decide_leave(
         session,
         actor=actor,
         request_id=request_id,
         status=LeaveStatus.CANCELLED,
-        note=decision.note,
+        note=body.note,
     )
 
 
 @router.post("/sick-leave", status_code=201)
 async def record_sick_leave(
-    session: SessionDep, actor: ActorDep, values: SickLeaveCreate
+    session: SessionDep, actor: ActorDep, body: SickLeaveCreate
 ) -> LeaveRequestRead:
-    return await service.record_sick_leave(session, actor=actor, values=values)
+    return await service.record_sick_leave(session, actor=actor, values=body)

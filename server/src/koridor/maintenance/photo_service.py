@@ -1,4 +1,4 @@
-"""Ticket photos. The reporter adds and removes her own; an editor removes any."""
+"""Ticket photos. The reporter adds and removes their own; an editor removes any."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -29,7 +29,7 @@ async def list_maintenance_plans(
 async def create_maintenance_plan(
     session: SessionDep, actor: ActorDep, body: MaintenancePlanCreate
 ) -> MaintenancePlanRead:
-    return await plan_service.create_plan(session, actor=actor, body=body)
+    return await plan_service.create_plan(session, actor=actor, values=body)
 
 
 @router.get("/occurrences")
@@ -48,4 +48,4 @@ async def get_maintenance_plan(session: SessionDep, plan_id: UUID) -> Maintenanc
 async def update_maintenance_plan(
     session: SessionDep, actor: ActorDep, plan_id: UUID, body: MaintenancePlanUpdate
 ) -> MaintenancePlanRead:
-    return await plan_service.update_plan(session, actor=actor, plan_id=plan_id, body=body)
+    return await plan_service.update_plan(session, actor=actor, plan_id=plan_id, values=body)

@@ -20,21 +20,21 @@ from koridor.realtime.schemas import QueryTopic
 
 
 async def create_plan(
-    session: Session, *, actor: Actor, body: MaintenancePlanCreate
+    session: Session, *, actor: Actor, values: MaintenancePlanCreate
 ) -> MaintenancePlanRead:
-    require_plan_editor(actor, body.department_id)
-    plan = MaintenancePlan(facility_id=actor.facility_id, **body.model_dump(by_alias=False))
+    require_plan_editor(actor, values.department_id)
+    plan = MaintenancePlan(facility_id=actor.facility_id, **values.model_dump(by_alias=False))
     session.add(plan)
     return await publish_plan(session, plan, previous_rooms=set())
 
 
 async def update_plan(
-    session: Session, *, actor: Actor, plan_id: UUID, body: MaintenancePlanUpdate
+    session: Session, *, actor: Actor, plan_id: UUID, values: MaintenancePlanUpdate
 ) -> MaintenancePlanRead:
     plan = await get_record(session, MaintenancePlan, plan_id, for_update=True)
-    require_plan_editor(actor, body.department_id or plan.department_id)
+    require_plan_editor(actor, values.department_id or plan.department_id)
     previous_rooms = list_reader_rooms(plan)
-    for field, value in body.model_dump(by_alias=False, exclude_unset=True).items():
+    for field, value in values.model_dump(by_alias=False, exclude_unset=True).items():
         setattr(plan, field, value)
     return await publish_plan(session, plan, previous_rooms=previous_rooms)
 

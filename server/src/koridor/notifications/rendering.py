@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from koridor.core.schemas import Language
+from koridor.core.translation import Translation
 from koridor.notifications.catalog import TARGETS
 from koridor.notifications.gateway import NotificationContent
 from koridor.notifications.kinds import NotificationKind
-from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES, Translation
+from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES
 
 
 def render_content(

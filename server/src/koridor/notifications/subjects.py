@@ -12,13 +12,14 @@ from sqlalchemy import Date, Executable, Row, bindparam, func, select
 from koridor.chat.models import Conversation
 from koridor.core.database import Session
 from koridor.core.schemas import Language
+from koridor.core.translation import Translation
 from koridor.cover.models import CoverRequest
 from koridor.facilities.models import Department, Facility
 from koridor.leave.models import LeaveRequest
 from koridor.maintenance.models import Ticket
 from koridor.notifications.catalog import SubjectType
 from koridor.notifications.date_texts import format_day_range, format_time_range
-from koridor.notifications.texts import DEFAULT_TITLES, Translation
+from koridor.notifications.texts import DEFAULT_TITLES
 from koridor.shifts.models import PublishedShift, ShiftWeek
 from koridor.tasks.models import Task
 

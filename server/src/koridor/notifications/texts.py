@@ -1,20 +1,8 @@
 """User-facing texts. No Turkish suffix follows `{actor}`: a suffix depends on the name's vowels."""
 
-from dataclasses import dataclass
-
-from koridor.core.schemas import Language
+from koridor.core.translation import Translation
 from koridor.notifications.catalog import SubjectType
 from koridor.notifications.kinds import NotificationKind
-
-
-@dataclass(frozen=True)
-class Translation:
-    turkish: str
-    english: str
-
-    def get_text(self, language: Language) -> str:
-        return self.turkish if language == Language.TURKISH else self.english
-
 
 ANONYMOUS_ACTOR = Translation("Eski bir çalışan", "A former colleague")
 

@@ -5,14 +5,13 @@ from fastapi import APIRouter, Query, Response
 
 from koridor.core.pagination import Page
 from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.http.downloads import create_download_response, describe_download
 from koridor.privacy import data_file_service, queries, service
 from koridor.privacy.schemas import PrivacyRequestCreate, PrivacyRequestQuery, PrivacyRequestRead
 
 router = APIRouter(prefix="/privacy-requests", tags=["privacy"])
 
-JSON_FILE_RESPONSE = {
-    "content": {"application/json": {"schema": {"type": "string", "format": "binary"}}}
-}
+JSON_MIME_TYPE = "application/json"
 
 
 @router.get("")
@@ -43,10 +42,13 @@ async def complete_privacy_request(
     return await service.complete_privacy_request(session, actor=actor, request_id=request_id)
 
 
-@router.get("/{request_id}/data-file", response_class=Response, responses={200: JSON_FILE_RESPONSE})
+@router.get(
+    "/{request_id}/data-file", response_class=Response, responses=describe_download(JSON_MIME_TYPE)
+)
 async def export_personal_data(session: SessionDep, actor: ActorDep, request_id: UUID) -> Response:
     content = await data_file_service.export_personal_data(
         session, actor=actor, request_id=request_id
     )
-    headers = {"Content-Disposition": "attachment; filename=koridor-personal-data.json"}
-    return Response(content, media_type="application/json", headers=headers)
+    return create_download_response(
+        content, mime_type=JSON_MIME_TYPE, file_name="koridor-personal-data.json"
+    )

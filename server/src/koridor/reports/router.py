@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.http.downloads import create_download_response, describe_download
 from koridor.reports import (
     cost_queries,
     efficiency_queries,
@@ -25,7 +26,7 @@ from koridor.reports.scope import resolve_report_scope
 router = APIRouter(prefix="/reports", tags=["reports"])
 
 ReportQueryDep = Annotated[ReportQuery, Query()]
-CSV_RESPONSE = {"content": {"text/csv": {"schema": {"type": "string", "format": "binary"}}}}
+CSV_MIME_TYPE = "text/csv"
 
 
 @router.get("/tasks")
@@ -68,11 +69,10 @@ async def get_efficiency_report(
     return await efficiency_queries.get_efficiency_report(session, scope=scope)
 
 
-@router.get("/export", response_class=Response, responses={200: CSV_RESPONSE})
+@router.get("/export", response_class=Response, responses=describe_download(CSV_MIME_TYPE))
 async def export_report(
     session: SessionDep, actor: ActorDep, query: Annotated[ReportExportQuery, Query()]
 ) -> Response:
     content = await export_service.export_report(session, actor=actor, query=query)
     file_name = f"koridor-{query.start_date}-{query.end_date}.csv"
-    headers = {"Content-Disposition": f"attachment; filename={file_name}"}
-    return Response(content, media_type="text/csv", headers=headers)
+    return create_download_response(content, mime_type=CSV_MIME_TYPE, file_name=file_name)

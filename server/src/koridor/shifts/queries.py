@@ -38,7 +38,7 @@ from koridor.shifts.schemas import (
     StaffAvailabilityQuery,
 )
 from koridor.shifts.weeks import get_shift_week
-from koridor.staff.models import Staff
+from koridor.staff.queries import list_active_member_ids
 
 # In Session.info: the record that the transaction emitted, which its outbox result reuses.
 EMITTED_RECORD_KEY = "emitted_shift_week"
@@ -84,9 +84,7 @@ async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) 
     changes = []
     if week.published_at is not None:
         changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
-    member_ids = await session.scalars(
-        select(Staff.id).where(Staff.department_id == week.department_id, Staff.is_active)
-    )
+    member_ids = await list_active_member_ids(session, department_id=week.department_id)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     return ShiftWeekRead(
         **dict(ShiftWeekHeader.model_validate(week)),

@@ -1,9 +1,8 @@
-from typing import Any
-
 from fastapi import APIRouter, Response
 
 from koridor.core.schemas import Language
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
+from koridor.http.downloads import XLSX_MIME_TYPE, create_download_response, describe_download
 from koridor.staff_import import service
 from koridor.staff_import.schemas import (
     StaffImportConfirmation,
@@ -15,22 +14,14 @@ from koridor.staff_import.template import TEMPLATE_TEXTS, create_template
 
 router = APIRouter(prefix="/staff-import", tags=["staff-import"])
 
-XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-XLSX_RESPONSE: dict[str, Any] = {
-    "content": {XLSX_MIME_TYPE: {"schema": {"type": "string", "format": "binary"}}}
-}
 
-
-@router.get("/template", response_class=Response, responses={200: XLSX_RESPONSE})
+@router.get("/template", response_class=Response, responses=describe_download(XLSX_MIME_TYPE))
 async def download_staff_import_template(
     session: SessionDep, actor: ActorDep, language: Language
 ) -> Response:
     file_name = TEMPLATE_TEXTS[language].file_name
-    return Response(
-        await create_template(session, actor=actor, language=language),
-        media_type=XLSX_MIME_TYPE,
-        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
-    )
+    content = await create_template(session, actor=actor, language=language)
+    return create_download_response(content, mime_type=XLSX_MIME_TYPE, file_name=file_name)
 
 
 @router.post("/preview")

@@ -1,5 +1,5 @@
+from koridor.core.translation import Translation
 from koridor.leave.models import LeaveType
-from koridor.notifications.texts import Translation
 
 SHEET_TITLE = Translation("Puantaj", "Timesheet")
 NAME_HEADER = Translation("Adı soyadı", "Name")
