@@ -20,7 +20,10 @@ function createProject(platform, testMatch) {
     roots: ["<rootDir>/tests", "<rootDir>/src"],
     modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
     resolver: "react-native-worklets/jest/resolver.js",
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@testing-library/react-native/dont-cleanup-after-each",
+    ],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
     transformIgnorePatterns: [
       `node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`,

@@ -2,7 +2,7 @@ import timers from "node:timers";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 
 import { useConnectionStore } from "@/stores/connection-store";
 
@@ -15,6 +15,12 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+// The real hook subscribes to a native scroll view, which the test renderer does not create.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useScrollViewOffset: () => jest.requireActual("react-native-reanimated").useSharedValue(0),
+}));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
@@ -41,6 +47,17 @@ jest.mock("@gorhom/bottom-sheet", () => {
   }
   return { ...mock, BottomSheetModal };
 });
+// An initial scroll needs rows that are measured natively within its first frames.
+jest.mock("@legendapp/list/keyboard", () => ({
+  KeyboardAwareLegendList: (props: object) =>
+    jest
+      .requireActual("react")
+      .createElement(jest.requireActual("@legendapp/list/keyboard").KeyboardAwareLegendList, {
+        ...props,
+        initialScrollAtEnd: undefined,
+        initialScrollIndex: undefined,
+      }),
+}));
 
 configure({ asyncUtilTimeout: 30_000 });
 // A query's five-minute garbage collection timer must not keep Jest running.
@@ -55,3 +72,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   useConnectionStore.setState(useConnectionStore.getInitialState());
 });
+// The library's own cleanup first yields to timers, whose updates would then run outside act().
+afterEach(cleanupAsync);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useLayoutEffect } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastManager, { Toast } from "toastify-react-native";
@@ -76,7 +76,14 @@ const HEADER_HEIGHT = 68;
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // ToastManager does not clear its timer on unmount, and loses its ref before passive effects run.
+  useLayoutEffect(() => hideToast, []);
   return (
-    <ToastManager config={TOAST_CONFIG} useModal={false} topOffset={insets.top + HEADER_HEIGHT} />
+    <ToastManager
+      config={TOAST_CONFIG}
+      useModal={false}
+      showProgressBar={false}
+      topOffset={insets.top + HEADER_HEIGHT}
+    />
   );
 }
