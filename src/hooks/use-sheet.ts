@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { SheetVisibility } from "@/components/ui/sheet";
 
-export interface SheetControl {
+interface SheetControl {
   open: () => void;
   close: () => void;
   /** Spread onto the sheet. */

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { createEvaluation, updateEvaluation } from "@/api/generated/api";
 import type { EvaluationRead } from "@/api/generated/api.schemas";
 import { QuarterField } from "@/components/evaluations/quarter-field";
 import { ScoreField } from "@/components/evaluations/score-field";
@@ -14,8 +13,8 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { showToast } from "@/components/ui/toast";
+import { useSaveEvaluation } from "@/hooks/evaluations/use-evaluation-mutations";
 import { useToday } from "@/hooks/use-now";
-import { useServerMutation } from "@/hooks/use-server-mutation";
 import {
   CRITERIA,
   evaluationSchema,
@@ -43,13 +42,7 @@ export function EvaluationForm({ staffId, evaluation }: EvaluationFormProps): Re
       comment: evaluation?.comment ?? "",
     },
   });
-  const saveEvaluation = useServerMutation(
-    ({ period, ...values }: EvaluationValues) =>
-      evaluation
-        ? updateEvaluation(evaluation.id, values)
-        : createEvaluation({ ...values, staffId, period }),
-    ["evaluations"],
-  );
+  const saveEvaluation = useSaveEvaluation(staffId, evaluation?.id);
 
   async function submitForm(values: EvaluationValues): Promise<void> {
     await saveEvaluation(values);

@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteEvaluation } from "@/api/generated/api";
 import { ActionMenu } from "@/components/ui/action-menu";
+import { useDeleteEvaluation } from "@/hooks/evaluations/use-evaluation-mutations";
 import { useAction } from "@/hooks/use-action";
-import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useConfirmation } from "@/providers/sheet-provider";
 
 interface EvaluationMenuProps {
@@ -17,7 +16,7 @@ export function EvaluationMenu({ title, evaluationId }: EvaluationMenuProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const deletion = useAction(useServerMutation(deleteEvaluation, ["evaluations"]));
+  const deletion = useAction(useDeleteEvaluation());
   const openForm = (): void => navigation.navigate("EditEvaluation", { evaluationId });
 
   async function confirmDeletion(): Promise<void> {

@@ -4,15 +4,14 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { createAbsence, updateAbsence } from "@/api/generated/api";
 import type { AbsenceCreate } from "@/api/generated/api.schemas";
 import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { Card } from "@/components/ui/card";
 import { FormDateTimeField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { showToast } from "@/components/ui/toast";
+import { useSaveAbsence } from "@/hooks/leave/use-absence-actions";
 import { useSupervisedStaffOptions } from "@/hooks/leave/use-supervised-staff-options";
-import { useServerMutation } from "@/hooks/use-server-mutation";
 import { absenceSchema } from "@/lib/leave/leave-forms";
 
 interface AbsenceFormProps {
@@ -27,11 +26,7 @@ export function AbsenceForm({ absenceId, initialValues }: AbsenceFormProps): Rea
   const staffOptions = useSupervisedStaffOptions();
   const form = useForm({ resolver: zodResolver(absenceSchema), defaultValues: initialValues });
   const { control } = form;
-  const saveAbsence = useServerMutation(
-    ({ staffId, ...values }: AbsenceCreate) =>
-      absenceId ? updateAbsence(absenceId, values) : createAbsence({ staffId, ...values }),
-    ["leave"],
-  );
+  const saveAbsence = useSaveAbsence(absenceId);
 
   async function submitForm(values: AbsenceCreate): Promise<void> {
     await saveAbsence(values);

@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 
-export interface ChartColumn {
+interface ChartColumn {
   /** 1 is 100%. Null draws only the baseline. */
   rate: number | null;
   valueLabel: string;

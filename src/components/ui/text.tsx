@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { type ColorToken, FONT_FAMILIES, TEXT_STYLES } from "@/constants/theme";
 import { useThemeColors } from "@/providers/theme-provider";
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   weight?: keyof typeof FONT_FAMILIES;
   color?: ColorToken;

@@ -24,7 +24,7 @@ interface FilePickerOptions extends Partial<PickOptions> {
   onPick: (files: FileRead[]) => unknown;
 }
 
-export interface FilePickerControl {
+interface FilePickerControl {
   /** Opens the sheet, or the system's picker if the sheet would have one row. */
   open: () => void;
   sheet: ReactElement;

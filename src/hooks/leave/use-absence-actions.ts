@@ -1,12 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { deleteAbsence } from "@/api/generated/api";
-import type { AbsenceRead } from "@/api/generated/api.schemas";
+import { createAbsence, deleteAbsence, updateAbsence } from "@/api/generated/api";
+import type { AbsenceCreate, AbsenceRead } from "@/api/generated/api.schemas";
 import type { MenuAction } from "@/components/ui/action-menu";
 import { useAction } from "@/hooks/use-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useConfirmation } from "@/providers/sheet-provider";
+
+export function useSaveAbsence(
+  absenceId?: string,
+): (values: AbsenceCreate) => Promise<AbsenceRead> {
+  return useServerMutation(
+    ({ staffId, ...values }: AbsenceCreate) =>
+      absenceId ? updateAbsence(absenceId, values) : createAbsence({ staffId, ...values }),
+    ["leave"],
+  );
+}
 
 export function useAbsenceActions({ id: absenceId, staffId }: AbsenceRead): MenuAction[] {
   const { t } = useTranslation();

@@ -1,8 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 
-import { approveLeave, cancelLeave, rejectLeave } from "@/api/generated/api";
-import type { LeaveRequestCreate, LeaveRequestRead } from "@/api/generated/api.schemas";
+import { approveLeave, cancelLeave, recordSickLeave, rejectLeave } from "@/api/generated/api";
+import type {
+  LeaveRequestCreate,
+  LeaveRequestRead,
+  SickLeaveCreate,
+} from "@/api/generated/api.schemas";
 import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useConfirmation } from "@/providers/sheet-provider";
@@ -45,4 +49,8 @@ export function useDecideLeave(
     (note: string) => DECISION_REQUESTS[kind](requestId, { note }),
     ["leave", "approvals"],
   );
+}
+
+export function useRecordSickLeave(): (values: SickLeaveCreate) => Promise<LeaveRequestRead> {
+  return useServerMutation(recordSickLeave, ["leave"]);
 }

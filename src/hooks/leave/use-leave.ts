@@ -18,7 +18,7 @@ import {
 } from "@/offline/leave/leave-queries";
 import { useUserSession } from "@/providers/user-session-provider";
 
-export interface LeaveDetail extends LeaveRequestDetail {
+interface LeaveDetail extends LeaveRequestDetail {
   request: LeaveRequest;
 }
 

@@ -1,4 +1,4 @@
-export type DayPeriod = "morning" | "afternoon" | "evening" | "night";
+type DayPeriod = "morning" | "afternoon" | "evening" | "night";
 
 /** `localTime` is "HH:mm". */
 export function getDayPeriod(localTime: string): DayPeriod {

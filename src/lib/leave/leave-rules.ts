@@ -16,7 +16,7 @@ import {
 export const ACTIVE_LEAVE_STATUSES: LeaveStatus[] = ["pending", "approved"];
 
 /** The error that the server would answer with, so that a form can show it offline too. */
-export interface LeaveError {
+interface LeaveError {
   code:
     | "leave_balance_exceeded"
     | "leave_end_before_start"

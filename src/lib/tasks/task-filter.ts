@@ -2,7 +2,7 @@ import { type ListTasksParams, type TaskRead, TaskStatusFilter } from "@/api/gen
 import type { Directory } from "@/lib/directory";
 import { isTaskClosed, isTaskOverdue } from "@/lib/tasks/task-rules";
 
-export const TASK_SCOPES = ["mine", "team", "department"] as const;
+const TASK_SCOPES = ["mine", "team", "department"] as const;
 
 export type TaskFilter = {
   scope: (typeof TASK_SCOPES)[number];
@@ -54,7 +54,7 @@ export function matchesTaskStatus(
 }
 
 /** One's own teams; for a manager who is in none, the teams of the departments that list them. */
-export function listScopeTeamIds(directory: Directory): string[] {
+function listScopeTeamIds(directory: Directory): string[] {
   if (directory.ownTeamIds.length > 0) return directory.ownTeamIds;
   return directory.teams
     .filter(

@@ -18,7 +18,7 @@ export const taskFormSchema = z.object({
   assigneeId: z.string().nullable(),
 });
 
-export type TaskFormValues = z.infer<typeof taskFormSchema>;
+type TaskFormValues = z.infer<typeof taskFormSchema>;
 
 export function buildTaskFormValues(task: Partial<TaskCreate>, timeZone: string): TaskFormValues {
   return {

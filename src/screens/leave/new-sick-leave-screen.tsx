@@ -4,16 +4,15 @@ import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { recordSickLeave } from "@/api/generated/api";
 import type { SickLeaveCreate } from "@/api/generated/api.schemas";
 import { LeavePeriodFields } from "@/components/leave/leave-period-fields";
 import { Banner } from "@/components/ui/banner";
 import { FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
+import { useRecordSickLeave } from "@/hooks/leave/use-leave-actions";
 import { useSupervisedStaffOptions } from "@/hooks/leave/use-supervised-staff-options";
 import { useToday } from "@/hooks/use-now";
-import { useServerMutation } from "@/hooks/use-server-mutation";
 import { sickLeaveSchema } from "@/lib/leave/leave-forms";
 
 export function NewSickLeaveScreen({
@@ -23,7 +22,7 @@ export function NewSickLeaveScreen({
   const navigation = useNavigation();
   const today = useToday();
   const staffOptions = useSupervisedStaffOptions();
-  const saveSickLeave = useServerMutation(recordSickLeave, ["leave"]);
+  const saveSickLeave = useRecordSickLeave();
   const staffId = route.params?.staffId ?? "";
   const form = useForm({
     resolver: zodResolver(sickLeaveSchema),
