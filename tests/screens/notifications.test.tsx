@@ -8,6 +8,7 @@ import { DIRECTORY_ROUTES } from "../support/directory";
 import { createFakeAdapters } from "../support/fake-adapters";
 import { mockApi } from "../support/fake-api";
 import { layOutLists, renderApp } from "../support/render-app";
+import { buildTask } from "../support/tasks";
 
 const NOTIFICATION: NotificationRead = {
   id: "entry",
@@ -40,6 +41,7 @@ beforeEach(() => {
   AppState.currentState = "active";
   mockApi({
     ...DIRECTORY_ROUTES,
+    "GET /tasks/offline-set": () => ({ items: [buildTask()], nextCursor: null }),
     "GET /notifications": () => ({ items: [NOTIFICATION], nextCursor: null }),
     "GET /notifications/unread-count": () => ({ unreadCount: 1 }),
   });
@@ -52,6 +54,16 @@ test("the inbox shows its entries", async () => {
   layOutLists();
 
   expect(await screen.findByText("Restock the crash cart")).toBeOnTheScreen();
+});
+
+test("opening a task from Home marks its inbox entry read", async () => {
+  await renderApp("");
+  await screen.findByRole("button", { name: "Notifications, 1 unread" });
+
+  fireEvent.press(await screen.findByText("Restock the crash cart"));
+  fireEvent.press(await screen.findByRole("button", { name: "Back" }));
+
+  expect(await screen.findByRole("button", { name: "Notifications" })).toBeOnTheScreen();
 });
 
 test("an undetermined permission is requested after sign-in", async () => {

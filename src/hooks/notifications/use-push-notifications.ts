@@ -5,6 +5,7 @@ import type { Push } from "@/api/generated/api.schemas";
 import type { NotificationTarget } from "@/device/adapters";
 import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
 import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
+import { useMarkReadOnOpen } from "@/hooks/notifications/use-mark-read-on-open";
 import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
 import { i18n } from "@/locales/i18n";
 import { isCategoryEnabled } from "@/offline/notifications/preferences";
@@ -85,8 +86,10 @@ export function usePushNotifications(): void {
   const isLocked = useSessionState((state) => state.lockReason !== null);
   const isForeground = useIsForeground();
   const focusedPath = useFocusedPath();
+  const visiblePath = isForeground && !isLocked ? focusedPath : null;
 
   useSystemSetup(isForeground);
-  useIncomingPushes(isForeground && !isLocked ? focusedPath : null);
+  useIncomingPushes(visiblePath);
+  useMarkReadOnOpen(visiblePath);
   useNotificationTaps(focusedPath !== null && !isLocked);
 }
