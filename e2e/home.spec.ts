@@ -41,6 +41,15 @@ test("finishing a set-up step advances the checklist", async ({ openPhone }) => 
   await expect(phone.getText("1 of 5 steps done")).toBeVisible();
 });
 
+test("the checklist's staff step offers the spreadsheet import", async ({ openPhone }) => {
+  const phone = await openPhone(await createFacility());
+
+  await phone.pressRow("Invite your staff");
+  await phone.pressRow("Import staff");
+
+  await expect(phone.page).toHaveURL("/staff/import");
+});
+
 test("a hidden checklist stays hidden after a restart", async ({ openPhone }) => {
   const phone = await openPhone(await createFacility());
 

@@ -8,28 +8,53 @@ import { useTicketList } from "@/hooks/maintenance/use-ticket-list";
 import type { TicketFilter } from "@/lib/maintenance/ticket-filter";
 import { useDirectory } from "@/providers/directory-provider";
 
-const OWN_TICKETS_FILTER: TicketFilter = { status: "open", isMine: true };
 const MAX_TICKET_COUNT = 3;
 
-/** The open tickets that are assigned to the user as their technician. */
-export function NextTicketsSection(): ReactElement | null {
+interface TicketPreviewProps {
+  title: string;
+  filter: TicketFilter;
+  technicianId: string | null;
+}
+
+function TicketPreview({ title, filter, technicianId }: TicketPreviewProps): ReactElement | null {
   const { t } = useTranslation();
   const { openTicketList } = useOpenList();
-  const { currentStaff } = useDirectory();
-  const tickets = useTicketList(OWN_TICKETS_FILTER, "").data?.filter(
-    ({ technicianId }) => technicianId === currentStaff.id,
+  const tickets = useTicketList(filter, "").data?.filter(
+    (ticket) => ticket.technicianId === technicianId,
   );
 
   if (!tickets?.length) return null;
   return (
     <>
       <SectionHeader
-        title={t("home.nextTickets")}
-        action={{ label: t("home.seeAll"), onPress: () => openTicketList(OWN_TICKETS_FILTER) }}
+        title={title}
+        action={{ label: t("home.seeAll"), onPress: () => openTicketList(filter) }}
       />
       {tickets.slice(0, MAX_TICKET_COUNT).map((ticket) => (
         <TicketCard key={ticket.id} ticket={ticket} />
       ))}
+    </>
+  );
+}
+
+/** A technician's open tickets, then those that they can claim. */
+export function NextTicketsSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const { currentStaff, isTechnician } = useDirectory();
+
+  if (!isTechnician) return null;
+  return (
+    <>
+      <TicketPreview
+        title={t("home.nextTickets")}
+        filter={{ status: "open", isMine: true }}
+        technicianId={currentStaff.id}
+      />
+      <TicketPreview
+        title={t("home.unclaimedTickets")}
+        filter={{ status: "reported" }}
+        technicianId={null}
+      />
     </>
   );
 }

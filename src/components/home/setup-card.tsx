@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { SetupChecklist } from "@/api/generated/api.schemas";
+import { AddStaffSheet } from "@/components/staff/add-staff-sheet";
 import { Card } from "@/components/ui/card";
 import { CheckMark } from "@/components/ui/check-mark";
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,6 +12,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useDismissal } from "@/hooks/use-dismissal";
+import { useSheet } from "@/hooks/use-sheet";
 import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 
@@ -20,10 +22,11 @@ export function SetupCard({ checklist }: { checklist: SetupChecklist }): ReactEl
   const requestConfirmation = useConfirmation();
   const { facility } = useDirectory();
   const { isDismissed, recordDismissal } = useDismissal("setupChecklist");
+  const addStaffSheet = useSheet();
 
   const steps: { name: keyof SetupChecklist; onPress: () => void }[] = [
     { name: "hasDepartments", onPress: () => navigation.navigate("DepartmentForm") },
-    { name: "hasInvitedStaff", onPress: () => navigation.navigate("InviteStaff") },
+    { name: "hasInvitedStaff", onPress: addStaffSheet.open },
     { name: "hasDepartmentManagers", onPress: () => navigation.navigate("Departments") },
     { name: "hasTasks", onPress: () => navigation.navigate("NewTask") },
     {
@@ -74,6 +77,7 @@ export function SetupCard({ checklist }: { checklist: SetupChecklist }): ReactEl
           onPress={onPress}
         />
       ))}
+      <AddStaffSheet {...addStaffSheet.props} />
     </Card>
   );
 }

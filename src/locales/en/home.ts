@@ -17,6 +17,8 @@ export const home = {
   shortcuts: { reportFault: "Report fault", leave: "Leave", staff: "Staff" },
   nextTasks: "Your next tasks",
   nextTickets: "Your maintenance jobs",
+  unclaimedTasks: "Waiting for your team",
+  unclaimedTickets: "Waiting for a technician",
   seeAll: "See all",
   departments: "Departments",
   showAllDepartments: "Show all {{count}} departments",
@@ -32,7 +34,7 @@ export const home = {
     stepDone: "Done",
     steps: {
       hasDepartments: { title: "Add a department", hint: "Tasks and shifts belong to one." },
-      hasInvitedStaff: { title: "Invite your staff", hint: "They join with their e-mail." },
+      hasInvitedStaff: { title: "Invite your staff", hint: "One by one, or from a spreadsheet." },
       hasDepartmentManagers: { title: "Choose a manager", hint: "They run their department." },
       hasTasks: { title: "Create the first task", hint: "Give it to a person or a team." },
       hasShifts: { title: "Plan the first week", hint: "Add shifts and assign people." },

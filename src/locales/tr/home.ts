@@ -19,6 +19,8 @@ export const home: typeof en.home = {
   shortcuts: { reportFault: "Arıza bildir", leave: "İzin", staff: "Personel" },
   nextTasks: "Sıradaki görevleriniz",
   nextTickets: "Bakım işleriniz",
+  unclaimedTasks: "Ekibinizi bekleyenler",
+  unclaimedTickets: "Teknisyen bekleyenler",
   seeAll: "Tümü",
   departments: "Birimler",
   showAllDepartments: "{{count}} birimin tümünü göster",
@@ -34,7 +36,7 @@ export const home: typeof en.home = {
     stepDone: "Tamamlandı",
     steps: {
       hasDepartments: { title: "Birim ekleyin", hint: "Her iş bir birime bağlıdır." },
-      hasInvitedStaff: { title: "Personeli davet edin", hint: "E-postalarıyla katılırlar." },
+      hasInvitedStaff: { title: "Personeli davet edin", hint: "Tek tek veya bir tablodan." },
       hasDepartmentManagers: {
         title: "Birim sorumlusu seçin",
         hint: "Birimin işlerini o yürütür.",

@@ -18,7 +18,14 @@ import { useRefresh } from "@/hooks/use-refresh";
 
 export function HomeScreen(): ReactElement {
   const summary = useHomeSummary();
-  const refreshHome = useRefresh("home", "approvals", "notifications", "shifts", "tasks");
+  const refreshHome = useRefresh(
+    "home",
+    "approvals",
+    "notifications",
+    "shifts",
+    "tasks",
+    "tickets",
+  );
 
   return (
     <ScreenFrame header={<HomeHeader />}>
