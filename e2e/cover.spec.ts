@@ -45,6 +45,14 @@ test("a manager asks for cover after a sick call", async ({ hospital, openPhone 
   await phone.waitForSheetsToClose();
 });
 
+test("without an offer, the manager is led to the schedule", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.manager, `/cover/${await createCoverRequest(hospital)}`);
+
+  await phone.pressButton("Open the schedule");
+
+  await expect(phone.getButton("Open in the planner")).toBeVisible();
+});
+
 test("a colleague's offer reaches the requester live", async ({ hospital, openPhone }) => {
   const nursePhone = await openPhone(
     hospital.nurse,

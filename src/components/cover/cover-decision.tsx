@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +17,7 @@ import { useRefresh } from "@/hooks/use-refresh";
 /** An open request as its manager sees it. */
 export function CoverDecision({ request }: { request: CoverRequestDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const refreshCover = useRefresh("cover");
   const { query, selectedOffer, selectOffer } = useCoverCandidates(request.id);
   const acceptOffer = useAcceptCoverOffer(request);
@@ -35,8 +37,8 @@ export function CoverDecision({ request }: { request: CoverRequestDetail }): Rea
           )}
         </QueryState>
       </ScrollContent>
-      {selectedOffer && (
-        <Footer>
+      <Footer>
+        {selectedOffer ? (
           <Button
             label={t("cover.accept")}
             icon="check"
@@ -45,8 +47,16 @@ export function CoverDecision({ request }: { request: CoverRequestDetail }): Rea
             isLoading={acceptOffer.isRunning}
             onPress={() => acceptOffer.run(selectedOffer.staffId)}
           />
-        </Footer>
-      )}
+        ) : (
+          <Button
+            label={t("cover.openWeek")}
+            icon="calendar"
+            variant="secondary"
+            className="flex-1"
+            onPress={() => navigation.navigate("ShiftWeek", { weekId: request.weekId })}
+          />
+        )}
+      </Footer>
     </>
   );
 }
