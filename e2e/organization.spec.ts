@@ -36,6 +36,30 @@ test("an admin creates a team", async ({ hospital, openPhone }) => {
   await expect(phone.getButton(/Night team.*2 people/)).toBeVisible();
 });
 
+test("an admin deletes an unused department", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, "/departments");
+
+  await phone.pressRow("Radiology");
+  await phone.pressButton("Delete department");
+  await phone.pressButton("Yes, delete it");
+
+  await expect(phone.getButton(/Intensive Care|Radiology/)).toHaveText([/Intensive Care/]);
+});
+
+test("an admin deletes a team whose form has unsaved edits", async ({ hospital, openPhone }) => {
+  const { admin, departmentId } = hospital;
+  await admin.callApi("POST", "/teams", { departmentId, name: "Night team", memberIds: [] });
+  const phone = await openPhone(admin, `/departments/${departmentId}`);
+  await phone.pressRow("Night team");
+  await phone.fillField("Team name", "Night");
+
+  await phone.pressButton("Delete team");
+  await phone.pressButton("Yes, delete it");
+
+  await phone.getButton("New team").waitFor();
+  await expect(phone.getButton(/Night/)).toBeHidden();
+});
+
 test("an invite is e-mailed", async ({ hospital, openPhone }) => {
   const email = createUniqueEmail();
   const phone = await openPhone(hospital.admin, `/departments/${hospital.departmentId}`);

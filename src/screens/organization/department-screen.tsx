@@ -2,6 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { deleteDepartment } from "@/api/generated/api";
+import { DeleteButton } from "@/components/organization/delete-button";
 import { StaffSection } from "@/components/staff/staff-section";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -25,6 +27,7 @@ export function DepartmentScreen({
   const { departmentId } = route.params;
   const department = getDepartment(departmentId);
   const departmentTeams = teams.filter((team) => team.departmentId === departmentId);
+  const departmentStaff = activeStaff.filter((staff) => staff.departmentId === departmentId);
 
   if (!department) return <NotFoundScreen />;
   if (!isAdmin) return <NoAccessScreen title={department.name} />;
@@ -32,11 +35,20 @@ export function DepartmentScreen({
     <Screen
       title={department.name}
       actions={
-        <IconButton
-          icon="edit"
-          label={t("organization.editDepartment")}
-          onPress={() => navigation.navigate("DepartmentForm", { departmentId })}
-        />
+        <>
+          {departmentStaff.length === 0 && (
+            <DeleteButton
+              label={t("organization.delete.department")}
+              recordName={department.name}
+              onDelete={() => deleteDepartment(departmentId)}
+            />
+          )}
+          <IconButton
+            icon="edit"
+            label={t("organization.editDepartment")}
+            onPress={() => navigation.navigate("DepartmentForm", { departmentId })}
+          />
+        </>
       }
     >
       <ScrollContent onRefresh={refreshDirectory}>
@@ -72,7 +84,7 @@ export function DepartmentScreen({
         </Card>
         <StaffSection
           title={t("organization.staff")}
-          staffList={activeStaff.filter((staff) => staff.departmentId === departmentId)}
+          staffList={departmentStaff}
           emptyMessage={t("organization.noStaffMessage")}
           onShowAll={() => navigation.navigate("StaffDirectory", { departmentId })}
         />

@@ -5,7 +5,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { deleteTeam } from "@/api/generated/api";
 import { API_LIMITS } from "@/api/generated/limits";
+import { DeleteButton } from "@/components/organization/delete-button";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
@@ -41,6 +43,19 @@ export function TeamFormScreen({
   return (
     <FormScreen
       title={title}
+      actions={
+        team && (
+          <DeleteButton
+            label={t("organization.delete.team")}
+            recordName={team.name}
+            onDelete={() => {
+              // A dirty form would ask about discarding edits to the deleted team.
+              form.reset(form.getValues());
+              return deleteTeam(team.id);
+            }}
+          />
+        )
+      }
       form={form}
       onSubmit={(values) => saveTeam(values).then(navigation.goBack)}
       needsConnection
