@@ -44,7 +44,8 @@ export function RateChartCard({ name, series }: RateChartCardProps): ReactElemen
     };
   });
   const lastIndexWithData = columns.map(({ rate }) => rate !== null).lastIndexOf(true);
-  const selectedIndex = pickedIndex ?? Math.max(0, lastIndexWithData);
+  const selectedIndex =
+    pickedIndex ?? (lastIndexWithData >= 0 ? lastIndexWithData : columns.length - 1);
   const hasStepButtons = columns.length > MAX_WIDE_COLUMN_COUNT;
 
   return (
