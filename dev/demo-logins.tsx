@@ -8,7 +8,7 @@ import { useSessionActions } from "@/providers/session-provider";
 import { useSettingsStore } from "@/stores/settings-store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { DEMO_EMAILS } from "./demo-accounts";
 
@@ -26,6 +26,8 @@ export function DemoLogins(): ReactElement {
       { url: "/dev/sign-in", method: "POST", data: { email, language } },
       ANONYMOUS,
     );
+    // The preview would open the previous account's last address as a deep link.
+    if (Platform.OS === "web") history.replaceState(null, "", "/");
     if (tokens) await startSession(email, tokens);
     else showToast({ tone: "warning", message: TEXTS[language].missing });
   });
