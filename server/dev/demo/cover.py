@@ -21,7 +21,8 @@ async def seed_cover(session: Session, hospital: DemoHospital) -> None:
         .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
         .where(
             PublishedShift.department_id == hospital.departments["Yoğun Bakım"].id,
-            PublishedShift.start_at > hospital.now,
+            # On a Sunday evening, the last published shift has already started.
+            PublishedShift.end_at > hospital.now,
             PublishedAssignment.staff_id != nurse_id,
         )
         .order_by(PublishedShift.start_at.desc())

@@ -1,3 +1,7 @@
+from datetime import datetime
+
+import pytest
+
 from dev.demo.cover import seed_cover
 from dev.demo.hospital import seed_organization
 from dev.demo.shifts import seed_shifts
@@ -5,11 +9,17 @@ from koridor.core.transactions import begin_owner_transaction
 from tests.support.users import execute_sql
 
 
-async def test_the_demo_has_one_open_request_with_two_offers(empty_app):
+@pytest.mark.parametrize(
+    "current_time",
+    ["2027-01-11T00:30+03:00", "2027-01-17T23:30+03:00"],
+    ids=["first hour of a week", "last hour of a week"],
+)
+async def test_the_demo_has_one_open_request_with_two_offers(empty_app, current_time):
     context = empty_app.state.context
 
     async with begin_owner_transaction(context) as session:
         hospital = await seed_organization(session)
+        hospital.now = datetime.fromisoformat(current_time).astimezone(hospital.now.tzinfo)
         await seed_shifts(session, hospital)
         await seed_cover(session, hospital)
 
