@@ -4,7 +4,15 @@ import type { AppError } from "@/api/errors";
 import type { SessionTokens } from "@/api/generated/api.schemas";
 import { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
-import { type Account, deleteAccount, loadAccount, saveAccount } from "@/offline/account-storage";
+import {
+  type Account,
+  deleteAccount,
+  loadAccount,
+  loadLockReason,
+  type LockReason,
+  saveAccount,
+  saveLockReason,
+} from "@/offline/account-storage";
 import { ActivityTracker } from "@/offline/activity-tracker";
 import { UserSession } from "@/offline/user-session";
 import { updateSettings, useSettingsStore } from "@/stores/settings-store";
@@ -22,7 +30,7 @@ export interface SessionActions {
 export interface SessionState {
   userSession: UserSession | null;
   email: string | null;
-  lockReason: "idle" | "refresh_rejected" | null;
+  lockReason: LockReason | null;
   wasDeactivated: boolean;
   actions: SessionActions;
 }
@@ -36,7 +44,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
   const { secureStore, deviceUnlock } = adapters;
   const activity = new ActivityTracker();
 
-  return createStore<SessionState>((set, get) => {
+  const store = createStore<SessionState>((set, get) => {
     function openUserSession({ tokens }: Account): Promise<UserSession> {
       // A response can arrive after its user has signed out.
       const isCurrent = (): boolean => get().userSession?.tokenManager === tokenManager;
@@ -62,13 +70,13 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       const account = await loadAccount(secureStore);
       if (!account) return;
       await activity.restoreActivity();
-      const userSession = await openUserSession(account);
-      set({ userSession, email: account.email, lockReason: activity.isIdle() ? "idle" : null });
+      const lockReason = (await loadLockReason(secureStore)) ?? (activity.isIdle() ? "idle" : null);
+      set({ userSession: await openUserSession(account), email: account.email, lockReason });
     }
 
     async function startSession(email: string, tokens: SessionTokens): Promise<void> {
       let { userSession } = get();
-      if (userSession?.staffId === tokens.staffId) {
+      if (userSession?.isOpen && userSession.staffId === tokens.staffId) {
         set({ email });
         await userSession.resumeWithTokens(tokens);
       } else {
@@ -80,6 +88,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
         userSession = await openUserSession({ email, tokens });
       }
       activity.recordActivity();
+      updateSettings({ isDeviceTypeUnconfirmed: false });
       set({ userSession, email, lockReason: null, wasDeactivated: false });
     }
 
@@ -123,4 +132,12 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       },
     };
   });
+
+  // The lock is stored, so that neither a restart nor a changed clock ends it.
+  store.subscribe(({ lockReason, userSession }, previous) => {
+    if (lockReason === previous.lockReason && userSession === previous.userSession) return;
+    // After a failed write, the idle time or the next rejected refresh locks the app again.
+    saveLockReason(secureStore, lockReason).catch(() => undefined);
+  });
+  return store;
 }

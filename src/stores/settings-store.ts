@@ -14,6 +14,8 @@ interface Settings {
   theme: ThemePreference;
   /** Null until the signed-in person answers. Only a personal phone unlocks without a code. */
   deviceType: DeviceType | null;
+  /** Anyone who holds an unlocked phone can change `deviceType`, so the next code confirms it. */
+  isDeviceTypeUnconfirmed: boolean;
 }
 
 export const useSettingsStore = create<Settings>()(
@@ -22,6 +24,7 @@ export const useSettingsStore = create<Settings>()(
       language: getLocales()[0].languageCode === "tr" ? "tr" : "en",
       theme: "system",
       deviceType: null,
+      isDeviceTypeUnconfirmed: false,
     }),
     {
       name: "settings",

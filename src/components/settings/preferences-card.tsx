@@ -7,8 +7,14 @@ import { SelectRow } from "@/components/settings/select-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { SelectOption } from "@/components/ui/option-sheet";
+import { showToast } from "@/components/ui/toast";
 import { useDeviceTypeOptions } from "@/hooks/auth/use-device-unlock";
-import { type ThemePreference, updateSettings, useSettingsStore } from "@/stores/settings-store";
+import {
+  type DeviceType,
+  type ThemePreference,
+  updateSettings,
+  useSettingsStore,
+} from "@/stores/settings-store";
 
 // Each language is named in itself, so that it can be found from the other.
 const LANGUAGE_OPTIONS: SelectOption<Language>[] = [
@@ -26,6 +32,13 @@ export function PreferencesCard(): ReactElement {
     { value: "light", label: t("settings.themes.light"), icon: "sun" },
     { value: "dark", label: t("settings.themes.dark"), icon: "moon" },
   ];
+
+  function changeDeviceType(deviceType: DeviceType | null): void {
+    if (deviceType === settings.deviceType) return;
+    updateSettings({ deviceType, isDeviceTypeUnconfirmed: true });
+    if (deviceType === "personal")
+      showToast({ tone: "info", message: t("settings.personalAfterCode") });
+  }
 
   return (
     <Card isPadded={false}>
@@ -57,7 +70,7 @@ export function PreferencesCard(): ReactElement {
         tone="success"
         options={deviceTypeOptions}
         value={settings.deviceType}
-        onChange={(deviceType) => updateSettings({ deviceType })}
+        onChange={changeDeviceType}
       />
     </Card>
   );

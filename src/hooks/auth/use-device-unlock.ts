@@ -8,7 +8,9 @@ import { type DeviceType, useSettingsStore } from "@/stores/settings-store";
 /** True on a personal phone that has biometrics or a passcode. */
 export function useCanUnlockWithDevice(): boolean {
   const { deviceUnlock } = useDevice();
-  const isPersonal = useSettingsStore((state) => state.deviceType === "personal");
+  const isPersonal = useSettingsStore(
+    (state) => state.deviceType === "personal" && !state.isDeviceTypeUnconfirmed,
+  );
   const [isAvailable, setIsAvailable] = useState(false);
   useEffect(() => {
     void deviceUnlock.isAvailable().then(setIsAvailable);

@@ -6,6 +6,7 @@ export const settings = {
   language: "Language",
   theme: "Theme",
   deviceType: "This phone",
+  personalAfterCode: "Saved. The next unlock still needs an e-mailed code, to confirm it is you.",
   themes: { system: "System", light: "Light", dark: "Dark" },
   signOut: "Sign out",
   signOutTitle: "Sign out?",

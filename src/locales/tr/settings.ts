@@ -8,6 +8,8 @@ export const settings: typeof en.settings = {
   language: "Dil",
   theme: "Tema",
   deviceType: "Bu telefon",
+  personalAfterCode:
+    "Kaydedildi. Kimliğinizi doğrulamak için bir sonraki kilitte yine e-posta kodu istenecek.",
   themes: { system: "Sistem", light: "Açık", dark: "Koyu" },
   signOut: "Çıkış yap",
   signOutTitle: "Çıkış yapılsın mı?",
