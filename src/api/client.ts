@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { createStore } from "zustand/vanilla";
 
 import { AppError, convertToAppError } from "@/api/errors";
@@ -26,6 +26,11 @@ export const apiStore = createStore<{ baseUrl: string; tokenManager: TokenManage
   tokenManager: null,
 }));
 
+/** The server sends HTML only as an attached file, so a page comes from a proxy or a portal. */
+function isWebPage({ headers }: AxiosResponse): boolean {
+  return String(headers["content-type"]).startsWith("text/html") && !headers["content-disposition"];
+}
+
 async function performRequest<T>(config: AxiosRequestConfig, accessToken?: string): Promise<T> {
   if (!useConnectionStore.getState().isDeviceOnline) throw new AppError(0, { code: "offline" });
   try {
@@ -34,6 +39,9 @@ async function performRequest<T>(config: AxiosRequestConfig, accessToken?: strin
       baseURL: apiStore.getState().baseUrl,
       headers: { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` },
     });
+    if (isWebPage(response)) {
+      throw new AppError(0, { code: "offline", message: `${config.url} returned a web page` });
+    }
     setServerReachable(true);
     return response.data;
   } catch (cause) {

@@ -9,6 +9,14 @@ import { setServerReachable, useConnectionStore } from "@/stores/connection-stor
 
 // The server disconnects a socket when its 15-minute access token expires.
 const TOKEN_REFRESH_INTERVAL_MS = 12 * 60_000;
+// The library's timeout covers only the transport, not the server's answer to the token.
+const CONNECT_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
+
+export type ConnectError = Error & { data?: SocketFailure };
+
+export function isTokenRefusal(error: ConnectError): boolean {
+  return error.data?.status === 401;
+}
 
 export function createSocket(tokenManager: TokenManager): Socket {
   return io(apiStore.getState().baseUrl, {
@@ -31,8 +39,18 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
 
   function updateConnection(): void {
     clearTimeout(reconnectTimer);
-    if (!isStopped && useConnectionStore.getState().isDeviceOnline) socket.connect();
-    else socket.disconnect();
+    if (isStopped || !useConnectionStore.getState().isDeviceOnline) {
+      socket.disconnect();
+    } else if (!socket.connected) {
+      reconnectTimer = setTimeout(handleConnectTimeout, CONNECT_TIMEOUT_MS);
+      socket.connect();
+    }
+  }
+
+  function handleConnectTimeout(): void {
+    socket.disconnect();
+    setServerReachable(false);
+    scheduleReconnect();
   }
 
   function scheduleReconnect(): void {
@@ -40,9 +58,10 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     if (!isStopped) reconnectTimer = setTimeout(updateConnection, getRetryDelayMs(failureCount++));
   }
 
-  async function handleConnectError(error: Error & { data?: SocketFailure }): Promise<void> {
+  async function handleConnectError(error: ConnectError): Promise<void> {
+    clearTimeout(reconnectTimer);
     socket.disconnect();
-    if (error.data?.status !== 401) {
+    if (!isTokenRefusal(error)) {
       setServerReachable(false);
       return scheduleReconnect();
     }
@@ -52,6 +71,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
   }
 
   socket.on("connect", () => {
+    clearTimeout(reconnectTimer);
     failureCount = 0;
     setServerReachable(true);
   });

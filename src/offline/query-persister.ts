@@ -77,7 +77,9 @@ export class QueryPersister {
   }
 
   private async restoreQuery(fileName: string): Promise<void> {
-    const bytes = await this.storage.readFile(fileName);
+    const bytes = await this.storage
+      .readFile(fileName)
+      .catch(() => this.storage.deleteFile(fileName));
     if (!bytes) return;
     const { queryKey, queryHash, data, updatedAt } = decodeJson<StoredQuery>(bytes);
     this.fileNamesByHash.set(queryHash, fileName);

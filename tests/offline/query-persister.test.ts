@@ -40,3 +40,12 @@ test("a damaged file loses only its own query", async () => {
     [offlineTasksQuery.queryKey, EVENTS_KEY].map((key) => queryClient.getQueryData(key)),
   ).toEqual([undefined, []]);
 });
+
+test("an unreadable file does not prevent the start", async () => {
+  const adapters = await storeQueries();
+  jest.spyOn(adapters.fileStorage, "readFile").mockRejectedValueOnce(new Error("EIO"));
+
+  const { queryClient } = await openTestSession(adapters);
+
+  expect(queryClient.getQueryData(EVENTS_KEY)).toEqual([]);
+});

@@ -1,0 +1,26 @@
+import { mockApi } from "../support/fake-api";
+import { openTestSession } from "../support/user-session";
+
+beforeEach(() => {
+  mockApi({});
+  jest.useFakeTimers();
+});
+afterEach(() => jest.useRealTimers());
+
+test("a connection that the server neither accepts nor refuses is opened again", async () => {
+  const { socket } = await openTestSession();
+  const connect = jest.spyOn(socket, "connect");
+
+  await jest.advanceTimersByTimeAsync(31_000);
+
+  expect(connect).toHaveBeenCalledTimes(1);
+});
+
+test("an accepted connection stays open", async () => {
+  const { socket } = await openTestSession();
+  socket.acceptConnection();
+
+  await jest.advanceTimersByTimeAsync(31_000);
+
+  expect(socket.connected).toBe(true);
+});
