@@ -24,7 +24,10 @@ export interface OfflineModule {
   persistedKeys?: QueryKey[];
   /** Item kinds that travel as a socket event while the socket is connected. */
   socketEventsByKind?: Partial<Record<OutboxItem["kind"], string>>;
-  /** Fetches the domain's part of the offline set. Runs on every connect, after the directory. */
+  /**
+   * Fetches the domain's part of the offline set, on every connect and after the directory. It is
+   * repeated if it rejects. `fetchQuery` skips what an open screen has just refetched.
+   */
   prefetchQueries?: (session: UserSession) => Promise<unknown>;
   /** Runs once, before the socket connects. Socket listeners need no cleanup function. */
   subscribeToEvents?: (session: UserSession) => (() => void) | void;

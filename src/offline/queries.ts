@@ -57,7 +57,7 @@ export function defineRecordListQuery<T extends VersionedRecord>(
   });
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(isFirstConnectPending: () => boolean): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Live events and the refetch on reconnect keep data current. Offline, a request fails at
@@ -66,6 +66,7 @@ export function createQueryClient(): QueryClient {
         networkMode: "always",
         retry: false,
         staleTime: 60_000,
+        refetchOnMount: ({ meta }) => !(meta?.isPersisted && isFirstConnectPending()),
         refetchOnWindowFocus: false,
       },
       mutations: { networkMode: "always", gcTime: 0 },

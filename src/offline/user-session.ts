@@ -1,8 +1,8 @@
-import { hashKey, type QueryKey } from "@tanstack/react-query";
+import type { QueryKey } from "@tanstack/react-query";
 import type { Socket } from "socket.io-client";
 
 import { apiStore } from "@/api/client";
-import type { QueryInvalidation, SessionTokens } from "@/api/generated/api.schemas";
+import type { SessionTokens } from "@/api/generated/api.schemas";
 import { createSocket, maintainConnection } from "@/api/socket";
 import type { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
@@ -14,18 +14,17 @@ import { OutboxSender } from "@/offline/outbox/outbox-sender";
 import { createOutboxTransport } from "@/offline/outbox/outbox-transport";
 import { createQueryClient } from "@/offline/queries";
 import { QueryPersister } from "@/offline/query-persister";
+import { QueryRefetcher } from "@/offline/query-refetcher";
 import { useConnectionStore } from "@/stores/connection-store";
-
-const INVALIDATION_DELAY_MS = 200;
 
 /** Everything that belongs to one signed-in person: storage, cache, outbox and socket. */
 export class UserSession {
-  readonly queryClient = createQueryClient();
+  readonly refetcher: QueryRefetcher = new QueryRefetcher(this, OFFLINE_MODULES);
+  readonly queryClient = createQueryClient(() => this.refetcher.isFirstConnectPending);
   readonly persister: QueryPersister;
   readonly outbox: Outbox;
   readonly socket: Socket;
   private readonly sender: OutboxSender;
-  private readonly invalidationTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private cleanupFunctions: ((() => void) | void)[] = [];
 
   private constructor(
@@ -66,29 +65,12 @@ export class UserSession {
     return apiStore.getState().tokenManager === this.tokenManager;
   }
 
-  /** Refetches what the phone keeps, which also drops what the user may no longer see. */
-  async refetchOfflineSet(): Promise<void> {
-    void this.queryClient.invalidateQueries();
-    await this.queryClient.prefetchQuery(directoryQuery);
-    if (!this.isOpen) return;
-    await Promise.allSettled(OFFLINE_MODULES.map((module) => module.prefetchQueries?.(this)));
+  refetchOfflineSet(): Promise<void> {
+    return this.refetcher.refetchOfflineSet();
   }
 
-  /** Refetches the open and the persisted queries under `queryKey`, once for a burst of calls. */
-  scheduleInvalidation(queryKey: QueryKey, delayMs = INVALIDATION_DELAY_MS): void {
-    const keyHash = hashKey(queryKey);
-    if (this.invalidationTimers.has(keyHash)) return;
-    const timer = setTimeout(() => {
-      this.invalidationTimers.delete(keyHash);
-      void this.queryClient.invalidateQueries({ queryKey });
-      void this.queryClient.refetchQueries({
-        queryKey,
-        type: "inactive",
-        predicate: (query) =>
-          query.meta?.isPersisted === true && query.options.queryFn !== undefined,
-      });
-    }, delayMs);
-    this.invalidationTimers.set(keyHash, timer);
+  scheduleInvalidation(queryKey: QueryKey, delayMs?: number): void {
+    this.refetcher.scheduleInvalidation(queryKey, delayMs);
   }
 
   async resumeWithTokens(tokens: SessionTokens): Promise<void> {
@@ -99,7 +81,6 @@ export class UserSession {
   async close(): Promise<void> {
     this.sender.stop();
     this.cleanupFunctions.splice(0).forEach((cleanUp) => cleanUp?.());
-    this.invalidationTimers.forEach((timer) => clearTimeout(timer));
     if (this.isOpen) apiStore.setState({ tokenManager: null });
     await this.persister.close();
     this.queryClient.clear();
@@ -113,14 +94,9 @@ export class UserSession {
 
   private startSynchronization(): void {
     apiStore.setState({ tokenManager: this.tokenManager });
-    this.socket.on("connect", () => {
-      void this.sender.replayOutbox();
-      void this.refetchOfflineSet();
-    });
-    this.socket.on("query:invalidate", ({ topics }: QueryInvalidation) =>
-      topics.forEach((topic) => this.scheduleInvalidation([topic])),
-    );
+    this.socket.on("connect", () => void this.sender.replayOutbox());
     this.cleanupFunctions = [
+      this.refetcher.start(),
       ...OFFLINE_MODULES.map((module) => module.subscribeToEvents?.(this)),
       useConnectionStore.subscribe(() => void this.sender.replayOutbox()),
       maintainConnection(this.socket, this.tokenManager),

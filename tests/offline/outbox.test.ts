@@ -113,3 +113,17 @@ test("another user's session restores none of the first user's edits", async () 
 
   expect(outbox.entries).toEqual([]);
 });
+
+test("an edit after a restart is dated after the edits that are still queued", async () => {
+  setDeviceOnline(false);
+  const session = await openTestSession();
+  await session.outbox.enqueueItem(
+    { kind: "task.claim", recordId: "task" },
+    { seenUpdatedAt: "2090-01-01T00:00:00Z" },
+  );
+  await session.close();
+
+  const { item } = await enqueueComment(await openTestSession(session.adapters), "Later");
+
+  expect(item.updatedAt).toBe("2090-01-01T00:00:00.002Z");
+});

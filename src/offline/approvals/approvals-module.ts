@@ -6,7 +6,7 @@ export const approvalsModule: OfflineModule = {
   persistedKeys: [approvalsQuery.queryKey],
   async prefetchQueries(session) {
     if (getCachedDirectory(session)?.isManagerOrAdmin) {
-      await session.queryClient.fetchQuery({ ...approvalsQuery, staleTime: 0 });
+      await session.queryClient.fetchQuery(approvalsQuery);
     } else {
       // A former manager's phone must not keep their staff's requests.
       session.queryClient.removeQueries({ queryKey: approvalsQuery.queryKey });

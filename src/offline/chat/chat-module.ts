@@ -1,4 +1,5 @@
 import type { MessageChange, QueryInvalidation, ReadMarkChange } from "@/api/generated/api.schemas";
+import { getFacilityJitterMs } from "@/lib/jitter";
 import {
   CONVERSATIONS_KEY,
   MESSAGES_KEY,
@@ -10,6 +11,7 @@ import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
 import { getConversationsQuery } from "@/offline/chat/chat-queries";
 import { subscribeToCacheChanges } from "@/offline/chat/chat-sync";
 import { describeChatEntry } from "@/offline/chat/describe-chat-entry";
+import { countCachedStaff } from "@/offline/directory/directory-query";
 import type { OfflineModule } from "@/offline/offline-module";
 
 export const chatModule: OfflineModule = {
@@ -17,15 +19,17 @@ export const chatModule: OfflineModule = {
   socketEventsByKind: { "message.send": "message:send", "conversation.mark_read": "read:mark" },
   describeEntry: describeChatEntry,
   // The messages follow every fetch of the list; see subscribeToCacheChanges.
-  prefetchQueries: (session) =>
-    session.queryClient.fetchQuery({ ...getConversationsQuery(session), staleTime: 0 }),
+  prefetchQueries: (session) => session.queryClient.fetchQuery(getConversationsQuery(session)),
   subscribeToEvents(session) {
     const { socket, outbox } = session;
     socket.on("message:new", (change: MessageChange) => storeMessageChange(session, change));
     socket.on("read:mark", (change: ReadMarkChange) => storeReadMarkChange(session, change));
     socket.on("query:invalidate", ({ topics }: QueryInvalidation) => {
       // A channel's members follow its department.
-      if (topics.includes("directory")) session.scheduleInvalidation(CONVERSATIONS_KEY);
+      if (topics.includes("directory")) {
+        const delayMs = getFacilityJitterMs(countCachedStaff(session));
+        session.scheduleInvalidation(CONVERSATIONS_KEY, delayMs);
+      }
     });
     const unsubscribeFromCache = subscribeToCacheChanges(session);
     const unsubscribeFromOutbox = outbox.store.subscribe(() => removeDeliveredEntries(session));

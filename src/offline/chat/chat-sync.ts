@@ -84,13 +84,11 @@ export function subscribeToCacheChanges(session: UserSession): () => void {
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (matchQuery({ queryKey: MESSAGES_KEY }, query)) return handleHistoryEvent(session, event);
-    if (event.type !== "updated") return;
-    const isFetched = event.action.type === "success" && !event.action.manual;
+    if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
     if (matchQuery({ queryKey: CONVERSATIONS_KEY }, query)) {
-      if (isFetched) synchronizeMessages(session).catch(scheduleRetry);
-      if (event.action.type === "error") scheduleRetry();
+      synchronizeMessages(session).catch(scheduleRetry);
     }
-    if (isFetched && matchQuery({ queryKey: directoryQuery.queryKey, exact: true }, query)) {
+    if (matchQuery({ queryKey: directoryQuery.queryKey, exact: true }, query)) {
       dropRedactedMessages();
     }
   });

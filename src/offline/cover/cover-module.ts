@@ -3,5 +3,5 @@ import type { OfflineModule } from "@/offline/offline-module";
 
 export const coverModule: OfflineModule = {
   persistedKeys: [coverRequestsQuery.queryKey],
-  prefetchQueries: ({ queryClient }) => queryClient.prefetchQuery(coverRequestsQuery),
+  prefetchQueries: ({ queryClient }) => queryClient.fetchQuery(coverRequestsQuery),
 };

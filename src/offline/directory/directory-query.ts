@@ -22,3 +22,7 @@ export function getCachedDirectory({ queryClient, staffId }: UserSession): Direc
   const data = queryClient.getQueryData(directoryQuery.queryKey);
   return data && getDirectory(data, staffId);
 }
+
+export function countCachedStaff({ queryClient }: UserSession): number {
+  return queryClient.getQueryData(directoryQuery.queryKey)?.staff.length ?? 0;
+}

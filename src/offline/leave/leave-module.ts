@@ -16,8 +16,7 @@ function storeLeaveChange({ queryClient, staffId }: UserSession, { request }: Le
 
 export const leaveModule: OfflineModule = {
   persistedKeys: [offlineLeaveQuery.queryKey],
-  prefetchQueries: ({ queryClient }) =>
-    queryClient.fetchQuery({ ...offlineLeaveQuery, staleTime: 0 }),
+  prefetchQueries: ({ queryClient }) => queryClient.fetchQuery(offlineLeaveQuery),
   describeEntry: describeLeaveEntry,
   subscribeToEvents(session) {
     session.socket.on("leave:update", (change: LeaveChange) => storeLeaveChange(session, change));

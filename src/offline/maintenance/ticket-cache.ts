@@ -77,7 +77,7 @@ export function storeTicketChange(session: UserSession, { ticket, events }: Tick
 
 /** Fetches the offline tickets with their details, and drops the history of other tickets. */
 export async function prefetchTickets(session: UserSession): Promise<void> {
-  const tickets = await session.queryClient.fetchQuery({ ...offlineTicketsQuery, staleTime: 0 });
+  const tickets = await session.queryClient.fetchQuery(offlineTicketsQuery);
   session.queryClient.removeQueries({
     queryKey: TICKET_EVENTS_KEY,
     type: "inactive",

@@ -38,8 +38,8 @@ export async function prefetchInbox({ queryClient }: UserSession): Promise<void>
     predicate: ({ queryKey }) => queryKey.at(-1) !== language,
   });
   await Promise.all([
-    queryClient.prefetchQuery(unreadCountQuery),
-    queryClient.prefetchInfiniteQuery({
+    queryClient.fetchQuery(unreadCountQuery),
+    queryClient.fetchInfiniteQuery({
       queryKey: getInboxKey(language),
       queryFn: ({ pageParam }) => fetchInboxPage(language, pageParam),
       initialPageParam: null as string | null,

@@ -7,7 +7,7 @@ import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import { useConnectionStore } from "@/stores/connection-store";
 
 export interface OutboxTransport {
-  /** Returns the leading entries of `pendingEntries` that travel together: at least one. */
+  /** Returns the next entries of `pendingEntries` to travel together: at least one. */
   selectBatch: (pendingEntries: OutboxEntry[]) => OutboxEntry[];
   sendBatch: (batch: OutboxEntry[]) => Promise<OutboxResult[]>;
   /** Puts the resulting records in the cache and on disk. */
@@ -99,7 +99,9 @@ export class OutboxSender {
     const error = { status: failure.status, code: failure.code, params: failure.params };
     const isAttempt = useConnectionStore.getState().isDeviceOnline && failure.status !== 401;
     for (const entry of batch) {
-      if (failure.isRejection) {
+      if (failure.isRejection && entry.isImplicit) {
+        await this.outbox.removeEntries([entry]);
+      } else if (failure.isRejection) {
         await this.outbox.updateEntry(entry, { state: "failed", error });
       } else if (isAttempt && entry.maxAttempts !== undefined) {
         const attempts = entry.attempts + 1;

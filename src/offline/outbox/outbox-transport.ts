@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from "@/api/client";
 import { AppError, convertToAppError } from "@/api/errors";
 import { replayOutbox } from "@/api/generated/api";
-import type { OutboxResult, SocketFailure } from "@/api/generated/api.schemas";
+import type { OutboxItem, OutboxResult, SocketFailure } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { cacheAcceptedFiles, sendEntryWithFiles } from "@/offline/files/outbox-files";
 import { OFFLINE_MODULES } from "@/offline/modules";
@@ -19,13 +19,17 @@ function getSocketEvent({ socket }: UserSession, entry: OutboxEntry): string | u
   );
 }
 
-function selectBatch(session: UserSession, pendingEntries: OutboxEntry[]): OutboxEntry[] {
+function selectBatch(
+  pendingEntries: OutboxEntry[],
+  isSentAlone: (entry: OutboxEntry) => boolean,
+): OutboxEntry[] {
   const batch: OutboxEntry[] = [];
   let batchLength = 0;
   for (const entry of pendingEntries.slice(0, API_LIMITS.OutboxBatch.items.maxItems)) {
     batchLength += JSON.stringify(entry.item).length;
-    const isSentAlone = entry.fileIds.length > 0 || getSocketEvent(session, entry) !== undefined;
-    if (isSentAlone || batchLength > MAX_BATCH_LENGTH) return batch.length > 0 ? batch : [entry];
+    if (isSentAlone(entry) || batchLength > MAX_BATCH_LENGTH) {
+      return batch.length > 0 ? batch : [entry];
+    }
     batch.push(entry);
   }
   return batch;
@@ -56,39 +60,66 @@ async function sendItems(session: UserSession, batch: OutboxEntry[]): Promise<Ou
   return (await replayOutbox({ items: batch.map(({ item }) => item) })).results;
 }
 
+function sendFilesAndItems(session: UserSession, batch: OutboxEntry[]): Promise<OutboxResult[]> {
+  const [entry] = batch;
+  if (!entry?.fileIds.length) return sendItems(session, batch);
+  return sendEntryWithFiles(session, entry, (current) => sendItems(session, [current]));
+}
+
 async function persistResults(session: UserSession, results: OutboxResult[]): Promise<void> {
   for (const { record } of results) {
     if (record) OFFLINE_MODULES.forEach((module) => module.storeRecord?.(session, record));
   }
   // A refusal without a record means that the phone still shows something that is gone or hidden.
   if (results.some(({ status, record }) => !record && [403, 404].includes(status))) {
-    void session.refetchOfflineSet();
+    session.refetcher.scheduleOfflineSetRefetch();
   }
   await session.persister.flushChanges();
 }
 
 export function createOutboxTransport(session: UserSession): OutboxTransport {
-  // While the server cannot store files, the records that wait for an upload go last.
+  // Records whose upload or item fails go last, so that they do not block other records.
   const deferredRecordIds = new Set<string>();
+  // An answered item stays pending only if its result could not be stored, and goes last too.
+  let answeredItems = new WeakSet<OutboxItem>();
+  // One item can fail a whole request, so the items of such a request are sent one by one.
+  const isolatedItems = new WeakSet<OutboxItem>();
+
+  function isDeferred({ item }: OutboxEntry): boolean {
+    return deferredRecordIds.has(item.recordId) || answeredItems.has(item);
+  }
+
+  function isSentAlone(entry: OutboxEntry): boolean {
+    const isSocketEvent = getSocketEvent(session, entry) !== undefined;
+    return isSocketEvent || entry.fileIds.length > 0 || isolatedItems.has(entry.item);
+  }
+
+  function handleSendError(batch: OutboxEntry[], error: AppError): never {
+    const isServerError = error.status === 500;
+    const isBatchRejection = error.isRejection && batch.length > 1;
+    for (const { item, fileIds } of batch) {
+      const hasFailedAlone = isServerError && isolatedItems.has(item);
+      if (hasFailedAlone || fileIds.length > 0) deferredRecordIds.add(item.recordId);
+      if (isServerError || isBatchRejection) isolatedItems.add(item);
+    }
+    // A plain error leaves the entries pending, since the refusal may concern only one of them.
+    throw isBatchRejection ? new Error(`batch of ${batch.length} refused: ${error.code}`) : error;
+  }
 
   return {
     selectBatch(pendingEntries) {
-      const entries = pendingEntries.filter(({ item }) => !deferredRecordIds.has(item.recordId));
-      if (entries.length > 0) return selectBatch(session, entries);
+      const entries = pendingEntries.filter((entry) => !isDeferred(entry));
+      if (entries.length > 0) return selectBatch(entries, isSentAlone);
       deferredRecordIds.clear();
-      return selectBatch(session, pendingEntries);
+      answeredItems = new WeakSet();
+      return selectBatch(pendingEntries, isSentAlone);
     },
     async sendBatch(batch) {
-      const [entry] = batch;
-      if (!entry?.fileIds.length) return sendItems(session, batch);
-      try {
-        return await sendEntryWithFiles(session, entry, (current) => sendItems(session, [current]));
-      } catch (error) {
-        if (convertToAppError(error).code === "file_store_unavailable") {
-          deferredRecordIds.add(entry.item.recordId);
-        }
-        throw error;
-      }
+      const results = await sendFilesAndItems(session, batch).catch((error: unknown) =>
+        handleSendError(batch, convertToAppError(error)),
+      );
+      batch.forEach(({ item }) => answeredItems.add(item));
+      return results;
     },
     async persistResults(results, batch) {
       await persistResults(session, results);

@@ -28,6 +28,7 @@ export class Outbox {
     const entries = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
     entries.sort((first, second) => first.sequence - second.sequence);
     this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    this.lastEditTime = Math.max(0, ...entries.map(({ item }) => Date.parse(item.updatedAt)));
     this.store.setState({ entries });
   }
 

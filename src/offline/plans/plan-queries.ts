@@ -30,5 +30,5 @@ export async function prefetchCalendar(session: UserSession): Promise<void> {
     type: "inactive",
     predicate: ({ queryKey }) => queryKey.at(-1) !== getMonthStart(today),
   });
-  await session.queryClient.prefetchQuery(getCalendarQuery(today));
+  await session.queryClient.fetchQuery(getCalendarQuery(today));
 }

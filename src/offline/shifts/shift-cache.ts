@@ -61,7 +61,7 @@ export async function prefetchShifts(session: UserSession): Promise<void> {
   const weekKeys = listOfflineWeekKeys(directory);
   removeOtherWeeks(session, weekKeys);
   await Promise.all([
-    queryClient.prefetchQuery(ownShiftsQuery),
-    ...weekKeys.map((weekKey) => queryClient.prefetchQuery(getShiftWeekQuery(weekKey))),
+    queryClient.fetchQuery(ownShiftsQuery),
+    ...weekKeys.map((weekKey) => queryClient.fetchQuery(getShiftWeekQuery(weekKey))),
   ]);
 }

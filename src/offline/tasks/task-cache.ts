@@ -51,7 +51,7 @@ export function storeTaskChange(session: UserSession, { task, events }: TaskChan
 
 /** Fetches the offline tasks and the history of the user's own, and drops other tasks' history. */
 export async function prefetchTasks({ queryClient, staffId }: UserSession): Promise<void> {
-  const tasks = await queryClient.fetchQuery({ ...offlineTasksQuery, staleTime: 0 });
+  const tasks = await queryClient.fetchQuery(offlineTasksQuery);
   const taskIds = new Set<unknown>(tasks.map(({ id }) => id));
   queryClient.removeQueries({
     queryKey: TASK_EVENTS_KEY,

@@ -1,0 +1,7 @@
+const JITTER_PER_STAFF_MS = 30;
+const MAX_JITTER_MS = 60_000;
+
+/** A random delay for requests that every phone in a facility would otherwise send at once. */
+export function getFacilityJitterMs(staffCount: number): number {
+  return Math.random() * Math.min(staffCount * JITTER_PER_STAFF_MS, MAX_JITTER_MS);
+}
