@@ -1,4 +1,4 @@
-export type SerialQueue = <T>(operation: () => Promise<T>) => Promise<T>;
+type SerialQueue = <T>(operation: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs operations one at a time, in call order. */
 export function createSerialQueue(): SerialQueue {

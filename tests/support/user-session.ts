@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 import { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
 import { UserSession } from "@/offline/user-session";
@@ -22,4 +24,8 @@ export async function openTestSession(
   const session = await UserSession.open(staffId, tokenManager, adapters);
   openSessions.push(session);
   return session as UserSession & { socket: FakeSocket };
+}
+
+export function waitForEmptyOutbox({ outbox }: UserSession) {
+  return waitFor(() => expect(outbox.entries).toEqual([]));
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Language } from "@/api/generated/api.schemas";
-import { SelectRow } from "@/components/settings/select-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { SelectOption } from "@/components/ui/option-sheet";
+import { SelectRow } from "@/components/ui/select-row";
 import { showToast } from "@/components/ui/toast";
 import { useDeviceTypeOptions } from "@/hooks/auth/use-device-unlock";
 import {

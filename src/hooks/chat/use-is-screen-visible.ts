@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 
-import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
+import { useIsForeground } from "@/hooks/use-is-foreground";
 import { useSessionState } from "@/providers/session-provider";
 
 /** A screen stays mounted under another screen, behind the lock and in the background. */

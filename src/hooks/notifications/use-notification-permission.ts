@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
 import type { PermissionStatus } from "@/device/adapters";
-import { useIsForeground } from "@/hooks/notifications/use-is-foreground";
 import { type Action, useAction } from "@/hooks/use-action";
+import { useIsForeground } from "@/hooks/use-is-foreground";
 import { useDevice } from "@/providers/device-provider";
 
 export interface NotificationPermission {

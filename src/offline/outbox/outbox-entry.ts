@@ -18,7 +18,7 @@ export interface EnqueueOptions {
 }
 
 /** Every state except `pending` waits for the user to retry or discard the entry. */
-export type OutboxEntryState = "pending" | "failed" | "rejected" | "superseded";
+type OutboxEntryState = "pending" | "failed" | "rejected" | "superseded";
 
 export interface OutboxEntry extends Pick<EnqueueOptions, "maxAttempts" | "isImplicit"> {
   /** The replay order, and the identity of the entry on this phone. */

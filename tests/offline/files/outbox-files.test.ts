@@ -9,7 +9,7 @@ import { useConnectionStore } from "@/stores/connection-store";
 import { createHttpError, mockApi } from "../../support/fake-api";
 import { enqueueAttachment } from "../../support/files";
 import { buildResult, enqueueComment, parseItems } from "../../support/outbox";
-import { openTestSession } from "../../support/user-session";
+import { openTestSession, waitForEmptyOutbox } from "../../support/user-session";
 
 const FILE_NOT_UPLOADED: Partial<OutboxResult> = {
   status: 422,
@@ -37,10 +37,6 @@ function mockServer() {
 function failWith(status: number, code: string) {
   return (request: InternalAxiosRequestConfig) =>
     Promise.reject(createHttpError(request, status, code));
-}
-
-function waitForEmptyOutbox({ outbox }: UserSession) {
-  return waitFor(() => expect(outbox.entries).toEqual([]));
 }
 
 /** Queues an attachment and returns while its upload waits for `finishUpload`. */

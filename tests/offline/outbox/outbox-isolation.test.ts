@@ -4,11 +4,11 @@ import { AxiosError } from "axios";
 import type { UserSession } from "@/offline/user-session";
 import { useConnectionStore } from "@/stores/connection-store";
 
-import { createHttpError, mockApi } from "../support/fake-api";
-import { enqueueAttachment } from "../support/files";
-import { buildResult, enqueueComment, parseItems } from "../support/outbox";
-import { buildTask } from "../support/tasks";
-import { openTestSession } from "../support/user-session";
+import { createHttpError, mockApi } from "../../support/fake-api";
+import { enqueueAttachment } from "../../support/files";
+import { buildResult, enqueueComment, parseItems } from "../../support/outbox";
+import { buildTask } from "../../support/tasks";
+import { openTestSession } from "../../support/user-session";
 
 jest.mock("@/lib/backoff", () => ({ getRetryDelayMs: () => 0 }));
 

@@ -1,12 +1,11 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { enqueueMessage, enqueueReadMark } from "@/offline/chat/chat-outbox";
-import type { UserSession } from "@/offline/user-session";
 import { useConnectionStore } from "@/stores/connection-store";
 
-import { CHANNEL_ID } from "../support/chat";
-import { FakeChatServer, listStoredBodies } from "../support/chat-server";
-import { openTestSession } from "../support/user-session";
+import { CHANNEL_ID } from "../../support/chat";
+import { FakeChatServer, listStoredBodies } from "../../support/chat-server";
+import { openTestSession, waitForEmptyOutbox } from "../../support/user-session";
 
 jest.mock("@/lib/backoff", () => ({ getRetryDelayMs: () => 1 }));
 
@@ -16,10 +15,6 @@ let server: FakeChatServer;
 beforeEach(() => {
   server = new FakeChatServer();
 });
-
-function waitForEmptyOutbox({ outbox }: UserSession) {
-  return waitFor(() => expect(outbox.entries).toEqual([]));
-}
 
 /** Sends a message that gets no ack until it has failed. The socket works again afterwards. */
 async function sendUntilFailed({ isStoredByServer = false } = {}) {

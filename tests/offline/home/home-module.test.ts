@@ -1,9 +1,9 @@
 import { homeSummaryQuery } from "@/offline/home/home-query";
 
-import { createFakeAdapters } from "../support/fake-adapters";
-import { mockApi } from "../support/fake-api";
-import { buildTask } from "../support/tasks";
-import { openTestSession } from "../support/user-session";
+import { createFakeAdapters } from "../../support/fake-adapters";
+import { mockApi } from "../../support/fake-api";
+import { buildTask } from "../../support/tasks";
+import { openTestSession } from "../../support/user-session";
 
 afterEach(() => jest.useRealTimers());
 

@@ -3,11 +3,11 @@ import { waitFor } from "@testing-library/react-native";
 import type { OutboxItem, OutboxResult } from "@/api/generated/api.schemas";
 import { useConnectionStore } from "@/stores/connection-store";
 
-import { createFakeAdapters } from "../support/fake-adapters";
-import { mockApi } from "../support/fake-api";
-import { buildResult, enqueueComment, parseItems } from "../support/outbox";
-import { buildTask } from "../support/tasks";
-import { openTestSession } from "../support/user-session";
+import { createFakeAdapters } from "../../support/fake-adapters";
+import { mockApi } from "../../support/fake-api";
+import { buildResult, enqueueComment, parseItems } from "../../support/outbox";
+import { buildTask } from "../../support/tasks";
+import { openTestSession } from "../../support/user-session";
 
 const REJECTION: Partial<OutboxResult> = {
   status: 409,

@@ -7,14 +7,14 @@ import { getMessagesQuery } from "@/offline/chat/chat-queries";
 import { fetchOlderMessages } from "@/offline/chat/fetch-messages";
 import type { UserSession } from "@/offline/user-session";
 
-import { CHANNEL_ID, listRange } from "../support/chat";
+import { CHANNEL_ID, listRange } from "../../support/chat";
 import {
   FakeChatServer,
   listStoredBodies,
   listStoredSequenceNumbers,
-} from "../support/chat-server";
-import { DIRECTORY_ROUTES } from "../support/directory";
-import { openTestSession } from "../support/user-session";
+} from "../../support/chat-server";
+import { DIRECTORY_ROUTES } from "../../support/directory";
+import { openTestSession } from "../../support/user-session";
 
 let server: FakeChatServer;
 

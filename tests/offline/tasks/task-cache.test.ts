@@ -1,9 +1,9 @@
 import type { TaskRead } from "@/api/generated/api.schemas";
 import { offlineTasksQuery } from "@/offline/tasks/task-queries";
 
-import { mockApi } from "../support/fake-api";
-import { buildTask } from "../support/tasks";
-import { openTestSession } from "../support/user-session";
+import { mockApi } from "../../support/fake-api";
+import { buildTask } from "../../support/tasks";
+import { openTestSession } from "../../support/user-session";
 
 /** Refetches the offline set, with `liveTasks` arriving while the request is in flight. */
 async function refetchTasks(options: {

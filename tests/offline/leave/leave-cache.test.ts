@@ -1,9 +1,9 @@
 import { offlineLeaveQuery } from "@/offline/leave/leave-queries";
 
-import { createFakeAdapters } from "../support/fake-adapters";
-import { mockApi } from "../support/fake-api";
-import { buildLeaveRequest, buildLeaveSet } from "../support/leave";
-import { openTestSession } from "../support/user-session";
+import { createFakeAdapters } from "../../support/fake-adapters";
+import { mockApi } from "../../support/fake-api";
+import { buildLeaveRequest, buildLeaveSet } from "../../support/leave";
+import { openTestSession } from "../../support/user-session";
 
 const { queryKey } = offlineLeaveQuery;
 

@@ -1,10 +1,10 @@
 import { getTicketEventsQuery, offlineTicketsQuery } from "@/offline/maintenance/ticket-queries";
 
-import { DIRECTORY_ROUTES } from "../support/directory";
-import { createFakeAdapters } from "../support/fake-adapters";
-import { mockApi } from "../support/fake-api";
-import { buildTicket } from "../support/tickets";
-import { openTestSession } from "../support/user-session";
+import { DIRECTORY_ROUTES } from "../../support/directory";
+import { createFakeAdapters } from "../../support/fake-adapters";
+import { mockApi } from "../../support/fake-api";
+import { buildTicket } from "../../support/tickets";
+import { openTestSession } from "../../support/user-session";
 
 const CREATE_EVENT = {
   id: "event",

@@ -6,9 +6,9 @@ import fc from "fast-check";
 import type { OutboxItem } from "@/api/generated/api.schemas";
 import { useConnectionStore } from "@/stores/connection-store";
 
-import { mockApi } from "../support/fake-api";
-import { buildResult, enqueueComment, parseItems } from "../support/outbox";
-import { openTestSession } from "../support/user-session";
+import { mockApi } from "../../support/fake-api";
+import { buildResult, enqueueComment, parseItems } from "../../support/outbox";
+import { openTestSession } from "../../support/user-session";
 
 jest.mock("@/lib/backoff", () => ({ getRetryDelayMs: () => 0 }));
 

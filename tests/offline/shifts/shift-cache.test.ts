@@ -1,11 +1,11 @@
 import type { ShiftWeekRead } from "@/api/generated/api.schemas";
 import { listCachedWeeks, storeShiftWeek } from "@/offline/shifts/shift-queries";
 
-import { DIRECTORY_ROUTES } from "../support/directory";
-import { createFakeAdapters } from "../support/fake-adapters";
-import { mockApi } from "../support/fake-api";
-import { buildWeek } from "../support/shifts";
-import { openTestSession } from "../support/user-session";
+import { DIRECTORY_ROUTES } from "../../support/directory";
+import { createFakeAdapters } from "../../support/fake-adapters";
+import { mockApi } from "../../support/fake-api";
+import { buildWeek } from "../../support/shifts";
+import { openTestSession } from "../../support/user-session";
 
 const WEEK = { ...buildWeek([]), version: 2 };
 
