@@ -3,7 +3,7 @@ export const autofill = {
   vacancies_zero: "No open places",
   vacancies_one: "{{count}} open place",
   vacancies_other: "{{count}} open places",
-  rulesTitle: "How it fills",
+  rulesTitle: "How it works",
   rules: {
     existing: "Keeps everyone you have assigned",
     availability: "No clashes, and nobody on approved leave",

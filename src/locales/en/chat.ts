@@ -15,7 +15,7 @@ export const chat = {
   searchColleagues: "Name, title or department",
   noColleagues: "No colleagues yet",
   noColleaguesHint: "People appear here once an admin invites them.",
-  kinds: { department: "Department channel", group: "Group", direct: "Direct chat" },
+  kinds: { department: "Channel", group: "Group", direct: "Direct chat" },
   kindDescriptions: {
     department:
       "The department's staff and managers are members automatically. Nobody else can read this channel.",

@@ -32,7 +32,7 @@ export const evaluations = {
   visibilityHint: "The person can read the scores and the comment as soon as you save.",
   delete: "Delete evaluation",
   deleteTitle: "Delete this evaluation?",
-  deleteMessage: "Its scores and comment cannot be brought back.",
+  deleteMessage: "Its scores and comment cannot be restored.",
   deleteConfirm: "Yes, delete it",
 };
 

@@ -12,7 +12,7 @@ export const maintenance = {
   mine: "Mine",
   costPeriod: "Cost: {{range}}",
   emptyTitle: "No open tickets",
-  emptyMessage: "When something breaks, report it here and the technicians hear at once.",
+  emptyMessage: "When something breaks, report it here and the technicians are notified.",
   statuses: {
     open: "All open",
     all: "All tickets",
@@ -37,7 +37,7 @@ export const maintenance = {
   },
   asset: "Asset or location",
   assetPlaceholder: "What is broken, or where?",
-  descriptionPlaceholder: "What happens? Leave out patient information.",
+  descriptionPlaceholder: "What is wrong? Leave out patient information.",
   duplicate: "Ticket {{number}} is already open for this asset: {{status}}",
   unsentDuplicate: "Your earlier report of this asset is still waiting on this phone.",
   unsent: {

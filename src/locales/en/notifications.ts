@@ -26,10 +26,10 @@ export const notifications = {
       maintenance: "Faults and planned work",
       chat: "New messages and groups",
       leave: "Decisions on your leave",
-      approvals: "Requests that wait for you",
+      approvals: "Requests waiting for you",
     },
     inboxNote:
-      "What you switch off makes no alert. It still appears in Notifications, and messages in Chat.",
+      "Switching a topic off stops its alerts. You still see its updates in Notifications, and messages in Chat.",
     deliveryNote:
       "Alerts arrive while Koridor is open. Shift reminders also appear while it is closed.",
   },

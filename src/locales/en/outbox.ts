@@ -17,7 +17,7 @@ export const outbox = {
   supersededReason: "Someone changed the same detail after you, so their version was kept.",
   discard: "Discard",
   discardTitle: "Discard this change?",
-  discardMessage: "It is removed from this phone and cannot be brought back.",
+  discardMessage: "It is removed from this phone and cannot be restored.",
   discardConfirm: "Discard change",
   emptyTitle: "Everything is sent",
   emptyMessage: "Changes that you make without a connection wait here until it returns.",

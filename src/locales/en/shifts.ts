@@ -21,8 +21,8 @@ export const shifts = {
   workload: {
     nights_one: "{{count}} night",
     nights_other: "{{count}} nights",
-    weekends_one: "{{count}} weekend shift",
-    weekends_other: "{{count}} weekend shifts",
+    weekends_one: "{{count}}\u00a0weekend\u00a0shift",
+    weekends_other: "{{count}}\u00a0weekend\u00a0shifts",
     limit: "of {{hours}}",
     excess: "{{hours}} over",
     leave: "Leave",

@@ -13,7 +13,7 @@ export const auth: typeof en.auth = {
   codeIncomplete: "Altı hanenin tamamını yazın.",
   signIn: "Giriş yap",
   useAnotherEmail: "Başka e-posta kullan",
-  resendIn: "Yeniden göndermek için 0:{{seconds}}",
+  resendIn: "0:{{seconds}} sonra yeniden gönderebilirsiniz",
   resend: "Yeniden gönder",
   noMembershipTitle: "Yöneticinizden davet isteyin",
   noMembershipMessage:

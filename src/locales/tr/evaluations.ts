@@ -12,7 +12,7 @@ export const evaluations: typeof en.evaluations = {
   count_one: "{{count}} değerlendirme",
   count_other: "{{count}} değerlendirme",
   period: "Dönem",
-  quarter: "{{year}} {{quarter}}. çeyrek",
+  quarter: "{{quarter}}. çeyrek {{year}}",
   shortQuarter: "{{year}} Ç{{quarter}}",
   evaluatedByYou: "Değerlendirdiniz",
   editExisting: "Bu dönemi değerlendirdiniz. O değerlendirmeyi düzenleyin",

@@ -4,7 +4,7 @@ export const outbox: typeof en.outbox = {
   title: "Bekleyen değişiklikler",
   change: "Değişiklik",
   review: "İncele",
-  waiting: "Bekliyor",
+  waiting: "Gönderilecek",
   offline: "Çevrimdışısınız",
   offlineWithChanges_one: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
   offlineWithChanges_other: "Çevrimdışısınız · {{count}} değişiklik bekliyor",

@@ -21,8 +21,8 @@ export const shifts: typeof en.shifts = {
   workload: {
     nights_one: "{{count}} gece",
     nights_other: "{{count}} gece",
-    weekends_one: "{{count}} hafta sonu",
-    weekends_other: "{{count}} hafta sonu",
+    weekends_one: "{{count}}\u00a0hafta\u00a0sonu",
+    weekends_other: "{{count}}\u00a0hafta\u00a0sonu",
     limit: "sınır {{hours}}",
     excess: "{{hours}} fazla",
     leave: "İzin",
@@ -151,7 +151,7 @@ export const shifts: typeof en.shifts = {
     leaderless_one: "{{count}} vardiyanın sorumlusu yok",
     leaderless_other: "{{count}} vardiyanın sorumlusu yok",
     leaderlessMessage:
-      "Göndermeden önce her vardiyaya bir vardiya sorumlusu gerekir. Seçmek için vardiyaya dokunun.",
+      "Göndermeden önce her vardiyanın bir sorumlusu olmalı. Seçmek için vardiyaya dokunun.",
     noApprover: "Onaylayacak başka kimse yok",
     chooseManager: "Birim sorumlusu seç",
   },
