@@ -50,7 +50,9 @@ test("submitting is blocked at the shift that has no leader", async ({ hospital,
   await phone.pressButton("Submit");
 
   const sheet = phone.page.getByRole("dialog", { name: "1 shift has no leader" });
-  await expect(sheet.getByRole("button")).toHaveText(["Fri 9 Mar · 08:00 – 16:00 · Ward A"]);
+  await expect(sheet.getByRole("button")).toHaveText(["Fri 9 Mar · 08:00 – 16:00 Ward A"], {
+    useInnerText: true,
+  });
 });
 
 test("the submitter cannot approve", async ({ hospital, openPhone }) => {

@@ -35,7 +35,6 @@ import roundEdit from "@iconify-icons/ic/round-edit";
 import roundError from "@iconify-icons/ic/round-error";
 import roundEventBusy from "@iconify-icons/ic/round-event-busy";
 import roundExpandMore from "@iconify-icons/ic/round-expand-more";
-import roundFilterList from "@iconify-icons/ic/round-filter-list";
 import roundFingerprint from "@iconify-icons/ic/round-fingerprint";
 import roundFrontHand from "@iconify-icons/ic/round-front-hand";
 import roundGroup from "@iconify-icons/ic/round-group";
@@ -125,7 +124,6 @@ export const ICONS = {
   electrical: { ios: "bolt.fill", material: roundBolt },
   error: { ios: "exclamationmark.circle.fill", material: roundError },
   fault: { ios: "exclamationmark.octagon.fill", material: roundReport },
-  filter: { ios: "line.3.horizontal.decrease", material: roundFilterList },
   fingerprint: { ios: "faceid", material: roundFingerprint },
   history: { ios: "clock.arrow.circlepath", material: roundHistory },
   home: { ios: "house.fill", material: roundHome },

@@ -3,6 +3,8 @@ const LIGHT_COLORS = {
   "surface-raised": "#ffffff",
   "surface-inset": "#ececef",
   outline: "#e4e4e7",
+  /** The border of an unchecked control, which needs a contrast of 3:1. */
+  "outline-strong": "#8c8c96",
   content: "#18181b",
   "content-secondary": "#62626b",
   brand: "#dbee69",
@@ -42,6 +44,7 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
     "surface-raised": "#18181b",
     "surface-inset": "#27272a",
     outline: "#2e2e33",
+    "outline-strong": "#71717a",
     content: "#fafafa",
     "content-secondary": "#a1a1aa",
     indicator: "#dbee69",

@@ -9,7 +9,9 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TAB_BAR_HEIGHT } from "@/constants/theme";
 import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
+import { TabBarBackdrop } from "@/navigation/tab-bar-backdrop";
 
+const BACKDROP_OVERHANG = 16;
 const TAB_ICONS = {
   Home: "home",
   Tasks: "tasks",
@@ -62,28 +64,28 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, 12);
   const unreadMessageCount = useUnreadMessageCount();
   return (
-    <View
-      className="absolute w-full max-w-[480px] self-center px-4"
-      style={{ bottom: Math.max(insets.bottom, 12) }}
-    >
-      <View
-        role="tablist"
-        className="flex-row rounded-full border border-outline bg-surface-raised px-2"
-        style={{ height: TAB_BAR_HEIGHT, boxShadow: "0 6px 20px rgba(0, 0, 0, 0.1)" }}
-      >
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name as TabName}
-            isSelected={index === state.index}
-            unreadCount={route.name === "Chat" ? unreadMessageCount : 0}
-            onPress={() => navigation.navigate(route.name, route.params)}
-          />
-        ))}
+    <>
+      <TabBarBackdrop height={bottom + TAB_BAR_HEIGHT + BACKDROP_OVERHANG} />
+      <View className="absolute w-full max-w-[480px] self-center px-4" style={{ bottom }}>
+        <View
+          role="tablist"
+          className="flex-row rounded-full border border-outline bg-surface-raised px-2"
+          style={{ height: TAB_BAR_HEIGHT, boxShadow: "0 6px 20px rgba(0, 0, 0, 0.1)" }}
+        >
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as TabName}
+              isSelected={index === state.index}
+              unreadCount={route.name === "Chat" ? unreadMessageCount : 0}
+              onPress={() => navigation.navigate(route.name, route.params)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { Icon } from "@/components/ui/icon";
 import { Logo } from "@/components/ui/logo";
@@ -12,7 +12,8 @@ import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 const HEADER_HEIGHT = 76;
 const RING_RADII = [88, 132, 176, 220, 264, 308];
-const MIN_HEIGHT_FOR_CROSS = 130;
+const FULL_SCALE_HEIGHT = 160;
+const MIN_CROSS_SCALE = 0.4;
 
 export function AuthHero(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,8 @@ export function AuthHero(): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const centerX = width * 0.67;
   const centerY = (headerBottom + height) / 2;
+  const crossScale = Math.min(1, (height - headerBottom) / FULL_SCALE_HEIGHT);
+  const hasCross = crossScale >= MIN_CROSS_SCALE;
 
   return (
     <View
@@ -31,26 +34,21 @@ export function AuthHero(): ReactElement {
     >
       <View aria-hidden className="absolute">
         <Svg width={width} height={height + 32}>
-          {RING_RADII.map((radius, index) => (
-            <Circle
-              key={radius}
-              cx={centerX}
-              cy={centerY}
-              r={radius}
-              fill="none"
-              stroke={brand}
-              strokeWidth={1.5}
-              opacity={0.4 / (index + 1)}
-            />
-          ))}
-          {height - headerBottom >= MIN_HEIGHT_FOR_CROSS && (
-            <Path
-              d={`M${centerX - 40} ${centerY}h80M${centerX} ${centerY - 40}v80`}
-              stroke={brand}
-              strokeWidth={34}
-              strokeLinecap="round"
-            />
-          )}
+          <G transform={`translate(${centerX} ${centerY}) scale(${hasCross ? crossScale : 1})`}>
+            {RING_RADII.map((radius, index) => (
+              <Circle
+                key={radius}
+                r={radius}
+                fill="none"
+                stroke={brand}
+                strokeWidth={1.5}
+                opacity={0.4 / (index + 1)}
+              />
+            ))}
+            {hasCross && (
+              <Path d="M-40 0h80M0 -40v80" stroke={brand} strokeWidth={34} strokeLinecap="round" />
+            )}
+          </G>
         </Svg>
       </View>
       <View

@@ -11,11 +11,11 @@ import { getDaysInYear, type LeaveCharge } from "@/lib/leave/leave-charge";
 function DayCount({ label, dayCount }: { label: string; dayCount: number }): ReactElement {
   const { formatNumber } = useFormatters();
   return (
-    <View accessible className="flex-1">
+    <View accessible className="flex-1 items-center">
       <Text variant="heading" color={dayCount < 0 ? "danger" : "content"}>
         {formatNumber(dayCount)}
       </Text>
-      <Text variant="caption" color="content-secondary">
+      <Text variant="caption" color="content-secondary" className="text-center">
         {label}
       </Text>
     </View>
@@ -36,9 +36,11 @@ export function BalanceChangeRows({ charge, balances }: BalanceChangeRowsProps):
     .map(({ year, remainingDays }) => {
       const chargedDays = getDaysInYear(charge, year);
       return (
-        <View key={year} testID="balance-change" className="flex-row gap-3">
+        <View key={year} testID="balance-change" className="-mx-3 flex-row gap-1">
           <DayCount label={t("leave.charge.balance", { year })} dayCount={remainingDays} />
+          <View className="w-px bg-outline" />
           <DayCount label={t("leave.charge.requested")} dayCount={chargedDays} />
+          <View className="w-px bg-outline" />
           <DayCount label={t("leave.charge.remaining")} dayCount={remainingDays - chargedDays} />
         </View>
       );

@@ -13,7 +13,7 @@ interface AssetHeaderProps {
   record: Pick<TicketRead, "asset" | "category" | "departmentId">;
   /** Shown before the department, instead of the category. */
   detail?: string;
-  /** True where the asset is the heading of a screen. `trailing` then wraps under a long name. */
+  /** True where the asset is the heading of a screen. */
   isHeading?: boolean;
   trailing?: ReactNode;
 }
@@ -29,12 +29,12 @@ export function AssetHeader({
   const department = useDirectory().getDepartment(record.departmentId);
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={`flex-row gap-3 ${isHeading ? "items-start" : "items-center"}`}>
       <IconTile {...CATEGORY_STYLES[record.category]} />
       <View className="flex-1">
         {isHeading ? (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
-            <Text role="heading" variant="section" selectable className="shrink">
+          <View className="flex-row items-start gap-2 pb-0.5">
+            <Text role="heading" variant="section" selectable className="flex-1">
               {record.asset}
             </Text>
             {trailing}

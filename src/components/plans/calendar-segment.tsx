@@ -8,18 +8,16 @@ import { OccurrenceCard } from "@/components/plans/occurrence-card";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
-import { SelectSheet } from "@/components/ui/select-sheet";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { SectionQueryState } from "@/components/ui/section-query-state";
+import { SubtitleSelect } from "@/components/ui/subtitle-select";
 import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
 import { useNewPlanAction } from "@/hooks/plans/use-new-plan-action";
 import { useOccurrences } from "@/hooks/plans/use-plans";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow, useToday } from "@/hooks/use-now";
-import { useSheet } from "@/hooks/use-sheet";
 import { listReadableDepartments } from "@/lib/maintenance/ticket-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -35,7 +33,6 @@ export function CalendarSegment({
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const departmentOptions = useDepartmentFilterOptions(listReadableDepartments(useDirectory()));
-  const departmentSheet = useSheet();
   const occurrences = useOccurrences(selectedDate, filter.departmentId);
   const nextDate = occurrences.data?.find(({ dueDate }) => dueDate > selectedDate)?.dueDate;
   const newPlanAction = useNewPlanAction({
@@ -57,7 +54,14 @@ export function CalendarSegment({
   return (
     <TabScreen
       title={t("common.tabs.Maintenance")}
-      subtitle={departmentOptions.find(({ value }) => value === filter.departmentId)?.label}
+      subtitle={
+        <SubtitleSelect
+          title={t("common.department")}
+          options={departmentOptions}
+          value={filter.departmentId}
+          onChange={(departmentId) => onFilterChange({ ...filter, departmentId })}
+        />
+      }
       actions={
         <>
           {selectedDate !== today && (
@@ -67,7 +71,6 @@ export function CalendarSegment({
               onPress={() => setSelectedDate(today)}
             />
           )}
-          <IconButton icon="filter" label={t("common.department")} onPress={departmentSheet.open} />
           {newPlanAction && <IconButton variant="primary" {...newPlanAction} />}
         </>
       }
@@ -87,7 +90,7 @@ export function CalendarSegment({
             onPress: () => navigation.navigate("Plans"),
           }}
         />
-        <QueryState query={occurrences} skeleton={<ListSkeleton rowCount={1} />}>
+        <SectionQueryState query={occurrences}>
           {(data) => {
             const cards = data
               .filter(({ dueDate }) => dueDate === selectedDate)
@@ -96,16 +99,9 @@ export function CalendarSegment({
               ));
             return cards.length > 0 ? cards : emptyDay;
           }}
-        </QueryState>
+        </SectionQueryState>
         <CalendarLegend />
       </ScrollContent>
-      <SelectSheet
-        {...departmentSheet.props}
-        title={t("common.department")}
-        options={departmentOptions}
-        value={filter.departmentId}
-        onChange={(departmentId) => onFilterChange({ ...filter, departmentId })}
-      />
     </TabScreen>
   );
 }

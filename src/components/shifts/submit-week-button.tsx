@@ -11,7 +11,6 @@ import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getFill, listLeaderlessShifts } from "@/lib/shifts/week-rules";
-import { joinDetails } from "@/lib/text";
 import { useConfirmation } from "@/providers/sheet-provider";
 import { useIsOnline } from "@/stores/connection-store";
 
@@ -63,7 +62,8 @@ export function SubmitWeekButton({ week, onAssign }: SubmitWeekButtonProps): Rea
         title={t("shifts.submit.leaderless", { count: leaderlessShifts.length })}
         subtitle={t("shifts.submit.leaderlessMessage")}
         actions={leaderlessShifts.map((shift) => ({
-          title: joinDetails(formatShift(shift), shift.location),
+          title: formatShift(shift),
+          description: shift.location,
           icon: "star",
           tone: "danger",
           onPress: () => onAssign([shift.id]),

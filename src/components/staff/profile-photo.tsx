@@ -65,7 +65,7 @@ function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
         className="active:opacity-70"
       >
         <Avatar staffId={staff.id} size={AVATAR_SIZE} />
-        <View className="absolute -bottom-0.5 -end-0.5 h-9 w-9 items-center justify-center rounded-full border-[3px] border-surface bg-brand">
+        <View className="absolute -bottom-1.5 -end-2 h-9 w-9 items-center justify-center rounded-full border-[3px] border-surface bg-brand">
           {isBusy ? (
             <ActivityIndicator color={colors["on-brand"]} />
           ) : (

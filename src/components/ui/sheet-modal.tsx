@@ -13,8 +13,8 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { BackHandler, Keyboard, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { SheetVisibility } from "@/components/ui/sheet";
 import { RADII } from "@/constants/theme";
@@ -54,7 +54,7 @@ function PresentedModal({
 }: SheetModalProps & { onDismiss: () => void }): ReactElement {
   const colors = useThemeColors();
   const topInset = useSafeAreaInsets().top + 12;
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const handleBackPress = useEffectEvent(() => {
     onClose();
