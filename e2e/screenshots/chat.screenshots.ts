@@ -11,7 +11,8 @@ import type { Phone } from "../support/phone";
 
 /** Withholds read marks, which would change the shared demo hospital. */
 async function blockReadMarks(phone: Phone) {
-  await phone.page.route("**/sync/outbox", () => undefined);
+  // A page route would release its pending requests when the fixture removes it.
+  await phone.page.context().route("**/sync/outbox", () => undefined);
   await phone.page.routeWebSocket(/socket\.io/, (socket) => {
     const server = socket.connectToServer();
     socket.onMessage((frame) => frame.includes("read:mark") || server.send(frame));

@@ -16,6 +16,16 @@ test("task screens", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "tasks/assignee-sheet");
 });
 
+test("new task", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.manager, "/tasks");
+  await phone.pressButton(t("tasks.new"));
+  await captureScreen(phone, "tasks/new");
+  await phone.fillField(t("tasks.titleField"), "Narkotik dolabı sayımı");
+  await phone.pressButton(t("common.back"));
+  await phone.getText(t("common.discard.title")).waitFor();
+  await captureScreen(phone, "tasks/discard-sheet");
+});
+
 test("task list states", async ({ hospital, openPhone, captureScreen, t }) => {
   const phone = await openPhone(hospital.manager, "/tasks");
   await phone.getText(t("tasks.emptyTitle")).waitFor();
@@ -56,6 +66,12 @@ test("offline edits", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressButton(t("outbox.discard"));
   await phone.pressButton(t("outbox.discardConfirm"));
   await captureScreen(phone, "outbox/empty");
+});
+
+test("not found", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.nurse, `/tasks/${crypto.randomUUID()}`);
+  await phone.getText(t("common.states.notFound")).waitFor();
+  await captureScreen(phone, "tasks/not-found");
 });
 
 test("no access", async ({ hospital, openPhone, captureScreen, t }) => {
