@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
 import { ScrollContent } from "@/components/ui/scroll-content";
@@ -56,7 +56,7 @@ export function List<Item extends { id: string }>({
         extraData={renderItem}
         renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
         estimatedItemSize={estimatedItemSize + gap}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         recycleItems={false}
         onEndReached={query.loadNextPage}
         ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
