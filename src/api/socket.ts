@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { io, type Socket } from "socket.io-client";
 
 import { apiStore, REQUEST_TIMEOUT_MS } from "@/api/client";
@@ -11,6 +12,8 @@ import { setServerReachable, useConnectionStore } from "@/stores/connection-stor
 const TOKEN_REFRESH_INTERVAL_MS = 12 * 60_000;
 // The library's timeout covers only the transport, not the server's answer to the token.
 const CONNECT_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
+// The server sends a ping every 25 s.
+const MAX_PING_AGE_MS = 30_000;
 
 export type ConnectError = Error & { data?: SocketFailure };
 
@@ -36,6 +39,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let lastPingAt = 0;
 
   function updateConnection(): void {
     clearTimeout(reconnectTimer);
@@ -70,12 +74,17 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     if (refreshError?.code !== "invalid_token") scheduleReconnect();
   }
 
+  function recordPing(): void {
+    lastPingAt = Date.now();
+    setServerReachable(true);
+  }
+
   socket.on("connect", () => {
     clearTimeout(reconnectTimer);
     failureCount = 0;
-    setServerReachable(true);
+    recordPing();
   });
-  socket.io.on("ping", () => setServerReachable(true));
+  socket.io.on("ping", recordPing);
   socket.on("connect_error", handleConnectError);
   socket.on("disconnect", (reason) => {
     if (reason !== "io client disconnect") scheduleReconnect();
@@ -86,6 +95,13 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
   });
   const unsubscribeFromNetwork = useConnectionStore.subscribe((state, previous) => {
     if (state.isDeviceOnline !== previous.isDeviceOnline) updateConnection();
+  });
+  // Timers stop while the phone sleeps, so the library's ping timeout would fire late.
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState === "active" && socket.connected && Date.now() - lastPingAt > MAX_PING_AGE_MS) {
+      socket.disconnect();
+      updateConnection();
+    }
   });
   const refreshTimer = setInterval(() => {
     // After a failure the token expires, and the refused reconnect refreshes it.
@@ -98,6 +114,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     clearInterval(refreshTimer);
     unsubscribeFromTokens();
     unsubscribeFromNetwork();
+    appStateSubscription.remove();
     updateConnection();
     socket.off();
   };
