@@ -33,3 +33,13 @@ test("changing a shared phone to personal does not replace the next code", async
   await screen.findByRole("button", { name: i18n.t("auth.emailMeCode") });
   expect(screen.queryByRole("button", { name: i18n.t("auth.unlock") })).not.toBeOnTheScreen();
 });
+
+test("resuming after the idle timeout hides the open screen from screen readers", async () => {
+  mockApi(DIRECTORY_ROUTES);
+  await renderApp("settings");
+  const heading = await screen.findByRole("heading", { name: "Settings" });
+
+  await resumeAfterIdleTimeout();
+
+  expect(heading).not.toBeVisible();
+});

@@ -2,15 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
-import { updateStaffPhoto } from "@/api/generated/api";
 import type { StaffRead } from "@/api/generated/api.schemas";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
 import { useImageViewer } from "@/hooks/files/use-image-viewer";
 import { useUploadFile } from "@/hooks/files/use-local-file";
+import { useUpdatePhoto } from "@/hooks/staff/use-staff-mutations";
 import { useAction } from "@/hooks/use-action";
-import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useConfirmation } from "@/providers/sheet-provider";
 import { useThemeColors } from "@/providers/theme-provider";
 
@@ -21,10 +20,7 @@ function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
   const colors = useThemeColors();
   const requestConfirmation = useConfirmation();
   const uploadFile = useUploadFile();
-  const savePhoto = useServerMutation(
-    (fileId: string | null) => updateStaffPhoto(staff.id, { fileId }),
-    ["directory"],
-  );
+  const savePhoto = useUpdatePhoto(staff.id);
   const removePhoto = useAction(() => savePhoto(null));
 
   async function confirmRemoval(): Promise<void> {

@@ -5,6 +5,7 @@ import {
   reactivateStaff,
   resendStaffInvite,
   updateStaff,
+  updateStaffPhoto,
   updateStaffRoles,
 } from "@/api/generated/api";
 import type {
@@ -27,6 +28,13 @@ export function useUpdateStaff(staffId: string): (changes: StaffUpdate) => Promi
 export function useUpdateRoles(staffId: string): (values: StaffRolesUpdate) => Promise<StaffRead> {
   return useServerMutation(
     (values: StaffRolesUpdate) => updateStaffRoles(staffId, values),
+    ["directory"],
+  );
+}
+
+export function useUpdatePhoto(staffId: string): (fileId: string | null) => Promise<StaffRead> {
+  return useServerMutation(
+    (fileId: string | null) => updateStaffPhoto(staffId, { fileId }),
     ["directory"],
   );
 }
