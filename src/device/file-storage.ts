@@ -18,7 +18,12 @@ export const phoneFileStorage: FileStorage = {
     // Written beside the target and then moved, so that a full disk leaves the old content whole.
     const file = new File(Paths.document, directoryName, TEMPORARY_PREFIX + name);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    try {
+      file.write(bytes);
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
     file.moveSync(new File(Paths.document, directoryName, name), { overwrite: true });
   },
   async deleteFile(directoryName, name) {

@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 
 import { phoneFileStorage } from "@/device/file-storage";
 
@@ -34,6 +34,12 @@ test("a partial file is not listed", async () => {
   await writeToFullDisk("shifts");
 
   expect(await listFiles("user")).toEqual(["tasks"]);
+});
+
+test("a failed write frees the space of its partial file", async () => {
+  await writeToFullDisk("shifts");
+
+  expect(new File(Paths.document, "user", "partial-shifts").exists).toBe(false);
 });
 
 test("a deleted file reads as null", async () => {
