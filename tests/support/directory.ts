@@ -38,8 +38,11 @@ const ORGANIZATION: OrganizationRead = {
     { id: "department", name: "Intensive Care", managerIds: ["manager"] },
     { id: "other-department", name: "Radiology", managerIds: [] },
   ],
+  staffChecksum: "initial",
   teams: [{ id: "team", departmentId: "department", name: "Day team", memberIds: ["nurse"] }],
 };
+
+export const ORGANIZATION_AFTER_STAFF_CHANGE = { ...ORGANIZATION, staffChecksum: "changed" };
 
 /** For mockApi: what the app needs before it shows any screen. */
 export const DIRECTORY_ROUTES = {

@@ -4,9 +4,11 @@ import { buildDirectory, type Directory, type DirectoryData } from "@/lib/direct
 import { defineQuery } from "@/offline/queries";
 import type { UserSession } from "@/offline/user-session";
 
-export const directoryQuery = defineQuery<DirectoryData>(["directory"], async () => {
-  const [organization, staff] = await Promise.all([getOrganization(), fetchAllPages(listStaff)]);
-  return { ...organization, staff };
+export const directoryQuery = defineQuery<DirectoryData>(["directory"], async (context) => {
+  const organization = await getOrganization();
+  const cached = context.client.getQueryData<DirectoryData>(context.queryKey);
+  const isStaffCurrent = cached?.staffChecksum === organization.staffChecksum;
+  return { ...organization, staff: isStaffCurrent ? cached.staff : await fetchAllPages(listStaff) };
 });
 
 // Building sorts every name in the facility, so it happens once per response.

@@ -13,7 +13,7 @@ import {
   listStoredBodies,
   listStoredSequenceNumbers,
 } from "../../support/chat-server";
-import { DIRECTORY_ROUTES } from "../../support/directory";
+import { DIRECTORY_ROUTES, ORGANIZATION_AFTER_STAFF_CHANGE } from "../../support/directory";
 import { openTestSession } from "../../support/user-session";
 
 let server: FakeChatServer;
@@ -139,6 +139,7 @@ test("stored messages are fetched again after a person is anonymised", async () 
     ...staff,
     isAnonymized: staff.id === "colleague",
   }));
+  server.routes["GET /organization"] = () => ORGANIZATION_AFTER_STAFF_CHANGE;
   server.routes["GET /staff"] = () => ({ items, nextCursor: null });
 
   session.socket.receiveEvent("query:invalidate", { topics: ["directory"] });

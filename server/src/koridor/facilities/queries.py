@@ -1,11 +1,21 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.facilities.models import Department, DepartmentManager, Facility, Team, TeamMember
 from koridor.facilities.schemas import DepartmentRead, FacilityRead, OrganizationRead, TeamRead
+
+SELECT_STAFF_CHECKSUM = text("""
+    SELECT concat_ws(
+        ':',
+        (SELECT sum(hashtextextended(CAST(s AS text), 0)) FROM staff s
+            WHERE facility_id = :facility_id),
+        (SELECT sum(hashtextextended(staff_id || role, 0)) FROM staff_roles
+            WHERE facility_id = :facility_id)
+    )
+""")
 
 
 async def get_facility(session: Session, *, actor: Actor) -> Facility:
@@ -33,6 +43,9 @@ async def get_organization(session: Session, *, actor: Actor) -> OrganizationRea
         facility=FacilityRead.model_validate(await get_facility(session, actor=actor)),
         departments=[DepartmentRead.model_validate(row) for row in departments.mappings()],
         teams=[TeamRead.model_validate(row) for row in teams.mappings()],
+        staff_checksum=(
+            await session.execute(SELECT_STAFF_CHECKSUM, {"facility_id": actor.facility_id})
+        ).scalar_one(),
     )
 
 

@@ -70,3 +70,4 @@ class OrganizationRead(ApiModel):
     facility: FacilityRead
     departments: list[DepartmentRead]
     teams: list[TeamRead]
+    staff_checksum: str = Field(description="Changes whenever the result of GET /staff changes.")
