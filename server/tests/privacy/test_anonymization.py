@@ -1,10 +1,19 @@
+from datetime import date
+
 import pytest
 
+from koridor.maintenance.jobs import process_due_plans
 from tests.support.auth import request_code, verify_code
-from tests.support.chat import list_messages
+from tests.support.chat import list_messages, post_group
 from tests.support.files import list_stored_paths, upload_file
+from tests.support.maintenance import build_material_payload, create_ticket, insert_plan
 from tests.support.privacy import complete_request, create_completed_request, create_request
 from tests.support.reports import MARCH
+from tests.support.shifts import Week
+from tests.support.staff import set_roles
+from tests.support.tasks import create_task
+
+NAME_TEXT = "Ask Işıl Öztürk"
 
 
 @pytest.fixture
@@ -162,3 +171,102 @@ async def test_pending_data_request_blocks_the_deletion(requester, admin):
     response = await complete_request(admin, await create_request(requester, "deletion"))
 
     assert (response.status_code, response.json()["code"]) == (409, "data_request_pending")
+
+
+@pytest.fixture
+async def editor(hospital, admin, requester):
+    """The requester as a manager, who edits records that others created."""
+    await set_roles(admin, requester.id, "manager", department_ids=[hospital.department_id])
+    return requester
+
+
+@pytest.fixture
+def find_name_before_and_after_deletion(hospital, delete_requester):
+    async def find_tables():
+        tables_before = await find_tables_containing(hospital, ["Öztürk"])
+        await delete_requester()
+        return tables_before - {"staff"}, await find_tables_containing(hospital, ["Öztürk"])
+
+    return find_tables
+
+
+@pytest.mark.parametrize(
+    ("kind", "payload", "expected_tables"),
+    [
+        ("ticket.update", {"asset": NAME_TEXT, "description": NAME_TEXT}, {"tickets"}),
+        (
+            "ticket.set_status",
+            {"status": "resolved", "note": NAME_TEXT},
+            {"tickets", "ticket_events"},
+        ),
+        (
+            "ticket.add_material",
+            build_material_payload(name=NAME_TEXT, unit=NAME_TEXT),
+            {"ticket_materials", "ticket_events"},
+        ),
+    ],
+)
+async def test_edit_of_another_persons_ticket_is_redacted(
+    hospital, editor, nurse, find_name_before_and_after_deletion, kind, payload, expected_tables
+):
+    await editor.send_item(kind, await create_ticket(nurse, hospital.department_id), payload)
+
+    assert await find_name_before_and_after_deletion() == (expected_tables, set())
+
+
+async def test_material_name_is_redacted_in_another_persons_history_event(
+    hospital, editor, admin, find_name_before_and_after_deletion
+):
+    ticket_id = await create_ticket(admin, hospital.department_id)
+    material = build_material_payload(name=NAME_TEXT)
+    await editor.send_item("ticket.add_material", ticket_id, material)
+    await admin.send_item(
+        "ticket.remove_material", ticket_id, {"materialId": material["materialId"]}
+    )
+
+    assert await find_name_before_and_after_deletion() == ({"ticket_events"}, set())
+
+
+async def test_edit_of_another_persons_task_is_redacted(
+    hospital, editor, admin, find_name_before_and_after_deletion
+):
+    task_id = await create_task(admin, hospital.department_id)
+    await editor.send_item("task.update", task_id, {"title": NAME_TEXT, "description": NAME_TEXT})
+
+    assert await find_name_before_and_after_deletion() == ({"tasks"}, set())
+
+
+async def test_rename_of_another_persons_group_is_redacted(
+    requester, colleague, find_name_before_and_after_deletion
+):
+    group_id = (await post_group(colleague, requester)).json()["id"]
+    await requester.patch(f"/conversations/{group_id}", json={"name": NAME_TEXT})
+
+    assert await find_name_before_and_after_deletion() == ({"conversations", "messages"}, set())
+
+
+async def test_plan_and_its_ticket_are_redacted(
+    context, hospital, find_name_before_and_after_deletion
+):
+    await insert_plan(hospital, next_due=date(2026, 3, 1), asset=NAME_TEXT, description=NAME_TEXT)
+    await process_due_plans(context)
+
+    assert await find_name_before_and_after_deletion() == ({"maintenance_plans", "tickets"}, set())
+
+
+async def test_shift_location_is_redacted(
+    hospital, editor, nurse, admin, find_name_before_and_after_deletion
+):
+    week = Week(editor, hospital.department_id)
+    await week.create_shift(leader=nurse, location=NAME_TEXT)
+    await week.publish(admin)
+
+    assert await find_name_before_and_after_deletion() == ({"shifts", "published_shifts"}, set())
+
+
+async def test_text_that_another_person_typed_is_kept(
+    hospital, nurse, find_name_before_and_after_deletion
+):
+    await create_ticket(nurse, hospital.department_id, description=NAME_TEXT)
+
+    assert await find_name_before_and_after_deletion() == ({"tickets"}, {"tickets"})

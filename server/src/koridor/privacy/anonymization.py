@@ -46,7 +46,7 @@ async def anonymize_staff(session: Session, *, staff_id: UUID) -> None:
     await delete_personal_files(session, staff_id=staff_id, photo_file_id=photo_file_id)
     await erase_personnel_notes(session, staff_id=staff_id)
     await withdraw_pending_leave(session, staff_id=staff_id)
-    await redact_authored_text(session, staff_id=staff_id, pattern=pattern)
+    await redact_authored_text(session, staff=staff, pattern=pattern)
     email_digest = compute_digest(session.context.settings, contact.email)
     await session.execute(delete(LoginCode).filter_by(email_digest=email_digest))
     for model in DELETED_MODELS:
