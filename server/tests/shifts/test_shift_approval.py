@@ -1,4 +1,5 @@
 import asyncio
+from datetime import date
 
 import pytest
 
@@ -88,6 +89,49 @@ async def test_empty_week_cannot_be_submitted(week, shift_id):
     await week.apply_item("shift.delete", shiftIds=[shift_id])
 
     assert get_failure(await week.post_submission()) == (422, "shift_week_empty")
+
+
+@pytest.mark.usefixtures("shift_id", "admin")
+async def test_deactivated_assignee_blocks_submission_and_is_named(hospital, week, nurse):
+    await hospital.deactivate_user(nurse)
+
+    response = await week.post_submission()
+
+    assert get_failure(response) == (422, "staff_inactive")
+    assert response.json()["params"] == {"staffIds": [nurse.id]}
+
+
+async def test_deactivation_after_submission_blocks_approval(
+    hospital, submitted_week, nurse, admin
+):
+    await hospital.deactivate_user(nurse)
+
+    response = await submitted_week.post_decision(admin, "approve")
+
+    assert get_failure(response) == (422, "staff_inactive")
+
+
+async def test_deactivated_assignee_of_a_started_shift_is_published(
+    hospital, manager, nurse, admin
+):
+    week = Week(manager, hospital.department_id, date(2026, 3, 2))
+    await week.create_shift(leader=nurse)
+    await hospital.deactivate_user(nurse)
+
+    await week.publish(admin)
+
+    assert (await week.get_record())["status"] == "published"
+
+
+@pytest.mark.usefixtures("admin")
+async def test_replacing_a_deactivated_leader_allows_submission(
+    hospital, week, shift_id, nurse, colleague
+):
+    await hospital.deactivate_user(nurse)
+    await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
+    await week.assign(shift_id, colleague, role="leader")
+
+    assert (await week.post_submission()).json()["status"] == "submitted"
 
 
 async def test_submitted_week_cannot_be_submitted_again(submitted_week):

@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import select
+
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
@@ -19,17 +21,20 @@ from koridor.shifts.approval_queries import list_approver_ids
 from koridor.shifts.changes import list_affected_staff_ids
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_home_departments
-from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.models import ShiftAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.queries import list_published_shifts, list_working_shifts
 from koridor.shifts.rules import has_leader
 from koridor.shifts.schemas import ShiftWeekRead
 from koridor.shifts.weeks import invalidate_own_shifts, set_week_status
+from koridor.staff.errors import StaffErrorCode
+from koridor.staff.models import Staff
 
 
 async def submit_shift_week(session: Session, *, actor: Actor, week_id: UUID) -> ShiftWeekRead:
     week = await get_record(session, ShiftWeek, week_id, for_update=True)
     require_status(week, ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
     await require_complete_week(session, week)
+    await require_active_assignees(session, week)
     approver_ids = await list_approver_ids(
         session, submitter=actor, department_id=week.department_id
     )
@@ -52,6 +57,7 @@ async def approve_shift_week(
     session: Session, *, actor: Actor, week_id: UUID, reviewed_version: int
 ) -> ShiftWeekRead:
     week = await lock_submitted_week(session, actor, week_id, reviewed_version)
+    await require_active_assignees(session, week)
     shifts = await list_working_shifts(session, week_id=week.id)
     published_shifts = await list_published_shifts(session, week_id=week.id)
     affected_ids = list_affected_staff_ids(published_shifts, shifts)
@@ -130,6 +136,20 @@ async def require_complete_week(session: Session, week: ShiftWeek) -> None:
             ShiftErrorCode.SHIFT_LEADER_MISSING,
             f"shift {leaderless_ids[0]} has no leader",
             shiftIds=leaderless_ids,
+        )
+
+
+async def require_active_assignees(session: Session, week: ShiftWeek) -> None:
+    """A shift that has started is history, so it may keep deactivated staff."""
+    upcoming_staff_ids = select(ShiftAssignment.staff_id).where(
+        ShiftAssignment.week_id == week.id, ShiftAssignment.start_at > get_current_time()
+    )
+    statement = select(Staff.id).where(Staff.id.in_(upcoming_staff_ids), ~Staff.is_active)
+    if inactive_ids := list(await session.scalars(statement.order_by(Staff.full_name))):
+        raise InvalidInputError(
+            StaffErrorCode.STAFF_INACTIVE,
+            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in week {week.id}",
+            staffIds=inactive_ids,
         )
 
 
