@@ -32,6 +32,27 @@ async def test_report_notifies_admins_when_there_is_no_technician(
     assert await list_push_kinds(admin) == ["ticket_reported"]
 
 
+@pytest.mark.usefixtures("technician")
+@pytest.mark.parametrize(
+    ("urgency", "expected_kinds"), [("critical", ["ticket_reported"]), ("high", [])]
+)
+async def test_manager_is_notified_only_of_a_critical_report(
+    hospital, nurse, manager, list_push_kinds, urgency, expected_kinds
+):
+    await create_ticket(nurse, hospital.department_id, urgency=urgency)
+
+    assert await list_push_kinds(manager) == expected_kinds
+
+
+async def test_critical_report_notifies_the_managers_of_the_tickets_department(
+    hospital, nurse, manager, other_department_manager, list_push_kinds
+):
+    await create_ticket(nurse, hospital.other_department_id, urgency="critical")
+
+    kinds = [await list_push_kinds(user) for user in (manager, other_department_manager)]
+    assert kinds == [[], ["ticket_reported"]]
+
+
 async def test_assignment_notifies_the_technician(
     manager, reported_ticket_id, hospital, list_push_kinds
 ):

@@ -6,7 +6,13 @@ from uuid import UUID, uuid4
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.records import apply_field_changes
-from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEvent, TicketEventKind
+from koridor.maintenance.models import (
+    MaintenancePlan,
+    Ticket,
+    TicketEvent,
+    TicketEventKind,
+    TicketUrgency,
+)
 from koridor.maintenance.schemas import TicketChange, TicketEventPayload
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
@@ -17,7 +23,7 @@ from koridor.realtime.rooms import (
     get_staff_room,
     get_technicians_room,
 )
-from koridor.staff.queries import list_active_staff_ids
+from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
 from koridor.sync.schemas import OutboxItemBase
 
 
@@ -69,12 +75,14 @@ async def publish_ticket(session: Session, ticket: Ticket, *, events: list[Ticke
     emit_event(session, "ticket:update", change, rooms=list_reader_rooms(ticket))
 
 
-async def notify_technicians(session: Session, ticket: Ticket, kind: NotificationKind) -> None:
-    """Announce a new ticket. Admins receive it when the facility has no active technician."""
+async def announce_ticket(session: Session, ticket: Ticket, kind: NotificationKind) -> None:
+    """Notify the active technicians, or else the admins; for a critical fault, managers too."""
     facility_id = ticket.facility_id
     staff_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.TECHNICIAN)
     if not staff_ids:
         staff_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
+    if ticket.urgency == TicketUrgency.CRITICAL:
+        staff_ids |= await list_active_manager_ids(session, department_id=ticket.department_id)
     send_notification(
         session,
         kind=kind,

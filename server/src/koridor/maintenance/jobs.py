@@ -10,7 +10,7 @@ from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.transactions import begin_owner_transaction
 from koridor.facilities.models import Facility
-from koridor.maintenance.events import list_reader_rooms, notify_technicians, publish_ticket
+from koridor.maintenance.events import announce_ticket, list_reader_rooms, publish_ticket
 from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEvent, TicketEventKind
 from koridor.maintenance.recurrence import get_first_due_date
 from koridor.notifications.kinds import NotificationKind
@@ -66,7 +66,7 @@ async def create_planned_ticket(session: Session, plan: MaintenancePlan, now: da
         at=now,
     )
     await publish_ticket(session, ticket, events=[event])
-    await notify_technicians(session, ticket, NotificationKind.TICKET_PLANNED)
+    await announce_ticket(session, ticket, NotificationKind.TICKET_PLANNED)
 
 
 def build_planned_ticket(plan: MaintenancePlan, *, due_date: date, created_at: datetime) -> Ticket:

@@ -14,9 +14,9 @@ from koridor.maintenance.access import (
 )
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.events import (
+    announce_ticket,
     list_participant_ids,
     list_reader_rooms,
-    notify_technicians,
     publish_ticket,
     publish_ticket_edit,
 )
@@ -70,7 +70,7 @@ async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateIte
         session, ticket, item.payload.photo_file_ids, actor=actor, taken_at=item.updated_at
     )
     await publish_ticket_edit(session, ticket, TicketEventKind.CREATE, actor=actor, item=item)
-    await notify_technicians(session, ticket, NotificationKind.TICKET_REPORTED)
+    await announce_ticket(session, ticket, NotificationKind.TICKET_REPORTED)
 
 
 async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateItem) -> list[str]:
