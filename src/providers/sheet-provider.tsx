@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
 import { type Confirmation, ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ContentBehindSheets, SheetStackProvider } from "@/components/ui/sheet-stack";
 import { useRequiredContext } from "@/hooks/use-required-context";
 
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
@@ -28,19 +29,21 @@ export function SheetProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <BottomSheetModalProvider>
-        {children}
-        {request && (
-          <ConfirmSheet
-            {...request.confirmation}
-            isOpen={request.isOpen}
-            onAnswer={(isConfirmed) => {
-              setRequest({ ...request, isOpen: false });
-              request.resolve(isConfirmed);
-            }}
-          />
-        )}
-      </BottomSheetModalProvider>
+      <SheetStackProvider>
+        <BottomSheetModalProvider>
+          <ContentBehindSheets>{children}</ContentBehindSheets>
+          {request && (
+            <ConfirmSheet
+              {...request.confirmation}
+              isOpen={request.isOpen}
+              onAnswer={(isConfirmed) => {
+                setRequest({ ...request, isOpen: false });
+                request.resolve(isConfirmed);
+              }}
+            />
+          )}
+        </BottomSheetModalProvider>
+      </SheetStackProvider>
     </ConfirmationContext>
   );
 }

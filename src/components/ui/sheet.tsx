@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetModal } from "@/components/ui/sheet-modal";
+import { useSheetStackEntry } from "@/components/ui/sheet-stack";
 import { Text } from "@/components/ui/text";
 
 export interface SheetVisibility {
@@ -31,6 +32,7 @@ function SheetHeading({ title, subtitle }: Pick<SheetProps, "title" | "subtitle"
 /** A bottom sheet as tall as its content. Its children are mounted only while it is visible. */
 export function Sheet({ title, subtitle, children, ...visibility }: SheetProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 16;
+  const hiddenProps = useSheetStackEntry(visibility.isOpen);
   return (
     <SheetModal {...visibility}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -38,6 +40,7 @@ export function Sheet({ title, subtitle, children, ...visibility }: SheetProps):
           role="dialog"
           aria-modal
           aria-label={title}
+          {...hiddenProps}
           className="w-full max-w-content gap-3 self-center px-5 pt-1"
           style={{ paddingBottom }}
         >
@@ -52,12 +55,14 @@ export function Sheet({ title, subtitle, children, ...visibility }: SheetProps):
 /** A sheet of fixed height, for a BottomSheetFlatList between fixed controls. */
 export function ListSheet({ title, subtitle, children, ...visibility }: SheetProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 16;
+  const hiddenProps = useSheetStackEntry(visibility.isOpen);
   return (
     <SheetModal {...visibility} hasFixedHeight>
       <View
         role="dialog"
         aria-modal
         aria-label={title}
+        {...hiddenProps}
         className="w-full max-w-content flex-1 gap-3 self-center px-5 pt-1"
         style={{ paddingBottom }}
       >
