@@ -4,7 +4,12 @@ import type { ErrorBody, ErrorCode } from "@/api/generated/api.schemas";
 import { i18n } from "@/locales/i18n";
 
 export type AppErrorCode =
-  ErrorCode | "offline" | "timeout" | "server_unavailable" | "storage_full";
+  | ErrorCode
+  | "offline"
+  | "timeout"
+  | "server_unavailable"
+  | "storage_full"
+  | "shift_staff_inactive";
 
 /** The serialisable part of an error. `status` is the HTTP status, or 0 without a response. */
 export interface ErrorDetails {

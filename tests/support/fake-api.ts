@@ -4,13 +4,18 @@ import { httpClient } from "@/api/client";
 
 type RouteHandler = (request: InternalAxiosRequestConfig) => unknown;
 
-export function createHttpError(request: InternalAxiosRequestConfig, status: number, code: string) {
+export function createHttpError(
+  request: InternalAxiosRequestConfig,
+  status: number,
+  code: string,
+  params = {},
+) {
   const response = {
     status,
     statusText: "",
     headers: {},
     config: request,
-    data: { code, message: code, params: {} },
+    data: { code, message: code, params },
   };
   return new AxiosError(code, undefined, request, undefined, response);
 }

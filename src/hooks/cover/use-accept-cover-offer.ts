@@ -4,6 +4,7 @@ import { convertToAppError } from "@/api/errors";
 import { acceptCoverOffer, getShiftWeekById } from "@/api/generated/api";
 import type { CoverAcceptance, CoverRequestDetail } from "@/api/generated/api.schemas";
 import { useConflictMessages } from "@/hooks/shifts/use-conflict-messages";
+import { useRethrowWithStaffNames } from "@/hooks/shifts/use-rethrow-with-staff-names";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useStaffName } from "@/hooks/use-staff-name";
@@ -15,8 +16,10 @@ export function useAcceptCoverOffer(request: CoverRequestDetail): Action<[staffI
   const getStaffName = useStaffName();
   const requestConfirmation = useConfirmation();
   const { confirmWarnings } = useConflictMessages();
+  const rethrowWithStaffNames = useRethrowWithStaffNames();
   const sendAcceptance = useServerMutation(
-    (acceptance: CoverAcceptance) => acceptCoverOffer(request.id, acceptance),
+    (acceptance: CoverAcceptance) =>
+      acceptCoverOffer(request.id, acceptance).catch(rethrowWithStaffNames),
     ["cover", "shifts"],
   );
 

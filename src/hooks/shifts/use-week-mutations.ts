@@ -13,6 +13,7 @@ import type {
   ShiftWeekCopyResult,
   ShiftWeekRead,
 } from "@/api/generated/api.schemas";
+import { useRethrowWithStaffNames } from "@/hooks/shifts/use-rethrow-with-staff-names";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getShiftWeekQuery, storeShiftWeek } from "@/offline/shifts/shift-queries";
@@ -36,6 +37,7 @@ function requireSentEdits(week: ShiftWeek): void {
 
 export function useWeekMutations(week: ShiftWeek): WeekMutations {
   const queryClient = useQueryClient();
+  const rethrowWithStaffNames = useRethrowWithStaffNames();
   const { id, departmentId, weekStart, status } = week;
 
   const changeStatus = useServerMutation(
@@ -44,7 +46,7 @@ export function useWeekMutations(week: ShiftWeek): WeekMutations {
       const updatedWeek = await sendWrite().catch((error: unknown) => {
         // A refusal usually means that the phone missed an update of the week.
         void queryClient.invalidateQueries({ queryKey: getShiftWeekQuery(week).queryKey });
-        throw error;
+        return rethrowWithStaffNames(error);
       });
       storeShiftWeek(queryClient, updatedWeek);
     },

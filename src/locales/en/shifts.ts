@@ -213,6 +213,8 @@ export const shiftsErrors = {
   shift_limit_exceeded: "A week can hold at most {{limit}} shifts.",
   shift_outside_week: "A shift must start within its own week.",
   shift_second_leader: "A shift can have only one leader.",
+  shift_staff_inactive:
+    "Remove deactivated staff from the week's upcoming shifts first: {{names}}.",
   shift_warnings_unconfirmed: "There are new warnings. Open the week to confirm them.",
   shift_week_changed: "The week changed after you opened it. Check it again.",
   shift_week_empty: "That week has no shifts.",

@@ -213,6 +213,8 @@ export const shiftsErrors: typeof en.shiftsErrors = {
   shift_limit_exceeded: "Bir haftada en fazla {{limit}} vardiya olabilir.",
   shift_outside_week: "Vardiya, kendi haftası içinde başlamalıdır.",
   shift_second_leader: "Bir vardiyanın yalnızca bir sorumlusu olabilir.",
+  shift_staff_inactive:
+    "Önce hesabı etkin olmayan personeli haftanın başlamamış vardiyalarından çıkarın: {{names}}.",
   shift_warnings_unconfirmed: "Yeni uyarılar var. Teyit etmek için haftayı açın.",
   shift_week_changed: "Hafta siz açtıktan sonra değişti. Yeniden inceleyin.",
   shift_week_empty: "O haftada vardiya yok.",
