@@ -13,5 +13,8 @@ export function buildStaffDirectory(viewer: StaffRead, ...otherStaff: StaffRead[
     { id: "dialysis", name: "Diyaliz", managerIds: [] },
   ];
   const staff = [viewer, ...otherStaff];
-  return buildDirectory({ facility, departments, teams: [], staff }, viewer.id);
+  return buildDirectory(
+    { facility, departments, teams: [], staff, staffChecksum: "initial" },
+    viewer.id,
+  );
 }
