@@ -40,7 +40,7 @@ CREATE INDEX ON tasks (department_id, priority_rank, due_order, id) WHERE NOT is
 CREATE INDEX ON tasks (assignee_id) WHERE NOT is_closed;
 CREATE INDEX ON tasks (facility_id, updated_at, id) WHERE is_closed;
 CREATE INDEX ON tasks (department_id, updated_at, id) WHERE is_closed;
-CREATE INDEX ON tasks (assignee_id, updated_at, id) WHERE is_closed;
+CREATE INDEX ON tasks (assignee_id, updated_at, id);
 
 CREATE TABLE task_events (
     id uuid PRIMARY KEY,

@@ -28,3 +28,8 @@ CREATE POLICY self_insert ON privacy_requests FOR INSERT
 CREATE POLICY self_withdraw ON privacy_requests FOR UPDATE
     USING (staff_id = (SELECT get_current_staff_id()) AND status = 'pending')
     WITH CHECK (status = 'withdrawn');
+
+-- The data file and anonymisation find what one person wrote.
+CREATE INDEX ON tasks (created_by);
+CREATE INDEX ON task_events (actor_id);
+CREATE INDEX ON ticket_events (actor_id);

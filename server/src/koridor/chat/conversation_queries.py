@@ -103,13 +103,13 @@ async def load_members(
     session: Session, conversation_ids: Sequence[UUID]
 ) -> dict[UUID, list[ConversationMemberRead]]:
     statement = (
-        select(ConversationMember)
+        select(ConversationMember.__table__)
         .where(ConversationMember.conversation_id.in_(conversation_ids))
         .order_by(ConversationMember.staff_id)
     )
     members = defaultdict(list)
-    for member in await session.scalars(statement):
-        members[member.conversation_id].append(ConversationMemberRead.model_validate(member))
+    for row in await session.execute(statement):
+        members[row.conversation_id].append(ConversationMemberRead.model_validate(row._asdict()))
     return members
 
 

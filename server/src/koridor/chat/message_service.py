@@ -121,4 +121,5 @@ async def publish_message(
     session.add(message)
     await session.flush()
     change = MessageChange(message=serialize_message(session, message, attachment))
+    session.published_record = change
     emit_event(session, "message:new", change, rooms=map(get_staff_room, member_ids))

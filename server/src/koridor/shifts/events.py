@@ -11,7 +11,7 @@ from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.rooms import get_managers_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import ShiftWeek
-from koridor.shifts.queries import EMITTED_RECORD_KEY, build_week_record
+from koridor.shifts.queries import build_week_record
 from koridor.shifts.schemas import ShiftWeekRead
 from koridor.shifts.weeks import list_manager_rooms
 from koridor.staff.models import Staff
@@ -22,7 +22,7 @@ async def emit_week_update(session: Session, *, actor: Actor, week: ShiftWeek) -
     await session.flush()
     record = await build_week_record(session, actor=actor, week=week)
     emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
-    session.info[EMITTED_RECORD_KEY] = record
+    session.published_record = record
     return record
 
 

@@ -40,8 +40,6 @@ from koridor.shifts.schemas import (
 from koridor.shifts.weeks import get_shift_week
 from koridor.staff.queries import list_active_member_ids
 
-# In Session.info: the record that the transaction emitted, which its outbox result reuses.
-EMITTED_RECORD_KEY = "emitted_shift_week"
 RECENT_TIMES_WINDOW = timedelta(weeks=8)
 SELECT_RECENT_TIMES = text("""
     SELECT
@@ -74,8 +72,7 @@ async def load_week_record(
 ) -> ShiftWeekRead | None:
     if item.payload.department_id not in actor.managed_department_ids:
         return None
-    emitted_record: ShiftWeekRead | None = session.info.get(EMITTED_RECORD_KEY)
-    return emitted_record or await get_week_by_key(session, actor=actor, key=item.payload)
+    return await get_week_by_key(session, actor=actor, key=item.payload)
 
 
 async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:

@@ -58,5 +58,5 @@ async def commit_outcome(
             status=receipt.status,
             error=ErrorBody.model_validate(receipt.error) if receipt.error else None,
             superseded_fields=receipt.superseded_fields,
-            record=await handler.load_record(session, actor, item),
+            record=session.published_record or await handler.load_record(session, actor, item),
         )

@@ -43,9 +43,10 @@ async def publish_task_change(
         for kind, payload in payloads.items()
     ]
     session.add_all(events)
+    session.published_record = TaskChange.model_validate({"task": task, "events": events})
     emit_event(
         session,
         "task:progress" if TaskEventKind.PROGRESS in payloads else "task:update",
-        TaskChange.model_validate({"task": task, "events": events}),
+        session.published_record,
         rooms=list_reader_rooms(task),
     )
