@@ -72,6 +72,7 @@ async def publish_ticket(session: Session, ticket: Ticket, *, events: list[Ticke
     await session.refresh(ticket)
     session.add_all(events)
     change = TicketChange.model_validate({"ticket": ticket, "events": events})
+    session.published_record = change
     emit_event(session, "ticket:update", change, rooms=list_reader_rooms(ticket))
 
 
