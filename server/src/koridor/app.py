@@ -22,12 +22,16 @@ from koridor.sync.router import router as sync_router
 
 logger = logging.getLogger(__name__)
 
+# At Python's default of 700, a request's objects outlive several collections and cause full ones.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     # A full collection would otherwise scan every imported module and pause all requests.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
         logger.info("worker started")
         yield
