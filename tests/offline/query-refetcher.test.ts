@@ -144,14 +144,14 @@ test("a failed refetch after an invalidation is repeated", async () => {
   expect(queryClient.getQueryState(ownShiftsQuery.queryKey)?.status).toBe("success");
 });
 
-test("a large hospital spreads the refetch after a directory change over a minute", async () => {
+test("a large hospital spreads the refetch after a directory change over four minutes", async () => {
   mockLargeHospital();
   const { socket } = await connectSession();
   routes["GET /organization"].mockReturnValue(ORGANIZATION_AFTER_STAFF_CHANGE);
 
   socket.receiveEvent("query:invalidate", { topics: ["directory", "staff"] });
 
-  expect(await collectRequests(29_000)).toEqual([]);
+  expect(await collectRequests(119_000)).toEqual([]);
   expect(await collectRequests(2000)).toEqual([
     "GET /organization",
     "GET /staff",
@@ -177,7 +177,7 @@ test("after an outage a large hospital refetches only the open screens at once",
 
   session.socket.acceptConnection();
 
-  expect(await collectRequests(29_000)).toEqual(["GET /tasks/offline-set"]);
+  expect(await collectRequests(119_000)).toEqual(["GET /tasks/offline-set"]);
   expect(await collectRequests(2000)).toHaveLength(12);
 });
 
