@@ -1,6 +1,6 @@
 // About the server time that one phone's refetch takes.
 const JITTER_PER_STAFF_MS = 120;
-const MAX_JITTER_MS = 4 * 60_000;
+export const MAX_JITTER_MS = 4 * 60_000;
 
 /** A random delay for requests that every phone in a facility would otherwise send at once. */
 export function getFacilityJitterMs(staffCount: number): number {

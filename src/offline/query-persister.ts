@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
+import { MAX_JITTER_MS } from "@/lib/jitter";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { decodeJson, encodeJson, type EncryptedStorage } from "@/offline/encrypted-storage";
 
@@ -13,6 +14,8 @@ interface StoredQuery {
 
 const FILE_PREFIX = "query-";
 const WRITE_DELAY_MS = 250;
+// Live events keep these queries current, and a delayed prefetch must not repeat a screen's fetch.
+const STALE_TIME_MS = MAX_JITTER_MS + 60_000;
 
 /** Keeps an encrypted file for each query under `persistedKeys`. */
 export class QueryPersister {
@@ -28,7 +31,11 @@ export class QueryPersister {
     persistedKeys: QueryKey[],
   ) {
     for (const queryKey of persistedKeys) {
-      queryClient.setQueryDefaults(queryKey, { gcTime: Infinity, meta: { isPersisted: true } });
+      queryClient.setQueryDefaults(queryKey, {
+        gcTime: Infinity,
+        staleTime: STALE_TIME_MS,
+        meta: { isPersisted: true },
+      });
     }
   }
 
