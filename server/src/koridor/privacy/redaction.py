@@ -2,6 +2,7 @@
 
 import asyncio
 import re
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -115,26 +116,26 @@ async def redact_column(
     condition: ColumnElement[bool],
     pattern: re.Pattern[str],
 ) -> None:
-    model = column.parent.class_
-    rows = await session.execute(select(model.id, column).where(condition))
-    values: dict[UUID, object] = dict(rows.all())
+    # Distinct, because a year of shifts shares a few locations.
+    values = list(await session.scalars(select(column).where(condition).distinct()))
     changes = await asyncio.to_thread(find_redactions, session.context.cipher, pattern, values)
-    if changes:
+    for value, redacted_value in changes:
         await session.execute(
-            update(model),
-            [{"id": record_id, column.key: value} for record_id, value in changes.items()],
+            update(column.parent.class_)
+            .where(condition, column == value)
+            .values({column.key: redacted_value})
         )
 
 
 def find_redactions(
-    cipher: Cipher, pattern: re.Pattern[str], values: dict[UUID, object]
-) -> dict[UUID, object]:
-    """Return the redacted form of each value that holds an identifier."""
-    return {
-        record_id: redacted_value
-        for record_id, value in values.items()
+    cipher: Cipher, pattern: re.Pattern[str], values: Sequence[object]
+) -> list[tuple[object, object]]:
+    """Return each value that holds an identifier, with its redacted form."""
+    return [
+        (value, redacted_value)
+        for value in values
         if (redacted_value := redact_value(cipher, pattern, value)) != value
-    }
+    ]
 
 
 def redact_value(cipher: Cipher, pattern: re.Pattern[str], value: object) -> object:
