@@ -13,7 +13,8 @@ interface StoredQuery {
 }
 
 const FILE_PREFIX = "query-";
-const WRITE_DELAY_MS = 250;
+// Long enough to join a burst of live events, short enough that a killed app loses little.
+const WRITE_DELAY_MS = 50;
 // Live events keep these queries current, and a delayed prefetch must not repeat a screen's fetch.
 const STALE_TIME_MS = MAX_JITTER_MS + 60_000;
 
@@ -73,8 +74,8 @@ export class QueryPersister {
     this.changedHashes.clear();
   }
 
-  /** The server still has the data, and a failed write is repeated by the next flush. */
-  private flushIgnoringErrors(): Promise<void> {
+  /** A failed write is repeated by the next flush. */
+  flushIgnoringErrors(): Promise<void> {
     return this.flushChanges().catch(() => undefined);
   }
 

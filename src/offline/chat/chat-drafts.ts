@@ -15,4 +15,5 @@ export function saveDraft(session: UserSession, conversationId: string, text: st
   const drafts = { ...getDrafts(session), [conversationId]: text };
   if (text.trim() === "") delete drafts[conversationId];
   session.queryClient.setQueryData(DRAFTS_KEY, drafts);
+  void session.persister.flushIgnoringErrors();
 }
