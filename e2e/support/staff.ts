@@ -31,6 +31,11 @@ export async function extendDirectory(phone: Phone, staffCount: number) {
     }));
     await route.fulfill({ response, json: { items: [...items, ...addedStaff], nextCursor: null } });
   });
+  await phone.page.route(`${API_URL}/organization`, async (route) => {
+    const response = await route.fetch();
+    const organization = await response.json();
+    await route.fulfill({ response, json: { ...organization, staffChecksum: "extended" } });
+  });
   await phone.restartApp();
 }
 
