@@ -41,3 +41,14 @@ class VersionedRecord(FacilityRecord):
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
     field_updated_at: Mapped[dict[str, Any]] = mapped_column(default=dict)
+
+
+class HistoryEvent(FacilityRecord):
+    """One entry of a record's append-only history. A scheduled job's has no actor or item."""
+
+    __abstract__ = True
+
+    actor_id: Mapped[UUID | None]
+    outbox_item_id: Mapped[UUID | None]
+    payload: Mapped[dict[str, Any]]
+    at: Mapped[datetime]

@@ -38,6 +38,15 @@ async def acquire_advisory_lock(session: Session, key: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
+async def lock_record(session: Session, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return the record under an advisory lock.
+
+    FOR UPDATE would hide a record that was just claimed or closed, turning a 409 into a 403.
+    """
+    await acquire_advisory_lock(session, f"{model.__tablename__}:{record_id}")
+    return await get_record(session, model, record_id)
+
+
 def is_superseded(record: VersionedRecord, field: str, edited_at: datetime) -> bool:
     last_edited_at = record.field_updated_at.get(field)
     return last_edited_at is not None and datetime.fromisoformat(last_edited_at) > edited_at

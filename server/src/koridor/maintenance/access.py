@@ -5,19 +5,13 @@ from uuid import UUID
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, require_permission
-from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.core.records import lock_record
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.models import Ticket, TicketStatus
 
 
-async def lock_ticket(session: Session, ticket_id: UUID) -> Ticket:
-    # FOR UPDATE would hide a ticket that was just claimed or closed, turning a 409 into a 403.
-    await acquire_advisory_lock(session, f"ticket:{ticket_id}")
-    return await get_record(session, Ticket, ticket_id)
-
-
 async def lock_unclosed_ticket(session: Session, ticket_id: UUID) -> Ticket:
-    ticket = await lock_ticket(session, ticket_id)
+    ticket = await lock_record(session, Ticket, ticket_id)
     if ticket.status == TicketStatus.CLOSED:
         raise ConflictError(MaintenanceErrorCode.TICKET_CLOSED, f"ticket {ticket.id} is closed")
     return ticket

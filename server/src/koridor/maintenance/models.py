@@ -9,7 +9,7 @@ from sqlalchemy import ARRAY, FetchedValue, Select, SQLColumnExpression, Text, f
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
-from koridor.core.models import Base, FacilityRecord, VersionedRecord
+from koridor.core.models import Base, FacilityRecord, HistoryEvent, VersionedRecord
 
 
 class MaintenanceCategory(StrEnum):
@@ -156,12 +156,8 @@ class Ticket(VersionedRecord):
         )
 
 
-class TicketEvent(FacilityRecord):
+class TicketEvent(HistoryEvent):
     __tablename__ = "ticket_events"
 
     ticket_id: Mapped[UUID]
-    actor_id: Mapped[UUID | None]
-    outbox_item_id: Mapped[UUID | None]
     kind: Mapped[TicketEventKind]
-    payload: Mapped[dict[str, Any]]
-    at: Mapped[datetime]

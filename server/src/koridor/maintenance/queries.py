@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, and_, func, or_, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from koridor.core.actor import Actor, Role
-from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.local_time import get_dates_range
 from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
 from koridor.core.records import get_record
+from koridor.core.search import build_search_condition, require_search_scope
 from koridor.facilities.queries import get_facility, list_offline_department_ids
 from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
 from koridor.maintenance.schemas import (
@@ -26,8 +26,8 @@ from koridor.maintenance.schemas import (
     TicketStatusFilter,
     TicketSummary,
 )
+from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
-from koridor.tasks.queries import OFFLINE_RETENTION
 
 MAX_SUGGESTION_COUNT = 8
 HISTORY_FILTERS = (TicketStatusFilter.RESOLVED, TicketStatusFilter.CLOSED, TicketStatusFilter.ALL)
@@ -51,11 +51,16 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
     if query.cost_from is not None or query.cost_to is not None:
         facility = await get_facility(session, actor=actor)
         statement = statement.where(build_cost_condition(query, facility.zone_info))
-    if query.search is not None:
-        require_search_scope(query)
-        search_term = func.normalize_search_text(query.search)
-        statement = statement.where(func.strpos(Ticket.search_text, search_term) > 0)
     is_history = query.status in HISTORY_FILTERS
+    if query.search is not None:
+        if is_history:
+            require_search_scope(
+                departmentId=query.department_id,
+                technicianId=query.technician_id,
+                planId=query.plan_id,
+                isMine=query.is_mine,
+            )
+        statement = statement.where(build_search_condition(Ticket.search_text, query.search))
     rows, cursor = await fetch_page(
         session,
         statement,
@@ -97,24 +102,11 @@ def build_cost_condition(query: TicketQuery, time_zone: ZoneInfo) -> ColumnEleme
     )
 
 
-def require_search_scope(query: TicketQuery) -> None:
-    has_scope = query.department_id or query.technician_id or query.plan_id or query.is_mine
-    if query.status in HISTORY_FILTERS and not has_scope:
-        raise InvalidInputError(
-            CoreErrorCode.INVALID_INPUT,
-            f"search with status '{query.status}' requires departmentId, technicianId, planId"
-            " or isMine",
-            field="search",
-        )
-
-
 async def list_offline_tickets(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[TicketRead]:
     """List open and recently finished tickets: for a technician, those of the whole facility."""
-    is_recently_finished = and_(
-        ~Ticket.is_open, Ticket.updated_at >= get_current_time() - OFFLINE_RETENTION
-    )
+    is_recently_finished = and_(~Ticket.is_open, Ticket.updated_at >= get_retention_start())
     statement = select(Ticket).where(
         Ticket.facility_id == actor.facility_id, or_(Ticket.is_open, is_recently_finished)
     )
@@ -132,10 +124,8 @@ async def get_ticket(session: Session, *, ticket_id: UUID) -> TicketRead:
 
 
 async def list_ticket_events(session: Session, *, query: TicketEventQuery) -> Page[TicketEventRead]:
-    statement = select(TicketEvent).where(TicketEvent.ticket_id.in_(query.ticket_ids))
-    rows, cursor = await fetch_page(
-        session, statement, query=query, sort_columns=[TicketEvent.at, TicketEvent.id]
-    )
+    condition = TicketEvent.ticket_id.in_(query.ticket_ids)
+    rows, cursor = await fetch_history_page(session, TicketEvent, condition, query=query)
     return Page[TicketEventRead](items=rows, next_cursor=cursor)
 
 
@@ -150,7 +140,7 @@ async def list_asset_suggestions(
         .ext(distinct_on(Ticket.normalized_asset))
         .where(
             Ticket.department_id == query.department_id,
-            func.strpos(Ticket.normalized_asset, search_term) > 0,
+            build_search_condition(Ticket.normalized_asset, query.search),
         )
         .order_by(Ticket.normalized_asset, Ticket.is_open.desc(), Ticket.reported_at.desc())
     )
@@ -178,7 +168,6 @@ async def load_ticket_change(
     ticket = await session.get(Ticket, item.record_id)
     if ticket is None:
         return None
-    events = await session.scalars(
-        select(TicketEvent).filter_by(ticket_id=ticket.id, outbox_item_id=item.id)
-    )
-    return TicketChange.model_validate({"ticket": ticket, "events": list(events)})
+    condition = TicketEvent.ticket_id == ticket.id
+    events = await list_item_events(session, TicketEvent, condition, item=item)
+    return TicketChange.model_validate({"ticket": ticket, "events": events})

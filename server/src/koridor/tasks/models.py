@@ -1,12 +1,11 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import FetchedValue
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koridor.core.models import FacilityRecord, VersionedRecord
+from koridor.core.models import HistoryEvent, VersionedRecord
 
 
 class TaskPriority(StrEnum):
@@ -59,12 +58,8 @@ class Task(VersionedRecord):
     search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
 
 
-class TaskEvent(FacilityRecord):
+class TaskEvent(HistoryEvent):
     __tablename__ = "task_events"
 
     task_id: Mapped[UUID]
-    actor_id: Mapped[UUID]
-    outbox_item_id: Mapped[UUID]
     kind: Mapped[TaskEventKind]
-    payload: Mapped[dict[str, Any]]
-    at: Mapped[datetime]

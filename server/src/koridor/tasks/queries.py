@@ -1,17 +1,17 @@
 """Reads. Row security limits every statement to the tasks that the actor may see."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
-from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
 from koridor.core.records import get_record
+from koridor.core.search import build_search_condition, require_search_scope
 from koridor.facilities.queries import list_offline_department_ids
+from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
 from koridor.tasks.models import Task, TaskEvent, TaskStatus
 from koridor.tasks.schemas import (
@@ -23,7 +23,6 @@ from koridor.tasks.schemas import (
     TaskStatusFilter,
 )
 
-OFFLINE_RETENTION = timedelta(days=7)
 CLOSED_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
 PRIORITY_ORDER: SortColumns = (Task.priority_rank, Task.due_order, Task.id)
 RECENCY_ORDER: SortColumns = (Task.updated_at, Task.id)
@@ -59,9 +58,10 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
             Task.completed_at >= query.completed_since, Task.updated_at >= query.completed_since
         )
     if query.search is not None:
-        require_search_scope(query)
-        search_term = func.normalize_search_text(query.search)
-        statement = statement.where(func.strpos(Task.search_text, search_term) > 0)
+        require_search_scope(
+            departmentId=query.department_id, assigneeId=query.assignee_id, teamIds=query.team_ids
+        )
+        statement = statement.where(build_search_condition(Task.search_text, query.search))
     is_closed = query.status in CLOSED_FILTERS
     rows, cursor = await fetch_page(
         session,
@@ -73,20 +73,9 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
     return Page[TaskRead](items=rows, next_cursor=cursor)
 
 
-def require_search_scope(query: TaskQuery) -> None:
-    if not (query.department_id or query.assignee_id or query.team_ids):
-        raise InvalidInputError(
-            CoreErrorCode.INVALID_INPUT,
-            "search requires departmentId, assigneeId or teamIds",
-            field="search",
-        )
-
-
 async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery) -> Page[TaskRead]:
     department_ids = await list_offline_department_ids(session, actor=actor)
-    is_recently_closed = and_(
-        Task.is_closed, Task.updated_at >= get_current_time() - OFFLINE_RETENTION
-    )
+    is_recently_closed = and_(Task.is_closed, Task.updated_at >= get_retention_start())
     # Each conjunction matches one partial index.
     conditions = [
         and_(owner_condition, status_condition)
@@ -106,10 +95,8 @@ async def get_task(session: Session, *, task_id: UUID) -> TaskRead:
 
 
 async def list_task_events(session: Session, *, query: TaskEventQuery) -> Page[TaskEventRead]:
-    statement = select(TaskEvent).where(TaskEvent.task_id.in_(query.task_ids))
-    rows, cursor = await fetch_page(
-        session, statement, query=query, sort_columns=[TaskEvent.at, TaskEvent.id]
-    )
+    condition = TaskEvent.task_id.in_(query.task_ids)
+    rows, cursor = await fetch_history_page(session, TaskEvent, condition, query=query)
     return Page[TaskEventRead](items=rows, next_cursor=cursor)
 
 
@@ -119,7 +106,5 @@ async def load_task_change(
     task = await session.get(Task, item.record_id)
     if task is None:
         return None
-    events = await session.scalars(
-        select(TaskEvent).filter_by(task_id=task.id, outbox_item_id=item.id)
-    )
-    return TaskChange.model_validate({"task": task, "events": list(events)})
+    events = await list_item_events(session, TaskEvent, TaskEvent.task_id == task.id, item=item)
+    return TaskChange.model_validate({"task": task, "events": events})
