@@ -5,6 +5,12 @@ export interface VersionedRecord {
   version: number;
 }
 
+export interface HistoryEvent {
+  id: string;
+  actorId: string | null;
+  at: string;
+}
+
 /** On equal versions the cached object is kept, so that its row does not render again. */
 export function selectNewer<T extends { version: number }>(cached: T | undefined, incoming: T): T {
   return cached && cached.version >= incoming.version ? cached : incoming;
@@ -21,8 +27,8 @@ export function upsertRecords<T extends VersionedRecord>(
   return [...recordsById.values()];
 }
 
-/** Unites two copies of an append-only history, oldest event first. */
-export function mergeEvents<T extends { id: string; at: string }>(
+/** Merges two copies of an append-only history, oldest event first. */
+export function mergeEvents<T extends HistoryEvent>(
   cached: readonly T[] | undefined,
   incoming: readonly T[],
 ): T[] {

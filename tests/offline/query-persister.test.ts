@@ -1,16 +1,16 @@
-import { getTaskEventsQuery, getTaskQuery, offlineTasksQuery } from "@/offline/tasks/task-queries";
+import { taskQueries } from "@/offline/tasks/task-queries";
 
 import { createFakeAdapters } from "../support/fake-adapters";
 import { buildTask } from "../support/tasks";
 import { openTestSession } from "../support/user-session";
 
-const EVENTS_KEY = getTaskEventsQuery("task").queryKey;
-const DETAIL_KEY = getTaskQuery("task").queryKey;
+const EVENTS_KEY = taskQueries.getHistory("task").queryKey;
+const DETAIL_KEY = taskQueries.getDetail("task").queryKey;
 
 async function storeQueries() {
   const adapters = createFakeAdapters();
   const session = await openTestSession(adapters);
-  session.queryClient.setQueryData(offlineTasksQuery.queryKey, [buildTask()]);
+  session.queryClient.setQueryData(taskQueries.offlineSet.queryKey, [buildTask()]);
   session.queryClient.setQueryData(EVENTS_KEY, []);
   session.queryClient.setQueryData(DETAIL_KEY, buildTask());
   await session.close();
@@ -20,7 +20,7 @@ async function storeQueries() {
 test("the offline set is restored after a restart", async () => {
   const { queryClient } = await openTestSession(await storeQueries());
 
-  expect(queryClient.getQueryData(offlineTasksQuery.queryKey)).toEqual([buildTask()]);
+  expect(queryClient.getQueryData(taskQueries.offlineSet.queryKey)).toEqual([buildTask()]);
 });
 
 test("a query outside the offline set is not stored", async () => {
@@ -37,7 +37,7 @@ test("a damaged file loses only its own query", async () => {
   const { queryClient } = await openTestSession(adapters);
 
   expect(
-    [offlineTasksQuery.queryKey, EVENTS_KEY].map((key) => queryClient.getQueryData(key)),
+    [taskQueries.offlineSet.queryKey, EVENTS_KEY].map((key) => queryClient.getQueryData(key)),
   ).toEqual([undefined, []]);
 });
 

@@ -4,7 +4,7 @@ import { directoryQuery } from "@/offline/directory/directory-query";
 import { homeSummaryQuery } from "@/offline/home/home-query";
 import type { QueryDefinition } from "@/offline/queries";
 import { ownShiftsQuery } from "@/offline/shifts/shift-queries";
-import { offlineTasksQuery } from "@/offline/tasks/task-queries";
+import { taskQueries } from "@/offline/tasks/task-queries";
 import type { UserSession } from "@/offline/user-session";
 
 import { DIRECTORY_ROUTES, ORGANIZATION_AFTER_STAFF_CHANGE } from "../support/directory";
@@ -81,7 +81,7 @@ afterEach(() => {
 test("a reconnect with open screens requests each part of the offline set once", async () => {
   const session = await connectSession();
   observeQuery(session, directoryQuery);
-  observeQuery(session, offlineTasksQuery);
+  observeQuery(session, taskQueries.offlineSet);
   routes["GET /organization"].mockReturnValue(
     new Promise((resolve) => setTimeout(resolve, 500, RESPONSES["GET /organization"])),
   );
@@ -97,7 +97,7 @@ test("a start with open screens requests each part of the offline set once", asy
   await collectRequests(3_600_000);
   const session = await openTestSession(previousSession.adapters);
   observeQuery(session, directoryQuery);
-  observeQuery(session, offlineTasksQuery);
+  observeQuery(session, taskQueries.offlineSet);
 
   session.socket.acceptConnection();
 
@@ -172,7 +172,7 @@ test("after an outage a large hospital refetches only the open screens at once",
   mockLargeHospital();
   const session = await connectSession();
   observeQuery(session, directoryQuery);
-  observeQuery(session, offlineTasksQuery);
+  observeQuery(session, taskQueries.offlineSet);
   session.socket.receiveEvent("connect_error", new Error("websocket error"));
 
   session.socket.acceptConnection();

@@ -9,10 +9,7 @@ import {
   matchAssets,
 } from "@/lib/maintenance/asset-suggestions";
 import { applyPendingTicketItems } from "@/lib/maintenance/pending-ticket-edits";
-import {
-  getAssetSuggestionsQuery,
-  offlineTicketsQuery,
-} from "@/offline/maintenance/ticket-queries";
+import { getAssetSuggestionsQuery, ticketQueries } from "@/offline/maintenance/ticket-queries";
 import { useUserSession } from "@/providers/user-session-provider";
 
 /** The tickets on the phone answer at once and offline. The server adds older assets. */
@@ -20,7 +17,7 @@ export function useAssetMatches(departmentId: string, text: string): AssetMatche
   const { staffId } = useUserSession();
   const pendingItems = usePendingItems();
   const search = useDebouncedValue(text.trim());
-  const { data: offlineTickets = [] } = useQuery(offlineTicketsQuery);
+  const { data: offlineTickets = [] } = useQuery(ticketQueries.offlineSet);
   const { data: serverAssets = [] } = useQuery({
     ...getAssetSuggestionsQuery(departmentId, search),
     enabled: departmentId !== "" && search.length <= API_LIMITS.TicketCreate.asset.maxLength,

@@ -78,7 +78,7 @@ export function isScopeInOfflineSet(
 }
 
 /** Returns the server request that the filter needs, or null if the offline set answers it. */
-export function buildServerParams(
+export function buildTaskParams(
   filter: TaskFilter,
   search: string,
   directory: Directory,

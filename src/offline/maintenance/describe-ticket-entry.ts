@@ -3,23 +3,17 @@ import { isTicketItem, type TicketItem } from "@/lib/maintenance/pending-ticket-
 import { getEventKind } from "@/lib/maintenance/pending-ticket-events";
 import { joinDetails } from "@/lib/text";
 import { i18n } from "@/locales/i18n";
-import { getTicketQuery, offlineTicketsQuery } from "@/offline/maintenance/ticket-queries";
+import { ticketQueries } from "@/offline/maintenance/ticket-queries";
 import type { EntryDescription } from "@/offline/offline-module";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
+import { findCachedRecord } from "@/offline/record-cache";
 import type { UserSession } from "@/offline/user-session";
 
-function findTicketAsset(
-  { queryClient, outbox }: UserSession,
-  ticketId: string,
-): string | undefined {
-  const ticket =
-    queryClient.getQueryData(offlineTicketsQuery.queryKey)?.find(({ id }) => id === ticketId) ??
-    queryClient.getQueryData(getTicketQuery(ticketId).queryKey);
-  const report = outbox.entries
-    .map(({ item }) => item)
-    .filter((item) => item.kind === "ticket.create")
-    .find(({ recordId }) => recordId === ticketId);
-  return (ticket ?? report?.payload)?.asset;
+function findTicketAsset(session: UserSession, ticketId: string): string | undefined {
+  for (const { item } of session.outbox.entries) {
+    if (item.kind === "ticket.create" && item.recordId === ticketId) return item.payload.asset;
+  }
+  return findCachedRecord(session, ticketQueries, ticketId)?.asset;
 }
 
 function describeAction(item: TicketItem): string {

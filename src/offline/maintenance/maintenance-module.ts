@@ -1,12 +1,12 @@
 import type { TicketChange } from "@/api/generated/api.schemas";
 import { describeTicketEntry } from "@/offline/maintenance/describe-ticket-entry";
 import { prefetchTickets, storeTicketChange } from "@/offline/maintenance/ticket-cache";
-import { offlineTicketsQuery, TICKET_EVENTS_KEY } from "@/offline/maintenance/ticket-queries";
+import { ticketQueries } from "@/offline/maintenance/ticket-queries";
 import type { OfflineModule } from "@/offline/offline-module";
 import { CALENDAR_KEY, prefetchCalendar } from "@/offline/plans/plan-queries";
 
 export const maintenanceModule: OfflineModule = {
-  persistedKeys: [offlineTicketsQuery.queryKey, TICKET_EVENTS_KEY, CALENDAR_KEY],
+  persistedKeys: [ticketQueries.offlineSet.queryKey, ticketQueries.historyKey, CALENDAR_KEY],
   prefetchQueries: (session) => Promise.all([prefetchTickets(session), prefetchCalendar(session)]),
   describeEntry: describeTicketEntry,
   subscribeToEvents(session) {

@@ -2,17 +2,15 @@ import { isTaskItem, type TaskItem } from "@/lib/tasks/pending-task-edits";
 import { i18n } from "@/locales/i18n";
 import type { EntryDescription } from "@/offline/offline-module";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
-import { getTaskQuery, offlineTasksQuery } from "@/offline/tasks/task-queries";
+import { findCachedRecord } from "@/offline/record-cache";
+import { taskQueries } from "@/offline/tasks/task-queries";
 import type { UserSession } from "@/offline/user-session";
 
-function findTaskTitle({ queryClient, outbox }: UserSession, taskId: string): string | undefined {
-  for (const { item } of outbox.entries) {
+function findTaskTitle(session: UserSession, taskId: string): string | undefined {
+  for (const { item } of session.outbox.entries) {
     if (item.kind === "task.create" && item.recordId === taskId) return item.payload.title;
   }
-  const offlineTask = queryClient
-    .getQueryData(offlineTasksQuery.queryKey)
-    ?.find(({ id }) => id === taskId);
-  return (offlineTask ?? queryClient.getQueryData(getTaskQuery(taskId).queryKey))?.title;
+  return findCachedRecord(session, taskQueries, taskId)?.title;
 }
 
 function describeEdit(item: TaskItem): Pick<EntryDescription, "action" | "text"> {

@@ -2,10 +2,10 @@ import type { TaskChange } from "@/api/generated/api.schemas";
 import type { OfflineModule } from "@/offline/offline-module";
 import { describeTaskEntry } from "@/offline/tasks/describe-task-entry";
 import { prefetchTasks, storeTaskChange } from "@/offline/tasks/task-cache";
-import { offlineTasksQuery, TASK_EVENTS_KEY } from "@/offline/tasks/task-queries";
+import { taskQueries } from "@/offline/tasks/task-queries";
 
 export const tasksModule: OfflineModule = {
-  persistedKeys: [offlineTasksQuery.queryKey, TASK_EVENTS_KEY],
+  persistedKeys: [taskQueries.offlineSet.queryKey, taskQueries.historyKey],
   prefetchQueries: prefetchTasks,
   describeEntry: describeTaskEntry,
   subscribeToEvents(session) {

@@ -1,4 +1,4 @@
-import { buildServerParams } from "@/lib/tasks/task-filter";
+import { buildTaskParams } from "@/lib/tasks/task-filter";
 
 import { buildTestDirectory } from "../../support/directory";
 
@@ -7,7 +7,7 @@ test.each([
   ["manager", "done", { status: "done" }],
   ["admin", "active", { status: "active" }],
 ] as const)("server request for the %s's %s department tasks", (staffId, status, expected) => {
-  expect(
-    buildServerParams({ scope: "department", status }, "", buildTestDirectory(staffId)),
-  ).toEqual(expected);
+  expect(buildTaskParams({ scope: "department", status }, "", buildTestDirectory(staffId))).toEqual(
+    expected,
+  );
 });

@@ -1,4 +1,4 @@
-import { getTicketEventsQuery, offlineTicketsQuery } from "@/offline/maintenance/ticket-queries";
+import { ticketQueries } from "@/offline/maintenance/ticket-queries";
 
 import { DIRECTORY_ROUTES } from "../../support/directory";
 import { createFakeAdapters } from "../../support/fake-adapters";
@@ -31,7 +31,9 @@ test("the history of a ticket that a technician may claim survives a restart", a
 
   const { queryClient } = await openTestSession(session.adapters, "technician");
 
-  expect(queryClient.getQueryData(getTicketEventsQuery("ticket").queryKey)).toEqual([CREATE_EVENT]);
+  expect(queryClient.getQueryData(ticketQueries.getHistory("ticket").queryKey)).toEqual([
+    CREATE_EVENT,
+  ]);
 });
 
 test("a late live update does not replace a newer version", async () => {
@@ -39,7 +41,9 @@ test("a late live update does not replace a newer version", async () => {
 
   socket.receiveEvent("ticket:update", { ticket: buildTicket({ version: 2 }), events: [] });
 
-  expect(queryClient.getQueryData(offlineTicketsQuery.queryKey)).toMatchObject([{ version: 3 }]);
+  expect(queryClient.getQueryData(ticketQueries.offlineSet.queryKey)).toMatchObject([
+    { version: 3 },
+  ]);
 });
 
 test.each([
@@ -51,7 +55,7 @@ test.each([
 
   socket.receiveEvent("ticket:update", { ticket, events: [] });
 
-  expect(queryClient.getQueryData(offlineTicketsQuery.queryKey)?.map(({ id }) => id)).toEqual(
+  expect(queryClient.getQueryData(ticketQueries.offlineSet.queryKey)?.map(({ id }) => id)).toEqual(
     expectedIds,
   );
 });

@@ -1,5 +1,5 @@
 import type { TaskRead } from "@/api/generated/api.schemas";
-import { offlineTasksQuery } from "@/offline/tasks/task-queries";
+import { taskQueries } from "@/offline/tasks/task-queries";
 
 import { mockApi } from "../../support/fake-api";
 import { buildTask } from "../../support/tasks";
@@ -12,15 +12,15 @@ async function refetchTasks(options: {
   fetchedTasks: TaskRead[];
 }) {
   const { queryClient, socket } = await openTestSession();
-  queryClient.setQueryData(offlineTasksQuery.queryKey, options.cachedTasks);
+  queryClient.setQueryData(taskQueries.offlineSet.queryKey, options.cachedTasks);
   mockApi({
     "GET /tasks/offline-set": () => {
       options.liveTasks.forEach((task) => socket.receiveEvent("task:update", { task, events: [] }));
       return { items: options.fetchedTasks, nextCursor: null };
     },
   });
-  await queryClient.fetchQuery({ ...offlineTasksQuery, staleTime: 0 });
-  return queryClient.getQueryData(offlineTasksQuery.queryKey);
+  await queryClient.fetchQuery({ ...taskQueries.offlineSet, staleTime: 0 });
+  return queryClient.getQueryData(taskQueries.offlineSet.queryKey);
 }
 
 test("a slow refetch does not undo a newer live update", async () => {

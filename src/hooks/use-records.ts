@@ -1,0 +1,108 @@
+/** Reads `RecordQueries` with the outbox's pending items applied on top. */
+import { useQuery } from "@tanstack/react-query";
+
+import type { OutboxItem } from "@/api/generated/api.schemas";
+import type { QueryResult } from "@/components/ui/query-state";
+import { usePendingItems } from "@/hooks/outbox/use-outbox";
+import type { PagedResult } from "@/hooks/use-paged-query";
+import { useRefresh } from "@/hooks/use-refresh";
+import { upsertRecords, type VersionedRecord } from "@/lib/versions";
+import type { RecordQueries } from "@/offline/record-queries";
+import { useUserSession } from "@/providers/user-session-provider";
+
+type ApplyItems<Confirmed, Shown> = (
+  confirmed: Confirmed[],
+  items: OutboxItem[],
+  staffId: string,
+) => Shown[];
+
+/** Reads the record from the offline set or the outbox, and otherwise from the server. */
+export function useRecord<Data extends VersionedRecord, Event, Shown>(
+  queries: RecordQueries<Data, Event>,
+  recordId: string,
+  applyItems: ApplyItems<Data, Shown>,
+): QueryResult<Shown> {
+  const { staffId } = useUserSession();
+  const items = usePendingItems().filter((item) => item.recordId === recordId);
+  const { data: offlineRecords = [] } = useQuery({
+    ...queries.offlineSet,
+    select: (records) => records.filter(({ id }) => id === recordId),
+  });
+  const [localRecord] = applyItems(offlineRecords, items, staffId);
+  const { data, error, refetch } = useQuery({
+    ...queries.getDetail(recordId),
+    enabled: !localRecord,
+    staleTime: 0,
+  });
+
+  if (localRecord) return { data: localRecord, error: null, refetch };
+  return { data: data && applyItems([data], items, staffId)[0], error, refetch };
+}
+
+export function useRecordHistory<Data, Event, Shown>(
+  queries: RecordQueries<Data, Event>,
+  record: VersionedRecord,
+  applyItems: ApplyItems<Event, Shown>,
+): QueryResult<Shown[]> {
+  const { staffId } = useUserSession();
+  const items = usePendingItems().filter(({ recordId }) => recordId === record.id);
+  const { data, error, refetch } = useQuery({
+    ...queries.getHistory(record.id),
+    // A record that exists only in the outbox has version 0.
+    enabled: record.version > 0,
+    staleTime: 0,
+  });
+  const events = applyItems(data ?? [], items, staffId);
+  return { data: data || events.length > 0 ? events : undefined, error, refetch };
+}
+
+export interface RecordList<Shown> extends PagedResult<Shown> {
+  /** True if `data` holds every matching record, so that it can be counted and summed. */
+  isComplete: boolean;
+  /** Why the list may lack records: the server did not answer, or cannot search all departments. */
+  limitation: "offline" | "searchScope" | undefined;
+}
+
+interface RecordListOptions<Data, Shown> {
+  /** The server's list, or null if the offline set answers the filter. */
+  pages: PagedResult<Data> | null;
+  /** True if the user searches and the request for `pages` has no `search`. */
+  isSearchLocal: boolean;
+  applyItems: ApplyItems<Data, Shown>;
+  /** Filters and sorts the loaded records. */
+  selectRecords: (records: Shown[]) => Shown[];
+}
+
+/** Lists the offline set together with the loaded pages. */
+export function useRecordList<Data extends VersionedRecord, Event, Shown>(
+  queries: RecordQueries<Data, Event>,
+  { pages, isSearchLocal, applyItems, selectRecords }: RecordListOptions<Data, Shown>,
+): RecordList<Shown> & { loadedRecords: Shown[]; hasOfflineSet: boolean } {
+  const { staffId } = useUserSession();
+  const items = usePendingItems();
+  const refetch = useRefresh(queries.pagesKey[0]);
+  const offlineSet = useQuery(queries.offlineSet);
+  const source = pages ?? offlineSet;
+  const hasNextPage = pages?.hasNextPage ?? false;
+
+  const confirmedRecords = upsertRecords(offlineSet.data, pages?.data ?? []);
+  const loadedRecords = applyItems(confirmedRecords, items, staffId);
+  const records = selectRecords(loadedRecords);
+
+  function getLimitation(): RecordList<Shown>["limitation"] {
+    if (pages?.error) return records.length > 0 ? "offline" : undefined;
+    return isSearchLocal && hasNextPage ? "searchScope" : undefined;
+  }
+
+  return {
+    data: source.data || records.length > 0 ? records : undefined,
+    error: source.error,
+    refetch,
+    hasNextPage,
+    loadNextPage: () => pages?.loadNextPage(),
+    isComplete: source.data !== undefined && !hasNextPage,
+    limitation: getLimitation(),
+    loadedRecords,
+    hasOfflineSet: offlineSet.data !== undefined,
+  };
+}
