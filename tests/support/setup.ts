@@ -1,4 +1,5 @@
 import timers from "node:timers";
+import { format } from "node:util";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
@@ -73,9 +74,18 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: timers.clearInterval,
 });
 
+// Collected rather than thrown, since a library may catch what its own log call throws.
+const consoleMessages: string[] = [];
+console.warn = console.error = (...values) => void consoleMessages.push(format(...values));
+
 beforeEach(async () => {
   await AsyncStorage.clear();
   useConnectionStore.setState(useConnectionStore.getInitialState());
 });
-// The library's own cleanup first yields to timers, whose updates would then run outside act().
-afterEach(cleanupAsync);
+afterEach(async () => {
+  // The library's own cleanup first yields to timers, whose updates would then run outside act().
+  await cleanupAsync();
+  if (consoleMessages.length > 0) {
+    throw new Error(`console.warn or console.error:\n${consoleMessages.splice(0).join("\n")}`);
+  }
+});
