@@ -28,21 +28,11 @@ interface Fixtures {
   ) => Promise<Phone>;
 }
 
-// The browser's own reports of failed requests, and notices that libraries log only in a browser.
-const EXPECTED_MESSAGES = [
-  /^Failed to load resource/,
-  /^WebSocket connection to .* failed/,
-  /^props\.pointerEvents is deprecated/,
-  /^"shadow\*" style props are deprecated/,
-  /^React does not recognize .* keyboardShouldPersistTaps /,
-  /^\[Reanimated\] Reduced motion setting is enabled/,
-];
+// Chromium itself logs each request that is refused or made offline.
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
 function isUnexpected(message: ConsoleMessage) {
-  return (
-    ["warning", "error"].includes(message.type()) &&
-    !EXPECTED_MESSAGES.some((pattern) => pattern.test(message.text()))
-  );
+  return ["warning", "error"].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
 }
 
 export const test = baseTest.extend<Fixtures & ProjectOptions>({
@@ -63,7 +53,6 @@ export const test = baseTest.extend<Fixtures & ProjectOptions>({
       ) => {
         const context = await browser.newContext({
           locale: language,
-          reducedMotion: "reduce",
           // A page that was loaded in airplane mode no longer counts as local.
           permissions: ["local-network-access"],
         });

@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { type ReactElement, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
 import { ScrollContent } from "@/components/ui/scroll-content";
@@ -50,6 +50,7 @@ export function List<Item extends { id: string }>({
       <LegendList
         {...scrollProps}
         style={{ flex: 1 }}
+        renderScrollComponent={(props) => <ScrollView {...props} />}
         data={frozenItems ?? items}
         keyExtractor={(item) => item.id}
         // Rows are rendered again only when their item or this value changes.
