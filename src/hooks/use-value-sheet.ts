@@ -4,7 +4,7 @@ import type { SheetVisibility } from "@/components/ui/sheet";
 import { useSheet } from "@/hooks/use-sheet";
 
 interface ValueSheet<Value> {
-  /** Stays set after closing, so that the sheet keeps its content while it slides away. */
+  /** Stays set after closing, so that a save still in progress can show its result. */
   value: Value | undefined;
   open: (value: Value) => void;
   props: SheetVisibility;

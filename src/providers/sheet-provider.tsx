@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
 import { type Confirmation, ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -10,7 +10,6 @@ type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 interface ConfirmationRequest {
   confirmation: Confirmation;
   resolve: (isConfirmed: boolean) => void;
-  isOpen: boolean;
 }
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
@@ -25,24 +24,23 @@ export function SheetProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
   const requestConfirmation: RequestConfirmation = (confirmation) =>
-    new Promise((resolve) => setRequest({ confirmation, resolve, isOpen: true }));
+    new Promise((resolve) => setRequest({ confirmation, resolve }));
 
   return (
     <ConfirmationContext value={requestConfirmation}>
       <SheetStackProvider>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <ContentBehindSheets>{children}</ContentBehindSheets>
           {request && (
             <ConfirmSheet
               {...request.confirmation}
-              isOpen={request.isOpen}
               onAnswer={(isConfirmed) => {
-                setRequest({ ...request, isOpen: false });
+                setRequest(null);
                 request.resolve(isConfirmed);
               }}
             />
           )}
-        </BottomSheetModalProvider>
+        </PortalProvider>
       </SheetStackProvider>
     </ConfirmationContext>
   );

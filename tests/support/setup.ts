@@ -41,17 +41,12 @@ jest.mock("expo-linking", () => ({
 // A real sheet shows its content only after native layout and an animation.
 jest.mock("@gorhom/bottom-sheet", () => {
   const mock = jest.requireActual("@gorhom/bottom-sheet/mock");
-  // The library's mock renders a sheet inside its screen, which an open sheet hides from queries.
-  const { Portal, PortalProvider } = jest.requireActual("@gorhom/portal");
-  class BottomSheetModal extends mock.BottomSheetModal {
-    dismiss() {
-      this.props.onDismiss();
-    }
-    render() {
-      return jest.requireActual("react").createElement(Portal, null, this.props.children);
+  class BottomSheet extends mock.default {
+    forceClose() {
+      this.props.onClose();
     }
   }
-  return { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+  return { ...mock, __esModule: true, default: BottomSheet };
 });
 // An initial scroll needs rows that are measured natively within its first frames.
 jest.mock("@legendapp/list/keyboard", () => ({

@@ -42,8 +42,6 @@ export function AssignSheet({
   const timeRanges = [...new Set(shifts.map(formatTimeRange))];
 
   async function assignMembers(members: ShiftMember[]): Promise<void> {
-    // A second tap can arrive while the sheet slides away.
-    if (!visibility.isOpen) return;
     const assignments = shifts.flatMap(({ id }) =>
       members.map((member) => ({ ...member, shiftId: id })),
     );

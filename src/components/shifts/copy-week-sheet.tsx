@@ -67,7 +67,6 @@ export function CopyWeekSheet({
         <Button
           label={t("shifts.copy.submit")}
           isLoading={copy.isRunning || (isOnline && week.isPending)}
-          isDisabled={!visibility.isOpen}
           onPress={copy.run}
         />
       </Sheet>

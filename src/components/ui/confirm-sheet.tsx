@@ -13,7 +13,6 @@ export interface Confirmation {
 }
 
 interface ConfirmSheetProps extends Confirmation {
-  isOpen: boolean;
   onAnswer: (isConfirmed: boolean) => void;
 }
 
@@ -23,12 +22,11 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  isOpen,
   onAnswer,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} subtitle={message} isOpen={isOpen} onClose={() => onAnswer(false)}>
+    <Sheet title={title} subtitle={message} isOpen onClose={() => onAnswer(false)}>
       <Button
         label={confirmLabel}
         variant={isDestructive ? "danger" : "primary"}

@@ -42,12 +42,7 @@ export function NoteSheet({
   return (
     <Sheet {...sheetProps}>
       <FormTextField control={form.control} name="note" label={fieldLabel} multiline />
-      <Button
-        label={submitLabel}
-        isLoading={submit.isRunning}
-        isDisabled={!sheetProps.isOpen}
-        onPress={submit.run}
-      />
+      <Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.run} />
     </Sheet>
   );
 }

@@ -1,56 +1,79 @@
-/** Hides everything under the top sheet from VoiceOver and TalkBack. */
+/** The open sheets, for Android's back button and for what a screen reader may reach. */
 import {
   createContext,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
   type SetStateAction,
-  use,
   useEffect,
+  useEffectEvent,
   useId,
   useState,
 } from "react";
-import { type AccessibilityProps, View } from "react-native";
+import { BackHandler, View } from "react-native";
 
-/** The ids of the open sheets, the top one last. */
-type SheetStackState = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
+import type { SheetVisibility } from "@/components/ui/sheet";
+import { useRequiredContext } from "@/hooks/use-required-context";
 
-// The default serves closed sheets, which may be mounted outside a provider.
-const SheetStackContext = createContext<SheetStackState>([[], () => undefined]);
+interface OpenSheet {
+  id: string;
+  close: () => void;
+}
 
-// Android ignores `aria-modal`, and iOS applies it only to the dialog's siblings.
-function getHiddenProps(isHidden: boolean): AccessibilityProps {
-  return {
-    accessibilityElementsHidden: isHidden,
-    importantForAccessibility: isHidden ? "no-hide-descendants" : "auto",
-  };
+/** The top sheet is last. */
+type SheetStackState = [sheets: OpenSheet[], setSheets: Dispatch<SetStateAction<OpenSheet[]>>];
+
+const SheetStackContext = createContext<SheetStackState | null>(null);
+
+function useSheetStack(): SheetStackState {
+  return useRequiredContext(SheetStackContext, "SheetStackProvider");
 }
 
 export function SheetStackProvider({ children }: PropsWithChildren): ReactElement {
-  const state = useState<string[]>([]);
+  const state = useState<OpenSheet[]>([]);
   return <SheetStackContext value={state}>{children}</SheetStackContext>;
 }
 
-/** Wraps the screens. A collapsable view would reparent them whenever its props change. */
+/** Wraps the screens, since Android ignores `aria-modal` and iOS applies it only to siblings. */
 export function ContentBehindSheets({ children }: PropsWithChildren): ReactElement {
-  const [sheetIds] = use(SheetStackContext);
+  const [sheets] = useSheetStack();
+  const isCovered = sheets.length > 0;
   return (
-    <View collapsable={false} className="flex-1" {...getHiddenProps(sheetIds.length > 0)}>
+    <View
+      // A collapsable view would reparent the screens whenever its props change.
+      collapsable={false}
+      className="flex-1"
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+    >
       {children}
     </View>
   );
 }
 
-/** Keeps an open sheet on the stack, and returns props that hide it while another is above it. */
-export function useSheetStackEntry(isOpen: boolean): AccessibilityProps {
-  const sheetId = useId();
-  const [sheetIds, setSheetIds] = use(SheetStackContext);
+/** Keeps a sheet on the stack while it is open. `isCovered` is true while another is above it. */
+export function useSheetStackEntry({ isOpen, onClose }: SheetVisibility): { isCovered: boolean } {
+  const id = useId();
+  const [sheets, setSheets] = useSheetStack();
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isOpen) return;
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, [isOpen, sheetId, setSheetIds]);
+    setSheets((current) => [...current, { id, close: () => closeSheet() }]);
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      setSheets((current) => current.filter((sheet) => sheet.id !== id));
+    };
+  }, [isOpen, id, setSheets]);
 
-  return getHiddenProps(sheetIds.slice(0, -1).includes(sheetId));
+  return { isCovered: sheets.slice(0, -1).some((sheet) => sheet.id === id) };
+}
+
+export function useCloseAllSheets(): () => void {
+  const [sheets] = useSheetStack();
+  return () => sheets.forEach((sheet) => sheet.close());
 }

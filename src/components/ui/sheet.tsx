@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetModal } from "@/components/ui/sheet-modal";
-import { useSheetStackEntry } from "@/components/ui/sheet-stack";
 import { Text } from "@/components/ui/text";
 
 export interface SheetVisibility {
@@ -18,57 +17,54 @@ export interface SheetProps extends SheetVisibility {
   children: ReactNode;
 }
 
-function SheetHeading({ title, subtitle }: Pick<SheetProps, "title" | "subtitle">): ReactElement {
+type SheetDialogProps = Pick<SheetProps, "title" | "subtitle" | "children"> & {
+  className?: string;
+};
+
+function SheetDialog({
+  title,
+  subtitle,
+  className = "",
+  children,
+}: SheetDialogProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
-    <View className="gap-1">
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {!!subtitle && <Text color="content-secondary">{subtitle}</Text>}
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      className={`w-full max-w-content gap-3 self-center px-5 pt-1 ${className}`}
+      style={{ paddingBottom }}
+    >
+      <View className="gap-1">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {!!subtitle && <Text color="content-secondary">{subtitle}</Text>}
+      </View>
+      {children}
     </View>
   );
 }
 
 /** A bottom sheet as tall as its content. Its children are mounted only while it is visible. */
-export function Sheet({ title, subtitle, children, ...visibility }: SheetProps): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + 16;
-  const hiddenProps = useSheetStackEntry(visibility.isOpen);
+export function Sheet({ isOpen, onClose, ...dialog }: SheetProps): ReactElement | null {
+  if (!isOpen) return null;
   return (
-    <SheetModal {...visibility}>
+    <SheetModal onClose={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          {...hiddenProps}
-          className="w-full max-w-content gap-3 self-center px-5 pt-1"
-          style={{ paddingBottom }}
-        >
-          <SheetHeading title={title} subtitle={subtitle} />
-          {children}
-        </View>
+        <SheetDialog {...dialog} />
       </BottomSheetScrollView>
     </SheetModal>
   );
 }
 
 /** A sheet of fixed height, for a BottomSheetFlatList between fixed controls. */
-export function ListSheet({ title, subtitle, children, ...visibility }: SheetProps): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + 16;
-  const hiddenProps = useSheetStackEntry(visibility.isOpen);
+export function ListSheet({ isOpen, onClose, ...dialog }: SheetProps): ReactElement | null {
+  if (!isOpen) return null;
   return (
-    <SheetModal {...visibility} hasFixedHeight>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        {...hiddenProps}
-        className="w-full max-w-content flex-1 gap-3 self-center px-5 pt-1"
-        style={{ paddingBottom }}
-      >
-        <SheetHeading title={title} subtitle={subtitle} />
-        {children}
-      </View>
+    <SheetModal onClose={onClose} hasFixedHeight>
+      <SheetDialog {...dialog} className="flex-1" />
     </SheetModal>
   );
 }

@@ -4,7 +4,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
 
-import { IsInSheetContext } from "@/components/ui/sheet-modal";
+import { IsInSheetContext } from "@/components/ui/animated-sheet";
 import { FONT_FAMILIES } from "@/constants/theme";
 import { useDevice } from "@/providers/device-provider";
 import { useColorScheme, useThemeColors } from "@/providers/theme-provider";

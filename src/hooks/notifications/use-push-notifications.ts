@@ -1,7 +1,7 @@
-import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent } from "react";
 
 import type { Push } from "@/api/generated/api.schemas";
+import { useCloseAllSheets } from "@/components/ui/sheet-stack";
 import type { NotificationTarget } from "@/device/adapters";
 import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
 import { useMarkReadOnOpen } from "@/hooks/notifications/use-mark-read-on-open";
@@ -68,12 +68,12 @@ function useIncomingPushes(visiblePath: string | null): void {
 function useNotificationTaps(canNavigate: boolean): void {
   const { staffId } = useUserSession();
   const { pushGateway } = useDevice();
-  const sheets = useBottomSheetModal();
+  const closeAllSheets = useCloseAllSheets();
   const openNotification = useOpenNotification();
 
   const handleTap = useEffectEvent((target: NotificationTarget) => {
     if (target.staffId !== staffId) return;
-    sheets.dismissAll();
+    closeAllSheets();
     openNotification(target);
   });
 

@@ -10,17 +10,7 @@ interface ShiftSheetControl<Shift> {
 
 /** The sheet follows its shift's updates, and closes if the shift leaves `shifts`. */
 export function useShiftSheet<Shift extends ShiftRead>(shifts: Shift[]): ShiftSheetControl<Shift> {
-  const sheet = useValueSheet<Shift | undefined>();
-  const findShift = (shiftId?: string): Shift | undefined =>
-    shifts.find(({ id }) => id === shiftId);
-  const currentShift = findShift(sheet.value?.id);
-
-  return {
-    openShift: (shiftId) => sheet.open(findShift(shiftId)),
-    props: sheet.value && {
-      shift: currentShift ?? sheet.value,
-      isOpen: sheet.props.isOpen && currentShift !== undefined,
-      onClose: sheet.props.onClose,
-    },
-  };
+  const sheet = useValueSheet<string>();
+  const shift = shifts.find(({ id }) => id === sheet.value);
+  return { openShift: sheet.open, props: shift && { ...sheet.props, shift } };
 }
