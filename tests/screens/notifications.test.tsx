@@ -37,14 +37,18 @@ function mockStartingTap(target: NotificationTarget) {
   });
 }
 
-beforeEach(() => {
-  AppState.currentState = "active";
+function mockInbox(items: NotificationRead[]) {
   mockApi({
     ...DIRECTORY_ROUTES,
     "GET /tasks/offline-set": () => ({ items: [buildTask()], nextCursor: null }),
-    "GET /notifications": () => ({ items: [NOTIFICATION], nextCursor: null }),
-    "GET /notifications/unread-count": () => ({ unreadCount: 1 }),
+    "GET /notifications": () => ({ items, nextCursor: null }),
+    "GET /notifications/unread-count": () => ({ unreadCount: items.length }),
   });
+}
+
+beforeEach(() => {
+  AppState.currentState = "active";
+  mockInbox([NOTIFICATION]);
 });
 
 test("the inbox shows its entries", async () => {
@@ -56,9 +60,10 @@ test("the inbox shows its entries", async () => {
   expect(await screen.findByText("Restock the crash cart")).toBeOnTheScreen();
 });
 
-test("opening a task from Home marks its inbox entry read", async () => {
+test("opening a task from Home marks each of its inbox entries read", async () => {
+  mockInbox([{ ...NOTIFICATION, id: "comment", kind: "task_commented" }, NOTIFICATION]);
   await renderApp("");
-  await screen.findByRole("button", { name: "Notifications, 1 unread" });
+  await screen.findByRole("button", { name: "Notifications, 2 unread" });
 
   fireEvent.press(await screen.findByText("Restock the crash cart"));
   fireEvent.press(await screen.findByRole("button", { name: "Back" }));

@@ -1,18 +1,19 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { useInbox } from "@/hooks/notifications/use-inbox";
-import { useQueueEdit } from "@/hooks/outbox/use-outbox";
+import { enqueueInboxReadMark } from "@/offline/notifications/inbox";
+import { useUserSession } from "@/providers/user-session-provider";
 
 /** Marks a record's inbox entries read when `visiblePath` becomes that record's screen. */
 export function useMarkReadOnOpen(visiblePath: string | null): void {
   const { data: notifications = [] } = useInbox();
-  const queueEdit = useQueueEdit();
+  const session = useUserSession();
 
   const markEntriesRead = useEffectEvent((openedPath: string) => {
     for (const { id, isRead, path, recordId } of notifications) {
       // A path without the record's id is a list, where the user may not notice the change.
       if (!isRead && path === openedPath && path.endsWith(`/${recordId}`))
-        void queueEdit({ kind: "notification.mark_read", recordId: id }, { isImplicit: true });
+        enqueueInboxReadMark(session, id);
     }
   });
 

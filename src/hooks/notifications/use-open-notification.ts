@@ -2,22 +2,18 @@ import { StackActions, useLinkBuilder, useNavigation } from "@react-navigation/n
 
 import type { NotificationTarget } from "@/device/adapters";
 import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
-import { useQueueEdit } from "@/hooks/outbox/use-outbox";
+import { enqueueInboxReadMark } from "@/offline/notifications/inbox";
+import { useUserSession } from "@/providers/user-session-provider";
 
 /** Returns a function that opens a notification's record and marks its inbox entry read. */
 export function useOpenNotification(): (target: Omit<NotificationTarget, "staffId">) => void {
   const navigation = useNavigation();
   const { buildAction } = useLinkBuilder();
   const focusedPath = useFocusedPath();
-  const queueEdit = useQueueEdit();
+  const session = useUserSession();
 
   return ({ path, notificationId }) => {
-    if (notificationId) {
-      void queueEdit(
-        { kind: "notification.mark_read", recordId: notificationId },
-        { isImplicit: true },
-      );
-    }
+    if (notificationId) enqueueInboxReadMark(session, notificationId);
     if (path === focusedPath) return;
     const action = buildAction(`/${path}`);
     // NAVIGATE would reuse a focused screen of the same name, with its state, for another record.

@@ -48,6 +48,13 @@ export async function prefetchInbox({ queryClient }: UserSession): Promise<void>
   ]);
 }
 
+export function enqueueInboxReadMark({ outbox }: UserSession, notificationId: string): void {
+  outbox
+    .enqueueItem({ kind: "notification.mark_read", recordId: notificationId }, { isImplicit: true })
+    // If the mark cannot be stored, the entry only stays unread.
+    .catch(() => undefined);
+}
+
 /** A read mark's result holds only the count, so the entries are marked from the outbox. */
 export function storeReadMarks(
   { queryClient, outbox }: UserSession,
