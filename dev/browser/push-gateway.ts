@@ -4,7 +4,7 @@ import type { NotificationTarget, PushGateway, Reminder } from "@/device/adapter
 
 import { getPermissionStatus, grantAllPermissions } from "./permissions";
 
-/** What a phone's system would hold. It is in sessionStorage, so it outlasts a restart of the app. */
+/** What a phone's system would hold. It is in sessionStorage, so it persists across a restart of the app. */
 export interface PushRecording {
   /** Every notification that was shown. */
   pushes: (Push & NotificationTarget & { isDismissed: boolean })[];

@@ -9,7 +9,10 @@ export interface Action<Arguments extends unknown[]> {
   isRunning: boolean;
 }
 
-/** Wraps what a button does: one run per double tap, a haptic on success, a toast on failure. */
+/**
+ * Wraps what a button does: one run per double tap, a haptic on success, a toast on failure.
+ * `perform` resolves with false if it did nothing, as when the user declines or a form is invalid.
+ */
 export function useAction<Arguments extends unknown[]>(
   perform: (...args: Arguments) => Promise<unknown>,
 ): Action<Arguments> {
@@ -24,8 +27,9 @@ export function useAction<Arguments extends unknown[]>(
     isRunningRef.current = false;
     setIsRunning(false);
     if (result.status === "rejected") showErrorToast(result.reason, () => run(...args));
-    else playCommitHaptic();
-    return result.status === "fulfilled";
+    const hasSucceeded = result.status === "fulfilled" && result.value !== false;
+    if (hasSucceeded) playCommitHaptic();
+    return hasSucceeded;
   }
 
   return { run, isRunning };

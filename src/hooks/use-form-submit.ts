@@ -15,5 +15,15 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     form.setError(field as Path<Values>, { message: translateError(error) }, { shouldFocus: true });
   }
 
-  return useAction(() => form.handleSubmit((values) => onSubmit(values).catch(showFieldError))());
+  return useAction(async () => {
+    let isSaved = false;
+    await form.handleSubmit(async (values) => {
+      try {
+        isSaved = (await onSubmit(values)) !== false;
+      } catch (cause) {
+        showFieldError(cause);
+      }
+    })();
+    return isSaved;
+  });
 }

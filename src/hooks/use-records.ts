@@ -10,18 +10,18 @@ import { upsertRecords, type VersionedRecord } from "@/lib/versions";
 import type { RecordQueries } from "@/offline/record-queries";
 import { useUserSession } from "@/providers/user-session-provider";
 
-type ApplyItems<Confirmed, Shown> = (
+type ApplyItems<Confirmed, Merged> = (
   confirmed: Confirmed[],
   items: OutboxItem[],
   staffId: string,
-) => Shown[];
+) => Merged[];
 
 /** Reads the record from the offline set or the outbox, and otherwise from the server. */
-export function useRecord<Data extends VersionedRecord, Event, Shown>(
+export function useRecord<Data extends VersionedRecord, Event, Merged>(
   queries: RecordQueries<Data, Event>,
   recordId: string,
-  applyItems: ApplyItems<Data, Shown>,
-): QueryResult<Shown> {
+  applyItems: ApplyItems<Data, Merged>,
+): QueryResult<Merged> {
   const { staffId } = useUserSession();
   const items = usePendingItems().filter((item) => item.recordId === recordId);
   const { data: offlineRecords = [] } = useQuery({
@@ -39,11 +39,11 @@ export function useRecord<Data extends VersionedRecord, Event, Shown>(
   return { data: data && applyItems([data], items, staffId)[0], error, refetch };
 }
 
-export function useRecordHistory<Data, Event, Shown>(
+export function useRecordHistory<Data, Event, Merged>(
   queries: RecordQueries<Data, Event>,
   record: VersionedRecord,
-  applyItems: ApplyItems<Event, Shown>,
-): QueryResult<Shown[]> {
+  applyItems: ApplyItems<Event, Merged>,
+): QueryResult<Merged[]> {
   const { staffId } = useUserSession();
   const items = usePendingItems().filter(({ recordId }) => recordId === record.id);
   const { data, error, refetch } = useQuery({
@@ -56,28 +56,28 @@ export function useRecordHistory<Data, Event, Shown>(
   return { data: data || events.length > 0 ? events : undefined, error, refetch };
 }
 
-export interface RecordList<Shown> extends PagedResult<Shown> {
+export interface RecordList<Merged> extends PagedResult<Merged> {
   /** True if `data` holds every matching record, so that it can be counted and summed. */
   isComplete: boolean;
   /** Why the list may lack records: the server did not answer, or cannot search all departments. */
   limitation: "offline" | "searchScope" | undefined;
 }
 
-interface RecordListOptions<Data, Shown> {
+interface RecordListOptions<Data, Merged> {
   /** The server's list, or null if the offline set answers the filter. */
   pages: PagedResult<Data> | null;
   /** True if the user searches and the request for `pages` has no `search`. */
   isSearchLocal: boolean;
-  applyItems: ApplyItems<Data, Shown>;
+  applyItems: ApplyItems<Data, Merged>;
   /** Filters and sorts the loaded records. */
-  selectRecords: (records: Shown[]) => Shown[];
+  selectRecords: (records: Merged[]) => Merged[];
 }
 
 /** Lists the offline set together with the loaded pages. */
-export function useRecordList<Data extends VersionedRecord, Event, Shown>(
+export function useRecordList<Data extends VersionedRecord, Event, Merged>(
   queries: RecordQueries<Data, Event>,
-  { pages, isSearchLocal, applyItems, selectRecords }: RecordListOptions<Data, Shown>,
-): RecordList<Shown> & { loadedRecords: Shown[]; hasOfflineSet: boolean } {
+  { pages, isSearchLocal, applyItems, selectRecords }: RecordListOptions<Data, Merged>,
+): RecordList<Merged> & { loadedRecords: Merged[]; hasOfflineSet: boolean } {
   const { staffId } = useUserSession();
   const items = usePendingItems();
   const refetch = useRefresh(queries.pagesKey[0]);
@@ -89,7 +89,7 @@ export function useRecordList<Data extends VersionedRecord, Event, Shown>(
   const loadedRecords = applyItems(confirmedRecords, items, staffId);
   const records = selectRecords(loadedRecords);
 
-  function getLimitation(): RecordList<Shown>["limitation"] {
+  function getLimitation(): RecordList<Merged>["limitation"] {
     if (pages?.error) return records.length > 0 ? "offline" : undefined;
     return isSearchLocal && hasNextPage ? "searchScope" : undefined;
   }

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 export type DismissibleName = "privacyNotice" | "setupChecklist";
 
-/** Staff ids by what they dismissed. It outlasts sign-out, since a shared phone has many users. */
+/** Staff ids by what they dismissed. Sign-out keeps it, since a shared phone has many users. */
 type Dismissals = Record<DismissibleName, string[]>;
 
 export const useDismissalStore = create<Dismissals>()(

@@ -16,7 +16,7 @@ function startTransfer() {
 }
 
 test.each(["onUploadProgress", "onDownloadProgress"] as const)(
-  "a transfer outlasts 15 s while %s is called",
+  "a transfer exceeds 15 s while %s is called",
   (callbackName) => {
     const { options } = startTransfer();
 

@@ -7,26 +7,24 @@ import { RenameGroupSheet } from "@/components/chat/rename-group-sheet";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useLeaveGroup } from "@/hooks/chat/use-group-mutations";
-import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
-import { useConfirmation } from "@/providers/sheet-provider";
 
 export function GroupActionsCard({ group }: { group: ConversationRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const renameSheet = useSheet();
   const leaveGroup = useLeaveGroup(group.id);
-  const leave = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t("chat.leave.title"),
-      message: t("chat.leave.message"),
-      confirmLabel: t("chat.leave.confirm"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+
+  async function leaveConversation(): Promise<void> {
     await leaveGroup();
     navigation.dispatch(StackActions.popTo("Tabs", { screen: "Chat" }));
+  }
+  const leave = useConfirmedAction(leaveConversation, {
+    title: t("chat.leave.title"),
+    message: t("chat.leave.message"),
+    confirmLabel: t("chat.leave.confirm"),
+    isDestructive: true,
   });
 
   return (

@@ -10,12 +10,11 @@ import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { useRemoveGroupMember } from "@/hooks/chat/use-group-mutations";
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
-import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
 import { useStaffName } from "@/hooks/use-staff-name";
-import { joinDetails } from "@/lib/text";
+import { describeStaffPosition } from "@/lib/staff/staff-name";
 import { useDirectory } from "@/providers/directory-provider";
-import { useConfirmation } from "@/providers/sheet-provider";
 
 interface MemberCardProps {
   conversation: ConversationRead;
@@ -25,25 +24,21 @@ interface MemberCardProps {
 export function MemberCard({ conversation, staff }: MemberCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentStaff, getDepartment } = useDirectory();
-  const requestConfirmation = useConfirmation();
+  const directory = useDirectory();
   const sheet = useSheet();
   const openDirectChat = useOpenDirectChat();
   const removeGroupMember = useRemoveGroupMember(conversation.id);
   const name = useStaffName()(staff.id);
-  const isSelf = staff.id === currentStaff.id;
+  const isSelf = staff.id === directory.currentStaff.id;
   const description = staff.isActive
-    ? joinDetails(staff.title, getDepartment(staff.departmentId)?.name)
+    ? describeStaffPosition(directory, staff.id)
     : t("chat.member.inactive");
 
-  const remove = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t("chat.remove.title", { name }),
-      message: t("chat.remove.message"),
-      confirmLabel: t("chat.remove.confirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removeGroupMember(staff.id);
+  const removal = useConfirmedAction(() => removeGroupMember(staff.id), {
+    title: t("chat.remove.title", { name }),
+    message: t("chat.remove.message"),
+    confirmLabel: t("chat.remove.confirm"),
+    isDestructive: true,
   });
 
   const actions: MenuAction[] = [
@@ -65,7 +60,7 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
       title: t("chat.remove.action"),
       icon: "personOff",
       tone: "danger",
-      onPress: remove.run,
+      onPress: removal.run,
     });
   }
 

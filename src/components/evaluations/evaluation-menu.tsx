@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionMenu } from "@/components/ui/action-menu";
 import { useDeleteEvaluation } from "@/hooks/evaluations/use-evaluation-mutations";
-import { useAction } from "@/hooks/use-action";
-import { useConfirmation } from "@/providers/sheet-provider";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 
 interface EvaluationMenuProps {
   title: string;
@@ -15,19 +14,15 @@ interface EvaluationMenuProps {
 export function EvaluationMenu({ title, evaluationId }: EvaluationMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const deletion = useAction(useDeleteEvaluation());
+  const deleteEvaluation = useDeleteEvaluation();
   const openForm = (): void => navigation.navigate("EditEvaluation", { evaluationId });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("evaluations.deleteTitle"),
-      message: t("evaluations.deleteMessage"),
-      confirmLabel: t("evaluations.deleteConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.run(evaluationId);
-  }
+  const deletion = useConfirmedAction(() => deleteEvaluation(evaluationId), {
+    title: t("evaluations.deleteTitle"),
+    message: t("evaluations.deleteMessage"),
+    confirmLabel: t("evaluations.deleteConfirm"),
+    isDestructive: true,
+  });
 
   return (
     <ActionMenu
@@ -38,7 +33,7 @@ export function EvaluationMenu({ title, evaluationId }: EvaluationMenuProps): Re
           title: t("evaluations.delete"),
           icon: "delete",
           tone: "danger",
-          onPress: confirmDeletion,
+          onPress: deletion.run,
         },
       ]}
     />

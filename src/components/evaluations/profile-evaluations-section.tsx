@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SectionQueryState } from "@/components/ui/section-query-state";
 import { canEvaluateStaff } from "@/lib/evaluations/evaluation-rules";
-import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
+import { canReadPersonnelRecords } from "@/lib/staff/staff-rules";
 import { getEvaluationTrendQuery } from "@/offline/evaluations/evaluation-queries";
 import { useDirectory } from "@/providers/directory-provider";
 

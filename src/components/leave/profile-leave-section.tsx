@@ -8,7 +8,8 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { LEAVE_TYPE_STYLES } from "@/constants/leave";
-import { canReadPersonnelRecords, canRecordTimeOff } from "@/lib/leave/leave-permissions";
+import { canRecordTimeOff } from "@/lib/leave/leave-permissions";
+import { canReadPersonnelRecords } from "@/lib/staff/staff-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** A person's balance and absences. Renders nothing for a viewer who may not read them. */

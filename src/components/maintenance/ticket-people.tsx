@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
+import { PersonRow } from "@/components/ui/person-row";
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
@@ -15,7 +16,7 @@ import { useDirectory } from "@/providers/directory-provider";
 
 const AVATAR_SIZE = 38;
 
-function PersonRow({
+function ParticipantRow({
   staffId,
   description,
 }: {
@@ -29,11 +30,11 @@ function PersonRow({
   const canMessage = staffId !== currentStaff.id && !!getStaff(staffId)?.isActive;
 
   return (
-    <ListRow
-      title={name}
+    <PersonRow
+      staffId={staffId}
       description={description}
       isPadded={false}
-      leading={<Avatar staffId={staffId} size={AVATAR_SIZE} />}
+      avatarSize={AVATAR_SIZE}
       trailing={
         canMessage && (
           <IconButton
@@ -52,7 +53,10 @@ function TechnicianRow({ ticket }: { ticket: Ticket }): ReactElement | null {
   const title = useDirectory().getStaff(ticket.technicianId)?.title;
   if (ticket.technicianId) {
     return (
-      <PersonRow staffId={ticket.technicianId} description={title || t("maintenance.technician")} />
+      <ParticipantRow
+        staffId={ticket.technicianId}
+        description={title || t("maintenance.technician")}
+      />
     );
   }
   if (!isTicketOpen(ticket) || ticket.number === null) return null;
@@ -78,7 +82,7 @@ export function TicketPeople({ ticket }: { ticket: Ticket }): ReactElement {
     <View className="-my-2">
       <TechnicianRow ticket={ticket} />
       {reporterId !== null && (
-        <PersonRow
+        <ParticipantRow
           staffId={reporterId}
           description={t("maintenance.reportedAt", { time: formatDateTime(reportedAt, now) })}
         />

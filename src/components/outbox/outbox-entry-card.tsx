@@ -8,32 +8,28 @@ import { Chip, PendingChip } from "@/components/ui/chip";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/lib/text";
 import { describeEntry } from "@/offline/outbox/describe-entry";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
-import { useConfirmation } from "@/providers/sheet-provider";
 import { useUserSession } from "@/providers/user-session-provider";
 
 export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const session = useUserSession();
-  const requestConfirmation = useConfirmation();
   const { formatDateTime } = useFormatters();
   const now = useNow();
   const { icon, action, subject, text, reason } = describeEntry(session, entry);
   const isPending = entry.state === "pending";
 
   const retry = useAction(() => session.outbox.retryEntry(entry));
-  const discard = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t("outbox.discardTitle"),
-      message: t("outbox.discardMessage"),
-      confirmLabel: t("outbox.discardConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await session.outbox.removeEntries([entry]);
+  const discard = useConfirmedAction(() => session.outbox.removeEntries([entry]), {
+    title: t("outbox.discardTitle"),
+    message: t("outbox.discardMessage"),
+    confirmLabel: t("outbox.discardConfirm"),
+    isDestructive: true,
   });
 
   return (

@@ -9,8 +9,7 @@ import { useFilePicker } from "@/hooks/files/use-file-picker";
 import { useImageViewer } from "@/hooks/files/use-image-viewer";
 import { useUploadFile } from "@/hooks/files/use-local-file";
 import { useUpdatePhoto } from "@/hooks/staff/use-staff-mutations";
-import { useAction } from "@/hooks/use-action";
-import { useConfirmation } from "@/providers/sheet-provider";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useThemeColors } from "@/providers/theme-provider";
 
 const AVATAR_SIZE = 96;
@@ -18,19 +17,13 @@ const AVATAR_SIZE = 96;
 function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const requestConfirmation = useConfirmation();
   const uploadFile = useUploadFile();
   const savePhoto = useUpdatePhoto(staff.id);
-  const removePhoto = useAction(() => savePhoto(null));
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("staff.photo.removeTitle"),
-      confirmLabel: t("staff.photo.remove"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removePhoto.run();
-  }
+  const removal = useConfirmedAction(() => savePhoto(null), {
+    title: t("staff.photo.removeTitle"),
+    confirmLabel: t("staff.photo.remove"),
+    isDestructive: true,
+  });
 
   const picker = useFilePicker({
     sources: ["camera", "library"],
@@ -42,13 +35,13 @@ function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
             title: t("staff.photo.remove"),
             icon: "delete",
             tone: "danger",
-            onPress: confirmRemoval,
+            onPress: removal.run,
           },
         ]
       : [],
     onPick: ([file]) => file && uploadFile(file.id).then(({ id }) => savePhoto(id)),
   });
-  const isBusy = picker.isBusy || removePhoto.isRunning;
+  const isBusy = picker.isBusy || removal.isRunning;
 
   return (
     <>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StaffSummaryRow } from "@/components/staff/staff-summary-row";
 import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
 import { Screen, type ScreenProps } from "@/components/ui/screen";
-import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
+import { canReadPersonnelRecords } from "@/lib/staff/staff-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** The frame of one person's leave history, absences or evaluations. */

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ListRowProps } from "@/components/ui/list-row";
 import { PersonRow } from "@/components/ui/person-row";
-import { joinDetails } from "@/lib/text";
+import { describeStaffPosition } from "@/lib/staff/staff-name";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** The person whom a request or an evaluation is about. */
@@ -10,13 +10,12 @@ export function StaffSummaryRow({
   staffId,
   ...rowProps
 }: { staffId: string } & Pick<ListRowProps, "onPress" | "isPadded">): ReactElement {
-  const { getStaff, getDepartment } = useDirectory();
-  const staff = getStaff(staffId);
+  const directory = useDirectory();
   return (
     <PersonRow
       {...rowProps}
       staffId={staffId}
-      description={joinDetails(staff?.title, getDepartment(staff?.departmentId)?.name)}
+      description={describeStaffPosition(directory, staffId)}
     />
   );
 }

@@ -11,7 +11,7 @@ export interface QueryResult<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Cached data outlasts a connection error, but not a refusal such as 403 or 404. */
+/** Cached data is shown after a connection error, but not after a rejection such as 403 or 404. */
 export function getVisibleData<Data>({ data, error }: QueryResult<Data>): Data | undefined {
   return error && convertToAppError(error).isRejection ? undefined : data;
 }

@@ -5,9 +5,9 @@ import { cancelCoverRequest, offerCover, withdrawCoverOffer } from "@/api/genera
 import type { CoverRequestDetail } from "@/api/generated/api.schemas";
 import type { ButtonProps } from "@/components/ui/button";
 import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import type { CoverPermissions } from "@/lib/cover/cover-rules";
-import { useConfirmation } from "@/providers/sheet-provider";
 
 export type CoverAction = Pick<ButtonProps, "label" | "icon" | "variant" | "isLoading" | "onPress">;
 
@@ -18,21 +18,16 @@ export function useCoverActions(
 ): CoverAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const offer = useAction(useServerMutation(offerCover, ["cover"]));
   const withdrawal = useAction(useServerMutation(withdrawCoverOffer, ["cover"]));
-  const cancellation = useAction(useServerMutation(cancelCoverRequest, ["cover"]));
-
-  async function cancelRequest(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("cover.cancelTitle"),
-      message: t("cover.cancelMessage"),
-      confirmLabel: t("cover.cancelConfirm"),
-      cancelLabel: t("cover.keep"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await cancellation.run(request.id);
-  }
+  const sendCancellation = useServerMutation(cancelCoverRequest, ["cover"]);
+  const cancellation = useConfirmedAction(() => sendCancellation(request.id), {
+    title: t("cover.cancelTitle"),
+    message: t("cover.cancelMessage"),
+    confirmLabel: t("cover.cancelConfirm"),
+    cancelLabel: t("cover.keep"),
+    isDestructive: true,
+  });
 
   const actions: (CoverAction | false)[] = [
     permissions.canOffer && {
@@ -59,7 +54,7 @@ export function useCoverActions(
       icon: "cancel",
       variant: "danger",
       isLoading: cancellation.isRunning,
-      onPress: cancelRequest,
+      onPress: cancellation.run,
     },
   ];
   return actions.filter((action) => action !== false);

@@ -17,12 +17,12 @@ export function useCoverCandidates(requestId: string): CandidateSelection {
     ...getCoverCandidatesQuery(requestId),
     staleTime: 0,
   });
-  const [chosenStaffId, selectOffer] = useState<string>();
+  const [selectedStaffId, selectOffer] = useState<string>();
   const offers = data?.filter(({ hasOffered }) => hasOffered) ?? [];
 
   return {
     query: { data, error, refetch },
-    selectedOffer: offers.find(({ staffId }) => staffId === chosenStaffId) ?? offers[0],
+    selectedOffer: offers.find(({ staffId }) => staffId === selectedStaffId) ?? offers[0],
     selectOffer,
   };
 }

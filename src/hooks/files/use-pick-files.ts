@@ -9,7 +9,7 @@ import type { UserSession } from "@/offline/user-session";
 import { useConfirmation } from "@/providers/sheet-provider";
 import { useUserSession } from "@/providers/user-session-provider";
 
-/** One at a time, since a decoded photo takes about 50 MB. A refused file spares the others. */
+/** Sequential, since a decoded photo takes about 50 MB. A file that fails is skipped. */
 async function importFiles(session: UserSession, pickedFiles: PickedFile[]): Promise<FileRead[]> {
   const files: FileRead[] = [];
   for (const pickedFile of pickedFiles) {

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { createAbsence, deleteAbsence, updateAbsence } from "@/api/generated/api";
 import type { AbsenceCreate, AbsenceRead } from "@/api/generated/api.schemas";
 import type { MenuAction } from "@/components/ui/action-menu";
-import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
-import { useConfirmation } from "@/providers/sheet-provider";
 
 export function useSaveAbsence(
   absenceId?: string,
@@ -21,18 +20,13 @@ export function useSaveAbsence(
 export function useAbsenceActions({ id: absenceId, staffId }: AbsenceRead): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const deletion = useAction(useServerMutation(deleteAbsence, ["leave"]));
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("leave.absences.deleteTitle"),
-      message: t("leave.absences.deleteMessage"),
-      confirmLabel: t("leave.absences.deleteConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.run(absenceId);
-  }
+  const sendDeletion = useServerMutation(deleteAbsence, ["leave"]);
+  const deletion = useConfirmedAction(() => sendDeletion(absenceId), {
+    title: t("leave.absences.deleteTitle"),
+    message: t("leave.absences.deleteMessage"),
+    confirmLabel: t("leave.absences.deleteConfirm"),
+    isDestructive: true,
+  });
 
   return [
     {
@@ -40,6 +34,6 @@ export function useAbsenceActions({ id: absenceId, staffId }: AbsenceRead): Menu
       icon: "edit",
       onPress: () => navigation.navigate("EditAbsence", { staffId, absenceId }),
     },
-    { title: t("leave.absences.delete"), icon: "delete", tone: "danger", onPress: confirmDeletion },
+    { title: t("leave.absences.delete"), icon: "delete", tone: "danger", onPress: deletion.run },
   ];
 }

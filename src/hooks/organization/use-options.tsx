@@ -10,7 +10,7 @@ import {
 import { Avatar } from "@/components/ui/avatar";
 import type { SelectOption } from "@/components/ui/option-sheet";
 import { ROLE_STYLES } from "@/constants/staff";
-import { joinDetails } from "@/lib/text";
+import { describeStaffPosition } from "@/lib/staff/staff-name";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function buildNameOptions(records: { id: string; name: string }[]): SelectOption<string>[] {
@@ -36,11 +36,11 @@ export function useDepartmentFilterOptions(
 }
 
 export function useStaffOptions(staffList: StaffRead[]): SelectOption<string>[] {
-  const { getDepartment } = useDirectory();
-  return staffList.map(({ id, fullName, title, departmentId }) => ({
+  const directory = useDirectory();
+  return staffList.map(({ id, fullName }) => ({
     value: id,
     label: fullName,
-    description: joinDetails(title, getDepartment(departmentId)?.name),
+    description: describeStaffPosition(directory, id),
     leading: <Avatar staffId={id} />,
   }));
 }

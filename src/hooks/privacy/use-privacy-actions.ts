@@ -10,41 +10,37 @@ import type { PrivacyRequestKind, PrivacyRequestRead } from "@/api/generated/api
 import type { Confirmation } from "@/components/ui/confirm-sheet";
 import { showToast } from "@/components/ui/toast";
 import { type Action, useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { useConfirmation } from "@/providers/sheet-provider";
 
 export function useCreatePrivacyRequest(kind: PrivacyRequestKind): Action<[]> {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const sendRequest = useServerMutation(createPrivacyRequest, ["privacy"]);
 
-  return useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t(`privacy.create.${kind}.question`),
-      message: t(`privacy.create.${kind}.message`),
-      confirmLabel: t("privacy.create.send"),
-      isDestructive: kind === "deletion",
-    });
-    if (!isConfirmed) return;
+  async function createRequest(): Promise<void> {
     await sendRequest({ kind });
     showToast({ message: t("privacy.create.sent") });
+  }
+
+  return useConfirmedAction(createRequest, {
+    title: t(`privacy.create.${kind}.question`),
+    message: t(`privacy.create.${kind}.message`),
+    confirmLabel: t("privacy.create.send"),
+    isDestructive: kind === "deletion",
   });
 }
 
 export function useWithdrawPrivacyRequest(requestId: string): Action<[]> {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const withdrawRequest = useServerMutation(withdrawPrivacyRequest, ["privacy"]);
 
-  return useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t("privacy.withdraw.question"),
-      message: t("privacy.withdraw.message"),
-      confirmLabel: t("privacy.withdraw.confirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await withdrawRequest(requestId);
+  return useConfirmedAction(() => withdrawRequest(requestId), {
+    title: t("privacy.withdraw.question"),
+    message: t("privacy.withdraw.message"),
+    confirmLabel: t("privacy.withdraw.confirm"),
+    isDestructive: true,
   });
 }
 

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import type { ShiftAssignmentWrite, ShiftRead, ShiftRole } from "@/api/generated/api.schemas";
 import { useSaveShiftEdit } from "@/hooks/shifts/use-save-shift-edit";
 import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getLeaderId } from "@/lib/shifts/week-rules";
-import { useConfirmation } from "@/providers/sheet-provider";
 
 interface ShiftActions {
   /** A new leader replaces the current one, who becomes a participant. */
@@ -17,7 +17,6 @@ interface ShiftActions {
 
 export function useShiftActions(week: ShiftWeek): ShiftActions {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const getStaffName = useStaffName();
   const saveEdit = useSaveShiftEdit(week);
 
@@ -33,25 +32,29 @@ export function useShiftActions(week: ShiftWeek): ShiftActions {
     return saveEdit({ kind: "shift.assign", payload: { assignments } });
   });
 
-  const removal = useAction(async ({ id: shiftId }: ShiftRead, staffId: string) => {
-    const isConfirmed = await requestConfirmation({
+  const removal = useConfirmedAction(
+    ({ id: shiftId }: ShiftRead, staffId: string) =>
+      saveEdit({ kind: "shift.unassign", payload: { shiftId, staffId } }),
+    (_shift, staffId) => ({
       title: t("shifts.member.removeTitle", { name: getStaffName(staffId) }),
       confirmLabel: t("shifts.member.removeConfirm"),
       isDestructive: true,
-    });
-    if (isConfirmed) await saveEdit({ kind: "shift.unassign", payload: { shiftId, staffId } });
-  });
+    }),
+  );
 
-  const deletion = useAction(async (shiftIds: string[], onDeleted: () => void) => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    async (shiftIds: string[], onDeleted: () => void) => {
+      const isDeleted = await saveEdit({ kind: "shift.delete", payload: { shiftIds } });
+      if (isDeleted) onDeleted();
+      return isDeleted;
+    },
+    (shiftIds) => ({
       title: t("shifts.delete.title", { count: shiftIds.length }),
       message: t("shifts.delete.message"),
       confirmLabel: t("shifts.delete.confirm"),
       isDestructive: true,
-    });
-    if (isConfirmed && (await saveEdit({ kind: "shift.delete", payload: { shiftIds } })))
-      onDeleted();
-  });
+    }),
+  );
 
   return { setRole: roleChange.run, removeMember: removal.run, deleteShifts: deletion.run };
 }

@@ -74,7 +74,7 @@ export function sortByStart<T extends ShiftPeriod>(periods: readonly T[]): T[] {
   );
 }
 
-/** Unites periods that overlap. Periods that only touch stay separate. */
+/** Merges periods that overlap. Periods that only touch stay separate. */
 export function mergePeriods(periods: readonly ShiftPeriod[]): ShiftPeriod[] {
   const merged: ShiftPeriod[] = [];
   for (const { startAt, endAt } of sortByStart(periods)) {

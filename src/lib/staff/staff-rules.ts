@@ -1,6 +1,5 @@
 import type { DepartmentRead, StaffRead } from "@/api/generated/api.schemas";
 import type { Directory } from "@/lib/directory";
-import { canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
 
 export const STAFF_STATUSES = ["active", "invited", "deactivated"] as const;
 export type StaffStatus = (typeof STAFF_STATUSES)[number];
@@ -16,6 +15,16 @@ export interface ProfilePermissions {
 export function getStaffStatus({ isActive, joinedAt }: StaffRead): StaffStatus {
   if (!isActive) return "deactivated";
   return joinedAt === null ? "invited" : "active";
+}
+
+export function isManagerOfStaff(directory: Directory, staffId: string): boolean {
+  const staff = directory.getStaff(staffId);
+  return staff !== undefined && directory.isManagerOf(staff.departmentId);
+}
+
+/** Personnel records are leave, balances, absences and evaluations. */
+export function canReadPersonnelRecords(directory: Directory, staffId: string): boolean {
+  return staffId === directory.currentStaff.id || isManagerOfStaff(directory, staffId);
 }
 
 /** Decides what the profile offers. The server enforces the same rules. */

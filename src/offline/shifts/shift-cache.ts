@@ -12,11 +12,11 @@ import {
 } from "@/offline/shifts/shift-queries";
 import type { UserSession } from "@/offline/user-session";
 
-// Rostering is a burst of edits.
+// Coalesces the refetches of consecutive roster edits.
 const REFETCH_DELAY_MS = 1000;
 
 /** A week's shifts are part of the availability in the weeks around it, in every department. */
-function invalidateNearbyWeeks(session: UserSession, week: ShiftWeekRead): void {
+function invalidateAdjacentWeeks(session: UserSession, week: ShiftWeekRead): void {
   for (const other of listCachedWeeks(session.queryClient)) {
     const dayCount = Math.abs(countDaysBetween(week.weekStart, other.weekStart));
     if (other.id !== week.id && dayCount <= 7) {
@@ -30,7 +30,7 @@ export function storeWeekUpdate(session: UserSession, week: ShiftWeekRead): void
   const { queryClient } = session;
   if (queryClient.getQueryState(getShiftWeekQuery(week).queryKey))
     storeShiftWeek(queryClient, week);
-  invalidateNearbyWeeks(session, week);
+  invalidateAdjacentWeeks(session, week);
 }
 
 function listOfflineWeekKeys(directory: Directory): ShiftWeekKey[] {

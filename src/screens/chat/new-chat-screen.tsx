@@ -12,22 +12,23 @@ import { SearchField } from "@/components/ui/search-field";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useRefresh } from "@/hooks/use-refresh";
-import { joinDetails, matchesSearch } from "@/lib/text";
+import { describeStaffPosition } from "@/lib/staff/staff-name";
+import { matchesSearch } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function NewChatScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { activeStaff, currentStaff, getDepartment } = useDirectory();
+  const directory = useDirectory();
   const refetch = useRefresh("directory");
   const openDirectChat = useOpenDirectChat("replace");
   const [search, setSearch] = useState("");
-  const colleagues = activeStaff
-    .filter(({ id }) => id !== currentStaff.id)
-    .map(({ id, fullName, title, departmentId }) => ({
+  const colleagues = directory.activeStaff
+    .filter(({ id }) => id !== directory.currentStaff.id)
+    .map(({ id, fullName }) => ({
       id,
       fullName,
-      description: joinDetails(title, getDepartment(departmentId)?.name),
+      description: describeStaffPosition(directory, id),
     }));
   const matches = colleagues.filter(({ fullName, description }) =>
     matchesSearch(search, fullName, description),

@@ -1,4 +1,5 @@
-import { canDecideLeave, canReadPersonnelRecords } from "@/lib/leave/leave-permissions";
+import { canDecideLeave } from "@/lib/leave/leave-permissions";
+import { canReadPersonnelRecords } from "@/lib/staff/staff-rules";
 
 import { buildTestDirectory } from "../../support/directory";
 
