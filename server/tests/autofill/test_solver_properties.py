@@ -89,20 +89,35 @@ def get_shortfall(shifts, selections):
     )
 
 
-@pytest.mark.parametrize("seed", range(40))
-def test_no_proposal_breaks_a_hard_rule(seed):
-    problem = generate_problem(seed, staff_count=8, shift_count=14)
-
+@pytest.fixture(scope="module", params=range(40))
+def solved_problem(request):
+    problem = generate_problem(request.param, staff_count=8, shift_count=14)
     solution = solve_roster(problem)
-
     selections = [list_added_shifts(staff_id, problem, solution) for staff_id in problem.schedules]
+    return problem, solution, selections
+
+
+def test_no_proposal_breaks_a_scheduling_rule(solved_problem):
+    problem, _, selections = solved_problem
+
     for schedule, shifts in zip(problem.schedules.values(), selections, strict=True):
         assert list_violations(schedule, [shift.period for shift in shifts]) == []
-    led_shift_ids = [entry.shift_id for entry in solution.assignments if entry.role == "leader"]
+
+
+def test_no_proposal_exceeds_a_headcount(solved_problem):
+    problem, _, selections = solved_problem
+
     for shift in problem.shifts:
-        member_count = count_members(shift, selections)
-        assert member_count <= shift.headcount
-        assert shift.has_leader + led_shift_ids.count(shift.id) == min(member_count, 1)
+        assert count_members(shift, selections) <= shift.headcount
+
+
+def test_every_staffed_shift_has_one_leader(solved_problem):
+    problem, solution, selections = solved_problem
+    led_shift_ids = [entry.shift_id for entry in solution.assignments if entry.role == "leader"]
+
+    for shift in problem.shifts:
+        leader_count = shift.has_leader + led_shift_ids.count(shift.id)
+        assert leader_count == min(count_members(shift, selections), 1)
 
 
 @pytest.mark.parametrize("seed", range(40))

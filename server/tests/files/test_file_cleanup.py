@@ -7,7 +7,7 @@ from tests.support.files import list_stored_paths, upload_image
 
 @pytest.fixture
 def run_cleanup(context, hospital):
-    async def run(*, elapsed_hours):
+    async def run_job(*, elapsed_hours):
         await hospital.execute_owner_sql(
             "UPDATE files SET created_at = created_at - make_interval(hours => :hours)"
             " WHERE facility_id = :facility_id",
@@ -16,7 +16,7 @@ def run_cleanup(context, hospital):
         )
         await delete_unattached_files(context)
 
-    return run
+    return run_job
 
 
 async def test_expired_upload_loses_its_row_and_content(context, nurse, run_cleanup):

@@ -19,10 +19,10 @@ async def list_assets(user, path="/tickets", **params):
 
 @pytest.fixture
 def report_fault(hospital, nurse):
-    async def report(asset, **overrides):
+    async def send_report(asset, **overrides):
         return await create_ticket(nurse, hospital.department_id, asset=asset, **overrides)
 
-    return report
+    return send_report
 
 
 async def test_open_tickets_sort_by_urgency_then_age(nurse, report_fault):

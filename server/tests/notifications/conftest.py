@@ -11,7 +11,7 @@ from koridor.notifications.service import send_notification
 def notify_users(context):
     """Return a function that sends one notification and waits for its delivery."""
 
-    async def notify(*recipients, kind="task_assigned", actor=None, record_id=None):
+    async def deliver_notification(*recipients, kind="task_assigned", actor=None, record_id=None):
         async with begin_owner_transaction(context) as session:
             send_notification(
                 session,
@@ -22,4 +22,4 @@ def notify_users(context):
             )
         await context.background_tasks.wait_until_idle()
 
-    return notify
+    return deliver_notification

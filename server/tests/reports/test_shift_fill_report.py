@@ -5,11 +5,11 @@ from tests.support.reports import MARCH, insert_shift_week, mark_week_published
 
 @pytest.fixture
 def publish_shift(hospital, manager, admin):
-    async def publish(**columns):
+    async def insert_published_shift(**columns):
         week_id = await insert_shift_week(hospital, **columns)
         await mark_week_published(hospital, week_id, submitter=manager, approver=admin)
 
-    return publish
+    return insert_published_shift
 
 
 @pytest.fixture

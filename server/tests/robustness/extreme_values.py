@@ -7,7 +7,7 @@ from uuid import UUID
 NIL_ID = str(UUID(int=0))
 WRONG_TYPES = [None, {"0": []}]
 # The Socket.IO parser drops a packet with an integer of more than 100 characters.
-HUGE_NUMBERS = [2**31, 2**63, 10**98, -(10**98), float("inf"), float("nan")]
+OUT_OF_RANGE_NUMBERS = [2**31, 2**63, 10**98, -(10**98), float("inf"), float("nan")]
 TEXTS = ["", "a\x00b", "\ud800", "a\r\n\x1b\uffff{0}%_'\"\\"]
 VALUES_BY_FORMAT = {
     "uuid": [NIL_ID, "\x00"],
@@ -71,7 +71,7 @@ def list_typed_values(schema):
             return [*TEXTS, longest_text, longest_text + "9"]
         case {"type": "integer"}:
             maximum = int(schema.get("maximum") or schema["exclusiveMaximum"] - 1)
-            return [maximum, *HUGE_NUMBERS]
+            return [maximum, *OUT_OF_RANGE_NUMBERS]
         case {"type": "boolean"}:
             return [True, False]
     return [[], {}]

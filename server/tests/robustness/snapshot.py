@@ -11,15 +11,15 @@ class TableSnapshot:
         key = ", ".join(table.primary_key.columns.keys())
         assignments = ", ".join(f"{column} = excluded.{column}" for column in column_names)
         added_rows = f"FROM {name} WHERE ({key}) NOT IN (SELECT {key} FROM {copy})"
-        lost_rows = f"TABLE {copy} EXCEPT SELECT {columns} FROM {name}"
+        missing_rows = f"TABLE {copy} EXCEPT SELECT {columns} FROM {name}"
 
         self.create_copy = f"CREATE TABLE {copy} AS SELECT {columns} FROM {name}"
         self.select_name_if_changed = (
-            f"SELECT '{name}' WHERE EXISTS (SELECT {added_rows}) OR EXISTS ({lost_rows})"
+            f"SELECT '{name}' WHERE EXISTS (SELECT {added_rows}) OR EXISTS ({missing_rows})"
         )
         self.delete_added_rows = f"DELETE {added_rows}"
-        self.upsert_lost_rows = (
-            f"INSERT INTO {name} ({columns}) ({lost_rows})"
+        self.upsert_missing_rows = (
+            f"INSERT INTO {name} ({columns}) ({missing_rows})"
             f" ON CONFLICT ({key}) DO UPDATE SET {assignments}"
         )
 
@@ -53,7 +53,7 @@ async def create_snapshot(context):
                 "SET CONSTRAINTS ALL IMMEDIATE",
                 *(f"ALTER TABLE {name} DISABLE TRIGGER USER" for name in names),
                 combine_statements(snapshots[name].delete_added_rows for name in names),
-                combine_statements(snapshots[name].upsert_lost_rows for name in names),
+                combine_statements(snapshots[name].upsert_missing_rows for name in names),
                 *(f"ALTER TABLE {name} ENABLE TRIGGER USER" for name in names),
             ):
                 await connection.exec_driver_sql(statement)

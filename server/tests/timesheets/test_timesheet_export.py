@@ -22,20 +22,20 @@ def week(hospital, manager):
 
 @pytest.fixture
 def request_export(hospital):
-    async def request(user, **overrides):
+    async def send_request(user, **overrides):
         query = {"departmentId": hospital.department_id, "year": 2027, "month": 1, "language": "en"}
         return await user.get("/timesheets/export", params=query | overrides)
 
-    return request
+    return send_request
 
 
 @pytest.fixture
 def export_sheet(request_export, manager):
-    async def export(**overrides):
+    async def load_sheet(**overrides):
         response = (await request_export(manager, **overrides)).raise_for_status()
         return load_workbook(BytesIO(response.content)).active
 
-    return export
+    return load_sheet
 
 
 def get_row(sheet, name):

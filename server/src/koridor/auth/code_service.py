@@ -34,8 +34,8 @@ async def send_code(context: AppContext, *, request: CodeRequest, client_host: s
     client_digest = compute_digest(context.settings, client_host)
     async with begin_owner_transaction(context) as session:
         await acquire_advisory_lock(session, f"login-code:{email_digest}")
-        await check_rate(session, LoginCode.email_digest == email_digest, MAX_CODES_PER_ADDRESS)
-        await check_rate(session, LoginCode.client_digest == client_digest, MAX_CODES_PER_CLIENT)
+        await require_quota(session, LoginCode.email_digest == email_digest, MAX_CODES_PER_ADDRESS)
+        await require_quota(session, LoginCode.client_digest == client_digest, MAX_CODES_PER_CLIENT)
         code_digest = compute_digest(context.settings, code)
         login_code = LoginCode(
             email_digest=email_digest,
@@ -59,7 +59,7 @@ async def delete_undelivered_code(context: AppContext, login_code: LoginCode) ->
         )
 
 
-async def check_rate(session: Session, condition: ColumnElement[bool], max_count: int) -> None:
+async def require_quota(session: Session, condition: ColumnElement[bool], max_count: int) -> None:
     window_start = get_current_time() - RATE_LIMIT_WINDOW
     statement = select(func.count()).where(condition, LoginCode.created_at > window_start)
     if (await session.execute(statement)).scalar_one() >= max_count:

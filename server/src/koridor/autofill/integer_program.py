@@ -57,18 +57,18 @@ class RosterProgram:
         self.highs.setOptionValue("mip_rel_gap", 0.0)
         self.highs.setOptionValue("mip_abs_gap", OBJECTIVE_TOLERANCE)
 
-        self.by_staff: dict[UUID, dict[RosterShift, Variable]] = {}
-        self.by_shift: dict[RosterShift, dict[UUID, Variable]] = {}
+        self.variables_by_staff: dict[UUID, dict[RosterShift, Variable]] = {}
+        self.variables_by_shift: dict[RosterShift, dict[UUID, Variable]] = {}
         for staff_id, schedule in problem.schedules.items():
             for shift in problem.shifts:
                 if shift.vacancy_count and not find_conflict(schedule, shift.id, shift.period):
                     is_assigned = self.highs.addBinary()
-                    self.by_staff.setdefault(staff_id, {})[shift] = is_assigned
-                    self.by_shift.setdefault(shift, {})[staff_id] = is_assigned
+                    self.variables_by_staff.setdefault(staff_id, {})[shift] = is_assigned
+                    self.variables_by_shift.setdefault(shift, {})[staff_id] = is_assigned
 
-        for shift, people in self.by_shift.items():
-            self.highs.addConstr(Highs.qsum(people.values()) <= shift.vacancy_count)
-        for staff_id, shifts in self.by_staff.items():
+        for shift, variables in self.variables_by_shift.items():
+            self.highs.addConstr(Highs.qsum(variables.values()) <= shift.vacancy_count)
+        for staff_id, shifts in self.variables_by_staff.items():
             schedule = problem.schedules[staff_id]
             for clique in list_rest_cliques(shifts, schedule.min_rest):
                 self.highs.addConstr(Highs.qsum(shifts[shift] for shift in clique) <= 1)
@@ -104,7 +104,7 @@ class RosterProgram:
     ) -> Roster:
         """Reassign `staff_ids` to lower the objective, for at most `timeout` seconds."""
         initial_values = {}
-        for staff_id, shifts in self.by_staff.items():
+        for staff_id, shifts in self.variables_by_staff.items():
             for shift, variable in shifts.items():
                 value = initial_values[variable.index] = float(staff_id in roster[shift])
                 bounds = (0.0, 1.0) if staff_id in staff_ids else (value, value)
@@ -118,8 +118,8 @@ class RosterProgram:
             return roster
         values = self.highs.getSolution().col_value
         return roster | {
-            shift: [staff_id for staff_id in people if values[people[staff_id].index] > 0.5]
-            for shift, people in self.by_shift.items()
+            shift: [staff_id for staff_id in variables if values[variables[staff_id].index] > 0.5]
+            for shift, variables in self.variables_by_shift.items()
         }
 
     def has_solution(self) -> bool:

@@ -22,28 +22,30 @@ MIN_UNIT_HOURS = 4.0
 
 def build_shortfall(program: RosterProgram) -> Expression:
     """Count unfilled vacancies. One empty shift outweighs all of them."""
-    vacancy_count = sum(shift.vacancy_count for shift in program.by_shift)
+    vacancy_count = sum(shift.vacancy_count for shift in program.variables_by_shift)
     shortfall = program.highs.expr(vacancy_count)
-    for shift, people in program.by_shift.items():
-        shortfall -= Highs.qsum(people.values())
+    for shift, variables in program.variables_by_shift.items():
+        shortfall -= Highs.qsum(variables.values())
         if not shift.assigned_ids:
-            shortfall += vacancy_count * build_none_selected(program.highs, people.values())
+            shortfall += vacancy_count * build_none_selected(program.highs, variables.values())
     return shortfall
 
 
 def build_imbalance(program: RosterProgram) -> Expression:
     """Penalise uneven workloads, a shortage concentrated in one shift, and first-time leaders."""
     highs = program.highs
-    unit_hours = max(min(shift.hours for shift in program.by_shift), MIN_UNIT_HOURS)
+    unit_hours = max(min(shift.hours for shift in program.variables_by_shift), MIN_UNIT_HOURS)
     imbalance: Expression = (
         HOURS_WEIGHT * build_spread(program, lambda workload: workload.hours / unit_hours)
         + NIGHTS_WEIGHT * build_spread(program, lambda workload: workload.night_count)
         + WEEKENDS_WEIGHT * build_spread(program, lambda workload: workload.weekend_count)
     )
-    for shift, people in program.by_shift.items():
-        unfilled_count = shift.vacancy_count - Highs.qsum(people.values())
+    for shift, variables in program.variables_by_shift.items():
+        unfilled_count = shift.vacancy_count - Highs.qsum(variables.values())
         imbalance += SHORTAGE_WEIGHT * build_square(highs, unfilled_count, shift.vacancy_count)
-        past_leaders = [people[key] for key in people if key in program.problem.past_leader_ids]
+        past_leaders = [
+            variables[key] for key in variables if key in program.problem.past_leader_ids
+        ]
         if past_leaders and not shift.has_leader:
             imbalance += NEW_LEADER_WEIGHT * build_none_selected(highs, past_leaders)
     return imbalance
@@ -52,8 +54,11 @@ def build_imbalance(program: RosterProgram) -> Expression:
 def build_spread(program: RosterProgram, get_load: Callable[[Workload], float]) -> Expression:
     """Sum each person's squared distance from a load proportional to their weekly hours."""
     time_zone = program.problem.time_zone
-    schedules = [program.problem.schedules[staff_id] for staff_id in program.by_staff]
-    loads = {shift: get_load(get_workload([shift.period], time_zone)) for shift in program.by_shift}
+    schedules = [program.problem.schedules[staff_id] for staff_id in program.variables_by_staff]
+    loads = {
+        shift: get_load(get_workload([shift.period], time_zone))
+        for shift in program.variables_by_shift
+    }
     held_loads = [get_load(get_week_workload(schedule, time_zone)) for schedule in schedules]
     full_time_limit = max(schedule.weekly_limit for schedule in schedules)
     shares = [schedule.weekly_limit / full_time_limit for schedule in schedules]
@@ -62,7 +67,7 @@ def build_spread(program: RosterProgram, get_load: Callable[[Workload], float]) 
 
     spread = program.highs.expr()
     for schedule, held_load, share in zip(schedules, held_loads, shares, strict=True):
-        shifts = program.by_staff[schedule.staff_id]
+        shifts = program.variables_by_staff[schedule.staff_id]
         remaining_hours = get_remaining_duration(schedule) / ONE_HOUR
         max_load = max(loads[shift] * remaining_hours / shift.hours for shift in shifts)
         added_load = Highs.qsum(loads[shift] * shifts[shift] for shift in shifts)

@@ -30,7 +30,7 @@ async def load_roster_problem(
             id=shift.id,
             period=TimeRange(shift.start_at, shift.end_at),
             headcount=shift.headcount,
-            # Participants come first, so that a tie for the leader role spares a supervisor.
+            # Participants come first, so that a tie for the leader role skips a supervisor.
             assigned_ids=[
                 member.staff_id
                 for member in sorted(

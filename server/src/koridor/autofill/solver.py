@@ -48,11 +48,11 @@ def solve_roster(problem: RosterProblem, *, timeout: float = TIMEOUT_SECONDS) ->
 
 
 def balance_roster(program: RosterProgram, roster: Roster, *, deadline: float) -> Roster:
-    """Even out workloads among a few people at a time, until a whole pass changes nothing.
+    """Balance workloads among a few people at a time, until a whole pass changes nothing.
 
     With shifts of mixed lengths, one search over everyone can time out with no improvement.
     """
-    staff_ids = list(program.by_staff)
+    staff_ids = list(program.variables_by_staff)
     balance_timeout = max(BALANCE_SECONDS_PER_PERSON * len(staff_ids), MIN_BALANCE_SECONDS)
     deadline = min(deadline, monotonic() + balance_timeout)
     program.set_objective(build_imbalance(program))

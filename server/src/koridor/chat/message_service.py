@@ -19,7 +19,7 @@ from koridor.chat.schemas import MessageChange, MessageSendItem, ReadMarkItem
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
-from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.core.records import get_record, lock_record
 from koridor.files.models import File, FileOwnerKind
 from koridor.files.service import attach_file
 from koridor.notifications.kinds import NotificationKind
@@ -91,8 +91,7 @@ async def mark_conversation_read(session: Session, *, actor: Actor, item: ReadMa
 async def lock_conversation(session: Session, conversation_id: UUID) -> Conversation:
     """Serialise sends with group changes, so that a message reaches exactly the current members."""
     # FOR UPDATE would check membership against a snapshot taken before the lock was granted.
-    await acquire_advisory_lock(session, f"conversation:{conversation_id}")
-    return await get_record(session, Conversation, conversation_id)
+    return await lock_record(session, Conversation, conversation_id)
 
 
 async def publish_message(

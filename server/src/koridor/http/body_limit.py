@@ -18,7 +18,7 @@ def set_body_limit(request: Request, max_bytes: int) -> None:
     request.scope[LIMIT_SCOPE_KEY] = max_bytes
 
 
-def check_body_size(scope: Scope, size_bytes: int) -> None:
+def require_size_within_limit(scope: Scope, size_bytes: int) -> None:
     max_bytes = scope.get(LIMIT_SCOPE_KEY, MAX_JSON_BODY_BYTES)
     if size_bytes > max_bytes:
         raise PayloadTooLargeError(
@@ -37,10 +37,10 @@ class BodyLimitMiddleware:
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_body_size(scope, int(Headers(scope=scope).get("content-length", 0)))
+            require_size_within_limit(scope, int(Headers(scope=scope).get("content-length", 0)))
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_body_size(scope, received_bytes)
+            require_size_within_limit(scope, received_bytes)
             return message
 
         await self._app(scope, receive_within_limit if scope["type"] == "http" else receive, send)

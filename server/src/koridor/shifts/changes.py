@@ -9,8 +9,8 @@ from koridor.shifts.models import ShiftRole
 from koridor.shifts.schemas import ShiftChange, ShiftRead
 
 
-class AssignmentTerms(NamedTuple):
-    """The parts of a shift whose change a person must hear of. Colleagues are not among them."""
+class AssignmentDetails(NamedTuple):
+    """The fields whose change notifies the assignee. Other assignments are not among them."""
 
     staff_id: UUID
     role: ShiftRole
@@ -34,13 +34,17 @@ def list_shift_changes(
 def list_affected_staff_ids(
     published_shifts: Iterable[ShiftRead], working_shifts: Iterable[ShiftRead]
 ) -> set[UUID]:
-    difference = collect_terms(published_shifts) ^ collect_terms(working_shifts)
-    return {terms.staff_id for terms in difference}
+    difference = collect_assignment_details(published_shifts) ^ collect_assignment_details(
+        working_shifts
+    )
+    return {details.staff_id for details in difference}
 
 
-def collect_terms(shifts: Iterable[ShiftRead]) -> set[AssignmentTerms]:
+def collect_assignment_details(shifts: Iterable[ShiftRead]) -> set[AssignmentDetails]:
     return {
-        AssignmentTerms(member.staff_id, member.role, shift.start_at, shift.end_at, shift.location)
+        AssignmentDetails(
+            member.staff_id, member.role, shift.start_at, shift.end_at, shift.location
+        )
         for shift in shifts
         for member in shift.assignments
     }

@@ -56,7 +56,7 @@ async def notify_status_change(session: Session, task: Task, *, actor: Actor) ->
 async def notify_participants(
     session: Session, task: Task, *, actor: Actor, kind: NotificationKind
 ) -> None:
-    recipient_ids = [task.assignee_id, *await list_supervisor_ids(session, task)]
+    recipient_ids = [task.assignee_id, *await list_manager_and_creator_ids(session, task)]
     send_notification(
         session, kind=kind, actor_id=actor.id, record_id=task.id, recipient_ids=recipient_ids
     )
@@ -71,7 +71,7 @@ async def list_claimant_ids(session: Session, task: Task) -> list[UUID]:
     return list(await session.scalars(statement))
 
 
-async def list_supervisor_ids(session: Session, task: Task) -> Sequence[UUID]:
+async def list_manager_and_creator_ids(session: Session, task: Task) -> Sequence[UUID]:
     """Return the managers of the task's department, and its creator if that is an admin."""
     managers = select(DepartmentManager.staff_id).filter_by(department_id=task.department_id)
     creator = select(StaffRole.staff_id).filter_by(staff_id=task.created_by, role=Role.ADMIN)

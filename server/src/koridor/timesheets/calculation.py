@@ -71,7 +71,7 @@ def calculate_day(
         holiday_hours=calculate_holiday_hours(periods, day, time_zone),
         leave_type=leave_type,
         leave_days=float(get_day_weight(day, leave_counting)) if leave_type else 0,
-        # Sick leave that is recorded afterwards excuses the absence.
+        # Sick leave that is recorded afterwards overrides the absence.
         is_absent=day in attendance.absence_dates and leave_type is None,
     )
 

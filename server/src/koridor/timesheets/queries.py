@@ -38,7 +38,7 @@ async def load_timesheet(
     time_zone = facility.zone_info
     dates = list_dates(date(year, month, 1), date(year, month, monthrange(year, month)[1]))
     attendance = await load_attendance(session, department.id, dates, time_zone)
-    people = await session.execute(
+    staff_rows = await session.execute(
         select(Staff.id, Staff.full_name, Staff.title).where(
             or_(
                 and_(Staff.department_id == department.id, Staff.is_active),
@@ -47,7 +47,7 @@ async def load_timesheet(
         )
     )
     rows = []
-    for staff_id, full_name, title in people:
+    for staff_id, full_name, title in staff_rows:
         days = [
             calculate_day(attendance[staff_id], day, time_zone, facility.leave_counting)
             for day in dates
