@@ -27,6 +27,34 @@ async def test_invite_sends_a_mail(context, admin, invite):
     assert subjects == ["Test Hospital invited you to Koridor"]
 
 
+@pytest.mark.parametrize(
+    ("urls", "expected_text"),
+    [
+        ({}, "Ask your admin where to get the app."),
+        (
+            {"android_app_url": "https://example.org/apk"},
+            "Install the app on your phone:\nAndroid: https://example.org/apk",
+        ),
+        (
+            {"android_app_url": "https://example.org/a", "ios_app_url": "https://example.org/i"},
+            "Install the app on your phone:\n"
+            "Android: https://example.org/a\niPhone: https://example.org/i",
+        ),
+    ],
+)
+async def test_invite_says_where_to_get_the_app(
+    context, admin, invite, monkeypatch, urls, expected_text
+):
+    for name, url in urls.items():
+        monkeypatch.setattr(context.settings, name, url)
+
+    await admin.post("/staff", json=invite)
+
+    await context.background_tasks.wait_until_idle()
+    [mail] = context.mailer.list_mails(invite["email"])
+    assert expected_text in mail.body.split("\n\n")
+
+
 async def test_invited_address_joins_by_signing_in(anonymous_client, context, admin, invite):
     staff = (await admin.post("/staff", json=invite)).json()
     code = await request_code(anonymous_client, context, invite["email"])

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -21,6 +21,8 @@ class Settings(DatabaseSettings):
     upload_directory: Path
     redis_url: str | None = None
     allow_multiple_facilities: bool = False
+    android_app_url: HttpUrl | None = None
+    ios_app_url: HttpUrl | None = None
 
     @field_validator("encryption_keys", mode="before")
     @classmethod

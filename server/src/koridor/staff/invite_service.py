@@ -62,6 +62,7 @@ async def load_invite_mail(session: Session, *, actor: Actor, staff: Staff) -> M
         full_name=staff.full_name,
         language=staff.language,
         facility_name=facility.name,
+        settings=session.context.settings,
     )
 
 

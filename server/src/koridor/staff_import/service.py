@@ -123,6 +123,7 @@ async def schedule_invites(
             full_name=row.values.full_name,
             language=language,
             facility_name=facility.name,
+            settings=session.context.settings,
         )
         for row in preview.created
     ]
