@@ -279,6 +279,18 @@ test("a reopened ticket can be put on hold", async ({ hospital, openPhone }) => 
     .toMatchObject({ status: "on_hold", resolution: null });
 });
 
+test("a deactivated technician's ticket reopens unassigned", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  await hospital.admin.callApi("POST", `/staff/${hospital.technician.id}/deactivate`);
+  const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Reopen");
+  await submitNote(phone, "The alarm is back");
+
+  await expect(phone.getButton("Assign technician")).toBeVisible();
+});
+
 test("a manager assigns a technician", async ({ hospital, openPhone }) => {
   const ticketId = await createTicket(hospital);
   const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);

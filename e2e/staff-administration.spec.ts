@@ -1,5 +1,6 @@
 import { listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { createStartedTicket, fetchTicket } from "./support/maintenance";
 import type { Phone } from "./support/phone";
 import { chooseProfileAction, createInvite, toggleRole } from "./support/staff";
 import { createTask } from "./support/tasks";
@@ -72,6 +73,34 @@ test("a task leaves the open work once the admin reassigns it", async ({ hospita
   await phone.pressButton("Back");
 
   await expect(phone.getText("No open tasks, tickets or future shifts.")).toBeVisible();
+});
+
+test("an admin gives all of a nurse's tasks to a colleague", async ({ hospital, openPhone }) => {
+  await createTask(hospital);
+  await createTask(hospital, { title: "Count the linen" });
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/deactivation`);
+
+  await phone.pressButton("Reassign all tasks");
+  await phone.page.getByRole("radio", { name: "Mert Demir" }).click();
+  await phone.pressButton("Reassign");
+
+  await phone.getText("No open tasks, tickets or future shifts.").waitFor();
+  expect(
+    await hospital.admin.callApi("GET", `/staff/${hospital.colleague.id}/open-work`),
+  ).toHaveProperty("tasks.length", 2);
+});
+
+test("an admin gives all of a technician's tickets to another", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  const successor = await hospital.inviteUser("Can Yıldız", null, "technician");
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.technician.id}/deactivation`);
+
+  await phone.pressButton("Reassign all tickets");
+  await phone.page.getByRole("radio", { name: "Can Yıldız" }).click();
+  await phone.pressButton("Reassign");
+
+  await phone.getText("No open tasks, tickets or future shifts.").waitFor();
+  expect(await fetchTicket(hospital, ticketId)).toMatchObject({ technicianId: successor.id });
 });
 
 test("a deactivated nurse is signed out at the next sync and her phone's store is erased", async ({

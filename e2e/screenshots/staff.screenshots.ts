@@ -33,6 +33,10 @@ test("profile and its forms", async ({ openPhone, captureScreen, t }) => {
   await phone.openLink(`/staff/${nurse.id}/deactivation`);
   await phone.getText("Acil arabasını tamamla").waitFor();
   await captureScreen(phone, "staff/deactivation");
+  await phone.pressButton(t("staff.reassignment.tasks.action"));
+  await captureScreen(phone, "staff/reassignment-sheet");
+  await phone.page.getByRole("radio").nth(1).click();
+  await captureScreen(phone, "staff/reassignment-confirmation");
   await phone.openLink(`/staff/${nurse.id}/roles`);
   await toggleRole(phone, t("common.roles.manager"));
   await captureScreen(phone, "staff/roles");

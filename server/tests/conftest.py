@@ -120,6 +120,11 @@ async def technician(hospital):
 
 
 @pytest.fixture
+async def other_technician(hospital):
+    return await hospital.create_user(roles=["technician"], department_id=None)
+
+
+@pytest.fixture
 async def other_facility_admin(other_hospital):
     return await other_hospital.create_user(roles=["admin"], department_id=None)
 

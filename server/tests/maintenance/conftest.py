@@ -14,11 +14,6 @@ def get_past_time():
 
 
 @pytest.fixture
-async def other_technician(hospital):
-    return await hospital.create_user(roles=["technician"], department_id=None)
-
-
-@pytest.fixture
 async def reported_ticket_id(hospital, nurse, get_past_time):
     """An unassigned ticket that the nurse reported two hours ago."""
     return await create_ticket(nurse, hospital.department_id, updated_at=get_past_time(hours=2))

@@ -15,6 +15,16 @@ def list_push_kinds(list_pushes):
     return list_kinds
 
 
+@pytest.fixture
+def list_recipients(list_push_kinds):
+    """Return a function that lists those of `users` who got a push of `kind`."""
+
+    async def filter_users(kind, *users):
+        return [user for user in users if kind in await list_push_kinds(user)]
+
+    return filter_users
+
+
 async def test_report_notifies_only_technicians(
     hospital, nurse, technician, other_technician, admin, list_push_kinds
 ):
@@ -51,6 +61,61 @@ async def test_critical_report_notifies_the_managers_of_the_tickets_department(
 
     kinds = [await list_push_kinds(user) for user in (manager, other_department_manager)]
     assert kinds == [[], ["ticket_reported"]]
+
+
+async def test_escalation_notifies_the_tickets_technician_and_managers(
+    admin, manager, technician, other_technician, ticket_id, list_recipients
+):
+    await admin.send_item("ticket.update", ticket_id, {"urgency": "critical"})
+
+    recipients = await list_recipients("ticket_escalated", manager, technician, other_technician)
+    assert recipients == [manager, technician]
+
+
+async def test_escalation_of_an_unassigned_ticket_notifies_every_technician(
+    manager, technician, other_technician, reported_ticket_id, list_recipients
+):
+    await manager.send_item("ticket.update", reported_ticket_id, {"urgency": "critical"})
+
+    recipients = await list_recipients("ticket_escalated", manager, technician, other_technician)
+    assert recipients == [technician, other_technician]
+
+
+async def test_urgency_below_critical_is_no_escalation(
+    admin, technician, ticket_id, list_recipients
+):
+    await admin.send_item("ticket.update", ticket_id, {"urgency": "high"})
+
+    assert await list_recipients("ticket_escalated", technician) == []
+
+
+async def test_edit_of_a_critical_ticket_is_no_escalation(
+    hospital, admin, manager, list_recipients
+):
+    ticket_id = await create_ticket(admin, hospital.department_id, urgency="critical")
+
+    await admin.send_item("ticket.update", ticket_id, {"urgency": "critical", "asset": "Pump 7"})
+
+    assert await list_recipients("ticket_escalated", manager) == []
+
+
+async def test_resolved_ticket_is_not_escalated(admin, technician, ticket_id, list_recipients):
+    await set_ticket_status(technician, ticket_id, "resolved")
+
+    await admin.send_item("ticket.update", ticket_id, {"urgency": "critical"})
+
+    assert await list_recipients("ticket_escalated", technician) == []
+
+
+async def test_reopening_without_a_technician_notifies_the_other_technicians(
+    hospital, manager, technician, other_technician, ticket_id, list_recipients
+):
+    await set_ticket_status(technician, ticket_id, "resolved")
+    await hospital.deactivate_user(technician)
+
+    await set_ticket_status(manager, ticket_id, "in_progress")
+
+    assert await list_recipients("ticket_reopened", other_technician) == [other_technician]
 
 
 async def test_assignment_notifies_the_technician(

@@ -10,6 +10,7 @@ from tests.support.maintenance import (
     get_rejection,
     set_ticket_status,
 )
+from tests.support.staff import set_roles
 from tests.support.users import build_item
 
 
@@ -83,6 +84,33 @@ async def test_ticket_without_a_technician_reopens_as_reported(manager, reported
     result = await set_ticket_status(manager, reported_ticket_id, "reported")
 
     assert get_accepted_ticket(result)["status"] == "reported"
+
+
+@pytest.mark.parametrize("requested_status", ["in_progress", "reported"])
+async def test_reopening_keeps_an_active_technician(admin, technician, ticket_id, requested_status):
+    await set_ticket_status(technician, ticket_id, "resolved")
+
+    ticket = get_accepted_ticket(await set_ticket_status(admin, ticket_id, requested_status))
+
+    assert (ticket["status"], ticket["technicianId"]) == ("in_progress", technician.id)
+
+
+async def test_reopening_removes_a_deactivated_technician(hospital, admin, technician, ticket_id):
+    await set_ticket_status(technician, ticket_id, "resolved")
+    await hospital.deactivate_user(technician)
+
+    ticket = get_accepted_ticket(await set_ticket_status(admin, ticket_id, "in_progress"))
+
+    assert (ticket["status"], ticket["technicianId"]) == ("reported", None)
+
+
+async def test_reopening_removes_a_technician_who_lost_the_role(admin, technician, ticket_id):
+    await set_ticket_status(technician, ticket_id, "resolved")
+    await set_roles(admin, technician.id, "staff")
+
+    ticket = get_accepted_ticket(await set_ticket_status(admin, ticket_id, "in_progress"))
+
+    assert (ticket["status"], ticket["technicianId"]) == ("reported", None)
 
 
 async def test_closed_ticket_cannot_be_reopened(admin, ticket_id):

@@ -47,6 +47,8 @@ ACCESS_RULES = [
             "deleteTeam",
             "updateStaffRoles",
             "deactivateStaff",
+            "reassignStaffTasks",
+            "reassignStaffTickets",
         ],
         statements=[
             "UPDATE facilities SET name = 'New' WHERE id = :facilityId",

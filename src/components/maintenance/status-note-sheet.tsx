@@ -6,7 +6,8 @@ import { API_LIMITS } from "@/api/generated/limits";
 import { NoteSheet } from "@/components/ui/note-sheet";
 import type { SheetVisibility } from "@/components/ui/sheet";
 import { useTicketActions } from "@/hooks/maintenance/use-ticket-actions";
-import type { Ticket } from "@/lib/maintenance/ticket-rules";
+import { getReopenedStatus, type Ticket } from "@/lib/maintenance/ticket-rules";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface StatusNoteSheetProps extends SheetVisibility {
   ticket: Ticket;
@@ -21,22 +22,28 @@ export function StatusNoteSheet({
 }: StatusNoteSheetProps): ReactElement {
   const { t } = useTranslation();
   const { setStatus } = useTicketActions(ticket);
+  const directory = useDirectory();
   const statusesByStep: Record<typeof step, TicketStatus> = {
     hold: "on_hold",
     resolve: "resolved",
-    reopen: ticket.technicianId ? "in_progress" : "reported",
+    reopen: getReopenedStatus(ticket, directory),
   };
+  const status = statusesByStep[step];
 
   return (
     <NoteSheet
       {...visibility}
       title={t(`maintenance.noteSheets.${step}.title`)}
-      subtitle={t(`maintenance.noteSheets.${step}.subtitle`)}
+      subtitle={
+        status === "reported"
+          ? t("maintenance.noteSheets.reopen.unassignedSubtitle")
+          : t(`maintenance.noteSheets.${step}.subtitle`)
+      }
       fieldLabel={t(`maintenance.noteSheets.${step}.fieldLabel`)}
       submitLabel={t(`maintenance.noteSheets.${step}.submitLabel`)}
       maxLength={API_LIMITS.TicketStatusUpdate.note.maxLength}
       requiredMessage={step === "resolve" ? t("errors.resolution_required") : undefined}
-      onSubmit={(note) => setStatus(statusesByStep[step], note)}
+      onSubmit={(note) => setStatus(status, note)}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
+import { ReassignAllButton } from "@/components/staff/reassign-all-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
@@ -41,6 +42,8 @@ export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
           message={t("staff.openWork.message", { count: openWork.data.length })}
         />
       )}
+      {openWork.hasTasks && <ReassignAllButton staff={staff} work="tasks" />}
+      {openWork.hasTickets && <ReassignAllButton staff={staff} work="tickets" />}
     </>
   );
 

@@ -12,8 +12,13 @@ import { useDirectory } from "@/providers/directory-provider";
 
 type OpenWorkRow = ListRowProps & { id: string };
 
+interface OpenWork extends QueryResult<OpenWorkRow[]> {
+  hasTasks: boolean;
+  hasTickets: boolean;
+}
+
 /** The person's open tasks, tickets and future shifts, as rows that open each record. */
-export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
+export function useOpenWork(staffId: string): OpenWork {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getDepartment } = useDirectory();
@@ -57,5 +62,11 @@ export function useOpenWork(staffId: string): QueryResult<OpenWorkRow[]> {
     ];
   }
 
-  return { data: data && buildRows(data), error, refetch };
+  return {
+    data: data && buildRows(data),
+    error,
+    refetch,
+    hasTasks: !!data?.tasks.length,
+    hasTickets: !!data?.tickets.length,
+  };
 }

@@ -6,7 +6,7 @@ import { useStaffOptions } from "@/hooks/organization/use-options";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** "Unassigned", then the department's staff, then everyone else. */
-export function useAssigneeOptions(departmentId: string): SelectOption<string | null>[] {
+export function useAssigneeOptions(departmentId: string | null): SelectOption<string | null>[] {
   const { t } = useTranslation();
   const { activeStaff } = useDirectory();
   const staffOptions = useStaffOptions([

@@ -51,7 +51,8 @@ function getStatusChanges({ payload, updatedAt }: TicketStatusItem): Partial<Tic
   const { status, note = null } = payload;
   if (status === "closed") return { status };
   if (status === "resolved") return { status, resolution: note, resolvedAt: updatedAt };
-  return { status, resolution: null, resolvedAt: null };
+  const changes = { status, resolution: null, resolvedAt: null };
+  return status === "reported" ? { ...changes, technicianId: null } : changes;
 }
 
 function applyMaterialItem({ materials }: Ticket, item: MaterialItem): Ticket["materials"] {

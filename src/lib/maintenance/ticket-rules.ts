@@ -1,4 +1,9 @@
-import type { DepartmentRead, TicketRead, TicketStatus } from "@/api/generated/api.schemas";
+import type {
+  DepartmentRead,
+  StaffRead,
+  TicketRead,
+  TicketStatus,
+} from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import type { Directory } from "@/lib/directory";
 
@@ -43,6 +48,18 @@ export function isTicketOpen({ status }: { status: string }): boolean {
 export function isTicketEditor(ticket: Ticket, directory: Directory): boolean {
   const isAssignee = directory.isTechnician && ticket.technicianId === directory.currentStaff.id;
   return isAssignee || directory.isManagerOf(ticket.departmentId);
+}
+
+export function listActiveTechnicians({ activeStaff }: Directory): StaffRead[] {
+  return activeStaff.filter(({ roles }) => roles.includes("technician"));
+}
+
+/** A technician who was deactivated or lost the role does not get the ticket back. */
+export function getReopenedStatus(ticket: Ticket, directory: Directory): TicketStatus {
+  const hasTechnician = listActiveTechnicians(directory).some(
+    ({ id }) => id === ticket.technicianId,
+  );
+  return hasTechnician ? "in_progress" : "reported";
 }
 
 /** Decides which controls to show. The server and the database enforce the same rules. */

@@ -84,6 +84,8 @@ export const maintenance = {
     reopen: {
       title: "Reopen this ticket?",
       subtitle: "The earlier resolution note stays in the history.",
+      unassignedSubtitle:
+        "It has no active technician, so it will wait for one. The earlier resolution note stays in the history.",
       fieldLabel: "Reason (optional)",
       submitLabel: "Reopen ticket",
     },

@@ -83,12 +83,29 @@ export const staff = {
   },
   openWork: {
     title: "Work to reassign",
-    message_one: "{{count}} item stays with this person. Open it to reassign it.",
-    message_other: "{{count}} items stay with this person. Open each one to reassign it.",
+    message_one: "{{count}} item stays with this person until you reassign it.",
+    message_other: "{{count}} items stay with this person until you reassign them.",
     empty: "No open tasks, tickets or future shifts.",
     task: "Task",
     ticket: "Ticket",
     shift: "Shift",
+  },
+  reassignment: {
+    question: "Who takes them over?",
+    confirmMessage: "{{name}} takes them over and is notified.",
+    confirm: "Reassign",
+    tasks: {
+      action: "Reassign all tasks",
+      confirmTitle: "Reassign every open task?",
+      unassignMessage: "They will have no assignee. A team's tasks go back to that team.",
+      done: "The tasks are reassigned.",
+    },
+    tickets: {
+      action: "Reassign all tickets",
+      confirmTitle: "Reassign every open ticket?",
+      unassignMessage: "They will wait for a technician to take them.",
+      done: "The tickets are reassigned.",
+    },
   },
 };
 

@@ -87,6 +87,8 @@ export const maintenance: typeof en.maintenance = {
     reopen: {
       title: "Kayıt yeniden açılsın mı?",
       subtitle: "Önceki çözüm notu geçmişte kalır.",
+      unassignedSubtitle:
+        "Etkin bir teknisyeni olmadığı için iş emri yeniden teknisyen bekler. Önceki çözüm notu geçmişte kalır.",
       fieldLabel: "Neden (isteğe bağlı)",
       submitLabel: "Kaydı yeniden aç",
     },

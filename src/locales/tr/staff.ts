@@ -86,12 +86,29 @@ export const staff: typeof en.staff = {
   },
   openWork: {
     title: "Devredilecek işler",
-    message_one: "{{count}} iş bu kişinin üzerinde kalır. Devretmek için açın.",
-    message_other: "{{count}} iş bu kişinin üzerinde kalır. Devretmek için her birini açın.",
+    message_one: "{{count}} iş, siz devredene kadar bu kişinin üzerinde kalır.",
+    message_other: "{{count}} iş, siz devredene kadar bu kişinin üzerinde kalır.",
     empty: "Açık görevi, bakım kaydı veya ileri tarihli vardiyası yok.",
     task: "Görev",
     ticket: "Bakım kaydı",
     shift: "Vardiya",
+  },
+  reassignment: {
+    question: "Kim devralacak?",
+    confirmMessage: "{{name}} hepsini devralır ve bildirim alır.",
+    confirm: "Devret",
+    tasks: {
+      action: "Tüm görevleri devret",
+      confirmTitle: "Görevler devredilsin mi?",
+      unassignMessage: "Görevler kimseye atanmaz. Ekip görevleri ekibe geri döner.",
+      done: "Görevler devredildi.",
+    },
+    tickets: {
+      action: "Tüm iş emirlerini devret",
+      confirmTitle: "İş emirleri devredilsin mi?",
+      unassignMessage: "İş emirleri yeniden teknisyen bekler.",
+      done: "İş emirleri devredildi.",
+    },
   },
 };
 

@@ -35,6 +35,15 @@ test("a closed ticket ignores a pending cost", () => {
   expect(applyItems({ status: "closed" }, ADD_SENSOR_ITEM).totalCost).toBe("0.00");
 });
 
+test("a ticket that is reopened as reported loses its technician", () => {
+  const reopenItem = buildTicketItem("ticket.set_status", { status: "reported" });
+
+  expect(applyItems({ status: "resolved", technicianId: "other" }, reopenItem)).toMatchObject({
+    status: "reported",
+    technicianId: null,
+  });
+});
+
 test("a pending claim assigns the ticket", () => {
   expect(applyItems({}, buildTicketItem("ticket.claim"))).toMatchObject({
     status: "assigned",

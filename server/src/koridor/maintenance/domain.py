@@ -7,6 +7,7 @@ from koridor.maintenance import (
     photo_service,
     plan_router,
     router,
+    status_service,
     ticket_service,
 )
 from koridor.maintenance.errors import MaintenanceErrorCode
@@ -21,7 +22,7 @@ TICKET_OUTBOX_HANDLER = OutboxHandler(
         item_schemas.TicketUpdateItem: ticket_service.update_ticket,
         item_schemas.TicketAssignItem: ticket_service.assign_ticket,
         item_schemas.TicketClaimItem: ticket_service.claim_ticket,
-        item_schemas.TicketStatusItem: ticket_service.set_ticket_status,
+        item_schemas.TicketStatusItem: status_service.set_ticket_status,
         item_schemas.TicketLabourCostItem: cost_service.set_labour_cost,
         item_schemas.TicketMaterialAddItem: cost_service.add_material,
         item_schemas.TicketMaterialUpdateItem: cost_service.update_material,

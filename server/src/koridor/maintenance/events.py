@@ -1,9 +1,9 @@
-"""Ticket history, live updates and notifications."""
+"""Ticket history and its live updates."""
 
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from koridor.core.actor import Actor, Role
+from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.records import apply_field_changes
 from koridor.maintenance.models import (
@@ -11,11 +11,8 @@ from koridor.maintenance.models import (
     Ticket,
     TicketEvent,
     TicketEventKind,
-    TicketUrgency,
 )
 from koridor.maintenance.schemas import TicketChange, TicketEventPayload
-from koridor.notifications.kinds import NotificationKind
-from koridor.notifications.service import send_notification
 from koridor.realtime.events import emit_event
 from koridor.realtime.rooms import (
     get_admins_room,
@@ -23,7 +20,6 @@ from koridor.realtime.rooms import (
     get_staff_room,
     get_technicians_room,
 )
-from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
 from koridor.sync.schemas import OutboxItemBase
 
 
@@ -74,30 +70,3 @@ async def publish_ticket(session: Session, ticket: Ticket, *, events: list[Ticke
     change = TicketChange.model_validate({"ticket": ticket, "events": events})
     session.published_record = change
     emit_event(session, "ticket:update", change, rooms=list_reader_rooms(ticket))
-
-
-async def announce_ticket(session: Session, ticket: Ticket, kind: NotificationKind) -> None:
-    """Notify the active technicians, or else the admins; for a critical fault, managers too."""
-    facility_id = ticket.facility_id
-    staff_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.TECHNICIAN)
-    if not staff_ids:
-        staff_ids = await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
-    if ticket.urgency == TicketUrgency.CRITICAL:
-        staff_ids |= await list_active_manager_ids(session, department_id=ticket.department_id)
-    send_notification(
-        session,
-        kind=kind,
-        actor_id=ticket.reporter_id,
-        record_id=ticket.id,
-        recipient_ids=staff_ids,
-    )
-
-
-async def list_participant_ids(session: Session, ticket: Ticket) -> list[UUID | None]:
-    """A push names the asset, so it skips a technician who has since lost the role."""
-    technician_ids = await list_active_staff_ids(
-        session, facility_id=ticket.facility_id, role=Role.TECHNICIAN
-    )
-    if ticket.technician_id in technician_ids:
-        return [ticket.reporter_id, ticket.technician_id]
-    return [ticket.reporter_id]

@@ -10,8 +10,9 @@ from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.transactions import begin_owner_transaction
 from koridor.facilities.models import Facility
-from koridor.maintenance.events import announce_ticket, list_reader_rooms, publish_ticket
+from koridor.maintenance.events import list_reader_rooms, publish_ticket
 from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEvent, TicketEventKind
+from koridor.maintenance.notifications import notify_responders
 from koridor.maintenance.recurrence import get_first_due_date
 from koridor.notifications.kinds import NotificationKind
 from koridor.realtime.events import invalidate_queries
@@ -66,7 +67,7 @@ async def create_planned_ticket(session: Session, plan: MaintenancePlan, now: da
         at=now,
     )
     await publish_ticket(session, ticket, events=[event])
-    await announce_ticket(session, ticket, NotificationKind.TICKET_PLANNED)
+    await notify_responders(session, ticket, NotificationKind.TICKET_PLANNED, actor_id=None)
 
 
 def build_planned_ticket(plan: MaintenancePlan, *, due_date: date, created_at: datetime) -> Ticket:

@@ -65,6 +65,7 @@ TARGETS = {
     NotificationKind.COVER_CANCELLED: COVER,
     NotificationKind.TICKET_REPORTED: TICKET,
     NotificationKind.TICKET_PLANNED: TICKET,
+    NotificationKind.TICKET_ESCALATED: TICKET,
     NotificationKind.TICKET_ASSIGNED: TICKET,
     NotificationKind.TICKET_TECHNICIAN_ASSIGNED: TICKET,
     NotificationKind.TICKET_TECHNICIAN_REMOVED: TICKET,

@@ -50,9 +50,11 @@ class NotificationKind(StrEnum):
     COVER_CANCELLED = auto()
 
     # The ticket. PLANNED is a ticket that a maintenance plan created; it has no actor.
+    # ESCALATED is a change of urgency to critical.
     # The technician gets ASSIGNED; the reporter gets TECHNICIAN_ASSIGNED.
     TICKET_REPORTED = auto()
     TICKET_PLANNED = auto()
+    TICKET_ESCALATED = auto()
     TICKET_ASSIGNED = auto()
     TICKET_TECHNICIAN_ASSIGNED = auto()
     TICKET_TECHNICIAN_REMOVED = auto()

@@ -106,6 +106,9 @@ BODIES = {
     NotificationKind.TICKET_PLANNED: Translation(
         "Planlı bakımın zamanı geldi.", "Planned maintenance is due."
     ),
+    NotificationKind.TICKET_ESCALATED: Translation(
+        "{actor} arızayı kritik olarak işaretledi.", "{actor} marked the fault as critical."
+    ),
     NotificationKind.TICKET_ASSIGNED: Translation(
         "{actor} bu işi size atadı.", "{actor} assigned this ticket to you."
     ),

@@ -14,7 +14,7 @@ from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.facilities.events import publish_directory_change
 from koridor.facilities.models import DepartmentManager
-from koridor.maintenance.unassignment import unassign_open_tickets
+from koridor.maintenance.reassignment import reassign_open_tickets
 from koridor.staff.errors import convert_last_admin_error
 from koridor.staff.locks import lock_staff, lock_staff_administration
 from koridor.staff.models import Staff, StaffRole
@@ -27,7 +27,7 @@ async def update_roles(
     await lock_staff_administration(session, actor=actor)
     # A ticket edit locks its ticket and then its actor's staff row, so the same order is used here.
     if Role.TECHNICIAN not in values.roles:
-        await unassign_open_tickets(session, actor=actor, technician_id=staff_id)
+        await reassign_open_tickets(session, actor=actor, from_staff_id=staff_id, to_staff_id=None)
     staff = await lock_staff(session, actor=actor, staff_id=staff_id)
     department_ids = values.managed_department_ids if Role.MANAGER in values.roles else set()
     previous_department_ids = await replace_managed_departments(session, staff, department_ids)

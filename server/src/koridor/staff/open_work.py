@@ -11,10 +11,12 @@ from koridor.core.database import Session
 from koridor.core.records import get_record
 from koridor.core.schemas import ApiModel
 from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
+from koridor.maintenance.reassignment import reassign_open_tickets
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.staff.models import Staff
 from koridor.tasks.models import Task
 from koridor.tasks.queries import PRIORITY_ORDER
+from koridor.tasks.reassignment import reassign_open_tasks
 from koridor.tasks.schemas import TaskRead
 
 MAX_ITEM_COUNT = 200
@@ -45,9 +47,33 @@ class StaffOpenWork(ApiModel):
     shifts: list[StaffFutureShift]
 
 
-async def get_open_work(session: Session, *, actor: Actor, staff_id: UUID) -> StaffOpenWork:
+class TaskReassignment(ApiModel):
+    assignee_id: UUID | None
+
+
+async def require_open_work_access(session: Session, *, actor: Actor, staff_id: UUID) -> None:
     actor.require_admin()
     await get_record(session, Staff, staff_id)
+
+
+async def reassign_tasks(
+    session: Session, *, actor: Actor, staff_id: UUID, assignee_id: UUID | None
+) -> None:
+    await require_open_work_access(session, actor=actor, staff_id=staff_id)
+    await reassign_open_tasks(session, actor=actor, from_staff_id=staff_id, to_staff_id=assignee_id)
+
+
+async def reassign_tickets(
+    session: Session, *, actor: Actor, staff_id: UUID, technician_id: UUID | None
+) -> None:
+    await require_open_work_access(session, actor=actor, staff_id=staff_id)
+    await reassign_open_tickets(
+        session, actor=actor, from_staff_id=staff_id, to_staff_id=technician_id
+    )
+
+
+async def get_open_work(session: Session, *, actor: Actor, staff_id: UUID) -> StaffOpenWork:
+    await require_open_work_access(session, actor=actor, staff_id=staff_id)
     tasks = await session.scalars(
         select(Task)
         .where(Task.assignee_id == staff_id, ~Task.is_closed)

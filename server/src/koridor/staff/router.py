@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
+from koridor.maintenance.item_schemas import TicketAssignment
 from koridor.staff import access_service, invite_service, open_work, profile_service, queries
 from koridor.staff.schemas import (
     StaffInvite,
@@ -66,6 +67,24 @@ async def get_staff_open_work(
     session: SessionDep, actor: ActorDep, staff_id: UUID
 ) -> open_work.StaffOpenWork:
     return await open_work.get_open_work(session, actor=actor, staff_id=staff_id)
+
+
+@router.post("/{staff_id}/reassign-tasks", status_code=204)
+async def reassign_staff_tasks(
+    session: SessionDep, actor: ActorDep, staff_id: UUID, body: open_work.TaskReassignment
+) -> None:
+    await open_work.reassign_tasks(
+        session, actor=actor, staff_id=staff_id, assignee_id=body.assignee_id
+    )
+
+
+@router.post("/{staff_id}/reassign-tickets", status_code=204)
+async def reassign_staff_tickets(
+    session: SessionDep, actor: ActorDep, staff_id: UUID, body: TicketAssignment
+) -> None:
+    await open_work.reassign_tickets(
+        session, actor=actor, staff_id=staff_id, technician_id=body.technician_id
+    )
 
 
 @router.post("/{staff_id}/deactivate")

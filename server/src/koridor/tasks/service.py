@@ -145,10 +145,14 @@ async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentI
     )
 
 
-async def lock_active_task(session: Session, task_id: UUID) -> Task:
+async def lock_task(session: Session, task_id: UUID) -> Task:
     # FOR UPDATE would hide a task that a colleague has just claimed, turning a 409 into a 403.
     await acquire_advisory_lock(session, f"task:{task_id}")
-    task = await get_record(session, Task, task_id)
+    return await get_record(session, Task, task_id)
+
+
+async def lock_active_task(session: Session, task_id: UUID) -> Task:
+    task = await lock_task(session, task_id)
     if task.status not in ACTIVE_STATUSES:
         raise ConflictError(TaskErrorCode.TASK_CLOSED, f"task {task.id} has status '{task.status}'")
     return task

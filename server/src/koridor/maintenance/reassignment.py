@@ -1,4 +1,4 @@
-"""Unassigns the open tickets of a person whose technician role is being removed."""
+"""Moves all of a technician's open tickets at once."""
 
 from uuid import UUID, uuid4
 
@@ -9,16 +9,20 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.records import lock_record
 from koridor.maintenance.models import Ticket
+from koridor.maintenance.technicians import require_active_technician
 from koridor.maintenance.ticket_service import set_technician
 from koridor.sync.schemas import OutboxItemBase
 
 
-async def unassign_open_tickets(session: Session, *, actor: Actor, technician_id: UUID) -> None:
-    """Each ticket gets the history event and the notification of a manual unassignment."""
-    statement = select(Ticket.id).where(Ticket.technician_id == technician_id, Ticket.is_open)
+async def reassign_open_tickets(
+    session: Session, *, actor: Actor, from_staff_id: UUID, to_staff_id: UUID | None
+) -> None:
+    """Each ticket gets the history event and the notification of a manual assignment."""
+    await require_active_technician(session, actor=actor, technician_id=to_staff_id)
+    statement = select(Ticket.id).where(Ticket.technician_id == from_staff_id, Ticket.is_open)
     for ticket_id in await session.scalars(statement.order_by(Ticket.id)):
         ticket = await lock_record(session, Ticket, ticket_id)
         # A concurrent edit may have resolved or reassigned the ticket before the lock was granted.
-        if ticket.is_open and ticket.technician_id == technician_id:
+        if ticket.is_open and ticket.technician_id == from_staff_id:
             item = OutboxItemBase(id=uuid4(), record_id=ticket_id, updated_at=get_current_time())
-            await set_technician(session, ticket, None, actor=actor, item=item)
+            await set_technician(session, ticket, to_staff_id, actor=actor, item=item)

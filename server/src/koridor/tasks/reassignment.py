@@ -1,0 +1,31 @@
+"""Moves all of a person's open tasks at once."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.tasks.models import ACTIVE_STATUSES, Task
+from koridor.tasks.schemas import TaskUpdate, TaskUpdateItem
+from koridor.tasks.service import lock_task, update_task
+
+
+async def reassign_open_tasks(
+    session: Session, *, actor: Actor, from_staff_id: UUID, to_staff_id: UUID | None
+) -> None:
+    """Each task gets the history event and the notification of a manual reassignment."""
+    statement = select(Task.id).where(Task.assignee_id == from_staff_id, ~Task.is_closed)
+    for task_id in await session.scalars(statement.order_by(Task.id)):
+        task = await lock_task(session, task_id)
+        # A concurrent edit may have closed or reassigned the task before the lock was granted.
+        if task.status in ACTIVE_STATUSES and task.assignee_id == from_staff_id:
+            item = TaskUpdateItem(
+                kind="task.update",
+                id=uuid4(),
+                record_id=task_id,
+                updated_at=get_current_time(),
+                payload=TaskUpdate(assignee_id=to_staff_id),
+            )
+            await update_task(session, actor=actor, item=item)
