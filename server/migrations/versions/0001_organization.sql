@@ -14,6 +14,15 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN lower(translate(value, 'İIıÎîŞşĞğÜüÛûÖöÇçÂâ', 'iiiiissgguuuuooccaa'));
 
+-- An index entry holds about 2,700 bytes, so a longer search text has its own, unindexed column.
+CREATE FUNCTION build_short_search_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN length(value) <= 400 THEN normalize_search_text(value) END;
+
+CREATE FUNCTION build_long_search_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN length(value) > 400 THEN normalize_search_text(value) END;
+
 -- Tables. Foreign keys bypass row security, so each one includes facility_id.
 
 CREATE TABLE facilities (

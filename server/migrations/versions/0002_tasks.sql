@@ -24,8 +24,11 @@ CREATE TABLE tasks (
     due_order timestamptz NOT NULL GENERATED ALWAYS AS (
         coalesce(due_at, '2099-12-31 23:59:59.999999+00')
     ) STORED,
-    search_text text NOT NULL GENERATED ALWAYS AS (
-        normalize_search_text(title || ' ' || description)
+    short_search_text text GENERATED ALWAYS AS (
+        build_short_search_text(title || ' ' || description)
+    ) STORED,
+    long_search_text text GENERATED ALWAYS AS (
+        build_long_search_text(title || ' ' || description)
     ) STORED,
     CHECK ((status = 'done') = (completed_at IS NOT NULL)),
     CHECK (status <> 'done' OR progress = 100),
@@ -39,7 +42,9 @@ CREATE INDEX ON tasks (facility_id, priority_rank, due_order, id) WHERE NOT is_c
 CREATE INDEX ON tasks (department_id, priority_rank, due_order, id) WHERE NOT is_closed;
 CREATE INDEX ON tasks (assignee_id) WHERE NOT is_closed;
 CREATE INDEX ON tasks (facility_id, updated_at, id) WHERE is_closed;
-CREATE INDEX ON tasks (department_id, updated_at, id) WHERE is_closed;
+-- A department's rows are spread over the whole table, so a search of them reads only this index.
+CREATE INDEX ON tasks (department_id, updated_at, id)
+    INCLUDE (facility_id, assignee_id, team_id, status, short_search_text) WHERE is_closed;
 CREATE INDEX ON tasks (assignee_id, updated_at, id);
 
 CREATE TABLE task_events (
@@ -85,7 +90,7 @@ DECLARE
     -- Generated columns are not yet computed in a BEFORE trigger.
     metadata_columns CONSTANT text[] := ARRAY[
         'version', 'updated_at', 'field_updated_at',
-        'is_closed', 'priority_rank', 'due_order', 'search_text'
+        'is_closed', 'priority_rank', 'due_order', 'short_search_text', 'long_search_text'
     ];
 BEGIN
     IF ARRAY[OLD.department_id, NEW.department_id] <@ get_managed_department_ids() THEN

@@ -59,8 +59,11 @@ CREATE TABLE tickets (
         CASE urgency WHEN 'critical' THEN 0 WHEN 'high' THEN 1 WHEN 'normal' THEN 2 ELSE 3 END
     ) STORED,
     normalized_asset text NOT NULL GENERATED ALWAYS AS (normalize_search_text(asset)) STORED,
-    search_text text NOT NULL GENERATED ALWAYS AS (
-        normalize_search_text('#' || number::text || ' ' || asset || ' ' || description)
+    short_search_text text GENERATED ALWAYS AS (
+        build_short_search_text('#' || number::text || ' ' || asset || ' ' || description)
+    ) STORED,
+    long_search_text text GENERATED ALWAYS AS (
+        build_long_search_text('#' || number::text || ' ' || asset || ' ' || description)
     ) STORED,
     CHECK (is_open = (resolved_at IS NULL) AND is_open = (resolution IS NULL)),
     CHECK (NOT is_open OR (status = 'reported') = (technician_id IS NULL)),
@@ -79,7 +82,12 @@ CREATE INDEX ON tickets (department_id, urgency_rank, reported_at, id) WHERE is_
 CREATE INDEX ON tickets (facility_id, updated_at) WHERE NOT is_open;
 CREATE INDEX ON tickets (facility_id, cost_at, id);
 CREATE INDEX ON tickets (facility_id, status, cost_at, id) WHERE NOT is_open;
-CREATE INDEX ON tickets (department_id, cost_at, id);
+-- A department's rows are spread over the whole table, so its search, asset suggestions and costs
+-- read only this index.
+CREATE INDEX ON tickets (department_id, cost_at, id) INCLUDE (
+    facility_id, reporter_id, reported_at, status, is_open, category, labour_cost, total_cost,
+    normalized_asset, short_search_text
+);
 CREATE INDEX ON tickets (reporter_id, cost_at, id);
 CREATE INDEX ON tickets (technician_id, cost_at, id);
 CREATE INDEX ON tickets (facility_id, due_date) WHERE due_date IS NOT NULL;
@@ -212,7 +220,8 @@ DECLARE
     -- Generated columns are not yet computed in a BEFORE trigger.
     metadata_columns CONSTANT text[] := ARRAY[
         'version', 'updated_at',
-        'total_cost', 'cost_at', 'is_open', 'urgency_rank', 'normalized_asset', 'search_text'
+        'total_cost', 'cost_at', 'is_open', 'urgency_rank', 'normalized_asset',
+        'short_search_text', 'long_search_text'
     ];
 BEGIN
     IF is_ticket_editor(OLD.department_id, OLD.technician_id)

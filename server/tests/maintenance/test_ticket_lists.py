@@ -170,6 +170,44 @@ async def test_offline_set_drops_tickets_finished_over_a_week_ago(
     assert await list_assets(manager, "/tickets/offline-set") == ["Open", "Recent"]
 
 
+async def test_offline_set_of_a_technician_omits_finished_tickets_of_others(
+    hospital, admin, other_technician
+):
+    await create_ticket(admin, hospital.other_department_id, asset="Open")
+    await close_ticket(admin, await create_ticket(admin, hospital.other_department_id))
+
+    assert await list_assets(other_technician, "/tickets/offline-set") == ["Open"]
+
+
+async def test_offline_set_of_a_technician_keeps_their_finished_tickets(
+    hospital, admin, other_technician
+):
+    ticket_id = await create_ticket(admin, hospital.other_department_id, asset="Repaired")
+    await admin.send_item("ticket.assign", ticket_id, {"technicianId": other_technician.id})
+    await close_ticket(admin, ticket_id)
+
+    assert await list_assets(other_technician, "/tickets/offline-set") == ["Repaired"]
+
+
+async def test_offline_set_continues_after_its_largest_page(manager, report_fault, monkeypatch):
+    monkeypatch.setattr("koridor.maintenance.queries.MAX_OFFLINE_PAGE_SIZE", 1)
+    await report_fault("First", urgency="critical")
+    await report_fault("Second", urgency="low")
+
+    cursor = (await manager.get_json("/tickets/offline-set", limit=500))["nextCursor"]
+
+    assert await list_assets(manager, "/tickets/offline-set", cursor=cursor) == ["Second"]
+
+
+async def test_search_reads_a_ticket_with_the_largest_index_entry(hospital, manager):
+    # Distinct four-byte characters do not compress.
+    padding = "".join(chr(0x20000 + index * 7) for index in range(391))
+    asset, description = padding[:120], f"{padding[120:]} leak"
+    await create_ticket(manager, hospital.department_id, asset=asset, description=description)
+
+    assert await list_assets(manager, search="leak") == [asset]
+
+
 async def test_offline_set_of_an_admin_omits_other_departments(hospital, admin, report_fault):
     await report_fault("Door")
     await create_ticket(admin, hospital.department_id, asset="Own report")

@@ -57,6 +57,32 @@ async def test_search_ignores_case_and_diacritics(hospital, manager, search, exp
     assert titles == expected_titles
 
 
+@pytest.mark.parametrize("padding_length", [391, 392, 3995])
+async def test_search_reads_a_closed_task_to_its_end(hospital, manager, padding_length):
+    # Distinct four-byte characters make the largest possible index entry.
+    padding = "".join(chr(0x20000 + index * 7) for index in range(padding_length))
+    task_id = await create_task(
+        manager, hospital.department_id, title="Bed", description=f"{padding} İLAÇ"
+    )
+    await set_status(manager, task_id, "cancelled")
+
+    titles = await list_titles(
+        manager, departmentId=hospital.department_id, status="cancelled", search="ilac"
+    )
+
+    assert titles == ["Bed"]
+
+
+async def test_search_continues_from_its_cursor(hospital, manager):
+    for title, priority in [("Bed 1", "urgent"), ("Lamp", "high"), ("Bed 2", "low")]:
+        await create_task(manager, hospital.department_id, title=title, priority=priority)
+    params = {"departmentId": hospital.department_id, "search": "bed", "limit": 1}
+
+    first_page = await manager.get_json("/tasks", **params)
+
+    assert await list_titles(manager, **params, cursor=first_page["nextCursor"]) == ["Bed 2"]
+
+
 async def test_offline_set_omits_tasks_closed_over_a_week_ago(hospital, manager, nurse):
     for title, age_days in [("recent", 6), ("old", 8)]:
         edited_at = get_current_time() - timedelta(days=age_days)

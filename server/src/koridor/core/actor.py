@@ -29,6 +29,11 @@ class Actor:
     def is_admin(self) -> bool:
         return Role.ADMIN in self.roles
 
+    @property
+    def visible_department_ids(self) -> frozenset[UUID]:
+        own_ids = [] if self.department_id is None else [self.department_id]
+        return self.managed_department_ids.union(own_ids)
+
     def is_manager_of(self, department_id: UUID | None) -> bool:
         return self.is_admin or department_id in self.managed_department_ids
 

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, Text
+from sqlalchemy import DateTime, Enum, FetchedValue, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -41,6 +41,18 @@ class VersionedRecord(FacilityRecord):
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
     field_updated_at: Mapped[dict[str, Any]] = mapped_column(default=dict)
+
+
+class SearchableRecord(VersionedRecord):
+    __abstract__ = True
+
+    # The database sets exactly one of these. Only the short one fits into an index.
+    short_search_text: Mapped[str | None] = mapped_column(
+        server_default=FetchedValue(), deferred=True
+    )
+    long_search_text: Mapped[str | None] = mapped_column(
+        server_default=FetchedValue(), deferred=True
+    )
 
 
 class HistoryEvent(FacilityRecord):

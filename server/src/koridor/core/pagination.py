@@ -8,14 +8,16 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.models import Base
 from koridor.core.schemas import ApiModel, Date, Text, Timestamp, Token
 
 ItemT = TypeVar("ItemT")
+AnySelect = Select[*tuple[Any, ...]]
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 BOUNDED_CURSOR_TYPES: dict[type, object] = {
@@ -44,17 +46,57 @@ async def fetch_page(
     sort_columns: SortColumns,
     descending: bool = False,
 ) -> tuple[list[Any], str | None]:
-    """Return one page of ORM rows and the next cursor. `sort_columns` must be a unique key."""
+    """Return one page of ORM instances and the next cursor. `sort_columns` must be a unique key."""
+    statement = limit_to_page(statement, query, sort_columns, descending=descending)
+    rows = list(await session.scalars(statement))
+    return rows[: query.limit], encode_cursor(rows, query, sort_columns)
+
+
+async def fetch_row_page(
+    session: Session,
+    statement: AnySelect,
+    *,
+    query: PageQuery,
+    sort_columns: SortColumns,
+    descending: bool = False,
+) -> tuple[list[Any], str | None]:
+    """Like `fetch_page`, with a dict of the selected columns for each row.
+
+    A dict becomes a schema in under half the time of an ORM instance, which long lists need.
+    `statement` must also select `sort_columns`.
+    """
+    statement = limit_to_page(statement, query, sort_columns, descending=descending)
+    result = await session.execute(statement)
+    keys, rows = list(result.keys()), result.all()
+    items = [dict(zip(keys, row, strict=True)) for row in rows[: query.limit]]
+    return items, encode_cursor(rows, query, sort_columns)
+
+
+@cache
+def select_fields(model: type[Base], schema: type[ApiModel]) -> AnySelect:
+    """Select the attributes of `model` that are fields of `schema`."""
+    return select(*(getattr(model, name) for name in schema.model_fields)).select_from(model)
+
+
+def limit_to_page(
+    statement: AnySelect, query: PageQuery, sort_columns: SortColumns, *, descending: bool
+) -> AnySelect:
+    """Select one row more than the page holds, which shows whether another page follows."""
     if query.cursor is not None:
         sort_key = tuple_(*sort_columns)
         last_key = decode_cursor(query.cursor, sort_columns)
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
     order = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = list(await session.scalars(statement.order_by(*order).limit(query.limit + 1)))
+    return statement.order_by(*order).limit(query.limit + 1)
+
+
+def encode_cursor(
+    rows: Sequence[object], query: PageQuery, sort_columns: SortColumns
+) -> str | None:
     if len(rows) <= query.limit:
-        return rows, None
+        return None
     last_values = [getattr(rows[query.limit - 1], column.key) for column in sort_columns]
-    return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
+    return urlsafe_b64encode(to_json(last_values)).decode()
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:

@@ -1,17 +1,43 @@
 """Text search over generated columns that hold the result of `normalize_search_text`."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from functools import cache
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
+from sqlalchemy.orm import aliased
 
 from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.models import SearchableRecord
+from koridor.core.pagination import AnySelect
+
+
+def select_matching_ids(
+    model: type[SearchableRecord], statement: AnySelect, search: str
+) -> AnySelect:
+    """Select only the ids of the matching rows of `statement`, which an index-only scan finds."""
+    is_match = build_search_condition(build_search_text(model), search)
+    return statement.with_only_columns(model.id).where(is_match)
+
+
+@cache
+def build_search_text(model: type[SearchableRecord]) -> ColumnElement[str]:
+    """The subquery reads the table only for a row whose text is too long for the index."""
+    same_row = aliased(model)
+    long_text = select(same_row.long_search_text).where(same_row.id == model.id)
+    return func.coalesce(model.short_search_text, long_text.scalar_subquery(), type_=Text)
 
 
 def build_search_condition(column: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
     """Match `search` anywhere in `column`, ignoring case and Turkish diacritics."""
-    return func.strpos(column, func.normalize_search_text(search)) > 0
+    return func.strpos(column, build_search_term(search)) > 0
+
+
+def build_search_term(search: str) -> ColumnElement[str]:
+    # Without the subquery, a cached plan normalises `search` again for every row.
+    return select(func.normalize_search_text(search)).scalar_subquery()
 
 
 def require_search_scope(**scope_filters: object) -> None:
-    """No index serves a search, so one of `scope_filters` must bound the rows that it scans."""
+    """A search reads every row in its scope, so one of `scope_filters` must bound them."""
     if not any(scope_filters.values()):
         raise InvalidInputError(
             CoreErrorCode.INVALID_INPUT,

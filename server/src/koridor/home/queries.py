@@ -6,6 +6,7 @@ from sqlalchemy import exists, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import get_day_start
 from koridor.facilities.models import Department, DepartmentManager
@@ -27,7 +28,11 @@ from koridor.reports.task_queries import list_task_performance
 from koridor.shifts.models import Shift
 from koridor.staff.models import Staff
 from koridor.tasks.models import Task
-from koridor.tasks.queries import build_status_condition
+from koridor.tasks.queries import (
+    build_completion_condition,
+    build_reader_condition,
+    build_status_condition,
+)
 from koridor.tasks.schemas import TaskStatusFilter
 
 
@@ -54,15 +59,19 @@ async def count_tasks(
     session: Session, *, actor: Actor, completed_since: datetime
 ) -> HomeTaskCounts:
     assignee_id = None if actor.is_admin or actor.managed_department_ids else actor.id
-    task_count = select(func.count()).where(Task.facility_id == actor.facility_id)
-    if assignee_id is not None:
-        task_count = task_count.where(Task.assignee_id == assignee_id)
+    task_count = select(func.count()).where(
+        build_reader_condition(actor) if assignee_id is None else Task.assignee_id == assignee_id
+    )
+    # An admin's count has an index of its own, which lacks updated_at.
+    is_completed = (
+        Task.completed_at >= completed_since
+        if actor.is_admin
+        else build_completion_condition(completed_since)
+    )
     active_counts = task_count.add_columns(
         func.count().filter(build_status_condition(TaskStatusFilter.OVERDUE))
     ).where(build_status_condition(TaskStatusFilter.ACTIVE))
-    done_count = task_count.where(
-        build_status_condition(TaskStatusFilter.DONE), Task.completed_at >= completed_since
-    )
+    done_count = task_count.where(build_status_condition(TaskStatusFilter.DONE), is_completed)
     active_count, overdue_count = (await session.execute(active_counts)).one()
     return HomeTaskCounts(
         assignee_id=assignee_id,
@@ -105,8 +114,8 @@ async def get_setup_checklist(session: Session, *, actor: Actor) -> SetupCheckli
         exists().select_from(Department).label("has_departments"),
         exists().where(Staff.id != actor.id).label("has_invited_staff"),
         exists().select_from(DepartmentManager).label("has_department_managers"),
-        exists().where(Task.department_id.in_(department_ids)).label("has_tasks"),
-        exists().where(Shift.department_id.in_(department_ids)).label("has_shifts"),
+        exists().where(match_any_id(Task.department_id, department_ids)).label("has_tasks"),
+        exists().where(match_any_id(Shift.department_id, department_ids)).label("has_shifts"),
     )
     steps = (await session.execute(statement)).one()
     return None if all(steps) else SetupChecklist.model_validate(steps)

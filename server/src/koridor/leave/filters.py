@@ -33,6 +33,9 @@ async def build_staff_conditions(
 ) -> list[ColumnElement[bool]]:
     """Raise 403 for a staff or department filter whose rows row security would hide."""
     conditions = [model.facility_id == actor.facility_id]
+    if not actor.is_admin and not actor.managed_department_ids:
+        # Row security implies this condition, which spares a scan of the facility's rows.
+        conditions.append(model.staff_id == actor.id)
     if query.staff_id is not None:
         await require_self_or_manager(session, actor=actor, staff_id=query.staff_id)
         conditions.append(model.staff_id == query.staff_id)

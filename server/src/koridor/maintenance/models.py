@@ -1,15 +1,20 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
-from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, FetchedValue, Select, SQLColumnExpression, Text, func, select
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import FetchedValue, Select, Text
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
-from koridor.core.models import Base, FacilityRecord, HistoryEvent, VersionedRecord
+from koridor.core.json_columns import build_json_array, select_json_object
+from koridor.core.models import (
+    Base,
+    FacilityRecord,
+    HistoryEvent,
+    SearchableRecord,
+    VersionedRecord,
+)
 
 
 class MaintenanceCategory(StrEnum):
@@ -85,18 +90,12 @@ class TicketPhoto(Base):
     taken_at: Mapped[datetime]
 
 
-def select_json_object(**columns: SQLColumnExpression[Any]) -> Select[Any]:
-    return select(func.jsonb_build_object(*chain.from_iterable(columns.items())))
-
-
 def map_json_array(statement: Select[Any]) -> Mapped[list[dict[str, Any]]]:
-    """Map child rows as a read-only attribute, so that one statement loads a whole ticket."""
-    return column_property(
-        func.array(statement.scalar_subquery(), type_=ARRAY(JSONB)), expire_on_flush=False
-    )
+    """Map child rows as a read-only attribute."""
+    return column_property(build_json_array(statement), expire_on_flush=False)
 
 
-class Ticket(VersionedRecord):
+class Ticket(SearchableRecord):
     __tablename__ = "tickets"
 
     department_id: Mapped[UUID]
@@ -122,7 +121,6 @@ class Ticket(VersionedRecord):
     is_open: Mapped[bool] = mapped_column(server_default=FetchedValue())
     urgency_rank: Mapped[int] = mapped_column(server_default=FetchedValue())
     normalized_asset: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
-    search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
 
     @declared_attr
     @classmethod

@@ -3,16 +3,29 @@
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import defer
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.local_time import get_dates_range
-from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
+from koridor.core.pagination import (
+    Page,
+    PageQuery,
+    SortColumns,
+    fetch_row_page,
+    limit_to_page,
+    select_fields,
+)
 from koridor.core.records import get_record
-from koridor.core.search import build_search_condition, require_search_scope
+from koridor.core.search import (
+    build_search_condition,
+    build_search_term,
+    require_search_scope,
+    select_matching_ids,
+)
 from koridor.facilities.queries import get_facility, list_offline_department_ids
 from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
 from koridor.maintenance.schemas import (
@@ -30,10 +43,13 @@ from koridor.sync.queries import fetch_history_page, get_retention_start, list_i
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_SUGGESTION_COUNT = 8
+# A worker serves nobody else while it builds a page, and a ticket costs as much as three tasks.
+MAX_OFFLINE_PAGE_SIZE = 100
 HISTORY_FILTERS = (TicketStatusFilter.RESOLVED, TicketStatusFilter.CLOSED, TicketStatusFilter.ALL)
 EQUALITY_FILTER_FIELDS = {"department_id", "technician_id", "plan_id", "category"}
 URGENCY_ORDER: SortColumns = (Ticket.urgency_rank, Ticket.reported_at, Ticket.id)
 RECENCY_ORDER: SortColumns = (Ticket.cost_at, Ticket.id)
+SELECT_TICKETS = select_fields(Ticket, TicketRead).add_columns(Ticket.urgency_rank, Ticket.cost_at)
 
 
 async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) -> Page[TicketRead]:
@@ -41,10 +57,8 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
     equality_filters = query.model_dump(
         by_alias=False, include=EQUALITY_FILTER_FIELDS, exclude_none=True
     )
-    statement = (
-        select(Ticket)
-        .filter_by(facility_id=actor.facility_id, **equality_filters)
-        .where(build_status_condition(query.status))
+    statement = SELECT_TICKETS.filter_by(facility_id=actor.facility_id, **equality_filters).where(
+        build_status_condition(query.status)
     )
     if query.is_mine:
         statement = statement.where(build_participant_condition(actor))
@@ -52,6 +66,7 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
         facility = await get_facility(session, actor=actor)
         statement = statement.where(build_cost_condition(query, facility.zone_info))
     is_history = query.status in HISTORY_FILTERS
+    sort_columns = RECENCY_ORDER if is_history else URGENCY_ORDER
     if query.search is not None:
         if is_history:
             require_search_scope(
@@ -60,13 +75,11 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
                 planId=query.plan_id,
                 isMine=query.is_mine,
             )
-        statement = statement.where(build_search_condition(Ticket.search_text, query.search))
-    rows, cursor = await fetch_page(
-        session,
-        statement,
-        query=query,
-        sort_columns=RECENCY_ORDER if is_history else URGENCY_ORDER,
-        descending=is_history,
+        ticket_ids = select_matching_ids(Ticket, statement, query.search)
+        page_ids = limit_to_page(ticket_ids, query, sort_columns, descending=is_history)
+        statement = SELECT_TICKETS.where(Ticket.id.in_(page_ids))
+    rows, cursor = await fetch_row_page(
+        session, statement, query=query, sort_columns=sort_columns, descending=is_history
     )
     return Page[TicketRead](items=rows, next_cursor=cursor)
 
@@ -105,17 +118,20 @@ def build_cost_condition(query: TicketQuery, time_zone: ZoneInfo) -> ColumnEleme
 async def list_offline_tickets(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[TicketRead]:
-    """List open and recently finished tickets: for a technician, those of the whole facility."""
+    """List the open and recently finished tickets of the actor and of their departments.
+
+    A technician also gets every other open ticket of the facility.
+    """
+    department_ids = await list_offline_department_ids(session, actor=actor)
+    is_own = or_(Ticket.department_id.in_(department_ids), build_participant_condition(actor))
     is_recently_finished = and_(~Ticket.is_open, Ticket.updated_at >= get_retention_start())
-    statement = select(Ticket).where(
-        Ticket.facility_id == actor.facility_id, or_(Ticket.is_open, is_recently_finished)
+    statement = SELECT_TICKETS.where(
+        Ticket.facility_id == actor.facility_id,
+        or_(Ticket.is_open, is_recently_finished),
+        or_(is_own, Ticket.is_open) if Role.TECHNICIAN in actor.roles else is_own,
     )
-    if Role.TECHNICIAN not in actor.roles:
-        department_ids = await list_offline_department_ids(session, actor=actor)
-        statement = statement.where(
-            or_(Ticket.department_id.in_(department_ids), Ticket.reporter_id == actor.id)
-        )
-    rows, cursor = await fetch_page(session, statement, query=query, sort_columns=URGENCY_ORDER)
+    query = query.model_copy(update={"limit": min(query.limit, MAX_OFFLINE_PAGE_SIZE)})
+    rows, cursor = await fetch_row_page(session, statement, query=query, sort_columns=URGENCY_ORDER)
     return Page[TicketRead](items=rows, next_cursor=cursor)
 
 
@@ -133,7 +149,7 @@ async def list_asset_suggestions(
     session: Session, *, query: AssetSuggestionQuery
 ) -> list[AssetSuggestion]:
     """List the department's matching assets: an exact match first, then the most recent."""
-    search_term = func.normalize_search_text(query.search)
+    search_term = build_search_term(query.search)
     # An asset is represented by its latest open ticket, or by its latest ticket if none is open.
     representative_ids = (
         select(Ticket.id)
@@ -147,6 +163,7 @@ async def list_asset_suggestions(
     is_exact_match = (Ticket.normalized_asset == search_term).label("is_exact_match")
     rows = await session.execute(
         select(Ticket, is_exact_match)
+        .options(defer(Ticket.materials), defer(Ticket.photos))
         .where(Ticket.id.in_(representative_ids))
         .order_by(is_exact_match.desc(), Ticket.reported_at.desc())
         .limit(MAX_SUGGESTION_COUNT)

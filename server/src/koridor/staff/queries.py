@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from koridor.core.actor import Role
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
-from koridor.core.pagination import Page, PageQuery, fetch_page
+from koridor.core.pagination import Page, PageQuery, fetch_row_page, select_fields
 from koridor.core.records import get_record
 from koridor.facilities.models import DepartmentManager
 from koridor.leave.models import StaffEntitlement
@@ -16,7 +17,8 @@ from koridor.staff.schemas import StaffProfile, StaffRead
 
 
 async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
-    rows, cursor = await fetch_page(session, select(Staff), query=query, sort_columns=[Staff.id])
+    statement = select_fields(Staff, StaffRead)
+    rows, cursor = await fetch_row_page(session, statement, query=query, sort_columns=[Staff.id])
     return Page[StaffRead](items=rows, next_cursor=cursor)
 
 
@@ -65,9 +67,13 @@ async def list_manager_or_admin_ids(
     return await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
 
 
+async def filter_active_staff_ids(session: Session, *, staff_ids: Set[UUID]) -> set[UUID]:
+    statement = select(Staff.id).where(match_any_id(Staff.id, staff_ids), Staff.is_active)
+    return set(await session.scalars(statement))
+
+
 async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:
-    statement = select(Staff.id).where(Staff.id.in_(staff_ids), Staff.is_active)
-    if inactive_ids := staff_ids - set(await session.scalars(statement)):
+    if inactive_ids := staff_ids - await filter_active_staff_ids(session, staff_ids=staff_ids):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
             f"{field}: {min(inactive_ids)} is not an active member of the facility",

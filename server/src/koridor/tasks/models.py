@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import FetchedValue
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koridor.core.models import HistoryEvent, VersionedRecord
+from koridor.core.models import HistoryEvent, SearchableRecord
 
 
 class TaskPriority(StrEnum):
@@ -35,7 +35,7 @@ class TaskEventKind(StrEnum):
     PROGRESS = auto()
 
 
-class Task(VersionedRecord):
+class Task(SearchableRecord):
     __tablename__ = "tasks"
 
     department_id: Mapped[UUID]
@@ -55,7 +55,6 @@ class Task(VersionedRecord):
     is_closed: Mapped[bool] = mapped_column(server_default=FetchedValue(), deferred=True)
     priority_rank: Mapped[int] = mapped_column(server_default=FetchedValue())
     due_order: Mapped[datetime] = mapped_column(server_default=FetchedValue())
-    search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
 
 
 class TaskEvent(HistoryEvent):

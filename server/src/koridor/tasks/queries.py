@@ -1,15 +1,24 @@
 """Reads. Row security limits every statement to the tasks that the actor may see."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, or_
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.core.pagination import Page, PageQuery, SortColumns, fetch_page
+from koridor.core.pagination import (
+    Page,
+    PageQuery,
+    SortColumns,
+    fetch_row_page,
+    limit_to_page,
+    select_fields,
+)
 from koridor.core.records import get_record
-from koridor.core.search import build_search_condition, require_search_scope
+from koridor.core.search import require_search_scope, select_matching_ids
 from koridor.facilities.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
@@ -26,6 +35,7 @@ from koridor.tasks.schemas import (
 CLOSED_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
 PRIORITY_ORDER: SortColumns = (Task.priority_rank, Task.due_order, Task.id)
 RECENCY_ORDER: SortColumns = (Task.updated_at, Task.id)
+SELECT_TASKS = select_fields(Task, TaskRead).add_columns(Task.priority_rank, Task.due_order)
 
 
 def build_status_condition(status: TaskStatusFilter) -> ColumnElement[bool]:
@@ -39,38 +49,54 @@ def build_status_condition(status: TaskStatusFilter) -> ColumnElement[bool]:
     return and_(~Task.is_closed, Task.status == TaskStatus(status))
 
 
+def build_reader_condition(actor: Actor) -> ColumnElement[bool]:
+    """Repeat the read policy in a form that the indexes serve."""
+    if actor.is_admin:
+        return Task.facility_id == actor.facility_id
+    is_in_department = match_any_id(Task.department_id, actor.visible_department_ids)
+    return or_(is_in_department, Task.assignee_id == actor.id)
+
+
+def build_completion_condition(completed_since: datetime) -> ColumnElement[bool]:
+    # updated_at is never before completed_at, and bounds the index scan.
+    return and_(Task.completed_at >= completed_since, Task.updated_at >= completed_since)
+
+
 async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Page[TaskRead]:
     """List active tasks by priority and due date, or closed tasks from the most recent."""
-    statement = select(Task).where(
-        Task.facility_id == actor.facility_id, build_status_condition(query.status)
+    is_closed = query.status in CLOSED_FILTERS
+    sort_columns = RECENCY_ORDER if is_closed else PRIORITY_ORDER
+    statement = SELECT_TASKS.where(
+        # Sorting all of a reader's closed tasks costs more than skipping others' recent ones.
+        Task.facility_id == actor.facility_id if is_closed else build_reader_condition(actor),
+        *build_filter_conditions(actor, query),
     )
-    if query.department_id is not None:
-        if query.department_id != actor.department_id:
-            actor.require_manager_of(query.department_id)
-        statement = statement.where(Task.department_id == query.department_id)
-    if query.assignee_id is not None:
-        statement = statement.where(Task.assignee_id == query.assignee_id)
-    if query.team_ids:
-        statement = statement.where(Task.team_id.in_(query.team_ids))
-    if query.completed_since is not None:
-        # updated_at is never before completed_at, and bounds the index scan.
-        statement = statement.where(
-            Task.completed_at >= query.completed_since, Task.updated_at >= query.completed_since
-        )
     if query.search is not None:
         require_search_scope(
             departmentId=query.department_id, assigneeId=query.assignee_id, teamIds=query.team_ids
         )
-        statement = statement.where(build_search_condition(Task.search_text, query.search))
-    is_closed = query.status in CLOSED_FILTERS
-    rows, cursor = await fetch_page(
-        session,
-        statement,
-        query=query,
-        sort_columns=RECENCY_ORDER if is_closed else PRIORITY_ORDER,
-        descending=is_closed,
+        task_ids = select_matching_ids(Task, statement, query.search)
+        page_ids = limit_to_page(task_ids, query, sort_columns, descending=is_closed)
+        statement = SELECT_TASKS.where(Task.id.in_(page_ids))
+    rows, cursor = await fetch_row_page(
+        session, statement, query=query, sort_columns=sort_columns, descending=is_closed
     )
     return Page[TaskRead](items=rows, next_cursor=cursor)
+
+
+def build_filter_conditions(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
+    conditions = [build_status_condition(query.status)]
+    if query.department_id is not None:
+        if query.department_id != actor.department_id:
+            actor.require_manager_of(query.department_id)
+        conditions.append(Task.department_id == query.department_id)
+    if query.assignee_id is not None:
+        conditions.append(Task.assignee_id == query.assignee_id)
+    if query.team_ids:
+        conditions.append(Task.team_id.in_(query.team_ids))
+    if query.completed_since is not None:
+        conditions.append(build_completion_condition(query.completed_since))
+    return conditions
 
 
 async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery) -> Page[TaskRead]:
@@ -85,8 +111,10 @@ async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery
         )
         for status_condition in (~Task.is_closed, is_recently_closed)
     ]
-    statement = select(Task).where(or_(*conditions))
-    rows, cursor = await fetch_page(session, statement, query=query, sort_columns=PRIORITY_ORDER)
+    statement = SELECT_TASKS.where(or_(*conditions))
+    rows, cursor = await fetch_row_page(
+        session, statement, query=query, sort_columns=PRIORITY_ORDER
+    )
     return Page[TaskRead](items=rows, next_cursor=cursor)
 
 
