@@ -6,14 +6,14 @@ from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from dev.demo.hospital import DemoHospital
 from koridor.core.database import Session
 from koridor.core.periods import Period, TimeRange
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
-from koridor.shifts.assignment_service import build_assignment_values
-from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek, ShiftWeekStatus
+from koridor.shifts.assignment_service import AssignmentKey, insert_assignments
+from koridor.shifts.models import Shift, ShiftRole, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.weeks import get_week_id
@@ -125,11 +125,14 @@ async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
     ]
     draft_week = planner.plan_week("Yoğun Bakım", 1)
     submitted_week = planner.plan_week("Acil Servis", 1)
-    session.add_all([*published_weeks, draft_week, submitted_week])
+    weeks = [*published_weeks, draft_week, submitted_week]
+    session.add_all(weeks)
     await session.flush()
     session.add_all(planner.rosters)
     await session.flush()
-    await session.execute(insert(ShiftAssignment), list_assignment_values(planner, draft_week))
+    for week in weeks:
+        roles = choose_roles(planner, week, has_gaps=week is draft_week)
+        await insert_assignments(session, week=week, roles=roles)
 
     mark_submitted(hospital, submitted_week, hospital.now - timedelta(hours=3))
     for week in published_weeks:
@@ -140,16 +143,20 @@ async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
         week.published_at = week.updated_at = submitted_at + timedelta(hours=19)
 
 
-def list_assignment_values(planner: DemoPlanner, draft_week: ShiftWeek) -> list[dict[str, object]]:
-    values = []
+def choose_roles(
+    planner: DemoPlanner, week: ShiftWeek, *, has_gaps: bool
+) -> dict[AssignmentKey, ShiftRole]:
+    roles = {}
     for shift, staff_ids in planner.rosters.items():
+        if shift.week_id != week.id:
+            continue
         start = (shift.start_at.weekday(), shift.start_at.hour)
-        is_understaffed = shift.week_id == draft_week.id and start in DRAFT_UNDERSTAFFED_STARTS
-        is_leaderless = shift.week_id == draft_week.id and start == DRAFT_LEADERLESS_START
+        is_understaffed = has_gaps and start in DRAFT_UNDERSTAFFED_STARTS
+        is_leaderless = has_gaps and start == DRAFT_LEADERLESS_START
         for index, staff_id in enumerate(staff_ids[:-1] if is_understaffed else staff_ids):
             role = ShiftRole.PARTICIPANT if index > 0 or is_leaderless else ShiftRole.LEADER
-            values.append(build_assignment_values(shift, staff_id, role))
-    return values
+            roles[AssignmentKey(shift.id, staff_id)] = role
+    return roles
 
 
 async def load_leave(session: Session, hospital: DemoHospital) -> dict[UUID, list[Period]]:

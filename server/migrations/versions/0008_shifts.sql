@@ -47,7 +47,6 @@ CREATE INDEX ON shifts (week_id);
 CREATE INDEX ON shifts (department_id, start_at);
 
 CREATE TABLE shift_assignments (
-    id uuid PRIMARY KEY,
     facility_id uuid NOT NULL,
     department_id uuid NOT NULL,
     week_id uuid NOT NULL,
@@ -57,7 +56,7 @@ CREATE TABLE shift_assignments (
     -- The shift's times, for the exclusion constraint. The foreign key keeps them current.
     start_at timestamptz NOT NULL,
     end_at timestamptz NOT NULL,
-    UNIQUE (shift_id, staff_id),
+    PRIMARY KEY (shift_id, staff_id),
     CONSTRAINT shift_assignments_overlap
         EXCLUDE USING gist (staff_id WITH =, tstzrange(start_at, end_at) WITH &&),
     FOREIGN KEY (shift_id, week_id, department_id, facility_id, start_at, end_at)
@@ -70,7 +69,7 @@ CREATE UNIQUE INDEX shift_assignments_leader_key ON shift_assignments (shift_id)
 CREATE INDEX ON shift_assignments (week_id);
 CREATE INDEX ON shift_assignments (staff_id, end_at);
 
--- The last approved version of each week. A row keeps the id of its working copy.
+-- The last approved version of each week. A shift keeps the id of its working copy.
 
 CREATE TABLE published_shifts (
     id uuid PRIMARY KEY,
@@ -90,7 +89,6 @@ CREATE INDEX ON published_shifts (week_id);
 CREATE INDEX ON published_shifts (department_id, start_at);
 
 CREATE TABLE published_assignments (
-    id uuid PRIMARY KEY,
     facility_id uuid NOT NULL,
     department_id uuid NOT NULL,
     week_id uuid NOT NULL,
@@ -99,7 +97,7 @@ CREATE TABLE published_assignments (
     role text NOT NULL,
     start_at timestamptz NOT NULL,
     end_at timestamptz NOT NULL,
-    UNIQUE (shift_id, staff_id),
+    PRIMARY KEY (shift_id, staff_id),
     CONSTRAINT published_assignments_overlap
         EXCLUDE USING gist (staff_id WITH =, tstzrange(start_at, end_at) WITH &&),
     FOREIGN KEY (shift_id, facility_id) REFERENCES published_shifts (id, facility_id),
@@ -133,8 +131,8 @@ BEGIN
     WHERE week_id = NEW.id AND id NOT IN (SELECT id FROM published_shifts WHERE week_id = NEW.id);
 
     INSERT INTO published_assignments
-        (id, facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at)
-    SELECT id, facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at
+        (facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at)
+    SELECT facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at
     FROM shift_assignments WHERE week_id = NEW.id;
     RETURN NULL;
 END $$;
@@ -203,7 +201,10 @@ BEGIN
             l.start_date::timestamp AT TIME ZONE facility.time_zone,
             (l.end_date + 1)::timestamp AT TIME ZONE facility.time_zone,
             'leave'
-        FROM leave_requests l WHERE l.status = 'approved'
+        FROM leave_requests l
+        -- The overlap below implies the second condition, which bounds the index scan.
+        WHERE l.status = 'approved'
+            AND l.end_date >= (range_start AT TIME ZONE facility.time_zone)::date
     ) ranges
     WHERE ranges.facility_id = facility.id AND ranges.staff_id = ANY (staff_ids)
         AND ranges.end_at > range_start AND ranges.start_at < range_end;

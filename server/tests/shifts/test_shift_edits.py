@@ -163,7 +163,7 @@ async def test_updating_an_unknown_shift_answers_404(week):
 async def test_deleting_a_shift_deletes_its_assignments(week, shift_id, manager):
     await week.apply_item("shift.delete", shiftIds=[shift_id])
 
-    assert await manager.execute_sql("SELECT id FROM shift_assignments") == []
+    assert await manager.execute_sql("SELECT * FROM shift_assignments") == []
 
 
 async def test_deleting_an_unknown_shift_leaves_the_week_submitted(submitted_week):

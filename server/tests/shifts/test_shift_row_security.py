@@ -5,9 +5,8 @@ WORKING_TABLES = ["shift_weeks", "shifts", "shift_assignments"]
 PUBLISHED_TABLES = ["published_shifts", "published_assignments"]
 INSERT_ASSIGNMENT = """
     INSERT INTO shift_assignments
-        (id, facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at)
-    SELECT gen_random_uuid(), facility_id, department_id, week_id, id, :staff_id, :role,
-        start_at, end_at
+        (facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at)
+    SELECT facility_id, department_id, week_id, id, :staff_id, :role, start_at, end_at
     FROM shifts WHERE id = :shift_id
 """
 PUBLISH_WEEK = (
@@ -22,7 +21,7 @@ DEFINER_QUERIES = [
 @pytest.mark.usefixtures("published_week")
 @pytest.mark.parametrize("table", WORKING_TABLES)
 async def test_assigned_nurse_reads_no_working_copy(nurse, table):
-    assert await nurse.execute_sql(f"SELECT id FROM {table}") == []
+    assert await nurse.execute_sql(f"SELECT * FROM {table}") == []
 
 
 async def test_nurse_reads_the_published_version_of_an_edited_shift(
@@ -36,19 +35,19 @@ async def test_nurse_reads_the_published_version_of_an_edited_shift(
 @pytest.mark.usefixtures("published_week")
 @pytest.mark.parametrize("table", PUBLISHED_TABLES)
 async def test_unassigned_colleague_reads_no_published_shift(colleague, table):
-    assert await colleague.execute_sql(f"SELECT id FROM {table}") == []
+    assert await colleague.execute_sql(f"SELECT * FROM {table}") == []
 
 
 @pytest.mark.usefixtures("published_week")
 @pytest.mark.parametrize("table", WORKING_TABLES + PUBLISHED_TABLES)
 async def test_manager_reads_no_rows_of_another_department(other_department_manager, table):
-    assert await other_department_manager.execute_sql(f"SELECT id FROM {table}") == []
+    assert await other_department_manager.execute_sql(f"SELECT * FROM {table}") == []
 
 
 @pytest.mark.usefixtures("published_week")
 @pytest.mark.parametrize("table", WORKING_TABLES + PUBLISHED_TABLES)
 async def test_admin_reads_no_rows_of_another_facility(other_facility_admin, table):
-    assert await other_facility_admin.execute_sql(f"SELECT id FROM {table}") == []
+    assert await other_facility_admin.execute_sql(f"SELECT * FROM {table}") == []
 
 
 @pytest.mark.usefixtures("shift_id")

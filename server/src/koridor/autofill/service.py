@@ -19,7 +19,7 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError
 from koridor.core.records import get_record
 from koridor.shifts.approval_service import require_status
-from koridor.shifts.assignment_service import assign_staff
+from koridor.shifts.assignment_service import change_assignments, load_selection
 from koridor.shifts.events import emit_week_update
 from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
 from koridor.shifts.outbox_schemas import MAX_BULK_ASSIGNMENTS
@@ -80,8 +80,12 @@ async def apply_autofill(
             f"week {week.id} has version {week.version}, not {proposal.week_version}",
         )
     require_status(week, *FILLABLE_STATUSES)
+    shift_ids = {entry.shift_id for entry in proposal.assignments}
+    selection = await load_selection(session, week=week, shift_ids=shift_ids)
     # Leave and other weeks' shifts can change without changing this week's version.
-    warnings = await assign_staff(session, actor=actor, week=week, assignments=proposal.assignments)
+    warnings = await change_assignments(
+        session, actor=actor, selection=selection, assignments=proposal.assignments
+    )
     if warnings:
         raise ConflictError(
             AutofillErrorCode.AUTOFILL_OUTDATED,

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select, union
 
 from koridor.autofill.eligibility import ScheduleConflict, find_conflict
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
 from koridor.core.periods import TimeRange
@@ -42,7 +43,7 @@ async def find_cover_conflicts(
         select(
             StaffEntitlement.staff_id,
             func.coalesce(StaffEntitlement.weekly_hours, facility.weekly_hours),
-        ).where(StaffEntitlement.staff_id.in_(staff_ids))
+        ).where(match_any_id(StaffEntitlement.staff_id, staff_ids))
     )
     conflicts = {}
     for staff_id, weekly_hours in limits:
@@ -70,7 +71,7 @@ async def load_shift_periods(
 ) -> defaultdict[UUID, list[TimeRange]]:
     statements = (
         select(model.staff_id, model.start_at, model.end_at).where(
-            model.staff_id.in_(staff_ids),
+            match_any_id(model.staff_id, staff_ids),
             model.end_at > window.start_at,
             model.start_at < window.end_at,
         )
@@ -86,7 +87,7 @@ async def load_leave_periods(
     session: Session, staff_ids: Collection[UUID], window: TimeRange, time_zone: ZoneInfo
 ) -> defaultdict[UUID, list[TimeRange]]:
     statement = select(LeaveRequest.staff_id, LeaveRequest.start_date, LeaveRequest.end_date).where(
-        LeaveRequest.staff_id.in_(staff_ids),
+        match_any_id(LeaveRequest.staff_id, staff_ids),
         LeaveRequest.status == LeaveStatus.APPROVED,
         LeaveRequest.end_date >= window.start_at.date(),
         LeaveRequest.start_date <= window.end_at.date(),

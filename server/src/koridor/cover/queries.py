@@ -7,6 +7,7 @@ from sqlalchemy import Select, func, or_, select
 from koridor.autofill.eligibility import find_conflict
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_HOUR
 from koridor.core.pagination import Page, PageQuery, fetch_page
@@ -31,7 +32,7 @@ def select_undecided_cover_requests(actor: Actor) -> Select[CoverRequest]:
     return (
         select(CoverRequest)
         .where(
-            CoverRequest.department_id.in_(actor.managed_department_ids),
+            match_any_id(CoverRequest.department_id, actor.managed_department_ids),
             CoverRequest.end_at > get_current_time(),
             CoverRequest.status == CoverStatus.OPEN,
             func.cardinality(CoverRequest.offer_staff_ids) > 0,
@@ -44,9 +45,9 @@ async def list_cover_requests(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[CoverRequestDetail]:
     """List the requests that are neither cancelled nor past, earliest shift first."""
-    department_ids = {*actor.managed_department_ids, actor.department_id} - {None}
+    is_in_department = match_any_id(CoverRequest.department_id, actor.visible_department_ids)
     statement = select(CoverRequest).where(
-        or_(CoverRequest.department_id.in_(department_ids), CoverRequest.staff_id == actor.id),
+        or_(is_in_department, CoverRequest.staff_id == actor.id),
         CoverRequest.end_at > get_current_time(),
         CoverRequest.status != CoverStatus.CANCELLED,
     )

@@ -22,8 +22,8 @@ from koridor.cover.events import (
 from koridor.cover.models import CoverOffer, CoverRequest, CoverStatus
 from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail
 from koridor.notifications.kinds import NotificationKind
-from koridor.shifts.approval_service import submit_shift_week
-from koridor.shifts.assignment_service import assign_staff, find_assignment, unassign_staff
+from koridor.shifts.approval_service import submit_locked_week
+from koridor.shifts.assignment_service import AssignmentKey, change_assignments, load_selection
 from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftWeek
 from koridor.shifts.rules import require_confirmed_warnings
 from koridor.shifts.schemas import ShiftAssignmentWrite
@@ -93,8 +93,10 @@ async def accept_cover_offer(
     session: Session, *, actor: Actor, request_id: UUID, acceptance: CoverAcceptance
 ) -> CoverRequestDetail:
     # Publishing locks the week and then its requests, so this takes them in the same order.
-    week_id = (await get_record(session, CoverRequest, request_id)).week_id
-    week = await get_record(session, ShiftWeek, week_id, for_update=True)
+    unlocked_request = await get_record(session, CoverRequest, request_id)
+    week = await get_record(session, ShiftWeek, unlocked_request.week_id, for_update=True)
+    # The session would otherwise answer with this copy, which predates both locks.
+    session.expunge(unlocked_request)
     request = await lock_open_request(session, request_id)
     if acceptance.staff_id not in request.offer_staff_ids:
         raise ConflictError(
@@ -102,7 +104,7 @@ async def accept_cover_offer(
             f"staff {acceptance.staff_id} has no offer for cover request {request.id}",
         )
     await replace_assignment(session, actor, week, request, acceptance)
-    await submit_shift_week(session, actor=actor, week_id=week.id)
+    await submit_locked_week(session, actor=actor, week=week)
 
     request.status = CoverStatus.ACCEPTED
     request.replacement_id = acceptance.staff_id
@@ -125,24 +127,29 @@ async def replace_assignment(
 ) -> None:
     """Give the working copy's assignment, with its role, to the person who offered."""
     shift_id = request.shift_id
-    find_member = partial(find_assignment, session, week=week, shift_id=shift_id)
-    original = await find_member(staff_id=request.staff_id)
+    selection = await load_selection(session, week=week, shift_ids={shift_id})
+    original_key = AssignmentKey(shift_id, request.staff_id)
+    shift = selection.shifts.get(shift_id)
     if (
-        original is None
-        or (original.start_at, original.end_at) != (request.start_at, request.end_at)
-        or await find_member(staff_id=acceptance.staff_id) is not None
+        shift is None
+        or (shift.start_at, shift.end_at) != (request.start_at, request.end_at)
+        or original_key not in selection.roles
+        or AssignmentKey(shift_id, acceptance.staff_id) in selection.roles
     ):
         raise ConflictError(
             CoverErrorCode.COVER_SHIFT_CHANGED,
             f"the working copy of shift {shift_id} no longer matches cover request {request.id}",
         )
     replacement = ShiftAssignmentWrite(
-        shift_id=shift_id, staff_id=acceptance.staff_id, role=original.role
+        shift_id=shift_id, staff_id=acceptance.staff_id, role=selection.roles[original_key]
     )
-    await unassign_staff(
-        session, actor=actor, week=week, shift_id=shift_id, staff_id=request.staff_id
+    warnings = await change_assignments(
+        session,
+        actor=actor,
+        selection=selection,
+        assignments=[replacement],
+        removed_keys={original_key},
     )
-    warnings = await assign_staff(session, actor=actor, week=week, assignments=[replacement])
     require_confirmed_warnings(warnings, acceptance.confirmed_warnings)
 
 
@@ -150,8 +157,6 @@ async def lock_open_request(session: Session, request_id: UUID) -> CoverRequest:
     # Colleagues have no UPDATE policy, so FOR UPDATE would hide the row from them.
     await acquire_advisory_lock(session, f"cover-request:{request_id}")
     request = await get_record(session, CoverRequest, request_id)
-    # The session may hold a copy from before the lock.
-    await session.refresh(request)
     if request.status != CoverStatus.OPEN:
         raise ConflictError(
             CoverErrorCode.COVER_REQUEST_CLOSED,

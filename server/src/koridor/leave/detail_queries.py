@@ -20,7 +20,7 @@ from koridor.leave.schemas import (
     LeaveRequestRead,
 )
 from koridor.leave.serializers import serialize_absence, serialize_leave_request
-from koridor.shifts.availability import load_unavailable_ranges
+from koridor.shifts.availability import load_availability
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.shifts.schemas import UnavailabilityKind
 from koridor.staff.models import Staff
@@ -58,12 +58,12 @@ async def list_affected_shifts(
     """List the requester's draft and published shifts, in any department, during the leave."""
     facility = await get_facility(session, actor=actor)
     leave_range = get_dates_range(request.start_date, request.end_date, facility.zone_info)
-    ranges_by_staff = await load_unavailable_ranges(
+    [availability] = await load_availability(
         session, staff_ids=[request.staff_id], period=leave_range, excluded_week_id=None
     )
     shifts_by_period = {
         (entry.start_at, entry.end_at): LeaveAffectedShift.model_validate(entry)
-        for entry in ranges_by_staff[request.staff_id]
+        for entry in availability.unavailable_ranges
         if entry.kind == UnavailabilityKind.SHIFT
     }
     # Row security shows the assignments of managed departments only. The published one prevails.

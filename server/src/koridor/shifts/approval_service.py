@@ -32,6 +32,10 @@ from koridor.staff.models import Staff
 
 async def submit_shift_week(session: Session, *, actor: Actor, week_id: UUID) -> ShiftWeekRead:
     week = await get_record(session, ShiftWeek, week_id, for_update=True)
+    return await submit_locked_week(session, actor=actor, week=week)
+
+
+async def submit_locked_week(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
     require_status(week, ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
     await require_complete_week(session, week)
     await require_active_assignees(session, week)

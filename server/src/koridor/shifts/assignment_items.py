@@ -11,16 +11,16 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.records import is_superseded
 from koridor.shifts.assignment_service import (
-    assign_staff,
-    find_assignment,
-    get_assignment,
-    list_assignments,
-    unassign_staff,
+    AssignmentKey,
+    ShiftSelection,
+    change_assignments,
+    load_selection,
+    require_assignment,
 )
 from koridor.shifts.events import emit_week_update
-from koridor.shifts.models import Shift, ShiftWeek
+from koridor.shifts.models import Shift
 from koridor.shifts.outbox_schemas import ShiftAssignItem, ShiftRoleItem, ShiftUnassignItem
-from koridor.shifts.queries import get_shifts
+from koridor.shifts.queries import require_shifts
 from koridor.shifts.rules import require_confirmed_warnings
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarningConfirmation
 from koridor.shifts.weeks import lock_week_for_edit
@@ -29,31 +29,36 @@ from koridor.shifts.weeks import lock_week_for_edit
 async def apply_assign_item(session: Session, *, actor: Actor, item: ShiftAssignItem) -> list[str]:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
+    shift_ids = {entry.shift_id for entry in edit.assignments}
+    selection = await load_selection(session, week=week, shift_ids=shift_ids)
+    require_shifts(week, shift_ids, selection.shifts)
     return await save_assignments(
-        session, actor, week, edit.assignments, edit.confirmed_warnings, item.updated_at
+        session, actor, selection, edit.assignments, edit.confirmed_warnings, item.updated_at
     )
 
 
 async def apply_role_item(session: Session, *, actor: Actor, item: ShiftRoleItem) -> list[str]:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
+    selection = await load_selection(session, week=week, shift_ids={edit.shift_id})
     # A role change must not bring back someone who has been removed.
-    await get_assignment(session, week=week, shift_id=edit.shift_id, staff_id=edit.staff_id)
-    return await save_assignments(session, actor, week, [edit], [], item.updated_at)
+    require_assignment(selection, AssignmentKey(edit.shift_id, edit.staff_id))
+    return await save_assignments(session, actor, selection, [edit], [], item.updated_at)
 
 
 async def apply_unassign_item(
     session: Session, *, actor: Actor, item: ShiftUnassignItem
 ) -> list[str]:
-    shift_id, staff_id = item.payload.shift_id, item.payload.staff_id
+    key = AssignmentKey(item.payload.shift_id, item.payload.staff_id)
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
-    if await find_assignment(session, week=week, shift_id=shift_id, staff_id=staff_id) is None:
+    selection = await load_selection(session, week=week, shift_ids={key.shift_id})
+    if key not in selection.roles:
         return []
-    shift = await session.get_one(Shift, shift_id)
-    if is_superseded(shift, get_assignment_field(staff_id), item.updated_at):
+    shift = selection.shifts[key.shift_id]
+    if is_superseded(shift, get_assignment_field(key.staff_id), item.updated_at):
         return ["assignments"]
-    await unassign_staff(session, actor=actor, week=week, shift_id=shift_id, staff_id=staff_id)
-    record_edit_time(shift, staff_id, item.updated_at)
+    await change_assignments(session, actor=actor, selection=selection, removed_keys={key})
+    record_edit_time(shift, key.staff_id, item.updated_at)
     await emit_week_update(session, actor=actor, week=week)
     return []
 
@@ -61,18 +66,17 @@ async def apply_unassign_item(
 async def save_assignments(
     session: Session,
     actor: Actor,
-    week: ShiftWeek,
+    selection: ShiftSelection,
     assignments: list[ShiftAssignmentWrite],
     confirmations: list[ShiftWarningConfirmation],
     edited_at: datetime,
 ) -> list[str]:
     """Save the assignments that no later edit superseded, and return the superseded fields."""
-    shift_ids = {entry.shift_id for entry in assignments}
-    shifts = await get_shifts(session, week=week, shift_ids=shift_ids)
-    rows = await list_assignments(session, shift_ids=shift_ids)
-    roles = {(row.shift_id, row.staff_id): row.role for row in rows}
+    shifts = selection.shifts
     changes = [
-        entry for entry in assignments if roles.get((entry.shift_id, entry.staff_id)) != entry.role
+        entry
+        for entry in assignments
+        if selection.roles.get(AssignmentKey(entry.shift_id, entry.staff_id)) != entry.role
     ]
     current_changes = [
         entry
@@ -81,11 +85,13 @@ async def save_assignments(
             shifts[entry.shift_id], get_assignment_field(entry.staff_id), edited_at
         )
     ]
-    warnings = await assign_staff(session, actor=actor, week=week, assignments=current_changes)
+    warnings = await change_assignments(
+        session, actor=actor, selection=selection, assignments=current_changes
+    )
     require_confirmed_warnings(warnings, confirmations)
     for entry in current_changes:
         record_edit_time(shifts[entry.shift_id], entry.staff_id, edited_at)
-    await emit_week_update(session, actor=actor, week=week)
+    await emit_week_update(session, actor=actor, week=selection.week)
     return ["assignments"] if len(current_changes) < len(changes) else []
 
 

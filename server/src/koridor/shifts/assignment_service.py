@@ -1,24 +1,42 @@
 """Assigning and removing people. The caller locks the week first and emits its update last."""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence, Set
+from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import select, text
 
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import invalidate_home_departments
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
-from koridor.shifts.queries import get_shifts
+from koridor.shifts.queries import require_shifts
 from koridor.shifts.rules import check_schedules
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarning
 from koridor.shifts.weeks import mark_week_edited
 from koridor.staff.queries import require_active_staff
+
+# One statement for all rows, so that PostgreSQL prepares the policies and constraints once.
+INSERT_ASSIGNMENTS = text("""
+    INSERT INTO shift_assignments
+        (facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at)
+    SELECT facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at
+    FROM unnest(CAST(:shift_ids AS uuid[]), CAST(:staff_ids AS uuid[]), CAST(:roles AS text[]))
+        AS entry (shift_id, staff_id, role)
+    JOIN shifts ON shifts.id = shift_id AND week_id = :week_id
+""")
+DELETE_ASSIGNMENTS = text("""
+    DELETE FROM shift_assignments
+    WHERE (shift_id, staff_id) IN (
+        SELECT * FROM unnest(CAST(:shift_ids AS uuid[]), CAST(:staff_ids AS uuid[]))
+    )
+""")
 
 
 class AssignmentKey(NamedTuple):
@@ -26,91 +44,109 @@ class AssignmentKey(NamedTuple):
     staff_id: UUID
 
 
-async def assign_staff(
-    session: Session, *, actor: Actor, week: ShiftWeek, assignments: Sequence[ShiftAssignmentWrite]
+@dataclass(frozen=True)
+class ShiftSelection:
+    """Some shifts of a locked week, and the roles that people hold on them before an edit."""
+
+    week: ShiftWeek
+    shifts: dict[UUID, Shift]
+    roles: dict[AssignmentKey, ShiftRole]
+
+
+async def load_selection(
+    session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
+) -> ShiftSelection:
+    """Load those of `shift_ids` that `week` has."""
+    rows = await session.execute(
+        select(Shift, ShiftAssignment.staff_id, ShiftAssignment.role)
+        .outerjoin(ShiftAssignment, ShiftAssignment.shift_id == Shift.id)
+        .where(Shift.week_id == week.id, match_any_id(Shift.id, shift_ids))
+    )
+    selection = ShiftSelection(week, {}, {})
+    for shift, staff_id, role in rows:
+        selection.shifts[shift.id] = shift
+        if staff_id is not None:
+            selection.roles[AssignmentKey(shift.id, staff_id)] = role
+    return selection
+
+
+async def change_assignments(
+    session: Session,
+    *,
+    actor: Actor,
+    selection: ShiftSelection,
+    assignments: Sequence[ShiftAssignmentWrite] = (),
+    removed_keys: Set[AssignmentKey] = frozenset(),
 ) -> list[ShiftWarning]:
-    """Save all of `assignments` or none, and return their warnings.
+    """Delete `removed_keys` and save `assignments`, all or none, and return their warnings.
 
     Someone who already holds a shift gets the given role.
     """
-    if not assignments:
-        return []
     roles = {AssignmentKey(entry.shift_id, entry.staff_id): entry.role for entry in assignments}
-    shifts = await get_shifts(session, week=week, shift_ids={key.shift_id for key in roles})
-    rows = await list_assignments(session, shift_ids=shifts)
-    existing = {AssignmentKey(row.shift_id, row.staff_id): row for row in rows}
-    new_keys = [key for key in roles if key not in existing]
-    require_single_leaders({key: row.role for key, row in existing.items()} | roles)
-    warnings = await check_new_assignments(session, actor, week, shifts, new_keys)
+    if not roles and not removed_keys:
+        return []
+    week = selection.week
+    require_shifts(week, {key.shift_id for key in roles}, selection.shifts)
+    kept_roles = {key: role for key, role in selection.roles.items() if key not in removed_keys}
+    require_single_leaders(kept_roles | roles)
+    new_keys = [key for key in roles if key not in selection.roles]
+    warnings = await check_new_assignments(session, actor, selection, new_keys)
 
     await mark_week_edited(session, week)
     # Replacing rows lets two people swap the leader role without violating its unique index.
-    if replaced_ids := [existing[key].id for key in roles if key in existing]:
-        await session.execute(delete(ShiftAssignment).where(ShiftAssignment.id.in_(replaced_ids)))
-    await session.execute(
-        insert(ShiftAssignment),
-        [
-            build_assignment_values(shifts[key.shift_id], key.staff_id, role)
-            for key, role in roles.items()
-        ],
-    )
-    new_staff_ids = {key.staff_id for key in new_keys}
-    await invalidate_home_departments(session, week=week, staff_ids=new_staff_ids)
+    await delete_assignments(session, (roles.keys() & selection.roles.keys()) | removed_keys)
+    await insert_assignments(session, week=week, roles=roles)
+    changed_staff_ids = {key.staff_id for key in (*new_keys, *removed_keys)}
+    await invalidate_home_departments(session, week=week, staff_ids=changed_staff_ids)
     return warnings
 
 
-async def unassign_staff(
-    session: Session, *, actor: Actor, week: ShiftWeek, shift_id: UUID, staff_id: UUID
+async def insert_assignments(
+    session: Session, *, week: ShiftWeek, roles: Mapping[AssignmentKey, ShiftRole]
 ) -> None:
-    actor.require_manager_of(week.department_id)
-    assignment = await get_assignment(session, week=week, shift_id=shift_id, staff_id=staff_id)
-    await mark_week_edited(session, week)
-    await session.delete(assignment)
-    await session.flush()
-    await invalidate_home_departments(session, week=week, staff_ids={staff_id})
+    """Insert assignments that the caller has checked, for shifts of the draft `week`."""
+    if roles:
+        parameters = {"week_id": week.id, "roles": list(roles.values())}
+        await session.execute(INSERT_ASSIGNMENTS, {**parameters, **build_key_arrays(roles)})
 
 
-async def list_assignments(session: Session, *, shift_ids: Iterable[UUID]) -> list[ShiftAssignment]:
-    statement = select(ShiftAssignment).where(ShiftAssignment.shift_id.in_(shift_ids))
-    return list(await session.scalars(statement))
+async def delete_assignments(session: Session, keys: Collection[AssignmentKey]) -> None:
+    if keys:
+        await session.execute(DELETE_ASSIGNMENTS, build_key_arrays(keys))
 
 
-async def find_assignment(
-    session: Session, *, week: ShiftWeek, shift_id: UUID, staff_id: UUID
-) -> ShiftAssignment | None:
-    rows = await session.scalars(
-        select(ShiftAssignment).filter_by(week_id=week.id, shift_id=shift_id, staff_id=staff_id)
-    )
-    return rows.one_or_none()
-
-
-async def get_assignment(
-    session: Session, *, week: ShiftWeek, shift_id: UUID, staff_id: UUID
-) -> ShiftAssignment:
-    assignment = await find_assignment(session, week=week, shift_id=shift_id, staff_id=staff_id)
-    if assignment is None:
-        raise NotFoundError(
-            CoreErrorCode.NOT_FOUND, f"staff {staff_id} is not assigned to shift {shift_id}"
-        )
-    return assignment
+def build_key_arrays(keys: Collection[AssignmentKey]) -> dict[str, list[UUID]]:
+    return {
+        "shift_ids": [key.shift_id for key in keys],
+        "staff_ids": [key.staff_id for key in keys],
+    }
 
 
 async def check_new_assignments(
-    session: Session,
-    actor: Actor,
-    week: ShiftWeek,
-    shifts: Mapping[UUID, Shift],
-    keys: Iterable[AssignmentKey],
+    session: Session, actor: Actor, selection: ShiftSelection, keys: Collection[AssignmentKey]
 ) -> list[ShiftWarning]:
-    shift_ids_by_staff = defaultdict(list)
-    for key in keys:
-        shift_ids_by_staff[key.staff_id].append(key.shift_id)
-    staff_ids = set(shift_ids_by_staff)
+    if not keys:
+        return []
+    staff_ids = {key.staff_id for key in keys}
     await require_active_staff(session, staff_ids=staff_ids, field="assignments")
-    schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    for staff_id, shift_ids in shift_ids_by_staff.items():
-        schedules[staff_id].week_shifts |= {shift_id: shifts[shift_id] for shift_id in shift_ids}
-    return check_schedules(schedules, shift_ids_by_staff)
+    schedules = await lock_schedules(session, actor=actor, week=selection.week, staff_ids=staff_ids)
+    for shift_id, staff_id in keys:
+        schedules[staff_id].week_shifts[shift_id] = selection.shifts[shift_id]
+    return check_schedules(schedules, group_shift_ids_by_staff(keys))
+
+
+def group_shift_ids_by_staff(keys: Collection[AssignmentKey]) -> dict[UUID, list[UUID]]:
+    shift_ids_by_staff = defaultdict(list)
+    for shift_id, staff_id in keys:
+        shift_ids_by_staff[staff_id].append(shift_id)
+    return shift_ids_by_staff
+
+
+def require_assignment(selection: ShiftSelection, key: AssignmentKey) -> None:
+    if key not in selection.roles:
+        raise NotFoundError(
+            CoreErrorCode.NOT_FOUND, f"staff {key.staff_id} is not assigned to shift {key.shift_id}"
+        )
 
 
 def require_single_leaders(roles: Mapping[AssignmentKey, ShiftRole]) -> None:
@@ -121,16 +157,3 @@ def require_single_leaders(roles: Mapping[AssignmentKey, ShiftRole]) -> None:
             f"shift {shift_ids[0]} would have {leader_counts[shift_ids[0]]} leaders",
             shiftIds=shift_ids,
         )
-
-
-def build_assignment_values(shift: Shift, staff_id: UUID, role: ShiftRole) -> dict[str, object]:
-    return {
-        "facility_id": shift.facility_id,
-        "department_id": shift.department_id,
-        "week_id": shift.week_id,
-        "shift_id": shift.id,
-        "staff_id": staff_id,
-        "role": role,
-        "start_at": shift.start_at,
-        "end_at": shift.end_at,
-    }

@@ -1,13 +1,15 @@
 """When people can work, including commitments that row security hides from the manager."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from datetime import timedelta
+from itertools import groupby
+from operator import itemgetter
 from uuid import UUID
 
 from sqlalchemy import select, text
 
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.periods import Period, TimeRange
 from koridor.facilities.queries import get_facility
@@ -19,11 +21,13 @@ from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, Unavai
 # The longest shift (24 hours) plus the largest min_rest_hours (48).
 WEEK_MARGIN = timedelta(hours=72)
 
-SELECT_HOUR_LIMITS = text("SELECT * FROM get_weekly_hour_limits(:staff_ids) ORDER BY staff_id")
-SELECT_UNAVAILABLE_RANGES = text(
-    "SELECT * FROM get_unavailable_time_ranges(:staff_ids, :range_start, :range_end, :week_id)"
-    " ORDER BY start_at, end_at"
-)
+SELECT_AVAILABILITY = text("""
+    SELECT staff_id, weekly_hours, start_at, end_at, kind
+    FROM get_weekly_hour_limits(:staff_ids)
+    LEFT JOIN get_unavailable_time_ranges(:staff_ids, :range_start, :range_end, :week_id)
+        USING (staff_id)
+    ORDER BY staff_id, start_at, end_at
+""")
 LOCK_SCHEDULES = text(
     "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
 )
@@ -35,37 +39,37 @@ async def list_staff_availability(
     """Return each person's commitments around `week`, except their assignments in `week`."""
     facility = await get_facility(session, actor=actor)
     week_range = get_week_range(week.week_start, facility.time_zone)
-    limits = await session.execute(SELECT_HOUR_LIMITS, {"staff_ids": list(staff_ids)})
-    ranges_by_staff = await load_unavailable_ranges(
+    return await load_availability(
         session,
         staff_ids=staff_ids,
         period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
         excluded_week_id=week.id,
     )
-    return [
-        StaffAvailability(
-            staff_id=staff_id, weekly_hours=hours, unavailable_ranges=ranges_by_staff[staff_id]
-        )
-        for staff_id, hours in limits
-    ]
 
 
-async def load_unavailable_ranges(
+async def load_availability(
     session: Session, *, staff_ids: Collection[UUID], period: Period, excluded_week_id: UUID | None
-) -> defaultdict[UUID, list[UnavailableRange]]:
-    """Return, by staff id, the approved leave and the shifts that overlap `period`, in order."""
+) -> list[StaffAvailability]:
+    """Return each person with the approved leave and the shifts that overlap `period`, in order."""
     parameters = {
         "staff_ids": list(staff_ids),
         "range_start": period.start_at,
         "range_end": period.end_at,
         "week_id": excluded_week_id,
     }
-    rows = await session.execute(SELECT_UNAVAILABLE_RANGES, parameters)
-    ranges_by_staff = defaultdict(list)
-    for staff_id, start_at, end_at, kind in rows:
-        time_range = UnavailableRange(start_at=start_at, end_at=end_at, kind=kind)
-        ranges_by_staff[staff_id].append(time_range)
-    return ranges_by_staff
+    rows = (await session.execute(SELECT_AVAILABILITY, parameters)).all()
+    return [
+        StaffAvailability(
+            staff_id=staff_id,
+            weekly_hours=weekly_hours,
+            unavailable_ranges=[
+                {"start_at": start_at, "end_at": end_at, "kind": kind}
+                for _, _, start_at, end_at, kind in staff_rows
+                if kind is not None
+            ],
+        )
+        for (staff_id, weekly_hours), staff_rows in groupby(rows, key=itemgetter(0, 1))
+    ]
 
 
 async def load_schedules(
@@ -73,10 +77,11 @@ async def load_schedules(
 ) -> dict[UUID, StaffSchedule]:
     facility = await get_facility(session, actor=actor)
     entries = await list_staff_availability(session, actor=actor, week=week, staff_ids=staff_ids)
+    week_range = get_week_range(week.week_start, facility.time_zone)
     schedules = {
         entry.staff_id: StaffSchedule(
             staff_id=entry.staff_id,
-            week_range=get_week_range(week.week_start, facility.time_zone),
+            week_range=week_range,
             min_rest=timedelta(hours=facility.min_rest_hours),
             weekly_limit=timedelta(hours=entry.weekly_hours),
             leave_periods=filter_ranges(entry, UnavailabilityKind.LEAVE),
@@ -86,12 +91,19 @@ async def load_schedules(
         for entry in entries
     }
     statement = (
-        select(ShiftAssignment)
-        .where(ShiftAssignment.week_id == week.id, ShiftAssignment.staff_id.in_(staff_ids))
+        select(
+            ShiftAssignment.staff_id,
+            ShiftAssignment.shift_id,
+            ShiftAssignment.start_at,
+            ShiftAssignment.end_at,
+        )
+        .where(
+            ShiftAssignment.week_id == week.id, match_any_id(ShiftAssignment.staff_id, staff_ids)
+        )
         .order_by(ShiftAssignment.start_at)
     )
-    for assignment in await session.scalars(statement):
-        schedules[assignment.staff_id].week_shifts[assignment.shift_id] = assignment
+    for staff_id, shift_id, start_at, end_at in await session.execute(statement):
+        schedules[staff_id].week_shifts[shift_id] = TimeRange(start_at, end_at)
     return schedules
 
 

@@ -2,35 +2,45 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from uuid import UUID, uuid4
-
-from sqlalchemy import select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.facilities.queries import get_facility
-from koridor.shifts.assignment_service import assign_staff
+from koridor.shifts.assignment_service import (
+    AssignmentKey,
+    group_shift_ids_by_staff,
+    insert_assignments,
+)
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update
+from koridor.shifts.events import emit_week_update, invalidate_home_departments
 from koridor.shifts.models import ShiftRole, ShiftWeek
 from koridor.shifts.periods import move_shift_period
 from koridor.shifts.queries import list_working_shifts
-from koridor.shifts.rules import StaffSchedule, has_leader
+from koridor.shifts.rules import StaffSchedule, check_schedules, has_leader
 from koridor.shifts.schemas import (
-    ShiftAssignmentWrite,
     ShiftMember,
     ShiftRead,
     ShiftSkipReason,
+    ShiftWarning,
     ShiftWeekCopy,
     ShiftWeekCopyResult,
     SkippedShiftAssignment,
 )
 from koridor.shifts.shift_service import insert_shifts
-from koridor.shifts.weeks import get_week_id, lock_week_for_edit
-from koridor.staff.models import Staff
+from koridor.shifts.weeks import get_week_id, lock_week_for_edit, mark_week_edited
+from koridor.staff.queries import filter_active_staff_ids
+
+
+@dataclass
+class AssignmentPlan:
+    roles: dict[AssignmentKey, ShiftRole] = field(default_factory=dict)
+    skipped_assignments: list[SkippedShiftAssignment] = field(default_factory=list)
+    warnings: list[ShiftWarning] = field(default_factory=list)
 
 
 async def copy_shift_week(
@@ -40,21 +50,24 @@ async def copy_shift_week(
     sources = await list_moved_shifts(session, actor, copy)
     existing_shifts = await list_working_shifts(session, week_id=week.id)
     targets, new_shifts = match_shifts(sources, existing_shifts)
+    plan = AssignmentPlan()
+    if copy.include_staff:
+        plan = await plan_assignments(session, actor, week, sources, targets)
+
+    if new_shifts or plan.roles:
+        await mark_week_edited(session, week)
     await insert_shifts(
         session, actor=actor, week=week, shifts=new_shifts, created_at=get_current_time()
     )
-    assignments, skipped_assignments = (
-        await plan_assignments(session, actor, week, sources, targets)
-        if copy.include_staff
-        else ([], [])
-    )
-    warnings = await assign_staff(session, actor=actor, week=week, assignments=assignments)
+    await insert_assignments(session, week=week, roles=plan.roles)
+    assigned_ids = {key.staff_id for key in plan.roles}
+    await invalidate_home_departments(session, week=week, staff_ids=assigned_ids)
     return ShiftWeekCopyResult(
         week=await emit_week_update(session, actor=actor, week=week),
         created_shift_count=len(new_shifts),
-        created_assignment_count=len(assignments),
-        skipped_assignments=skipped_assignments,
-        warnings=warnings,
+        created_assignment_count=len(plan.roles),
+        skipped_assignments=plan.skipped_assignments,
+        warnings=plan.warnings,
     )
 
 
@@ -100,25 +113,25 @@ async def plan_assignments(
     week: ShiftWeek,
     sources: Sequence[ShiftRead],
     targets: Sequence[ShiftRead],
-) -> tuple[list[ShiftAssignmentWrite], list[SkippedShiftAssignment]]:
+) -> AssignmentPlan:
     staff_ids = {member.staff_id for source in sources for member in source.assignments}
     schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    active_ids = set(
-        await session.scalars(select(Staff.id).where(Staff.id.in_(staff_ids), Staff.is_active))
-    )
-    assignments, skipped_assignments = [], []
+    active_ids = await filter_active_staff_ids(session, staff_ids=staff_ids)
+    plan = AssignmentPlan()
     for source, target in zip(sources, targets, strict=True):
         for member in source.assignments:
             schedule = schedules[member.staff_id]
             if target.id in schedule.week_shifts:
                 continue
-            entry = ShiftAssignmentWrite(shift_id=target.id, **dict(member))
             if reason := find_skip_reason(member, target, schedule, active_ids):
-                skipped_assignments.append(SkippedShiftAssignment(reason=reason, **dict(entry)))
+                plan.skipped_assignments.append(
+                    SkippedShiftAssignment(shift_id=target.id, reason=reason, **dict(member))
+                )
             else:
-                assignments.append(entry)
+                plan.roles[AssignmentKey(target.id, member.staff_id)] = member.role
                 schedule.week_shifts[target.id] = target
-    return assignments, skipped_assignments
+    plan.warnings = check_schedules(schedules, group_shift_ids_by_staff(plan.roles))
+    return plan
 
 
 def find_skip_reason(

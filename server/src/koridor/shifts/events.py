@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.rooms import get_managers_room
@@ -30,9 +31,11 @@ async def invalidate_home_departments(
     session: Session, *, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> None:
     """Make the managers of people from other departments refetch those people's availability."""
+    if not staff_ids:
+        return
     department_ids = await session.scalars(
         select(Staff.department_id).where(
-            Staff.id.in_(staff_ids), Staff.department_id != week.department_id
+            match_any_id(Staff.id, staff_ids), Staff.department_id != week.department_id
         )
     )
     rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]

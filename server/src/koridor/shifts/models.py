@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
-from koridor.core.models import FacilityRecord, VersionedRecord
+from koridor.core.models import Base, FacilityRecord, VersionedRecord
 
 
 class ShiftWeekStatus(StrEnum):
@@ -60,11 +60,19 @@ class AssignmentColumns(WeekPeriodColumns):
     role: Mapped[ShiftRole]
 
 
+class AssignmentRecord(AssignmentColumns, Base):
+    __abstract__ = True
+
+    shift_id: Mapped[UUID] = mapped_column(primary_key=True)
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+
+
 class Shift(ShiftColumns, VersionedRecord):
     __tablename__ = "shifts"
 
 
-class ShiftAssignment(AssignmentColumns, FacilityRecord):
+class ShiftAssignment(AssignmentRecord):
     __tablename__ = "shift_assignments"
 
 
@@ -76,5 +84,5 @@ class PublishedShift(ShiftColumns, FacilityRecord):
     is_being_revised: Mapped[bool] = mapped_column(default=False)
 
 
-class PublishedAssignment(AssignmentColumns, FacilityRecord):
+class PublishedAssignment(AssignmentRecord):
     __tablename__ = "published_assignments"

@@ -1,16 +1,20 @@
 """Reads. Row security limits working copies to managers, and published shifts to their readers."""
 
-from collections.abc import Iterable, Set
+from collections.abc import Mapping, Set
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import Executable, Label, bindparam, select, text
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, NotFoundError
-from koridor.core.pagination import Page, fetch_page
+from koridor.core.json_columns import build_json_array, select_json_object
+from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility
 from koridor.shifts.availability import list_staff_availability
@@ -29,7 +33,6 @@ from koridor.shifts.schemas import (
     OwnShiftQuery,
     PublishedShiftRead,
     RecentShiftTime,
-    ShiftMember,
     ShiftRead,
     ShiftWeekHeader,
     ShiftWeekKey,
@@ -39,6 +42,9 @@ from koridor.shifts.schemas import (
 )
 from koridor.shifts.weeks import get_shift_week
 from koridor.staff.queries import list_active_member_ids
+
+ShiftModel = type[Shift | PublishedShift]
+AssignmentModel = type[ShiftAssignment | PublishedAssignment]
 
 RECENT_TIMES_WINDOW = timedelta(weeks=8)
 SELECT_RECENT_TIMES = text("""
@@ -128,70 +134,70 @@ async def list_published_shifts(session: Session, *, week_id: UUID) -> list[Shif
 
 
 async def list_week_shifts(
-    session: Session,
-    week_id: UUID,
-    model: type[Shift | PublishedShift],
-    assignment_model: type[ShiftAssignment | PublishedAssignment],
+    session: Session, week_id: UUID, model: ShiftModel, assignment_model: AssignmentModel
 ) -> list[ShiftRead]:
-    statement = (
+    result = await session.execute(
+        select_week_shifts(model, assignment_model), {"week_id": week_id}
+    )
+    return [ShiftRead.model_validate(row._asdict()) for row in result]
+
+
+@cache
+def select_week_shifts(model: ShiftModel, assignment_model: AssignmentModel) -> Executable:
+    return (
         select(model.id, model.start_at, model.end_at, model.location, model.headcount)
-        .where(model.week_id == week_id)
+        .add_columns(build_members_column(model, assignment_model))
+        .where(model.week_id == bindparam("week_id"))
         .order_by(model.start_at, model.end_at, model.location, model.id)
     )
-    rows = await session.execute(statement)
-    shifts = [ShiftRead.model_validate(row) for row in rows.mappings()]
-    await load_members(session, shifts, assignment_model)
-    return shifts
 
 
-async def load_members(
-    session: Session,
-    shifts: Iterable[ShiftRead],
-    model: type[ShiftAssignment | PublishedAssignment],
-) -> None:
-    """Fill the `assignments` of `shifts`."""
-    shifts_by_id = {shift.id: shift for shift in shifts}
-    statement = (
-        select(model.shift_id, model.staff_id, model.role)
-        .where(model.shift_id.in_(shifts_by_id))
-        .order_by(model.role != ShiftRole.LEADER, model.staff_id)
+@cache
+def build_members_column(model: ShiftModel, assignment_model: AssignmentModel) -> Label[Any]:
+    """Build the `assignments` of each selected shift."""
+    members = (
+        select_json_object(staff_id=assignment_model.staff_id, role=assignment_model.role)
+        .where(assignment_model.shift_id == model.id)
+        .order_by(assignment_model.role != ShiftRole.LEADER, assignment_model.staff_id)
+        .correlate(model)
     )
-    for shift_id, staff_id, role in await session.execute(statement):
-        shifts_by_id[shift_id].assignments.append(ShiftMember(staff_id=staff_id, role=role))
+    return build_json_array(members).label("assignments")
 
 
 async def list_own_shifts(
     session: Session, *, actor: Actor, query: OwnShiftQuery
 ) -> Page[PublishedShiftRead]:
     statement = (
-        select(PublishedShift)
-        .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
+        select(PublishedShift.__table__, build_members_column(PublishedShift, PublishedAssignment))
+        .join_from(
+            PublishedShift, PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id
+        )
         .where(
             PublishedAssignment.staff_id == actor.id,
             PublishedAssignment.end_at > (query.ends_after or get_current_time()),
         )
     )
-    rows, cursor = await fetch_page(
+    rows, cursor = await fetch_row_page(
         session, statement, query=query, sort_columns=[PublishedShift.start_at, PublishedShift.id]
     )
-    page = Page[PublishedShiftRead](items=rows, next_cursor=cursor)
-    await load_members(session, page.items, PublishedAssignment)
-    return page
+    return Page[PublishedShiftRead](items=rows, next_cursor=cursor)
 
 
 async def find_shifts(
     session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
 ) -> dict[UUID, Shift]:
-    statement = select(Shift).where(Shift.week_id == week.id, Shift.id.in_(shift_ids))
+    statement = select(Shift).where(Shift.week_id == week.id, match_any_id(Shift.id, shift_ids))
     return {shift.id: shift for shift in await session.scalars(statement)}
 
 
-async def get_shifts(
-    session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
-) -> dict[UUID, Shift]:
-    shifts = await find_shifts(session, week=week, shift_ids=shift_ids)
+async def get_shift(session: Session, *, week: ShiftWeek, shift_id: UUID) -> Shift:
+    shifts = await find_shifts(session, week=week, shift_ids={shift_id})
+    require_shifts(week, {shift_id}, shifts)
+    return shifts[shift_id]
+
+
+def require_shifts(week: ShiftWeek, shift_ids: Set[UUID], shifts: Mapping[UUID, Shift]) -> None:
     if missing_ids := shift_ids - shifts.keys():
         raise NotFoundError(
             CoreErrorCode.NOT_FOUND, f"week {week.id} has no shift {min(missing_ids)}"
         )
-    return shifts

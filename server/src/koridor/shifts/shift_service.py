@@ -5,19 +5,19 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, text
 
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.periods import Period, has_start_within
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.facilities.queries import get_facility
-from koridor.shifts.assignment_service import list_assignments
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_home_departments
-from koridor.shifts.models import Shift, ShiftWeek
+from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek
 from koridor.shifts.outbox_schemas import (
     MAX_SHIFTS_PER_WEEK,
     ShiftCreateItem,
@@ -26,14 +26,29 @@ from koridor.shifts.outbox_schemas import (
     ShiftWrite,
 )
 from koridor.shifts.periods import get_week_range, has_valid_shift_duration
-from koridor.shifts.queries import find_shifts, get_shifts
+from koridor.shifts.queries import find_shifts, get_shift
 from koridor.shifts.rules import check_schedules, require_confirmed_warnings
 from koridor.shifts.schemas import ShiftRead, ShiftWarning
 from koridor.shifts.weeks import lock_week_for_edit, mark_week_edited
 
+# One statement for all rows, so that PostgreSQL prepares the policies and constraints once.
+INSERT_SHIFTS = text("""
+    INSERT INTO shifts (
+        facility_id, department_id, week_id, updated_at, field_updated_at, version,
+        id, start_at, end_at, location, headcount
+    )
+    SELECT :facility_id, :department_id, :week_id, :created_at, '{}', 1, *
+    FROM unnest(
+        CAST(:ids AS uuid[]), CAST(:start_times AS timestamptz[]),
+        CAST(:end_times AS timestamptz[]), CAST(:locations AS text[]),
+        CAST(:headcounts AS integer[])
+    )
+""")
+
 
 async def create_shifts(session: Session, *, actor: Actor, item: ShiftCreateItem) -> None:
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
+    await mark_week_edited(session, week)
     await insert_shifts(
         session, actor=actor, week=week, shifts=item.payload.shifts, created_at=item.updated_at
     )
@@ -48,6 +63,7 @@ async def insert_shifts(
     shifts: Sequence[ShiftWrite | ShiftRead],
     created_at: datetime,
 ) -> None:
+    """Validate `shifts` and insert them into the draft `week`."""
     if not shifts:
         return
     await require_valid_periods(session, actor, week, shifts)
@@ -58,28 +74,24 @@ async def insert_shifts(
             f"week {week.id} would have {shift_count} shifts; the limit is {MAX_SHIFTS_PER_WEEK}",
             limit=MAX_SHIFTS_PER_WEEK,
         )
-    await mark_week_edited(session, week)
-    session.add_all(
-        Shift(
-            id=shift.id,
-            facility_id=week.facility_id,
-            department_id=week.department_id,
-            week_id=week.id,
-            start_at=shift.start_at,
-            end_at=shift.end_at,
-            location=shift.location,
-            headcount=shift.headcount,
-            updated_at=created_at,
-        )
-        for shift in shifts
-    )
-    await session.flush()
+    parameters = {
+        "facility_id": week.facility_id,
+        "department_id": week.department_id,
+        "week_id": week.id,
+        "created_at": created_at,
+        "ids": [shift.id for shift in shifts],
+        "start_times": [shift.start_at for shift in shifts],
+        "end_times": [shift.end_at for shift in shifts],
+        "locations": [shift.location for shift in shifts],
+        "headcounts": [shift.headcount for shift in shifts],
+    }
+    await session.execute(INSERT_SHIFTS, parameters)
 
 
 async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem) -> list[str]:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
-    shift = (await get_shifts(session, week=week, shift_ids={edit.shift_id}))[edit.shift_id]
+    shift = await get_shift(session, week=week, shift_id=edit.shift_id)
     changes = edit.model_dump(include={"location", "headcount"}, exclude_none=True, by_alias=False)
     if edit.period is not None:
         changes |= dict(edit.period)
@@ -132,7 +144,8 @@ async def check_moved_shift(
 
 
 async def list_assigned_staff_ids(session: Session, shift_ids: Collection[UUID]) -> set[UUID]:
-    return {row.staff_id for row in await list_assignments(session, shift_ids=shift_ids)}
+    is_selected = match_any_id(ShiftAssignment.shift_id, shift_ids)
+    return set(await session.scalars(select(ShiftAssignment.staff_id).where(is_selected)))
 
 
 async def require_valid_periods(
