@@ -33,3 +33,13 @@ CREATE POLICY self_withdraw ON privacy_requests FOR UPDATE
 CREATE INDEX ON tasks (created_by);
 CREATE INDEX ON task_events (actor_id);
 CREATE INDEX ON ticket_events (actor_id);
+CREATE INDEX ON shift_weeks (approver_id);
+CREATE INDEX ON leave_requests (created_by);
+CREATE INDEX ON leave_requests (decided_by);
+CREATE INDEX ON absences (recorded_by);
+CREATE INDEX ON evaluations (evaluator_id);
+CREATE INDEX ON conversations (created_by);
+
+-- Anonymisation lists a facility's distinct locations, which have no recorded author.
+CREATE INDEX ON shifts (facility_id, location);
+CREATE INDEX ON published_shifts (facility_id, location);

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import Delete, Update, Uuid, bindparam, delete, null, or_, select, update
 
 from koridor.auth.models import AuthSession, LoginCode
 from koridor.auth.tokens import compute_digest
@@ -33,6 +33,18 @@ DELETED_MODELS = (
     StaffRole,
     TeamMember,
 )
+SUBJECT_ID = bindparam("subject_id", type_=Uuid)
+# Each table appears once, because one statement cannot change a row twice.
+ERASURES: list[Delete | Update] = [
+    *map(delete, DELETED_MODELS),
+    update(LeaveRequest).values(encrypted_note=null(), encrypted_decision_note=null()),
+    update(Absence).values(encrypted_reason=null()),
+    update(Evaluation).values(encrypted_comment=null()),
+]
+ERASE_PERSONAL_ROWS = select(null()).add_cte(
+    *(statement.filter_by(staff_id=SUBJECT_ID).cte() for statement in ERASURES),
+    delete(LoginCode).filter_by(email_digest=bindparam("email_digest")).cte(),
+)
 
 
 async def anonymize_staff(session: Session, *, staff_id: UUID) -> None:
@@ -44,13 +56,12 @@ async def anonymize_staff(session: Session, *, staff_id: UUID) -> None:
 
     await clear_directory_entry(session, staff)
     await delete_personal_files(session, staff_id=staff_id, photo_file_id=photo_file_id)
-    await erase_personnel_notes(session, staff_id=staff_id)
     await withdraw_pending_leave(session, staff_id=staff_id)
     await redact_authored_text(session, staff=staff, pattern=pattern)
     email_digest = compute_digest(session.context.settings, contact.email)
-    await session.execute(delete(LoginCode).filter_by(email_digest=email_digest))
-    for model in DELETED_MODELS:
-        await session.execute(delete(model).filter_by(staff_id=staff_id))
+    await session.execute(
+        ERASE_PERSONAL_ROWS, {"subject_id": staff_id, "email_digest": email_digest}
+    )
 
     disconnect_sockets(session, rooms=[get_staff_room(staff_id)])
     # Any query that a phone has stored may hold the erased values.
@@ -75,15 +86,6 @@ async def delete_personal_files(
     statement = select(File.id).where(or_(File.id == photo_file_id, is_unattached_upload))
     for file_id in await session.scalars(statement):
         await detach_file(session, file_id=file_id)
-
-
-async def erase_personnel_notes(session: Session, *, staff_id: UUID) -> None:
-    for statement in (
-        update(LeaveRequest).values(encrypted_note=None, encrypted_decision_note=None),
-        update(Absence).values(encrypted_reason=None),
-        update(Evaluation).values(encrypted_comment=None),
-    ):
-        await session.execute(statement.filter_by(staff_id=staff_id))
 
 
 async def withdraw_pending_leave(session: Session, *, staff_id: UUID) -> None:
