@@ -15,9 +15,12 @@ class RecordingPushGateway:
     async def register(self, device: PushDevice) -> None:
         await self._delegate.register(device)
 
-    async def send(self, staff_id: UUID, push: Push, devices: Sequence[PushDevice]) -> None:
-        self._pushes[staff_id].append(push)
-        await self._delegate.send(staff_id, push, devices)
+    async def send(
+        self, staff_ids: Sequence[UUID], push: Push, devices: Sequence[PushDevice]
+    ) -> None:
+        for staff_id in staff_ids:
+            self._pushes[staff_id].append(push)
+        await self._delegate.send(staff_ids, push, devices)
 
     def list_pushes(self, staff_id: UUID) -> list[Push]:
         return list(self._pushes[staff_id])

@@ -97,6 +97,18 @@ async def test_chat_adds_no_inbox_entry(notify_users, nurse):
     assert await list_inbox(nurse) == []
 
 
+async def test_chat_push_is_sent_once_for_each_language(
+    notify_users, context, manager, nurse, colleague, monkeypatch
+):
+    await set_preferences(manager, language="tr")
+    monkeypatch.setattr(context.push_gateway, "send", AsyncMock())
+
+    await notify_users(manager, nurse, colleague, kind="message_received")
+
+    calls = context.push_gateway.send.await_args_list
+    assert sorted(len(call.args[0]) for call in calls) == [1, 2]
+
+
 async def test_gateway_failure_does_not_stop_later_sends(
     notify_users, context, nurse, colleague, monkeypatch
 ):

@@ -12,7 +12,7 @@ def push_gateway(context, monkeypatch):
 
 
 def list_target_tokens(push_gateway):
-    _staff_id, _push, devices = push_gateway.send.await_args.args
+    _staff_ids, _push, devices = push_gateway.send.await_args.args
     return [device.token for device in devices]
 
 

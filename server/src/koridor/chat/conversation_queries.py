@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import with_expression
 
 from koridor.chat.message_queries import load_message_ranges
@@ -16,8 +16,9 @@ from koridor.chat.schemas import (
     ReadMarkItem,
 )
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.core.pagination import Page, PageQuery, fetch_page
+from koridor.core.pagination import Page, PageQuery, fetch_page, select_fields
 from koridor.core.records import get_record
 
 
@@ -30,8 +31,8 @@ def select_conversations(actor: Actor) -> Select[Conversation]:
     )
 
 
-def select_conversations_with_unread_count(actor: Actor) -> Select[Conversation]:
-    """One statement reads `unread_count` and `last_sequence_number`, so they always agree."""
+def build_unread_count() -> ColumnElement[int]:
+    """Count the messages after the read mark of the joined member."""
     read_number = func.greatest(
         ConversationMember.last_read_sequence_number, ConversationMember.joined_sequence_number
     )
@@ -41,12 +42,17 @@ def select_conversations_with_unread_count(actor: Actor) -> Select[Conversation]
         Message.conversation_id == Conversation.id,
         Message.sequence_number > read_number,
     )
-    unread_count = (
-        Conversation.last_sequence_number - read_number - own_message_count.scalar_subquery()
-    )
+    return Conversation.last_sequence_number - read_number - own_message_count.scalar_subquery()
+
+
+WITH_UNREAD_COUNT = with_expression(Conversation.unread_count, build_unread_count())
+
+
+def select_conversations_with_unread_count(actor: Actor) -> Select[Conversation]:
+    """One statement reads `unread_count` and `last_sequence_number`, so they always agree."""
     return (
         select_conversations(actor)
-        .options(with_expression(Conversation.unread_count, unread_count))
+        .options(WITH_UNREAD_COUNT)
         .execution_options(populate_existing=True)
     )
 
@@ -103,8 +109,9 @@ async def load_members(
     session: Session, conversation_ids: Sequence[UUID]
 ) -> dict[UUID, list[ConversationMemberRead]]:
     statement = (
-        select(ConversationMember.__table__)
-        .where(ConversationMember.conversation_id.in_(conversation_ids))
+        select_fields(ConversationMember, ConversationMemberRead)
+        .add_columns(ConversationMember.conversation_id)
+        .where(match_any_id(ConversationMember.conversation_id, conversation_ids))
         .order_by(ConversationMember.staff_id)
     )
     members = defaultdict(list)

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Uuid, and_, func, literal, select
+from sqlalchemy import ARRAY, Integer, and_, bindparam, func, select
 from sqlalchemy.orm import Bundle
 
 from koridor.chat.models import Conversation, Message
@@ -17,6 +17,7 @@ from koridor.chat.schemas import (
     MessageSyncRequest,
 )
 from koridor.core.actor import Actor
+from koridor.core.conditions import UUID_ARRAY
 from koridor.core.database import Session
 from koridor.core.records import get_record
 from koridor.files.models import File
@@ -27,6 +28,22 @@ MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
 SELECT_MESSAGES = (
     select(MESSAGE_COLUMNS, File).select_from(Message).outerjoin(File, File.id == Message.file_id)
 )
+CURSORS = (
+    func.unnest(
+        bindparam("conversation_ids", type_=UUID_ARRAY),
+        bindparam("sequence_numbers", type_=ARRAY(Integer)),
+    )
+    .table_valued("conversation_id", "sequence_number")
+    .render_derived()
+)
+SELECT_MESSAGE_RANGES = SELECT_MESSAGES.join(
+    CURSORS,
+    and_(
+        Message.conversation_id == CURSORS.c.conversation_id,
+        Message.sequence_number > CURSORS.c.sequence_number,
+        Message.sequence_number <= CURSORS.c.sequence_number + bindparam("limit", type_=Integer),
+    ),
+).order_by(Message.sequence_number)
 
 
 def serialize_message(session: Session, message: Message, file: File | None) -> MessageRead:
@@ -47,22 +64,13 @@ async def load_message_ranges(
     session: Session, *, after_sequence_numbers: Mapping[UUID, int], limit: int
 ) -> dict[UUID, list[MessageRead]]:
     """Return, by conversation id, the `limit` messages that follow each sequence number."""
-    cursors = (
-        func.unnest(
-            literal(list(after_sequence_numbers.keys()), ARRAY(Uuid)),
-            literal(list(after_sequence_numbers.values()), ARRAY(Integer)),
-        )
-        .table_valued("conversation_id", "sequence_number")
-        .render_derived()
-    )
-    is_in_range = and_(
-        Message.conversation_id == cursors.c.conversation_id,
-        Message.sequence_number > cursors.c.sequence_number,
-        Message.sequence_number <= cursors.c.sequence_number + limit,
-    )
-    statement = SELECT_MESSAGES.join(cursors, is_in_range).order_by(Message.sequence_number)
+    parameters = {
+        "conversation_ids": list(after_sequence_numbers.keys()),
+        "sequence_numbers": list(after_sequence_numbers.values()),
+        "limit": limit,
+    }
     messages: dict[UUID, list[MessageRead]] = {key: [] for key in after_sequence_numbers}
-    for message, file in await session.execute(statement):
+    for message, file in await session.execute(SELECT_MESSAGE_RANGES, parameters):
         messages[message.conversation_id].append(serialize_message(session, message, file))
     return messages
 

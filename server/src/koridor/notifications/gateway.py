@@ -36,5 +36,7 @@ class PushGateway(Protocol):
     async def register(self, device: PushDevice) -> None:
         """Called after each registration is stored, for a vendor that must enrol a token."""
 
-    async def send(self, staff_id: UUID, push: Push, devices: Sequence[PushDevice]) -> None:
-        """Send `push` to `devices`: the registered, signed-in devices of `staff_id`, if any."""
+    async def send(
+        self, staff_ids: Sequence[UUID], push: Push, devices: Sequence[PushDevice]
+    ) -> None:
+        """Send `push` to `devices`: the registered, signed-in devices of `staff_ids`, if any."""

@@ -1,37 +1,25 @@
 """Sends notifications: an inbox entry for each recipient, then a push if its category is on."""
 
-from collections.abc import Collection, Iterable, Sequence
-from dataclasses import dataclass
-from datetime import datetime
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from functools import partial
 from uuid import UUID, uuid4
-
-from sqlalchemy import select
 
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.core.schemas import Language
 from koridor.core.transactions import begin_owner_transaction
 from koridor.notifications.catalog import TARGETS
-from koridor.notifications.gateway import NotificationContent, Push
+from koridor.notifications.gateway import Push
 from koridor.notifications.kinds import NotificationCategory, NotificationKind
 from koridor.notifications.models import Notification
 from koridor.notifications.recipients import Recipient, load_active_recipients
-from koridor.notifications.rendering import render_content
-from koridor.notifications.subjects import load_subjects
+from koridor.notifications.rendering import NotificationEvent, NotificationRenderer, load_renderer
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_staff_room
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.models import Staff
 
-
-@dataclass(frozen=True)
-class NotificationEvent:
-    kind: NotificationKind
-    actor_id: UUID | None
-    record_id: UUID
-    created_at: datetime
+PENDING_EVENTS_KEY = "notification_events"
 
 
 def send_notification(
@@ -44,28 +32,49 @@ def send_notification(
 ) -> None:
     """Notify after the commit. `actor_id`, None, duplicates and inactive staff are skipped."""
     staff_ids = {staff_id for staff_id in recipient_ids if staff_id and staff_id != actor_id}
-    if staff_ids:
-        event = NotificationEvent(kind, actor_id, record_id, get_current_time())
-        session.start_after_commit(partial(deliver_notification, session.context, event, staff_ids))
+    if not staff_ids:
+        return
+    events: list[NotificationEvent] = session.info.setdefault(PENDING_EVENTS_KEY, [])
+    if not events:
+        session.start_after_commit(partial(deliver_notifications, session.context, events))
+    events.append(NotificationEvent(kind, actor_id, record_id, staff_ids, get_current_time()))
 
 
-async def deliver_notification(
-    context: AppContext, event: NotificationEvent, staff_ids: Collection[UUID]
+async def deliver_notifications(context: AppContext, events: Sequence[NotificationEvent]) -> None:
+    """Deliver the events of one transaction together, so that they share their queries."""
+    async with begin_owner_transaction(context) as session:
+        staff_ids = {staff_id for event in events for staff_id in event.recipient_ids}
+        active_recipients = await load_active_recipients(session, staff_ids)
+        renderer = await load_renderer(session, events)
+        for event in events:
+            recipients = [entry for entry in active_recipients if entry.id in event.recipient_ids]
+            deliver_event(session, event, recipients, renderer)
+
+
+def deliver_event(
+    session: Session,
+    event: NotificationEvent,
+    recipients: Sequence[Recipient],
+    renderer: NotificationRenderer,
 ) -> None:
     category = TARGETS[event.kind].category
-    async with begin_owner_transaction(context) as session:
-        recipients = await load_active_recipients(session, staff_ids)
-        contents = await render_in_each_language(session, event)
-        # The chat list has its own unread counts.
-        is_chat = category == NotificationCategory.CHAT
-        entry_ids = {} if is_chat else add_inbox_entries(session, event, recipients)
-        for recipient in recipients:
-            if category not in recipient.disabled_categories:
-                content = contents[recipient.language]
-                push = Push(**dict(content), notification_id=entry_ids.get(recipient.id))
-                session.run_after_commit(
-                    partial(context.push_gateway.send, recipient.id, push, recipient.devices)
-                )
+    # The chat list has its own unread counts.
+    is_chat = category == NotificationCategory.CHAT
+    entry_ids = {} if is_chat else add_inbox_entries(session, event, recipients)
+    # A chat push names no inbox entry, so everyone with one language shares a single send.
+    groups = defaultdict(list)
+    for recipient in recipients:
+        if category not in recipient.disabled_categories:
+            groups[recipient.language, entry_ids.get(recipient.id)].append(recipient)
+    for (language, entry_id), group in groups.items():
+        content = renderer.render_content(event, language)
+        send_push(session, Push(**dict(content), notification_id=entry_id), group)
+
+
+def send_push(session: Session, push: Push, recipients: Sequence[Recipient]) -> None:
+    staff_ids = [recipient.id for recipient in recipients]
+    devices = [device for recipient in recipients for device in recipient.devices]
+    session.run_after_commit(partial(session.context.push_gateway.send, staff_ids, push, devices))
 
 
 def add_inbox_entries(
@@ -88,20 +97,3 @@ def add_inbox_entries(
     rooms = [get_staff_room(recipient.id) for recipient in recipients]
     invalidate_queries(session, QueryTopic.NOTIFICATIONS, rooms=rooms)
     return {entry.staff_id: entry.id for entry in entries}
-
-
-async def render_in_each_language(
-    session: Session, event: NotificationEvent
-) -> dict[Language, NotificationContent]:
-    subjects = await load_subjects(session, TARGETS[event.kind].subject_type, [event.record_id])
-    actor_name = await session.scalar(select(Staff.full_name).where(Staff.id == event.actor_id))
-    return {
-        language: render_content(
-            kind=event.kind,
-            record_id=event.record_id,
-            subject=subjects.get(event.record_id),
-            actor_name=actor_name,
-            language=language,
-        )
-        for language in Language
-    }

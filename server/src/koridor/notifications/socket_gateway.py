@@ -16,7 +16,9 @@ class SocketPushGateway:
     async def register(self, device: PushDevice) -> None:
         """Needs no enrolment: a socket joins the room of its session when it connects."""
 
-    async def send(self, staff_id: UUID, push: Push, devices: Sequence[PushDevice]) -> None:
+    async def send(
+        self, staff_ids: Sequence[UUID], push: Push, devices: Sequence[PushDevice]
+    ) -> None:
         rooms = [get_auth_session_room(device.auth_session_id) for device in devices]
         # python-socketio broadcasts to every client when `to` is empty.
         if rooms:

@@ -7,9 +7,10 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, Executable, Row, bindparam, func, select
+from sqlalchemy import Date, Executable, Row, any_, bindparam, func, select
 
 from koridor.chat.models import Conversation
+from koridor.core.conditions import UUID_ARRAY
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
@@ -26,12 +27,12 @@ from koridor.tasks.models import Task
 Subjects = dict[UUID, Translation]
 SubjectRow = Row[*tuple[Any, ...]]
 
-RECORD_IDS = bindparam("record_ids", type_=Task.id.type, expanding=True)
+ANY_RECORD_ID = any_(bindparam("record_ids", type_=UUID_ARRAY))
 
 
 @dataclass(frozen=True)
 class SubjectSource:
-    # Selects `id`, and the columns that `format_row` reads, for the records in RECORD_IDS.
+    # Selects `id`, and the columns that `format_row` reads, for the records in ANY_RECORD_ID.
     statement: Executable
     format_row: Callable[[SubjectRow, Language], str]
 
@@ -64,7 +65,7 @@ def select_named_conversations() -> Executable:
     return (
         select(Conversation.id, name.label("name"))
         .outerjoin(Department, Department.id == Conversation.department_id)
-        .where(Conversation.id.in_(RECORD_IDS), name.is_not(None))
+        .where(Conversation.id == ANY_RECORD_ID, name.is_not(None))
     )
 
 
@@ -76,24 +77,24 @@ def select_weeks() -> Executable:
         select(PublishedShift.week_id, Department.name, week_start)
         .join(Department, Department.id == PublishedShift.department_id)
         .join(Facility, Facility.id == PublishedShift.facility_id)
-        .where(PublishedShift.week_id.in_(RECORD_IDS))
+        .where(PublishedShift.week_id == ANY_RECORD_ID)
     )
     return (
         select(ShiftWeek.id, Department.name, ShiftWeek.week_start)
         .join(Department, Department.id == ShiftWeek.department_id)
-        .where(ShiftWeek.id.in_(RECORD_IDS))
+        .where(ShiftWeek.id == ANY_RECORD_ID)
         .union(published_weeks)
     )
 
 
 SUBJECT_SOURCES = {
     SubjectType.TASK: SubjectSource(
-        select(Task.id, Task.title.label("name")).where(Task.id.in_(RECORD_IDS)), format_name
+        select(Task.id, Task.title.label("name")).where(Task.id == ANY_RECORD_ID), format_name
     ),
     SubjectType.CONVERSATION: SubjectSource(select_named_conversations(), format_name),
     SubjectType.LEAVE_REQUEST: SubjectSource(
         select(LeaveRequest.id, LeaveRequest.start_date, LeaveRequest.end_date).where(
-            LeaveRequest.id.in_(RECORD_IDS)
+            LeaveRequest.id == ANY_RECORD_ID
         ),
         format_leave_request,
     ),
@@ -101,11 +102,11 @@ SUBJECT_SOURCES = {
     SubjectType.COVER_REQUEST: SubjectSource(
         select(CoverRequest.id, CoverRequest.start_at, CoverRequest.end_at, Facility.time_zone)
         .join(Facility, Facility.id == CoverRequest.facility_id)
-        .where(CoverRequest.id.in_(RECORD_IDS)),
+        .where(CoverRequest.id == ANY_RECORD_ID),
         format_cover_request,
     ),
     SubjectType.TICKET: SubjectSource(
-        select(Ticket.id, Ticket.number, Ticket.asset).where(Ticket.id.in_(RECORD_IDS)),
+        select(Ticket.id, Ticket.number, Ticket.asset).where(Ticket.id == ANY_RECORD_ID),
         format_ticket,
     ),
 }

@@ -1,9 +1,16 @@
 from typing import Any
 
 from socketio import AsyncManager, AsyncRedisManager, AsyncServer
+from socketio.packet import Packet
 
 DISCONNECT_EVENT = "server:disconnect"
 MAX_PACKET_BYTES = 64 * 1024
+
+
+class JsonPacket(Packet):  # type: ignore[misc]
+    """Payloads hold no bytes, and searching for some takes longer than encoding them."""
+
+    uses_binary_events = False
 
 
 class LocalManager(AsyncManager):  # type: ignore[misc]
@@ -33,6 +40,7 @@ def create_socket_server(redis_url: str | None) -> AsyncServer:
     return AsyncServer(
         async_mode="asgi",
         client_manager=RedisManager(redis_url) if redis_url else LocalManager(),
+        serializer=JsonPacket,
         transports=["websocket"],
         max_http_buffer_size=MAX_PACKET_BYTES,
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
