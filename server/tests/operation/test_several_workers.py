@@ -1,12 +1,12 @@
-import asyncio
 import shutil
 
 import pytest
 from redis.asyncio import Redis
 
+from dev.redis_server import run_redis_server
 from tests.support.chat import build_message_item, open_direct_chat
 from tests.support.notifications import register_device
-from tests.support.processes import TIMEOUT_SECONDS, find_free_port, wait_until
+from tests.support.processes import find_free_port, wait_until
 from tests.support.smtp import run_smtp_server
 
 pytestmark = pytest.mark.skipif(
@@ -15,19 +15,9 @@ pytestmark = pytest.mark.skipif(
 
 
 @pytest.fixture(scope="module")
-async def redis_url(tmp_path_factory):
-    port = find_free_port()
-    process = await asyncio.create_subprocess_exec(
-        *("redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""),
-        cwd=tmp_path_factory.mktemp("redis"),
-        stdout=asyncio.subprocess.PIPE,
-    )
-    try:
-        await asyncio.wait_for(process.stdout.readuntil(b"Ready to accept"), TIMEOUT_SECONDS)
-        yield f"redis://127.0.0.1:{port}"
-    finally:
-        process.kill()
-        await process.wait()
+async def redis_url():
+    async with run_redis_server() as url:
+        yield url
 
 
 @pytest.fixture(scope="module")
