@@ -149,7 +149,7 @@ export const ICONS = {
   phone: { ios: "phone.fill", material: roundCall },
   play: { ios: "play.fill", material: roundPlayArrow },
   plumbing: { ios: "drop.fill", material: roundWaterDrop },
-  priorityHigh: { ios: "chevron.up.2", material: roundKeyboardDoubleArrowUp },
+  priorityHigh: { ios: "arrow.up", material: roundKeyboardDoubleArrowUp },
   priorityNormal: { ios: "equal", material: roundDragHandle },
   priorityUrgent: { ios: "exclamationmark", material: roundPriorityHigh },
   privacy: { ios: "lock.shield.fill", material: roundPrivacyTip },
@@ -179,3 +179,10 @@ export const ICONS = {
 } satisfies Record<string, { ios: SFSymbol; material: { body: string } }>;
 
 export type IconName = keyof typeof ICONS;
+
+declare module "sf-symbols-typescript" {
+  // The symbols of iOS 16.4, the oldest supported version. A newer symbol is blank there.
+  interface Overrides {
+    SFSymbolsVersion: "4.2";
+  }
+}

@@ -7,13 +7,13 @@ export type Instant = string | number | Date;
 
 // Every zone changes its offset on a quarter of an hour.
 const OFFSET_PERIOD_MS = 15 * 60_000;
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const formatters = new Map<string, Intl.DateTimeFormat | null>();
 const offsets = new Map<string, number>();
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat("en-GB", {
+/** Returns null for a zone that the phone's system does not know, such as Europe/Kyiv before 2022. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    return new Intl.DateTimeFormat("en-GB", {
       timeZone,
       year: "numeric",
       month: "2-digit",
@@ -22,12 +22,17 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       minute: "2-digit",
       hour12: false,
     });
-  formatters.set(timeZone, formatter);
-  return formatter;
+  } catch {
+    return null;
+  }
 }
 
 function computeOffsetMs(timestamp: number, timeZone: string): number {
-  const numbers = getFormatter(timeZone).format(timestamp).split(/\D+/).map(Number);
+  if (!formatters.has(timeZone)) formatters.set(timeZone, createFormatter(timeZone));
+  const formatter = formatters.get(timeZone);
+  // A phone at the facility shows the facility's time, under the zone's older name.
+  if (!formatter) return -new Date(timestamp).getTimezoneOffset() * 60_000;
+  const numbers = formatter.format(timestamp).split(/\D+/).map(Number);
   const [day = NaN, month = NaN, year = NaN, hour = NaN, minute = NaN] = numbers;
   return Date.UTC(year, month - 1, day, hour % 24, minute) - timestamp;
 }

@@ -15,3 +15,12 @@ test.each(CASES)("in %s, %s is %s %s", (timeZone, instant, date, time) => {
 test.each(CASES)("in %s, %s is the instant of %s %s", (timeZone, instant, date, time) => {
   expect(convertToInstant(date, time, timeZone)).toBe(instant);
 });
+
+test("a zone that the phone does not know uses the phone's own offset", () => {
+  const getOffset = jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(-120);
+
+  const time = getLocalTime("2027-01-09T10:00:00Z", "Europe/Unknown");
+
+  getOffset.mockRestore();
+  expect(time).toBe("12:00");
+});
