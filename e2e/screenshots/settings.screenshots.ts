@@ -1,4 +1,5 @@
 import { DEMO_USERS, test } from "./fixtures";
+import { restartWithDamagedEntry } from "../support/outbox";
 
 test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.admin, "/settings");
@@ -17,4 +18,12 @@ test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "organization/invite");
   await phone.pressRow(`${t("organization.roles")}:`);
   await captureScreen(phone, "organization/roles-sheet");
+});
+
+test("damaged queued edit", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.nurse, "/tasks");
+  await restartWithDamagedEntry(phone, hospital.nurse.id);
+  await captureScreen(phone, "outbox/damaged-banner");
+  await phone.pressRow(t("outbox.damagedChanges", { count: 1 }));
+  await captureScreen(phone, "outbox/damaged");
 });

@@ -31,11 +31,10 @@ export async function extendDirectory(phone: Phone, staffCount: number) {
     }));
     await route.fulfill({ response, json: { items: [...items, ...addedStaff], nextCursor: null } });
   });
-  await phone.page.route(`${API_URL}/organization`, async (route) => {
-    const response = await route.fetch();
-    const organization = await response.json();
-    await route.fulfill({ response, json: { ...organization, staffChecksum: "extended" } });
-  });
+  // A null update makes the app download the directory again.
+  await phone.page.route(`${API_URL}/organization/changes?*`, async (route) =>
+    route.fulfill({ contentType: "application/json", body: "null" }),
+  );
   await phone.restartApp();
 }
 

@@ -12,6 +12,26 @@ export function groupBy<T, Key>(values: readonly T[], getKey: (value: T) => Key)
   return groups;
 }
 
+/** Returns `sortedValues` with `newValues` added in order, by binary search. */
+export function insertSorted<T>(
+  sortedValues: readonly T[],
+  newValues: readonly T[],
+  compare: (first: T, second: T) => number,
+): T[] {
+  const result = [...sortedValues];
+  for (const value of newValues) {
+    let low = 0;
+    let high = result.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (compare(result[middle] as T, value) <= 0) low = middle + 1;
+      else high = middle;
+    }
+    result.splice(low, 0, value);
+  }
+  return result;
+}
+
 export function splitIntoChunks<T>(values: readonly T[], chunkSize: number): T[][] {
   return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
     values.slice(index * chunkSize, (index + 1) * chunkSize),

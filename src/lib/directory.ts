@@ -1,16 +1,12 @@
 import type {
   DepartmentRead,
   FacilityRead,
-  OrganizationRead,
   StaffRead,
   TeamRead,
 } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
+import type { DirectoryData } from "@/lib/directory-data";
 import { compareNames } from "@/lib/text";
-
-export interface DirectoryData extends OrganizationRead {
-  staff: StaffRead[];
-}
 
 /** The facility as the signed-in person sees it. Lists are sorted by name. */
 export interface Directory {
@@ -54,9 +50,6 @@ export function buildDirectory(data: DirectoryData, staffId: string): Directory 
   if (!currentStaff) throw new Error(`directory has no staff record for staffId ${staffId}`);
 
   const isAdmin = currentStaff.roles.includes("admin");
-  const allStaff = [...data.staff].sort((first, second) =>
-    compareNames(first.fullName, second.fullName),
-  );
   const departments = sortByName(data.departments);
   const teams = sortByName(data.teams);
   const managedDepartments = departments.filter(
@@ -72,8 +65,8 @@ export function buildDirectory(data: DirectoryData, staffId: string): Directory 
     isAdmin,
     isManagerOrAdmin: isAdmin || managedDepartments.length > 0,
     isTechnician: currentStaff.roles.includes("technician"),
-    allStaff,
-    activeStaff: allStaff.filter((staff) => staff.isActive),
+    allStaff: data.staff,
+    activeStaff: data.staff.filter((staff) => staff.isActive),
     departments,
     managedDepartments,
     visibleDepartments: isAdmin ? departments : offlineDepartments,

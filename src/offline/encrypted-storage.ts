@@ -2,9 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
 
 import { AppError } from "@/api/errors";
-import type { DeviceAdapters } from "@/device/adapters";
-
-type StorageAdapters = Pick<DeviceAdapters, "secureStore" | "fileStorage">;
+import {
+  eraseStoredUser,
+  getUserNamespace,
+  listStorageKeys,
+  registerStoredUser,
+  type StorageAdapters,
+} from "@/offline/stored-users";
 
 export function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
@@ -25,22 +29,26 @@ function throwStorageError(cause: unknown): never {
 /** One user's data on the phone, under AES-GCM: files, and small JSON values in AsyncStorage. */
 export class EncryptedStorage {
   private isErased = false;
+  private readonly namespace: string;
 
   private constructor(
-    private readonly namespace: string,
+    private readonly staffId: string,
     private readonly key: AESEncryptionKey,
     private readonly adapters: StorageAdapters,
-  ) {}
+  ) {
+    this.namespace = getUserNamespace(staffId);
+  }
 
   static async open(staffId: string, adapters: StorageAdapters): Promise<EncryptedStorage> {
-    const namespace = `user-${staffId}`;
+    await registerStoredUser(staffId);
+    const namespace = getUserNamespace(staffId);
     let encodedKey = await adapters.secureStore.getItem(namespace);
     if (encodedKey === null) {
       encodedKey = await (await AESEncryptionKey.generate()).encoded("hex");
       await adapters.secureStore.setItem(namespace, encodedKey);
     }
     return new EncryptedStorage(
-      namespace,
+      staffId,
       await AESEncryptionKey.import(encodedKey, "hex"),
       adapters,
     );
@@ -74,15 +82,21 @@ export class EncryptedStorage {
     return this.adapters.fileStorage.deleteFile(this.namespace, name);
   }
 
-  /** Returns every undamaged value whose key starts with `prefix`. */
-  async readValues<T>(prefix: string): Promise<T[]> {
-    const pairs = await AsyncStorage.multiGet(await this.listStorageKeys(prefix));
-    const results = await Promise.allSettled(
-      pairs.map(async ([, text]) => this.decryptBytes(decodeBase64(text ?? ""))),
+  /** Returns the values whose key starts with `prefix`, and the keys of the unreadable ones. */
+  async readValues<T>(prefix: string): Promise<{ values: T[]; damagedKeys: string[] }> {
+    const pairs = await AsyncStorage.multiGet(await listStorageKeys(`${this.namespace}/${prefix}`));
+    const values: T[] = [];
+    const damagedKeys: string[] = [];
+    await Promise.all(
+      pairs.map(async ([storageKey, text]) => {
+        try {
+          values.push(decodeJson<T>(await this.decryptBytes(decodeBase64(text ?? ""))));
+        } catch {
+          damagedKeys.push(storageKey.slice(`${this.namespace}/`.length));
+        }
+      }),
     );
-    return results.flatMap((result) =>
-      result.status === "fulfilled" ? [decodeJson<T>(result.value)] : [],
-    );
+    return { values, damagedKeys };
   }
 
   async writeValue(key: string, value: unknown): Promise<void> {
@@ -96,18 +110,9 @@ export class EncryptedStorage {
       await AsyncStorage.multiRemove(keys.map((key) => `${this.namespace}/${key}`));
   }
 
-  /** The key goes first, so that an interruption leaves nothing readable. */
-  async eraseAll(): Promise<void> {
+  eraseAll(): Promise<void> {
     this.isErased = true;
-    await this.adapters.secureStore.removeItem(this.namespace);
-    await this.adapters.fileStorage.deleteDirectory(this.namespace);
-    await Promise.all((await this.listStorageKeys("")).map((key) => AsyncStorage.removeItem(key)));
-  }
-
-  private async listStorageKeys(prefix: string): Promise<string[]> {
-    return (await AsyncStorage.getAllKeys()).filter((key) =>
-      key.startsWith(`${this.namespace}/${prefix}`),
-    );
+    return eraseStoredUser(this.staffId, this.adapters);
   }
 
   private async decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array> {

@@ -1,6 +1,7 @@
 import { approvalsModule } from "@/offline/approvals/approvals-module";
 import { chatModule } from "@/offline/chat/chat-module";
 import { coverModule } from "@/offline/cover/cover-module";
+import { directoryModule } from "@/offline/directory/directory-module";
 import { filesModule } from "@/offline/files/files-module";
 import { homeModule } from "@/offline/home/home-module";
 import { leaveModule } from "@/offline/leave/leave-module";
@@ -14,6 +15,7 @@ export const OFFLINE_MODULES: OfflineModule[] = [
   approvalsModule,
   chatModule,
   coverModule,
+  directoryModule,
   filesModule,
   homeModule,
   leaveModule,

@@ -6,7 +6,6 @@ import type { SessionTokens } from "@/api/generated/api.schemas";
 import { createSocket, maintainConnection } from "@/api/socket";
 import type { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
-import { directoryQuery } from "@/offline/directory/directory-query";
 import { EncryptedStorage } from "@/offline/encrypted-storage";
 import { OFFLINE_MODULES } from "@/offline/modules";
 import { Outbox } from "@/offline/outbox/outbox";
@@ -34,13 +33,10 @@ export class UserSession {
     readonly storage: EncryptedStorage,
   ) {
     const persistedKeys = OFFLINE_MODULES.flatMap((module) => module.persistedKeys ?? []);
-    this.persister = new QueryPersister(this.queryClient, storage, [
-      directoryQuery.queryKey,
-      ...persistedKeys,
-    ]);
+    this.persister = new QueryPersister(this.queryClient, storage, persistedKeys);
     this.outbox = new Outbox(storage);
     this.socket = createSocket(tokenManager);
-    this.sender = new OutboxSender(this.outbox, createOutboxTransport(this));
+    this.sender = new OutboxSender(this.outbox, () => createOutboxTransport(this));
   }
 
   static async open(
@@ -94,11 +90,11 @@ export class UserSession {
 
   private startSynchronization(): void {
     apiStore.setState({ tokenManager: this.tokenManager });
-    this.socket.on("connect", () => void this.sender.replayOutbox());
+    this.socket.on("connect", () => this.sender.replayOutbox());
     this.cleanupFunctions = [
       this.refetcher.start(),
       ...OFFLINE_MODULES.map((module) => module.subscribeToEvents?.(this)),
-      useConnectionStore.subscribe(() => void this.sender.replayOutbox()),
+      useConnectionStore.subscribe(() => this.sender.replayOutbox()),
       maintainConnection(this.socket, this.tokenManager),
     ];
     this.sender.start();

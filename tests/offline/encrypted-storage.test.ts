@@ -26,5 +26,5 @@ test("a JSON value is readable on Android 9", async () => {
 
   await storage.writeValue("outbox/1", { text: "Hazır" });
 
-  expect(await storage.readValues("outbox/")).toEqual([{ text: "Hazır" }]);
+  expect((await storage.readValues("outbox/")).values).toEqual([{ text: "Hazır" }]);
 });

@@ -7,7 +7,7 @@ import { ownShiftsQuery } from "@/offline/shifts/shift-queries";
 import { taskQueries } from "@/offline/tasks/task-queries";
 import type { UserSession } from "@/offline/user-session";
 
-import { DIRECTORY_ROUTES, ORGANIZATION_AFTER_STAFF_CHANGE } from "../support/directory";
+import { DIRECTORY_ROUTES } from "../support/directory";
 import { createHttpError, mockApi } from "../support/fake-api";
 import { buildResult, enqueueComment, parseItems } from "../support/outbox";
 import { buildTask } from "../support/tasks";
@@ -16,6 +16,7 @@ import { openTestSession } from "../support/user-session";
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const RESPONSES = {
   "GET /organization": DIRECTORY_ROUTES["GET /organization"](),
+  "GET /organization/changes": DIRECTORY_ROUTES["GET /organization/changes"](),
   "GET /staff": DIRECTORY_ROUTES["GET /staff"](),
   "GET /conversations": EMPTY_PAGE,
   "GET /cover-requests": EMPTY_PAGE,
@@ -30,8 +31,10 @@ const RESPONSES = {
   "GET /tasks/offline-set": { items: [buildTask()], nextCursor: null },
   "GET /tickets/offline-set": EMPTY_PAGE,
 };
-// An unchanged staff checksum spares the staff list.
-const REFETCHED_ROUTES = Object.keys(RESPONSES).filter((route) => route !== "GET /staff");
+const FIRST_DOWNLOAD_ROUTES = ["GET /organization", "GET /staff"];
+const REFETCHED_ROUTES = Object.keys(RESPONSES).filter(
+  (route) => !FIRST_DOWNLOAD_ROUTES.includes(route),
+);
 
 let routes: Record<keyof typeof RESPONSES, jest.Mock>;
 let getRandom: jest.SpyInstance;
@@ -82,8 +85,8 @@ test("a reconnect with open screens requests each part of the offline set once",
   const session = await connectSession();
   observeQuery(session, directoryQuery);
   observeQuery(session, taskQueries.offlineSet);
-  routes["GET /organization"].mockReturnValue(
-    new Promise((resolve) => setTimeout(resolve, 500, RESPONSES["GET /organization"])),
+  routes["GET /organization/changes"].mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 500, RESPONSES["GET /organization/changes"])),
   );
 
   session.socket.acceptConnection();
@@ -144,19 +147,14 @@ test("a failed refetch after an invalidation is repeated", async () => {
   expect(queryClient.getQueryState(ownShiftsQuery.queryKey)?.status).toBe("success");
 });
 
-test("a large hospital spreads the refetch after a directory change over four minutes", async () => {
+test("a large hospital spreads the refetch after a bulk change over four minutes", async () => {
   mockLargeHospital();
   const { socket } = await connectSession();
-  routes["GET /organization"].mockReturnValue(ORGANIZATION_AFTER_STAFF_CHANGE);
 
   socket.receiveEvent("query:invalidate", { topics: ["directory", "staff"] });
 
   expect(await collectRequests(119_000)).toEqual([]);
-  expect(await collectRequests(2000)).toEqual([
-    "GET /organization",
-    "GET /staff",
-    "GET /conversations",
-  ]);
+  expect(await collectRequests(2000)).toEqual(["GET /organization/changes"]);
 });
 
 test("a delayed refetch does not postpone an urgent one of the same key", async () => {

@@ -1,5 +1,6 @@
-import type { OrganizationRead, StaffRead } from "@/api/generated/api.schemas";
+import type { DirectoryUpdate, OrganizationRead, StaffRead } from "@/api/generated/api.schemas";
 import { buildDirectory } from "@/lib/directory";
+import { createDirectoryData } from "@/lib/directory-data";
 
 export function buildStaff(id: string, overrides: Partial<StaffRead> = {}): StaffRead {
   return {
@@ -38,18 +39,33 @@ const ORGANIZATION: OrganizationRead = {
     { id: "department", name: "Intensive Care", managerIds: ["manager"] },
     { id: "other-department", name: "Radiology", managerIds: [] },
   ],
-  staffChecksum: "initial",
+  version: 1,
   teams: [{ id: "team", departmentId: "department", name: "Day team", memberIds: ["nurse"] }],
 };
 
-export const ORGANIZATION_AFTER_STAFF_CHANGE = { ...ORGANIZATION, staffChecksum: "changed" };
+export const DIRECTORY_DATA = createDirectoryData(ORGANIZATION, STAFF);
+
+/** By default, the update that follows DIRECTORY_DATA. */
+export function buildDirectoryUpdate(overrides: Partial<DirectoryUpdate> = {}): DirectoryUpdate {
+  return {
+    afterVersion: 1,
+    version: 2,
+    facility: null,
+    departments: [],
+    teams: [],
+    staff: [],
+    deletedIds: [],
+    ...overrides,
+  };
+}
 
 /** For mockApi: what the app needs before it shows any screen. */
 export const DIRECTORY_ROUTES = {
   "GET /organization": () => ORGANIZATION,
+  "GET /organization/changes": () => buildDirectoryUpdate({ version: 1 }),
   "GET /staff": () => ({ items: STAFF, nextCursor: null }),
 };
 
 export function buildTestDirectory(staffId: string) {
-  return buildDirectory({ ...ORGANIZATION, staff: STAFF }, staffId);
+  return buildDirectory(DIRECTORY_DATA, staffId);
 }

@@ -18,11 +18,11 @@ export function importDocument(session: UserSession, bytes = new TextEncoder().e
 }
 
 /** Picks a document and queues a message that names it. */
-export async function enqueueAttachment(session: UserSession) {
+export async function enqueueAttachment(session: UserSession, conversationId = "conversation") {
   const { id: fileId } = await importDocument(session);
   const payload = { messageId: fileId, body: "", fileId };
   const entry = await session.outbox.enqueueItem(
-    { kind: "message.send", recordId: "conversation", payload },
+    { kind: "message.send", recordId: conversationId, payload },
     { fileIds: [fileId] },
   );
   return { entry, fileId };

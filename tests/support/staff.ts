@@ -1,5 +1,6 @@
 import type { StaffRead } from "@/api/generated/api.schemas";
 import { buildDirectory } from "@/lib/directory";
+import { createDirectoryData } from "@/lib/directory-data";
 
 import { buildTestDirectory } from "./directory";
 
@@ -14,7 +15,7 @@ export function buildStaffDirectory(viewer: StaffRead, ...otherStaff: StaffRead[
   ];
   const staff = [viewer, ...otherStaff];
   return buildDirectory(
-    { facility, departments, teams: [], staff, staffChecksum: "initial" },
+    createDirectoryData({ facility, departments, teams: [], version: 1 }, staff),
     viewer.id,
   );
 }

@@ -90,3 +90,57 @@ BEGIN
     WHERE email IN (SELECT unnest(emails))
         AND facility_id <> (SELECT get_administered_facility_id());
 END $$;
+
+-- The directory's change log: a version per transaction, with the records that it changed.
+
+CREATE TABLE directory_changes (
+    facility_id uuid NOT NULL REFERENCES facilities,
+    version bigint NOT NULL,
+    record_id uuid NOT NULL,
+    PRIMARY KEY (facility_id, version, record_id)
+);
+
+ALTER TABLE directory_changes ENABLE ROW LEVEL SECURITY;
+GRANT SELECT ON directory_changes TO koridor_app;
+CREATE POLICY member_select ON directory_changes FOR SELECT
+    USING (facility_id = (SELECT get_current_facility_id()));
+
+-- Runs at commit, and its lock makes versions visible in ascending order. A version is the time in
+-- epoch milliseconds, so a restored database never reuses one that a phone has already seen.
+-- The trigger arguments name the columns that hold the facility id and the record id.
+CREATE FUNCTION log_directory_change() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    changed_row CONSTANT jsonb := to_jsonb(coalesce(NEW, OLD));
+    changed_facility_id CONSTANT uuid := changed_row ->> TG_ARGV[0];
+    setting_name CONSTANT text := 'app.directory_version_' || md5(changed_facility_id::text);
+    transaction_version bigint := nullif(current_setting(setting_name, true), '');
+BEGIN
+    IF transaction_version IS NULL THEN
+        PERFORM pg_advisory_xact_lock(hashtextextended('directory:' || changed_facility_id, 0));
+        SELECT greatest(max(version) + 1, extract(epoch FROM now()) * 1000) INTO transaction_version
+        FROM directory_changes WHERE facility_id = changed_facility_id;
+        PERFORM set_config(setting_name, transaction_version::text, true);
+    END IF;
+    INSERT INTO directory_changes
+    VALUES (changed_facility_id, transaction_version, (changed_row ->> TG_ARGV[1])::uuid)
+    ON CONFLICT DO NOTHING;
+    RETURN NULL;
+END $$;
+
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR UPDATE ON facilities
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('id', 'id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR UPDATE OR DELETE ON departments
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('facility_id', 'id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR DELETE ON department_managers
+    INITIALLY DEFERRED FOR EACH ROW
+    EXECUTE FUNCTION log_directory_change('facility_id', 'department_id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR UPDATE OR DELETE ON teams
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('facility_id', 'id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR DELETE ON team_members
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('facility_id', 'team_id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR UPDATE OF
+    department_id, full_name, title, photo_file_id, is_active, is_anonymized, joined_at ON staff
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('facility_id', 'id');
+CREATE CONSTRAINT TRIGGER log_directory_change AFTER INSERT OR DELETE ON staff_roles
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_directory_change('facility_id', 'staff_id');

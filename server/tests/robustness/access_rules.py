@@ -34,6 +34,7 @@ ACCESS_RULES = [
             "SELECT 1 FROM teams WHERE id = :teamId",
             "SELECT 1 FROM staff WHERE id = :staffId",
             "SELECT 1 FROM staff_roles WHERE staff_id = :staffId",
+            "SELECT 1 FROM directory_changes WHERE record_id = :staffId",
         ],
     ),
     Rule(

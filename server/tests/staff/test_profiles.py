@@ -117,20 +117,13 @@ async def test_department_of_another_facility_is_refused(other_hospital, admin, 
     assert response.json()["code"] == "unknown_reference"
 
 
-async def test_name_change_invalidates_the_directory(admin, nurse, colleague, connect_socket):
-    socket = await connect_socket(colleague)
-
-    await admin.patch(f"/staff/{nurse.id}", json={"fullName": "Deniz Kara"})
-
-    assert "directory" in (await socket.wait_for_event("query:invalidate"))["topics"]
-
-
-async def test_phone_change_sends_a_colleague_no_event(nurse, colleague, connect_socket):
+@pytest.mark.parametrize("event", ["directory:update", "query:invalidate"])
+async def test_phone_change_sends_a_colleague_no_event(nurse, colleague, connect_socket, event):
     socket = await connect_socket(colleague)
 
     await nurse.patch(f"/staff/{nurse.id}", json={"phone": "05005550100"})
 
-    assert await socket.list_events("query:invalidate") == []
+    assert await socket.list_events(event) == []
 
 
 async def test_email_of_another_person_is_refused(admin, nurse, colleague):

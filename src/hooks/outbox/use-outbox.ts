@@ -19,6 +19,10 @@ export function useVisibleOutboxEntries(): OutboxEntry[] {
   return useOutboxEntries().filter((entry) => !entry.isImplicit);
 }
 
+export function useDamagedEntryCount(): number {
+  return useStore(useUserSession().outbox.store, (state) => state.damagedKeys.length);
+}
+
 /** The unsent items, in order, for a hook to apply over cached records. */
 export function usePendingItems(): OutboxItem[] {
   return useOutboxEntries()

@@ -10,6 +10,13 @@ export const outbox: typeof en.outbox = {
   offlineWithChanges_other: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
   unsavedChanges_one: "{{count}} değişiklik kaydedilemedi",
   unsavedChanges_other: "{{count}} değişiklik kaydedilemedi",
+  damagedChanges_one: "Gönderilmemiş {{count}} değişiklik kayboldu",
+  damagedChanges_other: "Gönderilmemiş {{count}} değişiklik kayboldu",
+  damagedMessage_one:
+    "Bu telefondaki kaydı bozulduğu için okunamıyor. Son görev, arıza bildirimi, vardiya, izin talebi ve mesajlarınızı kontrol edip eksik olanı yeniden girin.",
+  damagedMessage_other:
+    "Bu telefondaki kayıtları bozulduğu için okunamıyor. Son görev, arıza bildirimi, vardiya, izin talebi ve mesajlarınızı kontrol edip eksik olanları yeniden girin.",
+  damagedAcknowledge: "Anladım",
   states: {
     pending: "Gönderilecek",
     failed: "Gönderilemedi",

@@ -1,5 +1,4 @@
-import type { MessageChange, QueryInvalidation, ReadMarkChange } from "@/api/generated/api.schemas";
-import { getFacilityJitterMs } from "@/lib/jitter";
+import type { MessageChange, ReadMarkChange } from "@/api/generated/api.schemas";
 import {
   CONVERSATIONS_KEY,
   MESSAGES_KEY,
@@ -11,7 +10,6 @@ import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
 import { getConversationsQuery } from "@/offline/chat/chat-queries";
 import { subscribeToCacheChanges } from "@/offline/chat/chat-sync";
 import { describeChatEntry } from "@/offline/chat/describe-chat-entry";
-import { countCachedStaff } from "@/offline/directory/directory-query";
 import type { OfflineModule } from "@/offline/offline-module";
 
 export const chatModule: OfflineModule = {
@@ -24,13 +22,6 @@ export const chatModule: OfflineModule = {
     const { socket, outbox } = session;
     socket.on("message:new", (change: MessageChange) => storeMessageChange(session, change));
     socket.on("read:mark", (change: ReadMarkChange) => storeReadMarkChange(session, change));
-    socket.on("query:invalidate", ({ topics }: QueryInvalidation) => {
-      // A channel's members follow its department.
-      if (topics.includes("directory")) {
-        const delayMs = getFacilityJitterMs(countCachedStaff(session));
-        session.scheduleInvalidation(CONVERSATIONS_KEY, delayMs);
-      }
-    });
     const unsubscribeFromCache = subscribeToCacheChanges(session);
     const unsubscribeFromOutbox = outbox.store.subscribe(() => removeDeliveredEntries(session));
     return () => {

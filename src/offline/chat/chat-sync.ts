@@ -2,6 +2,7 @@
 import { matchQuery, type QueryCacheNotifyEvent } from "@tanstack/react-query";
 
 import { listImageIds } from "@/lib/chat/chat-messages";
+import { type DirectoryData, listChannelMemberIds } from "@/lib/directory-data";
 import {
   CONVERSATIONS_KEY,
   deleteAttachments,
@@ -13,7 +14,7 @@ import {
 import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
 import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
 import { fetchMissingMessages } from "@/offline/chat/fetch-messages";
-import { directoryQuery } from "@/offline/directory/directory-query";
+import { subscribeToDirectory } from "@/offline/directory/directory-query";
 import { prefetchThumbnails } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
 
@@ -52,14 +53,38 @@ function handleHistoryEvent(session: UserSession, { type, query }: QueryCacheNot
   }
 }
 
-function countAnonymizedStaff({ queryClient }: UserSession): number | undefined {
-  const staffList = queryClient.getQueryData(directoryQuery.queryKey)?.staff;
-  return staffList?.filter((staff) => staff.isAnonymized).length;
+function countAnonymizedStaff({ staff }: DirectoryData): number {
+  return staff.filter(({ isAnonymized }) => isAnonymized).length;
+}
+
+/** A deletion request redacts messages on the server, so the stored copies are fetched again. */
+function dropRedactedMessages(session: UserSession): void {
+  for (const { id } of getCachedConversations(session)) {
+    deleteAttachments(session, getCachedMessages(session, id));
+  }
+  session.queryClient.setQueriesData({ queryKey: MESSAGES_KEY }, []);
+  session.scheduleInvalidation(CONVERSATIONS_KEY);
+}
+
+function handleDirectoryChange(
+  session: UserSession,
+  data: DirectoryData,
+  previousData: DirectoryData,
+): void {
+  if (countAnonymizedStaff(data) !== countAnonymizedStaff(previousData)) {
+    dropRedactedMessages(session);
+  }
+  const hasChangedChannel = getCachedConversations(session).some(
+    ({ departmentId }) =>
+      departmentId &&
+      listChannelMemberIds(data, departmentId).join() !==
+        listChannelMemberIds(previousData, departmentId).join(),
+  );
+  if (hasChangedChannel) session.scheduleInvalidation(CONVERSATIONS_KEY);
 }
 
 export function subscribeToCacheChanges(session: UserSession): () => void {
   const { queryClient, socket } = session;
-  let anonymizedCount = countAnonymizedStaff(session);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** While the socket is down there is no need: the next connect refetches the list. */
@@ -69,31 +94,20 @@ export function subscribeToCacheChanges(session: UserSession): () => void {
     retryTimer = setTimeout(() => session.scheduleInvalidation(CONVERSATIONS_KEY), RETRY_DELAY_MS);
   }
 
-  /** A deletion request redacts messages on the server, so the stored copies are fetched again. */
-  function dropRedactedMessages(): void {
-    const previousCount = anonymizedCount;
-    anonymizedCount = countAnonymizedStaff(session);
-    if (previousCount === undefined || previousCount === anonymizedCount) return;
-    for (const { id } of getCachedConversations(session)) {
-      deleteAttachments(session, getCachedMessages(session, id));
-    }
-    queryClient.setQueriesData({ queryKey: MESSAGES_KEY }, []);
-    session.scheduleInvalidation(CONVERSATIONS_KEY);
-  }
-
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+  const unsubscribeFromDirectory = subscribeToDirectory(session, (data, previousData) =>
+    handleDirectoryChange(session, data, previousData),
+  );
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (matchQuery({ queryKey: MESSAGES_KEY }, query)) return handleHistoryEvent(session, event);
     if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
     if (matchQuery({ queryKey: CONVERSATIONS_KEY }, query)) {
       synchronizeMessages(session).catch(scheduleRetry);
     }
-    if (matchQuery({ queryKey: directoryQuery.queryKey, exact: true }, query)) {
-      dropRedactedMessages();
-    }
   });
   return () => {
-    unsubscribe();
+    unsubscribeFromDirectory();
+    unsubscribeFromCache();
     clearTimeout(retryTimer);
   };
 }

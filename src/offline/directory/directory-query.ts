@@ -1,17 +1,44 @@
-import { getOrganization, listStaff } from "@/api/generated/api";
+import type { QueryClient } from "@tanstack/react-query";
+
+import { getDirectoryUpdate, getOrganization, listStaff } from "@/api/generated/api";
 import { fetchAllPages } from "@/api/pagination";
-import { buildDirectory, type Directory, type DirectoryData } from "@/lib/directory";
+import { buildDirectory, type Directory } from "@/lib/directory";
+import {
+  applyDirectoryUpdate,
+  createDirectoryData,
+  type DirectoryData,
+} from "@/lib/directory-data";
 import { defineQuery } from "@/offline/queries";
 import type { UserSession } from "@/offline/user-session";
 
-export const directoryQuery = defineQuery<DirectoryData>(["directory"], async (context) => {
-  const organization = await getOrganization();
-  const cached = context.client.getQueryData<DirectoryData>(context.queryKey);
-  const isStaffCurrent = cached?.staffChecksum === organization.staffChecksum;
-  return { ...organization, staff: isStaffCurrent ? cached.staff : await fetchAllPages(listStaff) };
+const DIRECTORY_KEY = ["directory"] as const;
+
+/** Returns undefined if the server cannot list the changes since `data`. */
+async function fetchChanges(
+  client: QueryClient,
+  data: DirectoryData,
+): Promise<DirectoryData | undefined> {
+  const update = await getDirectoryUpdate({ afterVersion: data.version });
+  if (!update) return undefined;
+  // A live update may have changed the cache during the request.
+  return client.setQueryData<DirectoryData>(DIRECTORY_KEY, (cached = data) =>
+    applyDirectoryUpdate(cached, update),
+  );
+}
+
+async function downloadDirectory(client: QueryClient): Promise<DirectoryData> {
+  const data = createDirectoryData(await getOrganization(), await fetchAllPages(listStaff));
+  // Live updates apply to `data` from here on, and the request covers those before.
+  client.setQueryData(DIRECTORY_KEY, data);
+  return (await fetchChanges(client, data)) ?? data;
+}
+
+export const directoryQuery = defineQuery<DirectoryData>(DIRECTORY_KEY, async ({ client }) => {
+  const cached = client.getQueryData<DirectoryData>(DIRECTORY_KEY);
+  return (cached && (await fetchChanges(client, cached))) ?? downloadDirectory(client);
 });
 
-// Building sorts every name in the facility, so it happens once per response.
+// Every reader gets the same object until the data changes, so that screens do not render again.
 const directoriesByData = new WeakMap<DirectoryData, Directory>();
 
 export function getDirectory(data: DirectoryData, staffId: string): Directory {
@@ -20,11 +47,29 @@ export function getDirectory(data: DirectoryData, staffId: string): Directory {
   return directory;
 }
 
-export function getCachedDirectory({ queryClient, staffId }: UserSession): Directory | undefined {
-  const data = queryClient.getQueryData(directoryQuery.queryKey);
-  return data && getDirectory(data, staffId);
+export function getCachedDirectoryData({ queryClient }: UserSession): DirectoryData | undefined {
+  return queryClient.getQueryData(directoryQuery.queryKey);
 }
 
-export function countCachedStaff({ queryClient }: UserSession): number {
-  return queryClient.getQueryData(directoryQuery.queryKey)?.staff.length ?? 0;
+export function getCachedDirectory(session: UserSession): Directory | undefined {
+  const data = getCachedDirectoryData(session);
+  return data && getDirectory(data, session.staffId);
+}
+
+export function countCachedStaff(session: UserSession): number {
+  return getCachedDirectoryData(session)?.staff.length ?? 0;
+}
+
+/** Calls `listener` when a live update or a request changes a directory that is already cached. */
+export function subscribeToDirectory(
+  session: UserSession,
+  listener: (data: DirectoryData, previousData: DirectoryData) => void,
+): () => void {
+  let data = getCachedDirectoryData(session);
+  return session.queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.queryKey[0] !== DIRECTORY_KEY[0]) return;
+    const previousData = data;
+    data = getCachedDirectoryData(session);
+    if (data && previousData && data !== previousData) listener(data, previousData);
+  });
 }

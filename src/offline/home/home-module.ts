@@ -1,5 +1,9 @@
 import type { QueryInvalidation, QueryTopic, TaskChange } from "@/api/generated/api.schemas";
-import { countCachedStaff, getCachedDirectory } from "@/offline/directory/directory-query";
+import {
+  countCachedStaff,
+  getCachedDirectory,
+  subscribeToDirectory,
+} from "@/offline/directory/directory-query";
 import { homeSummaryQuery } from "@/offline/home/home-query";
 import type { OfflineModule } from "@/offline/offline-module";
 import type { UserSession } from "@/offline/user-session";
@@ -37,11 +41,11 @@ export const homeModule: OfflineModule = {
     });
     session.socket.on("ticket:update", () => scheduleRefetch(session));
     session.socket.on("query:invalidate", ({ topics }: QueryInvalidation) => {
+      if (topics.some((topic) => SOURCE_TOPICS.includes(topic))) scheduleRefetch(session);
+    });
+    return subscribeToDirectory(session, () => {
       // An admin's department tiles and setup checklist follow the directory.
-      const affectsAdmin = topics.includes("directory") && getCachedDirectory(session)?.isAdmin;
-      if (affectsAdmin || topics.some((topic) => SOURCE_TOPICS.includes(topic))) {
-        scheduleRefetch(session);
-      }
+      if (getCachedDirectory(session)?.isAdmin) scheduleRefetch(session);
     });
   },
 };

@@ -1,9 +1,10 @@
-import { type AppError, convertToAppError } from "@/api/errors";
+import { convertToAppError } from "@/api/errors";
 import type { OutboxResult } from "@/api/generated/api.schemas";
 import { getRetryDelayMs } from "@/lib/backoff";
-import { indexById } from "@/lib/collections";
 import type { Outbox } from "@/offline/outbox/outbox";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
+import { groupIntoQueues, MAIN_QUEUE_ID } from "@/offline/outbox/outbox-queues";
+import { recordFailure, recordResults } from "@/offline/outbox/outbox-results";
 import { useConnectionStore } from "@/stores/connection-store";
 
 export interface OutboxTransport {
@@ -14,103 +15,126 @@ export interface OutboxTransport {
   persistResults: (results: OutboxResult[], batch: OutboxEntry[]) => Promise<void>;
 }
 
-/** Sends pending entries in order, one batch at a time, and retries with backoff. */
+interface SendQueue {
+  id: string;
+  transport: OutboxTransport;
+  isSending: boolean;
+  failureCount: number;
+  retryTimer?: ReturnType<typeof setTimeout>;
+}
+
+// A fault's photo can pass a large chat file, and the system's five or so connections per host
+// still leave room for other requests.
+const MAX_CONCURRENT_UPLOADS = 2;
+
+function listPendingEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  return entries.filter((entry) => entry.state === "pending");
+}
+
+function cancelBackoff(queue: SendQueue): void {
+  clearTimeout(queue.retryTimer);
+  queue.retryTimer = undefined;
+}
+
+/** Sends each queue of pending entries in order, one batch at a time, and retries with backoff. */
 export class OutboxSender {
   private isRunning = false;
-  private isSending = false;
-  private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly queuesById = new Map<string, SendQueue>();
   private unsubscribe: (() => void) | undefined;
 
   constructor(
     private readonly outbox: Outbox,
-    private readonly transport: OutboxTransport,
+    private readonly createTransport: () => OutboxTransport,
   ) {}
 
   start(): void {
     this.isRunning = true;
-    this.unsubscribe = this.outbox.store.subscribe(() => void this.replayOutbox());
-    void this.replayOutbox();
+    this.unsubscribe = this.outbox.store.subscribe(({ entries }, previous) => {
+      // One queue's failed attempt also changes the store, and must not end another's backoff.
+      if (listPendingEntries(entries).length > listPendingEntries(previous.entries).length) {
+        this.replayOutbox();
+      } else {
+        this.startIdleQueues();
+      }
+    });
+    this.replayOutbox();
   }
 
   stop(): void {
     this.isRunning = false;
     this.unsubscribe?.();
-    clearTimeout(this.retryTimer);
+    this.queuesById.forEach(cancelBackoff);
   }
 
-  async replayOutbox(): Promise<void> {
-    if (this.isSending) return;
-    this.isSending = true;
-    clearTimeout(this.retryTimer);
+  /** Sends the pending entries at once, without waiting for a backoff. */
+  replayOutbox(): void {
+    this.queuesById.forEach(cancelBackoff);
+    this.startIdleQueues();
+  }
+
+  private groupSendableEntries(): Map<string, OutboxEntry[]> {
+    const canSend = this.isRunning && useConnectionStore.getState().isDeviceOnline;
+    return groupIntoQueues(canSend ? listPendingEntries(this.outbox.entries) : []);
+  }
+
+  private countUploads(): number {
+    const queues = [...this.queuesById.values()];
+    return queues.filter(({ id, isSending }) => isSending && id !== MAIN_QUEUE_ID).length;
+  }
+
+  private getQueue(id: string): SendQueue {
+    const queue = this.queuesById.get(id) ?? {
+      id,
+      transport: this.createTransport(),
+      isSending: false,
+      failureCount: 0,
+    };
+    this.queuesById.set(id, queue);
+    return queue;
+  }
+
+  private startIdleQueues(): void {
+    for (const queueId of this.groupSendableEntries().keys()) {
+      const queue = this.getQueue(queueId);
+      const isIdle = !queue.isSending && queue.retryTimer === undefined;
+      const hasCapacity = queueId === MAIN_QUEUE_ID || this.countUploads() < MAX_CONCURRENT_UPLOADS;
+      if (isIdle && hasCapacity) void this.drainQueue(queue);
+    }
+  }
+
+  private async drainQueue(queue: SendQueue): Promise<void> {
+    const listEntries = (): OutboxEntry[] => this.groupSendableEntries().get(queue.id) ?? [];
+    queue.isSending = true;
     try {
-      while (this.listSendableEntries().length > 0) {
-        await this.deliverBatch(this.transport.selectBatch(this.listSendableEntries()));
-        this.failureCount = 0;
+      while (listEntries().length > 0) {
+        await this.deliverBatch(queue.transport, queue.transport.selectBatch(listEntries()));
+        queue.failureCount = 0;
       }
+      this.queuesById.delete(queue.id);
     } catch {
       // The entries are still pending, and the server ignores any that it has already applied.
-      if (this.isRunning) {
-        this.retryTimer = setTimeout(
-          () => this.replayOutbox(),
-          getRetryDelayMs(this.failureCount++),
-        );
-      }
-    } finally {
-      this.isSending = false;
+      if (this.isRunning) this.scheduleRetry(queue);
     }
+    queue.isSending = false;
+    this.startIdleQueues();
   }
 
-  private listSendableEntries(): OutboxEntry[] {
-    if (!this.isRunning || !useConnectionStore.getState().isDeviceOnline) return [];
-    return this.outbox.entries.filter((entry) => entry.state === "pending");
+  private scheduleRetry(queue: SendQueue): void {
+    queue.retryTimer = setTimeout(() => {
+      queue.retryTimer = undefined;
+      this.startIdleQueues();
+    }, getRetryDelayMs(queue.failureCount++));
   }
 
-  private async deliverBatch(batch: OutboxEntry[]): Promise<void> {
-    const outcome = await this.transport.sendBatch(batch).catch(convertToAppError);
+  private async deliverBatch(transport: OutboxTransport, batch: OutboxEntry[]): Promise<void> {
+    const outcome = await transport.sendBatch(batch).catch(convertToAppError);
     if (!this.isRunning) return;
-    if (!Array.isArray(outcome)) return this.recordFailure(batch, outcome);
-    await this.transport.persistResults(outcome, batch);
-    await this.recordResults(batch, outcome);
-  }
-
-  private async recordResults(batch: OutboxEntry[], results: OutboxResult[]): Promise<void> {
-    const resultsById = indexById(results);
-    const acceptedEntries: OutboxEntry[] = [];
-    for (const entry of batch) {
-      const result = resultsById.get(entry.item.id);
-      if (!result) throw new Error(`outbox response has no result for item ${entry.item.id}`);
-      if (result.error && !entry.isImplicit) {
-        const { code, params } = result.error;
-        await this.outbox.updateEntry(entry, {
-          state: "rejected",
-          error: { status: result.status, code, params },
-        });
-      } else if (result.supersededFields.length > 0) {
-        await this.outbox.updateEntry(entry, { state: "superseded" });
-      } else {
-        acceptedEntries.push(entry);
-      }
+    if (Array.isArray(outcome)) {
+      await transport.persistResults(outcome, batch);
+      await recordResults(this.outbox, batch, outcome);
+    } else {
+      await recordFailure(this.outbox, batch, outcome);
+      if (!outcome.isRejection) throw outcome;
     }
-    await this.outbox.removeEntries(acceptedEntries);
-  }
-
-  private async recordFailure(batch: OutboxEntry[], failure: AppError): Promise<void> {
-    const error = { status: failure.status, code: failure.code, params: failure.params };
-    const isAttempt = useConnectionStore.getState().isDeviceOnline && failure.status !== 401;
-    for (const entry of batch) {
-      if (failure.isRejection && entry.isImplicit) {
-        await this.outbox.removeEntries([entry]);
-      } else if (failure.isRejection) {
-        await this.outbox.updateEntry(entry, { state: "failed", error });
-      } else if (isAttempt && entry.maxAttempts !== undefined) {
-        const attempts = entry.attempts + 1;
-        await this.outbox.updateEntry(
-          entry,
-          attempts < entry.maxAttempts ? { attempts } : { attempts, state: "failed", error },
-        );
-      }
-    }
-    if (!failure.isRejection) throw failure;
   }
 }

@@ -78,7 +78,7 @@ async function persistResults(session: UserSession, results: OutboxResult[]): Pr
 }
 
 export function createOutboxTransport(session: UserSession): OutboxTransport {
-  // Records whose upload or item fails go last, so that they do not block other records.
+  // Records whose item keeps failing go last, so that they do not block other records.
   const deferredRecordIds = new Set<string>();
   // An answered item stays pending only if its result could not be stored, and goes last too.
   let answeredItems = new WeakSet<OutboxItem>();
@@ -97,9 +97,9 @@ export function createOutboxTransport(session: UserSession): OutboxTransport {
   function handleSendError(batch: OutboxEntry[], error: AppError): never {
     const isServerError = error.status === 500;
     const isBatchRejection = error.isRejection && batch.length > 1;
-    for (const { item, fileIds } of batch) {
+    for (const { item } of batch) {
       const hasFailedAlone = isServerError && isolatedItems.has(item);
-      if (hasFailedAlone || fileIds.length > 0) deferredRecordIds.add(item.recordId);
+      if (hasFailedAlone) deferredRecordIds.add(item.recordId);
       if (isServerError || isBatchRejection) isolatedItems.add(item);
     }
     // A plain error leaves the entries pending, since the refusal may concern only one of them.

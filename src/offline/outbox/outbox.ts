@@ -11,9 +11,15 @@ function getStorageKey(entry: OutboxEntry): string {
   return `${KEY_PREFIX}${entry.sequence}`;
 }
 
+interface OutboxState {
+  entries: OutboxEntry[];
+  /** The storage keys of entries that cannot be decrypted, until the user acknowledges them. */
+  damagedKeys: string[];
+}
+
 /** The durable queue of edits. Each change reaches the disk before it reaches `store`. */
 export class Outbox {
-  readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+  readonly store = createStore<OutboxState>(() => ({ entries: [], damagedKeys: [] }));
   private readonly runSerially = createSerialQueue();
   private lastSequence = 0;
   private lastEditTime = 0;
@@ -25,11 +31,12 @@ export class Outbox {
   }
 
   async restoreEntries(): Promise<void> {
-    const entries = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
+    const { values: entries, damagedKeys } = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
     entries.sort((first, second) => first.sequence - second.sequence);
-    this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    const damagedSequences = damagedKeys.map((key) => Number(key.slice(KEY_PREFIX.length)));
+    this.lastSequence = Math.max(entries.at(-1)?.sequence ?? 0, ...damagedSequences);
     this.lastEditTime = Math.max(0, ...entries.map(({ item }) => Date.parse(item.updatedAt)));
-    this.store.setState({ entries });
+    this.store.setState({ entries, damagedKeys });
   }
 
   enqueueItem(
@@ -84,6 +91,11 @@ export class Outbox {
         entries: this.entries.filter((entry) => !keys.includes(getStorageKey(entry))),
       });
     });
+  }
+
+  async removeDamagedEntries(): Promise<void> {
+    await this.storage.deleteValues(this.store.getState().damagedKeys);
+    this.store.setState({ damagedKeys: [] });
   }
 
   /** Resolves with the entry if the server refuses it within `timeoutMs`, otherwise with null. */

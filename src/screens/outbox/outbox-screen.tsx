@@ -1,28 +1,33 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DamagedEntriesCard } from "@/components/outbox/damaged-entries-card";
 import { OutboxEntryCard } from "@/components/outbox/outbox-entry-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
-import { useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
+import { useDamagedEntryCount, useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
 import { useUserSession } from "@/providers/user-session-provider";
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useUserSession();
-  const rows = useVisibleOutboxEntries()
+  const damagedCount = useDamagedEntryCount();
+  const entryRows = useVisibleOutboxEntries()
     .map((entry) => ({ id: String(entry.sequence), entry }))
     .sort(
       (first, second) =>
         Number(first.entry.state === "pending") - Number(second.entry.state === "pending"),
     );
+  const rows = [...(damagedCount > 0 ? [{ id: "damaged", entry: null }] : []), ...entryRows];
 
   return (
     <Screen title={t("outbox.title")}>
       <List
         query={{ data: rows, error: null, refetch: () => session.refetchOfflineSet() }}
-        renderItem={({ entry }) => <OutboxEntryCard entry={entry} />}
+        renderItem={({ entry }) =>
+          entry ? <OutboxEntryCard entry={entry} /> : <DamagedEntriesCard count={damagedCount} />
+        }
         estimatedItemSize={140}
         emptyState={
           <EmptyState

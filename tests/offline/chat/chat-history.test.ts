@@ -13,7 +13,7 @@ import {
   listStoredBodies,
   listStoredSequenceNumbers,
 } from "../../support/chat-server";
-import { DIRECTORY_ROUTES, ORGANIZATION_AFTER_STAFF_CHANGE } from "../../support/directory";
+import { buildDirectoryUpdate, buildStaff } from "../../support/directory";
 import { openTestSession } from "../../support/user-session";
 
 let server: FakeChatServer;
@@ -135,12 +135,8 @@ test("stored messages are fetched again after a person is anonymised", async () 
   const message = server.addMessage({ body: "Ask Mert Demir" });
   const session = await server.connectSession();
   server.messages[0] = { ...message, body: "Ask […]" };
-  const items = DIRECTORY_ROUTES["GET /staff"]().items.map((staff) => ({
-    ...staff,
-    isAnonymized: staff.id === "colleague",
-  }));
-  server.routes["GET /organization"] = () => ORGANIZATION_AFTER_STAFF_CHANGE;
-  server.routes["GET /staff"] = () => ({ items, nextCursor: null });
+  const staff = [buildStaff("colleague", { isAnonymized: true })];
+  server.routes["GET /organization/changes"] = () => buildDirectoryUpdate({ staff });
 
   session.socket.receiveEvent("query:invalidate", { topics: ["directory"] });
 

@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import type { InternalAxiosRequestConfig } from "axios";
 
 import type { OutboxItem, OutboxResult } from "@/api/generated/api.schemas";
+import { enqueueReadMark } from "@/offline/chat/chat-outbox";
 import { findLocalFile, loadFileBytes } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
 import { useConnectionStore } from "@/stores/connection-store";
@@ -39,14 +40,21 @@ function failWith(status: number, code: string) {
     Promise.reject(createHttpError(request, status, code));
 }
 
+// An unfinished upload would leave its timeout running.
+const uploadFinishers: (() => void)[] = [];
+afterEach(() => uploadFinishers.splice(0).forEach((finishUpload) => finishUpload()));
+
 /** Queues an attachment and returns while its upload waits for `finishUpload`. */
 async function startSlowUpload(
   session: UserSession,
   { handleUpload }: ReturnType<typeof mockServer>,
+  conversationId?: string,
 ) {
   let finishUpload!: () => void;
-  handleUpload.mockReturnValue(new Promise<void>((resolve) => (finishUpload = resolve)));
-  const { entry } = await enqueueAttachment(session);
+  handleUpload.mockClear();
+  handleUpload.mockReturnValueOnce(new Promise<void>((resolve) => (finishUpload = resolve)));
+  uploadFinishers.push(finishUpload);
+  const { entry } = await enqueueAttachment(session, conversationId);
   await waitFor(() => expect(handleUpload).toHaveBeenCalled());
   return { entry, finishUpload };
 }
@@ -120,6 +128,55 @@ test("an unavailable file store does not block other records", async () => {
   await enqueueComment(session, "Done");
 
   await waitFor(() => expect(requestLog).toContain("task.comment"));
+});
+
+test("a slow upload does not hold back another record's edit", async () => {
+  const server = mockServer();
+  const session = await openTestSession();
+  await startSlowUpload(session, server);
+
+  await enqueueComment(session, "Done");
+
+  await waitFor(() => expect(server.requestLog).toEqual(["upload", "task.comment"]));
+});
+
+test("a slow upload does not hold back another record's file", async () => {
+  const server = mockServer();
+  const session = await openTestSession();
+  await startSlowUpload(session, server);
+
+  await enqueueAttachment(session, "other-conversation");
+
+  await waitFor(() => expect(server.requestLog).toEqual(["upload", "upload", "message.send"]));
+});
+
+test("a third upload starts when one of two has finished", async () => {
+  const server = mockServer();
+  const session = await openTestSession();
+  const { finishUpload } = await startSlowUpload(session, server, "first");
+  await startSlowUpload(session, server, "second");
+  await enqueueAttachment(session, "third");
+  await session.outbox.waitForRejection(await enqueueComment(session, "Done"), 10_000);
+  server.requestLog.length = 0;
+
+  finishUpload();
+
+  await waitFor(() =>
+    expect(server.requestLog).toEqual(["message.send", "upload", "message.send"]),
+  );
+});
+
+test("a later edit of the same record waits for a slow upload", async () => {
+  const server = mockServer();
+  const session = await openTestSession();
+  const { finishUpload } = await startSlowUpload(session, server);
+  await enqueueReadMark(session, "conversation", 1);
+  await session.outbox.waitForRejection(await enqueueComment(session, "Done"), 10_000);
+
+  finishUpload();
+
+  await waitForEmptyOutbox(session);
+  expect(server.requestLog.slice(2)).toEqual(["message.send", "conversation.mark_read"]);
 });
 
 test("an entry that is discarded during its upload is not sent", async () => {

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 
 import type { OutboxItem, OutboxResult } from "@/api/generated/api.schemas";
@@ -126,4 +127,41 @@ test("an edit after a restart is dated after the edits that are still queued", a
   const { item } = await enqueueComment(await openTestSession(session.adapters), "Later");
 
   expect(item.updatedAt).toBe("2090-01-01T00:00:00.002Z");
+});
+
+/** Queues "First" and "Second" offline, damages the second one, and restarts. */
+async function restartWithDamagedEntry() {
+  setDeviceOnline(false);
+  const session = await openTestSession();
+  await enqueueComment(session, "First");
+  await enqueueComment(session, "Second");
+  await session.close();
+  await AsyncStorage.setItem("user-nurse/outbox/2", "damaged");
+  return openTestSession(session.adapters);
+}
+
+test("a damaged entry spares the others", async () => {
+  const { outbox } = await restartWithDamagedEntry();
+
+  expect(outbox.entries).toMatchObject([{ item: { payload: { text: "First" } } }]);
+});
+
+test("a damaged entry is still reported after a new edit and a restart", async () => {
+  const session = await restartWithDamagedEntry();
+  await enqueueComment(session, "Third");
+  await session.close();
+
+  const { outbox } = await openTestSession(session.adapters);
+
+  expect(outbox.store.getState().damagedKeys).toEqual(["outbox/2"]);
+});
+
+test("an acknowledged damaged entry is not reported again", async () => {
+  const session = await restartWithDamagedEntry();
+  await session.outbox.removeDamagedEntries();
+  await session.close();
+
+  const { outbox } = await openTestSession(session.adapters);
+
+  expect(outbox.store.getState().damagedKeys).toEqual([]);
 });

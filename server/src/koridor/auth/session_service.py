@@ -19,6 +19,7 @@ from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.core.transactions import begin_owner_transaction
+from koridor.facilities.events import publish_directory_change
 from koridor.facilities.models import Facility
 from koridor.realtime.events import disconnect_sockets
 from koridor.realtime.rooms import get_auth_session_room
@@ -40,6 +41,8 @@ async def sign_in_address(session: Session, *, email: str, language: Language) -
     )
     if staff is not None:
         staff.language = language
+        if staff.joined_at is None:
+            await publish_directory_change(session, facility_id=staff.facility_id)
         return SignInResult(tokens=await start_auth_session(session, staff=staff))
     if not await can_create_facility(session):
         return SignInResult()

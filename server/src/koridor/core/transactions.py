@@ -25,7 +25,7 @@ async def begin_transaction(context: AppContext, engine: AsyncEngine) -> AsyncIt
 def begin_owner_transaction(context: AppContext) -> AbstractAsyncContextManager[Session]:
     """Begin a transaction that bypasses row security.
 
-    Reserved for sign-in, facility creation, notification delivery, completing privacy requests
-    and scheduled jobs.
+    Reserved for sign-in, facility creation, notification delivery, directory events, completing
+    privacy requests and scheduled jobs.
     """
     return begin_transaction(context, context.database.owner_engine)

@@ -34,4 +34,4 @@ async def delete_unreferenced_record(
         await session.flush()
     except IntegrityError as error:
         raise ConflictError(error_code, message) from error
-    publish_directory_change(session, facility_id=record.facility_id)
+    await publish_directory_change(session, facility_id=record.facility_id)

@@ -42,7 +42,7 @@ async def save_department(
     current_ids = await list_manager_ids(session, department_id=department.id)
     await remove_managers(session, actor, department, current_ids - values.manager_ids)
     await add_managers(session, actor, department, values.manager_ids - current_ids)
-    publish_directory_change(
+    await publish_directory_change(
         session, facility_id=actor.facility_id, access_changed_for=values.manager_ids ^ current_ids
     )
     return DepartmentRead(

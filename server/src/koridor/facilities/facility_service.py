@@ -12,6 +12,7 @@ from koridor.core.errors import ForbiddenError
 from koridor.core.records import acquire_advisory_lock
 from koridor.core.transactions import begin_owner_transaction
 from koridor.facilities.errors import FacilityErrorCode
+from koridor.facilities.events import publish_directory_change
 from koridor.facilities.models import Facility
 from koridor.facilities.queries import get_facility
 from koridor.facilities.schemas import FacilityCreate, FacilityRead, FacilityUpdate
@@ -59,6 +60,7 @@ async def update_facility(
             action=AuditAction.FACILITY_UPDATED,
             details={"changedFields": [to_camel(field) for field in changes]},
         )
+        await publish_directory_change(session, facility_id=facility.id)
         # The time zone, the currency and the working-time rules affect every domain.
         invalidate_queries(session, *QueryTopic, rooms=[get_facility_room(facility.id)])
     return FacilityRead.model_validate(facility)

@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
@@ -58,3 +59,13 @@ class TeamMember(Base):
     team_id: Mapped[UUID] = mapped_column(primary_key=True)
     staff_id: Mapped[UUID] = mapped_column(primary_key=True)
     facility_id: Mapped[UUID]
+
+
+class DirectoryChange(Base):
+    """Written by triggers. `record_id` is a facility, a department, a team or a person."""
+
+    __tablename__ = "directory_changes"
+
+    facility_id: Mapped[UUID] = mapped_column(primary_key=True)
+    version: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    record_id: Mapped[UUID] = mapped_column(primary_key=True)

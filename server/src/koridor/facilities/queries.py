@@ -1,21 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import ColumnElement, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.facilities.models import Department, DepartmentManager, Facility, Team, TeamMember
+from koridor.facilities.models import (
+    Department,
+    DepartmentManager,
+    DirectoryChange,
+    Facility,
+    Team,
+    TeamMember,
+)
 from koridor.facilities.schemas import DepartmentRead, FacilityRead, OrganizationRead, TeamRead
-
-SELECT_STAFF_CHECKSUM = text("""
-    SELECT concat_ws(
-        ':',
-        (SELECT sum(hashtextextended(CAST(s AS text), 0)) FROM staff s
-            WHERE facility_id = :facility_id),
-        (SELECT sum(hashtextextended(staff_id || role, 0)) FROM staff_roles
-            WHERE facility_id = :facility_id)
-    )
-""")
 
 
 async def get_facility(session: Session, *, actor: Actor) -> Facility:
@@ -30,22 +27,41 @@ async def list_manager_ids(session: Session, *, department_id: UUID) -> set[UUID
     return set(await session.scalars(statement))
 
 
-async def get_organization(session: Session, *, actor: Actor) -> OrganizationRead:
+async def list_departments(
+    session: Session, *conditions: ColumnElement[bool]
+) -> list[DepartmentRead]:
     manager_ids = select(DepartmentManager.staff_id).filter_by(department_id=Department.id)
+    statement = select(
+        Department.__table__, func.array(manager_ids.scalar_subquery()).label("manager_ids")
+    )
+    rows = await session.execute(statement.where(*conditions))
+    return [DepartmentRead.model_validate(row) for row in rows.mappings()]
+
+
+async def list_teams(session: Session, *conditions: ColumnElement[bool]) -> list[TeamRead]:
     member_ids = select(TeamMember.staff_id).filter_by(team_id=Team.id)
-    departments = await session.execute(
-        select(Department.__table__, func.array(manager_ids.scalar_subquery()).label("manager_ids"))
+    statement = select(Team.__table__, func.array(member_ids.scalar_subquery()).label("member_ids"))
+    rows = await session.execute(statement.where(*conditions))
+    return [TeamRead.model_validate(row) for row in rows.mappings()]
+
+
+async def get_directory_version(session: Session, *, facility_id: UUID) -> int:
+    statement = (
+        select(DirectoryChange.version)
+        .filter_by(facility_id=facility_id)
+        .order_by(DirectoryChange.version.desc())
+        .limit(1)
     )
-    teams = await session.execute(
-        select(Team.__table__, func.array(member_ids.scalar_subquery()).label("member_ids"))
-    )
+    return (await session.execute(statement)).scalar_one()
+
+
+async def get_organization(session: Session, *, actor: Actor) -> OrganizationRead:
     return OrganizationRead(
+        # Read first, so that a change which commits during the other queries is newer than it.
+        version=await get_directory_version(session, facility_id=actor.facility_id),
         facility=FacilityRead.model_validate(await get_facility(session, actor=actor)),
-        departments=[DepartmentRead.model_validate(row) for row in departments.mappings()],
-        teams=[TeamRead.model_validate(row) for row in teams.mappings()],
-        staff_checksum=(
-            await session.execute(SELECT_STAFF_CHECKSUM, {"facility_id": actor.facility_id})
-        ).scalar_one(),
+        departments=await list_departments(session),
+        teams=await list_teams(session),
     )
 
 

@@ -1,12 +1,16 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from koridor.auth.schemas import SessionTokens
 from koridor.facilities import deletion, department_service, facility_service, queries, team_service
+from koridor.facilities.directory_changes import load_directory_update
 from koridor.facilities.schemas import (
     DepartmentRead,
     DepartmentWrite,
+    DirectoryUpdate,
+    DirectoryUpdateQuery,
     FacilityCreate,
     FacilityRead,
     FacilityUpdate,
@@ -41,6 +45,16 @@ async def list_time_zones(_actor: ActorDep) -> list[str]:
 @router.get("/organization")
 async def get_organization(session: SessionDep, actor: ActorDep) -> OrganizationRead:
     return await queries.get_organization(session, actor=actor)
+
+
+@router.get("/organization/changes")
+async def get_directory_update(
+    session: SessionDep, actor: ActorDep, query: Annotated[DirectoryUpdateQuery, Query()]
+) -> DirectoryUpdate | None:
+    """Null means that the client must download GET /organization and GET /staff again."""
+    return await load_directory_update(
+        session, facility_id=actor.facility_id, after_version=query.after_version
+    )
 
 
 @router.post("/departments", status_code=201)

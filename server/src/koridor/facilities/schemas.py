@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 from koridor.core.schemas import ApiModel, Language, Name, Token
 from koridor.facilities.models import LeaveCounting
 from koridor.facilities.time_zones import validate_time_zone
-from koridor.staff.schemas import WeeklyHours
+from koridor.staff.schemas import StaffRead, WeeklyHours
 
 
 class FacilityCreate(ApiModel):
@@ -70,4 +70,20 @@ class OrganizationRead(ApiModel):
     facility: FacilityRead
     departments: list[DepartmentRead]
     teams: list[TeamRead]
-    staff_checksum: str = Field(description="Changes whenever the result of GET /staff changes.")
+    version: int = Field(description="The directory's version, which also covers GET /staff.")
+
+
+class DirectoryUpdateQuery(ApiModel):
+    after_version: int = Field(ge=0, lt=2**53)
+
+
+class DirectoryUpdate(ApiModel):
+    """The records that changed after `afterVersion`, up to and including `version`."""
+
+    after_version: int
+    version: int
+    facility: FacilityRead | None = None
+    departments: list[DepartmentRead] = Field(default_factory=list)
+    teams: list[TeamRead] = Field(default_factory=list)
+    staff: list[StaffRead] = Field(default_factory=list)
+    deleted_ids: list[UUID] = Field(default_factory=list)

@@ -39,7 +39,7 @@ async def save_team(session: Session, team: Team, values: TeamUpdate) -> TeamRea
         TeamMember(team_id=team.id, staff_id=staff_id, facility_id=team.facility_id)
         for staff_id in values.member_ids
     )
-    publish_directory_change(session, facility_id=team.facility_id)
+    await publish_directory_change(session, facility_id=team.facility_id)
     return TeamRead(
         id=team.id,
         department_id=team.department_id,

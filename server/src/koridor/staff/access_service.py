@@ -43,7 +43,7 @@ async def update_roles(
             removed_department_ids=previous_department_ids - department_ids,
         )
         await replace_roles(session, staff, values.roles)
-        publish_directory_change(
+        await publish_directory_change(
             session, facility_id=actor.facility_id, access_changed_for=[staff_id]
         )
     return StaffRead.model_validate(staff)
@@ -93,10 +93,10 @@ async def set_active_flag(
         action = AuditAction.STAFF_REACTIVATED if is_active else AuditAction.STAFF_DEACTIVATED
         record_audit_event(session, actor=actor, action=action, subject_staff_id=staff_id)
         await session.flush()
+        await publish_directory_change(
+            session, facility_id=actor.facility_id, access_changed_for=[staff_id]
+        )
         staff.is_active = is_active
         with convert_last_admin_error():
             await session.flush()
-        publish_directory_change(
-            session, facility_id=actor.facility_id, access_changed_for=[staff_id]
-        )
     return StaffRead.model_validate(staff)

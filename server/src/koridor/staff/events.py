@@ -21,7 +21,7 @@ PERSONNEL_TOPICS = (
 )
 
 
-def publish_profile_change(
+async def publish_profile_change(
     session: Session, *, staff: Staff, changed_fields: Set[str], previous_department_id: UUID | None
 ) -> None:
     """Only a change of a directory field reaches the whole facility."""
@@ -34,6 +34,6 @@ def publish_profile_change(
     ]
     invalidate_queries(session, *PERSONNEL_TOPICS, rooms=reader_rooms)
     if changed_fields & DIRECTORY_FIELDS:
-        publish_directory_change(session, facility_id=staff.facility_id)
+        await publish_directory_change(session, facility_id=staff.facility_id)
     if changed_fields & ACCESS_FIELDS:
         disconnect_sockets(session, rooms=[staff_room])

@@ -35,7 +35,7 @@ async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -
     )
     mail = await load_invite_mail(session, actor=actor, staff=staff)
     session.start_after_commit(partial(session.context.mailer.send_mail, mail))
-    publish_directory_change(session, facility_id=actor.facility_id)
+    await publish_directory_change(session, facility_id=actor.facility_id)
     return StaffRead.model_validate(staff)
 
 

@@ -46,7 +46,7 @@ async def update_staff(
             subject_staff_id=staff_id,
             details={"changedFields": sorted(map(to_camel, changed_fields))},
         )
-        publish_profile_change(
+        await publish_profile_change(
             session,
             staff=staff,
             changed_fields=changed_fields,
@@ -95,7 +95,7 @@ async def update_photo(
     await session.flush()
     if previous_file_id is not None:
         await detach_file(session, file_id=previous_file_id)
-    publish_directory_change(session, facility_id=actor.facility_id)
+    await publish_directory_change(session, facility_id=actor.facility_id)
     return StaffRead.model_validate(staff)
 
 

@@ -67,7 +67,7 @@ async def confirm_import(
             await apply_preview(session, preview, facility_id=actor.facility_id, language=language)
             audit_import(session, actor, preview, result)
             await schedule_invites(session, actor, preview, language)
-            publish_import(session, actor, preview)
+            await publish_import(session, actor, preview)
         return result
 
 
@@ -136,10 +136,10 @@ async def send_mails(mailer: Mailer, mails: list[Mail]) -> None:
         await run_side_effect(partial(mailer.send_mail, mail))
 
 
-def publish_import(session: Session, actor: Actor, preview: StaffImportPreview) -> None:
+async def publish_import(session: Session, actor: Actor, preview: StaffImportPreview) -> None:
     if preview.updated:
         invalidate_queries(session, *PERSONNEL_TOPICS, rooms=[get_facility_room(actor.facility_id)])
-    publish_directory_change(
+    await publish_directory_change(
         session,
         facility_id=actor.facility_id,
         access_changed_for=[
