@@ -20,7 +20,7 @@ function StaffChip({ staff }: { staff: StaffRead }): ReactElement | null {
     return <Chip label={t("common.roles.admin")} tone={ROLE_STYLES.admin.tone} />;
   }
   if (staff.roles.includes("manager")) {
-    return <Chip label={t("staff.managerShort")} tone={ROLE_STYLES.manager.tone} />;
+    return <Chip label={t("common.roles.manager")} tone={ROLE_STYLES.manager.tone} />;
   }
   return null;
 }

@@ -1,5 +1,5 @@
 export const auth = {
-  switchLanguage: "Türkçe'ye geç",
+  switchLanguage: "Türkçeye geç",
   welcomeTitle: "Welcome",
   welcomeMessage: "Enter your work e-mail and we will send you a sign-in code.",
   email: "E-mail",

@@ -84,7 +84,7 @@ export const chat = {
   },
   member: {
     self: "You",
-    inactive: "Account not active",
+    inactive: "Deactivated",
     viewProfile: "View profile",
     sendMessage: "Send a message",
   },

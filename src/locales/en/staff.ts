@@ -3,7 +3,6 @@ export const staff = {
   searchPlaceholder: "Search name, title or department",
   role: "Role",
   allRoles: "All roles",
-  managerShort: "Manager",
   statuses: { active: "Active", invited: "Invited", deactivated: "Deactivated" },
   emptyTitle: "Only you so far",
   emptyMessage: "Tap + to invite a colleague, or import your staff list.",

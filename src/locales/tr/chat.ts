@@ -20,7 +20,7 @@ export const chat: typeof en.chat = {
   kinds: { department: "Birim kanalı", group: "Grup", direct: "Bire bir sohbet" },
   kindDescriptions: {
     department:
-      "Birimin personeli ve sorumluları kendiliğinden üye olur. Bu kanalı başka kimse okuyamaz.",
+      "Birim personeli ve birim sorumluları kendiliğinden üye olur. Bu kanalı başka kimse okuyamaz.",
     group:
       "Bu grubu yalnızca üyeleri okuyabilir. Her üye grubun adını değiştirebilir, kişi ekleyip çıkarabilir.",
     direct: "Bu sohbeti yalnızca ikiniz okuyabilirsiniz. Yöneticiler açamaz.",
@@ -45,7 +45,7 @@ export const chat: typeof en.chat = {
   missingMessages: "Bazı mesajlar henüz yüklenmedi",
   loadOlder: "Eski mesajları yükle",
   scrollToEnd: "Son mesaja git",
-  inactivePeer: "Bu hesap artık etkin olmadığı için mesaj alamaz.",
+  inactivePeer: "Bu hesap devre dışı olduğu için mesaj alamaz.",
   delivery: {
     sending: "Gönderiliyor",
     failed: "Gönderilemedi",
@@ -87,7 +87,7 @@ export const chat: typeof en.chat = {
   },
   member: {
     self: "Siz",
-    inactive: "Hesap etkin değil",
+    inactive: "Devre dışı",
     viewProfile: "Profili gör",
     sendMessage: "Mesaj gönder",
   },

@@ -18,7 +18,7 @@ export const cover: typeof en.cover = {
     },
   },
   emptyTitle: "Devir talebi yok",
-  emptyMessage: "Gelemeyeceğiniz vardiyayı Vardiyalarım'dan açıp yerinize birini arayabilirsiniz.",
+  emptyMessage: "Gelemeyeceğiniz vardiyayı Vardiyalarım'dan açıp devir talep edebilirsiniz.",
   states: {
     open: "Devralan aranıyor",
     accepted: "Devir onay bekliyor",

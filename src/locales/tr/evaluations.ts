@@ -8,7 +8,7 @@ export const evaluations: typeof en.evaluations = {
   showAll: "Tüm puanlar ve yorumlar",
   saved: "Değerlendirme kaydedildi",
   emptyTitle: "Henüz değerlendirme yok",
-  emptyMessage: "Her birim sorumlusu çeyrekte bir değerlendirme yapabilir.",
+  emptyMessage: "Birim sorumluları her çeyrek için bir değerlendirme yapabilir.",
   count_one: "{{count}} değerlendirme",
   count_other: "{{count}} değerlendirme",
   period: "Dönem",
@@ -18,7 +18,7 @@ export const evaluations: typeof en.evaluations = {
   editExisting: "Bu dönemi değerlendirdiniz. O değerlendirmeyi düzenleyin",
   criteria: {
     quality: "İş kalitesi",
-    punctuality: "Dakiklik",
+    punctuality: "Mesaiye uyum",
     teamwork: "Ekip çalışması",
     initiative: "İnisiyatif",
   },

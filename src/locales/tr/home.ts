@@ -6,7 +6,7 @@ export const home: typeof en.home = {
     morning: "Günaydın, {{name}}",
     afternoon: "İyi günler, {{name}}",
     evening: "İyi akşamlar, {{name}}",
-    night: "İyi geceler, {{name}}",
+    night: "Merhaba, {{name}}",
   },
   counts: { open: "Açık", overdue: "Geciken", done: "Biten", faults: "Arıza" },
   countDescriptions: {
@@ -18,7 +18,7 @@ export const home: typeof en.home = {
   lastUpdated: "Son güncelleme {{time}}",
   shortcuts: { reportFault: "Arıza bildir", leave: "İzin", staff: "Personel" },
   nextTasks: "Sıradaki görevleriniz",
-  nextTickets: "Bakım işleriniz",
+  nextTickets: "İş emirleriniz",
   unclaimedTasks: "Ekibinizi bekleyenler",
   unclaimedTickets: "Teknisyen bekleyenler",
   seeAll: "Tümü",

@@ -18,10 +18,10 @@ export const organization: typeof en.organization = {
     message: "Bu işlem geri alınamaz.",
     confirm: "Evet, sil",
   },
-  managers: "Sorumlular",
-  managersHint: "Sorumlular bu birimde görev verir, vardiya planlar ve izin onaylar.",
-  noManager: "Sorumlusu yok",
-  noManagerMessage: "Sorumlu seçmek için birimi düzenleyin.",
+  managers: "Birim sorumluları",
+  managersHint: "Bu birimde görev verir, vardiya planlar ve izin onaylarlar.",
+  noManager: "Birim sorumlusu yok",
+  noManagerMessage: "Birim sorumlusu seçmek için birimi düzenleyin.",
   teams: "Ekipler",
   newTeam: "Yeni ekip",
   editTeam: "Ekibi düzenle",
@@ -82,6 +82,6 @@ export const organizationErrors: typeof en.organizationErrors = {
   facility_creation_closed:
     "Bu sunucuda az önce bir kurum oluşturuldu. Yöneticisinden davet isteyin.",
   name_taken: "Bu ad zaten kullanılıyor.",
-  staff_inactive: "Bu kişinin hesabı etkin değil.",
+  staff_inactive: "Bu kişinin hesabı devre dışı.",
   staff_not_in_department: "Tüm üyeler bu birimde çalışıyor olmalı.",
 };

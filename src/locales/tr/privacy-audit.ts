@@ -36,13 +36,12 @@ export const audit: typeof en.audit = {
     privacy_request_withdrawn: "KVKK başvurusu geri çekildi",
     privacy_request_completed: "KVKK başvurusu sonuçlandı",
   },
-  importCounts:
-    "{{createdCount}} eklendi, {{updatedCount}} güncellendi, {{refusedCount}} reddedildi",
+  importCounts: "{{createdCount}} eklendi, {{updatedCount}} güncellendi, {{refusedCount}} hatalı",
   changes: {
     addedRoles: "Verilen rol: {{names}}",
     removedRoles: "Kaldırılan rol: {{names}}",
-    addedDepartments: "Sorumlusu oldu: {{names}}",
-    removedDepartments: "Sorumluluğu bitti: {{names}}",
+    addedDepartments: "Birim sorumlusu oldu: {{names}}",
+    removedDepartments: "Birim sorumluluğu bitti: {{names}}",
     changedFields: "Değişen: {{names}}",
   },
   fields: {

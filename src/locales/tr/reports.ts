@@ -19,8 +19,7 @@ export const reports: typeof en.reports = {
   endBeforeStart: "Son gün ilk günden önce olamaz.",
   showReport: "Raporu göster",
   emptyTitle: "Bu dönemde kayıt yok",
-  emptyMessage:
-    "Görev, yayınlanmış vardiya veya bakım kaydı bulunmuyor. Daha uzun bir dönem seçin.",
+  emptyMessage: "Görev, yayınlanmış vardiya veya iş emri bulunmuyor. Daha uzun bir dönem seçin.",
   rates: { completion: "Tamamlama", onTime: "Zamanında", fill: "Doluluk" },
   fraction: "{{part}} / {{total}}",
   noData: "Veri yok",
@@ -46,13 +45,13 @@ export const reports: typeof en.reports = {
   showAll: "Tümünü göster ({{count}})",
   taskCount_one: "{{count}} görev",
   taskCount_other: "{{count}} görev",
-  ticketCount_one: "{{count}} kayıt",
-  ticketCount_other: "{{count}} kayıt",
+  ticketCount_one: "{{count}} iş emri",
+  ticketCount_other: "{{count}} iş emri",
   durations: { minutes: "{{value}} dk", hours: "{{value}} sa", days: "{{value}} gün" },
   cost: {
     title: "Bakım maliyeti",
     split: "İşçilik {{labour}} · Malzeme {{materials}}",
-    empty: "Bu dönemde bakım kaydı yok.",
+    empty: "Bu dönemde iş emri yok.",
   },
   performance: {
     title: "Görev performansı",
@@ -68,7 +67,7 @@ export const reports: typeof en.reports = {
   },
   fill: {
     title: "Birimlere göre vardiya doluluğu",
-    description: "Yayınlanmış vardiyalar, en düşükten başlar",
+    description: "Yayınlanmış vardiyalar, en düşük doluluk başta",
     empty: "Bu dönem için yayınlanmış vardiya yok.",
   },
   formulasTitle: "Nasıl hesaplanır?",
@@ -90,7 +89,7 @@ export const reports: typeof en.reports = {
     cost: {
       title: "Bakım maliyeti",
       description:
-        "İşçilik ile malzemenin toplamı. Kayıt çözüldüğü güne, henüz çözülmediyse bildirildiği güne yazılır.",
+        "İşçilik ile malzemenin toplamı. İş emri çözüldüğü güne, henüz çözülmediyse bildirildiği güne yazılır.",
     },
     median: {
       title: "Verimlilik",

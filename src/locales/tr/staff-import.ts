@@ -12,7 +12,8 @@ export const staffImport: typeof en.staffImport = {
     columns:
       "Ad soyad ve e-posta zorunludur. Başlıklar Türkçe veya İngilizce olabilir; sıraları fark etmez.",
     matching: "Kişiler e-postayla eşleştirilir. Boş hücre kayıtlı bilgiyi değiştirmez.",
-    roles: "Roller yalnızca eklenir; yönetici rolü verilmez. Yeni sorumlu kendi birimini yönetir.",
+    roles:
+      "Roller yalnızca eklenir; yönetici rolü verilmez. Birim sorumlusu kendi birimine atanır.",
     invites: "Dosyayı kaç kez aktarırsanız aktarın, her yeni kişiye tek davet gider.",
     limits: "Bir .xlsx veya .csv dosyasında en fazla 10.000 satır olabilir.",
   },

@@ -23,7 +23,7 @@ export const tasks: typeof en.tasks = {
   emptyMessages: {
     mine: "Size atanan görevler anında burada görünür.",
     team: "Ekiplerinize verilen görevler burada görünür.",
-    department: "Yeni görevler, en acil olan başta olacak şekilde burada görünür.",
+    department: "Görevler burada öncelik sırasıyla listelenir.",
   },
   titleField: "Başlık",
   titlePlaceholder: "Ne yapılacak?",

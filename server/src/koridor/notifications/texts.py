@@ -13,7 +13,7 @@ DEFAULT_TITLES = {
     SubjectType.LEAVE_REQUEST: Translation("İzin", "Leave"),
     SubjectType.SHIFT_WEEK: Translation("Vardiya planı", "Shift schedule"),
     SubjectType.COVER_REQUEST: Translation("Vardiya devri", "Shift cover"),
-    SubjectType.TICKET: Translation("Bakım kaydı", "Maintenance ticket"),
+    SubjectType.TICKET: Translation("İş emri", "Maintenance ticket"),
     SubjectType.PRIVACY_REQUEST: Translation("KVKK başvurusu", "Privacy request"),
 }
 
@@ -110,13 +110,13 @@ BODIES = {
         "{actor} arızayı kritik olarak işaretledi.", "{actor} marked the fault as critical."
     ),
     NotificationKind.TICKET_ASSIGNED: Translation(
-        "{actor} bu işi size atadı.", "{actor} assigned this ticket to you."
+        "{actor} bu iş emrini size atadı.", "{actor} assigned this ticket to you."
     ),
     NotificationKind.TICKET_TECHNICIAN_ASSIGNED: Translation(
-        "Kayda bir teknisyen atandı.", "A technician now has the ticket."
+        "İş emrine bir teknisyen atandı.", "A technician now has the ticket."
     ),
     NotificationKind.TICKET_TECHNICIAN_REMOVED: Translation(
-        "Kayıt yeniden teknisyen bekliyor.", "The ticket is waiting for a technician again."
+        "İş emri yeniden teknisyen bekliyor.", "The ticket is waiting for a technician again."
     ),
     NotificationKind.TICKET_STARTED: Translation(
         "{actor} çalışmaya başladı.", "{actor} started work."
@@ -125,13 +125,13 @@ BODIES = {
         "{actor} işi beklemeye aldı.", "{actor} put the work on hold."
     ),
     NotificationKind.TICKET_CLOSED: Translation(
-        "{actor} kaydı kapattı.", "{actor} closed the ticket."
+        "{actor} iş emrini kapattı.", "{actor} closed the ticket."
     ),
     NotificationKind.TICKET_RESOLVED: Translation(
-        "{actor} kaydı çözüldü olarak işaretledi.", "{actor} resolved the ticket."
+        "{actor} iş emrini çözüldü olarak işaretledi.", "{actor} resolved the ticket."
     ),
     NotificationKind.TICKET_REOPENED: Translation(
-        "{actor} kaydı yeniden açtı.", "{actor} reopened the ticket."
+        "{actor} iş emrini yeniden açtı.", "{actor} reopened the ticket."
     ),
     NotificationKind.PRIVACY_REQUEST_CREATED: Translation(
         "Yeni bir başvuru geldi. 30 gün içinde yanıtlanması gerekiyor.",

@@ -28,7 +28,7 @@ LABELS = {
         "cost_by_department": "Birimlere göre bakım maliyeti",
         "cost_by_category": "Kategorilere göre bakım maliyeti",
         "category": "Kategori",
-        "ticket_count": "Kayıt sayısı",
+        "ticket_count": "İş emri sayısı",
         "labour_cost": "İşçilik",
         "materials_cost": "Malzeme",
         "currency": "Para birimi",
