@@ -12,6 +12,7 @@ const LIGHT_COLORS = {
   /** Progress bars, steppers and sliders. Lime has too little contrast on a light surface. */
   indicator: "#18181b",
   hero: "#111113",
+  "hero-raised": "#2e2e33",
   "on-hero": "#fafafa",
   neutral: "#5b5b64",
   "neutral-tint": "#ececef",
@@ -85,6 +86,20 @@ export const TEXT_STYLES = {
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
   small: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.semibold },
   tiny: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2, fontFamily: FONT_FAMILIES.semibold },
+};
+
+/** With large system text, body text doubles. Headings and chips grow less, to leave it room. */
+export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
+  display: 1,
+  title: 1.3,
+  heading: 1.5,
+  section: 1.8,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+  small: 1.3,
+  tiny: 1.5,
 };
 
 export const RADII = { tile: 13, control: 16, card: 18, sheet: 32 };

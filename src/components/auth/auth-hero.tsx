@@ -65,7 +65,7 @@ export function AuthHero(): ReactElement {
           onPress={() => updateSettings({ language: isTurkish ? "en" : "tr" })}
           className="min-h-11 justify-center active:opacity-70"
         >
-          <View className="flex-row items-center gap-1.5 rounded-full bg-white/15 px-3 py-2">
+          <View className="flex-row items-center gap-1.5 rounded-full bg-hero-raised px-3 py-2">
             <Icon name="language" size={16} color="on-hero" />
             <Text variant="label" color="on-hero">
               {isTurkish ? "TR" : "EN"}

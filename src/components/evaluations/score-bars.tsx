@@ -14,7 +14,7 @@ export function ScoreBars({ scores }: { scores: EvaluationScores }): ReactElemen
   return (
     <View className="flex-row flex-wrap gap-x-5 gap-y-3">
       {CRITERIA.map((criterion) => (
-        <View key={criterion} accessible className="grow basis-2/5 gap-1.5">
+        <View key={criterion} accessible className="grow basis-2/5 justify-between gap-1.5">
           <View className="flex-row gap-2">
             <Text variant="caption" color="content-secondary" className="flex-1">
               {t(`evaluations.criteria.${criterion}`)}

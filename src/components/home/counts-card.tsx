@@ -63,7 +63,12 @@ export function CountsCard({ summary }: { summary: HomeSummary }): ReactElement 
               >
                 {formatNumber(count)}
               </Text>
-              <Text variant="caption" color="content-secondary" className="text-center">
+              <Text
+                variant="caption"
+                color="content-secondary"
+                maxFontSizeMultiplier={1.3}
+                className="text-center"
+              >
                 {t(`home.counts.${name}`)}
               </Text>
             </Pressable>

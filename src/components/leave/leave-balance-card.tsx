@@ -44,9 +44,9 @@ function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactEleme
         ratio={balance.entitledDays > 0 ? balance.remainingDays / balance.entitledDays : 0}
         label={t("leave.balance.remainingDays")}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {BALANCE_FIELDS.map((field) => (
-          <View key={field} accessible className="flex-1">
+          <View key={field} accessible className="grow">
             <Text variant="section">{formatNumber(balance[field])}</Text>
             <Text variant="caption" color="content-secondary">
               {t(`leave.balance.${field}`)}

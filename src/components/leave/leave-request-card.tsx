@@ -13,6 +13,7 @@ import type { LeaveRequest } from "@/lib/leave/pending-leave-edits";
 export function LeaveRequestCard({ request }: { request: LeaveRequest }): ReactElement {
   const navigation = useNavigation();
   const { formatPeriod, formatTypeAndDays } = useLeaveFormatters();
+  const isUnsent = request.hasUnsentEdit && request.status === "pending";
   return (
     <Card
       testID="leave-card"
@@ -25,7 +26,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }): ReactE
         description={formatTypeAndDays(request)}
         trailing={
           <View className="items-end gap-1">
-            <LeaveStatusChip status={request.status} />
+            {!isUnsent && <LeaveStatusChip status={request.status} />}
             {request.hasUnsentEdit && <PendingChip />}
           </View>
         }

@@ -33,8 +33,8 @@ export function AssetHeader({
       <IconTile {...CATEGORY_STYLES[record.category]} />
       <View className="flex-1">
         {isHeading ? (
-          <View className="flex-row items-start gap-2 pb-0.5">
-            <Text role="heading" variant="section" selectable className="flex-1">
+          <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1 pb-0.5">
+            <Text role="heading" variant="section" selectable className="max-w-full">
               {record.asset}
             </Text>
             {trailing}

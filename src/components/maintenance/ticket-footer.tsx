@@ -53,12 +53,13 @@ export function TicketFooter({ ticket, steps }: TicketFooterProps): ReactElement
         <StepButton
           label={t(`maintenance.actions.${steps.secondary}`)}
           variant="secondary"
+          className="grow"
           onPress={buttons[steps.secondary].onPress}
         />
       )}
       <StepButton
         label={t(`maintenance.actions.${steps.primary}`)}
-        className="flex-1"
+        className="grow-[9]"
         {...buttons[steps.primary]}
       />
       <TechnicianSheet {...technicianSheet.props} ticket={ticket} />

@@ -19,13 +19,14 @@ export function PlanFooter({ plan }: { plan: MaintenancePlanRead }): ReactElemen
       <StepButton
         label={t(plan.isActive ? "plans.pause" : "plans.resume")}
         variant="secondary"
+        className="grow"
         isLoading={updatePlan.isRunning}
         onPress={() => updatePlan.run({ isActive: !plan.isActive })}
       />
       <Button
         label={t("plans.edit")}
         icon="edit"
-        className="flex-1"
+        className="grow-[9]"
         onPress={() => navigation.navigate("EditPlan", { planId: plan.id })}
       />
     </Footer>

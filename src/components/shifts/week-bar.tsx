@@ -6,7 +6,8 @@ import { View } from "react-native";
 import { WeekStatusChip } from "@/components/shifts/shift-chips";
 import { SubmitWeekButton } from "@/components/shifts/submit-week-button";
 import { Button } from "@/components/ui/button";
-import { PeriodNavigator } from "@/components/ui/period-navigator";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { addLocalDays } from "@/lib/dates/local-date";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
@@ -29,17 +30,26 @@ export function WeekBar({ weekStart, week, onChangeWeek, onAssign }: WeekBarProp
   const { formatWeek } = useShiftFormatters();
 
   return (
-    <View className="-mb-2 -mt-1 flex-row items-center gap-1.5">
-      <PeriodNavigator
-        // On a small phone a range across two months wraps, which it must do at the dash.
-        label={formatWeek(weekStart).replace(/(\d) /g, "$1\u00a0")}
-        previousLabel={t("shifts.week.previous")}
-        nextLabel={t("shifts.week.next")}
-        onPrevious={() => onChangeWeek(addLocalDays(weekStart, -7))}
-        onNext={() => onChangeWeek(addLocalDays(weekStart, 7))}
-        className="-me-2.5 -ms-3.5 shrink"
+    <View className="-mb-2 -ms-3.5 -mt-1 min-h-12 flex-row items-center">
+      <IconButton
+        icon="back"
+        variant="plain"
+        label={t("shifts.week.previous")}
+        onPress={() => onChangeWeek(addLocalDays(weekStart, -7))}
       />
-      <View className="grow flex-row">{week && <WeekStatusChip status={week.status} />}</View>
+      <IconButton
+        icon="chevronRight"
+        variant="plain"
+        label={t("shifts.week.next")}
+        onPress={() => onChangeWeek(addLocalDays(weekStart, 7))}
+      />
+      {/* The status moves under a range that is too long to share a line with it. */}
+      <View className="pointer-events-none -ms-1.5 me-1 flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+        <Text role="heading" aria-live="polite" variant="section" maxFontSizeMultiplier={1.2}>
+          {formatWeek(weekStart)}
+        </Text>
+        {week && <WeekStatusChip status={week.status} />}
+      </View>
       {week && canSubmitWeek(week) && <SubmitWeekButton week={week} onAssign={onAssign} />}
       {week && canDecideWeek(week, currentStaff.id) && (
         <Button

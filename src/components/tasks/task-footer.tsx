@@ -53,7 +53,7 @@ export function TaskFooter({
       {permissions.canWork && task.status !== "blocked" && (
         <Button label={t("tasks.block")} variant="secondary" onPress={blockSheet.open} />
       )}
-      {nextStep && <StepButton className="flex-1" {...nextStep} />}
+      {nextStep && <StepButton className="grow" {...nextStep} />}
       <NoteSheet
         {...commentSheet.props}
         title={t("tasks.addComment")}

@@ -7,12 +7,27 @@ import type { IconName } from "@/constants/icons";
 import type { ColorToken } from "@/constants/theme";
 import { useThemeColors } from "@/providers/theme-provider";
 
-export const BUTTON_VARIANTS = {
+interface ButtonStyle {
+  className: string;
+  color: ColorToken;
+}
+
+const BUTTON_VARIANTS = {
   primary: { className: "bg-brand", color: "on-brand" },
   secondary: { className: "bg-surface-inset", color: "content" },
   danger: { className: "bg-danger-tint", color: "danger" },
   plain: { className: "bg-transparent", color: "content" },
-} satisfies Record<string, { className: string; color: ColorToken }>;
+} satisfies Record<string, ButtonStyle>;
+
+export function getButtonStyle(
+  variant: keyof typeof BUTTON_VARIANTS,
+  isDisabled = false,
+): ButtonStyle {
+  // Translucent lime is olive on a dark surface, so a disabled primary button is neutral.
+  const { className, color } =
+    BUTTON_VARIANTS[isDisabled && variant === "primary" ? "secondary" : variant];
+  return { className: `${className} ${isDisabled ? "opacity-50" : "opacity-100"}`, color };
+}
 
 export interface ButtonProps {
   label: string;
@@ -36,7 +51,7 @@ export function Button({
   className = "",
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
-  const { color, className: variantClass } = BUTTON_VARIANTS[variant];
+  const { color, className: variantClass } = getButtonStyle(variant, isDisabled);
   const sizeClass =
     size === "small" ? "min-h-11 rounded-full px-4" : "min-h-[54px] rounded-control px-5";
 
@@ -47,7 +62,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-40" : "opacity-100"} ${className}`}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${variantClass} ${className}`}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[color]} />

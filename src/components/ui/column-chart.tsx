@@ -26,53 +26,8 @@ const BASELINE_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 24;
 const NARROW_LABEL_INTERVAL = 2;
 
-function ValueLabel({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="small" maxFontSizeMultiplier={1.2} className="w-14 text-center">
-      {text}
-    </Text>
-  );
-}
-
-interface ColumnProps {
-  height: number;
-  valueLabel: string;
-  isSelected: boolean;
-}
-
-function WideColumn({ height, valueLabel, isSelected }: ColumnProps): ReactElement {
-  return (
-    <>
-      <ValueLabel text={valueLabel} />
-      <View
-        className={`mx-1 self-stretch rounded-[10px] ${isSelected ? "bg-brand" : "bg-outline"}`}
-        style={{ height }}
-      />
-    </>
-  );
-}
-
-/** Only the selected column has room for its value, so a line marks the top of the scale. */
-function NarrowColumn({ height, valueLabel, isSelected }: ColumnProps): ReactElement {
-  return (
-    <>
-      {isSelected && <ValueLabel text={valueLabel} />}
-      <View
-        className="justify-end self-stretch border-t border-outline px-0.5"
-        style={{ height: PLOT_HEIGHT }}
-      >
-        <View
-          className={`rounded-md ${isSelected ? "bg-brand" : "bg-outline"}`}
-          style={{ height }}
-        />
-      </View>
-    </>
-  );
-}
-
 export function ColumnChart({ columns, selectedIndex, onSelect }: ColumnChartProps): ReactElement {
   const isWide = columns.length <= MAX_WIDE_COLUMN_COUNT;
-  const Column = isWide ? WideColumn : NarrowColumn;
   // An overstaffed period fills more than 100%.
   const maxRate = Math.max(1, ...columns.map(({ rate }) => rate ?? 0));
 
@@ -89,13 +44,21 @@ export function ColumnChart({ columns, selectedIndex, onSelect }: ColumnChartPro
             aria-label={column.description}
             aria-selected={isSelected}
             onPress={() => onSelect(index)}
-            className="min-w-0 max-w-24 flex-1 items-center gap-1.5 active:opacity-70"
+            className={`min-w-0 max-w-24 flex-1 items-center gap-1.5 active:opacity-70 ${isSelected ? "z-10" : "z-0"}`}
           >
             <View
               className="w-full items-center justify-end gap-1"
               style={{ height: PLOT_HEIGHT + VALUE_LABEL_HEIGHT }}
             >
-              <Column height={height} valueLabel={column.valueLabel} isSelected={isSelected} />
+              {(isWide || isSelected) && (
+                <Text variant="small" maxFontSizeMultiplier={1.2} className="w-14 text-center">
+                  {column.valueLabel}
+                </Text>
+              )}
+              <View
+                className={`self-stretch ${isWide ? "mx-1 rounded-[10px]" : "mx-0.5 rounded-md"} ${isSelected ? "bg-brand" : "bg-outline"}`}
+                style={{ height }}
+              />
             </View>
             {hasAxisLabel && (
               <Text

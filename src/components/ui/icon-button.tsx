@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
-import { BUTTON_VARIANTS, type ButtonProps } from "@/components/ui/button";
+import { type ButtonProps, getButtonStyle } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icons";
 
@@ -25,7 +25,7 @@ export function IconButton({
   badgeCount = 0,
   isDisabled,
 }: IconButtonProps): ReactElement {
-  const { color, className } = BUTTON_VARIANTS[variant];
+  const { color, className } = getButtonStyle(variant, isDisabled);
   const shapeClass =
     shape === "circle" ? "h-11 w-11 rounded-full" : "h-[54px] w-[54px] rounded-control";
 
@@ -35,7 +35,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`items-center justify-center active:opacity-70 ${shapeClass} ${className} ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      className={`items-center justify-center active:opacity-70 ${shapeClass} ${className}`}
     >
       <Icon name={icon} color={color} size={24} />
       <Badge count={badgeCount} placement="corner" />

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { PeriodNavigator } from "@/components/ui/period-navigator";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { addLocalMonths } from "@/lib/dates/local-date";
 
@@ -14,12 +16,22 @@ export function MonthNavigator({ monthStart, onChange }: MonthNavigatorProps): R
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
-    <PeriodNavigator
-      label={formatDate(monthStart, "LLLL yyyy")}
-      previousLabel={t("common.previousMonth")}
-      nextLabel={t("common.nextMonth")}
-      onPrevious={() => onChange(addLocalMonths(monthStart, -1))}
-      onNext={() => onChange(addLocalMonths(monthStart, 1))}
-    />
+    <View className="flex-row items-center justify-between">
+      <IconButton
+        icon="back"
+        variant="plain"
+        label={t("common.previousMonth")}
+        onPress={() => onChange(addLocalMonths(monthStart, -1))}
+      />
+      <Text role="heading" aria-live="polite" variant="section" className="shrink text-center">
+        {formatDate(monthStart, "LLLL yyyy")}
+      </Text>
+      <IconButton
+        icon="chevronRight"
+        variant="plain"
+        label={t("common.nextMonth")}
+        onPress={() => onChange(addLocalMonths(monthStart, 1))}
+      />
+    </View>
   );
 }

@@ -92,7 +92,7 @@ export function Footer({ children }: PropsWithChildren): ReactElement {
       className="border-t border-outline bg-surface-raised"
       style={{ paddingBottom: insets.bottom }}
     >
-      <View className="w-full max-w-content flex-row gap-2.5 self-center px-5 py-3">
+      <View className="w-full max-w-content flex-row flex-wrap gap-2.5 self-center px-5 py-3">
         {children}
       </View>
     </View>

@@ -13,8 +13,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="mt-2 flex-row items-center gap-3">
-      <Text role="heading" variant="section" className="flex-1">
+    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <Text role="heading" variant="section" className="max-w-full">
         {title}
       </Text>
       {!!detail && (
@@ -26,7 +26,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="-my-2.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+          className="-my-2.5 min-h-11 min-w-11 flex-row items-center justify-end gap-1 active:opacity-60"
         >
           {action.icon && <Icon name={action.icon} size={18} />}
           <Text variant="label">{action.label}</Text>

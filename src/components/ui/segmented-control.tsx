@@ -32,6 +32,7 @@ export function SegmentedControl<Value>({
               <Text
                 variant="label"
                 color={isSelected ? "content" : "content-secondary"}
+                maxFontSizeMultiplier={1.2}
                 className="text-center"
               >
                 {option.label}

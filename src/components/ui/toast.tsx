@@ -43,7 +43,10 @@ function ToastCard({ message, title, tone = "success", action }: Notice): ReactE
         className="flex-row items-center gap-2 rounded-card border border-outline bg-surface-raised p-3"
         style={{ boxShadow: "0 8px 24px rgba(0, 0, 0, 0.16)" }}
       >
-        <Pressable onPress={hideToast} className="flex-1 flex-row items-center gap-3">
+        <Pressable
+          onPress={hideToast}
+          className="flex-1 flex-row items-center gap-3 active:opacity-60"
+        >
           <IconTile icon={TOAST_ICONS[tone]} tone={tone} size={36} />
           <View className="flex-1">
             {!!title && (
