@@ -10,6 +10,7 @@ test("directory", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.admin, "/staff");
   await captureScreen(phone, "staff/directory");
   await phone.page.getByRole("searchbox").fill("xyz");
+  await phone.getText(t("common.states.noMatches")).waitFor();
   await captureScreen(phone, "staff/no-matches");
   await phone.pressButton(t("staff.add"));
   await captureScreen(phone, "staff/add-sheet");

@@ -23,7 +23,8 @@ export function StaffLeaveRow({ request, onPress }: StaffLeaveRowProps): ReactEl
         formatDateRange(request.startDate, request.endDate),
         t(`leave.shortTypes.${request.type}`),
       )}
-      trailing={<LeaveStatusChip status={request.status} />}
+      chips={<LeaveStatusChip status={request.status} />}
+      trailing={null}
       onPress={onPress}
     />
   );

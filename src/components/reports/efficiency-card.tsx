@@ -32,7 +32,7 @@ export function EfficiencyCard({ report }: { report: EfficiencyReport }): ReactE
       <View className="-my-2">
         <ListRow
           icon="tasks"
-          tone="success"
+          tone="lime"
           isPadded={false}
           title={t("reports.efficiency.task")}
           description={t("reports.taskCount", { count: taskCompletion.recordCount })}
@@ -40,7 +40,7 @@ export function EfficiencyCard({ report }: { report: EfficiencyReport }): ReactE
         />
         <ListRow
           icon="maintenance"
-          tone="violet"
+          tone="danger"
           isPadded={false}
           title={t("reports.efficiency.ticket")}
           description={t("reports.ticketCount", { count: ticketResolution.recordCount })}

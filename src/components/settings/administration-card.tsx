@@ -14,7 +14,7 @@ const LINKS = [
   },
   { routeName: "Departments", titleKey: "organization.title", icon: "building", tone: "info" },
   { routeName: "InviteStaff", titleKey: "organization.invite", icon: "assignPerson", tone: "lime" },
-  { routeName: "StaffImport", titleKey: "staffImport.title", icon: "upload", tone: "success" },
+  { routeName: "StaffImport", titleKey: "staffImport.title", icon: "spreadsheet", tone: "success" },
   {
     routeName: "PrivacyRequests",
     titleKey: "privacy.queue.title",

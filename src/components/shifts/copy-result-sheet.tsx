@@ -40,7 +40,7 @@ export function CopyResultSheet({
                 isPadded={false}
                 staffId={staffId}
                 description={shift && formatShift(shift)}
-                trailing={<Chip tone="warning" label={t(`shifts.copy.reasons.${reason}`)} />}
+                chips={<Chip tone="warning" label={t(`shifts.copy.reasons.${reason}`)} />}
               />
             );
           })}

@@ -32,16 +32,14 @@ export function MemberRow({
       staffId={staffId}
       description={conflictDetail ?? getStaff(staffId)?.title}
       onPress={onPress}
-      trailing={
-        <View className="max-w-[50%] flex-row items-center gap-2">
-          <View className="shrink items-end gap-1">
-            <RoleChip role={role} />
-            {conflict && <ConflictChip kind={conflict.kind} />}
-            <CoverStatusChip shiftId={shiftId} staffId={staffId} />
-          </View>
-          {onPress && <Icon name="more" size={20} color="content-secondary" />}
+      chips={
+        <View className="max-w-full flex-row flex-wrap gap-1">
+          <RoleChip role={role} />
+          {conflict && <ConflictChip kind={conflict.kind} />}
+          <CoverStatusChip shiftId={shiftId} staffId={staffId} />
         </View>
       }
+      trailing={onPress && <Icon name="more" size={20} color="content-secondary" />}
     />
   );
 }

@@ -32,7 +32,8 @@ export function StaffRow({ staff }: { staff: StaffRead }): ReactElement {
       leading={<Avatar staffId={staff.id} />}
       title={staff.fullName}
       description={staff.title}
-      trailing={<StaffChip staff={staff} />}
+      chips={<StaffChip staff={staff} />}
+      trailing={null}
       onPress={() => navigation.navigate("StaffProfile", { staffId: staff.id })}
     />
   );

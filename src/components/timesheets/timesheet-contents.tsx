@@ -7,9 +7,9 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 
 const CONTENTS = [
-  { name: "days", icon: "spreadsheet", tone: "success" },
+  { name: "days", icon: "calendar", tone: "info" },
   { name: "totals", icon: "moon", tone: "violet" },
-  { name: "leave", icon: "leave", tone: "info" },
+  { name: "leave", icon: "leave", tone: "success" },
 ] as const;
 
 export function TimesheetContents(): ReactElement {

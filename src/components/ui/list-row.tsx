@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<AccessibilityProps, "role" | "aria-ch
   description?: string;
   /** Shown at the end, before the chevron. */
   value?: string;
+  /** Shown beside the text, or under it if both do not fit on one line. */
+  chips?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile. */
@@ -23,10 +25,13 @@ export interface ListRowProps extends Pick<AccessibilityProps, "role" | "aria-ch
   isPadded?: boolean;
 }
 
+const CHIP_LAYOUT_CLASS = "flex-row flex-wrap items-center gap-x-2 gap-y-1";
+
 export function ListRow({
   title,
   description,
   value,
+  chips,
   icon,
   tone,
   leading,
@@ -39,13 +44,16 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={38} />)}
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {!!description && (
-          <Text variant="caption" color="content-secondary">
-            {description}
-          </Text>
-        )}
+      <View className={`flex-1 ${chips ? CHIP_LAYOUT_CLASS : "flex-col"}`}>
+        <View className="max-w-full grow">
+          <Text variant="strong">{title}</Text>
+          {!!description && (
+            <Text variant="caption" color="content-secondary">
+              {description}
+            </Text>
+          )}
+        </View>
+        {chips}
       </View>
       {!!value && (
         <Text color="content-secondary" className="max-w-[45%] text-right">

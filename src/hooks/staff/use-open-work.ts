@@ -38,7 +38,7 @@ export function useOpenWork(staffId: string): OpenWork {
       ...tasks.map<OpenWorkRow>((task) => ({
         id: task.id,
         icon: "tasks",
-        tone: "info",
+        tone: "lime",
         title: task.title,
         description: describeRecord("task", task.departmentId),
         onPress: () => navigation.navigate("TaskDetail", { taskId: task.id }),
@@ -46,7 +46,7 @@ export function useOpenWork(staffId: string): OpenWork {
       ...tickets.map<OpenWorkRow>((ticket) => ({
         id: ticket.id,
         icon: "maintenance",
-        tone: "warning",
+        tone: "danger",
         title: ticket.asset,
         description: describeRecord("ticket", ticket.departmentId),
         onPress: () => navigation.navigate("TicketDetail", { ticketId: ticket.id }),
@@ -54,7 +54,7 @@ export function useOpenWork(staffId: string): OpenWork {
       ...shifts.map<OpenWorkRow>((shift) => ({
         id: shift.shiftId,
         icon: "calendar",
-        tone: "violet",
+        tone: "info",
         title: formatShift(shift),
         description: describeRecord("shift", shift.departmentId),
         onPress: () => navigation.navigate("ShiftWeek", { weekId: shift.weekId }),

@@ -2,14 +2,14 @@ import type * as en from "@/locales/en/autofill";
 
 export const autofill: typeof en.autofill = {
   title: "Otomatik doldur",
-  vacancies_zero: "Boş yer yok",
-  vacancies_one: "{{count}} boş yer",
-  vacancies_other: "{{count}} boş yer",
+  vacancies_zero: "Eksik atama yok",
+  vacancies_one: "{{count}} atama eksik",
+  vacancies_other: "{{count}} atama eksik",
   rulesTitle: "Nasıl doldurur?",
   rules: {
     existing: "Yaptığınız atamaları korur",
     availability: "Çakışma oluşturmaz, izinli personeli yazmaz",
-    hours: "En az {{hours}} saat dinlendirir, haftalık süreyi aşmaz",
+    hours: "En az {{hours}} saat dinlenme bırakır, haftalık süreyi aşmaz",
     leader: "Her vardiyaya bir sorumlu atar, deneyimlilere öncelik verir",
     balance: "Saatleri, geceleri ve hafta sonlarını dengeli dağıtır",
   },
@@ -33,7 +33,7 @@ export const autofill: typeof en.autofill = {
   added_zero: "Yeni atama yok",
   added_one: "{{count}} yeni atama",
   added_other: "{{count}} yeni atama",
-  notSaved: "Öneri, kaydedilmedi",
+  notSaved: "Henüz kaydedilmedi",
   allFilled: "Tüm vardiyalar dolu",
   timedOut: "Arama süresi doldu. Daha dolu bir plan mümkün olabilir.",
   proposeAgain: "Yeniden hazırla",
@@ -43,13 +43,13 @@ export const autofill: typeof en.autofill = {
   addedShifts_one: "+{{count}} vardiya",
   addedShifts_other: "+{{count}} vardiya",
   alreadyAssigned: "Önceden atanan: {{names}}",
-  unfilled_one: "{{count}} yer boş kalıyor",
-  unfilled_other: "{{count}} yer boş kalıyor",
+  unfilled_one: "{{count}} kişi eksik kalıyor",
+  unfilled_other: "{{count}} kişi eksik kalıyor",
   reasons: {
     overlap: "{{count}} kişi o saatte başka vardiyada",
     leave: "{{count}} kişi izinli",
     rest: "{{count}} kişinin dinlenme süresi yetmiyor",
-    weekly_hours: "{{count}} kişinin haftalık süresi yetmiyor",
+    weekly_hours: "{{count}} kişi haftalık süresini aşıyor",
   },
   noOtherStaff: "Birimde yazılabilecek başka kimse yok",
   apply: "Uygula",
@@ -60,5 +60,5 @@ export const autofill: typeof en.autofill = {
 export const autofillErrors: typeof en.autofillErrors = {
   autofill_outdated: "Bu öneri hazırlandıktan sonra plan veya birinin uygunluğu değişti.",
   autofill_too_large:
-    "Bu hafta otomatik doldurmak için çok büyük: boş yer en fazla {{maxAssignmentCount}}, kişi × vardiya en fazla {{maxPairCount}} olabilir. Bazı kişileri hariç tutun veya bir kısmını elle atayın.",
+    "Bu hafta otomatik doldurmak için çok büyük: eksik atama en fazla {{maxAssignmentCount}}, kişi × vardiya en fazla {{maxPairCount}} olabilir. Bazı kişileri hariç tutun veya bir kısmını elle atayın.",
 };

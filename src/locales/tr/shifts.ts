@@ -43,7 +43,7 @@ export const shifts: typeof en.shifts = {
     emptyTitle: "Bu hafta için vardiya yok",
     emptyMessage: "Önceki bir haftadan başlayın veya vardiyaları kendiniz ekleyin.",
     firstWeekMessage: "Her vardiya saatini, tüm günleri için tek seferde ekleyin.",
-    autofillDescription: "Boş yerler için personel önerir",
+    autofillDescription: "Eksik vardiyalar için personel önerir",
     timesheetDescription: "Aylık çalışma saatleri tablosu",
     returnNote: "{{name}} iade etti: {{note}}",
     revision: "Personel hâlâ yayındaki haftayı görüyor. Değişikliklere bakın",

@@ -2,7 +2,7 @@ import type * as en from "@/locales/en/staff";
 
 export const staff: typeof en.staff = {
   title: "Personel",
-  searchPlaceholder: "Ad, unvan veya birim ara",
+  searchPlaceholder: "Ad, unvan veya birim",
   role: "Rol",
   allRoles: "Tüm roller",
   statuses: { active: "Etkin", invited: "Davet edildi", deactivated: "Devre dışı" },
