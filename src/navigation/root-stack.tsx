@@ -16,6 +16,7 @@ import { rosteringRoutes } from "@/navigation/routes/rostering-routes";
 import { shiftRoutes, shiftTab } from "@/navigation/routes/shift-routes";
 import { staffRoutes } from "@/navigation/routes/staff-routes";
 import { taskRoutes, taskTab } from "@/navigation/routes/task-routes";
+import { overrideStackRouter } from "@/navigation/stack-router";
 import { TabBar } from "@/navigation/tab-bar";
 import { OutboxScreen } from "@/screens/outbox/outbox-screen";
 import { SettingsScreen } from "@/screens/settings/settings-screen";
@@ -29,6 +30,7 @@ const Tabs = createBottomTabNavigator({
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  UNSTABLE_router: overrideStackRouter,
   screens: {
     Tabs: { screen: Tabs },
     ...chatRoutes,

@@ -7,7 +7,7 @@ import { ActionSheet } from "@/components/ui/action-menu";
 import { Button } from "@/components/ui/button";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useWeekMutations } from "@/hooks/shifts/use-week-mutations";
-import { useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getFill, listLeaderlessShifts } from "@/lib/shifts/week-rules";
@@ -40,13 +40,10 @@ export function SubmitWeekButton({ week, onAssign }: SubmitWeekButtonProps): Rea
     if (isAccepted) navigation.navigate("DepartmentForm", { departmentId: week.departmentId });
   }
 
-  const submit = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t("shifts.submit.title", { week: formatWeek(week.weekStart) }),
-      message: t("shifts.submit.message", { fill: t("shifts.filled", getFill(week.shifts)) }),
-      confirmLabel: t("shifts.submit.confirm"),
-    });
-    if (isConfirmed) await submitWeek().catch(offerSecondManager);
+  const submit = useConfirmedAction(() => submitWeek().catch(offerSecondManager), {
+    title: t("shifts.submit.title", { week: formatWeek(week.weekStart) }),
+    message: t("shifts.submit.message", { fill: t("shifts.filled", getFill(week.shifts)) }),
+    confirmLabel: t("shifts.submit.confirm"),
   });
 
   return (
