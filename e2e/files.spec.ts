@@ -172,10 +172,7 @@ test("pulling the photo down closes only the viewer", async ({ phone }) => {
   await getPhotos(phone).click();
   await phone.getButton("Share").hover();
 
-  await phone.page.mouse.move(195, 300);
-  await phone.page.mouse.down();
-  await phone.page.mouse.move(195, 500, { steps: 50 });
-  await phone.page.mouse.up();
+  await phone.swipeDown({ x: 195, startY: 300, endY: 500 });
 
   await expect(phone.getField("Message")).toBeVisible();
 });

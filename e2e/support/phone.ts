@@ -66,6 +66,19 @@ export class Phone {
     await this.confirmSheet(fieldLabel);
   }
 
+  /** Sets each event's time, since Gesture Handler reads a gap of 40 ms as a stopped finger. */
+  async swipeDown({ x, startY, endY }: { x: number; startY: number; endY: number }) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const startTimeMs = Date.now();
+    const dispatchEvent = (type: "mousePressed" | "mouseMoved" | "mouseReleased", y: number) => {
+      const timestamp = (startTimeMs + y - startY) / 1000;
+      return session.send("Input.dispatchMouseEvent", { type, x, y, button: "left", timestamp });
+    };
+    await dispatchEvent("mousePressed", startY);
+    for (let y = startY + 4; y <= endY; y += 4) await dispatchEvent("mouseMoved", y);
+    await dispatchEvent("mouseReleased", endY);
+  }
+
   waitForSheetsToClose() {
     return expect(this.page.getByRole("dialog")).toHaveCount(0);
   }
