@@ -1,6 +1,6 @@
 import { createUniqueEmail, listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { createTask } from "./support/tasks";
+import { createDoneTask, createTask } from "./support/tasks";
 
 test("an admin creates a department with a manager", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.admin, "/departments");
@@ -40,7 +40,8 @@ test("an admin deletes an unused department", async ({ hospital, openPhone }) =>
   const phone = await openPhone(hospital.admin, "/departments");
 
   await phone.pressRow("Radiology");
-  await phone.pressButton("Delete department");
+  await phone.pressButton("More actions");
+  await phone.pressRow("Delete department");
   await phone.pressButton("Yes, delete it");
 
   await expect(phone.getButton(/Intensive Care|Radiology/)).toHaveText([/Intensive Care/]);
@@ -53,11 +54,75 @@ test("an admin deletes a team whose form has unsaved edits", async ({ hospital, 
   await phone.pressRow("Night team");
   await phone.fillField("Team name", "Night");
 
-  await phone.pressButton("Delete team");
+  await phone.pressButton("More actions");
+  await phone.pressRow("Delete team");
   await phone.pressButton("Yes, delete it");
 
   await phone.getButton("New team").waitFor();
   await expect(phone.getButton(/Night/)).toBeHidden();
+});
+
+test("an admin archives a department and restores it", async ({ hospital, openPhone }) => {
+  await createDoneTask(hospital, { departmentId: hospital.otherDepartmentId });
+  const phone = await openPhone(hospital.admin, "/departments");
+
+  await phone.pressRow("Radiology");
+  await phone.pressButton("More actions");
+  await phone.pressRow("Archive department");
+  await phone.pressButton("Yes, archive it");
+  await phone.pressButton("Restore");
+
+  await expect(phone.getButton(/^Radiology/)).toBeVisible();
+});
+
+test("a refused archiving names what depends on the department", async ({
+  hospital,
+  openPhone,
+}) => {
+  await createTask(hospital);
+  const phone = await openPhone(hospital.admin, `/departments/${hospital.departmentId}`);
+
+  await phone.pressButton("More actions");
+  await phone.pressRow("Archive department");
+  await phone.pressButton("Yes, archive it");
+
+  await expect(phone.getText(/^\d+ (active|open) /)).toHaveText([
+    "3 active staff members",
+    "1 open task",
+  ]);
+});
+
+test("a fault report does not offer an archived department", async ({ hospital, openPhone }) => {
+  await hospital.admin.callApi("POST", `/departments/${hospital.otherDepartmentId}/archive`);
+  const phone = await openPhone(hospital.nurse);
+
+  await phone.pressButton("Report fault");
+  await phone.pressRow("Department:");
+
+  await expect(phone.page.getByRole("dialog").getByRole("radio")).toHaveText(["Intensive Care"]);
+});
+
+test("a task of an archived department still names it", async ({ hospital, openPhone }) => {
+  const taskId = await createDoneTask(hospital, { departmentId: hospital.otherDepartmentId });
+  await hospital.admin.callApi("POST", `/departments/${hospital.otherDepartmentId}/archive`);
+
+  const phone = await openPhone(hospital.admin, `/tasks/${taskId}`);
+
+  await expect(phone.getText("Radiology")).toBeVisible();
+});
+
+test("an admin archives a team", async ({ hospital, openPhone }) => {
+  const { admin, departmentId } = hospital;
+  await admin.callApi("POST", "/teams", { departmentId, name: "Night team", memberIds: [] });
+  const phone = await openPhone(admin, `/departments/${departmentId}`);
+
+  await phone.pressRow("Night team");
+  await phone.getField("Team name").waitFor();
+  await phone.pressButton("More actions");
+  await phone.pressRow("Archive team");
+  await phone.pressButton("Yes, archive it");
+
+  await expect(phone.getText("Archived")).toBeVisible();
 });
 
 test("an invite is e-mailed", async ({ hospital, openPhone }) => {

@@ -5,6 +5,7 @@ import roundAddAPhoto from "@iconify-icons/ic/round-add-a-photo";
 import roundAddComment from "@iconify-icons/ic/round-add-comment";
 import roundApartment from "@iconify-icons/ic/round-apartment";
 import roundApproval from "@iconify-icons/ic/round-approval";
+import roundArchive from "@iconify-icons/ic/round-archive";
 import roundArrowUpward from "@iconify-icons/ic/round-arrow-upward";
 import roundAutoAwesome from "@iconify-icons/ic/round-auto-awesome";
 import roundBadge from "@iconify-icons/ic/round-badge";
@@ -91,6 +92,7 @@ import type { SFSymbol } from "expo-symbols";
 export const ICONS = {
   add: { ios: "plus", material: roundAdd },
   approval: { ios: "checkmark.seal.fill", material: roundApproval },
+  archive: { ios: "archivebox.fill", material: roundArchive },
   arrowUp: { ios: "arrow.up", material: roundArrowUpward },
   assignPerson: { ios: "person.fill.badge.plus", material: roundPersonAddAlt1 },
   autoFill: { ios: "sparkles", material: roundAutoAwesome },

@@ -18,14 +18,18 @@ export interface Directory {
   /** Includes deactivated and anonymised staff, whom history still names. */
   allStaff: StaffRead[];
   activeStaff: StaffRead[];
+  /** Omits archived departments, as the lists derived from it do. `getDepartment` finds all. */
   departments: DepartmentRead[];
+  archivedDepartments: DepartmentRead[];
   /** Every department for an admin. */
   managedDepartments: DepartmentRead[];
   /** The managed departments and one's own. */
   visibleDepartments: DepartmentRead[];
   /** One's own department and those that list the person as a manager. */
   offlineDepartmentIds: string[];
+  /** Omits archived teams. `getTeam` finds all. */
   teams: TeamRead[];
+  archivedTeams: TeamRead[];
   ownTeamIds: string[];
   getStaff: (staffId: string | null | undefined) => StaffRead | undefined;
   getDepartment: (departmentId: string | null | undefined) => DepartmentRead | undefined;
@@ -50,8 +54,8 @@ export function buildDirectory(data: DirectoryData, staffId: string): Directory 
   if (!currentStaff) throw new Error(`directory has no staff record for staffId ${staffId}`);
 
   const isAdmin = currentStaff.roles.includes("admin");
-  const departments = sortByName(data.departments);
-  const teams = sortByName(data.teams);
+  const departments = sortByName(data.departments.filter(({ isArchived }) => !isArchived));
+  const teams = sortByName(data.teams.filter(({ isArchived }) => !isArchived));
   const managedDepartments = departments.filter(
     ({ managerIds }) => isAdmin || managerIds.includes(staffId),
   );
@@ -68,14 +72,16 @@ export function buildDirectory(data: DirectoryData, staffId: string): Directory 
     allStaff: data.staff,
     activeStaff: data.staff.filter((staff) => staff.isActive),
     departments,
+    archivedDepartments: sortByName(data.departments.filter(({ isArchived }) => isArchived)),
     managedDepartments,
     visibleDepartments: isAdmin ? departments : offlineDepartments,
     offlineDepartmentIds: offlineDepartments.map(({ id }) => id),
     teams,
+    archivedTeams: sortByName(data.teams.filter(({ isArchived }) => isArchived)),
     ownTeamIds: teams.filter((team) => team.memberIds.includes(staffId)).map(({ id }) => id),
     getStaff,
-    getDepartment: createLookup(departments),
-    getTeam: createLookup(teams),
+    getDepartment: createLookup(data.departments),
+    getTeam: createLookup(data.teams),
     isManagerOf: (departmentId) =>
       isAdmin || managedDepartments.some(({ id }) => id === departmentId),
   };

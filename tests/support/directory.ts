@@ -36,11 +36,19 @@ const ORGANIZATION: OrganizationRead = {
     weeklyHours: 45,
   },
   departments: [
-    { id: "department", name: "Intensive Care", managerIds: ["manager"] },
-    { id: "other-department", name: "Radiology", managerIds: [] },
+    { id: "department", name: "Intensive Care", isArchived: false, managerIds: ["manager"] },
+    { id: "other-department", name: "Radiology", isArchived: false, managerIds: [] },
   ],
   version: 1,
-  teams: [{ id: "team", departmentId: "department", name: "Day team", memberIds: ["nurse"] }],
+  teams: [
+    {
+      id: "team",
+      departmentId: "department",
+      name: "Day team",
+      isArchived: false,
+      memberIds: ["nurse"],
+    },
+  ],
 };
 
 export const DIRECTORY_DATA = createDirectoryData(ORGANIZATION, STAFF);

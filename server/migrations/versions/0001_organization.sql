@@ -40,6 +40,7 @@ CREATE TABLE departments (
     id uuid PRIMARY KEY,
     facility_id uuid NOT NULL REFERENCES facilities,
     name text NOT NULL CHECK (length(name) BETWEEN 1 AND 120),
+    is_archived boolean NOT NULL DEFAULT false,
     UNIQUE (facility_id, id)
 );
 CREATE UNIQUE INDEX departments_name_key ON departments (facility_id, normalize_search_text(name));
@@ -97,6 +98,7 @@ CREATE TABLE teams (
     facility_id uuid NOT NULL,
     department_id uuid NOT NULL,
     name text NOT NULL CHECK (length(name) BETWEEN 1 AND 120),
+    is_archived boolean NOT NULL DEFAULT false,
     UNIQUE (facility_id, id),
     UNIQUE (department_id, id),
     FOREIGN KEY (facility_id, department_id) REFERENCES departments (facility_id, id)
@@ -290,6 +292,39 @@ BEGIN
         RAISE insufficient_privilege USING MESSAGE = format('only %s may change', column_names);
     END IF;
 END $$;
+
+-- An archived department or team takes no people and no open work. FOR KEY SHARE waits for a
+-- concurrent archiving, and needs SECURITY DEFINER because only admins pass the UPDATE policy.
+
+CREATE FUNCTION require_unarchived_department() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    IF (SELECT is_archived FROM departments WHERE id = NEW.department_id FOR KEY SHARE) THEN
+        RAISE 'department % is archived', NEW.department_id USING ERRCODE = 'KR001';
+    END IF;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT OR UPDATE OF department_id, is_active ON staff
+    FOR EACH ROW WHEN (NEW.is_active) EXECUTE FUNCTION require_unarchived_department();
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT ON department_managers
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_department();
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT ON teams
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_department();
+
+CREATE FUNCTION require_unarchived_team() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    IF (SELECT is_archived FROM teams WHERE id = NEW.team_id FOR KEY SHARE) THEN
+        RAISE 'team % is archived', NEW.team_id USING ERRCODE = 'KR001';
+    END IF;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER require_unarchived_team
+    AFTER INSERT ON team_members
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_team();
 
 -- Row security. Sign-in tables have neither a grant nor a policy: only the owner uses them.
 

@@ -120,3 +120,10 @@ CREATE POLICY reader_insert ON task_events FOR INSERT WITH CHECK (
         FROM tasks WHERE tasks.id = task_id
     )
 );
+
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT OR UPDATE OF department_id ON tasks
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_department();
+CREATE TRIGGER require_unarchived_team
+    AFTER INSERT OR UPDATE OF team_id ON tasks
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_team();

@@ -277,3 +277,7 @@ CREATE POLICY reader_select ON published_assignments FOR SELECT USING (
     OR department_id = ANY ((SELECT get_managed_department_ids())::uuid[])
     OR shift_id IN (SELECT list_own_published_shift_ids())
 );
+
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT OR UPDATE OF end_at ON shifts
+    FOR EACH ROW EXECUTE FUNCTION require_unarchived_department();

@@ -141,6 +141,13 @@ CREATE TABLE ticket_events (
 );
 CREATE INDEX ON ticket_events (ticket_id, outbox_item_id);
 
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT OR UPDATE OF department_id, is_active ON maintenance_plans
+    FOR EACH ROW WHEN (NEW.is_active) EXECUTE FUNCTION require_unarchived_department();
+CREATE TRIGGER require_unarchived_department
+    AFTER INSERT OR UPDATE OF department_id, status ON tickets
+    FOR EACH ROW WHEN (NEW.is_open) EXECUTE FUNCTION require_unarchived_department();
+
 -- Derived columns.
 
 -- SECURITY DEFINER because the highest number may belong to a ticket that the reporter cannot read.

@@ -11,7 +11,12 @@ async def test_new_department_is_listed_with_its_manager(admin, nurse):
 
     departments = (await nurse.get_json("/organization"))["departments"]
 
-    assert {"id": response.json()["id"], "name": "Acil", "managerIds": [nurse.id]} in departments
+    assert {
+        "id": response.json()["id"],
+        "name": "Acil",
+        "isArchived": False,
+        "managerIds": [nurse.id],
+    } in departments
 
 
 async def test_manager_cannot_create_a_department(manager):

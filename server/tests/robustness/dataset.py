@@ -91,7 +91,9 @@ async def add_staff(dataset, hospital, *, admin, manager, nurse, colleague, **_)
         fileId=await upload_image(nurse),
     )
     unused_department = await admin.post("/departments", json={"name": "Unused", "managerIds": []})
-    dataset.add_values("deleteDepartment", departmentId=get_id(unused_department))
+    dataset.add_values(
+        "deleteDepartment", "archiveDepartment", departmentId=get_id(unused_department)
+    )
     invite = {"email": f"{uuid4().hex}@example.org", "fullName": "Ali Can", "language": "en"}
     invited_id = get_id(await admin.post("/staff", json=invite | {"roles": ["staff"]}))
     dataset.add_values("resendStaffInvite", staffId=invited_id)

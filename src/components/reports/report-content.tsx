@@ -23,8 +23,9 @@ interface ReportContentProps {
 
 export function ReportContent({ report, scope, chartedRate }: ReportContentProps): ReactElement {
   const { t } = useTranslation();
-  const { managedDepartments } = useDirectory();
-  const isSingleDepartment = !!scope.departmentId || managedDepartments.length === 1;
+  const { managedDepartments, archivedDepartments, isAdmin } = useDirectory();
+  const departmentCount = managedDepartments.length + (isAdmin ? archivedDepartments.length : 0);
+  const isSingleDepartment = !!scope.departmentId || departmentCount === 1;
 
   if (isReportEmpty(report)) {
     return (

@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { DateRangeSheet } from "@/components/reports/date-range-sheet";
 import { FilterBar, FilterPill, SelectPill } from "@/components/ui/filter-pill";
 import { SelectSheet } from "@/components/ui/select-sheet";
-import { buildNameOptions, useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import {
+  buildNameOptions,
+  useArchivedDepartmentOptions,
+  useDepartmentFilterOptions,
+} from "@/hooks/organization/use-options";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSheet } from "@/hooks/use-sheet";
 import { RANGE_PRESETS, type RangePreset, type ReportFilter } from "@/lib/reports/report-filter";
@@ -21,8 +25,12 @@ export function ReportFilterBar({ filter, onChange }: ReportFilterBarProps): Rea
   const presetSheet = useSheet();
   const dateSheet = useSheet();
   const { managedDepartments } = useDirectory();
-  const departmentOptions = useDepartmentFilterOptions(managedDepartments);
-  const onlyDepartment = managedDepartments.length === 1 ? managedDepartments[0] : undefined;
+  const archivedOptions = useArchivedDepartmentOptions();
+  const departmentOptions = [...useDepartmentFilterOptions(managedDepartments), ...archivedOptions];
+  const onlyDepartment =
+    managedDepartments.length === 1 && archivedOptions.length === 0
+      ? managedDepartments[0]
+      : undefined;
 
   function selectPreset(preset: RangePreset | undefined): void {
     if (preset) onChange({ preset, startDate: undefined, endDate: undefined });

@@ -35,6 +35,15 @@ export function useDepartmentFilterOptions(
   ];
 }
 
+/** For reports on the past. An archived department has no managers, so only admins get options. */
+export function useArchivedDepartmentOptions(): SelectOption<string>[] {
+  const { t } = useTranslation();
+  const { archivedDepartments, isAdmin } = useDirectory();
+  const description = t("organization.archive.status");
+  if (!isAdmin) return [];
+  return buildNameOptions(archivedDepartments).map((option) => ({ ...option, description }));
+}
+
 export function useStaffOptions(staffList: StaffRead[]): SelectOption<string>[] {
   const directory = useDirectory();
   return staffList.map(({ id, fullName }) => ({

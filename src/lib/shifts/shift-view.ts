@@ -14,15 +14,18 @@ export type ShiftViewParams = {
 /** Completes route parameters, which a deep link can set to any string. */
 export function parseShiftViewParams(
   params: Partial<ShiftViewParams> | undefined,
-  { managedDepartments, currentStaff, isManagerOrAdmin }: Directory,
+  { managedDepartments, currentStaff, isManagerOrAdmin, getDepartment }: Directory,
   today: string,
 ): ShiftViewParams {
   const defaultDepartment =
     managedDepartments.find(({ id }) => id === currentStaff.departmentId) ?? managedDepartments[0];
   const requestedView = SHIFT_VIEWS.find((view) => view === params?.view) ?? "week";
+  const requestedId = getDepartment(params?.departmentId)?.isArchived
+    ? undefined
+    : params?.departmentId;
   return {
     view: isManagerOrAdmin ? requestedView : "mine",
-    departmentId: params?.departmentId ?? defaultDepartment?.id,
+    departmentId: requestedId ?? defaultDepartment?.id,
     weekStart: parseWeekStart(params?.weekStart) ?? getWeekStart(today),
   };
 }

@@ -57,11 +57,12 @@ export function searchStaff(
 /** Groups `staffList`: the user's department first, the others by name, then no department. */
 export function buildDirectoryRows(
   staffList: StaffRead[],
-  { departments, currentStaff }: Directory,
+  { departments, archivedDepartments, currentStaff }: Directory,
 ): DirectoryRow[] {
   const staffByDepartment = groupBy(staffList, (staff) => staff.departmentId);
   const ownIds = currentStaff.departmentId === null ? [] : [currentStaff.departmentId];
-  const departmentIds = new Set([...ownIds, ...departments.map(({ id }) => id), null]);
+  const sortedIds = [...departments, ...archivedDepartments].map(({ id }) => id);
+  const departmentIds = new Set([...ownIds, ...sortedIds, null]);
 
   return [...departmentIds].flatMap((departmentId): DirectoryRow[] => {
     const members = staffByDepartment.get(departmentId);

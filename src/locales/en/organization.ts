@@ -10,11 +10,58 @@ export const organization = {
   noDepartment: "No department",
   deletedDepartment: "Deleted department",
   delete: {
-    department: "Delete department",
-    team: "Delete team",
+    description: "Only if it was never used",
     title: "Delete {{name}}?",
-    message: "This cannot be undone.",
     confirm: "Yes, delete it",
+    department: { label: "Delete department", message: "A deleted department cannot be restored." },
+    team: { label: "Delete team", message: "A deleted team cannot be restored." },
+  },
+  archive: {
+    description: "Hides it and keeps its history",
+    title: "Archive {{name}}?",
+    confirm: "Yes, archive it",
+    status: "Archived",
+    restore: "Restore",
+    blockedTitle: "Cannot be archived yet",
+    department: {
+      label: "Archive department",
+      message:
+        "It takes no new people or work, and its managers stop managing it. Its history stays in the reports, and you can restore it.",
+      restored: "{{name}} is restored. Choose its managers again.",
+    },
+    team: {
+      label: "Archive team",
+      message:
+        "It takes no new tasks, and its members leave it. Its history stays in the reports, and you can restore it.",
+      restored: "{{name}} is restored. Choose its members again.",
+    },
+  },
+  dependents: {
+    staff: {
+      count_one: "{{count}} active staff member",
+      count_other: "{{count}} active staff members",
+      hint: "Move to another department, or deactivate",
+    },
+    tasks: {
+      count_one: "{{count}} open task",
+      count_other: "{{count}} open tasks",
+      hint: "Finish, cancel or move",
+    },
+    tickets: {
+      count_one: "{{count}} open ticket",
+      count_other: "{{count}} open tickets",
+      hint: "Resolve or move",
+    },
+    plans: {
+      count_one: "{{count}} maintenance plan",
+      count_other: "{{count}} maintenance plans",
+      hint: "Pause or move",
+    },
+    shifts: {
+      count_one: "{{count}} shift that has not ended",
+      count_other: "{{count}} shifts that have not ended",
+      hint: "Delete drafts, and wait for published shifts to end",
+    },
   },
   managers: "Managers",
   managersHint: "Managers assign tasks, plan shifts and approve leave in this department.",
@@ -74,9 +121,12 @@ export const organization = {
 };
 
 export const organizationErrors = {
+  archive_blocked: "People or open work still depend on it.",
+  archived_reference:
+    "The department or team is archived. Choose another, or have an admin restore it.",
   department_in_use:
-    "This department has staff, managers, teams or past records, so it cannot be deleted.",
-  team_in_use: "Tasks were given to this team, so it cannot be deleted.",
+    "This department has staff, managers, teams or past records, so it cannot be deleted. Archive it instead.",
+  team_in_use: "Tasks were given to this team, so it cannot be deleted. Archive it instead.",
   email_taken: "Someone already uses this address.",
   facility_creation_closed:
     "A facility has just been created on this server. Ask its admin for an invite.",

@@ -66,6 +66,7 @@ export const staffImport = {
   },
   causes: {
     admin_role_not_allowed: "An import cannot grant the admin role. Grant it from the profile.",
+    department_archived: "“{{value}}” is archived. Choose another, or restore it first.",
     duplicate_email: "Row {{otherRowNumber}} has the same address.",
     email_taken: "This address is in use at another facility.",
     extra_cells: "This row has more cells than the header. Check its separators and quotes.",

@@ -12,11 +12,58 @@ export const organization: typeof en.organization = {
   noDepartment: "Birimi yok",
   deletedDepartment: "Silinmiş birim",
   delete: {
-    department: "Birimi sil",
-    team: "Ekibi sil",
+    description: "Yalnızca hiç kullanılmadıysa",
     title: "{{name}} silinsin mi?",
-    message: "Bu işlem geri alınamaz.",
     confirm: "Evet, sil",
+    department: { label: "Birimi sil", message: "Silinen birim geri getirilemez." },
+    team: { label: "Ekibi sil", message: "Silinen ekip geri getirilemez." },
+  },
+  archive: {
+    description: "Listelerden kalkar, geçmişi korunur",
+    title: "{{name}} arşivlensin mi?",
+    confirm: "Evet, arşivle",
+    status: "Arşivde",
+    restore: "Geri getir",
+    blockedTitle: "Henüz arşivlenemez",
+    department: {
+      label: "Birimi arşivle",
+      message:
+        "Birime yeni personel veya iş eklenemez; birim sorumluları kaldırılır. Geçmişi raporlarda kalır ve birimi geri getirebilirsiniz.",
+      restored: "{{name}} geri getirildi. Birim sorumlularını yeniden seçin.",
+    },
+    team: {
+      label: "Ekibi arşivle",
+      message:
+        "Ekibe yeni görev verilemez; üyeleri ekipten çıkarılır. Geçmişi raporlarda kalır ve ekibi geri getirebilirsiniz.",
+      restored: "{{name}} geri getirildi. Üyelerini yeniden seçin.",
+    },
+  },
+  dependents: {
+    staff: {
+      count_one: "{{count}} etkin personel",
+      count_other: "{{count}} etkin personel",
+      hint: "Başka birime taşıyın veya devre dışı bırakın",
+    },
+    tasks: {
+      count_one: "{{count}} açık görev",
+      count_other: "{{count}} açık görev",
+      hint: "Tamamlayın, iptal edin veya taşıyın",
+    },
+    tickets: {
+      count_one: "{{count}} açık iş emri",
+      count_other: "{{count}} açık iş emri",
+      hint: "Çözün veya taşıyın",
+    },
+    plans: {
+      count_one: "{{count}} bakım planı",
+      count_other: "{{count}} bakım planı",
+      hint: "Duraklatın veya taşıyın",
+    },
+    shifts: {
+      count_one: "{{count}} bitmemiş vardiya",
+      count_other: "{{count}} bitmemiş vardiya",
+      hint: "Taslakları silin, yayınlananların bitmesini bekleyin",
+    },
   },
   managers: "Birim sorumluları",
   managersHint: "Bu birimde görev verir, vardiya planlar ve izin onaylarlar.",
@@ -76,8 +123,12 @@ export const organization: typeof en.organization = {
 };
 
 export const organizationErrors: typeof en.organizationErrors = {
-  department_in_use: "Personeli, sorumlusu, ekibi veya geçmiş kaydı olan birim silinemez.",
-  team_in_use: "Görev verilmiş bir ekip silinemez.",
+  archive_blocked: "Hâlâ bağlı personel veya açık iş var.",
+  archived_reference:
+    "Birim veya ekip arşivde. Başka birini seçin ya da yöneticinizden geri getirmesini isteyin.",
+  department_in_use:
+    "Personeli, sorumlusu, ekibi veya geçmiş kaydı olan birim silinemez. Bunun yerine arşivleyin.",
+  team_in_use: "Görev verilmiş bir ekip silinemez. Bunun yerine arşivleyin.",
   email_taken: "Bu adresi başka biri kullanıyor.",
   facility_creation_closed:
     "Bu sunucuda az önce bir kurum oluşturuldu. Yöneticisinden davet isteyin.",

@@ -71,6 +71,7 @@ export const staffImport: typeof en.staffImport = {
   causes: {
     admin_role_not_allowed:
       "Yönetici rolü yalnızca profilden verilir. Birim yönetenler için “Birim sorumlusu” yazın.",
+    department_archived: "“{{value}}” arşivde. Başka birim yazın veya önce birimi geri getirin.",
     duplicate_email: "Aynı adres {{otherRowNumber}}. satırda da var.",
     email_taken: "Bu adres başka bir kurumda kullanılıyor.",
     extra_cells: "Bu satırda başlıktan fazla hücre var. Ayırıcıları ve tırnakları kontrol edin.",

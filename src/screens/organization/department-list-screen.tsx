@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ArchivedRow } from "@/components/organization/archived-row";
 import { NoDepartmentsState } from "@/components/organization/no-departments-state";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -16,7 +17,7 @@ import { useDirectory } from "@/providers/directory-provider";
 export function DepartmentListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { departments, activeStaff, getStaff, isAdmin } = useDirectory();
+  const { departments, archivedDepartments, activeStaff, getStaff, isAdmin } = useDirectory();
   const refreshDirectory = useRefresh("directory");
   const newDepartment = {
     label: t("organization.newDepartment"),
@@ -53,6 +54,11 @@ export function DepartmentListScreen(): ReactElement {
               )}
               onPress={() => navigation.navigate("Department", { departmentId: id })}
             />
+          </Card>
+        ))}
+        {archivedDepartments.map((department) => (
+          <Card key={department.id} isPadded={false}>
+            <ArchivedRow kind="department" record={department} />
           </Card>
         ))}
       </ScrollContent>

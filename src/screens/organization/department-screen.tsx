@@ -2,8 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteDepartment } from "@/api/generated/api";
-import { DeleteButton } from "@/components/organization/delete-button";
+import { ArchivedRow } from "@/components/organization/archived-row";
+import { RemovalMenu } from "@/components/organization/removal-menu";
 import { StaffSection } from "@/components/staff/staff-section";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -22,32 +22,39 @@ export function DepartmentScreen({
 }: StaticScreenProps<{ departmentId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getDepartment, getStaff, activeStaff, teams, isAdmin } = useDirectory();
+  const { getDepartment, getStaff, activeStaff, teams, archivedTeams, isAdmin } = useDirectory();
   const refreshDirectory = useRefresh("directory");
   const { departmentId } = route.params;
   const department = getDepartment(departmentId);
-  const departmentTeams = teams.filter((team) => team.departmentId === departmentId);
+  const departmentTeams = [...teams, ...archivedTeams].filter(
+    (team) => team.departmentId === departmentId,
+  );
   const departmentStaff = activeStaff.filter((staff) => staff.departmentId === departmentId);
 
   if (!department) return <NotFoundScreen />;
   if (!isAdmin) return <NoAccessScreen title={department.name} />;
+  if (department.isArchived) {
+    return (
+      <Screen title={department.name}>
+        <ScrollContent>
+          <Card isPadded={false}>
+            <ArchivedRow kind="department" record={department} />
+          </Card>
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={department.name}
       actions={
         <>
-          {departmentStaff.length === 0 && (
-            <DeleteButton
-              label={t("organization.delete.department")}
-              recordName={department.name}
-              onDelete={() => deleteDepartment(departmentId)}
-            />
-          )}
           <IconButton
             icon="edit"
             label={t("organization.editDepartment")}
             onPress={() => navigation.navigate("DepartmentForm", { departmentId })}
           />
+          <RemovalMenu kind="department" record={department} />
         </>
       }
     >
@@ -69,18 +76,22 @@ export function DepartmentScreen({
           {departmentTeams.length === 0 && (
             <Text color="content-secondary">{t("organization.noTeamsMessage")}</Text>
           )}
-          {departmentTeams.map((team) => (
-            <ListRow
-              key={team.id}
-              icon="team"
-              tone="violet"
-              title={team.name}
-              description={t("common.people", {
-                count: team.memberIds.filter((id) => getStaff(id)?.isActive).length,
-              })}
-              onPress={() => navigation.navigate("TeamForm", { departmentId, teamId: team.id })}
-            />
-          ))}
+          {departmentTeams.map((team) =>
+            team.isArchived ? (
+              <ArchivedRow key={team.id} kind="team" record={team} />
+            ) : (
+              <ListRow
+                key={team.id}
+                icon="team"
+                tone="violet"
+                title={team.name}
+                description={t("common.people", {
+                  count: team.memberIds.filter((id) => getStaff(id)?.isActive).length,
+                })}
+                onPress={() => navigation.navigate("TeamForm", { departmentId, teamId: team.id })}
+              />
+            ),
+          )}
         </Card>
         <StaffSection
           title={t("organization.staff")}

@@ -5,9 +5,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { deleteTeam } from "@/api/generated/api";
 import { API_LIMITS } from "@/api/generated/limits";
-import { DeleteButton } from "@/components/organization/delete-button";
+import { RemovalMenu } from "@/components/organization/removal-menu";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
@@ -45,14 +44,11 @@ export function TeamFormScreen({
       title={title}
       actions={
         team && (
-          <DeleteButton
-            label={t("organization.delete.team")}
-            recordName={team.name}
-            onDelete={() => {
-              // A dirty form would ask about discarding edits to the deleted team.
-              form.reset(form.getValues());
-              return deleteTeam(team.id);
-            }}
+          <RemovalMenu
+            kind="team"
+            record={team}
+            // A dirty form would ask about discarding edits to the removed team.
+            onRemove={() => form.reset(form.getValues())}
           />
         )
       }

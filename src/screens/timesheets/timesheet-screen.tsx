@@ -12,7 +12,7 @@ import { NoAccessScreen } from "@/components/ui/query-screen";
 import { Footer, Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SelectField } from "@/components/ui/select-field";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions, useArchivedDepartmentOptions } from "@/hooks/organization/use-options";
 import { useTimesheetExport } from "@/hooks/timesheets/use-timesheet-export";
 import { useToday } from "@/hooks/use-now";
 import { getMonthEnd } from "@/lib/dates/local-date";
@@ -24,13 +24,14 @@ export function TimesheetScreen({
   route,
 }: StaticScreenProps<{ departmentId: string }>): ReactElement {
   const { t } = useTranslation();
-  const { managedDepartments } = useDirectory();
+  const { managedDepartments, getDepartment, isManagerOf } = useDirectory();
+  const archivedOptions = useArchivedDepartmentOptions();
   const today = useToday();
   const isOnline = useIsOnline();
   const timesheetExport = useTimesheetExport();
   const [departmentId, setDepartmentId] = useState(route.params.departmentId);
   const [monthStart, setMonthStart] = useState(getDefaultMonthStart(today));
-  const department = managedDepartments.find(({ id }) => id === departmentId);
+  const department = isManagerOf(departmentId) && getDepartment(departmentId);
 
   if (!department) return <NoAccessScreen title={t("timesheets.title")} />;
   return (
@@ -39,7 +40,7 @@ export function TimesheetScreen({
         {!isOnline && <Banner message={t("timesheets.needsConnection")} />}
         <SelectField
           label={t("common.department")}
-          options={buildNameOptions(managedDepartments)}
+          options={[...buildNameOptions(managedDepartments), ...archivedOptions]}
           value={departmentId}
           onChange={setDepartmentId}
         />

@@ -5,7 +5,7 @@ import { i18n } from "@/locales/i18n";
 const context: AuditTextContext = {
   t: i18n.getFixedT("en"),
   formatters: createFormatters("en", { timeZone: "Europe/Istanbul", currency: "TRY" }),
-  getDepartment: () => ({ id: "department", name: "Radiology", managerIds: [] }),
+  getDepartment: () => ({ id: "department", name: "Radiology", isArchived: false, managerIds: [] }),
 };
 
 test.each([

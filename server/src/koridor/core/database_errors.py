@@ -25,6 +25,7 @@ ERRORS_BY_SQLSTATE: dict[str, tuple[type[AppError], CoreErrorCode]] = {
     "23514": (InvalidInputError, CoreErrorCode.INVALID_INPUT),  # check_violation
     "23P01": (ConflictError, CoreErrorCode.ALREADY_EXISTS),  # exclusion_violation
     "42501": (ForbiddenError, CoreErrorCode.FORBIDDEN),  # insufficient_privilege
+    "KR001": (ConflictError, CoreErrorCode.ARCHIVED_REFERENCE),  # require_unarchived_* triggers
 }
 
 # Connection exception, transaction rollback, insufficient resources, operator intervention.

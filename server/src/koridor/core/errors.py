@@ -11,6 +11,7 @@ from koridor.core.schemas import ApiModel
 
 class CoreErrorCode(StrEnum):
     ALREADY_EXISTS = auto()
+    ARCHIVED_REFERENCE = auto()
     DATABASE_UNAVAILABLE = auto()
     FORBIDDEN = auto()
     INTERNAL_ERROR = auto()

@@ -46,7 +46,10 @@ async def save_department(
         session, facility_id=actor.facility_id, access_changed_for=values.manager_ids ^ current_ids
     )
     return DepartmentRead(
-        id=department.id, name=department.name, manager_ids=sorted(values.manager_ids)
+        id=department.id,
+        name=department.name,
+        is_archived=department.is_archived,
+        manager_ids=sorted(values.manager_ids),
     )
 
 

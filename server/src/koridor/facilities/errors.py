@@ -2,6 +2,7 @@ from enum import StrEnum, auto
 
 
 class FacilityErrorCode(StrEnum):
+    ARCHIVE_BLOCKED = auto()
     DEPARTMENT_IN_USE = auto()
     FACILITY_CREATION_CLOSED = auto()
     NAME_TAKEN = auto()

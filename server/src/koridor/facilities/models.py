@@ -36,6 +36,7 @@ class Department(FacilityRecord):
     __tablename__ = "departments"
 
     name: Mapped[str]
+    is_archived: Mapped[bool] = mapped_column(default=False)
 
 
 class DepartmentManager(Base):
@@ -51,6 +52,7 @@ class Team(FacilityRecord):
 
     department_id: Mapped[UUID]
     name: Mapped[str]
+    is_archived: Mapped[bool] = mapped_column(default=False)
 
 
 class TeamMember(Base):

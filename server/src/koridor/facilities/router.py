@@ -4,8 +4,16 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.auth.schemas import SessionTokens
-from koridor.facilities import deletion, department_service, facility_service, queries, team_service
+from koridor.facilities import (
+    archiving,
+    deletion,
+    department_service,
+    facility_service,
+    queries,
+    team_service,
+)
 from koridor.facilities.directory_changes import load_directory_update
+from koridor.facilities.models import Department, Team
 from koridor.facilities.schemas import (
     DepartmentRead,
     DepartmentWrite,
@@ -78,6 +86,16 @@ async def delete_department(session: SessionDep, actor: ActorDep, department_id:
     await deletion.delete_department(session, actor=actor, department_id=department_id)
 
 
+@router.post("/departments/{department_id}/archive", status_code=204)
+async def archive_department(session: SessionDep, actor: ActorDep, department_id: UUID) -> None:
+    await archiving.archive_department(session, actor=actor, department_id=department_id)
+
+
+@router.post("/departments/{department_id}/restore", status_code=204)
+async def restore_department(session: SessionDep, actor: ActorDep, department_id: UUID) -> None:
+    await archiving.restore_record(session, actor=actor, model=Department, record_id=department_id)
+
+
 @router.post("/teams", status_code=201)
 async def create_team(session: SessionDep, actor: ActorDep, body: TeamCreate) -> TeamRead:
     return await team_service.create_team(session, actor=actor, values=body)
@@ -93,3 +111,13 @@ async def update_team(
 @router.delete("/teams/{team_id}", status_code=204)
 async def delete_team(session: SessionDep, actor: ActorDep, team_id: UUID) -> None:
     await deletion.delete_team(session, actor=actor, team_id=team_id)
+
+
+@router.post("/teams/{team_id}/archive", status_code=204)
+async def archive_team(session: SessionDep, actor: ActorDep, team_id: UUID) -> None:
+    await archiving.archive_team(session, actor=actor, team_id=team_id)
+
+
+@router.post("/teams/{team_id}/restore", status_code=204)
+async def restore_team(session: SessionDep, actor: ActorDep, team_id: UUID) -> None:
+    await archiving.restore_record(session, actor=actor, model=Team, record_id=team_id)

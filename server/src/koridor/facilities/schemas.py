@@ -47,6 +47,7 @@ class DepartmentWrite(ApiModel):
 class DepartmentRead(ApiModel):
     id: UUID
     name: str
+    is_archived: bool
     manager_ids: list[UUID]
 
 
@@ -63,6 +64,7 @@ class TeamRead(ApiModel):
     id: UUID
     department_id: UUID
     name: str
+    is_archived: bool
     member_ids: list[UUID]
 
 

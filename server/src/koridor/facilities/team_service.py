@@ -44,6 +44,7 @@ async def save_team(session: Session, team: Team, values: TeamUpdate) -> TeamRea
         id=team.id,
         department_id=team.department_id,
         name=team.name,
+        is_archived=team.is_archived,
         member_ids=sorted(values.member_ids),
     )
 

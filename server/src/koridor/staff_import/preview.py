@@ -93,6 +93,8 @@ def resolve_departments(
 def add_preview_row(
     preview: StaffImportPreview, row: ParsedRow, snapshot: DirectorySnapshot
 ) -> None:
+    if row.department in snapshot.archived_department_names:
+        row.add_cause(CauseCode.DEPARTMENT_ARCHIVED, Column.DEPARTMENT, value=row.department)
     if row.causes or row.email is None:
         preview.refused.append(StaffImportRefusedRow.model_validate(row))
         return

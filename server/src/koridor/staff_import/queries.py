@@ -22,12 +22,13 @@ class ExistingStaff:
 class DirectorySnapshot:
     staff_by_email: dict[str, ExistingStaff]
     department_names: list[str]
+    archived_department_names: set[str]
     other_facility_emails: set[str]
 
 
 async def load_directory_snapshot(session: Session, *, emails: list[str]) -> DirectorySnapshot:
     """Load the facility's staff, and those of `emails` that another facility holds."""
-    departments = await session.execute(select(Department.id, Department.name))
+    departments = (await session.scalars(select(Department))).all()
     department_names = {department.id: department.name for department in departments}
     other_facility_emails = await session.scalars(
         select(func.list_emails_of_other_facilities(literal(emails, ARRAY(Text))))
@@ -35,6 +36,9 @@ async def load_directory_snapshot(session: Session, *, emails: list[str]) -> Dir
     return DirectorySnapshot(
         staff_by_email=await load_staff_by_email(session, department_names),
         department_names=list(department_names.values()),
+        archived_department_names={
+            department.name for department in departments if department.is_archived
+        },
         other_facility_emails=set(other_facility_emails),
     )
 

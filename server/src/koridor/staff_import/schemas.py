@@ -22,6 +22,7 @@ class StaffImportColumn(StrEnum):
 
 class StaffImportCauseCode(StrEnum):
     ADMIN_ROLE_NOT_ALLOWED = auto()
+    DEPARTMENT_ARCHIVED = auto()
     DUPLICATE_EMAIL = auto()
     EMAIL_TAKEN = auto()
     EXTRA_CELLS = auto()

@@ -73,7 +73,9 @@ TEMPLATE_TEXTS = {
 async def create_template(session: Session, *, actor: Actor, language: Language) -> bytes:
     actor.require_admin()
     department_names = await session.scalars(
-        select(Department.name).order_by(func.normalize_search_text(Department.name))
+        select(Department.name)
+        .where(~Department.is_archived)
+        .order_by(func.normalize_search_text(Department.name))
     )
     return await asyncio.to_thread(build_workbook, TEMPLATE_TEXTS[language], list(department_names))
 
