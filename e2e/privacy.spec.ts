@@ -71,6 +71,17 @@ test("the admin is warned about open work before a deletion", async ({ hospital,
   await expect(phone.getText(/Still assigned to them: 1 task\./)).toBeVisible();
 });
 
+test("a deletion leads to the work that is left to reassign", async ({ hospital, openPhone }) => {
+  await createTask(hospital);
+  await createPrivacyRequest(hospital.nurse, "deletion");
+  const phone = await openPhone(hospital.admin, "/privacy-requests");
+
+  await phone.pressButton("Delete the account");
+  await phone.pressButton("Delete for good");
+
+  await expect(phone.getButton("Reassign all tasks")).toBeVisible();
+});
+
 test("a deleted person's work stays in the report without her name", async ({
   hospital,
   openPhone,

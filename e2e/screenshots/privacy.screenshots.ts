@@ -27,6 +27,9 @@ test("deletion confirmation", async ({ hospital, openPhone, captureScreen, t }) 
   await phone.pressButton(t("privacy.complete.deletion.action"));
   await phone.getButton(t("privacy.complete.deletion.confirm")).waitFor();
   await captureScreen(phone, "privacy/deletion-sheet");
+  await phone.pressButton(t("privacy.complete.deletion.confirm"));
+  await phone.getButton(t("staff.reassignment.tasks.action")).waitFor();
+  await captureScreen(phone, "privacy/work-after-deletion");
 });
 
 test("privacy queue and audit log", async ({ openPhone, captureScreen, t }) => {

@@ -11,6 +11,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useOpenWork } from "@/hooks/staff/use-open-work";
+import { useStaffName } from "@/hooks/use-staff-name";
 import { isLastAdmin } from "@/lib/staff/staff-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
@@ -18,6 +19,7 @@ import { useDirectory } from "@/providers/directory-provider";
 export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
   const { t } = useTranslation();
   const directory = useDirectory();
+  const getStaffName = useStaffName();
   const openWork = useOpenWork(staff.id);
 
   const header = (
@@ -28,7 +30,7 @@ export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
       <Card isPadded={false}>
         <ListRow
           leading={<Avatar staffId={staff.id} size={48} />}
-          title={staff.fullName}
+          title={getStaffName(staff.id)}
           description={joinDetails(staff.title, directory.getDepartment(staff.departmentId)?.name)}
         />
         <Text color="content-secondary" className="px-4 pb-3">

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -7,12 +8,12 @@ import {
   withdrawPrivacyRequest,
 } from "@/api/generated/api";
 import type { PrivacyRequestKind, PrivacyRequestRead } from "@/api/generated/api.schemas";
-import type { Confirmation } from "@/components/ui/confirm-sheet";
 import { showToast } from "@/components/ui/toast";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useStaffName } from "@/hooks/use-staff-name";
+import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 
 export function useCreatePrivacyRequest(kind: PrivacyRequestKind): Action<[]> {
@@ -47,6 +48,8 @@ export function useWithdrawPrivacyRequest(requestId: string): Action<[]> {
 export function useCompletePrivacyRequest({ id, kind, staffId }: PrivacyRequestRead): Action<[]> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
+  const navigation = useNavigation();
+  const isSelf = useDirectory().currentStaff.id === staffId;
   const name = useStaffName()(staffId);
   const completeRequest = useServerMutation(completePrivacyRequest, ["privacy"]);
 
@@ -60,20 +63,20 @@ export function useCompletePrivacyRequest({ id, kind, staffId }: PrivacyRequestR
     return counts.length > 0 ? [t("privacy.openWork.summary", { work: counts.join(", ") })] : [];
   }
 
-  async function buildConfirmation(): Promise<Confirmation> {
+  return useAction(async () => {
     const isDestructive = kind === "deletion";
-    const warnings = isDestructive ? await describeOpenWork() : [];
-    return {
+    const openWorkWarnings = isDestructive ? await describeOpenWork() : [];
+    const isConfirmed = await requestConfirmation({
       title: t(`privacy.complete.${kind}.question`, { name }),
-      message: [t(`privacy.complete.${kind}.message`), ...warnings].join("\n\n"),
+      message: [t(`privacy.complete.${kind}.message`), ...openWorkWarnings].join("\n\n"),
       confirmLabel: t(`privacy.complete.${kind}.confirm`),
       isDestructive,
-    };
-  }
-
-  return useAction(async () => {
-    if (!(await requestConfirmation(await buildConfirmation()))) return;
+    });
+    if (!isConfirmed) return;
     await completeRequest(id);
     showToast({ message: t(`privacy.complete.${kind}.done`) });
+    // An anonymised person has no profile from which to reach their open work.
+    if (openWorkWarnings.length > 0 && !isSelf)
+      navigation.navigate("StaffDeactivation", { staffId });
   });
 }
