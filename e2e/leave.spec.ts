@@ -2,6 +2,7 @@ import { TODAY, YEAR } from "./support/dates";
 import { expect, test } from "./support/fixtures";
 import {
   buildLeavePeriod,
+  buildOneDayPeriod,
   createAbsence,
   createApprovedLeave,
   enableWorkingDayCounting,
@@ -9,6 +10,7 @@ import {
   setNurseEntitlement,
 } from "./support/leave";
 import type { Phone } from "./support/phone";
+import { createWeek, getUpcomingWeekStart, publishWeek } from "./support/shifts";
 
 async function pickPeriod(phone: Phone, period: { startDate: string; endDate: string }) {
   await phone.pickDateTime("First day", period.startDate);
@@ -205,4 +207,29 @@ test("a colleague has no access to a leave request", async ({ hospital, openPhon
   const phone = await openPhone(hospital.colleague, `/leave/${await requestLeave(hospital.nurse)}`);
 
   await expect(phone.getText("No access")).toBeVisible();
+});
+
+test("a shift that leave affects opens its week", async ({ hospital, openPhone }) => {
+  const weekStart = getUpcomingWeekStart(2);
+  await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart });
+  const requestId = await createApprovedLeave(hospital, buildOneDayPeriod(weekStart));
+  const phone = await openPhone(hospital.manager, `/leave/${requestId}`);
+
+  await phone.pressRow("Intensive Care · Leader");
+
+  await expect(phone.getText("1 on leave")).toBeVisible();
+});
+
+test("a nurse's own shift is marked when it falls on her leave", async ({
+  hospital,
+  openPhone,
+}) => {
+  const weekStart = getUpcomingWeekStart(2);
+  const shifts = [0, 1].map((day) => ({ day, leader: hospital.nurse }));
+  await publishWeek(hospital, await createWeek(hospital, shifts, { weekStart }));
+  await createApprovedLeave(hospital, buildOneDayPeriod(weekStart));
+
+  const phone = await openPhone(hospital.nurse, "/shifts");
+
+  await expect(phone.page.getByTestId("own-shift-card")).toHaveText([/On leave$/, /Leader$/]);
 });

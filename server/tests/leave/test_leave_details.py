@@ -25,6 +25,7 @@ async def test_approver_sees_a_published_shift_once(
             "startAt": "2027-02-09T05:00:00Z",
             "endAt": "2027-02-09T13:00:00Z",
             "departmentId": hospital.department_id,
+            "weekId": week.id,
             "role": "leader",
         }
     ]
@@ -58,6 +59,7 @@ async def test_approver_sees_only_the_times_of_a_shift_in_another_department(
             "startAt": "2027-02-08T05:00:00Z",
             "endAt": "2027-02-08T13:00:00Z",
             "departmentId": None,
+            "weekId": None,
             "role": None,
         }
     ]

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +13,7 @@ import { useDirectory } from "@/providers/directory-provider";
 
 export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { getDepartment } = useDirectory();
   const { formatShift } = useShiftFormatters();
 
@@ -20,7 +22,7 @@ export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }):
   return (
     <>
       <Card isPadded={false}>
-        {shifts.map(({ startAt, endAt, departmentId, role }) => (
+        {shifts.map(({ startAt, endAt, departmentId, weekId, role }) => (
           <ListRow
             key={`${startAt}/${endAt}`}
             icon={role === "leader" ? "star" : "calendar"}
@@ -30,6 +32,7 @@ export function AffectedShiftList({ shifts }: { shifts: LeaveAffectedShift[] }):
               getDepartment(departmentId)?.name ?? t("leave.impact.otherDepartment"),
               role && t(`shifts.roles.${role}`),
             )}
+            onPress={weekId ? () => navigation.navigate("ShiftWeek", { weekId }) : undefined}
           />
         ))}
       </Card>

@@ -69,7 +69,9 @@ async def list_affected_shifts(
     # Row security shows the assignments of managed departments only. The published one prevails.
     for model in (ShiftAssignment, PublishedAssignment):
         assignments = await session.execute(
-            select(model.start_at, model.end_at, model.department_id, model.role).where(
+            select(
+                model.start_at, model.end_at, model.department_id, model.week_id, model.role
+            ).where(
                 model.staff_id == request.staff_id,
                 model.end_at > leave_range.start_at,
                 model.start_at < leave_range.end_at,

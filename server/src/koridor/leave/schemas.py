@@ -93,6 +93,7 @@ class LeaveAffectedShift(ApiModel):
     start_at: datetime.datetime
     end_at: datetime.datetime
     department_id: UUID | None = None
+    week_id: UUID | None = None
     role: ShiftRole | None = None
 
 
