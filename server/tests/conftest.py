@@ -52,12 +52,12 @@ def anonymous_client(app):
 async def connect_socket(server_url):
     clients = []
 
-    async def connect(user, url=server_url):
+    async def connect_client(user, url=server_url):
         clients.append(SocketClient())
         await clients[-1].connect_with_token(url, user.tokens.access_token)
         return clients[-1]
 
-    yield connect
+    yield connect_client
     for client in clients:
         await client.disconnect()
 

@@ -87,7 +87,7 @@ class DemoPlanner:
         facility = self.hospital.facility
         return StaffSchedule(
             staff_id=staff_id,
-            week_range=get_week_range(week.week_start, facility.time_zone),
+            week_range=get_week_range(week.week_start, facility.zone_info),
             min_rest=timedelta(hours=facility.min_rest_hours),
             weekly_limit=timedelta(hours=facility.weekly_hours),
             leave_periods=self.leave_by_staff[staff_id],

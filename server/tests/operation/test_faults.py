@@ -7,8 +7,9 @@ from uuid import uuid4
 import pytest
 from httpx import TransportError
 
-from koridor.core.records import acquire_advisory_lock
+from koridor.core.records import lock_record
 from koridor.core.transactions import begin_owner_transaction
+from koridor.tasks.models import Task
 from tests.support.processes import wait_until
 from tests.support.smtp import run_smtp_server
 from tests.support.users import build_item
@@ -35,7 +36,7 @@ def suspend_batch(context, hospital, worker, nurse, task_id, batch_items):
     @asynccontextmanager
     async def hold_task_lock():
         async with begin_owner_transaction(context) as session:
-            await acquire_advisory_lock(session, f"task:{task_id}")
+            await lock_record(session, Task, task_id)
             request = asyncio.create_task(worker.send_items(nurse, batch_items))
             await wait_until(lambda: hospital.execute_owner_sql(BLOCKED_BACKENDS))
             yield request

@@ -1,4 +1,4 @@
-"""A proposal is never stored: the app sends it back to apply it, or forgets it."""
+"""A proposal is never stored: the app sends it back to apply it, or discards it."""
 
 from asyncio import wrap_future
 from concurrent.futures import ThreadPoolExecutor

@@ -32,7 +32,7 @@ async def find_cover_conflicts(
     if not requests:
         return {}
     facility = await session.get_one(Facility, requests[0].facility_id)
-    weeks = {request: get_request_week(request, facility.time_zone) for request in requests}
+    weeks = {request: get_request_week(request, facility.zone_info) for request in requests}
     window = TimeRange(
         min(week.start_at for week in weeks.values()) - WEEK_MARGIN,
         max(week.end_at for week in weeks.values()) + WEEK_MARGIN,
@@ -61,8 +61,8 @@ async def find_cover_conflicts(
     return conflicts
 
 
-def get_request_week(request: CoverRequest, time_zone: str) -> TimeRange:
-    day = request.start_at.astimezone(ZoneInfo(time_zone)).date()
+def get_request_week(request: CoverRequest, time_zone: ZoneInfo) -> TimeRange:
+    day = request.start_at.astimezone(time_zone).date()
     return get_week_range(day - timedelta(days=day.weekday()), time_zone)
 
 

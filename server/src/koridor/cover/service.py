@@ -10,7 +10,7 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.core.periods import Period
-from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.core.records import acquire_advisory_lock, get_record, lock_record
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.errors import CoverErrorCode
 from koridor.cover.events import (
@@ -155,8 +155,7 @@ async def replace_assignment(
 
 async def lock_open_request(session: Session, request_id: UUID) -> CoverRequest:
     # Colleagues have no UPDATE policy, so FOR UPDATE would hide the row from them.
-    await acquire_advisory_lock(session, f"cover-request:{request_id}")
-    request = await get_record(session, CoverRequest, request_id)
+    request = await lock_record(session, CoverRequest, request_id)
     if request.status != CoverStatus.OPEN:
         raise ConflictError(
             CoverErrorCode.COVER_REQUEST_CLOSED,

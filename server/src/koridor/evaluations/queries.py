@@ -14,7 +14,7 @@ from koridor.evaluations.schemas import (
     EvaluationScores,
     EvaluationTrendPoint,
 )
-from koridor.leave.access import require_self_or_manager
+from koridor.staff.readers import require_self_or_manager
 
 TREND_QUARTER_COUNT = 8
 SCORE_COLUMNS = (

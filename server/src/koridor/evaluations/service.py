@@ -14,11 +14,11 @@ from koridor.evaluations.models import Evaluation
 from koridor.evaluations.queries import serialize_evaluation
 from koridor.evaluations.schemas import EvaluationCreate, EvaluationRead, EvaluationUpdate
 from koridor.facilities.queries import get_facility
-from koridor.leave.access import list_self_and_manager_rooms
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.models import Staff
 from koridor.staff.queries import require_active_staff
+from koridor.staff.readers import list_self_and_manager_rooms
 
 
 def format_quarter(day: date) -> str:

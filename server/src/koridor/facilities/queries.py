@@ -17,7 +17,7 @@ from koridor.facilities.schemas import DepartmentRead, FacilityRead, Organizatio
 
 async def get_facility(session: Session, *, actor: Actor) -> Facility:
     facility = await session.get_one(Facility, actor.facility_id)
-    # The identity map is weak; this reference spares later calls their query.
+    # The identity map is weak; with this reference, later calls need no query.
     session.info["facility"] = facility
     return facility
 

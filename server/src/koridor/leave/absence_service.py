@@ -12,11 +12,7 @@ from koridor.core.errors import ConflictError, InvalidInputError
 from koridor.core.local_time import get_local_date
 from koridor.core.records import get_record
 from koridor.facilities.queries import get_facility
-from koridor.leave.access import (
-    acquire_leave_lock,
-    get_supervised_staff,
-    list_self_and_manager_rooms,
-)
+from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
@@ -25,6 +21,7 @@ from koridor.leave.serializers import serialize_absence
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.queries import require_active_staff
+from koridor.staff.readers import list_self_and_manager_rooms
 
 
 async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreate) -> AbsenceRead:

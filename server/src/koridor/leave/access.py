@@ -1,4 +1,4 @@
-"""Who reads and decides a person's leave. PostgreSQL enforces the same rules."""
+"""Who decides a person's leave. PostgreSQL enforces the same rules."""
 
 from uuid import UUID
 
@@ -9,7 +9,6 @@ from koridor.core.database import Session
 from koridor.core.errors import ForbiddenError
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.leave.errors import LeaveErrorCode
-from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.staff.models import Staff
 
 
@@ -34,18 +33,6 @@ async def get_supervised_staff(session: Session, *, actor: Actor, staff_id: UUID
     return staff
 
 
-async def require_self_or_manager(session: Session, *, actor: Actor, staff_id: UUID) -> None:
-    if staff_id != actor.id:
-        actor.require_manager_of((await get_record(session, Staff, staff_id)).department_id)
-
-
 async def acquire_leave_lock(session: Session, *, staff_id: UUID) -> None:
     """Serialise the writes to one person's leave and absences, which check each other's rows."""
     await acquire_advisory_lock(session, f"leave:{staff_id}")
-
-
-def list_self_and_manager_rooms(staff: Staff) -> set[str]:
-    rooms = {get_staff_room(staff.id), get_admins_room(staff.facility_id)}
-    if staff.department_id is not None:
-        rooms.add(get_managers_room(staff.department_id))
-    return rooms

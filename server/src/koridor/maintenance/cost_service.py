@@ -11,13 +11,13 @@ from koridor.core.records import apply_field_changes, is_superseded
 from koridor.maintenance.access import lock_editable_ticket
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.events import increment_ticket_version, publish_ticket_edit
-from koridor.maintenance.item_schemas import (
+from koridor.maintenance.models import Ticket, TicketEventKind, TicketMaterial
+from koridor.maintenance.outbox_schemas import (
     TicketLabourCostItem,
     TicketMaterialAddItem,
     TicketMaterialRemoveItem,
     TicketMaterialUpdateItem,
 )
-from koridor.maintenance.models import Ticket, TicketEventKind, TicketMaterial
 from koridor.maintenance.schemas import TicketEventPayload, TicketMaterialRead
 from koridor.sync.schemas import OutboxItemBase
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from koridor.http.domain import Domain, ScheduledJob
 from koridor.maintenance import (
     cost_service,
-    item_schemas,
+    outbox_schemas,
     photo_service,
     plan_router,
     router,
@@ -18,17 +18,17 @@ from koridor.sync.handlers import OutboxHandler
 
 TICKET_OUTBOX_HANDLER = OutboxHandler(
     operations={
-        item_schemas.TicketCreateItem: ticket_service.create_ticket,
-        item_schemas.TicketUpdateItem: ticket_service.update_ticket,
-        item_schemas.TicketAssignItem: ticket_service.assign_ticket,
-        item_schemas.TicketClaimItem: ticket_service.claim_ticket,
-        item_schemas.TicketStatusItem: status_service.set_ticket_status,
-        item_schemas.TicketLabourCostItem: cost_service.set_labour_cost,
-        item_schemas.TicketMaterialAddItem: cost_service.add_material,
-        item_schemas.TicketMaterialUpdateItem: cost_service.update_material,
-        item_schemas.TicketMaterialRemoveItem: cost_service.remove_material,
-        item_schemas.TicketPhotoAddItem: photo_service.add_photo,
-        item_schemas.TicketPhotoRemoveItem: photo_service.remove_photo,
+        outbox_schemas.TicketCreateItem: ticket_service.create_ticket,
+        outbox_schemas.TicketUpdateItem: ticket_service.update_ticket,
+        outbox_schemas.TicketAssignItem: ticket_service.assign_ticket,
+        outbox_schemas.TicketClaimItem: ticket_service.claim_ticket,
+        outbox_schemas.TicketStatusItem: status_service.set_ticket_status,
+        outbox_schemas.TicketLabourCostItem: cost_service.set_labour_cost,
+        outbox_schemas.TicketMaterialAddItem: cost_service.add_material,
+        outbox_schemas.TicketMaterialUpdateItem: cost_service.update_material,
+        outbox_schemas.TicketMaterialRemoveItem: cost_service.remove_material,
+        outbox_schemas.TicketPhotoAddItem: photo_service.add_photo,
+        outbox_schemas.TicketPhotoRemoveItem: photo_service.remove_photo,
     },
     record_type=TicketChange,
     load_record=load_ticket_change,

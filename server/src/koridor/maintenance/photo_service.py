@@ -14,12 +14,12 @@ from koridor.files.service import attach_file, detach_file
 from koridor.maintenance.access import lock_unclosed_ticket, require_ticket_editor
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.events import increment_ticket_version, publish_ticket_edit
-from koridor.maintenance.item_schemas import (
+from koridor.maintenance.models import Ticket, TicketEventKind, TicketPhoto
+from koridor.maintenance.outbox_schemas import (
     MAX_PHOTO_COUNT,
     TicketPhotoAddItem,
     TicketPhotoRemoveItem,
 )
-from koridor.maintenance.models import Ticket, TicketEventKind, TicketPhoto
 
 
 async def add_photo(session: Session, *, actor: Actor, item: TicketPhotoAddItem) -> None:

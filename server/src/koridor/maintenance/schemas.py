@@ -1,4 +1,4 @@
-"""Ticket records and list queries. Edits are in item_schemas.py."""
+"""Ticket records and list queries. Edits are in outbox_schemas.py."""
 
 from datetime import date, datetime
 from enum import StrEnum, auto

@@ -7,9 +7,9 @@ from koridor.core.records import apply_field_changes, is_superseded
 from koridor.maintenance.access import lock_editable_ticket
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.events import publish_ticket_edit
-from koridor.maintenance.item_schemas import TicketStatusItem
 from koridor.maintenance.models import Ticket, TicketEventKind, TicketStatus
 from koridor.maintenance.notifications import notify_status_change
+from koridor.maintenance.outbox_schemas import TicketStatusItem
 from koridor.maintenance.schemas import TicketEventPayload
 from koridor.maintenance.technicians import has_active_technician
 

@@ -17,14 +17,14 @@ from koridor.maintenance.events import (
     publish_ticket,
     publish_ticket_edit,
 )
-from koridor.maintenance.item_schemas import (
+from koridor.maintenance.models import Ticket, TicketEventKind, TicketStatus, TicketUrgency
+from koridor.maintenance.notifications import notify_assignment, notify_responders
+from koridor.maintenance.outbox_schemas import (
     TicketAssignItem,
     TicketClaimItem,
     TicketCreateItem,
     TicketUpdateItem,
 )
-from koridor.maintenance.models import Ticket, TicketEventKind, TicketStatus, TicketUrgency
-from koridor.maintenance.notifications import notify_assignment, notify_responders
 from koridor.maintenance.photo_service import attach_photos
 from koridor.maintenance.schemas import TicketEventPayload
 from koridor.maintenance.technicians import require_active_technician

@@ -20,7 +20,7 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.approval_queries import list_approver_ids
 from koridor.shifts.changes import list_affected_staff_ids
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update, invalidate_home_departments
+from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import ShiftAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.queries import list_published_shifts, list_working_shifts
 from koridor.shifts.rules import has_leader
@@ -76,7 +76,7 @@ async def approve_shift_week(
     await set_week_status(session, week, ShiftWeekStatus.PUBLISHED)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     invalidate_own_shifts(session, assigned_ids | affected_ids)
-    await invalidate_home_departments(session, week=week, staff_ids=affected_ids)
+    await invalidate_external_availability(session, week=week, staff_ids=affected_ids)
     # Publishing also settles the week's cover requests, including those of borrowed staff.
     cover_rooms = [
         get_department_room(week.department_id),
@@ -85,7 +85,7 @@ async def approve_shift_week(
     ]
     invalidate_queries(session, QueryTopic.COVER, rooms=cover_rooms)
     notify_staff(session, actor, week, staff_kind, affected_ids)
-    report_decision(
+    record_week_decision(
         session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, NotificationKind.SHIFT_WEEK_APPROVED
     )
     return await emit_week_update(session, actor=actor, week=week)
@@ -98,7 +98,7 @@ async def return_shift_week(
     week.approver_id = actor.id
     week.note = note
     await set_week_status(session, week, ShiftWeekStatus.RETURNED)
-    report_decision(
+    record_week_decision(
         session, actor, week, AuditAction.SHIFT_WEEK_RETURNED, NotificationKind.SHIFT_WEEK_RETURNED
     )
     return await emit_week_update(session, actor=actor, week=week)
@@ -157,7 +157,7 @@ async def require_active_assignees(session: Session, week: ShiftWeek) -> None:
         )
 
 
-def report_decision(
+def record_week_decision(
     session: Session, actor: Actor, week: ShiftWeek, action: AuditAction, kind: NotificationKind
 ) -> None:
     """Write the decision to the audit log and notify the submitter."""

@@ -14,7 +14,7 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import invalidate_home_departments
+from koridor.shifts.events import invalidate_external_availability
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
 from koridor.shifts.queries import require_shifts
 from koridor.shifts.rules import check_schedules
@@ -97,7 +97,7 @@ async def change_assignments(
     await delete_assignments(session, (roles.keys() & selection.roles.keys()) | removed_keys)
     await insert_assignments(session, week=week, roles=roles)
     changed_staff_ids = {key.staff_id for key in (*new_keys, *removed_keys)}
-    await invalidate_home_departments(session, week=week, staff_ids=changed_staff_ids)
+    await invalidate_external_availability(session, week=week, staff_ids=changed_staff_ids)
     return warnings
 
 

@@ -38,7 +38,7 @@ async def list_staff_availability(
 ) -> list[StaffAvailability]:
     """Return each person's commitments around `week`, except their assignments in `week`."""
     facility = await get_facility(session, actor=actor)
-    week_range = get_week_range(week.week_start, facility.time_zone)
+    week_range = get_week_range(week.week_start, facility.zone_info)
     return await load_availability(
         session,
         staff_ids=staff_ids,
@@ -77,7 +77,7 @@ async def load_schedules(
 ) -> dict[UUID, StaffSchedule]:
     facility = await get_facility(session, actor=actor)
     entries = await list_staff_availability(session, actor=actor, week=week, staff_ids=staff_ids)
-    week_range = get_week_range(week.week_start, facility.time_zone)
+    week_range = get_week_range(week.week_start, facility.zone_info)
     schedules = {
         entry.staff_id: StaffSchedule(
             staff_id=entry.staff_id,

@@ -17,7 +17,7 @@ from koridor.shifts.assignment_service import (
 )
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update, invalidate_home_departments
+from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import ShiftRole, ShiftWeek
 from koridor.shifts.periods import move_shift_period
 from koridor.shifts.queries import list_working_shifts
@@ -61,7 +61,7 @@ async def copy_shift_week(
     )
     await insert_assignments(session, week=week, roles=plan.roles)
     assigned_ids = {key.staff_id for key in plan.roles}
-    await invalidate_home_departments(session, week=week, staff_ids=assigned_ids)
+    await invalidate_external_availability(session, week=week, staff_ids=assigned_ids)
     return ShiftWeekCopyResult(
         week=await emit_week_update(session, actor=actor, week=week),
         created_shift_count=len(new_shifts),
@@ -84,7 +84,7 @@ async def list_moved_shifts(session: Session, actor: Actor, copy: ShiftWeekCopy)
     facility = await get_facility(session, actor=actor)
     offset = copy.week_start - copy.source_week_start
     for shift in shifts:
-        period = move_shift_period(shift, offset, facility.time_zone)
+        period = move_shift_period(shift, offset, facility.zone_info)
         shift.start_at, shift.end_at = period.start_at, period.end_at
     return shifts
 

@@ -27,7 +27,7 @@ async def emit_week_update(session: Session, *, actor: Actor, week: ShiftWeek) -
     return record
 
 
-async def invalidate_home_departments(
+async def invalidate_external_availability(
     session: Session, *, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> None:
     """Make the managers of people from other departments refetch those people's availability."""

@@ -9,23 +9,22 @@ from koridor.core.periods import Period, TimeRange
 MAX_SHIFT_DURATION = timedelta(hours=24)
 
 
-def get_week_range(week_start: date, time_zone: str) -> TimeRange:
-    return get_dates_range(week_start, week_start + timedelta(days=6), ZoneInfo(time_zone))
+def get_week_range(week_start: date, time_zone: ZoneInfo) -> TimeRange:
+    return get_dates_range(week_start, week_start + timedelta(days=6), time_zone)
 
 
 def has_valid_shift_duration(period: Period) -> bool:
     return timedelta(0) < period.end_at - period.start_at <= MAX_SHIFT_DURATION
 
 
-def move_shift_period(period: Period, offset: timedelta, time_zone: str) -> TimeRange:
+def move_shift_period(period: Period, offset: timedelta, time_zone: ZoneInfo) -> TimeRange:
     """Move a shift by whole days, keeping its local times.
 
     If a daylight-saving change would make the duration invalid, the duration is kept instead.
     """
-    zone = ZoneInfo(time_zone)
     moved = TimeRange(
-        (period.start_at.astimezone(zone) + offset).astimezone(UTC),
-        (period.end_at.astimezone(zone) + offset).astimezone(UTC),
+        (period.start_at.astimezone(time_zone) + offset).astimezone(UTC),
+        (period.end_at.astimezone(time_zone) + offset).astimezone(UTC),
     )
     if has_valid_shift_duration(moved):
         return moved

@@ -5,6 +5,7 @@ from datetime import timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Executable, Label, bindparam, select, text
 
@@ -97,17 +98,17 @@ async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) 
         availability=await list_staff_availability(
             session, actor=actor, week=week, staff_ids={*member_ids, *assigned_ids}
         ),
-        recent_times=await list_recent_times(session, week=week, time_zone=facility.time_zone),
+        recent_times=await list_recent_times(session, week=week, time_zone=facility.zone_info),
     )
 
 
 async def list_recent_times(
-    session: Session, *, week: ShiftWeek, time_zone: str
+    session: Session, *, week: ShiftWeek, time_zone: ZoneInfo
 ) -> list[RecentShiftTime]:
     week_range = get_week_range(week.week_start, time_zone)
     parameters = {
         "department_id": week.department_id,
-        "time_zone": time_zone,
+        "time_zone": time_zone.key,
         # A week far ahead still offers the times that are in use today.
         "range_start": min(week_range.start_at, get_current_time()) - RECENT_TIMES_WINDOW,
         "range_end": week_range.end_at,

@@ -16,7 +16,7 @@ from koridor.core.records import apply_field_changes, is_superseded
 from koridor.facilities.queries import get_facility
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update, invalidate_home_departments
+from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek
 from koridor.shifts.outbox_schemas import (
     MAX_SHIFTS_PER_WEEK,
@@ -104,7 +104,7 @@ async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem)
         staff_ids = await list_assigned_staff_ids(session, {shift.id})
         warnings = await check_moved_shift(session, actor, week, shift.id, edit.period, staff_ids)
         require_confirmed_warnings(warnings, edit.confirmed_warnings)
-        await invalidate_home_departments(session, week=week, staff_ids=staff_ids)
+        await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
     await mark_week_edited(session, week)
     superseded_fields = apply_field_changes(shift, changes, item.updated_at)
     await emit_week_update(session, actor=actor, week=week)
@@ -124,7 +124,7 @@ async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem
         staff_ids = await list_assigned_staff_ids(session, deleted_ids)
         await mark_week_edited(session, week)
         await session.execute(delete(Shift).where(Shift.id.in_(deleted_ids)))
-        await invalidate_home_departments(session, week=week, staff_ids=staff_ids)
+        await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
         await emit_week_update(session, actor=actor, week=week)
     return ["shifts"] if len(deleted_ids) < len(shifts) else []
 
@@ -152,7 +152,7 @@ async def require_valid_periods(
     session: Session, actor: Actor, week: ShiftWeek, periods: Sequence[Period]
 ) -> None:
     facility = await get_facility(session, actor=actor)
-    week_range = get_week_range(week.week_start, facility.time_zone)
+    week_range = get_week_range(week.week_start, facility.zone_info)
     for period in periods:
         if not has_valid_shift_duration(period):
             raise InvalidInputError(

@@ -40,7 +40,7 @@ async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -
 
 
 async def resend_invite(context: AppContext, *, claims: AccessClaims, staff_id: UUID) -> None:
-    """Send the mail before responding, so that the admin learns of a delivery failure."""
+    """Send the mail before responding, so that the response reports a delivery failure."""
     async with begin_actor_transaction(context, claims) as (session, actor):
         actor.require_admin()
         staff = await get_record(session, Staff, staff_id)

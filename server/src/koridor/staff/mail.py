@@ -1,41 +1,42 @@
 from koridor.core.mailer import Mail
 from koridor.core.schemas import Language
 from koridor.core.settings import Settings
+from koridor.core.translation import Translation
 
-SUBJECTS = {
-    Language.TURKISH: "{facility} sizi Koridor’a davet etti",
-    Language.ENGLISH: "{facility} invited you to Koridor",
-}
-BODIES = {
-    Language.TURKISH: (
+SUBJECT = Translation(
+    turkish="{facility} sizi Koridor’a davet etti",
+    english="{facility} invited you to Koridor",
+)
+BODY = Translation(
+    turkish=(
         "Merhaba {name},\n\n"
         "{facility}; görevler, vardiyalar, bakım ve sohbet için Koridor’u kullanıyor.\n\n"
         "{download_text}\n\n"
         "Katılmak için Koridor uygulamasını açın ve {email} adresiyle giriş yapın.\n"
     ),
-    Language.ENGLISH: (
+    english=(
         "Hello {name},\n\n"
         "{facility} uses Koridor for tasks, shifts, maintenance and chat.\n\n"
         "{download_text}\n\n"
         "To join, open the Koridor app and sign in with {email}.\n"
     ),
-}
-DOWNLOAD_HEADINGS = {
-    Language.TURKISH: "Uygulamayı telefonunuza yükleyin:",
-    Language.ENGLISH: "Install the app on your phone:",
-}
-NO_DOWNLOAD_URL_TEXTS = {
-    Language.TURKISH: "Uygulamayı nereden yükleyeceğinizi yöneticinize sorun.",
-    Language.ENGLISH: "Ask your admin where to get the app.",
-}
+)
+DOWNLOAD_HEADING = Translation(
+    turkish="Uygulamayı telefonunuza yükleyin:",
+    english="Install the app on your phone:",
+)
+NO_DOWNLOAD_URL_TEXT = Translation(
+    turkish="Uygulamayı nereden yükleyeceğinizi yöneticinize sorun.",
+    english="Ask your admin where to get the app.",
+)
 
 
 def format_download_text(settings: Settings, language: Language) -> str:
     urls = {"Android": settings.android_app_url, "iPhone": settings.ios_app_url}
     lines = [f"{platform}: {url}" for platform, url in urls.items() if url]
     if not lines:
-        return NO_DOWNLOAD_URL_TEXTS[language]
-    return "\n".join([DOWNLOAD_HEADINGS[language], *lines])
+        return NO_DOWNLOAD_URL_TEXT.get_text(language)
+    return "\n".join([DOWNLOAD_HEADING.get_text(language), *lines])
 
 
 def create_invite_mail(
@@ -49,6 +50,6 @@ def create_invite_mail(
     }
     return Mail(
         recipient,
-        SUBJECTS[language].format_map(values),
-        BODIES[language].format_map(values),
+        SUBJECT.get_text(language).format_map(values),
+        BODY.get_text(language).format_map(values),
     )

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
-from koridor.maintenance.item_schemas import TicketAssignment
+from koridor.maintenance.outbox_schemas import TicketAssignment
 from koridor.staff import access_service, invite_service, open_work, profile_service, queries
 from koridor.staff.schemas import (
     StaffInvite,

@@ -7,9 +7,10 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
+from koridor.core.records import lock_record
 from koridor.tasks.models import ACTIVE_STATUSES, Task
 from koridor.tasks.schemas import TaskUpdate, TaskUpdateItem
-from koridor.tasks.service import lock_task, update_task
+from koridor.tasks.service import update_task
 
 
 async def reassign_open_tasks(
@@ -18,7 +19,7 @@ async def reassign_open_tasks(
     """Each task gets the history event and the notification of a manual reassignment."""
     statement = select(Task.id).where(Task.assignee_id == from_staff_id, ~Task.is_closed)
     for task_id in await session.scalars(statement.order_by(Task.id)):
-        task = await lock_task(session, task_id)
+        task = await lock_record(session, Task, task_id)
         # A concurrent edit may have closed or reassigned the task before the lock was granted.
         if task.status in ACTIVE_STATUSES and task.assignee_id == from_staff_id:
             item = TaskUpdateItem(

@@ -6,10 +6,10 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
 from koridor.core.records import (
-    acquire_advisory_lock,
     apply_field_changes,
     get_record,
     is_superseded,
+    lock_record,
 )
 from koridor.notifications.kinds import NotificationKind
 from koridor.realtime.events import invalidate_queries
@@ -145,14 +145,8 @@ async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentI
     )
 
 
-async def lock_task(session: Session, task_id: UUID) -> Task:
-    # FOR UPDATE would hide a task that a colleague has just claimed, turning a 409 into a 403.
-    await acquire_advisory_lock(session, f"task:{task_id}")
-    return await get_record(session, Task, task_id)
-
-
 async def lock_active_task(session: Session, task_id: UUID) -> Task:
-    task = await lock_task(session, task_id)
+    task = await lock_record(session, Task, task_id)
     if task.status not in ACTIVE_STATUSES:
         raise ConflictError(TaskErrorCode.TASK_CLOSED, f"task {task.id} has status '{task.status}'")
     return task
