@@ -35,7 +35,16 @@ async def test_everyone_reads_the_updated_settings(hospital, admin, nurse):
     ("name", "is_listed"), [("Europe/Istanbul", True), ("US/Eastern", False), ("CET", False)]
 )
 async def test_only_geographic_time_zones_are_listed(admin, name, is_listed):
-    assert (name in await admin.get_json("/time-zones")) is is_listed
+    zones = await admin.get_json("/time-zones", language="en")
+
+    assert (name in {zone["name"] for zone in zones}) is is_listed
+
+
+@pytest.mark.parametrize(("language", "expected_city"), [("tr", "Londra"), ("en", "London")])
+async def test_time_zone_city_is_translated(admin, language, expected_city):
+    zones = await admin.get_json("/time-zones", language=language)
+
+    assert {"name": "Europe/London", "city": expected_city} in zones
 
 
 @pytest.mark.parametrize(

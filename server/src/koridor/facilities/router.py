@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.auth.schemas import SessionTokens
+from koridor.core.schemas import Language
 from koridor.facilities import (
     archiving,
     deletion,
@@ -27,7 +28,7 @@ from koridor.facilities.schemas import (
     TeamRead,
     TeamUpdate,
 )
-from koridor.facilities.time_zones import list_geographic_time_zones
+from koridor.facilities.time_zones import TimeZoneRead, list_geographic_time_zones
 from koridor.http.dependencies import ActorDep, ContextDep, SessionDep
 
 router = APIRouter(tags=["facilities"])
@@ -46,8 +47,8 @@ async def update_facility(
 
 
 @router.get("/time-zones")
-async def list_time_zones(_actor: ActorDep) -> list[str]:
-    return list_geographic_time_zones()
+def list_time_zones(_actor: ActorDep, language: Language) -> list[TimeZoneRead]:
+    return list_geographic_time_zones(language)
 
 
 @router.get("/organization")
