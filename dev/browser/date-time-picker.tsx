@@ -1,3 +1,4 @@
+import { FONT_FAMILIES } from "@/constants/theme";
 import type { DateTimePickerProps } from "@/device/adapters";
 import { type ReactElement, useState } from "react";
 
@@ -15,7 +16,8 @@ export function BrowserDateTimePicker({
       type={mode}
       value={draft}
       onChange={(event) => setDraft(event.target.value)}
-      style={{ colorScheme, color: "CanvasText", background: "none", fontSize: 22, padding: 16 }}
+      className="rounded-control bg-surface-inset p-4 text-content"
+      style={{ colorScheme, fontFamily: FONT_FAMILIES.medium, fontSize: 20 }}
     />,
     () => onConfirm(draft || value),
   );

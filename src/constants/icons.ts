@@ -54,6 +54,7 @@ import roundLocationOn from "@iconify-icons/ic/round-location-on";
 import roundLock from "@iconify-icons/ic/round-lock";
 import roundLogout from "@iconify-icons/ic/round-logout";
 import roundMail from "@iconify-icons/ic/round-mail";
+import roundManageAccounts from "@iconify-icons/ic/round-manage-accounts";
 import roundMonitorHeart from "@iconify-icons/ic/round-monitor-heart";
 import roundMoreHoriz from "@iconify-icons/ic/round-more-horiz";
 import roundNotifications from "@iconify-icons/ic/round-notifications";
@@ -139,6 +140,7 @@ export const ICONS = {
   lock: { ios: "lock.fill", material: roundLock },
   mail: { ios: "envelope.fill", material: roundMail },
   maintenance: { ios: "wrench.fill", material: roundBuild },
+  manager: { ios: "person.2.badge.gearshape.fill", material: roundManageAccounts },
   medicalDevice: { ios: "waveform.path.ecg.rectangle.fill", material: roundMonitorHeart },
   money: { ios: "banknote.fill", material: roundPayments },
   moon: { ios: "moon.fill", material: roundDarkMode },

@@ -4,7 +4,7 @@ import type { Tone } from "@/constants/theme";
 
 export const ROLE_STYLES: Record<Role, { icon: IconName; tone: Tone }> = {
   admin: { icon: "privacy", tone: "violet" },
-  manager: { icon: "star", tone: "info" },
+  manager: { icon: "manager", tone: "info" },
   staff: { icon: "person", tone: "neutral" },
   technician: { icon: "maintenance", tone: "success" },
 };

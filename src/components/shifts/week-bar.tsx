@@ -44,8 +44,8 @@ export function WeekBar({ weekStart, week, onChangeWeek, onAssign }: WeekBarProp
         onPress={() => onChangeWeek(addLocalDays(weekStart, 7))}
       />
       {/* The status moves under a range that is too long to share a line with it. */}
-      <View className="pointer-events-none -ms-1.5 me-1 flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-        <Text role="heading" aria-live="polite" variant="section" maxFontSizeMultiplier={1.2}>
+      <View className="me-1 flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+        <Text role="heading" aria-live="polite" variant="section" maxFontSizeMultiplier={1.1}>
           {formatWeek(weekStart)}
         </Text>
         {week && <WeekStatusChip status={week.status} />}

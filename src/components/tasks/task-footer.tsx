@@ -51,9 +51,14 @@ export function TaskFooter({
         <Button variant="secondary" className="flex-1" {...commentAction} />
       )}
       {permissions.canWork && task.status !== "blocked" && (
-        <Button label={t("tasks.block")} variant="secondary" onPress={blockSheet.open} />
+        <Button
+          label={t("tasks.block")}
+          variant="secondary"
+          className="grow"
+          onPress={blockSheet.open}
+        />
       )}
-      {nextStep && <StepButton className="grow" {...nextStep} />}
+      {nextStep && <StepButton className="grow-[9]" {...nextStep} />}
       <NoteSheet
         {...commentSheet.props}
         title={t("tasks.addComment")}

@@ -42,22 +42,24 @@ export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
         </Text>
       )}
       <Divider />
-      <View className="flex-row items-center gap-2.5">
-        <Avatar staffId={task.assigneeId} size={38} />
-        <View className="flex-1">
-          <Text variant="strong">
-            {task.assigneeId ? getStaffName(task.assigneeId) : t("tasks.unassigned")}
-          </Text>
-          <Text variant="caption" color="content-secondary">
-            {joinDetails(getTeam(task.teamId)?.name, getDepartment(task.departmentId)?.name)}
-          </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-2.5">
+        <View className="max-w-full flex-row items-center gap-2.5">
+          <Avatar staffId={task.assigneeId} size={38} />
+          <View className="shrink">
+            <Text variant="strong">
+              {task.assigneeId ? getStaffName(task.assigneeId) : t("tasks.unassigned")}
+            </Text>
+            <Text variant="caption" color="content-secondary">
+              {joinDetails(getTeam(task.teamId)?.name, getDepartment(task.departmentId)?.name)}
+            </Text>
+          </View>
         </View>
         {task.dueAt !== null && (
-          <View className="max-w-[45%] items-end">
+          <View>
             <Text variant="caption" color="content-secondary">
               {t("tasks.due")}
             </Text>
-            <Text variant="label" weight="bold" className="text-right">
+            <Text variant="label" weight="bold">
               {formatDateTime(task.dueAt, now)}
             </Text>
           </View>

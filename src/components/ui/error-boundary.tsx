@@ -22,6 +22,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
           message={i18n.t("common.states.crashedMessage")}
           action={{
             label: i18n.t("common.retry"),
+            icon: "retry",
             onPress: () => this.setState({ hasError: false }),
           }}
         />

@@ -8,8 +8,8 @@ export const leave = {
   segments: { own: "My leave", timeOff: "Who is away" },
   emptyTitle: "No leave requests yet",
   emptyMessage: "Each request appears here with its decision.",
-  days_one: "{{count, number}} day",
-  days_other: "{{count, number}} days",
+  days_one: "{{count, number}}\u00a0day",
+  days_other: "{{count, number}}\u00a0days",
   type: "Type",
   types: {
     annual: "Annual leave",

@@ -10,8 +10,8 @@ export const leave: typeof en.leave = {
   segments: { own: "İzinlerim", timeOff: "Kimler izinli" },
   emptyTitle: "Henüz izin talebi yok",
   emptyMessage: "Her talep, sonucuyla birlikte burada görünür.",
-  days_one: "{{count, number}} gün",
-  days_other: "{{count, number}} gün",
+  days_one: "{{count, number}}\u00a0gün",
+  days_other: "{{count, number}}\u00a0gün",
   type: "İzin türü",
   types: {
     annual: "Yıllık izin",

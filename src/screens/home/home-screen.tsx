@@ -10,9 +10,9 @@ import { NextTicketsSection } from "@/components/home/next-tickets-section";
 import { SetupCard } from "@/components/home/setup-card";
 import { Shortcuts } from "@/components/home/shortcuts";
 import { NextShiftCard } from "@/components/shifts/next-shift-card";
-import { QueryState } from "@/components/ui/query-state";
 import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SectionQueryState } from "@/components/ui/section-query-state";
 import { useHomeSummary } from "@/hooks/home/use-home-summary";
 import { useRefresh } from "@/hooks/use-refresh";
 
@@ -33,9 +33,9 @@ export function HomeScreen(): ReactElement {
         <Greeting />
         {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
         <NextShiftCard />
-        <QueryState query={summary} skeleton={<CountsSkeleton />}>
+        <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}
-        </QueryState>
+        </SectionQueryState>
         <ApprovalsCard />
         <Shortcuts />
         {summary.data && <DepartmentsSection summary={summary.data} />}
