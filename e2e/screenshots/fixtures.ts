@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { i18n } from "@/locales/i18n";
 
 import { DEMO_EMAILS } from "../../dev/demo-accounts";
-import { test as baseTest } from "../support/fixtures";
+import { expect, test as baseTest } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
 export const DEMO_USERS = {
@@ -23,6 +23,8 @@ interface ScreenshotFixtures {
   t: TFunction;
   /** Saves the current screen at both sizes and in both themes. */
   captureScreen: (phone: Phone, name: string) => Promise<void>;
+  /** Opens `path` and captures it once it has loaded. */
+  captureLink: (phone: Phone, name: string, path: string) => Promise<void>;
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
@@ -40,5 +42,13 @@ export const test = baseTest.extend<ScreenshotFixtures>({
           });
         }
       }
+    }),
+
+  captureLink: async ({ captureScreen, t }, provide) =>
+    provide(async (phone, name, path) => {
+      await phone.openLink(path);
+      const skeletons = phone.page.getByLabel(t("common.loading")).filter({ visible: true });
+      await expect(skeletons).toHaveCount(0);
+      await captureScreen(phone, name);
     }),
 });

@@ -15,6 +15,9 @@ test("plan screens", async ({ openPhone, captureScreen, t }) => {
 test("plan states", async ({ hospital, openPhone, captureScreen, t }) => {
   const phone = await openPhone(hospital.technician, "/plans");
   await captureScreen(phone, "plans/list-empty");
+  await phone.pressButton(t("plans.new"));
+  await captureScreen(phone, "plans/new");
+  await phone.pressButton(t("common.back"));
   await createPlan(hospital, { asset: "Jeneratör" });
   await phone.pressRow("Jeneratör");
   await phone.pressButton(t("plans.pause"));
