@@ -14,10 +14,10 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server(port):
+def run_smtp_server(port, **controller_options):
     """Accept mail on loopback `port` and yield the list of received messages."""
     handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=port)
+    controller = Controller(handler, hostname="127.0.0.1", port=port, **controller_options)
     controller.start()
     try:
         yield handler.messages

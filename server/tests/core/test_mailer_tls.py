@@ -1,0 +1,77 @@
+import ssl
+
+import pytest
+import trustme
+from aiosmtpd.smtp import AuthResult
+
+from koridor.core.errors import UnavailableError
+from koridor.core.mailer import Mail, SmtpMailer
+from koridor.core.settings import SmtpSettings
+from tests.support.smtp import run_smtp_server
+
+
+def create_server_context(authority):
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    authority.issue_cert("127.0.0.1").configure_cert(context)
+    return context
+
+
+@pytest.fixture
+def trusted_context(monkeypatch):
+    authority = trustme.CA()
+    with authority.cert_pem.tempfile() as certificate_path:
+        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+        yield create_server_context(authority)
+
+
+async def send_test_mail(port, **options):
+    settings = SmtpSettings(host="127.0.0.1", port=port, sender="koridor@example.org", **options)
+    await SmtpMailer(settings).send_mail(Mail("elif@example.org", "Subject", "Body"))
+
+
+def check_credentials(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=credentials == (b"koridor", b"secret"), handled=False)
+
+
+@pytest.fixture
+def authenticated_messages(smtp_port, trusted_context):
+    with run_smtp_server(
+        smtp_port,
+        tls_context=trusted_context,
+        require_starttls=True,
+        authenticator=check_credentials,
+        auth_required=True,
+    ) as messages:
+        yield messages
+
+
+async def test_mail_is_delivered_over_starttls_with_a_login(smtp_port, authenticated_messages):
+    await send_test_mail(smtp_port, username="koridor", password="secret")
+
+    assert len(authenticated_messages) == 1
+
+
+@pytest.mark.usefixtures("authenticated_messages")
+async def test_wrong_password_raises_unavailable(smtp_port):
+    with pytest.raises(UnavailableError, match="SMTPAuthenticationError"):
+        await send_test_mail(smtp_port, username="koridor", password="wrong")
+
+
+async def test_mail_is_delivered_over_implicit_tls(smtp_port, trusted_context):
+    with run_smtp_server(smtp_port, ssl_context=trusted_context) as messages:
+        await send_test_mail(smtp_port, security="tls")
+
+    assert len(messages) == 1
+
+
+async def test_server_without_starttls_is_refused_by_default(smtp_port):
+    with run_smtp_server(smtp_port), pytest.raises(UnavailableError):
+        await send_test_mail(smtp_port)
+
+
+async def test_untrusted_certificate_is_refused(smtp_port):
+    with (
+        run_smtp_server(smtp_port, tls_context=create_server_context(trustme.CA())),
+        pytest.raises(UnavailableError),
+    ):
+        await send_test_mail(smtp_port)
