@@ -1,5 +1,6 @@
 import { createUniqueEmail, listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { DUE_IN_MARCH, getRateTab, MARCH_REPORT_PATH } from "./support/reports";
 import { createDoneTask, createTask } from "./support/tasks";
 
 test("an admin creates a department with a manager", async ({ hospital, openPhone }) => {
@@ -109,6 +110,18 @@ test("a task of an archived department still names it", async ({ hospital, openP
   const phone = await openPhone(hospital.admin, `/tasks/${taskId}`);
 
   await expect(phone.getText("Radiology")).toBeVisible();
+});
+
+test("an admin reports on an archived department", async ({ hospital, openPhone }) => {
+  await createTask(hospital, { dueAt: DUE_IN_MARCH });
+  await createDoneTask(hospital, { departmentId: hospital.otherDepartmentId, dueAt: DUE_IN_MARCH });
+  await hospital.admin.callApi("POST", `/departments/${hospital.otherDepartmentId}/archive`);
+  const phone = await openPhone(hospital.admin, MARCH_REPORT_PATH);
+
+  await phone.pressButton("All departments");
+  await phone.chooseOption("Radiology");
+
+  await expect(getRateTab(phone, "Completion")).toContainText("100%");
 });
 
 test("an admin archives a team", async ({ hospital, openPhone }) => {

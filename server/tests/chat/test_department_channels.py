@@ -4,17 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from tests.support.chat import list_conversation_ids, list_member_ids, mark_read, send_message
-
-HAS_BLOCKED_TRANSACTION = text(
-    "SELECT EXISTS (SELECT FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-)
-
-
-async def wait_until_blocked_or_done(task, *, blocking_connection):
-    is_blocked = False
-    while not (is_blocked or task.done()):
-        is_blocked = await blocking_connection.scalar(HAS_BLOCKED_TRANSACTION)
+from tests.support.locks import wait_until_blocked_or_done
 
 
 async def transfer_user(admin, user, department_id):

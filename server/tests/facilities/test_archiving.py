@@ -1,8 +1,11 @@
+import asyncio
 from datetime import date
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
+from tests.support.locks import wait_until_blocked_or_done
 from tests.support.maintenance import (
     build_ticket_payload,
     create_ticket,
@@ -108,6 +111,23 @@ async def test_archived_department_takes_no_work(
     result = await admin.send_item(kind, uuid4(), build_payload(archived_department_id))
 
     assert get_rejection(result) == ARCHIVED_REFERENCE
+
+
+async def test_task_created_during_archiving_is_refused(context, admin, department_id):
+    parameters = {"id": department_id}
+    async with context.database.owner_engine.begin() as connection:
+        await connection.execute(
+            text("SELECT FROM departments WHERE id = :id FOR UPDATE"), parameters
+        )
+        await connection.execute(
+            text("UPDATE departments SET is_archived = true WHERE id = :id"), parameters
+        )
+        creation = asyncio.create_task(
+            admin.send_item("task.create", uuid4(), build_task_payload(department_id))
+        )
+        await wait_until_blocked_or_done(creation, blocking_connection=connection)
+
+    assert get_rejection(await creation) == ARCHIVED_REFERENCE
 
 
 async def test_archived_department_takes_no_shift(admin, department_id, archive_department):
