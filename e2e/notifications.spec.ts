@@ -10,6 +10,7 @@ import { type ApiUser, callApi } from "./support/api";
 import { restartAfterIdleTimeout } from "./support/auth";
 import { denyPermission } from "./support/files";
 import { expect, test } from "./support/fixtures";
+import { requestLeave } from "./support/leave";
 import {
   listPushes,
   storePushTap,
@@ -42,6 +43,22 @@ test("tapping a push opens its task and marks the inbox entry read", async ({
 
   await expect(phone.page).toHaveURL(`/tasks/${taskId}`);
   await expect.poll(() => getUnreadCount(hospital.nurse)).toBe(0);
+});
+
+test("opening a request from Approvals marks its inbox entry read", async ({
+  hospital,
+  openPhone,
+}) => {
+  await requestLeave(hospital.nurse);
+  const phone = await openPhone(hospital.manager);
+  await phone.pressRow("Notifications");
+  await phone.getText(/needs your approval/).waitFor();
+  await phone.pressButton("Back");
+
+  await phone.pressRow("Waiting for your approval");
+  await phone.pressRow("Zeynep Aydın");
+
+  await expect.poll(() => getUnreadCount(hospital.manager)).toBe(0);
 });
 
 test("a tap that starts a locked app opens its task after unlocking", async ({

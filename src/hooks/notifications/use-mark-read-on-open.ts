@@ -10,10 +10,9 @@ export function useMarkReadOnOpen(visiblePath: string | null): void {
   const session = useUserSession();
 
   const markEntriesRead = useEffectEvent((openedPath: string) => {
-    for (const { id, isRead, path, recordId } of notifications) {
-      // A path without the record's id is a list, where the user may not notice the change.
-      if (!isRead && path === openedPath && path.endsWith(`/${recordId}`))
-        enqueueInboxReadMark(session, id);
+    for (const { id, isRead, recordId } of notifications) {
+      // An entry's own path can be a list, such as Approvals, so the record's id is compared.
+      if (!isRead && openedPath.endsWith(`/${recordId}`)) enqueueInboxReadMark(session, id);
     }
   });
 
