@@ -10,6 +10,16 @@ import {
 } from "./support/shifts";
 
 test.describe("planning", () => {
+  test("a shift flags a person who has been deactivated", async ({ hospital, openPhone }) => {
+    const week = await createWeek(hospital, [{ leader: hospital.nurse }]);
+    await hospital.admin.callApi("POST", `/staff/${hospital.nurse.id}/deactivate`);
+    const phone = await openPhone(hospital.manager, getWeekPath(week));
+
+    await phone.pressRow("1 deactivated");
+
+    await expect(phone.getButton(/Zeynep Aydın.*Deactivated/)).toBeVisible();
+  });
+
   test("19:00–09:00 saves as 14 hours ending the next day, on each chosen day", async ({
     hospital,
     openPhone,

@@ -33,6 +33,7 @@ export const SHIFT_TYPE_TONES: Record<ShiftType, Tone> = {
 
 export const SHIFT_MARK_TONES: Record<ShiftMark["kind"], Tone> = {
   noLeader: "danger",
+  deactivated: "danger",
   onLeave: "violet",
   needs: "warning",
 };

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ShiftMember } from "@/api/generated/api.schemas";
 import { CoverStatusChip } from "@/components/cover/cover-status-chip";
 import { ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
+import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { PersonRow } from "@/components/ui/person-row";
 import { useConflictDetail } from "@/hooks/shifts/use-conflict-detail";
@@ -23,18 +25,22 @@ export function MemberRow({
   conflict,
   onPress,
 }: MemberRowProps): ReactElement {
-  const { getStaff } = useDirectory();
+  const { t } = useTranslation();
+  const staff = useDirectory().getStaff(staffId);
   const conflictDetail = useConflictDetail(conflict);
 
   return (
     <PersonRow
       isPadded={false}
       staffId={staffId}
-      description={conflictDetail ?? getStaff(staffId)?.title}
+      description={conflictDetail ?? staff?.title}
       onPress={onPress}
       chips={
         <View className="max-w-full flex-row flex-wrap gap-1">
           <RoleChip role={role} />
+          {staff?.isActive === false && (
+            <Chip tone="danger" label={t("staff.statuses.deactivated")} />
+          )}
           {conflict && <ConflictChip kind={conflict.kind} />}
           <CoverStatusChip shiftId={shiftId} staffId={staffId} />
         </View>

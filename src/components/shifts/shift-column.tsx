@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import { getRowHeight, GRID_GAP, type GridLayout } from "@/lib/shifts/grid-layout";
 import { formatShortTimes } from "@/lib/shifts/shift-formatters";
@@ -16,6 +17,7 @@ import {
   listCellShifts,
   listShiftMarks,
 } from "@/lib/shifts/week-grid";
+import { useDirectory } from "@/providers/directory-provider";
 
 /** Without these the grid is read-only. */
 export interface GridControls {
@@ -43,6 +45,8 @@ export function ShiftColumn({
 }: ShiftColumnProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const directory = useDirectory();
+  const now = useNow();
   const { layout, selection } = cellProps;
   const times = formatShortTimes(column.times);
 
@@ -53,7 +57,7 @@ export function ShiftColumn({
         <ShiftCell
           key={shift.id}
           shift={shift}
-          marks={listShiftMarks(shift, conflicts)}
+          marks={listShiftMarks(shift, conflicts, directory, now)}
           isPending={!!pendingShiftIds?.includes(shift.id)}
           {...cellProps}
         />

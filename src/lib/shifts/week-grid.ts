@@ -1,6 +1,7 @@
 import type { ShiftPeriod, ShiftRead, ShiftWeekRead } from "@/api/generated/api.schemas";
 import { groupBy } from "@/lib/collections";
 import { getLocalDate, getLocalTime } from "@/lib/dates/time-zone";
+import type { Directory } from "@/lib/directory";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import {
   getDurationHours,
@@ -29,7 +30,7 @@ export interface GridRow {
 }
 
 export interface ShiftMark {
-  kind: "noLeader" | "onLeave" | "needs";
+  kind: "noLeader" | "deactivated" | "onLeave" | "needs";
   count: number;
 }
 
@@ -77,13 +78,22 @@ export function listCellShifts(row: Pick<GridRow, "shifts">, column: GridColumn)
 }
 
 /** What needs attention, the most urgent first. An empty shift is marked only as short. */
-export function listShiftMarks(shift: ShiftRead, conflicts: Conflict[]): ShiftMark[] {
+export function listShiftMarks(
+  shift: ShiftRead,
+  conflicts: Conflict[],
+  { getStaff }: Directory,
+  now: number,
+): ShiftMark[] {
   const assignedCount = shift.assignments.length;
   const absentIds = conflicts
     .filter(({ kind, shiftId }) => kind === "leave" && shiftId === shift.id)
     .map(({ staffId }) => staffId);
+  const deactivatedCount = shift.assignments.filter(
+    ({ staffId }) => getStaff(staffId)?.isActive === false,
+  ).length;
   const marks: ShiftMark[] = [
     { kind: "noLeader", count: assignedCount > 0 && !getLeaderId(shift) ? 1 : 0 },
+    { kind: "deactivated", count: Date.parse(shift.startAt) > now ? deactivatedCount : 0 },
     { kind: "onLeave", count: new Set(absentIds).size },
     { kind: "needs", count: shift.headcount - assignedCount },
   ];

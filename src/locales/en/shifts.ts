@@ -48,6 +48,7 @@ export const shifts = {
   grid: {
     needs: "needs {{count}}",
     noLeader: "No leader",
+    deactivated: "{{count}} deactivated",
     onLeave: "{{count}} on leave",
     addShift: "Add a shift: {{day}}, {{times}}",
     select: "Select shifts",

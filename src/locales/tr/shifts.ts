@@ -53,6 +53,7 @@ export const shifts: typeof en.shifts = {
   grid: {
     needs: "{{count}} eksik",
     noLeader: "Sorumlu yok",
+    deactivated: "{{count}} devre dışı",
     onLeave: "{{count}} kişi izinli",
     addShift: "Vardiya ekle: {{day}}, {{times}}",
     select: "Vardiya seç",

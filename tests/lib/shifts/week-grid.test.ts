@@ -2,6 +2,7 @@ import type { ShiftRead } from "@/api/generated/api.schemas";
 import { buildWeekGrid, listShiftMarks } from "@/lib/shifts/week-grid";
 import { getFill } from "@/lib/shifts/week-rules";
 
+import { buildTestDirectory } from "../../support/directory";
 import { buildShift, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
 
 function buildGrid(shifts: ShiftRead[]) {
@@ -33,9 +34,32 @@ test("shifts with the same day and times share a cell", () => {
 test("a missing leader is marked before short staffing", () => {
   const assignments = [{ staffId: "nurse", role: "participant" as const }];
 
-  const marks = listShiftMarks({ ...buildShift(0, "08-16"), assignments }, []);
+  const marks = listShiftMarks(
+    { ...buildShift(0, "08-16"), assignments },
+    [],
+    buildTestDirectory("manager"),
+    0,
+  );
 
   expect(marks.map(({ kind }) => kind)).toEqual(["noLeader", "needs"]);
+});
+
+test.each([
+  [-1, true],
+  [0, false],
+])("%i ms from its start, a shift is marked for a deactivated person: %p", (offsetMs, isMarked) => {
+  const shift = buildShift(0, "08-16", "nurse");
+  const directory = buildTestDirectory("nurse");
+  const getStaff = () => ({ ...directory.currentStaff, isActive: false });
+
+  const marks = listShiftMarks(
+    shift,
+    [],
+    { ...directory, getStaff },
+    Date.parse(shift.startAt) + offsetMs,
+  );
+
+  expect(marks.some(({ kind }) => kind === "deactivated")).toBe(isMarked);
 });
 
 test("an overstaffed shift does not fill another", () => {
