@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 
 import { hideToast } from "@/components/ui/toast";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useClockTicks } from "@/hooks/use-now";
 import { SignedInApp } from "@/navigation/signed-in-app";
 import { useSessionActions, useSessionState } from "@/providers/session-provider";
@@ -21,13 +22,9 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
     if (!isLocked) return;
     Keyboard.dismiss();
     hideToast();
-    // Android's back button would otherwise navigate the hidden screens.
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
   }, [isLocked]);
+  // The button would otherwise navigate the hidden screens.
+  useBackButton(isLocked, () => BackHandler.exitApp());
 
   function handleTouch(): boolean {
     recordActivity();

@@ -1,13 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect, useEffectEvent } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useShiftActions } from "@/hooks/shifts/use-shift-actions";
 import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
+import { useBackButton } from "@/hooks/use-back-button";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 
 interface SelectionBarProps {
@@ -27,14 +28,7 @@ export function SelectionBar({
   const isFocused = useIsFocused();
   const isEmpty = shiftIds.length === 0;
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isFocused) endSelection();
-    return isFocused;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(isFocused, endSelection);
 
   return (
     <View className="-mb-2 -ms-1 -mt-1 flex-row items-center gap-2">

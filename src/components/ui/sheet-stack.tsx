@@ -10,9 +10,10 @@ import {
   useId,
   useState,
 } from "react";
-import { BackHandler, View } from "react-native";
+import { View } from "react-native";
 
 import type { SheetVisibility } from "@/components/ui/sheet";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useRequiredContext } from "@/hooks/use-required-context";
 
 interface OpenSheet {
@@ -60,15 +61,9 @@ export function useSheetStackEntry({ isOpen, onClose }: SheetVisibility): { isCo
   useEffect(() => {
     if (!isOpen) return;
     setSheets((current) => [...current, { id, close: () => closeSheet() }]);
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      closeSheet();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-      setSheets((current) => current.filter((sheet) => sheet.id !== id));
-    };
+    return () => setSheets((current) => current.filter((sheet) => sheet.id !== id));
   }, [isOpen, id, setSheets]);
+  useBackButton(isOpen, onClose);
 
   return { isCovered: sheets.slice(0, -1).some((sheet) => sheet.id === id) };
 }

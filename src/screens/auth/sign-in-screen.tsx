@@ -6,6 +6,7 @@ import { EmailStep } from "@/components/auth/email-step";
 import { LockStep } from "@/components/auth/lock-step";
 import { NoMembershipStep } from "@/components/auth/no-membership-step";
 import { type SignInStep, useSignIn } from "@/hooks/auth/use-sign-in";
+import { useBackButton } from "@/hooks/use-back-button";
 
 interface SignInScreenProps {
   /** The address of the locked session, if there is one. */
@@ -19,6 +20,9 @@ export function SignInScreen({ lockedEmail, accessory }: SignInScreenProps): Rea
     : { name: "email" };
   const { step, setStep, sendCode, submitCode, submitFacility } = useSignIn(initialStep);
   const changeEmail = (): void => setStep({ name: "email" });
+  // Going back from the facility form would lose its text.
+  const canGoBack = step.name !== initialStep.name && step.name !== "createFacility";
+  useBackButton(canGoBack, () => setStep(initialStep));
 
   switch (step.name) {
     case "email":
