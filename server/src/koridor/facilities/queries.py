@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Text, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
@@ -39,7 +39,7 @@ async def list_departments(
 
 
 async def list_teams(session: Session, *conditions: ColumnElement[bool]) -> list[TeamRead]:
-    member_ids = select(TeamMember.staff_id).filter_by(team_id=Team.id)
+    member_ids = select(TeamMember.staff_id.cast(Text)).where(TeamMember.team_id == Team.id)
     statement = select(Team.__table__, func.array(member_ids.scalar_subquery()).label("member_ids"))
     rows = await session.execute(statement.where(*conditions))
     return [TeamRead.model_validate(row) for row in rows.mappings()]

@@ -65,7 +65,8 @@ class TeamRead(ApiModel):
     department_id: UUID
     name: str
     is_archived: bool
-    member_ids: list[UUID]
+    # Text, because serialising 2,000 UUID objects takes about 4 ms.
+    member_ids: list[Annotated[str, Field(json_schema_extra={"format": "uuid"})]]
 
 
 class OrganizationRead(ApiModel):
