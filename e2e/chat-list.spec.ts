@@ -6,24 +6,31 @@ import {
   sendMessage,
 } from "./support/chat";
 import { expect, test } from "./support/fixtures";
+import type { Phone } from "./support/phone";
 
-test("a new direct chat reaches the colleague's list, and reading it clears the tab badge", async ({
-  hospital,
-  openPhone,
-}) => {
+test("a new direct chat reaches the colleague's list", async ({ hospital, openPhone }) => {
   const technicianPhone = await openPhone(hospital.technician, "/chat");
-  const chatTab = technicianPhone.page.getByRole("tab", { name: "Chat" });
-  await expect(technicianPhone.getText("No chats yet")).toBeVisible();
+  await technicianPhone.getText("No chats yet").waitFor();
   const phone = await openPhone(hospital.nurse, "/chat");
   await phone.pressButton("New chat");
   await phone.pressRow("Okan Koç");
 
   await sendMessage(phone, "Is the pump ready?");
 
-  await expect(chatTab).toHaveText("1Chat");
-  await technicianPhone.pressRow("Is the pump ready?");
-  await expect(phone.getText(/· Read$/)).toBeVisible();
-  await technicianPhone.pressButton("Back");
+  await expect(technicianPhone.getButton(/Is the pump ready\?/)).toBeVisible();
+});
+
+test("reading a message clears the tab badge", async ({ hospital, openPhone }) => {
+  await postMessages(hospital.colleague, hospital.departmentId, ["Is the pump ready?"]);
+  const phone = await openPhone(hospital.nurse, "/chat");
+  const chatTab = phone.page.getByRole("tab", { name: "Chat" });
+  await chatTab.filter({ hasText: "1Chat" }).waitFor();
+
+  await phone.pressRow("Is the pump ready?");
+  const path = `/conversations/${hospital.departmentId}`;
+  await expect.poll(() => hospital.nurse.callApi("GET", path)).toMatchObject({ unreadCount: 0 });
+  await phone.pressButton("Back");
+
   await expect(chatTab).toHaveText("Chat");
 });
 
@@ -57,25 +64,42 @@ test("a new group appears for its members", async ({ hospital, openPhone }) => {
   ).toBeVisible();
 });
 
-test("renaming, adding and removing are recorded in the group", async ({ hospital, openPhone }) => {
-  const groupId = await createGroup(hospital.colleague, "Night team", [hospital.nurse]);
-  const phone = await openPhone(hospital.nurse, `/chat/${groupId}`);
-  await phone.pressButton("Chat details: Night team");
+test.describe("a group's history records", () => {
+  const groupTest = test.extend<{ phone: Phone }>({
+    phone: async ({ hospital, openPhone }, provide) => {
+      const groupId = await createGroup(hospital.colleague, "Night team", [hospital.nurse]);
+      const phone = await openPhone(hospital.nurse, `/chat/${groupId}`);
+      await phone.pressButton("Chat details: Night team");
+      await provide(phone);
+    },
+  });
 
-  await phone.pressRow("Rename group");
-  await phone.fillField("Group name", "Weekend team");
-  await phone.pressButton("Save");
-  await phone.pressButton("Add members");
-  await phone.toggleCheckbox("Okan Koç");
-  await phone.pressButton("Add 1 person");
-  await phone.pressRow("Mert Demir");
-  await phone.pressButton("Remove from group");
-  await phone.pressButton("Remove");
-  await phone.pressButton("Back");
+  groupTest("a new name", async ({ phone }) => {
+    await phone.pressRow("Rename group");
+    await phone.fillField("Group name", "Weekend team");
+    await phone.pressButton("Save");
+    await phone.pressButton("Back");
 
-  await expect(phone.getText("Zeynep Aydın renamed the group to “Weekend team”")).toBeVisible();
-  await expect(phone.getText("Zeynep Aydın added Okan Koç")).toBeVisible();
-  await expect(phone.getText("Zeynep Aydın removed Mert Demir")).toBeVisible();
+    await expect(phone.getText("Zeynep Aydın renamed the group to “Weekend team”")).toBeVisible();
+  });
+
+  groupTest("an added member", async ({ phone }) => {
+    await phone.pressButton("Add members");
+    await phone.toggleCheckbox("Okan Koç");
+    await phone.pressButton("Add 1 person");
+    await phone.pressButton("Back");
+
+    await expect(phone.getText("Zeynep Aydın added Okan Koç")).toBeVisible();
+  });
+
+  groupTest("a removed member", async ({ phone }) => {
+    await phone.pressRow("Mert Demir");
+    await phone.pressButton("Remove from group");
+    await phone.pressButton("Remove");
+    await phone.pressButton("Back");
+
+    await expect(phone.getText("Zeynep Aydın removed Mert Demir")).toBeVisible();
+  });
 });
 
 test("leaving a group removes it from the list", async ({ hospital, openPhone }) => {

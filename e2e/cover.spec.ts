@@ -7,6 +7,7 @@ import {
 import { expect, test } from "./support/fixtures";
 import type { Hospital } from "./support/hospital";
 import { tapPush, waitForPushRegistration } from "./support/notifications";
+import type { Phone } from "./support/phone";
 import { createWeek, fetchWeek, getWeekPath } from "./support/shifts";
 
 const REQUEST_CARD = "cover-request-card";
@@ -117,22 +118,32 @@ test("accepting an offer submits the week with the replacement", async ({
   });
 });
 
-test("until republication the shift stays the original person's", async ({
-  hospital,
-  openPhone,
-}) => {
-  const { admin, nurse, colleague } = hospital;
-  const requestId = await createCoverRequest(hospital, { volunteers: [colleague] });
-  await acceptOffer(hospital, requestId, colleague);
-  const phone = await openPhone(nurse, `/cover/${requestId}`);
-  await expect(phone.getText(/Zeynep Aydın still has this shift/)).toBeVisible();
-  expect([await countOwnShifts(nurse), await countOwnShifts(colleague)]).toEqual([1, 0]);
+test.describe("after an offer is accepted", () => {
+  const acceptedTest = test.extend<{ phone: Phone }>({
+    phone: async ({ hospital, openPhone }, provide) => {
+      const requestId = await createCoverRequest(hospital, { volunteers: [hospital.colleague] });
+      await acceptOffer(hospital, requestId, hospital.colleague);
+      await provide(await openPhone(hospital.nurse, `/cover/${requestId}`));
+    },
+  });
 
-  const { id, version } = await fetchWeek(hospital);
-  await admin.callApi("POST", `/shift-weeks/${id}/approve`, { version });
+  acceptedTest("the shift stays the original person's", async ({ hospital, phone }) => {
+    const { nurse, colleague } = hospital;
 
-  await expect(phone.getText(/Mert Demir now has this shift/)).toBeVisible();
-  expect([await countOwnShifts(nurse), await countOwnShifts(colleague)]).toEqual([0, 1]);
+    await expect(phone.getText(/Zeynep Aydın still has this shift/)).toBeVisible();
+    expect([await countOwnShifts(nurse), await countOwnShifts(colleague)]).toEqual([1, 0]);
+  });
+
+  acceptedTest("republishing transfers the shift", async ({ hospital, phone }) => {
+    const { admin, nurse, colleague } = hospital;
+    await phone.getText(/Zeynep Aydın still has this shift/).waitFor();
+    const { id, version } = await fetchWeek(hospital);
+
+    await admin.callApi("POST", `/shift-weeks/${id}/approve`, { version });
+
+    await expect(phone.getText(/Mert Demir now has this shift/)).toBeVisible();
+    expect([await countOwnShifts(nurse), await countOwnShifts(colleague)]).toEqual([0, 1]);
+  });
 });
 
 test("two offers accepted at once give one replacement", async ({ hospital, openPhone }) => {

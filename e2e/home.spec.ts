@@ -1,23 +1,24 @@
-import { createUniqueEmail } from "./support/api";
-import { completeFirstSignIn, signInWithCode } from "./support/auth";
+import { signUpFacility } from "./support/auth";
 import { expect, test } from "./support/fixtures";
 import { createFacility } from "./support/hospital";
 import { createTicket, setLabourCost } from "./support/maintenance";
 import { getRateTab } from "./support/reports";
 import { createDoneTask, createTask } from "./support/tasks";
 
-test("a new facility's admin gets zero counts and empty lists", async ({ openPhone }) => {
+test("a first user who creates a facility gets zero counts", async ({ openPhone }) => {
   const phone = await openPhone(null);
-  await signInWithCode(phone, createUniqueEmail());
-  await phone.fillField("Facility name", "Liman Clinic");
-  await phone.fillField("Your full name", "Deniz Ak");
-  await phone.pressButton("Create facility");
-  await completeFirstSignIn(phone);
 
-  await expect(phone.getText("Set up Liman Clinic")).toBeVisible();
+  await signUpFacility(phone);
+
+  await phone.getText("Set up Liman Clinic").waitFor();
   for (const name of ["Open tasks", "Overdue tasks", "Tasks done this month", "Open faults"]) {
     await expect(phone.getButton(`${name}: 0`)).toBeVisible();
   }
+});
+
+test("each tab of a new facility shows its empty state", async ({ openPhone }) => {
+  const phone = await openPhone(await createFacility());
+
   for (const [tab, emptyTitle] of Object.entries({
     Tasks: "No tasks yet",
     Shifts: "No departments yet",
@@ -62,15 +63,19 @@ test("a hidden checklist stays hidden after a restart", async ({ openPhone }) =>
   await expect(phone.getText("Set up Liman Hospital")).toBeHidden();
 });
 
-test("the counts update live", async ({ hospital, openPhone }) => {
-  const phone = await openPhone(hospital.manager);
-  await phone.getButton("Open tasks: 0").waitFor();
+for (const [label, createRecord] of [
+  ["Open tasks", createTask],
+  ["Open faults", createTicket],
+] as const) {
+  test(`the count of "${label}" updates live`, async ({ hospital, openPhone }) => {
+    const phone = await openPhone(hospital.manager);
+    await phone.getButton(`${label}: 0`).waitFor();
 
-  await createTask(hospital);
-  await expect(phone.getButton("Open tasks: 1")).toBeVisible();
-  await createTicket(hospital);
-  await expect(phone.getButton("Open faults: 1")).toBeVisible();
-});
+    await createRecord(hospital);
+
+    await expect(phone.getButton(`${label}: 1`)).toBeVisible();
+  });
+}
 
 test("each of a nurse's task counts opens the tasks that it counts", async ({
   hospital,

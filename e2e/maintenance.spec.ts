@@ -186,22 +186,32 @@ test("a zero quantity and a negative cost are refused at their fields", async ({
   ]);
 });
 
-test("the total follows an edited and a removed material", async ({ hospital, openPhone }) => {
+test("the total follows an edited material", async ({ hospital, openPhone }) => {
   const ticketId = await createStartedTicket(hospital);
   await addMaterial(hospital, ticketId);
-  await addMaterial(hospital, ticketId, { name: "Battery" });
   const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
 
   await phone.pressRow("Pressure sensor");
   await phone.pressButton("Edit material");
   await phone.fillField("Quantity", "3");
   await phone.pressButton("Save");
+
+  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺226.50");
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).totalCost).toBe("226.50");
+});
+
+test("the total follows a removed material", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await addMaterial(hospital, ticketId);
+  await addMaterial(hospital, ticketId, { name: "Battery" });
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
   await phone.pressRow("Battery");
   await phone.pressButton("Remove material");
   await phone.pressButton("Yes, remove it");
 
-  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺226.50");
-  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).totalCost).toBe("226.50");
+  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺151.00");
+  await expect.poll(async () => (await fetchTicket(hospital, ticketId)).totalCost).toBe("151.00");
 });
 
 test("a technician works a whole ticket offline, and both sides round 1.005 to 1.01", async ({

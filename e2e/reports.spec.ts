@@ -9,9 +9,12 @@ test("a nurse's link to Reports shows no access", async ({ hospital, openPhone }
   const phone = await openPhone(hospital.nurse, "/reports");
 
   await expect(phone.getText("No access")).toBeVisible();
-  await expect(
-    hospital.nurse.callApi("GET", "/reports/tasks?startDate=2040-03-01&endDate=2040-03-31"),
-  ).rejects.toThrow("returned 403");
+});
+
+test("a nurse's direct request for a report is refused", async ({ hospital }) => {
+  const path = "/reports/tasks?startDate=2040-03-01&endDate=2040-03-31";
+
+  await expect(hospital.nurse.callApi("GET", path)).rejects.toThrow("returned 403");
 });
 
 test("completion leaves out cancelled and undated tasks", async ({ hospital, openPhone }) => {

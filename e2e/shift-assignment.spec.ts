@@ -113,7 +113,7 @@ test.describe("assigning", () => {
     await expect(phone.getText("A shift can have only one leader.")).toBeVisible();
   });
 
-  test("the leader hands over to a participant and is removed", async ({ hospital, openPhone }) => {
+  test("a new leader makes the previous one a participant", async ({ hospital, openPhone }) => {
     const { nurse, colleague } = hospital;
     const week = await createWeek(hospital, [{ leader: nurse, participants: [colleague] }]);
     const phone = await openPhone(hospital.manager, getWeekPath(week));
@@ -121,13 +121,26 @@ test.describe("assigning", () => {
     await phone.pressRow("Mon 5 Mar");
     await phone.pressRow("Mert Demir");
     await phone.pressRow("Make leader");
-    await phone.pressRow("Zeynep Aydın Participant");
-    await phone.pressButton("Remove from shift");
-    await phone.pressButton("Yes, remove");
 
     await expect
       .poll(async () => (await fetchWeek(hospital)).shifts[0]?.assignments)
-      .toEqual([{ staffId: colleague.id, role: "leader" }]);
+      .toEqual([
+        { staffId: colleague.id, role: "leader" },
+        { staffId: nurse.id, role: "participant" },
+      ]);
+  });
+
+  test("a participant is removed from a shift", async ({ hospital, openPhone }) => {
+    const { nurse, colleague } = hospital;
+    const week = await createWeek(hospital, [{ leader: nurse, participants: [colleague] }]);
+    const phone = await openPhone(hospital.manager, getWeekPath(week));
+
+    await phone.pressRow("Mon 5 Mar");
+    await phone.pressRow("Mert Demir");
+    await phone.pressButton("Remove from shift");
+    await phone.pressButton("Yes, remove");
+
+    await expect.poll(() => fetchRoles(hospital, week)).toEqual([["leader"]]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { TaskRead, TeamRead } from "@/api/generated/api.schemas";
 
 import { expect, test } from "./support/fixtures";
-import { addComment, createTask, dragProgressToMiddle } from "./support/tasks";
+import { addComment, createTask, dragProgressToMiddle, setTaskStatus } from "./support/tasks";
 
 test("a manager's new urgent task appears first on the assignee's phone", async ({
   hospital,
@@ -54,12 +54,19 @@ test("leaving a changed form asks first", async ({ hospital, openPhone }) => {
   await expect(phone.getField("Title")).toHaveValue("Half-written");
 });
 
-test("blocking needs a note, which the history then shows", async ({ hospital, openPhone }) => {
+test("blocking without a note is refused", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.nurse, `/tasks/${await createTask(hospital)}`);
+
   await phone.pressButton("Block");
   await phone.pressButton("Mark blocked");
-  await expect(phone.getText("Add a note that says what is blocking the task.")).toBeVisible();
 
+  await expect(phone.getText("Add a note that says what is blocking the task.")).toBeVisible();
+});
+
+test("the history shows the note of a blocked task", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.nurse, `/tasks/${await createTask(hospital)}`);
+
+  await phone.pressButton("Block");
   await phone.fillField("Note", "Pharmacy is out of stock");
   await phone.pressButton("Mark blocked");
   await phone.waitForSheetsToClose();
@@ -113,14 +120,21 @@ test("a manager reassigns a task", async ({ hospital, openPhone }) => {
   await expect(phone.getText("Elif Kaya assigned it to Mert Demir")).toBeVisible();
 });
 
-test("a cancelled task moves to the cancelled filter", async ({ hospital, openPhone }) => {
+test("a cancelled task leaves the list", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.manager, `/tasks/${await createTask(hospital)}`);
+
   await phone.pressButton("More actions");
   await phone.pressButton("Cancel task");
   await phone.pressButton("Yes, cancel it");
   await phone.pressButton("Back");
   await phone.pressTab("Tasks");
+
   await expect(phone.getText("No tasks yet")).toBeVisible();
+});
+
+test("the status filter finds a cancelled task", async ({ hospital, openPhone }) => {
+  await setTaskStatus(hospital, await createTask(hospital), "cancelled");
+  const phone = await openPhone(hospital.manager, "/tasks");
 
   await phone.pressButton("Status");
   await phone.chooseOption("Cancelled");

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Language } from "@/api/generated/api.schemas";
 import type { DeviceType } from "@/stores/settings-store";
 
-import { listMails, signInWithoutCode } from "./api";
+import { createUniqueEmail, listMails, signInWithoutCode } from "./api";
 import type { Phone } from "./phone";
 
 export async function enterMailedCode(phone: Phone, email: string, fieldLabel = "Six-digit code") {
@@ -55,4 +55,13 @@ export async function storeSession(
       dismissals: { privacyNotice: [tokens!.staffId] },
     },
   );
+}
+
+/** Signs in with a new address on a fresh install, and creates "Liman Clinic". */
+export async function signUpFacility(phone: Phone) {
+  await signInWithCode(phone, createUniqueEmail());
+  await phone.fillField("Facility name", "Liman Clinic");
+  await phone.fillField("Your full name", "Deniz Ak");
+  await phone.pressButton("Create facility");
+  await completeFirstSignIn(phone);
 }
