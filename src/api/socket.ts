@@ -17,7 +17,7 @@ const MAX_PING_AGE_MS = 30_000;
 
 export type ConnectError = Error & { data?: SocketFailure };
 
-export function isTokenRefusal(error: ConnectError): boolean {
+export function isTokenRejection(error: ConnectError): boolean {
   return error.data?.status === 401;
 }
 
@@ -65,7 +65,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
   async function handleConnectError(error: ConnectError): Promise<void> {
     clearTimeout(reconnectTimer);
     socket.disconnect();
-    if (!isTokenRefusal(error)) {
+    if (!isTokenRejection(error)) {
       setServerReachable(false);
       return scheduleReconnect();
     }

@@ -2,7 +2,7 @@ import { hashKey, type Query, type QueryFilters, type QueryKey } from "@tanstack
 
 import { convertToAppError } from "@/api/errors";
 import type { QueryInvalidation } from "@/api/generated/api.schemas";
-import { type ConnectError, isTokenRefusal } from "@/api/socket";
+import { type ConnectError, isTokenRejection } from "@/api/socket";
 import { getRetryDelayMs } from "@/lib/backoff";
 import { CoalescingScheduler } from "@/lib/coalescing-scheduler";
 import { getFacilityJitterMs } from "@/lib/jitter";
@@ -42,7 +42,7 @@ export class QueryRefetcher {
     const { socket, queryClient } = this.session;
     socket.on("connect", () => this.handleConnect());
     socket.on("connect_error", (error: ConnectError) => {
-      if (!isTokenRefusal(error)) this.handleUnreachableServer();
+      if (!isTokenRejection(error)) this.handleUnreachableServer();
     });
     socket.on("query:invalidate", ({ topics }: QueryInvalidation) => {
       // Every phone in the facility receives a directory change.

@@ -27,3 +27,13 @@ test("a save that ends after its form was left does not replace the tabs", async
 
   expect(screen.getByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
 });
+
+test("a save that ends after its form was left does not close the next screen", async () => {
+  const sendResponse = await leaveDuringSave("settings/facility", "PUT /facility");
+  fireEvent.press(await screen.findByRole("button", { name: "Notifications" }));
+
+  await sendResponse();
+
+  await screen.findByText(/saved/);
+  expect(screen.getByRole("heading", { name: "Notifications" })).toBeOnTheScreen();
+});
