@@ -12,7 +12,7 @@ import type { Hospital } from "./hospital";
 import type { Phone } from "./phone";
 
 /** A Monday that stays in the future, so that tests can assert literal dates. */
-const WEEK_START = "2040-03-05";
+export const WEEK_START = "2040-03-05";
 
 export interface ShiftOptions {
   /** 0 is Monday. */
