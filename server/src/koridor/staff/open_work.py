@@ -9,46 +9,16 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.records import get_record
-from koridor.core.schemas import ApiModel
-from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
+from koridor.maintenance.models import Ticket
 from koridor.maintenance.reassignment import reassign_open_tickets
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.staff.models import Staff
+from koridor.staff.open_work_schemas import StaffOpenWork
 from koridor.tasks.models import Task
 from koridor.tasks.queries import PRIORITY_ORDER
 from koridor.tasks.reassignment import reassign_open_tasks
-from koridor.tasks.schemas import TaskRead
 
 MAX_ITEM_COUNT = 200
-
-
-class StaffOpenTicket(ApiModel):
-    id: UUID
-    number: int
-    department_id: UUID
-    asset: str
-    urgency: TicketUrgency
-    status: TicketStatus
-
-
-class StaffFutureShift(ApiModel):
-    shift_id: UUID
-    department_id: UUID
-    week_id: UUID
-    start_at: datetime
-    end_at: datetime
-
-
-class StaffOpenWork(ApiModel):
-    """Each list holds its 200 most urgent or earliest items."""
-
-    tasks: list[TaskRead]
-    tickets: list[StaffOpenTicket]
-    shifts: list[StaffFutureShift]
-
-
-class TaskReassignment(ApiModel):
-    assignee_id: UUID | None
 
 
 async def require_open_work_access(session: Session, *, actor: Actor, staff_id: UUID) -> None:

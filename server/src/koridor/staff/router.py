@@ -7,6 +7,7 @@ from koridor.core.pagination import Page, PageQuery
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
 from koridor.maintenance.outbox_schemas import TicketAssignment
 from koridor.staff import access_service, invite_service, open_work, profile_service, queries
+from koridor.staff.open_work_schemas import StaffOpenWork, TaskReassignment
 from koridor.staff.schemas import (
     StaffInvite,
     StaffPhotoUpdate,
@@ -65,13 +66,13 @@ async def resend_staff_invite(context: ContextDep, claims: ClaimsDep, staff_id: 
 @router.get("/{staff_id}/open-work")
 async def get_staff_open_work(
     session: SessionDep, actor: ActorDep, staff_id: UUID
-) -> open_work.StaffOpenWork:
+) -> StaffOpenWork:
     return await open_work.get_open_work(session, actor=actor, staff_id=staff_id)
 
 
 @router.post("/{staff_id}/reassign-tasks", status_code=204)
 async def reassign_staff_tasks(
-    session: SessionDep, actor: ActorDep, staff_id: UUID, body: open_work.TaskReassignment
+    session: SessionDep, actor: ActorDep, staff_id: UUID, body: TaskReassignment
 ) -> None:
     await open_work.reassign_tasks(
         session, actor=actor, staff_id=staff_id, assignee_id=body.assignee_id
