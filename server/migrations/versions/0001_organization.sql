@@ -12,7 +12,7 @@ GRANT USAGE ON SCHEMA public TO koridor_app;
 
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(translate(value, 'İIıÎîŞşĞğÜüÛûÖöÇçÂâ', 'iiiiissgguuuuooccaa'));
+RETURN replace(lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g')), 'ı', 'i');
 
 -- An index entry holds about 2,700 bytes, so a longer search text has its own, unindexed column.
 CREATE FUNCTION build_short_search_text(value text) RETURNS text

@@ -27,7 +27,7 @@ def build_search_text(model: type[SearchableRecord]) -> ColumnElement[str]:
 
 
 def build_search_condition(column: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
-    """Match `search` anywhere in `column`, ignoring case and Turkish diacritics."""
+    """Match `search` anywhere in `column`, ignoring case and diacritics."""
     return func.strpos(column, build_search_term(search)) > 0
 
 
