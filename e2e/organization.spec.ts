@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createUniqueEmail, listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { DUE_IN_MARCH, getRateTab, MARCH_REPORT_PATH } from "./support/reports";
@@ -14,6 +16,20 @@ test("an admin creates a department with a manager", async ({ hospital, openPhon
   await phone.pressButton("Back");
 
   await expect(phone.getButton(/Emergency.*Mert Demir/)).toBeVisible();
+});
+
+test("the form of an unknown department shows not found", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.admin, `/departments/form?departmentId=${randomUUID()}`);
+
+  await expect(phone.getText("Not found")).toBeVisible();
+});
+
+test("the form of an unknown team shows not found", async ({ hospital, openPhone }) => {
+  const path = `/departments/${hospital.departmentId}/team?teamId=${randomUUID()}`;
+
+  const phone = await openPhone(hospital.admin, path);
+
+  await expect(phone.getText("Not found")).toBeVisible();
 });
 
 test("a duplicate department name is refused at the field", async ({ hospital, openPhone }) => {

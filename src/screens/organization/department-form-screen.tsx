@@ -9,7 +9,7 @@ import type { DepartmentWrite } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
-import { NoAccessScreen } from "@/components/ui/query-screen";
+import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
 import { useStaffOptions } from "@/hooks/organization/use-options";
 import { useSaveDepartment } from "@/hooks/organization/use-organization-mutations";
 import { createTextSchema } from "@/lib/validation";
@@ -41,6 +41,7 @@ export function DepartmentFormScreen({
   }
 
   if (!isAdmin) return <NoAccessScreen title={title} />;
+  if (route.params?.departmentId && !department) return <NotFoundScreen />;
   return (
     <FormScreen title={title} form={form} onSubmit={submitForm} needsConnection>
       <FormTextField

@@ -9,7 +9,7 @@ import { API_LIMITS } from "@/api/generated/limits";
 import { RemovalMenu } from "@/components/organization/removal-menu";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
-import { NoAccessScreen } from "@/components/ui/query-screen";
+import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
 import { useStaffOptions } from "@/hooks/organization/use-options";
 import { useSaveTeam } from "@/hooks/organization/use-organization-mutations";
 import { createTextSchema } from "@/lib/validation";
@@ -25,7 +25,7 @@ export function TeamFormScreen({
 }: StaticScreenProps<{ departmentId: string; teamId?: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getTeam, activeStaff, isAdmin } = useDirectory();
+  const { getDepartment, getTeam, activeStaff, isAdmin } = useDirectory();
   const { departmentId, teamId } = route.params;
   const team = getTeam(teamId);
   const staffOptions = useStaffOptions(
@@ -39,6 +39,7 @@ export function TeamFormScreen({
   const title = t(team ? "organization.editTeam" : "organization.newTeam");
 
   if (!isAdmin) return <NoAccessScreen title={title} />;
+  if (!getDepartment(departmentId) || (teamId && !team)) return <NotFoundScreen />;
   return (
     <FormScreen
       title={title}
