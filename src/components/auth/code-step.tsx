@@ -31,16 +31,18 @@ export function CodeStep({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
-  function showCodeError(cause: unknown): void {
+  function showCodeError(cause: unknown): false {
     const appError = convertToAppError(cause);
     if (appError.params.field !== "code") throw appError;
     setCode("");
     setError(translateError(appError));
+    return false;
   }
 
   const submit = useAction(async (value: string) => {
-    if (value.length < CODE_LENGTH) setError(t("auth.codeIncomplete"));
-    else await onSubmit(value).catch(showCodeError);
+    if (value.length === CODE_LENGTH) return onSubmit(value).catch(showCodeError);
+    setError(t("auth.codeIncomplete"));
+    return false;
   });
   const resend = useAction(() => onResend().then(restartCountdown));
 

@@ -41,10 +41,11 @@ export function RemovalMenu({ kind, record, onRemove }: RemovalMenuProps): React
     ["directory"],
   );
 
-  function showDependents(cause: unknown): void {
+  function showDependents(cause: unknown): false {
     const error = convertToAppError(cause);
     if (error.code !== "archive_blocked") throw error;
     blockedSheet.open(error);
+    return false;
   }
 
   const removal = useAction((operation: Operation) =>

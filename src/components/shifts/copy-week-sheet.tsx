@@ -34,7 +34,7 @@ export function CopyWeekSheet({
   const getSourceStart = (offset: number): string => addLocalDays(week.weekStart, -7 * offset);
 
   const copy = useAction(async () => {
-    if (!(await confirmRevision())) return;
+    if (!(await confirmRevision())) return false;
     const result = await copyWeek({ sourceWeekStart: getSourceStart(weekOffset), includeStaff });
     visibility.onClose();
     resultSheet.open(result);

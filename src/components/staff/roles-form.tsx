@@ -52,11 +52,11 @@ export function RolesForm({ staff }: { staff: StaffRead }): ReactElement {
     });
   }
 
-  async function submitForm(values: StaffRolesUpdate): Promise<void> {
+  async function submitForm(values: StaffRolesUpdate): Promise<false | void> {
     if (!values.roles.includes("admin") && isLastAdmin(staff.id, directory)) {
       return form.setError("roles", { message: t("errors.last_admin") });
     }
-    if (!(await confirmSelfDemotion(values.roles))) return;
+    if (!(await confirmSelfDemotion(values.roles))) return false;
     await updateRoles(values);
     navigation.goBack();
   }

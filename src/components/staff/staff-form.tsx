@@ -37,7 +37,7 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
     });
   }
 
-  async function submitForm(values: StaffUpdate): Promise<void> {
+  async function submitForm(values: StaffUpdate): Promise<false | void> {
     const changes = getStaffChanges(initialProfile, values);
     if (changes.email && !(await confirmEmailChange(changes.email))) return;
     await updateStaff(changes);

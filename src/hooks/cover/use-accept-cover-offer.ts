@@ -34,7 +34,7 @@ export function useAcceptCoverOffer(request: CoverRequestDetail): Action<[staffI
   }
 
   return useAction(async (staffId) => {
-    if (!(await confirmAcceptance(staffId))) return;
+    if (!(await confirmAcceptance(staffId))) return false;
     await sendAcceptance({ staffId }).catch(async (cause: unknown) => {
       const warnings = getErrorWarnings(convertToAppError(cause));
       if (warnings.length === 0) throw cause;

@@ -46,6 +46,7 @@ export function useRequestCover(): Action<[CoverRequestCreate]> {
   return useAction(async ({ shiftId, staffId }) => {
     const assignment = { shiftId, staffId };
     const requestId = findPendingCover(assignment)?.id ?? (await confirmAndCreate(assignment));
-    if (requestId) navigation.navigate("CoverRequest", { requestId });
+    if (!requestId) return false;
+    navigation.navigate("CoverRequest", { requestId });
   });
 }

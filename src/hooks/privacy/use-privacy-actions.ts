@@ -72,7 +72,7 @@ export function useCompletePrivacyRequest({ id, kind, staffId }: PrivacyRequestR
       confirmLabel: t(`privacy.complete.${kind}.confirm`),
       isDestructive,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed) return false;
     await completeRequest(id);
     showToast({ message: t(`privacy.complete.${kind}.done`) });
     // An anonymised person has no profile from which to reach their open work.

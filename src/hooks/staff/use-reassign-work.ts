@@ -33,7 +33,7 @@ export function useReassignWork(
         : t(`staff.reassignment.${work}.unassignMessage`),
       confirmLabel: t("staff.reassignment.confirm"),
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed) return false;
     await sendReassignment(recipientId);
     showToast({ message: t(`staff.reassignment.${work}.done`) });
   });
