@@ -90,7 +90,8 @@ for (const [name, template] of Object.entries({ ...LIST_PATHS, ...RECORD_PATHS }
     await retryButton.waitFor();
     await captureScreen(phone, `error/${name}`);
     await phone.page.route(`${API_URL}/**`, (route) => route.abort());
-    await retryButton.click();
+    // An automatic retry may already have removed the button, so this must not wait for it.
+    await retryButton.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
     await phone.goOffline();
     await captureScreen(phone, `offline/${name}`);
   });

@@ -15,10 +15,7 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
-    [opacity],
-  );
+  useEffect(() => opacity.set(withRepeat(withTiming(0.7, { duration: 800 }), -1, true)), [opacity]);
 
   return (
     <Animated.View accessible aria-busy aria-label={t("common.loading")} style={style}>

@@ -15,12 +15,14 @@ import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { CHAT_FILTERS, type ChatFilter } from "@/lib/chat/chat-list";
+import { useDirectory } from "@/providers/directory-provider";
 
 const SEARCH_DELAY_MS = 150;
 
 export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { facility } = useDirectory();
   const search = useHeaderSearch(t("chat.searchPlaceholder"));
   const searchText = useDebouncedValue(search.text, SEARCH_DELAY_MS);
   const [filter, setFilter] = useState<ChatFilter>("all");
@@ -48,7 +50,7 @@ export function ChatListScreen(): ReactElement {
   return (
     <TabScreen
       title={t("common.tabs.Chat")}
-      subtitle={chatList.data && t("chat.unreadCount", { count: unreadCount })}
+      subtitle={chatList.data ? t("chat.unreadCount", { count: unreadCount }) : facility.name}
       actions={
         <>
           {search.button}
