@@ -57,6 +57,7 @@ TARGETS = {
     NotificationKind.SHIFT_WEEK_RETURNED: WEEK,
     NotificationKind.SHIFT_WEEK_PUBLISHED: OWN_SHIFTS,
     NotificationKind.SHIFT_WEEK_CHANGED: OWN_SHIFTS,
+    NotificationKind.SHIFT_ASSIGNEE_DEACTIVATED: WEEK,
     NotificationKind.COVER_REQUESTED: COVER,
     NotificationKind.COVER_OFFERED: COVER,
     NotificationKind.COVER_OFFER_ACCEPTED: COVER,

@@ -34,12 +34,13 @@ class NotificationKind(StrEnum):
     LEAVE_RECORDED = auto()
 
     # The shift week. Its submitter gets APPROVED or RETURNED; assigned staff get PUBLISHED or,
-    # when it is published again, CHANGED.
+    # when it is published again, CHANGED. Its managers get ASSIGNEE_DEACTIVATED.
     SHIFT_WEEK_SUBMITTED = auto()
     SHIFT_WEEK_APPROVED = auto()
     SHIFT_WEEK_RETURNED = auto()
     SHIFT_WEEK_PUBLISHED = auto()
     SHIFT_WEEK_CHANGED = auto()
+    SHIFT_ASSIGNEE_DEACTIVATED = auto()
 
     # The cover request. The replacement gets OFFER_ACCEPTED; the replaced person gets FILLED.
     COVER_REQUESTED = auto()

@@ -78,6 +78,10 @@ BODIES = {
     NotificationKind.SHIFT_WEEK_CHANGED: Translation(
         "Vardiyalarınızda değişiklik var.", "Your shifts have changed."
     ),
+    NotificationKind.SHIFT_ASSIGNEE_DEACTIVATED: Translation(
+        "Bu haftada vardiyası olan birinin hesabı kapatıldı. Yerine başkasını atayın.",
+        "Someone on this week's shifts was deactivated. Assign a replacement.",
+    ),
     NotificationKind.COVER_REQUESTED: Translation(
         "{actor} bu vardiyayı devralacak birini arıyor.",
         "{actor} is looking for someone to cover this shift.",

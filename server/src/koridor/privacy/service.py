@@ -21,6 +21,7 @@ from koridor.privacy.schemas import PrivacyRequestRead
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
+from koridor.shifts.vacancies import notify_vacated_weeks
 from koridor.staff.locks import lock_staff_administration
 from koridor.staff.queries import list_active_staff_ids
 
@@ -77,6 +78,7 @@ async def complete_privacy_request(
         if request.kind == PrivacyRequestKind.DELETION:
             await require_no_pending_data_request(owner_session, staff_id=staff_id)
             await anonymize_staff(owner_session, staff_id=staff_id)
+            await notify_vacated_weeks(owner_session, actor=actor, staff_id=staff_id)
         mark_request_completed(owner_session, actor, request)
     return PrivacyRequestRead.model_validate(request)
 

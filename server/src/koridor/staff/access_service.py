@@ -15,6 +15,7 @@ from koridor.core.database import Session
 from koridor.facilities.events import publish_directory_change
 from koridor.facilities.models import DepartmentManager
 from koridor.maintenance.reassignment import reassign_open_tickets
+from koridor.shifts.vacancies import notify_vacated_weeks
 from koridor.staff.errors import convert_last_admin_error
 from koridor.staff.locks import lock_staff, lock_staff_administration
 from koridor.staff.models import Staff, StaffRole
@@ -96,6 +97,8 @@ async def set_active_flag(
         await publish_directory_change(
             session, facility_id=actor.facility_id, access_changed_for=[staff_id]
         )
+        if not is_active:
+            await notify_vacated_weeks(session, actor=actor, staff_id=staff_id)
         staff.is_active = is_active
         with convert_last_admin_error():
             await session.flush()

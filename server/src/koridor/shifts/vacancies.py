@@ -1,0 +1,32 @@
+"""Tells managers of the published shifts that a deactivation leaves short."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.database import Session
+from koridor.facilities.models import DepartmentManager
+from koridor.notifications.kinds import NotificationKind
+from koridor.notifications.service import send_notification
+from koridor.shifts.models import PublishedAssignment
+
+
+async def notify_vacated_weeks(session: Session, *, actor: Actor, staff_id: UUID) -> None:
+    """Send one notification per week in which `staff_id` has a shift that has not started."""
+    assignment = PublishedAssignment
+    weeks = await session.execute(
+        select(assignment.week_id, func.array_agg(DepartmentManager.staff_id))
+        .join(DepartmentManager, DepartmentManager.department_id == assignment.department_id)
+        .where(assignment.staff_id == staff_id, assignment.start_at > get_current_time())
+        .group_by(assignment.week_id)
+    )
+    for week_id, manager_ids in weeks:
+        send_notification(
+            session,
+            kind=NotificationKind.SHIFT_ASSIGNEE_DEACTIVATED,
+            actor_id=actor.id,
+            record_id=week_id,
+            recipient_ids=manager_ids,
+        )

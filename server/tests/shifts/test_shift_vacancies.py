@@ -1,0 +1,47 @@
+from datetime import date
+
+import pytest
+
+from tests.support.shifts import Week
+
+
+@pytest.fixture
+def list_notified_paths(manager, list_pushes):
+    async def list_paths():
+        pushes = await list_pushes(manager)
+        return [push.path for push in pushes if push.kind == "shift_assignee_deactivated"]
+
+    return list_paths
+
+
+async def test_deactivation_notifies_the_manager_of_a_published_week(
+    published_week, admin, nurse, list_notified_paths
+):
+    week_id = (await published_week.get_record())["id"]
+
+    await admin.post(f"/staff/{nurse.id}/deactivate")
+
+    assert await list_notified_paths() == [f"shift-weeks/{week_id}"]
+
+
+@pytest.mark.usefixtures("published_week")
+async def test_deletion_request_notifies_the_manager_of_a_published_week(
+    admin, nurse, list_notified_paths
+):
+    request = (await nurse.post("/privacy-requests", json={"kind": "deletion"})).json()
+
+    await admin.post(f"/privacy-requests/{request['id']}/complete")
+
+    assert len(await list_notified_paths()) == 1
+
+
+async def test_deactivation_ignores_past_shifts(
+    hospital, manager, admin, nurse, list_notified_paths
+):
+    week = Week(manager, hospital.department_id, date(2026, 3, 2))
+    await week.create_shift(leader=nurse)
+    await week.publish(admin)
+
+    (await admin.post(f"/staff/{nurse.id}/deactivate")).raise_for_status()
+
+    assert await list_notified_paths() == []
