@@ -136,6 +136,34 @@ test.describe("own shifts", () => {
       ]);
   });
 
+  test("approving leave cancels the reminder of a shift on that day", async ({
+    hospital,
+    openPhone,
+  }) => {
+    const weekStart = getUpcomingWeekStart(2);
+    const shifts = [0, 1].map((day) => ({ day, leader: hospital.nurse }));
+    await publishWeek(hospital, await createWeek(hospital, shifts, { weekStart }));
+    const phone = await openPhone(hospital.nurse, "/tasks");
+    await expect.poll(() => listReminders(phone.page)).toHaveLength(2);
+    const [, tuesdayReminder] = await listReminders(phone.page);
+
+    await createApprovedLeave(hospital, buildOneDayPeriod(weekStart));
+
+    await expect.poll(() => listReminders(phone.page)).toEqual([tuesdayReminder]);
+  });
+
+  test("Home skips a shift that falls on approved leave", async ({ hospital, openPhone }) => {
+    const weekStart = getUpcomingWeekStart(2);
+    const leader = hospital.nurse;
+    const shifts = [{ leader }, { day: 1, start: "09:00", end: "17:00", leader }];
+    await publishWeek(hospital, await createWeek(hospital, shifts, { weekStart }));
+    await createApprovedLeave(hospital, buildOneDayPeriod(weekStart));
+
+    const phone = await openPhone(hospital.nurse);
+
+    await expect(phone.page.getByTestId("next-shift-card")).toContainText("09:00");
+  });
+
   test("a shift and its colleagues are readable offline without an earlier visit", async ({
     hospital,
     openPhone,

@@ -59,12 +59,12 @@ function NextShiftDetails({ shift }: { shift: OwnShift }): ReactElement {
   );
 }
 
-/** Home's card: the shift in progress, or else the next one. */
+/** Home's card: the shift in progress, or else the next one. Shifts during leave are skipped. */
 export function NextShiftCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, error } = useOwnShifts();
-  const shift = data?.[0];
+  const shift = data?.find(({ isOnLeave }) => !isOnLeave);
   const openOwnShifts = (): void =>
     navigation.navigate("Tabs", { screen: "Shifts", params: { view: "mine" } });
 

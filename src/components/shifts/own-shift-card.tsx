@@ -9,12 +9,10 @@ import { AvatarStack } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import { useOwnLeave } from "@/hooks/leave/use-leave";
 import type { OwnShift } from "@/hooks/shifts/use-own-shifts";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useToday } from "@/hooks/use-now";
 import { getLocalDate } from "@/lib/dates/time-zone";
-import { includesDate } from "@/lib/leave/leave-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -30,9 +28,6 @@ export function OwnShiftCard({
   const { formatTimeRange } = useShiftFormatters();
   const date = getLocalDate(shift.startAt, facility.timeZone);
   const isCurrent = date === useToday() || shift.isInProgress;
-  const isOnLeave = useOwnLeave().data?.requests.some(
-    (request) => request.status === "approved" && includesDate(request, date),
-  );
 
   return (
     <Card testID="own-shift-card" className="gap-2.5" onPress={onPress}>
@@ -54,7 +49,7 @@ export function OwnShiftCard({
           <RoleChip role={shift.role} />
           {shift.isInProgress && <Chip tone="success" label={t("shifts.own.inProgress")} />}
           {shift.isBeingRevised && <Chip tone="info" label={t("shifts.own.beingRevised")} />}
-          {isOnLeave && <ConflictChip kind="leave" />}
+          {shift.isOnLeave && <ConflictChip kind="leave" />}
           <CoverStatusChip shiftId={shift.id} staffId={currentStaff.id} />
         </View>
         <AvatarStack staffIds={shift.colleagueIds} />

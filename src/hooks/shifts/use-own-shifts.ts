@@ -3,19 +3,27 @@ import { useQuery } from "@tanstack/react-query";
 import type { PublishedShiftRead, ShiftRole } from "@/api/generated/api.schemas";
 import type { QueryResult } from "@/components/ui/query-state";
 import { useNow } from "@/hooks/use-now";
+import { getLocalDate } from "@/lib/dates/time-zone";
+import { hasApprovedLeave } from "@/lib/leave/leave-rules";
+import { offlineLeaveQuery } from "@/offline/leave/leave-queries";
 import { ownShiftsQuery } from "@/offline/shifts/shift-queries";
+import { useDirectory } from "@/providers/directory-provider";
 import { useUserSession } from "@/providers/user-session-provider";
 
 export interface OwnShift extends PublishedShiftRead {
   role: ShiftRole;
   colleagueIds: string[];
   isInProgress: boolean;
+  /** True if the shift starts on a day of the user's approved leave. */
+  isOnLeave: boolean;
 }
 
 /** The user's published shifts that have not ended, earliest first. */
 export function useOwnShifts(): QueryResult<OwnShift[]> {
   const { staffId } = useUserSession();
+  const { timeZone } = useDirectory().facility;
   const now = useNow();
+  const leave = useQuery(offlineLeaveQuery).data;
   const { data, error, refetch } = useQuery(ownShiftsQuery);
   const shifts = data
     ?.filter(({ endAt }) => Date.parse(endAt) > now)
@@ -26,6 +34,7 @@ export function useOwnShifts(): QueryResult<OwnShift[]> {
         .map((member) => member.staffId)
         .filter((id) => id !== staffId),
       isInProgress: Date.parse(shift.startAt) <= now,
+      isOnLeave: hasApprovedLeave(leave, getLocalDate(shift.startAt, timeZone)),
     }));
   return { data: shifts, error, refetch };
 }

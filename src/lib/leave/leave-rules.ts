@@ -31,6 +31,12 @@ export function includesDate({ startDate, endDate }: LeavePeriod, date: string):
   return startDate <= date && date <= endDate;
 }
 
+export function hasApprovedLeave(leave: LeaveOfflineSet | undefined, date: string): boolean {
+  return !!leave?.requests.some(
+    (request) => request.status === "approved" && includesDate(request, date),
+  );
+}
+
 export function findPeriodError(
   period: LeavePeriod,
   { minDate, maxDate, maxDayCount }: LeaveCalendar,
