@@ -89,3 +89,11 @@ export async function addPhotos(phone: Phone, photoCount: number, buttonLabel = 
   await pickFiles(phone.page, "library", Array(photoCount).fill(createTestPhoto()));
   await phone.waitForSheetsToClose();
 }
+
+export async function submitMaterial(phone: Phone, quantity: string, unitCost: string) {
+  await phone.pressButton("Add material");
+  await phone.fillField("Material", "Cable");
+  await phone.fillField("Quantity", quantity);
+  await phone.fillField("Unit cost (TRY)", unitCost);
+  await phone.pressButton("Save");
+}

@@ -1,0 +1,165 @@
+import { expect, test } from "./support/fixtures";
+import {
+  addMaterial,
+  addPhotos,
+  createStartedTicket,
+  createTicket,
+  fetchTicket,
+  setLabourCost,
+  setTicketStatus,
+  submitMaterial,
+} from "./support/maintenance";
+import type { Phone } from "./support/phone";
+
+async function submitNote(phone: Phone, note: string) {
+  const sheet = phone.page.getByRole("dialog");
+  await sheet.getByRole("textbox").fill(note);
+  await sheet.getByRole("button").click();
+  await phone.waitForSheetsToClose();
+}
+
+test("a technician works a whole ticket offline, and both sides round 1.005 to 1.01", async ({
+  hospital,
+  openPhone,
+}) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.technician, "/maintenance");
+  await phone.getText("Infusion pump 12").waitFor();
+  await phone.goOffline();
+
+  await phone.pressRow("Infusion pump 12");
+  await phone.pressButton("Take this ticket");
+  await phone.pressButton("Start work");
+  await addPhotos(phone, 1);
+  await submitMaterial(phone, "0.5", "2.01");
+  await phone.pressButton("Resolve");
+  await submitNote(phone, "Replaced the cable");
+  await phone.pressButton("Close ticket");
+  await phone.pressButton("Yes, close it");
+  await expect(phone.page.getByTestId("total-cost")).toHaveText("₺1.01");
+  await phone.goOnline();
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({
+      status: "closed",
+      resolution: "Replaced the cable",
+      totalCost: "1.01",
+      photos: [{ addedBy: hospital.technician.id }],
+    });
+});
+
+test("resolving without a note is refused", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Resolve");
+  await phone.pressButton("Mark resolved");
+
+  await expect(phone.getText("Add a note that says how it was resolved.")).toBeVisible();
+});
+
+test("a cost that arrives after the ticket was closed is refused with a notice", async ({
+  hospital,
+  openPhone,
+}) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  const phone = await openPhone(hospital.manager, "/maintenance?status=resolved");
+  await phone.pressRow("Infusion pump 12");
+  await phone.getButton("Add material").waitFor();
+  await phone.goOffline();
+  await submitMaterial(phone, "1", "10");
+  await setTicketStatus(hospital, ticketId, "closed");
+
+  await phone.goOnline();
+
+  await expect(phone.getText("This ticket is closed, so your change was not saved.")).toBeVisible();
+  await expect(phone.getButton("Add material")).toBeHidden();
+});
+
+test("a reopened ticket can be put on hold", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  const phone = await openPhone(hospital.technician, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Reopen");
+  await submitNote(phone, "");
+  await phone.pressButton("Put on hold");
+  await submitNote(phone, "Waiting for a part");
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({ status: "on_hold", resolution: null });
+});
+
+test("a deactivated technician's ticket reopens unassigned", async ({ hospital, openPhone }) => {
+  const ticketId = await createStartedTicket(hospital);
+  await setTicketStatus(hospital, ticketId, "resolved", "Replaced the sensor");
+  await hospital.admin.callApi("POST", `/staff/${hospital.technician.id}/deactivate`);
+  const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Reopen");
+  await submitNote(phone, "The alarm is back");
+
+  await expect(phone.getButton("Assign technician")).toBeVisible();
+});
+
+test("a manager assigns a technician", async ({ hospital, openPhone }) => {
+  const ticketId = await createTicket(hospital);
+  const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);
+
+  await phone.pressButton("Assign technician");
+  await phone.chooseOption("Okan Koç");
+
+  await expect
+    .poll(() => fetchTicket(hospital, ticketId))
+    .toMatchObject({ status: "assigned", technicianId: hospital.technician.id });
+});
+
+test("an edit keeps a change that was made while the form was open", async ({
+  hospital,
+  openPhone,
+}) => {
+  const recordId = await createTicket(hospital);
+  const phone = await openPhone(hospital.admin, `/tickets/${recordId}/edit`);
+  await phone.pressTab("High");
+  await hospital.manager.sendItem({
+    kind: "ticket.update",
+    recordId,
+    payload: { asset: "Pump 21" },
+  });
+
+  await phone.pressButton("Save");
+
+  await expect
+    .poll(() => fetchTicket(hospital, recordId))
+    .toMatchObject({ asset: "Pump 21", urgency: "high" });
+});
+
+test("the department and status filters narrow the list", async ({ hospital, openPhone }) => {
+  await createTicket(hospital);
+  await createStartedTicket(hospital, { asset: "Ventilator 3" });
+  await createStartedTicket(hospital, { asset: "MRI", departmentId: hospital.otherDepartmentId });
+  const phone = await openPhone(hospital.admin, "/maintenance");
+
+  await phone.pressButton("Department");
+  await phone.chooseOption("Intensive Care");
+  await phone.pressButton("Status");
+  await phone.chooseOption("In progress");
+
+  await expect(phone.page.getByTestId("ticket-card")).toHaveText([/Ventilator 3/]);
+});
+
+test("the list behind Home's cost figure adds up to it", async ({ hospital, openPhone }) => {
+  await setLabourCost(hospital, await createTicket(hospital), "500");
+  await addMaterial(hospital, await createTicket(hospital, { asset: "Ventilator 3" }));
+  await createTicket(hospital, { asset: "Door handle" });
+  const phone = await openPhone(hospital.manager, "/maintenance?segment=calendar&isMine=true");
+  await phone.pressTab("Home");
+
+  await phone.pressRow("₺651");
+
+  await expect(phone.page.getByTestId("cost-period")).toContainText("₺651.00");
+  await expect(phone.page.getByTestId("ticket-card")).toHaveText([/₺151.00/, /₺500.00/]);
+});
