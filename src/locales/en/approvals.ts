@@ -2,7 +2,7 @@ export const approvals = {
   title: "Approvals",
   waiting: "Waiting for your approval",
   emptyTitle: "Nothing is waiting",
-  emptyMessage: "Shift weeks and requests that need your decision appear here.",
+  emptyMessage: "Schedules and requests that need your decision appear here.",
   offline: "Deciding needs a connection.",
   truncated: "More requests are waiting. They appear as you decide these.",
   filters: {
@@ -13,14 +13,14 @@ export const approvals = {
     privacy_request: "Privacy",
   },
   kinds: {
-    shift_week: "Shift week",
+    shift_week: "Shift schedule",
     leave_request: "Leave request",
     cover_request: "Cover request",
     privacy_request: "Privacy request",
   },
   counts: {
-    shift_week_one: "{{count}}\u00a0shift week",
-    shift_week_other: "{{count}}\u00a0shift weeks",
+    shift_week_one: "{{count}}\u00a0schedule",
+    shift_week_other: "{{count}}\u00a0schedules",
     leave_request_one: "{{count}}\u00a0leave request",
     leave_request_other: "{{count}}\u00a0leave requests",
     cover_request_one: "{{count}}\u00a0cover request",

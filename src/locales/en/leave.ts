@@ -53,8 +53,7 @@ export const leave = {
   },
   impact: {
     shifts: "Shifts on these days",
-    shiftsHint:
-      "Approval does not remove these shifts. The shift week flags them to be reassigned.",
+    shiftsHint: "Approval does not remove these shifts. The schedule flags them to be reassigned.",
     noShifts: "No shift needs to be reassigned.",
     otherDepartment: "Another department",
     colleagues: "Also away in the department",

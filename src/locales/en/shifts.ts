@@ -157,7 +157,7 @@ export const shifts = {
   },
   review: {
     action: "Review",
-    title: "Shift week",
+    title: "Shift schedule",
     submittedBy: "Submitted · {{time}}",
     publishedBy: "Approved · {{time}}",
     changed: "This week changed after you opened it. Check it again before you decide.",
