@@ -25,14 +25,20 @@ export function CostRow({ amount, ...rowProps }: CostRowProps): ReactElement {
   );
 }
 
-/** `amount` is undefined while it cannot be calculated. */
-export function TotalRow({ title, amount }: { title: string; amount?: string }): ReactElement {
+interface TotalRowProps {
+  title: string;
+  /** Undefined while it cannot be calculated. */
+  amount?: string;
+  testID?: string;
+}
+
+export function TotalRow({ title, amount, testID }: TotalRowProps): ReactElement {
   const { formatMoney } = useFormatters();
   return (
     <ListRow
       title={title}
       trailing={
-        <Text testID="total-cost" variant="heading">
+        <Text testID={testID} variant="heading">
           {amount ? formatMoney(amount) : "—"}
         </Text>
       }

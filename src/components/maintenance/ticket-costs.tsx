@@ -46,7 +46,11 @@ export function TicketCosts({ ticket, canEdit }: TicketCostsProps): ReactElement
         <View className="px-4">
           <Divider />
         </View>
-        <TotalRow title={t("maintenance.costs.total")} amount={ticket.totalCost} />
+        <TotalRow
+          testID="total-cost"
+          title={t("maintenance.costs.total")}
+          amount={ticket.totalCost}
+        />
       </Card>
       <LabourSheet {...labourSheet.props} ticket={ticket} />
     </>
