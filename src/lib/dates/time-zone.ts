@@ -27,6 +27,10 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
   }
 }
 
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return createFormatter(timeZone) !== null;
+}
+
 function computeOffsetMs(timestamp: number, timeZone: string): number {
   if (!formatters.has(timeZone)) formatters.set(timeZone, createFormatter(timeZone));
   const formatter = formatters.get(timeZone);

@@ -2,25 +2,16 @@ import { z } from "zod";
 
 import { type FacilityRead, LeaveCounting } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
-import { getLocalTime } from "@/lib/dates/time-zone";
+import { isSupportedTimeZone } from "@/lib/dates/time-zone";
 import { normalizeSearchText } from "@/lib/text";
 import { createIntegerSchema, createTextSchema } from "@/lib/validation";
 import { i18n } from "@/locales/i18n";
 
 const LIMITS = API_LIMITS.FacilityUpdate;
 
-/** The server's time zone database can be newer than the phone's. */
-function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    getLocalTime(Date.now(), timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const facilityFormSchema = z.object({
   name: createTextSchema(LIMITS.name),
+  // The server's time zone database can be newer than the phone's.
   timeZone: z.string().refine(isSupportedTimeZone, {
     error: () => i18n.t("organization.facility.timeZoneUnsupported"),
   }),
