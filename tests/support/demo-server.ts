@@ -1,3 +1,5 @@
+import { Agent } from "node:http";
+
 import { Platform } from "react-native";
 
 import { httpClient } from "@/api/client";
@@ -35,6 +37,8 @@ export function createDemoServer() {
 export async function startDemoServer(server: ApiServer) {
   await server.start();
   httpClient.defaults.adapter = nodeAxios.getAdapter("http");
+  // Node's default agent reuses a connection that the server closed during a long render.
+  httpClient.defaults.httpAgent = new Agent({ keepAlive: false });
 
   const { tokens, client } = await signIn(server.url, DEMO_EMAILS.manager);
   const getJson = async (path: string) => (await client.get(path)).data;
