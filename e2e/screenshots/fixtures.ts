@@ -32,8 +32,14 @@ export const test = baseTest.extend<ScreenshotFixtures>({
 
   captureScreen: async ({ language }, provide) =>
     provide(async ({ page }, name) => {
+      // A press on an opening sheet makes the browser scroll its container, which a phone cannot.
+      await page
+        .locator('[style*="overflow: hidden"]:has([role=dialog])')
+        .evaluateAll((containers) => containers.forEach((container) => container.scrollTo(0, 0)));
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
+        // An open sheet animates to its new size.
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
         for (const colorScheme of ["dark", "light"] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(LAYOUT_DELAY_MS);
