@@ -22,6 +22,7 @@ from dev.demo.seed import seed_demo_hospital
 from dev.router import router
 from koridor.app import create_app
 from koridor.core.context import AppContext
+from koridor.http.server_options import SERVER_OPTIONS
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -69,7 +70,7 @@ def run_dev_server() -> None:
         allow_headers=["*"],
         expose_headers=["*"],
     )
-    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
+    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False, **SERVER_OPTIONS)
 
 
 run_dev_server()

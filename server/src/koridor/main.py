@@ -1,4 +1,4 @@
-"""Production entry: `uvicorn --factory koridor.main:create_production_app`."""
+"""The production application, which each worker of `python -m koridor` creates."""
 
 from fastapi import FastAPI
 

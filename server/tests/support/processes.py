@@ -47,8 +47,7 @@ class WorkerProcess:
         descriptor = self._listener.fileno()
         with self.log_path.open("ab") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(sys.executable, "-m", "uvicorn", "--fd", str(descriptor)),
-                *("--factory", "koridor.main:create_production_app"),
+                *(sys.executable, "-m", "koridor", "--fd", str(descriptor)),
                 env=self._environment,
                 pass_fds=[descriptor],
                 stdout=log_file,

@@ -6,6 +6,8 @@ from contextlib import asynccontextmanager
 import socketio
 import uvicorn
 
+from koridor.http.server_options import SERVER_OPTIONS
+
 EVENT_TIMEOUT_SECONDS = 20
 
 
@@ -13,7 +15,9 @@ EVENT_TIMEOUT_SECONDS = 20
 async def serve_app(app):
     """Serve `app` on a free loopback port, without its scheduled jobs, and yield its URL."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+        server = uvicorn.Server(
+            uvicorn.Config(app, lifespan="off", log_config=None, **SERVER_OPTIONS)
+        )
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield f"http://127.0.0.1:{listener.getsockname()[1]}"
