@@ -16,6 +16,7 @@ from koridor.http.body_limit import BodyLimitMiddleware
 from koridor.http.cache_control import NoStoreMiddleware
 from koridor.http.error_handler import register_error_handler
 from koridor.http.request_log import RequestLogMiddleware
+from koridor.http.websocket_dispatch import WebSocketDispatchMiddleware
 from koridor.realtime.connections import register_socket_handlers
 from koridor.scheduler import run_scheduler
 from koridor.sync.router import router as sync_router
@@ -66,5 +67,6 @@ def create_app(context: AppContext) -> FastAPI:
     register_socket_handlers(
         context, [event for domain in DOMAINS for event in domain.client_events]
     )
-    app.mount("/socket.io", ASGIApp(context.socket_server, socketio_path=None))
+    socket_app = ASGIApp(context.socket_server, socketio_path=None)
+    app.add_middleware(WebSocketDispatchMiddleware, websocket_app=socket_app)
     return app

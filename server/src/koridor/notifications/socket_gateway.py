@@ -22,4 +22,4 @@ class SocketPushGateway:
         rooms = [get_auth_session_room(device.auth_session_id) for device in devices]
         # python-socketio broadcasts to every client when `to` is empty.
         if rooms:
-            await self._socket_server.emit("push:send", push.model_dump(mode="json"), to=rooms)
+            await self._socket_server.emit("push:send", push, to=rooms)

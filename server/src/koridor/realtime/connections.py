@@ -53,7 +53,7 @@ class SocketConnections:
         except AppError as error:
             raise SocketRefusedError(error.body.code, serialize_failure(error)) from error
         # A role change or sign-out while the actor was being read has closed an identity room.
-        if not set(identity_rooms) <= set(self._server.rooms(socket_id)):
+        if not all(self._is_in_room(socket_id, room) for room in identity_rooms):
             raise SocketRefusedError(f"access of socket {socket_id} changed during authentication")
         await self._join_rooms(socket_id, membership_rooms)
         self._store_claims(socket_id, claims)
@@ -86,6 +86,10 @@ class SocketConnections:
     async def _join_rooms(self, socket_id: str, rooms: Sequence[str]) -> None:
         for room in rooms:
             await self._server.enter_room(socket_id, room)
+
+    def _is_in_room(self, socket_id: str, room: str) -> bool:
+        # AsyncServer.rooms() would search every room of the worker.
+        return socket_id in dict(self._server.manager.get_participants("/", room))
 
     def _get_claims(self, socket_id: str) -> AccessClaims:
         if socket_id not in self._claims:

@@ -27,9 +27,7 @@ def emit_event(session: Session, event: str, payload: ApiModel, *, rooms: Iterab
     # python-socketio broadcasts to every client when `to` is empty.
     if room_names:
         emit = session.context.socket_server.emit
-        session.run_after_commit(
-            partial(emit, event, payload.model_dump(mode="json"), to=room_names)
-        )
+        session.run_after_commit(partial(emit, event, payload, to=room_names))
 
 
 def invalidate_queries(session: Session, *topics: QueryTopic, rooms: Iterable[str]) -> None:

@@ -1,35 +1,58 @@
 from typing import Any
 
+from engineio import packet as engineio_packet
+from pydantic_core import to_json
 from socketio import AsyncManager, AsyncRedisManager, AsyncServer
-from socketio.packet import Packet
+from socketio.packet import EVENT, Packet
 
 DISCONNECT_EVENT = "server:disconnect"
 MAX_PACKET_BYTES = 64 * 1024
 
 
-class JsonPacket(Packet):  # type: ignore[misc]
-    """Payloads hold no bytes, and searching for some takes longer than encoding them."""
+class ModelCodec:
+    """A `json` module that encodes a Pydantic model directly, without a dict in between."""
 
+    loads = staticmethod(Packet.json.loads)
+
+    @staticmethod
+    def dumps(value: object, **_options: object) -> str:
+        return to_json(value).decode()
+
+
+class JsonPacket(Packet):  # type: ignore[misc]
+    json = ModelCodec
+    # Payloads hold no bytes, and searching for some takes longer than encoding them.
     uses_binary_events = False
 
 
 class LocalManager(AsyncManager):  # type: ignore[misc]
-    """Treats DISCONNECT_EVENT as a command to disconnect this worker's sockets in the room.
+    """Delivers events to this worker's sockets, and treats DISCONNECT_EVENT as a command.
 
     python-socketio can emit to a room on every worker, but cannot list its remote members.
     """
 
     async def emit(
-        self, event: str, data: object, namespace: str, room: Any = None, **options: Any
+        self, event: str, data: object, namespace: str, room: list[str], **options: Any
     ) -> None:
-        if event != DISCONNECT_EVENT:
-            await super().emit(event, data, namespace, room=room, **options)
-            return
-        for socket_id, _ in list(self.get_participants(namespace, room)):
+        if options.get("skip_sid") or options.get("callback"):
+            raise NotImplementedError(f"{event}: skip_sid and callback are not supported")
+        if event == DISCONNECT_EVENT:
+            await self._disconnect_rooms(namespace, room)
+        else:
+            await self._enqueue_packet(JsonPacket(EVENT, [event, data], namespace), room)
+
+    async def _enqueue_packet(self, packet: JsonPacket, rooms: list[str]) -> None:
+        """A socket's queue never blocks, so AsyncManager's task per recipient is not needed."""
+        message = engineio_packet.Packet(engineio_packet.MESSAGE, packet.encode())
+        for _, connection_id in self.get_participants(packet.namespace, rooms):
+            await self.server.eio.send_packet(connection_id, message)
+
+    async def _disconnect_rooms(self, namespace: str, rooms: list[str]) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, rooms)):
             await self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
         # A socket that is still authenticating cannot be disconnected; it checks its rooms instead.
-        for room_name in room:
-            await super().close_room(room_name, namespace)
+        for room in rooms:
+            await super().close_room(room, namespace)
 
 
 class RedisManager(AsyncRedisManager, LocalManager):  # type: ignore[misc]
