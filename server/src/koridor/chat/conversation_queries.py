@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.orm import with_expression
 
 from koridor.chat.message_queries import load_message_ranges
@@ -16,10 +16,20 @@ from koridor.chat.schemas import (
     ReadMarkItem,
 )
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.pagination import Page, PageQuery, fetch_page, select_fields
 from koridor.core.records import get_record
+
+SELECT_MEMBERS = (
+    select_fields(ConversationMember, ConversationMemberRead)
+    .add_columns(ConversationMember.conversation_id)
+    .where(match_id_parameter(ConversationMember.conversation_id, "conversation_ids"))
+    .order_by(ConversationMember.staff_id)
+)
+SELECT_MEMBER_IDS = select(ConversationMember.staff_id).filter_by(
+    conversation_id=bindparam("conversation_id")
+)
 
 
 def select_conversations(actor: Actor) -> Select[Conversation]:
@@ -108,21 +118,14 @@ async def serialize_conversations(
 async def load_members(
     session: Session, conversation_ids: Sequence[UUID]
 ) -> dict[UUID, list[ConversationMemberRead]]:
-    statement = (
-        select_fields(ConversationMember, ConversationMemberRead)
-        .add_columns(ConversationMember.conversation_id)
-        .where(match_any_id(ConversationMember.conversation_id, conversation_ids))
-        .order_by(ConversationMember.staff_id)
-    )
     members = defaultdict(list)
-    for row in await session.execute(statement):
+    for row in await session.execute(SELECT_MEMBERS, {"conversation_ids": conversation_ids}):
         members[row.conversation_id].append(ConversationMemberRead.model_validate(row._asdict()))
     return members
 
 
 async def list_member_ids(session: Session, *, conversation_id: UUID) -> set[UUID]:
-    statement = select(ConversationMember.staff_id).filter_by(conversation_id=conversation_id)
-    return set(await session.scalars(statement))
+    return set(await session.scalars(SELECT_MEMBER_IDS, {"conversation_id": conversation_id}))
 
 
 def serialize_read_mark(member: ConversationMember) -> ReadMarkChange:

@@ -28,6 +28,8 @@ MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
 SELECT_MESSAGES = (
     select(MESSAGE_COLUMNS, File).select_from(Message).outerjoin(File, File.id == Message.file_id)
 )
+# With the sender in the statement, the planner scans the sender's messages instead of the key.
+SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
 CURSORS = (
     func.unnest(
         bindparam("conversation_ids", type_=UUID_ARRAY),
@@ -118,9 +120,8 @@ async def sync_messages(session: Session, *, request: MessageSyncRequest) -> lis
 async def load_message_change(
     session: Session, actor: Actor, item: MessageSendItem
 ) -> MessageChange | None:
-    # With the sender in the statement, the planner scans the sender's messages instead of the key.
-    statement = SELECT_MESSAGES.where(Message.id == item.payload.message_id)
-    row = (await session.execute(statement)).one_or_none()
+    parameters = {"message_id": item.payload.message_id}
+    row = (await session.execute(SELECT_MESSAGE, parameters)).one_or_none()
     if row is None:
         return None
     message = serialize_message(session, *row)

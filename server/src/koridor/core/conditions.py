@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, bindparam, literal
 
 UUID_ARRAY = ARRAY(Uuid, dimensions=1)
 
@@ -13,3 +13,8 @@ def match_any_id(
 ) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, which would prepare and plan a statement for each count of `ids`."""
     return column == any_(literal(list(ids), UUID_ARRAY))
+
+
+def match_id_parameter(column: SQLColumnExpression[UUID], name: str) -> ColumnElement[bool]:
+    """Like `match_any_id`, for a statement that is built once. The parameter `name` is a list."""
+    return column == any_(bindparam(name, type_=UUID_ARRAY))

@@ -2,11 +2,12 @@
 
 from collections.abc import Mapping
 from datetime import datetime
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select, text
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, ForbiddenError, NotFoundError
@@ -14,17 +15,33 @@ from koridor.core.models import FacilityRecord, VersionedRecord
 
 RecordT = TypeVar("RecordT", bound=FacilityRecord)
 
+ACQUIRE_LOCKS = text(
+    "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
+)
+
+
+@cache
+def select_record(model: type[FacilityRecord], *, for_update: bool) -> Select[Any]:
+    """`Session.get` builds this statement on each call, which takes as long as running it."""
+    statement = select(model).where(model.id == bindparam("record_id"))
+    if for_update:
+        return statement.with_for_update().execution_options(populate_existing=True)
+    return statement
+
+
+async def find_record(
+    session: Session, model: type[RecordT], record_id: UUID, *, for_update: bool = False
+) -> RecordT | None:
+    """With `for_update`, the row is locked and must also pass the table's UPDATE policy."""
+    statement: Select[RecordT] = select_record(model, for_update=for_update)
+    return await session.scalar(statement, {"record_id": record_id})
+
 
 async def get_record(
     session: Session, model: type[RecordT], record_id: UUID, *, for_update: bool = False
 ) -> RecordT:
-    """Return the record; raise 403 if row security hides it, 404 if the facility has none.
-
-    With `for_update`, the row is locked and must also pass the table's UPDATE policy.
-    """
-    record = await session.get(
-        model, record_id, with_for_update=for_update or None, populate_existing=for_update
-    )
+    """Like `find_record`; raise 403 if row security hides it, 404 if the facility has none."""
+    record = await find_record(session, model, record_id, for_update=for_update)
     if record is not None:
         return record
     description = f"{model.__tablename__} row {record_id}"
@@ -33,9 +50,10 @@ async def get_record(
     raise NotFoundError(CoreErrorCode.NOT_FOUND, f"{description} does not exist")
 
 
-async def acquire_advisory_lock(session: Session, key: str) -> None:
-    """Serialise transactions that use the same `key`, until this transaction ends."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+async def acquire_advisory_lock(session: Session, *keys: str) -> None:
+    """Serialise transactions that share one of `keys`, until this transaction ends."""
+    # Sorted, so that two transactions with overlapping `keys` cannot deadlock.
+    await session.execute(ACQUIRE_LOCKS, {"keys": sorted(keys)})
 
 
 async def lock_record(session: Session, model: type[RecordT], record_id: UUID) -> RecordT:

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.rows import parse_rows
 from koridor.facilities.models import (
     Department,
     DepartmentManager,
@@ -14,11 +15,29 @@ from koridor.facilities.models import (
 )
 from koridor.facilities.schemas import DepartmentRead, FacilityRead, OrganizationRead, TeamRead
 
+SELECT_FACILITY = select(Facility).filter_by(id=bindparam("facility_id"))
+MANAGER_IDS = select(DepartmentManager.staff_id).filter_by(department_id=Department.id)
+SELECT_DEPARTMENTS = select(
+    Department.__table__, func.array(MANAGER_IDS.scalar_subquery()).label("manager_ids")
+)
+# One string is built and decoded faster than an array of strings.
+MEMBER_IDS = select(func.coalesce(func.string_agg(TeamMember.staff_id.cast(Text), " "), "")).where(
+    TeamMember.team_id == Team.id
+)
+SELECT_TEAMS = select(
+    Team.id, Team.department_id, Team.name, Team.is_archived, MEMBER_IDS.scalar_subquery()
+)
+SELECT_MANAGED_DEPARTMENT_IDS = select(DepartmentManager.department_id).filter_by(
+    staff_id=bindparam("staff_id")
+)
+
 
 async def get_facility(session: Session, *, actor: Actor) -> Facility:
-    facility = await session.get_one(Facility, actor.facility_id)
-    # The identity map is weak; with this reference, later calls need no query.
-    session.info["facility"] = facility
+    """Load the facility once per transaction."""
+    if "facility" not in session.info:
+        result = await session.scalars(SELECT_FACILITY, {"facility_id": actor.facility_id})
+        session.info["facility"] = result.one()
+    facility: Facility = session.info["facility"]
     return facility
 
 
@@ -30,19 +49,21 @@ async def list_manager_ids(session: Session, *, department_id: UUID) -> set[UUID
 async def list_departments(
     session: Session, *conditions: ColumnElement[bool]
 ) -> list[DepartmentRead]:
-    manager_ids = select(DepartmentManager.staff_id).filter_by(department_id=Department.id)
-    statement = select(
-        Department.__table__, func.array(manager_ids.scalar_subquery()).label("manager_ids")
-    )
-    rows = await session.execute(statement.where(*conditions))
-    return [DepartmentRead.model_validate(row) for row in rows.mappings()]
+    return parse_rows(DepartmentRead, await session.execute(SELECT_DEPARTMENTS.where(*conditions)))
 
 
 async def list_teams(session: Session, *conditions: ColumnElement[bool]) -> list[TeamRead]:
-    member_ids = select(TeamMember.staff_id.cast(Text)).where(TeamMember.team_id == Team.id)
-    statement = select(Team.__table__, func.array(member_ids.scalar_subquery()).label("member_ids"))
-    rows = await session.execute(statement.where(*conditions))
-    return [TeamRead.model_validate(row) for row in rows.mappings()]
+    rows = (await session.execute(SELECT_TEAMS.where(*conditions))).all()
+    return [
+        TeamRead(
+            id=team_id,
+            department_id=department_id,
+            name=name,
+            is_archived=is_archived,
+            member_ids=member_ids.split(),
+        )
+        for team_id, department_id, name, is_archived, member_ids in rows
+    ]
 
 
 async def get_directory_version(session: Session, *, facility_id: UUID) -> int:
@@ -67,8 +88,8 @@ async def get_organization(session: Session, *, actor: Actor) -> OrganizationRea
 
 async def list_offline_department_ids(session: Session, *, actor: Actor) -> set[UUID]:
     """Return the actor's own department and those that list the actor as a manager."""
-    statement = select(DepartmentManager.department_id).filter_by(staff_id=actor.id)
-    department_ids = set(await session.scalars(statement))
+    parameters = {"staff_id": actor.id}
+    department_ids = set(await session.scalars(SELECT_MANAGED_DEPARTMENT_IDS, parameters))
     if actor.department_id is not None:
         department_ids.add(actor.department_id)
     return department_ids

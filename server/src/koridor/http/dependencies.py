@@ -1,4 +1,7 @@
-"""Dependency aliases for routes. A transaction commits before its response is sent."""
+"""Dependency aliases for routes. A transaction commits before its response is sent.
+
+FastAPI resolves the whole chain again for each parameter that uses it, so the chain is short.
+"""
 
 from collections.abc import AsyncIterator
 from typing import Annotated
@@ -12,7 +15,9 @@ from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 
-bearer_scheme = HTTPBearer(auto_error=False)
+CredentialsDep = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 async def get_context(request: Request) -> AppContext:
@@ -23,10 +28,8 @@ async def get_context(request: Request) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_claims(
-    context: ContextDep,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> AccessClaims:
+async def get_claims(request: Request, credentials: CredentialsDep) -> AccessClaims:
+    context = await get_context(request)
     return decode_access_token(context.settings, credentials.credentials if credentials else "")
 
 
@@ -34,9 +37,10 @@ ClaimsDep = Annotated[AccessClaims, Depends(get_claims)]
 
 
 async def begin_request_transaction(
-    context: ContextDep, claims: ClaimsDep
+    request: Request, credentials: CredentialsDep
 ) -> AsyncIterator[tuple[Session, Actor]]:
-    async with begin_actor_transaction(context, claims) as transaction:
+    claims = await get_claims(request, credentials)
+    async with begin_actor_transaction(await get_context(request), claims) as transaction:
         yield transaction
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
-from koridor.maintenance.technicians import has_active_technician
+from koridor.maintenance.technicians import is_active_technician
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
@@ -46,7 +46,7 @@ async def notify_status_change(
     if previous_status == TicketStatus.RESOLVED and ticket.is_open:
         kind = NotificationKind.TICKET_REOPENED
         recipient_ids |= await list_responder_ids(session, ticket)
-    elif await has_active_technician(session, ticket):
+    elif await is_active_technician(session, ticket.technician_id):
         recipient_ids.add(ticket.technician_id)
     send_notification(
         session, kind=kind, actor_id=actor.id, record_id=ticket.id, recipient_ids=recipient_ids

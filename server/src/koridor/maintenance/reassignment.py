@@ -18,7 +18,7 @@ async def reassign_open_tickets(
     session: Session, *, actor: Actor, from_staff_id: UUID, to_staff_id: UUID | None
 ) -> None:
     """Each ticket gets the history event and the notification of a manual assignment."""
-    await require_active_technician(session, actor=actor, technician_id=to_staff_id)
+    await require_active_technician(session, technician_id=to_staff_id)
     statement = select(Ticket.id).where(Ticket.technician_id == from_staff_id, Ticket.is_open)
     for ticket_id in await session.scalars(statement.order_by(Ticket.id)):
         ticket = await lock_record(session, Ticket, ticket_id)

@@ -11,7 +11,7 @@ from koridor.maintenance.models import Ticket, TicketEventKind, TicketStatus
 from koridor.maintenance.notifications import notify_status_change
 from koridor.maintenance.outbox_schemas import TicketStatusItem
 from koridor.maintenance.schemas import TicketEventPayload
-from koridor.maintenance.technicians import has_active_technician
+from koridor.maintenance.technicians import is_active_technician
 
 REOPENED_STATUSES = {TicketStatus.REPORTED, TicketStatus.IN_PROGRESS}
 
@@ -41,7 +41,7 @@ async def set_ticket_status(session: Session, *, actor: Actor, item: TicketStatu
         require_status_transition(ticket, status)
     # The phone's directory can be stale, so the server chooses the status of a reopened ticket.
     if previous_status == TicketStatus.RESOLVED and status in REOPENED_STATUSES:
-        keeps_technician = await has_active_technician(session, ticket)
+        keeps_technician = await is_active_technician(session, ticket.technician_id)
         status = TicketStatus.IN_PROGRESS if keeps_technician else TicketStatus.REPORTED
 
     changes: dict[str, object] = {"status": status}

@@ -2,26 +2,19 @@
 
 from uuid import UUID
 
-from koridor.core.actor import Actor, Role
+from koridor.core.actor import Role
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.maintenance.errors import MaintenanceErrorCode
-from koridor.maintenance.models import Ticket
-from koridor.staff.queries import list_active_staff_ids
+from koridor.staff.queries import has_active_role
 
 
-async def has_active_technician(session: Session, ticket: Ticket) -> bool:
-    return ticket.technician_id in await list_active_staff_ids(
-        session, facility_id=ticket.facility_id, role=Role.TECHNICIAN
-    )
+async def is_active_technician(session: Session, staff_id: UUID | None) -> bool:
+    return await has_active_role(session, staff_id=staff_id, role=Role.TECHNICIAN)
 
 
-async def require_active_technician(
-    session: Session, *, actor: Actor, technician_id: UUID | None
-) -> None:
-    if technician_id is not None and technician_id not in await list_active_staff_ids(
-        session, facility_id=actor.facility_id, role=Role.TECHNICIAN
-    ):
+async def require_active_technician(session: Session, *, technician_id: UUID | None) -> None:
+    if technician_id is not None and not await is_active_technician(session, technician_id):
         raise InvalidInputError(
             MaintenanceErrorCode.STAFF_NOT_TECHNICIAN,
             f"technicianId: {technician_id} is not an active technician of the facility",

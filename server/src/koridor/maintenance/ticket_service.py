@@ -79,7 +79,7 @@ async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateIte
 async def assign_ticket(session: Session, *, actor: Actor, item: TicketAssignItem) -> list[str]:
     technician_id = item.payload.technician_id
     ticket = await lock_editable_ticket(session, actor, item.record_id)
-    await require_active_technician(session, actor=actor, technician_id=technician_id)
+    await require_active_technician(session, technician_id=technician_id)
     return await set_technician(session, ticket, technician_id, actor=actor, item=item)
 
 

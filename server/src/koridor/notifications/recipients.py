@@ -2,10 +2,10 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import and_, any_, bindparam, select
+from sqlalchemy import and_, select
 
 from koridor.auth.models import AuthSession
-from koridor.core.conditions import UUID_ARRAY
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.notifications.gateway import PushDevice
@@ -15,7 +15,6 @@ from koridor.staff.models import Staff
 SELECT_RECIPIENTS = (
     select(
         Staff.id,
-        Staff.facility_id,
         Staff.language,
         NotificationPreference.disabled_categories,
         AuthSession.id,
@@ -30,14 +29,13 @@ SELECT_RECIPIENTS = (
             ~AuthSession.is_revoked,
         ),
     )
-    .where(Staff.id == any_(bindparam("staff_ids", type_=UUID_ARRAY)), Staff.is_active)
+    .where(match_id_parameter(Staff.id, "staff_ids"), Staff.is_active)
 )
 
 
 @dataclass(frozen=True)
 class Recipient:
     id: UUID
-    facility_id: UUID
     language: Language
     disabled_categories: Collection[str]
     devices: list[PushDevice] = field(default_factory=list)
@@ -46,9 +44,9 @@ class Recipient:
 async def load_active_recipients(session: Session, staff_ids: Collection[UUID]) -> list[Recipient]:
     rows = await session.execute(SELECT_RECIPIENTS, {"staff_ids": list(staff_ids)})
     recipients: dict[UUID, Recipient] = {}
-    for staff_id, facility_id, language, disabled_categories, auth_session_id, push_token in rows:
+    for staff_id, language, disabled_categories, auth_session_id, push_token in rows:
         recipient = recipients.setdefault(
-            staff_id, Recipient(staff_id, facility_id, language, disabled_categories or ())
+            staff_id, Recipient(staff_id, language, disabled_categories or ())
         )
         if push_token is not None:
             recipient.devices.append(PushDevice(auth_session_id, push_token))

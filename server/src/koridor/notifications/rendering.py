@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import select
 
-from koridor.core.conditions import UUID_ARRAY
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.notifications.catalog import TARGETS, SubjectType
@@ -20,7 +20,7 @@ from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES
 from koridor.staff.models import Staff
 
 SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
-    Staff.id == any_(bindparam("actor_ids", type_=UUID_ARRAY))
+    match_id_parameter(Staff.id, "actor_ids")
 )
 
 

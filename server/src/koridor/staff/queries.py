@@ -1,10 +1,10 @@
 from collections.abc import Set
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koridor.core.actor import Role
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.pagination import Page, PageQuery, fetch_row_page, select_fields
@@ -14,6 +14,20 @@ from koridor.leave.models import StaffEntitlement
 from koridor.staff.errors import StaffErrorCode
 from koridor.staff.models import Staff, StaffContact, StaffRole
 from koridor.staff.schemas import StaffProfile, StaffRead
+
+SELECT_ACTIVE_IDS = select(Staff.id).where(Staff.is_active)
+SELECT_LISTED_IDS = SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
+SELECT_MEMBER_IDS = SELECT_ACTIVE_IDS.filter_by(department_id=bindparam("department_id"))
+SELECT_MANAGER_IDS = SELECT_ACTIVE_IDS.join(
+    DepartmentManager, DepartmentManager.staff_id == Staff.id
+).where(DepartmentManager.department_id == bindparam("department_id"))
+SELECT_IDS_WITH_ROLE = SELECT_ACTIVE_IDS.join(StaffRole, StaffRole.staff_id == Staff.id).where(
+    StaffRole.role == bindparam("role")
+)
+SELECT_ROLE_HOLDER_IDS = SELECT_IDS_WITH_ROLE.where(
+    StaffRole.facility_id == bindparam("facility_id")
+)
+SELECT_ROLE_HOLDER_ID = SELECT_IDS_WITH_ROLE.where(Staff.id == bindparam("staff_id"))
 
 
 async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
@@ -34,26 +48,21 @@ async def get_staff_profile(session: Session, *, staff_id: UUID) -> StaffProfile
 
 
 async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Role) -> set[UUID]:
-    statement = (
-        select(Staff.id)
-        .join(StaffRole, StaffRole.staff_id == Staff.id)
-        .where(StaffRole.facility_id == facility_id, StaffRole.role == role, Staff.is_active)
-    )
-    return set(await session.scalars(statement))
+    parameters = {"facility_id": facility_id, "role": role}
+    return set(await session.scalars(SELECT_ROLE_HOLDER_IDS, parameters))
+
+
+async def has_active_role(session: Session, *, staff_id: UUID | None, role: Role) -> bool:
+    parameters = {"staff_id": staff_id, "role": role}
+    return await session.scalar(SELECT_ROLE_HOLDER_ID, parameters) is not None
 
 
 async def list_active_member_ids(session: Session, *, department_id: UUID) -> set[UUID]:
-    statement = select(Staff.id).where(Staff.department_id == department_id, Staff.is_active)
-    return set(await session.scalars(statement))
+    return set(await session.scalars(SELECT_MEMBER_IDS, {"department_id": department_id}))
 
 
 async def list_active_manager_ids(session: Session, *, department_id: UUID | None) -> set[UUID]:
-    statement = (
-        select(Staff.id)
-        .join(DepartmentManager, DepartmentManager.staff_id == Staff.id)
-        .where(DepartmentManager.department_id == department_id, Staff.is_active)
-    )
-    return set(await session.scalars(statement))
+    return set(await session.scalars(SELECT_MANAGER_IDS, {"department_id": department_id}))
 
 
 async def list_manager_or_admin_ids(
@@ -68,8 +77,7 @@ async def list_manager_or_admin_ids(
 
 
 async def filter_active_staff_ids(session: Session, *, staff_ids: Set[UUID]) -> set[UUID]:
-    statement = select(Staff.id).where(match_any_id(Staff.id, staff_ids), Staff.is_active)
-    return set(await session.scalars(statement))
+    return set(await session.scalars(SELECT_LISTED_IDS, {"staff_ids": list(staff_ids)}))
 
 
 async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:

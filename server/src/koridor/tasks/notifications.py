@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, union
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
@@ -18,6 +18,10 @@ KINDS_BY_STATUS = {
     TaskStatus.DONE: NotificationKind.TASK_COMPLETED,
     TaskStatus.CANCELLED: NotificationKind.TASK_CANCELLED,
 }
+SELECT_MANAGER_AND_CREATOR_IDS = union(
+    select(DepartmentManager.staff_id).filter_by(department_id=bindparam("department_id")),
+    select(StaffRole.staff_id).filter_by(staff_id=bindparam("creator_id"), role=Role.ADMIN),
+)
 
 
 async def notify_assignment(session: Session, task: Task, *, actor: Actor) -> None:
@@ -73,6 +77,5 @@ async def list_claimant_ids(session: Session, task: Task) -> list[UUID]:
 
 async def list_manager_and_creator_ids(session: Session, task: Task) -> Sequence[UUID]:
     """Return the managers of the task's department, and its creator if that is an admin."""
-    managers = select(DepartmentManager.staff_id).filter_by(department_id=task.department_id)
-    creator = select(StaffRole.staff_id).filter_by(staff_id=task.created_by, role=Role.ADMIN)
-    return (await session.scalars(managers.union(creator))).all()
+    parameters = {"department_id": task.department_id, "creator_id": task.created_by}
+    return (await session.scalars(SELECT_MANAGER_AND_CREATOR_IDS, parameters)).all()
