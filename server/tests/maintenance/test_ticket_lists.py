@@ -64,6 +64,17 @@ async def test_cursor_continues_the_list(nurse, report_fault, status, expected_a
     assert await list_assets(nurse, status=status, cursor=cursor) == expected_assets
 
 
+async def test_history_includes_an_own_report_in_another_department(
+    hospital, admin, nurse, report_fault
+):
+    await create_ticket(admin, hospital.department_id, asset="Door")
+    await create_ticket(nurse, hospital.other_department_id, asset="Scanner")
+    await create_ticket(admin, hospital.other_department_id, asset="Boiler")
+    await report_fault("Tap")
+
+    assert await list_assets(nurse, status="all") == ["Tap", "Scanner", "Door"]
+
+
 async def test_department_filter(hospital, technician, report_fault):
     await report_fault("Door")
     await create_ticket(technician, hospital.other_department_id, asset="Scanner")

@@ -92,6 +92,32 @@ async def test_search_continues_from_its_cursor(hospital, manager):
     assert await list_titles(manager, **params, cursor=first_page["nextCursor"]) == ["Bed 2"]
 
 
+@pytest.fixture
+async def _cancelled_tasks(hospital, admin, nurse):
+    for title, department_id, assignee_id in [
+        ("department", hospital.department_id, None),
+        ("assigned elsewhere", hospital.other_department_id, nurse.id),
+        ("hidden", hospital.other_department_id, None),
+        ("assigned here", hospital.department_id, nurse.id),
+    ]:
+        task_id = await create_task(admin, department_id, title=title, assigneeId=assignee_id)
+        await set_status(admin, task_id, "cancelled")
+
+
+@pytest.mark.usefixtures("_cancelled_tasks")
+async def test_closed_list_merges_the_department_with_own_assignments(nurse):
+    titles = await list_titles(nurse, status="cancelled")
+
+    assert titles == ["assigned here", "assigned elsewhere", "department"]
+
+
+@pytest.mark.usefixtures("_cancelled_tasks")
+async def test_closed_list_continues_from_its_cursor(nurse):
+    cursor = (await nurse.get_json("/tasks", status="cancelled", limit=2))["nextCursor"]
+
+    assert await list_titles(nurse, status="cancelled", cursor=cursor) == ["department"]
+
+
 async def test_offline_set_omits_tasks_closed_over_a_week_ago(hospital, manager, nurse):
     for title, age_days in [("recent", 6), ("old", 8)]:
         edited_at = get_current_time() - timedelta(days=age_days)

@@ -10,6 +10,7 @@ from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
@@ -18,7 +19,7 @@ from koridor.core.schemas import ApiModel, Date, Text, Timestamp, Token
 
 ItemT = TypeVar("ItemT")
 AnySelect = Select[*tuple[Any, ...]]
-SortColumns = Sequence[InstrumentedAttribute[Any]]
+SortColumns = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 
 BOUNDED_CURSOR_TYPES: dict[type, object] = {
     str: Text,
@@ -100,7 +101,8 @@ def encode_cursor(
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
-    adapter = create_cursor_adapter(*(column.type.python_type for column in sort_columns))
+    value_types: list[type] = [column.type.python_type for column in sort_columns]
+    adapter = create_cursor_adapter(*value_types)
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:

@@ -7,15 +7,6 @@ from sqlalchemy.orm import aliased
 
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.models import SearchableRecord
-from koridor.core.pagination import AnySelect
-
-
-def select_matching_ids(
-    model: type[SearchableRecord], statement: AnySelect, search: str
-) -> AnySelect:
-    """Select only the ids of the matching rows of `statement`, which an index-only scan finds."""
-    is_match = build_search_condition(build_search_text(model), search)
-    return statement.with_only_columns(model.id).where(is_match)
 
 
 @cache

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import defer
 
 from koridor.core.actor import Actor, Role
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.local_time import get_dates_range
@@ -16,15 +17,14 @@ from koridor.core.pagination import (
     PageQuery,
     SortColumns,
     fetch_row_page,
-    limit_to_page,
     select_fields,
 )
 from koridor.core.records import get_record
+from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
 from koridor.core.search import (
     build_search_condition,
     build_search_term,
     require_search_scope,
-    select_matching_ids,
 )
 from koridor.facilities.queries import get_facility, list_offline_department_ids
 from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
@@ -54,34 +54,55 @@ SELECT_TICKETS = select_fields(Ticket, TicketRead).add_columns(Ticket.urgency_ra
 
 async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) -> Page[TicketRead]:
     """List open tickets by urgency and age, or HISTORY_FILTERS from the most recent."""
-    equality_filters = query.model_dump(
-        by_alias=False, include=EQUALITY_FILTER_FIELDS, exclude_none=True
-    )
-    statement = SELECT_TICKETS.filter_by(facility_id=actor.facility_id, **equality_filters).where(
-        build_status_condition(query.status)
-    )
-    if query.is_mine:
-        statement = statement.where(build_participant_condition(actor))
-    if query.cost_from is not None or query.cost_to is not None:
-        facility = await get_facility(session, actor=actor)
-        statement = statement.where(build_cost_condition(query, facility.zone_info))
     is_history = query.status in HISTORY_FILTERS
-    sort_columns = RECENCY_ORDER if is_history else URGENCY_ORDER
-    if query.search is not None:
-        if is_history:
-            require_search_scope(
-                departmentId=query.department_id,
-                technicianId=query.technician_id,
-                planId=query.plan_id,
-                isMine=query.is_mine,
-            )
-        ticket_ids = select_matching_ids(Ticket, statement, query.search)
-        page_ids = limit_to_page(ticket_ids, query, sort_columns, descending=is_history)
-        statement = SELECT_TICKETS.where(Ticket.id.in_(page_ids))
-    rows, cursor = await fetch_row_page(
-        session, statement, query=query, sort_columns=sort_columns, descending=is_history
+    if is_history and query.search is not None:
+        require_search_scope(**get_scope_filters(query))
+    conditions = await build_filter_conditions(session, actor, query)
+    rows, cursor = await fetch_scoped_page(
+        session,
+        SELECT_TICKETS,
+        RecordFilter(Ticket, list_scopes(actor, query), conditions, query.search),
+        query=query,
+        sort_columns=RECENCY_ORDER if is_history else URGENCY_ORDER,
+        descending=is_history,
     )
     return Page[TicketRead](items=rows, next_cursor=cursor)
+
+
+def get_scope_filters(query: TicketQuery) -> dict[str, object]:
+    """Return the filters that have an index of their own, by parameter name."""
+    return {
+        "departmentId": query.department_id,
+        "technicianId": query.technician_id,
+        "planId": query.plan_id,
+        "isMine": query.is_mine,
+    }
+
+
+def list_scopes(actor: Actor, query: TicketQuery) -> list[ColumnElement[bool]]:
+    """Split the read policy by index, for a history that `query` does not narrow."""
+    is_facility_reader = actor.is_admin or Role.TECHNICIAN in actor.roles
+    is_narrow = query.status not in HISTORY_FILTERS or any(get_scope_filters(query).values())
+    if is_facility_reader or is_narrow:
+        return [Ticket.facility_id == actor.facility_id]
+    return [
+        Ticket.reporter_id == actor.id,
+        *(Ticket.department_id == department_id for department_id in actor.visible_department_ids),
+    ]
+
+
+async def build_filter_conditions(
+    session: Session, actor: Actor, query: TicketQuery
+) -> list[ColumnElement[bool]]:
+    values = query.model_dump(by_alias=False, include=EQUALITY_FILTER_FIELDS, exclude_none=True)
+    conditions = [build_status_condition(query.status)]
+    conditions += [getattr(Ticket, field) == value for field, value in values.items()]
+    if query.is_mine:
+        conditions.append(build_participant_condition(actor))
+    if query.cost_from is not None or query.cost_to is not None:
+        facility = await get_facility(session, actor=actor)
+        conditions.append(build_cost_condition(query, facility.zone_info))
+    return conditions
 
 
 def build_status_condition(status: TicketStatusFilter) -> ColumnElement[bool]:
@@ -140,7 +161,7 @@ async def get_ticket(session: Session, *, ticket_id: UUID) -> TicketRead:
 
 
 async def list_ticket_events(session: Session, *, query: TicketEventQuery) -> Page[TicketEventRead]:
-    condition = TicketEvent.ticket_id.in_(query.ticket_ids)
+    condition = match_any_id(TicketEvent.ticket_id, query.ticket_ids)
     rows, cursor = await fetch_history_page(session, TicketEvent, condition, query=query)
     return Page[TicketEventRead](items=rows, next_cursor=cursor)
 

@@ -14,11 +14,11 @@ from koridor.core.pagination import (
     PageQuery,
     SortColumns,
     fetch_row_page,
-    limit_to_page,
     select_fields,
 )
 from koridor.core.records import get_record
-from koridor.core.search import require_search_scope, select_matching_ids
+from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
+from koridor.core.search import require_search_scope
 from koridor.facilities.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
@@ -64,24 +64,31 @@ def build_completion_condition(completed_since: datetime) -> ColumnElement[bool]
 
 async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Page[TaskRead]:
     """List active tasks by priority and due date, or closed tasks from the most recent."""
-    is_closed = query.status in CLOSED_FILTERS
-    sort_columns = RECENCY_ORDER if is_closed else PRIORITY_ORDER
-    statement = SELECT_TASKS.where(
-        # Sorting all of a reader's closed tasks costs more than skipping others' recent ones.
-        Task.facility_id == actor.facility_id if is_closed else build_reader_condition(actor),
-        *build_filter_conditions(actor, query),
-    )
     if query.search is not None:
         require_search_scope(
             departmentId=query.department_id, assigneeId=query.assignee_id, teamIds=query.team_ids
         )
-        task_ids = select_matching_ids(Task, statement, query.search)
-        page_ids = limit_to_page(task_ids, query, sort_columns, descending=is_closed)
-        statement = SELECT_TASKS.where(Task.id.in_(page_ids))
-    rows, cursor = await fetch_row_page(
-        session, statement, query=query, sort_columns=sort_columns, descending=is_closed
+    is_closed = query.status in CLOSED_FILTERS
+    scopes = list_closed_scopes(actor, query) if is_closed else [build_reader_condition(actor)]
+    rows, cursor = await fetch_scoped_page(
+        session,
+        SELECT_TASKS,
+        RecordFilter(Task, scopes, build_filter_conditions(actor, query), query.search),
+        query=query,
+        sort_columns=RECENCY_ORDER if is_closed else PRIORITY_ORDER,
+        descending=is_closed,
     )
     return Page[TaskRead](items=rows, next_cursor=cursor)
+
+
+def list_closed_scopes(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
+    """Split the read policy by index, unless `query` already selects one."""
+    if actor.is_admin or query.department_id or query.assignee_id:
+        return [Task.facility_id == actor.facility_id]
+    return [
+        Task.assignee_id == actor.id,
+        *(Task.department_id == department_id for department_id in actor.visible_department_ids),
+    ]
 
 
 def build_filter_conditions(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
@@ -123,7 +130,7 @@ async def get_task(session: Session, *, task_id: UUID) -> TaskRead:
 
 
 async def list_task_events(session: Session, *, query: TaskEventQuery) -> Page[TaskEventRead]:
-    condition = TaskEvent.task_id.in_(query.task_ids)
+    condition = match_any_id(TaskEvent.task_id, query.task_ids)
     rows, cursor = await fetch_history_page(session, TaskEvent, condition, query=query)
     return Page[TaskEventRead](items=rows, next_cursor=cursor)
 
