@@ -18,7 +18,7 @@ from koridor.facilities.models import Facility
 from koridor.leave.models import LeaveRequest, LeaveStatus, StaffEntitlement
 from koridor.shifts.availability import WEEK_MARGIN
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
-from koridor.shifts.periods import get_week_range
+from koridor.shifts.periods import MAX_SHIFT_DURATION, get_week_range
 from koridor.shifts.rules import StaffSchedule
 
 
@@ -74,6 +74,8 @@ async def load_shift_periods(
             match_any_id(model.staff_id, staff_ids),
             model.end_at > window.start_at,
             model.start_at < window.end_at,
+            # The maximum duration implies this condition, which bounds the index scan.
+            model.end_at < window.end_at + MAX_SHIFT_DURATION,
         )
         for model in (PublishedAssignment, ShiftAssignment)
     )

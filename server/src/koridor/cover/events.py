@@ -9,8 +9,6 @@ from koridor.core.database import Session
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverRequest
-from koridor.cover.queries import get_cover_request
-from koridor.cover.schemas import CoverRequestDetail
 from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.realtime import rooms
@@ -19,9 +17,7 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.staff.queries import list_active_member_ids, list_manager_or_admin_ids
 
 
-async def publish_cover_change(
-    session: Session, actor: Actor, request: CoverRequest
-) -> CoverRequestDetail:
+async def publish_cover_change(session: Session, request: CoverRequest) -> None:
     """Save `request` and make its readers refetch it, since its details differ per reader."""
     await session.flush()
     await session.refresh(request)
@@ -34,7 +30,6 @@ async def publish_cover_change(
     invalidate_queries(session, QueryTopic.COVER, rooms=reader_rooms)
     manager_rooms = [admins_room, rooms.get_managers_room(request.department_id)]
     invalidate_queries(session, QueryTopic.APPROVALS, QueryTopic.HOME, rooms=manager_rooms)
-    return await get_cover_request(session, actor=actor, request_id=request.id)
 
 
 def notify_about_request(

@@ -62,6 +62,12 @@ async def get_cover_request(
     session: Session, *, actor: Actor, request_id: UUID
 ) -> CoverRequestDetail:
     request = await get_record(session, CoverRequest, request_id)
+    return await describe_request(session, actor, request)
+
+
+async def describe_request(
+    session: Session, actor: Actor, request: CoverRequest
+) -> CoverRequestDetail:
     return (await describe_requests(session, actor, [request]))[0]
 
 

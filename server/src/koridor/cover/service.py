@@ -20,7 +20,8 @@ from koridor.cover.events import (
     publish_cover_change,
 )
 from koridor.cover.models import CoverOffer, CoverRequest, CoverStatus
-from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail
+from koridor.cover.queries import describe_request
+from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail, CoverRequestRead
 from koridor.notifications.kinds import NotificationKind
 from koridor.shifts.approval_service import submit_locked_week
 from koridor.shifts.assignment_service import AssignmentKey, change_assignments, load_selection
@@ -48,7 +49,8 @@ async def create_cover_request(
     request = CoverRequest.from_shift(shift, staff_id=staff_id, role=role, created_by=actor.id)
     session.add(request)
     session.start_after_commit(partial(notify_eligible_staff, session.context, actor, request))
-    return await publish_cover_change(session, actor, request)
+    await publish_cover_change(session, request)
+    return await describe_request(session, actor, request)
 
 
 async def cancel_cover_request(
@@ -60,7 +62,8 @@ async def cancel_cover_request(
     request.status = CoverStatus.CANCELLED
     staff_ids = [request.staff_id, *request.offer_staff_ids]
     notify_about_request(session, actor, request, NotificationKind.COVER_CANCELLED, staff_ids)
-    return await publish_cover_change(session, actor, request)
+    await publish_cover_change(session, request)
+    return await describe_request(session, actor, request)
 
 
 async def offer_cover(session: Session, *, actor: Actor, request_id: UUID) -> CoverRequestDetail:
@@ -78,7 +81,10 @@ async def offer_cover(session: Session, *, actor: Actor, request_id: UUID) -> Co
         )
         staff_ids = [request.created_by, *await list_cover_approver_ids(session, request)]
         notify_about_request(session, actor, request, NotificationKind.COVER_OFFERED, staff_ids)
-    return await publish_cover_change(session, actor, request)
+    await publish_cover_change(session, request)
+    return CoverRequestDetail(
+        **dict(CoverRequestRead.model_validate(request)), can_offer=False, own_conflict=None
+    )
 
 
 async def withdraw_cover_offer(
@@ -86,7 +92,8 @@ async def withdraw_cover_offer(
 ) -> CoverRequestDetail:
     request = await lock_open_request(session, request_id)
     await session.execute(delete(CoverOffer).filter_by(request_id=request.id, staff_id=actor.id))
-    return await publish_cover_change(session, actor, request)
+    await publish_cover_change(session, request)
+    return await describe_request(session, actor, request)
 
 
 async def accept_cover_offer(
@@ -115,7 +122,8 @@ async def accept_cover_offer(
     }
     for kind, staff_ids in staff_ids_by_kind.items():
         notify_about_request(session, actor, request, kind, staff_ids)
-    return await publish_cover_change(session, actor, request)
+    await publish_cover_change(session, request)
+    return await describe_request(session, actor, request)
 
 
 async def replace_assignment(

@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
+from koridor.core.rows import parse_rows
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekSummary
 from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
@@ -28,7 +29,7 @@ async def list_approvable_weeks(session: Session, *, actor: Actor) -> list[Shift
         )
         .order_by(ShiftWeek.week_start, ShiftWeek.submitted_at)
     )
-    return [ShiftWeekSummary.model_validate(row) for row in rows.mappings()]
+    return parse_rows(ShiftWeekSummary, rows)
 
 
 async def list_approver_ids(

@@ -9,6 +9,7 @@ from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, ForbiddenError, InvalidInputError
 from koridor.core.records import get_record
@@ -21,13 +22,19 @@ from koridor.shifts.approval_queries import list_approver_ids
 from koridor.shifts.changes import list_affected_staff_ids
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_external_availability
-from koridor.shifts.models import ShiftAssignment, ShiftWeek, ShiftWeekStatus
+from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
 from koridor.shifts.queries import list_published_shifts, list_working_shifts
 from koridor.shifts.rules import has_leader
-from koridor.shifts.schemas import ShiftWeekRead
+from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
 from koridor.shifts.weeks import invalidate_own_shifts, set_week_status
 from koridor.staff.errors import StaffErrorCode
 from koridor.staff.models import Staff
+
+SELECT_INACTIVE_IDS = (
+    select(Staff.id)
+    .where(match_id_parameter(Staff.id, "staff_ids"), ~Staff.is_active)
+    .order_by(Staff.full_name)
+)
 
 
 async def submit_shift_week(session: Session, *, actor: Actor, week_id: UUID) -> ShiftWeekRead:
@@ -37,8 +44,9 @@ async def submit_shift_week(session: Session, *, actor: Actor, week_id: UUID) ->
 
 async def submit_locked_week(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
     require_status(week, ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
-    await require_complete_week(session, week)
-    await require_active_assignees(session, week)
+    shifts = await list_working_shifts(session, week_id=week.id)
+    require_complete_week(week, shifts)
+    await require_active_assignees(session, shifts)
     approver_ids = await list_approver_ids(
         session, submitter=actor, department_id=week.department_id
     )
@@ -54,15 +62,15 @@ async def submit_locked_week(session: Session, *, actor: Actor, week: ShiftWeek)
     week.note = None
     await set_week_status(session, week, ShiftWeekStatus.SUBMITTED)
     notify_staff(session, actor, week, NotificationKind.SHIFT_WEEK_SUBMITTED, approver_ids)
-    return await emit_week_update(session, actor=actor, week=week)
+    return await emit_week_update(session, actor=actor, week=week, shifts=shifts)
 
 
 async def approve_shift_week(
     session: Session, *, actor: Actor, week_id: UUID, reviewed_version: int
 ) -> ShiftWeekRead:
     week = await lock_submitted_week(session, actor, week_id, reviewed_version)
-    await require_active_assignees(session, week)
     shifts = await list_working_shifts(session, week_id=week.id)
+    await require_active_assignees(session, shifts)
     published_shifts = await list_published_shifts(session, week_id=week.id)
     affected_ids = list_affected_staff_ids(published_shifts, shifts)
     staff_kind = (
@@ -88,7 +96,7 @@ async def approve_shift_week(
     record_week_decision(
         session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, NotificationKind.SHIFT_WEEK_APPROVED
     )
-    return await emit_week_update(session, actor=actor, week=week)
+    return await emit_week_update(session, actor=actor, week=week, shifts=shifts)
 
 
 async def return_shift_week(
@@ -130,8 +138,7 @@ def require_status(week: ShiftWeek, *expected_statuses: ShiftWeekStatus) -> None
         )
 
 
-async def require_complete_week(session: Session, week: ShiftWeek) -> None:
-    shifts = await list_working_shifts(session, week_id=week.id)
+def require_complete_week(week: ShiftWeek, shifts: Collection[ShiftRead]) -> None:
     # An empty revision is how a published week is cancelled.
     if not shifts and week.published_at is None:
         raise InvalidInputError(ShiftErrorCode.SHIFT_WEEK_EMPTY, f"week {week.id} has no shifts")
@@ -143,16 +150,16 @@ async def require_complete_week(session: Session, week: ShiftWeek) -> None:
         )
 
 
-async def require_active_assignees(session: Session, week: ShiftWeek) -> None:
+async def require_active_assignees(session: Session, shifts: Collection[ShiftRead]) -> None:
     """A shift that has started is history, so it may keep deactivated staff."""
-    upcoming_staff_ids = select(ShiftAssignment.staff_id).where(
-        ShiftAssignment.week_id == week.id, ShiftAssignment.start_at > get_current_time()
-    )
-    statement = select(Staff.id).where(Staff.id.in_(upcoming_staff_ids), ~Staff.is_active)
-    if inactive_ids := list(await session.scalars(statement.order_by(Staff.full_name))):
+    now = get_current_time()
+    staff_ids = [
+        member.staff_id for shift in shifts if shift.start_at > now for member in shift.assignments
+    ]
+    if inactive_ids := list(await session.scalars(SELECT_INACTIVE_IDS, {"staff_ids": staff_ids})):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
-            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in week {week.id}",
+            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in this week",
             staffIds=inactive_ids,
         )
 

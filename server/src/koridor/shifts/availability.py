@@ -6,14 +6,14 @@ from itertools import groupby
 from operator import itemgetter
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import text
 
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.periods import Period, TimeRange
+from koridor.core.records import acquire_advisory_lock
 from koridor.facilities.queries import get_facility
-from koridor.shifts.models import ShiftAssignment, ShiftWeek
+from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, UnavailableRange
@@ -28,9 +28,11 @@ SELECT_AVAILABILITY = text("""
         USING (staff_id)
     ORDER BY staff_id, start_at, end_at
 """)
-LOCK_SCHEDULES = text(
-    "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
-)
+SELECT_WEEK_ASSIGNMENTS = text("""
+    SELECT staff_id, shift_id, start_at, end_at FROM shift_assignments
+    WHERE week_id = :week_id AND staff_id = ANY (:staff_ids)
+    ORDER BY start_at
+""")
 
 
 async def list_staff_availability(
@@ -90,19 +92,10 @@ async def load_schedules(
         )
         for entry in entries
     }
-    statement = (
-        select(
-            ShiftAssignment.staff_id,
-            ShiftAssignment.shift_id,
-            ShiftAssignment.start_at,
-            ShiftAssignment.end_at,
-        )
-        .where(
-            ShiftAssignment.week_id == week.id, match_any_id(ShiftAssignment.staff_id, staff_ids)
-        )
-        .order_by(ShiftAssignment.start_at)
+    assignments = await session.execute(
+        SELECT_WEEK_ASSIGNMENTS, {"week_id": week.id, "staff_ids": list(staff_ids)}
     )
-    for staff_id, shift_id, start_at, end_at in await session.execute(statement):
+    for staff_id, shift_id, start_at, end_at in assignments:
         schedules[staff_id].week_shifts[shift_id] = TimeRange(start_at, end_at)
     return schedules
 
@@ -111,9 +104,7 @@ async def lock_schedules(
     session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> dict[UUID, StaffSchedule]:
     """Load schedules to which no other transaction can add a shift until this one ends."""
-    # Sorted, so that two bulk assignments of the same people cannot deadlock.
-    keys = sorted(f"schedule:{staff_id}" for staff_id in staff_ids)
-    await session.execute(LOCK_SCHEDULES, {"keys": keys})
+    await acquire_advisory_lock(session, *(f"schedule:{staff_id}" for staff_id in staff_ids))
     return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
 
 

@@ -3,25 +3,31 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.rooms import get_managers_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.queries import build_week_record
-from koridor.shifts.schemas import ShiftWeekRead
+from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
 from koridor.shifts.weeks import list_manager_rooms
 from koridor.staff.models import Staff
 
+SELECT_OTHER_DEPARTMENT_IDS = select(Staff.department_id).where(
+    match_id_parameter(Staff.id, "staff_ids"), Staff.department_id != bindparam("department_id")
+)
 
-async def emit_week_update(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
+
+async def emit_week_update(
+    session: Session, *, actor: Actor, week: ShiftWeek, shifts: list[ShiftRead] | None = None
+) -> ShiftWeekRead:
     """Send the week to its managers after the commit, and return what is sent."""
     await session.flush()
-    record = await build_week_record(session, actor=actor, week=week)
+    record = await build_week_record(session, actor=actor, week=week, shifts=shifts)
     emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
     session.published_record = record
     return record
@@ -33,10 +39,7 @@ async def invalidate_external_availability(
     """Make the managers of people from other departments refetch those people's availability."""
     if not staff_ids:
         return
-    department_ids = await session.scalars(
-        select(Staff.department_id).where(
-            match_any_id(Staff.id, staff_ids), Staff.department_id != week.department_id
-        )
-    )
+    parameters = {"staff_ids": list(staff_ids), "department_id": week.department_id}
+    department_ids = await session.scalars(SELECT_OTHER_DEPARTMENT_IDS, parameters)
     rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]
     invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

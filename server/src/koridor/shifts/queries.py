@@ -17,6 +17,7 @@ from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.core.json_columns import build_json_array, select_json_object
 from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
+from koridor.core.rows import parse_rows
 from koridor.facilities.queries import get_facility
 from koridor.shifts.availability import list_staff_availability
 from koridor.shifts.changes import list_shift_changes
@@ -27,6 +28,7 @@ from koridor.shifts.models import (
     ShiftAssignment,
     ShiftRole,
     ShiftWeek,
+    ShiftWeekStatus,
 )
 from koridor.shifts.outbox_schemas import ShiftWeekItem
 from koridor.shifts.periods import get_week_range
@@ -82,11 +84,15 @@ async def load_week_record(
     return await get_week_by_key(session, actor=actor, key=item.payload)
 
 
-async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
+async def build_week_record(
+    session: Session, *, actor: Actor, week: ShiftWeek, shifts: list[ShiftRead] | None = None
+) -> ShiftWeekRead:
+    """A caller that has already listed the current working shifts passes them as `shifts`."""
     facility = await get_facility(session, actor=actor)
-    shifts = await list_working_shifts(session, week_id=week.id)
+    if shifts is None:
+        shifts = await list_working_shifts(session, week_id=week.id)
     changes = []
-    if week.published_at is not None:
+    if week.published_at is not None and week.status != ShiftWeekStatus.PUBLISHED:
         changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
     member_ids = await list_active_member_ids(session, department_id=week.department_id)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
@@ -114,7 +120,7 @@ async def list_recent_times(
         "range_end": week_range.end_at,
     }
     rows = await session.execute(SELECT_RECENT_TIMES, parameters)
-    return [RecentShiftTime.model_validate(row) for row in sorted(rows)]
+    return [RecentShiftTime.model_validate(row._asdict()) for row in sorted(rows)]
 
 
 async def list_availability_by_key(
@@ -140,7 +146,7 @@ async def list_week_shifts(
     result = await session.execute(
         select_week_shifts(model, assignment_model), {"week_id": week_id}
     )
-    return [ShiftRead.model_validate(row._asdict()) for row in result]
+    return parse_rows(ShiftRead, result)
 
 
 @cache

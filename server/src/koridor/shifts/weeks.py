@@ -11,7 +11,7 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
-from koridor.core.records import get_record
+from koridor.core.records import find_record, get_record
 from koridor.facilities.models import Department
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
@@ -19,6 +19,8 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekEdit
+
+INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing()
 
 
 def get_week_id(department_id: UUID, week_start: date) -> UUID:
@@ -52,8 +54,11 @@ async def lock_shift_week(
     """Lock the week until the transaction ends, inserting its row if it has none."""
     actor.require_manager_of(department_id)
     week_id = get_week_id(department_id, week_start)
+    week = await find_record(session, ShiftWeek, week_id, for_update=True)
+    if week is not None:
+        return week
     await session.execute(
-        insert(ShiftWeek).on_conflict_do_nothing(),
+        INSERT_WEEK,
         {
             "id": week_id,
             "facility_id": actor.facility_id,
