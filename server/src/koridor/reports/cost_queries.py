@@ -1,5 +1,6 @@
 from sqlalchemy import func, select, tuple_
 
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.maintenance.models import Ticket
 from koridor.reports.schemas import CategoryCost, CostSummary, DepartmentCost, MaintenanceCostReport
@@ -22,7 +23,7 @@ async def get_maintenance_cost_report(
             total_cost.label("total_cost"),
         )
         .where(
-            Ticket.department_id.in_(scope.department_ids),
+            match_any_id(Ticket.department_id, scope.department_ids),
             scope.build_range_condition(Ticket.cost_at),
         )
         .group_by(func.grouping_sets(Ticket.department_id, Ticket.category, tuple_()))
@@ -31,7 +32,7 @@ async def get_maintenance_cost_report(
     )
     report = MaintenanceCostReport(cost=CostSummary(), departments=[], categories=[])
     for row in await session.execute(statement):
-        cost = CostSummary.model_validate(row)
+        cost = CostSummary.model_validate(row._asdict())
         if row.department_id is not None:
             report.departments.append(DepartmentCost(department_id=row.department_id, cost=cost))
         elif row.category is not None:

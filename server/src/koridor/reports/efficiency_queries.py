@@ -2,8 +2,9 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, func, select
 
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.maintenance.models import Ticket
 from koridor.reports.schemas import EfficiencyReport, MedianDuration
@@ -17,11 +18,11 @@ async def get_efficiency_report(session: Session, *, scope: ReportScope) -> Effi
     task_conditions = [
         Task.facility_id == scope.facility_id,
         build_status_condition(TaskStatusFilter.DONE),
-        Task.department_id.in_(scope.department_ids),
+        match_any_id(Task.department_id, scope.department_ids),
         scope.build_range_condition(Task.completed_at),
     ]
     ticket_conditions = [
-        Ticket.department_id.in_(scope.department_ids),
+        match_any_id(Ticket.department_id, scope.department_ids),
         ~Ticket.is_open,
         # Equal to resolved_at for these tickets, and indexed.
         scope.build_range_condition(Ticket.cost_at),
@@ -42,10 +43,11 @@ async def get_median_duration(
     end_at: SQLColumnExpression[datetime | None],
     conditions: list[ColumnElement[bool]],
 ) -> MedianDuration:
-    # date_part returns a float, which sorts faster than an interval or the numeric of extract.
-    seconds = func.date_part("epoch", end_at - start_at)
-    statement = select(func.count(), func.percentile_cont(0.5).within_group(seconds))
-    record_count, median_seconds = (await session.execute(statement.where(*conditions))).one()
+    seconds = func.date_part("epoch", end_at - start_at).cast(BigInteger).label("seconds")
+    # percentile_cont sorts floats in one process. Parallel workers presort these integers for it.
+    durations = select(seconds).where(*conditions).order_by(seconds).subquery()
+    statement = select(func.count(), func.percentile_cont(0.5).within_group(durations.c.seconds))
+    record_count, median_seconds = (await session.execute(statement)).one()
     # Both times come from phones' clocks, so their difference can be negative.
     return MedianDuration(
         record_count=record_count,

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.reports.schemas import DepartmentShiftFill, Ratio, ShiftFillPeriod, ShiftFillReport
 from koridor.reports.scope import ReportScope
@@ -48,7 +49,7 @@ async def aggregate_by_department_and_period(
     rows = await session.execute(
         select(model.department_id, period_index, aggregate.label("value"))
         .where(
-            model.department_id.in_(scope.department_ids),
+            match_any_id(model.department_id, scope.department_ids),
             scope.build_range_condition(model.start_at),
         )
         .group_by(model.department_id, "period_index")

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
 
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.reports.schemas import (
     Ratio,
@@ -69,7 +70,7 @@ async def aggregate_rates(
     undated_key: SQLColumnExpression[KeyT],
 ) -> defaultdict[KeyT, TaskRates]:
     # Two statements, because a UNION of them gets no parallel plan under row security.
-    is_in_scope = Task.department_id.in_(scope.department_ids)
+    is_in_scope = match_any_id(Task.department_id, scope.department_ids)
     dated_counts: Select[KeyT, int, int, int] = select(
         dated_key.label("group_key"),
         func.count(),
