@@ -12,7 +12,7 @@ from tests.support.reports import insert_shift_week, insert_task, insert_ticket
 def freeze_home_clock(monkeypatch):
     """It is 01:30 on 1 April in Istanbul, and still March in UTC."""
     current_time = datetime(2026, 3, 31, 22, 30, tzinfo=UTC)
-    monkeypatch.setattr("koridor.home.queries.get_current_time", lambda: current_time)
+    monkeypatch.setattr("koridor.home.service.get_current_time", lambda: current_time)
 
 
 @pytest.fixture

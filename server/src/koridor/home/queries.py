@@ -5,16 +5,11 @@ from datetime import datetime
 from sqlalchemy import exists, func, select
 
 from koridor.core.actor import Actor
-from koridor.core.clock import get_current_time
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.core.local_time import get_day_start
 from koridor.facilities.models import Department, DepartmentManager
-from koridor.facilities.queries import get_facility
 from koridor.home.schemas import (
     DepartmentTile,
-    HomeMonth,
-    HomeSummary,
     HomeTaskCounts,
     SetupChecklist,
 )
@@ -34,25 +29,6 @@ from koridor.tasks.queries import (
     build_status_condition,
 )
 from koridor.tasks.schemas import TaskStatusFilter
-
-
-async def get_home_summary(session: Session, *, actor: Actor) -> HomeSummary:
-    facility = await get_facility(session, actor=actor)
-    time_zone = facility.zone_info
-    now = get_current_time()
-    today = now.astimezone(time_zone).date()
-    scope = ReportScope(
-        facility.id, actor.managed_department_ids, today.replace(day=1), today, time_zone
-    )
-    month_start_at = get_day_start(scope.start_date, time_zone)
-    return HomeSummary(
-        generated_at=now,
-        month=HomeMonth(start_at=month_start_at, start_date=scope.start_date, end_date=today),
-        tasks=await count_tasks(session, actor=actor, completed_since=month_start_at),
-        open_ticket_count=await count_open_tickets(session, actor=actor),
-        departments=await list_department_tiles(session, scope=scope),
-        setup=await get_setup_checklist(session, actor=actor),
-    )
 
 
 async def count_tasks(
@@ -90,8 +66,6 @@ async def count_open_tickets(session: Session, *, actor: Actor) -> int:
 
 
 async def list_department_tiles(session: Session, *, scope: ReportScope) -> list[DepartmentTile]:
-    if not scope.department_ids:
-        return []
     groups = await list_task_performance(session, scope=scope, grouping=TaskGrouping.DEPARTMENT)
     completions = {group.group_id: group.rates.completion for group in groups}
     cost_report = await get_maintenance_cost_report(session, scope=scope)

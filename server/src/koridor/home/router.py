@@ -1,12 +1,12 @@
 from fastapi import APIRouter
 
-from koridor.home import queries
+from koridor.home import service
 from koridor.home.schemas import HomeSummary
-from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.http.dependencies import ClaimsDep, ContextDep
 
 router = APIRouter(prefix="/home", tags=["home"])
 
 
 @router.get("")
-async def get_home_summary(session: SessionDep, actor: ActorDep) -> HomeSummary:
-    return await queries.get_home_summary(session, actor=actor)
+async def get_home_summary(context: ContextDep, claims: ClaimsDep) -> HomeSummary:
+    return await service.get_home_summary(context, claims=claims)
