@@ -4,7 +4,7 @@ import asyncio
 import secrets
 from datetime import timedelta
 
-from passlib.hash import pbkdf2_sha256
+from passlib.context import CryptContext
 from sqlalchemy import ColumnElement, delete, func, select
 
 from koridor.auth.errors import AuthErrorCode
@@ -26,6 +26,9 @@ RATE_LIMIT_WINDOW = timedelta(minutes=15)
 MAX_CODES_PER_ADDRESS = 5
 # A whole hospital signs in from one IP address at a shift change.
 MAX_CODES_PER_CLIENT = 2000
+# The input is an HMAC under secret_key. Anyone who holds that key can sign tokens without a code,
+# so more rounds would add latency and no protection.
+CODE_HASHER = CryptContext(["pbkdf2_sha256"], pbkdf2_sha256__default_rounds=1000)
 
 
 async def send_code(context: AppContext, *, request: CodeRequest, client_host: str) -> None:
@@ -40,7 +43,7 @@ async def send_code(context: AppContext, *, request: CodeRequest, client_host: s
         login_code = LoginCode(
             email_digest=email_digest,
             client_digest=client_digest,
-            code_hash=await asyncio.to_thread(pbkdf2_sha256.hash, code_digest),
+            code_hash=await asyncio.to_thread(CODE_HASHER.hash, code_digest),
             created_at=get_current_time(),
         )
         session.add(login_code)
@@ -73,7 +76,7 @@ async def verify_code(context: AppContext, *, verification: CodeVerification) ->
         login_code = await lock_usable_code(session, verification.email)
         login_code.attempt_count += 1
         code_digest = compute_digest(context.settings, verification.code)
-        if await asyncio.to_thread(pbkdf2_sha256.verify, code_digest, login_code.code_hash):
+        if await asyncio.to_thread(CODE_HASHER.verify, code_digest, login_code.code_hash):
             login_code.is_used = True
             return await sign_in_address(
                 session, email=verification.email, language=verification.language
