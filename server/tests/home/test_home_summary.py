@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -176,3 +177,11 @@ async def test_finished_setup_checklist_is_omitted(hospital, admin):
 
 async def test_manager_has_no_setup_checklist(manager):
     assert (await manager.get_json("/home"))["setup"] is None
+
+
+async def test_more_concurrent_requests_than_connections_all_succeed(context, admin):
+    request_count = 2 * context.database.restricted_engine.pool.size()
+
+    responses = await asyncio.gather(*(admin.get("/home") for _ in range(request_count)))
+
+    assert {response.status_code for response in responses} == {200}

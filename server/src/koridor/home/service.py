@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import AsyncExitStack
 
 from koridor.auth.access import begin_actor_transaction
 from koridor.auth.tokens import AccessClaims
@@ -14,13 +15,16 @@ from koridor.reports.scope import ReportScope
 async def get_home_summary(context: AppContext, *, claims: AccessClaims) -> HomeSummary:
     """An admin's counts and tiles each scan a month of the facility, so they run concurrently."""
     now = get_current_time()
-    async with begin_actor_transaction(context, claims) as (session, actor):
+    async with AsyncExitStack() as stack, begin_actor_transaction(context, claims) as transaction:
+        session, actor = transaction
         time_zone = (await get_facility(session, actor=actor)).zone_info
         today = now.astimezone(time_zone).date()
         scope = ReportScope(
             actor.facility_id, actor.managed_department_ids, today.replace(day=1), today, time_zone
         )
         tiles_task = asyncio.create_task(load_department_tiles(context, claims, scope))
+        # Waiting inside the transaction would let enough requests at once exhaust the pool.
+        stack.push_async_callback(asyncio.gather, tiles_task, return_exceptions=True)
         start_at = get_day_start(scope.start_date, time_zone)
         task_counts = await queries.count_tasks(session, actor=actor, completed_since=start_at)
         open_ticket_count = await queries.count_open_tickets(session, actor=actor)
@@ -30,8 +34,7 @@ async def get_home_summary(context: AppContext, *, claims: AccessClaims) -> Home
         month=HomeMonth(start_at=start_at, start_date=scope.start_date, end_date=today),
         tasks=task_counts,
         open_ticket_count=open_ticket_count,
-        # Awaited without a connection, or enough requests at once would exhaust the pool.
-        departments=await tiles_task,
+        departments=tiles_task.result(),
         setup=setup,
     )
 
