@@ -7,7 +7,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
-from socketio import ASGIApp
 
 from koridor.core.context import AppContext
 from koridor.core.errors import ErrorBody
@@ -67,6 +66,5 @@ def create_app(context: AppContext) -> FastAPI:
     register_socket_handlers(
         context, [event for domain in DOMAINS for event in domain.client_events]
     )
-    socket_app = ASGIApp(context.socket_server, socketio_path=None)
-    app.add_middleware(WebSocketDispatchMiddleware, websocket_app=socket_app)
+    app.add_middleware(WebSocketDispatchMiddleware, socket_server=context.socket_server)
     return app
