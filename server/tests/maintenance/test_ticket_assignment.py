@@ -44,6 +44,14 @@ async def test_assignee_must_have_the_technician_role(manager, nurse, reported_t
     assert get_rejection(result) == (422, "staff_not_technician")
 
 
+async def test_assignee_must_be_in_the_facility(other_hospital, manager, reported_ticket_id):
+    technician = await other_hospital.create_user(roles=["technician"], department_id=None)
+
+    result = await assign_ticket(manager, reported_ticket_id, technician.id)
+
+    assert get_rejection(result) == (422, "staff_not_technician")
+
+
 async def test_assignee_must_be_active(hospital, manager, technician, reported_ticket_id):
     await hospital.deactivate_user(technician)
 

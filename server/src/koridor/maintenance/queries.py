@@ -80,10 +80,10 @@ def get_scope_filters(query: TicketQuery) -> dict[str, object]:
 
 
 def list_scopes(actor: Actor, query: TicketQuery) -> list[ColumnElement[bool]]:
-    """Split the read policy by index, for a history that `query` does not narrow."""
+    """Split the read policy by index, for HISTORY_FILTERS without a scope filter."""
     is_facility_reader = actor.is_admin or Role.TECHNICIAN in actor.roles
-    is_narrow = query.status not in HISTORY_FILTERS or any(get_scope_filters(query).values())
-    if is_facility_reader or is_narrow:
+    has_scope_filter = any(get_scope_filters(query).values())
+    if is_facility_reader or has_scope_filter or query.status not in HISTORY_FILTERS:
         return [Ticket.facility_id == actor.facility_id]
     return [
         Ticket.reporter_id == actor.id,

@@ -46,7 +46,7 @@ async def submit_locked_week(session: Session, *, actor: Actor, week: ShiftWeek)
     require_status(week, ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
     shifts = await list_working_shifts(session, week_id=week.id)
     require_complete_week(week, shifts)
-    await require_active_assignees(session, shifts)
+    await require_active_assignees(session, week, shifts)
     approver_ids = await list_approver_ids(
         session, submitter=actor, department_id=week.department_id
     )
@@ -70,7 +70,7 @@ async def approve_shift_week(
 ) -> ShiftWeekRead:
     week = await lock_submitted_week(session, actor, week_id, reviewed_version)
     shifts = await list_working_shifts(session, week_id=week.id)
-    await require_active_assignees(session, shifts)
+    await require_active_assignees(session, week, shifts)
     published_shifts = await list_published_shifts(session, week_id=week.id)
     affected_ids = list_affected_staff_ids(published_shifts, shifts)
     staff_kind = (
@@ -150,7 +150,9 @@ def require_complete_week(week: ShiftWeek, shifts: Collection[ShiftRead]) -> Non
         )
 
 
-async def require_active_assignees(session: Session, shifts: Collection[ShiftRead]) -> None:
+async def require_active_assignees(
+    session: Session, week: ShiftWeek, shifts: Collection[ShiftRead]
+) -> None:
     """A shift that has started is history, so it may keep deactivated staff."""
     now = get_current_time()
     staff_ids = [
@@ -159,7 +161,7 @@ async def require_active_assignees(session: Session, shifts: Collection[ShiftRea
     if inactive_ids := list(await session.scalars(SELECT_INACTIVE_IDS, {"staff_ids": staff_ids})):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
-            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in this week",
+            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in week {week.id}",
             staffIds=inactive_ids,
         )
 

@@ -16,7 +16,7 @@ from koridor.staff.models import Staff, StaffContact, StaffRole
 from koridor.staff.schemas import StaffProfile, StaffRead
 
 SELECT_ACTIVE_IDS = select(Staff.id).where(Staff.is_active)
-SELECT_LISTED_IDS = SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
+SELECT_ACTIVE_IDS_BY_ID = SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
 SELECT_MEMBER_IDS = SELECT_ACTIVE_IDS.filter_by(department_id=bindparam("department_id"))
 SELECT_MANAGER_IDS = SELECT_ACTIVE_IDS.join(
     DepartmentManager, DepartmentManager.staff_id == Staff.id
@@ -24,10 +24,10 @@ SELECT_MANAGER_IDS = SELECT_ACTIVE_IDS.join(
 SELECT_IDS_WITH_ROLE = SELECT_ACTIVE_IDS.join(StaffRole, StaffRole.staff_id == Staff.id).where(
     StaffRole.role == bindparam("role")
 )
-SELECT_ROLE_HOLDER_IDS = SELECT_IDS_WITH_ROLE.where(
+SELECT_FACILITY_ROLE_HOLDERS = SELECT_IDS_WITH_ROLE.where(
     StaffRole.facility_id == bindparam("facility_id")
 )
-SELECT_ROLE_HOLDER_ID = SELECT_IDS_WITH_ROLE.where(Staff.id == bindparam("staff_id"))
+SELECT_ROLE_HOLDER_BY_ID = SELECT_IDS_WITH_ROLE.where(Staff.id == bindparam("staff_id"))
 
 
 async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
@@ -49,12 +49,13 @@ async def get_staff_profile(session: Session, *, staff_id: UUID) -> StaffProfile
 
 async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Role) -> set[UUID]:
     parameters = {"facility_id": facility_id, "role": role}
-    return set(await session.scalars(SELECT_ROLE_HOLDER_IDS, parameters))
+    return set(await session.scalars(SELECT_FACILITY_ROLE_HOLDERS, parameters))
 
 
 async def has_active_role(session: Session, *, staff_id: UUID | None, role: Role) -> bool:
+    """Row security limits the answer to the actor's facility."""
     parameters = {"staff_id": staff_id, "role": role}
-    return await session.scalar(SELECT_ROLE_HOLDER_ID, parameters) is not None
+    return await session.scalar(SELECT_ROLE_HOLDER_BY_ID, parameters) is not None
 
 
 async def list_active_member_ids(session: Session, *, department_id: UUID) -> set[UUID]:
@@ -77,7 +78,7 @@ async def list_manager_or_admin_ids(
 
 
 async def filter_active_staff_ids(session: Session, *, staff_ids: Set[UUID]) -> set[UUID]:
-    return set(await session.scalars(SELECT_LISTED_IDS, {"staff_ids": list(staff_ids)}))
+    return set(await session.scalars(SELECT_ACTIVE_IDS_BY_ID, {"staff_ids": list(staff_ids)}))
 
 
 async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:

@@ -82,7 +82,7 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
 
 
 def list_closed_scopes(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
-    """Split the read policy by index, unless `query` already selects one."""
+    """Split the read policy by index, unless `query` has a `department_id` or an `assignee_id`."""
     if actor.is_admin or query.department_id or query.assignee_id:
         return [Task.facility_id == actor.facility_id]
     return [
