@@ -24,7 +24,7 @@ async def get_home_summary(context: AppContext, *, claims: AccessClaims) -> Home
         )
         tiles_task = asyncio.create_task(load_department_tiles(context, claims, scope))
         # Waiting inside the transaction would let enough requests at once exhaust the pool.
-        stack.push_async_callback(asyncio.gather, tiles_task, return_exceptions=True)
+        stack.push_async_callback(asyncio.wait, [tiles_task])
         start_at = get_day_start(scope.start_date, time_zone)
         task_counts = await queries.count_tasks(session, actor=actor, completed_since=start_at)
         open_ticket_count = await queries.count_open_tickets(session, actor=actor)
