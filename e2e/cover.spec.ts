@@ -42,7 +42,7 @@ test("a manager asks for cover after a sick call", async ({ hospital, openPhone 
   await phone.pressButton("Ask for cover");
   await phone.pressButton("Send request");
 
-  await expect(phone.getText("Needs cover · Requested by Elif Kaya")).toBeVisible();
+  await expect(phone.getText("Originally assigned · Requested by Elif Kaya")).toBeVisible();
   await phone.waitForSheetsToClose();
 });
 

@@ -33,7 +33,7 @@ export const cover = {
     cancelled: "This request was cancelled, or the schedule changed. Nothing was handed over.",
     expired: "The shift ended before it was handed over.",
   },
-  originalHolder: "Needs cover",
+  originalHolder: "Originally assigned",
   replacement: "Takes over",
   requestedBy: "Requested by {{name}}",
   offers: "Offers",

@@ -34,7 +34,7 @@ export const cover: typeof en.cover = {
     cancelled: "Talep iptal edildi veya plan değişti. Devir yapılmadı.",
     expired: "Vardiya, devir tamamlanmadan sona erdi.",
   },
-  originalHolder: "Devreden",
+  originalHolder: "Asıl görevli",
   replacement: "Devralan",
   requestedBy: "Talebi {{name}} açtı",
   offers: "Teklifler",
