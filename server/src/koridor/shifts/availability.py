@@ -39,14 +39,24 @@ async def list_staff_availability(
     session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> list[StaffAvailability]:
     """Return each person's commitments around `week`, except their assignments in `week`."""
-    facility = await get_facility(session, actor=actor)
-    week_range = get_week_range(week.week_start, facility.zone_info)
-    return await load_availability(
-        session,
-        staff_ids=staff_ids,
-        period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
-        excluded_week_id=week.id,
-    )
+    entries = get_loaded_availability(session, week)
+    if missing_ids := set(staff_ids) - entries.keys():
+        facility = await get_facility(session, actor=actor)
+        week_range = get_week_range(week.week_start, facility.zone_info)
+        missing_entries = await load_availability(
+            session,
+            staff_ids=missing_ids,
+            period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
+            excluded_week_id=week.id,
+        )
+        entries.update({entry.staff_id: entry for entry in missing_entries})
+    return [entries[staff_id] for staff_id in sorted(entries.keys() & staff_ids)]
+
+
+def get_loaded_availability(session: Session, week: ShiftWeek) -> dict[UUID, StaffAvailability]:
+    """An edit of `week` changes none of these, so its checks and its result share them."""
+    entries: dict[UUID, StaffAvailability] = session.info.setdefault(("availability", week.id), {})
+    return entries
 
 
 async def load_availability(
@@ -105,6 +115,7 @@ async def lock_schedules(
 ) -> dict[UUID, StaffSchedule]:
     """Load schedules to which no other transaction can add a shift until this one ends."""
     await acquire_advisory_lock(session, *(f"schedule:{staff_id}" for staff_id in staff_ids))
+    get_loaded_availability(session, week).clear()
     return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
 
 

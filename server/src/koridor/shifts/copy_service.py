@@ -21,7 +21,7 @@ from koridor.shifts.events import emit_week_update, invalidate_external_availabi
 from koridor.shifts.models import ShiftRole, ShiftWeek
 from koridor.shifts.periods import move_shift_period
 from koridor.shifts.queries import list_working_shifts
-from koridor.shifts.rules import StaffSchedule, check_schedules, has_leader
+from koridor.shifts.rules import StaffSchedule, find_warnings, has_leader
 from koridor.shifts.schemas import (
     ShiftMember,
     ShiftRead,
@@ -48,7 +48,7 @@ async def copy_shift_week(
 ) -> ShiftWeekCopyResult:
     week = await lock_week_for_edit(session, actor=actor, edit=copy)
     sources = await list_moved_shifts(session, actor, copy)
-    existing_shifts = await list_working_shifts(session, week_id=week.id)
+    existing_shifts = await list_working_shifts(session, week_id=week.id) if week.version else []
     targets, new_shifts = match_shifts(sources, existing_shifts)
     plan = AssignmentPlan()
     if copy.include_staff:
@@ -130,7 +130,8 @@ async def plan_assignments(
             else:
                 plan.roles[AssignmentKey(target.id, member.staff_id)] = member.role
                 schedule.week_shifts[target.id] = target
-    plan.warnings = check_schedules(schedules, group_shift_ids_by_staff(plan.roles))
+    for staff_id, shift_ids in group_shift_ids_by_staff(plan.roles).items():
+        plan.warnings += find_warnings(schedules[staff_id], shift_ids)
     return plan
 
 

@@ -51,15 +51,17 @@ AssignmentModel = type[ShiftAssignment | PublishedAssignment]
 
 RECENT_TIMES_WINDOW = timedelta(weeks=8)
 SELECT_RECENT_TIMES = text("""
-    SELECT
-        CAST(start_at AT TIME ZONE :time_zone AS time) AS start_time,
-        CAST(end_at AT TIME ZONE :time_zone AS time) AS end_time,
-        (array_agg(location ORDER BY start_at DESC, id))[1] AS location,
-        (array_agg(headcount ORDER BY start_at DESC, id))[1] AS headcount
-    FROM shifts
-    WHERE department_id = :department_id AND start_at >= :range_start AND start_at < :range_end
-    GROUP BY start_time, end_time
-    ORDER BY max(start_at) DESC, end_time
+    SELECT start_time, end_time, location, headcount
+    FROM (
+        SELECT DISTINCT ON (start_time, end_time)
+            CAST(start_at AT TIME ZONE :time_zone AS time) AS start_time,
+            CAST(end_at AT TIME ZONE :time_zone AS time) AS end_time,
+            location, headcount, start_at
+        FROM shifts
+        WHERE department_id = :department_id AND start_at >= :range_start AND start_at < :range_end
+        ORDER BY start_time, end_time, start_at DESC, id
+    ) AS latest_shifts
+    ORDER BY start_at DESC, end_time
     LIMIT 8
 """)
 

@@ -7,7 +7,13 @@ from itertools import islice
 from uuid import UUID
 
 from koridor.core.errors import ConflictError
-from koridor.core.periods import Period, get_gap, get_total_duration, has_overlap, has_start_within
+from koridor.core.periods import (
+    Period,
+    TimeRange,
+    get_total_duration,
+    has_overlap,
+    has_start_within,
+)
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import ShiftRole
 from koridor.shifts.schemas import (
@@ -46,8 +52,8 @@ class StaffSchedule:
         return any(has_overlap(period, leave) for leave in self.leave_periods)
 
     def has_short_rest(self, shift_id: UUID, period: Period) -> bool:
-        others = self.list_other_shifts(shift_id)
-        return any(get_gap(period, other) < self.min_rest for other in others)
+        with_rest = TimeRange(period.start_at - self.min_rest, period.end_at + self.min_rest)
+        return bool(self.list_overlapping_shifts(shift_id, with_rest))
 
     def get_weekly_duration(self) -> timedelta:
         shifts = [*self.external_shifts, *self.week_shifts.values()]

@@ -20,7 +20,7 @@ from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekEdit
 
-INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing()
+INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek)
 
 
 def get_week_id(department_id: UUID, week_start: date) -> UUID:
@@ -54,19 +54,18 @@ async def lock_shift_week(
     """Lock the week until the transaction ends, inserting its row if it has none."""
     actor.require_manager_of(department_id)
     week_id = get_week_id(department_id, week_start)
-    week = await find_record(session, ShiftWeek, week_id, for_update=True)
-    if week is not None:
-        return week
-    await session.execute(
-        INSERT_WEEK,
-        {
-            "id": week_id,
-            "facility_id": actor.facility_id,
-            "department_id": department_id,
-            "week_start": week_start,
-        },
+    values = {
+        "id": week_id,
+        "facility_id": actor.facility_id,
+        "department_id": department_id,
+        "week_start": week_start,
+    }
+    return (
+        await find_record(session, ShiftWeek, week_id, for_update=True)
+        or await session.scalar(INSERT_WEEK, values)
+        # A concurrent transaction inserted the row first.
+        or await get_record(session, ShiftWeek, week_id, for_update=True)
     )
-    return await get_record(session, ShiftWeek, week_id, for_update=True)
 
 
 async def lock_week_for_edit(session: Session, *, actor: Actor, edit: ShiftWeekEdit) -> ShiftWeek:
