@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { PageStaffRead, StaffRead } from "@/api/generated/api.schemas";
+import type { PageStaffListEntry, StaffRead } from "@/api/generated/api.schemas";
 
 import { createUniqueEmail } from "./api";
 import { API_URL } from "./environment";
@@ -23,7 +23,7 @@ export function createCsvFile(...lines: string[]): TestFile {
 export async function extendDirectory(phone: Phone, staffCount: number) {
   await phone.page.route(`${API_URL}/staff?*`, async (route) => {
     const response = await route.fetch();
-    const { items }: PageStaffRead = await response.json();
+    const { items }: PageStaffListEntry = await response.json();
     const addedStaff = Array.from({ length: staffCount }, (_, index) => ({
       ...items.find(({ roles }) => roles.includes("staff")),
       id: randomUUID(),

@@ -1,9 +1,16 @@
-import type { DirectoryUpdate, OrganizationRead, StaffRead } from "@/api/generated/api.schemas";
-import { insertSorted } from "@/lib/collections";
+import type {
+  DirectoryUpdate,
+  OrganizationRead,
+  StaffListEntry,
+  StaffRead,
+  TeamRead,
+} from "@/api/generated/api.schemas";
+import { indexById, insertSorted } from "@/lib/collections";
 import { compareNames } from "@/lib/text";
 
 /** The stored directory. It holds every change up to `version`. */
 export interface DirectoryData extends OrganizationRead {
+  teams: TeamRead[];
   /** Kept sorted by name, because each comparison is a slow native call in Hermes. */
   staff: StaffRead[];
   /** The versions of the records that are newer than `version`, after a missed update. */
@@ -14,11 +21,19 @@ function compareStaff(first: StaffRead, second: StaffRead): number {
   return compareNames(first.fullName, second.fullName);
 }
 
+/** Moves each membership to its team, which is where updates carry it. */
 export function createDirectoryData(
   organization: OrganizationRead,
-  staff: StaffRead[],
+  entries: StaffListEntry[],
 ): DirectoryData {
-  return { ...organization, staff: [...staff].sort(compareStaff), versionsById: {} };
+  const teams = organization.teams.map((team): TeamRead => ({ ...team, memberIds: [] }));
+  const teamsById = indexById(teams);
+  const staff: StaffRead[] = [];
+  for (const { teamIds, ...person } of entries) {
+    staff.push(person);
+    for (const teamId of teamIds) teamsById.get(teamId)?.memberIds.push(person.id);
+  }
+  return { ...organization, teams, staff: staff.sort(compareStaff), versionsById: {} };
 }
 
 /** Applies the records in any order of updates. `version` advances only if none was missed. */

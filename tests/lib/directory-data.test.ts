@@ -1,5 +1,5 @@
 import type { DirectoryUpdate } from "@/api/generated/api.schemas";
-import { applyDirectoryUpdate } from "@/lib/directory-data";
+import { applyDirectoryUpdate, createDirectoryData } from "@/lib/directory-data";
 
 import { buildDirectoryUpdate, buildStaff, DIRECTORY_DATA } from "../support/directory";
 
@@ -16,6 +16,21 @@ function buildRename(version: number, staffId: string, fullName: string) {
 function listNames(...updates: Partial<DirectoryUpdate>[]) {
   return applyUpdates(...updates).staff.map(({ fullName }) => fullName);
 }
+
+test("a downloaded team lists the staff whose entries name it", () => {
+  const entries = [
+    { ...buildStaff("nurse"), teamIds: [] },
+    { ...buildStaff("colleague"), teamIds: ["team"] },
+  ];
+
+  expect(createDirectoryData(DIRECTORY_DATA, entries).teams[0]?.memberIds).toEqual(["colleague"]);
+});
+
+test("a team created during the download waits for its update", () => {
+  const entries = [{ ...buildStaff("nurse"), teamIds: ["new-team"] }];
+
+  expect(createDirectoryData(DIRECTORY_DATA, entries).teams.map(({ id }) => id)).toEqual(["team"]);
+});
 
 test("a renamed person moves to their position in Turkish order", () => {
   expect(listNames(buildRename(2, "nurse", "Çiğdem Ak"))).toEqual([

@@ -23,7 +23,7 @@ const STAFF = [
   buildStaff("nurse", { fullName: "Zeynep Aydın" }),
   buildStaff("colleague", { fullName: "Mert Demir" }),
   buildStaff("technician", { fullName: "Okan Koç", roles: ["technician"], departmentId: null }),
-];
+].map((staff) => ({ ...staff, teamIds: staff.id === "nurse" ? ["team"] : [] }));
 
 const ORGANIZATION: OrganizationRead = {
   facility: {
@@ -40,15 +40,7 @@ const ORGANIZATION: OrganizationRead = {
     { id: "other-department", name: "Radiology", isArchived: false, managerIds: [] },
   ],
   version: 1,
-  teams: [
-    {
-      id: "team",
-      departmentId: "department",
-      name: "Day team",
-      isArchived: false,
-      memberIds: ["nurse"],
-    },
-  ],
+  teams: [{ id: "team", departmentId: "department", name: "Day team", isArchived: false }],
 };
 
 export const DIRECTORY_DATA = createDirectoryData(ORGANIZATION, STAFF);

@@ -13,7 +13,7 @@ export function buildStaffDirectory(viewer: StaffRead, ...otherStaff: StaffRead[
     { id: "paediatrics", name: "Çocuk", isArchived: false, managerIds: [] },
     { id: "dialysis", name: "Diyaliz", isArchived: false, managerIds: [] },
   ];
-  const staff = [viewer, ...otherStaff];
+  const staff = [viewer, ...otherStaff].map((person) => ({ ...person, teamIds: [] }));
   return buildDirectory(
     createDirectoryData({ facility, departments, teams: [], version: 1 }, staff),
     viewer.id,

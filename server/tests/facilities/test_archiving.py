@@ -14,7 +14,7 @@ from tests.support.maintenance import (
     set_ticket_status,
 )
 from tests.support.shifts import MONDAY, Week
-from tests.support.staff import set_roles
+from tests.support.staff import list_team_member_ids, set_roles
 from tests.support.staff_import import upload_and_preview
 from tests.support.tasks import build_task_payload, create_task, set_status
 
@@ -209,7 +209,7 @@ async def test_restored_department_takes_work_again(admin, archived_department_i
 async def test_archived_team_has_no_members(admin, archived_team_id):
     team = await find_record(admin, archived_team_id)
 
-    assert (team["isArchived"], team["memberIds"]) == (True, [])
+    assert (team["isArchived"], await list_team_member_ids(admin, archived_team_id)) == (True, [])
 
 
 async def test_only_open_tasks_block_archiving_a_team(hospital, admin, team_id):

@@ -1,4 +1,4 @@
-from tests.support.staff import list_audit_details
+from tests.support.staff import list_audit_details, list_team_member_ids
 
 
 async def set_managers(admin, department_id, *managers):
@@ -75,7 +75,8 @@ async def test_updating_a_team_replaces_its_members(hospital, admin, nurse, coll
     await admin.put(f"/teams/{team_id}", json={"name": "Night", "memberIds": [colleague.id]})
 
     teams = (await nurse.get_json("/organization"))["teams"]
-    assert [(team["name"], team["memberIds"]) for team in teams] == [("Night", [colleague.id])]
+    assert [team["name"] for team in teams] == ["Night"]
+    assert await list_team_member_ids(nurse, team_id) == [colleague.id]
 
 
 async def test_team_member_must_be_in_the_department(hospital, admin, other_department_nurse):

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.staff import list_audit_details, list_mail_subjects
+from tests.support.staff import list_audit_details, list_mail_subjects, list_team_member_ids
 
 
 @pytest.fixture
@@ -94,11 +94,11 @@ async def test_manager_cannot_edit_a_phone(manager, nurse):
 
 
 async def test_department_move_leaves_the_previous_teams(hospital, admin, nurse, colleague):
-    await hospital.create_team(nurse, colleague)
+    team_id = await hospital.create_team(nurse, colleague)
 
     await admin.patch(f"/staff/{nurse.id}", json={"departmentId": hospital.other_department_id})
 
-    assert (await admin.get_json("/organization"))["teams"][0]["memberIds"] == [colleague.id]
+    assert await list_team_member_ids(admin, team_id) == [colleague.id]
 
 
 async def test_department_move_disconnects_the_person(hospital, admin, nurse, connect_socket):

@@ -7,6 +7,7 @@ from tests.support.staff import (
     get_manager_ids_by_department,
     list_audit_details,
     list_mail_subjects,
+    list_team_member_ids,
 )
 from tests.support.staff_import import import_rows, upload_and_preview
 
@@ -105,11 +106,11 @@ async def test_new_manager_manages_their_department(admin, nurse):
 
 
 async def test_moved_person_leaves_the_previous_teams(hospital, admin, nurse):
-    await hospital.create_team(nurse)
+    team_id = await hospital.create_team(nurse)
 
     await import_rows(admin, build_rows(nurse.email))
 
-    assert (await admin.get_json("/organization"))["teams"][0]["memberIds"] == []
+    assert await list_team_member_ids(admin, team_id) == []
 
 
 async def test_moved_person_is_disconnected(admin, nurse, connect_socket):

@@ -18,3 +18,8 @@ async def get_manager_ids_by_department(user):
 async def list_mail_subjects(context, email):
     await context.background_tasks.wait_until_idle()
     return [mail.subject for mail in context.mailer.list_mails(email)]
+
+
+async def list_team_member_ids(user, team_id):
+    entries = (await user.get_json("/staff"))["items"]
+    return [entry["id"] for entry in entries if team_id in entry["teamIds"]]

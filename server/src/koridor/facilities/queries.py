@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.pagination import select_fields
 from koridor.core.rows import parse_rows
 from koridor.facilities.models import (
     Department,
@@ -13,19 +14,23 @@ from koridor.facilities.models import (
     Team,
     TeamMember,
 )
-from koridor.facilities.schemas import DepartmentRead, FacilityRead, OrganizationRead, TeamRead
+from koridor.facilities.schemas import (
+    DepartmentRead,
+    FacilityRead,
+    OrganizationRead,
+    TeamRead,
+    TeamSummary,
+)
 
 SELECT_FACILITY = select(Facility).filter_by(id=bindparam("facility_id"))
 MANAGER_IDS = select(DepartmentManager.staff_id).filter_by(department_id=Department.id)
 SELECT_DEPARTMENTS = select(
     Department.__table__, func.array(MANAGER_IDS.scalar_subquery()).label("manager_ids")
 )
-# One string is built and decoded faster than an array of strings.
-MEMBER_IDS = select(func.coalesce(func.string_agg(TeamMember.staff_id.cast(Text), " "), "")).where(
-    TeamMember.team_id == Team.id
-)
-SELECT_TEAMS = select(
-    Team.id, Team.department_id, Team.name, Team.is_archived, MEMBER_IDS.scalar_subquery()
+SELECT_TEAM_SUMMARIES = select_fields(Team, TeamSummary)
+MEMBER_IDS = select(TeamMember.staff_id).filter_by(team_id=Team.id)
+SELECT_TEAMS = SELECT_TEAM_SUMMARIES.add_columns(
+    func.array(MEMBER_IDS.scalar_subquery()).label("member_ids")
 )
 SELECT_MANAGED_DEPARTMENT_IDS = select(DepartmentManager.department_id).filter_by(
     staff_id=bindparam("staff_id")
@@ -53,17 +58,7 @@ async def list_departments(
 
 
 async def list_teams(session: Session, *conditions: ColumnElement[bool]) -> list[TeamRead]:
-    rows = (await session.execute(SELECT_TEAMS.where(*conditions))).all()
-    return [
-        TeamRead(
-            id=team_id,
-            department_id=department_id,
-            name=name,
-            is_archived=is_archived,
-            member_ids=member_ids.split(),
-        )
-        for team_id, department_id, name, is_archived, member_ids in rows
-    ]
+    return parse_rows(TeamRead, await session.execute(SELECT_TEAMS.where(*conditions)))
 
 
 async def get_directory_version(session: Session, *, facility_id: UUID) -> int:
@@ -82,7 +77,7 @@ async def get_organization(session: Session, *, actor: Actor) -> OrganizationRea
         version=await get_directory_version(session, facility_id=actor.facility_id),
         facility=FacilityRead.model_validate(await get_facility(session, actor=actor)),
         departments=await list_departments(session),
-        teams=await list_teams(session),
+        teams=parse_rows(TeamSummary, await session.execute(SELECT_TEAM_SUMMARIES)),
     )
 
 

@@ -60,19 +60,21 @@ class TeamCreate(TeamUpdate):
     department_id: UUID
 
 
-class TeamRead(ApiModel):
+class TeamSummary(ApiModel):
     id: UUID
     department_id: UUID
     name: str
     is_archived: bool
-    # Text, because serialising 2,000 UUID objects takes about 4 ms.
-    member_ids: list[Annotated[str, Field(json_schema_extra={"format": "uuid"})]]
+
+
+class TeamRead(TeamSummary):
+    member_ids: list[UUID]
 
 
 class OrganizationRead(ApiModel):
     facility: FacilityRead
     departments: list[DepartmentRead]
-    teams: list[TeamRead]
+    teams: list[TeamSummary] = Field(description="GET /staff pages through their members.")
     version: int = Field(description="The directory's version, which also covers GET /staff.")
 
 

@@ -45,7 +45,7 @@ async def save_team(session: Session, team: Team, values: TeamUpdate) -> TeamRea
         department_id=team.department_id,
         name=team.name,
         is_archived=team.is_archived,
-        member_ids=sorted(map(str, values.member_ids)),
+        member_ids=sorted(values.member_ids),
     )
 
 

@@ -1,7 +1,7 @@
 from collections.abc import Set
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from koridor.core.actor import Role
 from koridor.core.conditions import match_id_parameter
@@ -9,12 +9,16 @@ from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.pagination import Page, PageQuery, fetch_row_page, select_fields
 from koridor.core.records import get_record
-from koridor.facilities.models import DepartmentManager
+from koridor.facilities.models import DepartmentManager, TeamMember
 from koridor.leave.models import StaffEntitlement
 from koridor.staff.errors import StaffErrorCode
 from koridor.staff.models import Staff, StaffContact, StaffRole
-from koridor.staff.schemas import StaffProfile, StaffRead
+from koridor.staff.schemas import StaffListEntry, StaffProfile, StaffRead
 
+TEAM_IDS = select(TeamMember.team_id).filter_by(staff_id=Staff.id)
+SELECT_STAFF = select_fields(Staff, StaffRead).add_columns(
+    func.array(TEAM_IDS.scalar_subquery()).label("team_ids")
+)
 SELECT_ACTIVE_IDS = select(Staff.id).where(Staff.is_active)
 SELECT_ACTIVE_IDS_BY_ID = SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
 SELECT_MEMBER_IDS = SELECT_ACTIVE_IDS.filter_by(department_id=bindparam("department_id"))
@@ -30,10 +34,9 @@ SELECT_FACILITY_ROLE_HOLDERS = SELECT_IDS_WITH_ROLE.where(
 SELECT_ROLE_HOLDER_BY_ID = SELECT_IDS_WITH_ROLE.where(Staff.id == bindparam("staff_id"))
 
 
-async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffRead]:
-    statement = select_fields(Staff, StaffRead)
-    rows, cursor = await fetch_row_page(session, statement, query=query, sort_columns=[Staff.id])
-    return Page[StaffRead](items=rows, next_cursor=cursor)
+async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffListEntry]:
+    rows, cursor = await fetch_row_page(session, SELECT_STAFF, query=query, sort_columns=[Staff.id])
+    return Page[StaffListEntry](items=rows, next_cursor=cursor)
 
 
 async def get_staff_profile(session: Session, *, staff_id: UUID) -> StaffProfile:

@@ -10,6 +10,7 @@ from koridor.staff import access_service, invite_service, open_work, profile_ser
 from koridor.staff.open_work_schemas import StaffOpenWork, TaskReassignment
 from koridor.staff.schemas import (
     StaffInvite,
+    StaffListEntry,
     StaffPhotoUpdate,
     StaffProfile,
     StaffRead,
@@ -21,7 +22,9 @@ router = APIRouter(prefix="/staff", tags=["staff"])
 
 
 @router.get("")
-async def list_staff(session: SessionDep, query: Annotated[PageQuery, Query()]) -> Page[StaffRead]:
+async def list_staff(
+    session: SessionDep, query: Annotated[PageQuery, Query()]
+) -> Page[StaffListEntry]:
     return await queries.list_staff(session, query=query)
 
 

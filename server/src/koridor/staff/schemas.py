@@ -40,6 +40,10 @@ class StaffRead(ApiModel):
     joined_at: datetime | None
 
 
+class StaffListEntry(StaffRead):
+    team_ids: list[UUID]
+
+
 class StaffProfileContact(ApiModel):
     email: str
     phone: str | None
