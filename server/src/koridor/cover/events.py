@@ -17,10 +17,8 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.staff.queries import list_active_member_ids, list_manager_or_admin_ids
 
 
-async def publish_cover_change(session: Session, request: CoverRequest) -> None:
-    """Save `request` and make its readers refetch it, since its details differ per reader."""
-    await session.flush()
-    await session.refresh(request)
+def publish_cover_change(session: Session, request: CoverRequest) -> None:
+    """Make the readers of `request` refetch it, since its details differ per reader."""
     admins_room = rooms.get_admins_room(request.facility_id)
     reader_rooms = [
         admins_room,

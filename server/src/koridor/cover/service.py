@@ -48,8 +48,9 @@ async def create_cover_request(
 
     request = CoverRequest.from_shift(shift, staff_id=staff_id, role=role, created_by=actor.id)
     session.add(request)
+    await reload_offers(session, request)
     session.start_after_commit(partial(notify_eligible_staff, session.context, actor, request))
-    await publish_cover_change(session, request)
+    publish_cover_change(session, request)
     return await describe_request(session, actor, request)
 
 
@@ -62,7 +63,7 @@ async def cancel_cover_request(
     request.status = CoverStatus.CANCELLED
     staff_ids = [request.staff_id, *request.offer_staff_ids]
     notify_about_request(session, actor, request, NotificationKind.COVER_CANCELLED, staff_ids)
-    await publish_cover_change(session, request)
+    publish_cover_change(session, request)
     return await describe_request(session, actor, request)
 
 
@@ -79,9 +80,10 @@ async def offer_cover(session: Session, *, actor: Actor, request_id: UUID) -> Co
         session.add(
             CoverOffer(request_id=request.id, staff_id=actor.id, facility_id=actor.facility_id)
         )
+        await reload_offers(session, request)
         staff_ids = [request.created_by, *await list_cover_approver_ids(session, request)]
         notify_about_request(session, actor, request, NotificationKind.COVER_OFFERED, staff_ids)
-    await publish_cover_change(session, request)
+    publish_cover_change(session, request)
     return CoverRequestDetail(
         **dict(CoverRequestRead.model_validate(request)), can_offer=False, own_conflict=None
     )
@@ -92,7 +94,8 @@ async def withdraw_cover_offer(
 ) -> CoverRequestDetail:
     request = await lock_open_request(session, request_id)
     await session.execute(delete(CoverOffer).filter_by(request_id=request.id, staff_id=actor.id))
-    await publish_cover_change(session, request)
+    await reload_offers(session, request)
+    publish_cover_change(session, request)
     return await describe_request(session, actor, request)
 
 
@@ -122,7 +125,7 @@ async def accept_cover_offer(
     }
     for kind, staff_ids in staff_ids_by_kind.items():
         notify_about_request(session, actor, request, kind, staff_ids)
-    await publish_cover_change(session, request)
+    publish_cover_change(session, request)
     return await describe_request(session, actor, request)
 
 
@@ -159,6 +162,11 @@ async def replace_assignment(
         removed_keys={original_key},
     )
     require_confirmed_warnings(warnings, acceptance.confirmed_warnings)
+
+
+async def reload_offers(session: Session, request: CoverRequest) -> None:
+    await session.flush()
+    await session.refresh(request)
 
 
 async def lock_open_request(session: Session, request_id: UUID) -> CoverRequest:

@@ -6,10 +6,10 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import bindparam, select, text
 
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.shifts.availability import lock_schedules
@@ -22,6 +22,11 @@ from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarning
 from koridor.shifts.weeks import mark_week_edited
 from koridor.staff.queries import require_active_staff
 
+SELECT_SHIFTS_WITH_ROLES = (
+    select(Shift, ShiftAssignment.staff_id, ShiftAssignment.role)
+    .outerjoin(ShiftAssignment, ShiftAssignment.shift_id == Shift.id)
+    .where(Shift.week_id == bindparam("week_id"), match_id_parameter(Shift.id, "shift_ids"))
+)
 # One statement for all rows, so that PostgreSQL prepares the policies and constraints once.
 INSERT_ASSIGNMENTS = text("""
     INSERT INTO shift_assignments
@@ -57,11 +62,8 @@ async def load_selection(
     session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
 ) -> ShiftSelection:
     """Load those of `shift_ids` that `week` has."""
-    rows = await session.execute(
-        select(Shift, ShiftAssignment.staff_id, ShiftAssignment.role)
-        .outerjoin(ShiftAssignment, ShiftAssignment.shift_id == Shift.id)
-        .where(Shift.week_id == week.id, match_any_id(Shift.id, shift_ids))
-    )
+    parameters = {"week_id": week.id, "shift_ids": list(shift_ids)}
+    rows = await session.execute(SELECT_SHIFTS_WITH_ROLES, parameters)
     selection = ShiftSelection(week, {}, {})
     for shift, staff_id, role in rows:
         selection.shifts[shift.id] = shift

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from koridor.core.actor import Actor
@@ -21,6 +21,9 @@ from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatu
 from koridor.shifts.schemas import ShiftWeekEdit
 
 INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek)
+SELECT_PUBLISHED_STAFF_IDS = (
+    select(PublishedAssignment.staff_id).filter_by(week_id=bindparam("week_id")).distinct()
+)
 
 
 def get_week_id(department_id: UUID, week_start: date) -> UUID:
@@ -96,8 +99,8 @@ async def mark_week_edited(session: Session, week: ShiftWeek) -> None:
     """Call this before writing shifts or assignments: row security permits that only in a draft."""
     if week.status == ShiftWeekStatus.PUBLISHED:
         # The published shifts are about to be marked as being revised.
-        statement = select(PublishedAssignment.staff_id).filter_by(week_id=week.id)
-        invalidate_own_shifts(session, await session.scalars(statement))
+        staff_ids = await session.scalars(SELECT_PUBLISHED_STAFF_IDS, {"week_id": week.id})
+        invalidate_own_shifts(session, staff_ids)
     await set_week_status(session, week, ShiftWeekStatus.DRAFT)
 
 
