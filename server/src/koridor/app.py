@@ -23,7 +23,8 @@ from koridor.sync.router import router as sync_router
 logger = logging.getLogger(__name__)
 
 # At Python's default of 700, a request's objects outlive several collections and cause full ones.
-GC_ALLOCATION_THRESHOLD = 20_000
+# A higher value makes each collection longer: about 10 ms at 20,000.
+GC_ALLOCATION_THRESHOLD = 5000
 
 
 @asynccontextmanager
