@@ -26,7 +26,7 @@ test("a downloaded team lists the staff whose entries name it", () => {
   expect(createDirectoryData(DIRECTORY_DATA, entries).teams[0]?.memberIds).toEqual(["colleague"]);
 });
 
-test("a team created during the download waits for its update", () => {
+test("a team id that the downloaded organization lacks is ignored", () => {
   const entries = [{ ...buildStaff("nurse"), teamIds: ["new-team"] }];
 
   expect(createDirectoryData(DIRECTORY_DATA, entries).teams.map(({ id }) => id)).toEqual(["team"]);

@@ -74,9 +74,16 @@ async def test_updating_a_team_replaces_its_members(hospital, admin, nurse, coll
 
     await admin.put(f"/teams/{team_id}", json={"name": "Night", "memberIds": [colleague.id]})
 
+    assert await list_team_member_ids(nurse, team_id) == [colleague.id]
+
+
+async def test_updating_a_team_renames_it(hospital, admin, nurse):
+    team_id = await hospital.create_team(nurse)
+
+    await admin.put(f"/teams/{team_id}", json={"name": "Night", "memberIds": [nurse.id]})
+
     teams = (await nurse.get_json("/organization"))["teams"]
     assert [team["name"] for team in teams] == ["Night"]
-    assert await list_team_member_ids(nurse, team_id) == [colleague.id]
 
 
 async def test_team_member_must_be_in_the_department(hospital, admin, other_department_nurse):

@@ -48,6 +48,7 @@ async def copy_shift_week(
 ) -> ShiftWeekCopyResult:
     week = await lock_week_for_edit(session, actor=actor, edit=copy)
     sources = await list_moved_shifts(session, actor, copy)
+    # A week with version 0 has never been edited, so it has no shifts.
     existing_shifts = await list_working_shifts(session, week_id=week.id) if week.version else []
     targets, new_shifts = match_shifts(sources, existing_shifts)
     plan = AssignmentPlan()

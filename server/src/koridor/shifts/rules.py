@@ -52,8 +52,8 @@ class StaffSchedule:
         return any(has_overlap(period, leave) for leave in self.leave_periods)
 
     def has_short_rest(self, shift_id: UUID, period: Period) -> bool:
-        with_rest = TimeRange(period.start_at - self.min_rest, period.end_at + self.min_rest)
-        return bool(self.list_overlapping_shifts(shift_id, with_rest))
+        padded_period = TimeRange(period.start_at - self.min_rest, period.end_at + self.min_rest)
+        return bool(self.list_overlapping_shifts(shift_id, padded_period))
 
     def get_weekly_duration(self) -> timedelta:
         shifts = [*self.external_shifts, *self.week_shifts.values()]

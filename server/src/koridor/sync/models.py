@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koridor.core.clock import get_current_time
 from koridor.core.models import Base
 
 
@@ -17,5 +16,5 @@ class OutboxReceipt(Base):
     item_id: Mapped[UUID] = mapped_column(primary_key=True)
     status: Mapped[int]
     error: Mapped[dict[str, Any] | None]
-    superseded_fields: Mapped[list[str]] = mapped_column(default=list)
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    superseded_fields: Mapped[list[str]]
+    created_at: Mapped[datetime]
