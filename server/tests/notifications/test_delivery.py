@@ -54,6 +54,23 @@ async def test_rolled_back_transaction_notifies_nobody(context, list_pushes, nur
     assert await list_pushes(nurse) == []
 
 
+async def test_notifications_of_one_batch_reach_only_their_own_recipients(
+    context, list_pushes, manager, nurse
+):
+    for user, kind in ((nurse, "task_assigned"), (manager, "task_completed")):
+        async with begin_owner_transaction(context) as session:
+            send_notification(
+                session,
+                kind=NotificationKind(kind),
+                actor_id=None,
+                record_id=uuid4(),
+                recipient_ids=[UUID(user.id)],
+            )
+
+    assert [push.kind for push in await list_pushes(nurse)] == ["task_assigned"]
+    assert [push.kind for push in await list_pushes(manager)] == ["task_completed"]
+
+
 async def test_disabled_category_records_no_send(notify_users, list_pushes, nurse):
     await set_preferences(nurse, disabled_categories=["tasks"])
 

@@ -8,6 +8,7 @@ from koridor.core.encryption import Cipher
 from koridor.core.mailer import Mailer
 from koridor.core.settings import Settings
 from koridor.files.store import FileStore
+from koridor.notifications.events import NotificationEvent
 from koridor.notifications.gateway import PushGateway
 
 
@@ -25,3 +26,4 @@ class AppContext:
         self.database = Database(self.settings.database_url)
         self.cipher = Cipher(self.settings.encryption_keys)
         self.background_tasks = BackgroundTasks()
+        self.pending_notifications: list[NotificationEvent] = []

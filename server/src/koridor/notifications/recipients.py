@@ -41,7 +41,9 @@ class Recipient:
     devices: list[PushDevice] = field(default_factory=list)
 
 
-async def load_active_recipients(session: Session, staff_ids: Collection[UUID]) -> list[Recipient]:
+async def load_active_recipients(
+    session: Session, staff_ids: Collection[UUID]
+) -> dict[UUID, Recipient]:
     rows = await session.execute(SELECT_RECIPIENTS, {"staff_ids": list(staff_ids)})
     recipients: dict[UUID, Recipient] = {}
     for staff_id, language, disabled_categories, auth_session_id, push_token in rows:
@@ -50,4 +52,4 @@ async def load_active_recipients(session: Session, staff_ids: Collection[UUID]) 
         )
         if push_token is not None:
             recipient.devices.append(PushDevice(auth_session_id, push_token))
-    return list(recipients.values())
+    return recipients

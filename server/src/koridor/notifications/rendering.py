@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,8 +11,8 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.notifications.catalog import TARGETS, SubjectType
+from koridor.notifications.events import NotificationEvent
 from koridor.notifications.gateway import NotificationContent
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.models import Notification
 from koridor.notifications.subjects import Subjects, load_subjects
 from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES
@@ -22,15 +21,6 @@ from koridor.staff.models import Staff
 SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
     match_id_parameter(Staff.id, "actor_ids")
 )
-
-
-@dataclass(frozen=True)
-class NotificationEvent:
-    kind: NotificationKind
-    actor_id: UUID | None
-    record_id: UUID
-    recipient_ids: set[UUID]
-    created_at: datetime
 
 
 @dataclass(frozen=True)
