@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
@@ -89,6 +89,48 @@ async def test_republishing_replaces_the_published_version(published_week, shift
 
     [shift] = await list_own_shifts(nurse)
     assert (shift["location"], shift["isBeingRevised"]) == ("Ward B", False)
+
+
+async def test_republishing_updates_a_changed_role(
+    published_week, shift_id, admin, nurse, colleague
+):
+    await published_week.apply_item(
+        "shift.set_role", shiftId=shift_id, staffId=nurse.id, role="supervisor"
+    )
+    await published_week.assign(shift_id, colleague, role="leader")
+
+    await published_week.publish(admin)
+
+    [shift] = await list_own_shifts(nurse)
+    assert shift["assignments"] == [
+        {"staffId": colleague.id, "role": "leader"},
+        {"staffId": nurse.id, "role": "supervisor"},
+    ]
+
+
+async def test_republishing_moves_the_assignments_of_a_moved_shift(published_week, shift_id, admin):
+    period = published_week.build_period("Tue 08:00-16:00")
+    await published_week.apply_item("shift.update", shiftId=shift_id, period=period)
+
+    await published_week.publish(admin)
+
+    [(start_at,)] = await admin.execute_sql("SELECT start_at FROM published_assignments")
+    assert start_at == datetime(2080, 1, 2, 5, tzinfo=UTC)
+
+
+async def test_republishing_swaps_people_between_simultaneous_shifts(
+    week, shift_id, admin, nurse, colleague
+):
+    other_shift_id = await week.create_shift("Mon 08:00-16:00", leader=colleague)
+    await week.publish(admin)
+    await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
+    await week.apply_item("shift.unassign", shiftId=other_shift_id, staffId=colleague.id)
+    await week.assign(shift_id, colleague, role="leader")
+    await week.assign(other_shift_id, nurse, role="leader")
+
+    await week.publish(admin)
+
+    assert [shift["id"] for shift in await list_own_shifts(nurse)] == [other_shift_id]
 
 
 async def test_republishing_an_emptied_week_cancels_its_shifts(published_week, shift_id, admin):
