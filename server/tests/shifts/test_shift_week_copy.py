@@ -40,6 +40,23 @@ async def test_copy_with_people_keeps_their_roles(next_week, nurse):
     assert shift["assignments"] == [{"staffId": nurse.id, "role": "leader"}]
 
 
+async def test_copy_returns_the_week_as_it_is_stored(week, next_week, shift_id, colleague):
+    await week.assign(shift_id, colleague)
+    await week.create_shift("Wed 08:00-16:00", leader=colleague)
+
+    result = await copy_week(next_week)
+
+    assert result["week"] == await next_week.get_record()
+
+
+async def test_copy_keeps_a_person_from_another_department(
+    week, next_week, shift_id, other_department_manager
+):
+    await week.assign(shift_id, other_department_manager)
+
+    assert (await copy_week(next_week))["createdAssignmentCount"] == 2
+
+
 async def test_repeated_copy_adds_nothing(next_week):
     await copy_week(next_week)
 

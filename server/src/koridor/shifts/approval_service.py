@@ -26,7 +26,7 @@ from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
 from koridor.shifts.queries import list_published_shifts, list_working_shifts
 from koridor.shifts.rules import has_leader
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
-from koridor.shifts.weeks import invalidate_own_shifts, set_week_status
+from koridor.shifts.weeks import exclude_members, invalidate_own_shifts, set_week_status
 from koridor.staff.errors import StaffErrorCode
 from koridor.staff.models import Staff
 
@@ -71,13 +71,13 @@ async def approve_shift_week(
     week = await lock_submitted_week(session, actor, week_id, reviewed_version)
     shifts = await list_working_shifts(session, week_id=week.id)
     await require_active_assignees(session, week, shifts)
-    published_shifts = await list_published_shifts(session, week_id=week.id)
+    if week.published_at is None:
+        published_shifts = []
+        staff_kind = NotificationKind.SHIFT_WEEK_PUBLISHED
+    else:
+        published_shifts = await list_published_shifts(session, week_id=week.id)
+        staff_kind = NotificationKind.SHIFT_WEEK_CHANGED
     affected_ids = list_affected_staff_ids(published_shifts, shifts)
-    staff_kind = (
-        NotificationKind.SHIFT_WEEK_PUBLISHED
-        if week.published_at is None
-        else NotificationKind.SHIFT_WEEK_CHANGED
-    )
 
     week.approver_id = actor.id
     week.published_at = get_current_time()
@@ -158,7 +158,11 @@ async def require_active_assignees(
     staff_ids = [
         member.staff_id for shift in shifts if shift.start_at > now for member in shift.assignments
     ]
-    if inactive_ids := list(await session.scalars(SELECT_INACTIVE_IDS, {"staff_ids": staff_ids})):
+    external_ids = await exclude_members(session, week, staff_ids)
+    if not external_ids:
+        return
+    parameters = {"staff_ids": list(external_ids)}
+    if inactive_ids := list(await session.scalars(SELECT_INACTIVE_IDS, parameters)):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
             f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in week {week.id}",

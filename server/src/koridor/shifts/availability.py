@@ -17,6 +17,7 @@ from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, UnavailableRange
+from koridor.shifts.weeks import get_member_ids
 
 # The longest shift (24 hours) plus the largest min_rest_hours (48).
 WEEK_MARGIN = timedelta(hours=72)
@@ -102,11 +103,12 @@ async def load_schedules(
         )
         for entry in entries
     }
-    assignments = await session.execute(
-        SELECT_WEEK_ASSIGNMENTS, {"week_id": week.id, "staff_ids": list(staff_ids)}
-    )
-    for staff_id, shift_id, start_at, end_at in assignments:
-        schedules[staff_id].week_shifts[shift_id] = TimeRange(start_at, end_at)
+    if week.has_been_edited:
+        assignments = await session.execute(
+            SELECT_WEEK_ASSIGNMENTS, {"week_id": week.id, "staff_ids": list(staff_ids)}
+        )
+        for staff_id, shift_id, start_at, end_at in assignments:
+            schedules[staff_id].week_shifts[shift_id] = TimeRange(start_at, end_at)
     return schedules
 
 
@@ -116,6 +118,9 @@ async def lock_schedules(
     """Load schedules to which no other transaction can add a shift until this one ends."""
     await acquire_advisory_lock(session, *(f"schedule:{staff_id}" for staff_id in staff_ids))
     get_loaded_availability(session, week).clear()
+    # The edit's result lists every member, so one query serves both.
+    listed_ids = {*staff_ids, *await get_member_ids(session, week)}
+    await list_staff_availability(session, actor=actor, week=week, staff_ids=listed_ids)
     return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
 
 

@@ -32,8 +32,8 @@ from koridor.shifts.schemas import (
     SkippedShiftAssignment,
 )
 from koridor.shifts.shift_service import insert_shifts
-from koridor.shifts.weeks import get_week_id, lock_week_for_edit, mark_week_edited
-from koridor.staff.queries import filter_active_staff_ids
+from koridor.shifts.weeks import exclude_members, get_week_id, lock_week_for_edit, mark_week_edited
+from koridor.staff.queries import filter_inactive_staff_ids
 
 
 @dataclass
@@ -48,8 +48,9 @@ async def copy_shift_week(
 ) -> ShiftWeekCopyResult:
     week = await lock_week_for_edit(session, actor=actor, edit=copy)
     sources = await list_moved_shifts(session, actor, copy)
-    # A week with version 0 has never been edited, so it has no shifts.
-    existing_shifts = await list_working_shifts(session, week_id=week.id) if week.version else []
+    existing_shifts = (
+        await list_working_shifts(session, week_id=week.id) if week.has_been_edited else []
+    )
     targets, new_shifts = match_shifts(sources, existing_shifts)
     plan = AssignmentPlan()
     if copy.include_staff:
@@ -63,8 +64,10 @@ async def copy_shift_week(
     await insert_assignments(session, week=week, roles=plan.roles)
     assigned_ids = {key.staff_id for key in plan.roles}
     await invalidate_external_availability(session, week=week, staff_ids=assigned_ids)
+    # An empty week now holds exactly `targets`, so it is not read back.
+    shifts = None if existing_shifts else targets
     return ShiftWeekCopyResult(
-        week=await emit_week_update(session, actor=actor, week=week),
+        week=await emit_week_update(session, actor=actor, week=week, shifts=shifts),
         created_shift_count=len(new_shifts),
         created_assignment_count=len(plan.roles),
         skipped_assignments=plan.skipped_assignments,
@@ -115,31 +118,34 @@ async def plan_assignments(
     sources: Sequence[ShiftRead],
     targets: Sequence[ShiftRead],
 ) -> AssignmentPlan:
+    """Add the members of each source to its target, except those who cannot take it."""
     staff_ids = {member.staff_id for source in sources for member in source.assignments}
     schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    active_ids = await filter_active_staff_ids(session, staff_ids=staff_ids)
+    external_ids = await exclude_members(session, week, staff_ids)
+    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=external_ids)
     plan = AssignmentPlan()
     for source, target in zip(sources, targets, strict=True):
         for member in source.assignments:
             schedule = schedules[member.staff_id]
             if target.id in schedule.week_shifts:
                 continue
-            if reason := find_skip_reason(member, target, schedule, active_ids):
+            if reason := find_skip_reason(member, target, schedule, inactive_ids):
                 plan.skipped_assignments.append(
                     SkippedShiftAssignment(shift_id=target.id, reason=reason, **dict(member))
                 )
             else:
                 plan.roles[AssignmentKey(target.id, member.staff_id)] = member.role
                 schedule.week_shifts[target.id] = target
+                target.assignments.append(member)
     for staff_id, shift_ids in group_shift_ids_by_staff(plan.roles).items():
         plan.warnings += find_warnings(schedules[staff_id], shift_ids)
     return plan
 
 
 def find_skip_reason(
-    member: ShiftMember, target: ShiftRead, schedule: StaffSchedule, active_ids: set[UUID]
+    member: ShiftMember, target: ShiftRead, schedule: StaffSchedule, inactive_ids: set[UUID]
 ) -> ShiftSkipReason | None:
-    if member.staff_id not in active_ids:
+    if member.staff_id in inactive_ids:
         return ShiftSkipReason.INACTIVE
     if schedule.is_on_leave(target):
         return ShiftSkipReason.LEAVE

@@ -39,6 +39,11 @@ class ShiftWeek(FacilityRecord):
     # Incremented by every change to the week, its shifts or its assignments.
     version: Mapped[int] = mapped_column(default=0)
 
+    @property
+    def has_been_edited(self) -> bool:
+        """If False, the week has no shifts."""
+        return self.version > 0
+
 
 class WeekPeriodColumns:
     """The week and the half-open period of a shift. An assignment repeats those of its shift."""

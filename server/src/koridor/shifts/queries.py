@@ -43,8 +43,7 @@ from koridor.shifts.schemas import (
     StaffAvailability,
     StaffAvailabilityQuery,
 )
-from koridor.shifts.weeks import get_shift_week
-from koridor.staff.queries import list_active_member_ids
+from koridor.shifts.weeks import get_member_ids, get_shift_week
 
 ShiftModel = type[Shift | PublishedShift]
 AssignmentModel = type[ShiftAssignment | PublishedAssignment]
@@ -96,7 +95,7 @@ async def build_week_record(
     changes = []
     if week.published_at is not None and week.status != ShiftWeekStatus.PUBLISHED:
         changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
-    member_ids = await list_active_member_ids(session, department_id=week.department_id)
+    member_ids = await get_member_ids(session, week)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     return ShiftWeekRead(
         **dict(ShiftWeekHeader.model_validate(week)),

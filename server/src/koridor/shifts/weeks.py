@@ -1,6 +1,6 @@
 """Addressing and locking a week. Every write to its shifts or assignments holds its row lock."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Set
 from datetime import date
 from uuid import UUID, uuid5
 
@@ -19,6 +19,7 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekEdit
+from koridor.staff.queries import list_active_member_ids
 
 INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek)
 SELECT_PUBLISHED_STAFF_IDS = (
@@ -82,6 +83,22 @@ async def lock_week_for_edit(session: Session, *, actor: Actor, edit: ShiftWeekE
             f"week {week.id} is published; editing it requires isRevisionConfirmed",
         )
     return week
+
+
+async def get_member_ids(session: Session, week: ShiftWeek) -> Set[UUID]:
+    """Load the active members of the week's department once per transaction."""
+    key = ("member_ids", week.department_id)
+    if key not in session.info:
+        session.info[key] = await list_active_member_ids(session, department_id=week.department_id)
+    member_ids: Set[UUID] = session.info[key]
+    return member_ids
+
+
+async def exclude_members(
+    session: Session, week: ShiftWeek, staff_ids: Iterable[UUID]
+) -> set[UUID]:
+    """Return those who are deactivated or belong to another department; usually nobody."""
+    return set(staff_ids) - await get_member_ids(session, week)
 
 
 async def set_week_status(session: Session, week: ShiftWeek, status: ShiftWeekStatus) -> None:

@@ -80,12 +80,16 @@ async def list_manager_or_admin_ids(
     return await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN)
 
 
-async def filter_active_staff_ids(session: Session, *, staff_ids: Set[UUID]) -> set[UUID]:
-    return set(await session.scalars(SELECT_ACTIVE_IDS_BY_ID, {"staff_ids": list(staff_ids)}))
+async def filter_inactive_staff_ids(session: Session, *, staff_ids: Set[UUID]) -> set[UUID]:
+    """An id that the facility does not have counts as inactive."""
+    if not staff_ids:
+        return set()
+    active_ids = await session.scalars(SELECT_ACTIVE_IDS_BY_ID, {"staff_ids": list(staff_ids)})
+    return set(staff_ids).difference(active_ids)
 
 
 async def require_active_staff(session: Session, *, staff_ids: Set[UUID], field: str) -> None:
-    if inactive_ids := staff_ids - await filter_active_staff_ids(session, staff_ids=staff_ids):
+    if inactive_ids := await filter_inactive_staff_ids(session, staff_ids=staff_ids):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
             f"{field}: {min(inactive_ids)} is not an active member of the facility",
