@@ -16,6 +16,10 @@ def get_local_date(time_zone: tzinfo) -> date:
     return get_current_time().astimezone(time_zone).date()
 
 
+def get_month_start(day: date) -> date:
+    return day.replace(day=1)
+
+
 def list_dates(start_date: date, end_date: date) -> list[date]:
     """Return every date from `start_date` to `end_date`, both included."""
     day_count = (end_date - start_date).days + 1

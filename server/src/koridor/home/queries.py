@@ -17,9 +17,9 @@ from koridor.maintenance.models import Ticket
 from koridor.maintenance.queries import build_status_condition as build_ticket_status_condition
 from koridor.maintenance.schemas import TicketStatusFilter
 from koridor.reports.cost_queries import get_maintenance_cost_report
-from koridor.reports.schemas import CostSummary, Ratio, TaskGrouping
+from koridor.reports.schemas import CostSummary
 from koridor.reports.scope import ReportScope
-from koridor.reports.task_queries import list_task_performance
+from koridor.reports.task_queries import aggregate_dated_rates
 from koridor.shifts.models import Shift
 from koridor.staff.models import Staff
 from koridor.tasks.models import Task
@@ -66,14 +66,13 @@ async def count_open_tickets(session: Session, *, actor: Actor) -> int:
 
 
 async def list_department_tiles(session: Session, *, scope: ReportScope) -> list[DepartmentTile]:
-    groups = await list_task_performance(session, scope=scope, grouping=TaskGrouping.DEPARTMENT)
-    completions = {group.group_id: group.rates.completion for group in groups}
+    rates = await aggregate_dated_rates(session, scope, group_key=Task.department_id)
     cost_report = await get_maintenance_cost_report(session, scope=scope)
     costs = {row.department_id: row.cost for row in cost_report.departments}
     return [
         DepartmentTile(
             department_id=department_id,
-            completion=completions.get(department_id, Ratio()),
+            completion=rates[department_id].completion,
             maintenance_cost=costs.get(department_id, CostSummary()).total_cost,
         )
         for department_id in sorted(scope.department_ids)

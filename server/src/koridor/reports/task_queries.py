@@ -70,17 +70,30 @@ async def aggregate_rates(
     undated_key: SQLColumnExpression[KeyT],
 ) -> defaultdict[KeyT, TaskRates]:
     # Two statements, because a UNION of them gets no parallel plan under row security.
-    is_in_scope = match_any_id(Task.department_id, scope.department_ids)
+    rates = await aggregate_dated_rates(session, scope, group_key=dated_key)
+    undated_counts: Select[KeyT, int] = select(undated_key.label("group_key"), func.count()).where(
+        match_any_id(Task.department_id, scope.department_ids),
+        Task.due_at.is_(None),
+        scope.build_range_condition(Task.completed_at),
+    )
+    for key, done_count in await session.execute(undated_counts.group_by("group_key")):
+        rates[key].on_time += Ratio(count=done_count, total=done_count)
+    return rates
+
+
+async def aggregate_dated_rates(
+    session: Session, scope: ReportScope, *, group_key: SQLColumnExpression[KeyT]
+) -> defaultdict[KeyT, TaskRates]:
+    """The completion rates are final; the on-time rates lack undated tasks."""
     dated_counts: Select[KeyT, int, int, int] = select(
-        dated_key.label("group_key"),
+        group_key.label("group_key"),
         func.count(),
         func.count(Task.completed_at),
         func.count().filter(Task.completed_at <= Task.due_at),
     ).where(
-        is_in_scope, scope.build_range_condition(Task.due_at), Task.status != TaskStatus.CANCELLED
-    )
-    undated_counts: Select[KeyT, int] = select(undated_key.label("group_key"), func.count()).where(
-        is_in_scope, Task.due_at.is_(None), scope.build_range_condition(Task.completed_at)
+        match_any_id(Task.department_id, scope.department_ids),
+        scope.build_range_condition(Task.due_at),
+        Task.status != TaskStatus.CANCELLED,
     )
     rates: defaultdict[KeyT, TaskRates] = defaultdict(TaskRates)
     dated_rows = await session.execute(dated_counts.group_by("group_key"))
@@ -89,6 +102,4 @@ async def aggregate_rates(
             completion=Ratio(count=done_count, total=due_count),
             on_time=Ratio(count=on_time_count, total=done_count),
         )
-    for key, done_count in await session.execute(undated_counts.group_by("group_key")):
-        rates[key].on_time += Ratio(count=done_count, total=done_count)
     return rates
