@@ -57,8 +57,8 @@ async def test_rolled_back_transaction_notifies_nobody(context, list_pushes, nur
 async def test_notifications_of_one_batch_reach_only_their_own_recipients(
     context, list_pushes, manager, nurse
 ):
-    for user, kind in ((nurse, "task_assigned"), (manager, "task_completed")):
-        async with begin_owner_transaction(context) as session:
+    async with begin_owner_transaction(context) as session:
+        for user, kind in ((nurse, "task_assigned"), (manager, "task_completed")):
             send_notification(
                 session,
                 kind=NotificationKind(kind),

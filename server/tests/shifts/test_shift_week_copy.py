@@ -49,6 +49,15 @@ async def test_copy_returns_the_week_as_it_is_stored(week, next_week, shift_id, 
     assert result["week"] == await next_week.get_record()
 
 
+async def test_copy_returns_identical_shifts_in_their_stored_order(week, next_week):
+    for _ in range(7):
+        await week.create_shift("Mon 08:00-16:00")
+
+    result = await copy_week(next_week)
+
+    assert result["week"]["shifts"] == (await next_week.get_record())["shifts"]
+
+
 async def test_copy_keeps_a_person_from_another_department(
     week, next_week, shift_id, other_department_manager
 ):

@@ -158,10 +158,10 @@ async def require_active_assignees(
     staff_ids = [
         member.staff_id for shift in shifts if shift.start_at > now for member in shift.assignments
     ]
-    external_ids = await exclude_members(session, week, staff_ids)
-    if not external_ids:
+    non_member_ids = await exclude_members(session, week, staff_ids)
+    if not non_member_ids:
         return
-    parameters = {"staff_ids": list(external_ids)}
+    parameters = {"staff_ids": list(non_member_ids)}
     if inactive_ids := list(await session.scalars(SELECT_INACTIVE_IDS, parameters)):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,

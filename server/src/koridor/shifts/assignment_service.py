@@ -130,8 +130,8 @@ async def check_new_assignments(
     if not keys:
         return []
     staff_ids = {key.staff_id for key in keys}
-    external_ids = await exclude_members(session, selection.week, staff_ids)
-    await require_active_staff(session, staff_ids=external_ids, field="assignments")
+    non_member_ids = await exclude_members(session, selection.week, staff_ids)
+    await require_active_staff(session, staff_ids=non_member_ids, field="assignments")
     schedules = await lock_schedules(session, actor=actor, week=selection.week, staff_ids=staff_ids)
     for shift_id, staff_id in keys:
         schedules[staff_id].week_shifts[shift_id] = selection.shifts[shift_id]

@@ -118,7 +118,7 @@ async def lock_schedules(
     """Load schedules to which no other transaction can add a shift until this one ends."""
     await acquire_advisory_lock(session, *(f"schedule:{staff_id}" for staff_id in staff_ids))
     get_loaded_availability(session, week).clear()
-    # The edit's result lists every member, so one query serves both.
+    # Preload the members too, whom the edit's result lists, to save it a second query.
     listed_ids = {*staff_ids, *await get_member_ids(session, week)}
     await list_staff_availability(session, actor=actor, week=week, staff_ids=listed_ids)
     return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)

@@ -100,12 +100,14 @@ def match_shifts(
     candidates = defaultdict(list)
     for shift in existing_shifts:
         candidates[shift.start_at, shift.end_at, shift.location].append(shift)
+    # Identical shifts are listed by id, so ascending ids keep the order of `sources`.
+    new_ids = sorted(uuid4() for _ in sources)
     targets, new_shifts = [], []
-    for source in sources:
+    for source, new_id in zip(sources, new_ids, strict=True):
         if matches := candidates[source.start_at, source.end_at, source.location]:
             target = matches.pop(0)
         else:
-            target = source.model_copy(update={"id": uuid4(), "assignments": []})
+            target = source.model_copy(update={"id": new_id, "assignments": []})
             new_shifts.append(target)
         targets.append(target)
     return targets, new_shifts
@@ -121,8 +123,8 @@ async def plan_assignments(
     """Add the members of each source to its target, except those who cannot take it."""
     staff_ids = {member.staff_id for source in sources for member in source.assignments}
     schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    external_ids = await exclude_members(session, week, staff_ids)
-    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=external_ids)
+    non_member_ids = await exclude_members(session, week, staff_ids)
+    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=non_member_ids)
     plan = AssignmentPlan()
     for source, target in zip(sources, targets, strict=True):
         for member in source.assignments:

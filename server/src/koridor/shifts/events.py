@@ -37,10 +37,10 @@ async def invalidate_external_availability(
     session: Session, *, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> None:
     """Make the managers of people from other departments refetch those people's availability."""
-    external_ids = await exclude_members(session, week, staff_ids)
-    if not external_ids:
+    non_member_ids = await exclude_members(session, week, staff_ids)
+    if not non_member_ids:
         return
-    parameters = {"staff_ids": list(external_ids), "department_id": week.department_id}
+    parameters = {"staff_ids": list(non_member_ids), "department_id": week.department_id}
     department_ids = await session.scalars(SELECT_OTHER_DEPARTMENT_IDS, parameters)
     rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]
     invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

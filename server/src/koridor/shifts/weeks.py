@@ -97,7 +97,7 @@ async def get_member_ids(session: Session, week: ShiftWeek) -> Set[UUID]:
 async def exclude_members(
     session: Session, week: ShiftWeek, staff_ids: Iterable[UUID]
 ) -> set[UUID]:
-    """Return those who are deactivated or belong to another department; usually nobody."""
+    """Return the `staff_ids` that are not active members of the week's department."""
     return set(staff_ids) - await get_member_ids(session, week)
 
 
