@@ -77,7 +77,7 @@ test("account states", async ({ hospital, openPhone, captureScreen, t }) => {
 
 test("facility settings", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.admin, "/settings/facility");
-  await captureScreen(phone, "organization/facility");
-  await phone.pressRow(`${t("organization.facility.timeZone")}:`);
-  await captureScreen(phone, "organization/time-zone-sheet");
+  await captureScreen(phone, "directory/facility");
+  await phone.pressRow(`${t("directory.facility.timeZone")}:`);
+  await captureScreen(phone, "directory/time-zone-sheet");
 });

@@ -100,8 +100,8 @@ for (const [name, template] of Object.entries({ ...LIST_PATHS, ...RECORD_PATHS }
 test("a new facility", async ({ openPhone, captureScreen, captureLink, t }) => {
   const phone = await openPhone(await createFacility(), "/departments");
   await captureScreen(phone, "empty/departments");
-  await phone.pressButton(t("organization.addDepartment"));
-  await captureScreen(phone, "organization/new-department");
+  await phone.pressButton(t("directory.addDepartment"));
+  await captureScreen(phone, "directory/new-department");
   for (const name of ["tasks", "week", "tickets", "privacy-requests", "audit-log"] as const) {
     await captureLink(phone, `empty/${name}`, LIST_PATHS[name]);
   }

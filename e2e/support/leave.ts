@@ -5,7 +5,7 @@ import type {
   EvaluationCreate,
   EvaluationRead,
   LeaveRequestCreate,
-  OrganizationRead,
+  DirectoryRead,
 } from "@/api/generated/api.schemas";
 
 import type { ApiUser } from "./api";
@@ -44,7 +44,7 @@ export function setNurseEntitlement({ admin, nurse }: Hospital, annualLeaveDays:
 }
 
 export async function enableWorkingDayCounting({ admin }: Hospital) {
-  const { facility } = await admin.callApi<OrganizationRead>("GET", "/organization");
+  const { facility } = await admin.callApi<DirectoryRead>("GET", "/organization");
   const { name, timeZone, currency, minRestHours, weeklyHours } = facility;
   const settings = { name, timeZone, currency, minRestHours, weeklyHours };
   await admin.callApi("PUT", "/facility", { ...settings, leaveCounting: "working_days" });

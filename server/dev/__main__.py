@@ -22,7 +22,7 @@ from dev.demo.seed import seed_demo_hospital
 from dev.router import router
 from koridor.app import create_app
 from koridor.core.context import AppContext
-from koridor.http.server_options import SERVER_OPTIONS
+from koridor.server_options import SERVER_OPTIONS
 
 
 def parse_arguments() -> argparse.Namespace:

@@ -5,8 +5,9 @@ from pydantic import SecretStr
 from dev.fake_mailer import FakeMailer
 from dev.recording_push_gateway import RecordingPushGateway
 from koridor.core.context import AppContext
+from koridor.core.file_store import DiskFileStore
 from koridor.core.settings import Settings
-from koridor.files.store import DiskFileStore
+from koridor.domains import DOMAINS
 from koridor.notifications.socket_gateway import SocketPushGateway
 from koridor.realtime.server import create_socket_server
 
@@ -22,6 +23,7 @@ def create_dev_context(
 ) -> AppContext:
     socket_server = create_socket_server(redis_url)
     return AppContext(
+        domains=DOMAINS,
         settings=Settings(
             database_url=database_url,
             secret_key=DEV_SECRET,

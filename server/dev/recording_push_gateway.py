@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from koridor.notifications.gateway import Push, PushDevice, PushGateway
+from koridor.core.push import Push, PushDevice, PushGateway
 
 
 class RecordingPushGateway:

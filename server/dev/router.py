@@ -9,9 +9,9 @@ from dev.recording_push_gateway import RecordingPushGateway
 from koridor.auth.schemas import CodeRequest, SignInResult
 from koridor.auth.session_service import sign_in_address
 from koridor.core.mailer import Mail
+from koridor.core.push import Push
 from koridor.core.transactions import begin_owner_transaction
 from koridor.http.dependencies import ContextDep
-from koridor.notifications.gateway import Push
 
 router = APIRouter(prefix="/dev")
 

@@ -4,12 +4,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { NotFoundScreen } from "@/components/ui/query-screen";
 import { RootLayout } from "@/navigation/root-layout";
 import { chatRoutes, chatTab } from "@/navigation/routes/chat-routes";
+import { directoryRoutes } from "@/navigation/routes/directory-routes";
 import { fileRoutes } from "@/navigation/routes/file-routes";
 import { homeTab } from "@/navigation/routes/home-routes";
 import { leaveRoutes } from "@/navigation/routes/leave-routes";
 import { maintenanceRoutes, maintenanceTab } from "@/navigation/routes/maintenance-routes";
 import { notificationRoutes } from "@/navigation/routes/notification-routes";
-import { organizationRoutes } from "@/navigation/routes/organization-routes";
 import { privacyRoutes } from "@/navigation/routes/privacy-routes";
 import { reportRoutes } from "@/navigation/routes/report-routes";
 import { rosteringRoutes } from "@/navigation/routes/rostering-routes";
@@ -38,7 +38,7 @@ export const RootStack = createNativeStackNavigator({
     ...leaveRoutes,
     ...maintenanceRoutes,
     ...notificationRoutes,
-    ...organizationRoutes,
+    ...directoryRoutes,
     ...privacyRoutes,
     ...reportRoutes,
     ...rosteringRoutes,

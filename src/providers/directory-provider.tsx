@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { ErrorState } from "@/components/ui/error-state";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { useRequiredContext } from "@/hooks/use-required-context";
-import type { Directory } from "@/lib/directory";
-import { directoryQuery, getDirectory } from "@/offline/directory/directory-query";
+import type { Directory } from "@/lib/directory/directory";
+import { directoryQuery, getMemoizedDirectory } from "@/offline/directory/directory-query";
 import { useUserSession } from "@/providers/user-session-provider";
 
 const DirectoryContext = createContext<Directory | null>(null);
@@ -21,7 +21,9 @@ export function DirectoryProvider({ children }: PropsWithChildren): ReactElement
   const { data, error, refetch } = useQuery(directoryQuery);
 
   if (data)
-    return <DirectoryContext value={getDirectory(data, staffId)}>{children}</DirectoryContext>;
+    return (
+      <DirectoryContext value={getMemoizedDirectory(data, staffId)}>{children}</DirectoryContext>
+    );
   return (
     <View className="w-full max-w-content flex-1 justify-center self-center px-5">
       {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}

@@ -1,7 +1,7 @@
 import { AxiosError } from "axios";
 
 import { apiStore } from "@/api/client";
-import { getOrganization } from "@/api/generated/api";
+import { getDirectory } from "@/api/generated/api";
 import { TokenManager } from "@/api/token-manager";
 
 import { createHttpError, mockApi } from "../support/fake-api";
@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 test("five simultaneous 401s cause one refresh and five successful retries", async () => {
-  const results = await Promise.all(Array.from({ length: 5 }, () => getOrganization()));
+  const results = await Promise.all(Array.from({ length: 5 }, () => getDirectory()));
 
   expect(results).toEqual(["ok", "ok", "ok", "ok", "ok"]);
   expect(handleRefresh).toHaveBeenCalledTimes(1);
@@ -40,7 +40,7 @@ test.each(["invalid_token", "account_deactivated"])(
       Promise.reject(createHttpError(request, 401, code)),
     );
 
-    await expect(getOrganization()).rejects.toThrow();
+    await expect(getDirectory()).rejects.toThrow();
 
     expect(onRefreshRejected).toHaveBeenCalledWith(expect.objectContaining({ code }));
   },
@@ -49,7 +49,7 @@ test.each(["invalid_token", "account_deactivated"])(
 test("a refresh that times out is not a rejected refresh", async () => {
   handleRefresh.mockRejectedValue(new AxiosError("timeout", AxiosError.ETIMEDOUT));
 
-  await expect(getOrganization()).rejects.toMatchObject({ code: "timeout" });
+  await expect(getDirectory()).rejects.toMatchObject({ code: "timeout" });
 
   expect(onRefreshRejected).not.toHaveBeenCalled();
 });

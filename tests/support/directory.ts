@@ -1,6 +1,6 @@
-import type { DirectoryUpdate, OrganizationRead, StaffRead } from "@/api/generated/api.schemas";
-import { buildDirectory } from "@/lib/directory";
-import { createDirectoryData } from "@/lib/directory-data";
+import type { DirectoryUpdate, DirectoryRead, StaffRead } from "@/api/generated/api.schemas";
+import { buildDirectory } from "@/lib/directory/directory";
+import { createDirectoryData } from "@/lib/directory/directory-data";
 
 export function buildStaff(id: string, overrides: Partial<StaffRead> = {}): StaffRead {
   return {
@@ -25,7 +25,7 @@ const STAFF = [
   buildStaff("technician", { fullName: "Okan Koç", roles: ["technician"], departmentId: null }),
 ].map((staff) => ({ ...staff, teamIds: staff.id === "nurse" ? ["team"] : [] }));
 
-const ORGANIZATION: OrganizationRead = {
+const DIRECTORY_RESPONSE: DirectoryRead = {
   facility: {
     id: "facility",
     name: "Liman Hospital",
@@ -43,7 +43,7 @@ const ORGANIZATION: OrganizationRead = {
   teams: [{ id: "team", departmentId: "department", name: "Day team", isArchived: false }],
 };
 
-export const DIRECTORY_DATA = createDirectoryData(ORGANIZATION, STAFF);
+export const DIRECTORY_DATA = createDirectoryData(DIRECTORY_RESPONSE, STAFF);
 
 /** By default, the update that follows DIRECTORY_DATA. */
 export function buildDirectoryUpdate(overrides: Partial<DirectoryUpdate> = {}): DirectoryUpdate {
@@ -61,7 +61,7 @@ export function buildDirectoryUpdate(overrides: Partial<DirectoryUpdate> = {}): 
 
 /** For mockApi: what the app needs before it shows any screen. */
 export const DIRECTORY_ROUTES = {
-  "GET /organization": () => ORGANIZATION,
+  "GET /organization": () => DIRECTORY_RESPONSE,
   "GET /organization/changes": () => buildDirectoryUpdate({ version: 1 }),
   "GET /staff": () => ({ items: STAFF, nextCursor: null }),
 };

@@ -1,6 +1,6 @@
 import type { StaffRead } from "@/api/generated/api.schemas";
-import { buildDirectory } from "@/lib/directory";
-import { createDirectoryData } from "@/lib/directory-data";
+import { buildDirectory } from "@/lib/directory/directory";
+import { createDirectoryData } from "@/lib/directory/directory-data";
 
 import { buildTestDirectory } from "./directory";
 

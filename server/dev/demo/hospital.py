@@ -9,9 +9,9 @@ from koridor.core.actor import Role
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.schemas import Language
-from koridor.facilities.models import Department, DepartmentManager, Facility, Team, TeamMember
+from koridor.directory.models import Department, DepartmentManager, Facility, Team, TeamMember
+from koridor.directory.staff_models import Staff, StaffContact
 from koridor.staff.invite_service import insert_staff
-from koridor.staff.models import Staff, StaffContact
 from koridor.staff.schemas import StaffInvite
 
 EMAIL_CHARACTERS = str.maketrans("İıŞşĞğÜüÖöÇç ", "iissgguuoocc.")
@@ -38,7 +38,7 @@ class DemoHospital:
         return datetime.combine(day, time(hour, minute), self.now.tzinfo)
 
 
-async def seed_organization(session: Session) -> DemoHospital:
+async def seed_directory(session: Session) -> DemoHospital:
     facility = Facility(name="Çınaraltı Hastanesi")
     session.add(facility)
     await session.flush()

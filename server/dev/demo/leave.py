@@ -7,9 +7,9 @@ from sqlalchemy import update
 from dev.demo.hospital import DemoHospital
 from dev.demo.leave_texts import DEMO_ABSENCES, DEMO_LEAVE, DemoLeave
 from koridor.core.database import Session
+from koridor.directory.staff_models import Staff, StaffEntitlement
 from koridor.leave.charges import calculate_days_by_year
-from koridor.leave.models import Absence, LeaveRequest, LeaveStatus, LeaveType, StaffEntitlement
-from koridor.staff.models import Staff
+from koridor.leave.models import Absence, LeaveRequest, LeaveStatus, LeaveType
 
 
 async def seed_leave(session: Session, hospital: DemoHospital) -> None:

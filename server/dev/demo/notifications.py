@@ -10,24 +10,30 @@ from sqlalchemy import func, select
 from dev.demo.hospital import DemoHospital
 from koridor.core.actor import Role
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationKind
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverOffer, CoverRequest
-from koridor.facilities.models import DepartmentManager
+from koridor.cover.notification_kinds import CoverNotification
+from koridor.directory.models import DepartmentManager
+from koridor.directory.staff_models import Staff, StaffRole
 from koridor.leave.models import LeaveRequest, LeaveStatus
+from koridor.leave.notification_kinds import LeaveNotification
 from koridor.maintenance.models import Ticket
-from koridor.notifications.kinds import NotificationKind
+from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.notifications.models import Notification
 from koridor.privacy.models import PrivacyRequest
+from koridor.privacy.notification_kinds import PrivacyNotification
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
-from koridor.staff.models import Staff, StaffRole
+from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.tasks.models import Task, TaskStatus
+from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.notifications import KINDS_BY_STATUS
 
 INBOX_PERIOD = timedelta(days=14)
 UNREAD_PERIOD = timedelta(hours=6)
 LEAVE_DECISION_KINDS = {
-    LeaveStatus.APPROVED: NotificationKind.LEAVE_APPROVED,
-    LeaveStatus.REJECTED: NotificationKind.LEAVE_REJECTED,
+    LeaveStatus.APPROVED: LeaveNotification.LEAVE_APPROVED,
+    LeaveStatus.REJECTED: LeaveNotification.LEAVE_REJECTED,
 }
 
 
@@ -55,7 +61,7 @@ class InboxSeeder:
                 facility_id=self.hospital.facility.id,
                 staff_id=staff_id,
                 actor_id=actor_id,
-                kind=kind,
+                kind=kind.key,
                 record_id=record_id,
                 is_read=created_at < self.hospital.now - UNREAD_PERIOD,
                 created_at=created_at,
@@ -81,7 +87,7 @@ async def seed_notifications(session: Session, hospital: DemoHospital) -> None:
 async def seed_task_entries(seeder: InboxSeeder) -> None:
     recent_tasks = select(Task).where(Task.updated_at > seeder.start_time)
     for task in await seeder.session.scalars(recent_tasks):
-        kind = NotificationKind.TASK_ASSIGNED
+        kind = TaskNotification.TASK_ASSIGNED
         seeder.add_entries(kind, task.id, task.created_by, task.created_at, [task.assignee_id])
         if task.status in (TaskStatus.BLOCKED, TaskStatus.DONE):
             kind = KINDS_BY_STATUS[task.status]
@@ -99,7 +105,7 @@ async def seed_leave_entries(seeder: InboxSeeder) -> None:
     admin_ids = await seeder.list_role_member_ids(Role.ADMIN)
     for leave, manager_ids in rows:
         approver_ids = set(manager_ids) - {leave.staff_id} or admin_ids
-        kind = NotificationKind.LEAVE_REQUESTED
+        kind = LeaveNotification.LEAVE_REQUESTED
         seeder.add_entries(kind, leave.id, leave.staff_id, leave.created_at, approver_ids)
         if leave.status in LEAVE_DECISION_KINDS:
             kind = LEAVE_DECISION_KINDS[leave.status]
@@ -115,14 +121,14 @@ async def seed_week_entries(seeder: InboxSeeder) -> None:
     admin_ids = await seeder.list_role_member_ids(Role.ADMIN)
     for week, staff_ids in rows:
         if week.status == ShiftWeekStatus.SUBMITTED:
-            kind = NotificationKind.SHIFT_WEEK_SUBMITTED
+            kind = ShiftNotification.SHIFT_WEEK_SUBMITTED
             seeder.add_entries(kind, week.id, week.submitted_by, week.submitted_at, admin_ids)
         elif week.status == ShiftWeekStatus.RETURNED:
-            kind = NotificationKind.SHIFT_WEEK_RETURNED
+            kind = ShiftNotification.SHIFT_WEEK_RETURNED
             seeder.add_entries(
                 kind, week.id, week.approver_id, week.updated_at, [week.submitted_by]
             )
-        kind = NotificationKind.SHIFT_WEEK_PUBLISHED
+        kind = ShiftNotification.SHIFT_WEEK_PUBLISHED
         seeder.add_entries(kind, week.id, week.approver_id, week.published_at, staff_ids)
 
 
@@ -133,7 +139,7 @@ async def seed_cover_request_entries(seeder: InboxSeeder) -> None:
         member_ids = list(await session.scalars(members.where(Staff.id != request.staff_id)))
         conflicts = await find_cover_conflicts(session, requests=[request], staff_ids=member_ids)
         eligible_ids = [staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]]
-        kind = NotificationKind.COVER_REQUESTED
+        kind = CoverNotification.COVER_REQUESTED
         seeder.add_entries(kind, request.id, request.created_by, request.created_at, eligible_ids)
 
 
@@ -143,7 +149,7 @@ async def seed_cover_offer_entries(seeder: InboxSeeder) -> None:
         .join(CoverRequest, CoverRequest.id == CoverOffer.request_id)
         .join(DepartmentManager, DepartmentManager.department_id == CoverRequest.department_id)
     )
-    kind = NotificationKind.COVER_OFFERED
+    kind = CoverNotification.COVER_OFFERED
     for offer, manager_id in rows:
         seeder.add_entries(kind, offer.request_id, offer.staff_id, offer.created_at, [manager_id])
 
@@ -153,9 +159,11 @@ async def seed_ticket_entries(seeder: InboxSeeder) -> None:
     recent_tickets = select(Ticket).where(Ticket.updated_at > seeder.start_time)
     for ticket in await seeder.session.scalars(recent_tickets):
         is_planned = ticket.plan_id is not None
-        kind = NotificationKind.TICKET_PLANNED if is_planned else NotificationKind.TICKET_REPORTED
+        kind = (
+            TicketNotification.TICKET_PLANNED if is_planned else TicketNotification.TICKET_REPORTED
+        )
         seeder.add_entries(kind, ticket.id, ticket.reporter_id, ticket.reported_at, technician_ids)
-        kind = NotificationKind.TICKET_RESOLVED
+        kind = TicketNotification.TICKET_RESOLVED
         seeder.add_entries(
             kind, ticket.id, ticket.technician_id, ticket.resolved_at, [ticket.reporter_id]
         )
@@ -164,9 +172,9 @@ async def seed_ticket_entries(seeder: InboxSeeder) -> None:
 async def seed_privacy_entries(seeder: InboxSeeder) -> None:
     admin_ids = await seeder.list_role_member_ids(Role.ADMIN)
     for request in await seeder.session.scalars(select(PrivacyRequest)):
-        kind = NotificationKind.PRIVACY_REQUEST_CREATED
+        kind = PrivacyNotification.PRIVACY_REQUEST_CREATED
         seeder.add_entries(kind, request.id, request.staff_id, request.created_at, admin_ids)
-        kind = NotificationKind.PRIVACY_REQUEST_COMPLETED
+        kind = PrivacyNotification.PRIVACY_REQUEST_COMPLETED
         seeder.add_entries(
             kind, request.id, request.completed_by, request.completed_at, [request.staff_id]
         )

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from dev.demo.chat import seed_chat
 from dev.demo.cover import seed_cover
 from dev.demo.evaluations import seed_evaluations
-from dev.demo.hospital import seed_organization
+from dev.demo.hospital import seed_directory
 from dev.demo.leave import seed_leave
 from dev.demo.maintenance import seed_maintenance
 from dev.demo.notifications import seed_notifications
@@ -12,7 +12,7 @@ from dev.demo.shifts import seed_shifts
 from dev.demo.tasks import seed_tasks
 from koridor.core.context import AppContext
 from koridor.core.transactions import begin_owner_transaction
-from koridor.facilities.models import Facility
+from koridor.directory.models import Facility
 
 DOMAIN_SEEDS = (
     seed_tasks,
@@ -32,7 +32,7 @@ async def seed_demo_hospital(context: AppContext) -> None:
     async with begin_owner_transaction(context) as session:
         if await session.scalar(select(Facility.id).limit(1)) is not None:
             return
-        hospital = await seed_organization(session)
+        hospital = await seed_directory(session)
         for seed_domain in DOMAIN_SEEDS:
             await seed_domain(session, hospital)
             await session.flush()

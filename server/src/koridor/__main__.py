@@ -4,7 +4,7 @@ import argparse
 
 import uvicorn
 
-from koridor.http.server_options import SERVER_OPTIONS
+from koridor.server_options import SERVER_OPTIONS
 
 
 def parse_arguments() -> argparse.Namespace:

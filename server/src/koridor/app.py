@@ -16,9 +16,10 @@ from koridor.http.cache_control import NoStoreMiddleware
 from koridor.http.error_handler import register_error_handler
 from koridor.http.request_log import RequestLogMiddleware
 from koridor.http.websocket_dispatch import WebSocketDispatchMiddleware
+from koridor.open_work_router import router as open_work_router
+from koridor.outbox_batch.router import router as outbox_router
 from koridor.realtime.connections import register_socket_handlers
 from koridor.scheduler import run_scheduler
-from koridor.sync.router import router as sync_router
 
 logger = logging.getLogger(__name__)
 
@@ -53,7 +54,8 @@ def create_api() -> FastAPI:
     for domain in DOMAINS:
         for router in domain.routers:
             api.include_router(router)
-    api.include_router(sync_router)
+    api.include_router(open_work_router)
+    api.include_router(outbox_router)
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(NoStoreMiddleware)
     api.add_middleware(RequestLogMiddleware)

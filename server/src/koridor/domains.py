@@ -1,18 +1,19 @@
 """Every domain of the application."""
 
+from koridor.administration.domain import ADMINISTRATION_DOMAIN
 from koridor.approvals.domain import APPROVALS_DOMAIN
 from koridor.audit.domain import AUDIT_DOMAIN
 from koridor.auth.domain import AUTH_DOMAIN
 from koridor.autofill.domain import AUTOFILL_DOMAIN
 from koridor.chat.domain import CHAT_DOMAIN
+from koridor.core.domain import Domain
 from koridor.core.errors import CoreErrorCode
 from koridor.cover.domain import COVER_DOMAIN
+from koridor.directory.domain import DIRECTORY_DOMAIN
 from koridor.evaluations.domain import EVALUATIONS_DOMAIN
-from koridor.facilities.domain import FACILITIES_DOMAIN
 from koridor.files.domain import FILES_DOMAIN
 from koridor.health.domain import HEALTH_DOMAIN
 from koridor.home.domain import HOME_DOMAIN
-from koridor.http.domain import Domain
 from koridor.leave.domain import LEAVE_DOMAIN
 from koridor.maintenance.domain import MAINTENANCE_DOMAIN
 from koridor.notifications.domain import NOTIFICATIONS_DOMAIN
@@ -22,6 +23,7 @@ from koridor.reports.domain import REPORTS_DOMAIN
 from koridor.shifts.domain import SHIFTS_DOMAIN
 from koridor.staff.domain import STAFF_DOMAIN
 from koridor.staff_import.domain import STAFF_IMPORT_DOMAIN
+from koridor.sync.domain import SYNC_DOMAIN
 from koridor.tasks.domain import TASKS_DOMAIN
 from koridor.timesheets.domain import TIMESHEETS_DOMAIN
 
@@ -32,14 +34,15 @@ CORE_DOMAIN = Domain(
 
 DOMAINS = (
     CORE_DOMAIN,
+    ADMINISTRATION_DOMAIN,
     APPROVALS_DOMAIN,
     AUDIT_DOMAIN,
     AUTH_DOMAIN,
     AUTOFILL_DOMAIN,
     CHAT_DOMAIN,
     COVER_DOMAIN,
+    DIRECTORY_DOMAIN,
     EVALUATIONS_DOMAIN,
-    FACILITIES_DOMAIN,
     FILES_DOMAIN,
     HEALTH_DOMAIN,
     HOME_DOMAIN,
@@ -51,6 +54,7 @@ DOMAINS = (
     SHIFTS_DOMAIN,
     STAFF_DOMAIN,
     STAFF_IMPORT_DOMAIN,
+    SYNC_DOMAIN,
     TASKS_DOMAIN,
     TIMESHEETS_DOMAIN,
 )

@@ -4,10 +4,11 @@ from fastapi import FastAPI
 
 from koridor.app import create_app
 from koridor.core.context import AppContext
+from koridor.core.file_store import DiskFileStore
 from koridor.core.logs import configure_logging
 from koridor.core.mailer import SmtpMailer
 from koridor.core.settings import Settings, SmtpSettings
-from koridor.files.store import DiskFileStore
+from koridor.domains import DOMAINS
 from koridor.notifications.socket_gateway import SocketPushGateway
 from koridor.realtime.server import create_socket_server
 
@@ -18,6 +19,7 @@ def create_production_app() -> FastAPI:
     socket_server = create_socket_server(settings.redis_url)
     return create_app(
         AppContext(
+            domains=DOMAINS,
             settings=settings,
             mailer=SmtpMailer(smtp_settings),
             push_gateway=SocketPushGateway(socket_server),

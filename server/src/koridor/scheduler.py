@@ -7,7 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
-from koridor.http.domain import ScheduledJob
+from koridor.core.domain import ScheduledJob
 
 
 async def start_job(context: AppContext, job: ScheduledJob) -> None:

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from koridor.auth.tokens import compute_digest
+from koridor.core.tokens import compute_digest
 from tests.support.auth import request_code, verify_code
 
 

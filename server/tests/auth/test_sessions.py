@@ -4,7 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from koridor.auth.jobs import delete_expired_credentials
-from koridor.auth.tokens import ACCESS_TOKEN, TokenType, decode_access_token, encode_token
+from koridor.core.tokens import ACCESS_TOKEN, TokenType, decode_access_token, encode_token
 
 
 async def refresh_tokens(user, refresh_token):

@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 
 from dev.demo.cover import seed_cover
-from dev.demo.hospital import seed_organization
+from dev.demo.hospital import seed_directory
 from dev.demo.shifts import seed_shifts
 from koridor.core.transactions import begin_owner_transaction
 from tests.support.users import execute_sql
@@ -18,7 +18,7 @@ async def test_the_demo_has_one_open_request_with_two_offers(empty_app, current_
     context = empty_app.state.context
 
     async with begin_owner_transaction(context) as session:
-        hospital = await seed_organization(session)
+        hospital = await seed_directory(session)
         hospital.now = datetime.fromisoformat(current_time).astimezone(hospital.now.tzinfo)
         await seed_shifts(session, hospital)
         await seed_cover(session, hospital)

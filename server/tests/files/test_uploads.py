@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from httpx import Request
 
-from koridor.files.store import DiskFileStore
+from koridor.core.file_store import DiskFileStore
 from tests.support.files import PDF_CONTENT, list_stored_paths, post_file, upload_file
 
 TWENTY_MEGABYTES = 20_971_520

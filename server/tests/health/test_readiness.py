@@ -1,6 +1,6 @@
 import socket
 
-from koridor.files.store import DiskFileStore
+from koridor.core.file_store import DiskFileStore
 
 
 async def test_worker_is_ready(anonymous_client):

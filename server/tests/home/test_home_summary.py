@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from koridor.facilities.models import Facility
+from koridor.directory.models import Facility
 from tests.support.hospital import Hospital
 from tests.support.reports import insert_shift_week, insert_task, insert_ticket
 

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from koridor.facilities.models import LeaveCounting
+from koridor.directory.models import LeaveCounting
 from koridor.leave.charges import calculate_days_by_year, get_day_weight
 
 

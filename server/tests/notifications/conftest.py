@@ -3,7 +3,6 @@ from uuid import UUID, uuid4
 import pytest
 
 from koridor.core.transactions import begin_owner_transaction
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 
 
@@ -15,7 +14,7 @@ def notify_users(context):
         async with begin_owner_transaction(context) as session:
             send_notification(
                 session,
-                kind=NotificationKind(kind),
+                kind=context.notification_kinds[kind],
                 actor_id=UUID(actor.id) if actor else None,
                 record_id=UUID(str(record_id or uuid4())),
                 recipient_ids=[UUID(recipient.id) for recipient in recipients],

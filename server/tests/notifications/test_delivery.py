@@ -4,12 +4,15 @@ from uuid import UUID, uuid4
 import pytest
 
 from koridor.core.transactions import begin_owner_transaction
-from koridor.notifications.kinds import NotificationKind
+from koridor.domains import DOMAINS
 from koridor.notifications.service import send_notification
+from koridor.tasks.notification_kinds import TaskNotification
 from tests.support.notifications import list_inbox, set_preferences
 
 
-@pytest.mark.parametrize("kind", NotificationKind)
+@pytest.mark.parametrize(
+    "kind", [kind.key for domain in DOMAINS for kind in domain.notification_kinds]
+)
 async def test_every_kind_is_pushed(notify_users, list_pushes, nurse, kind):
     await notify_users(nurse, kind=kind)
 
@@ -41,7 +44,7 @@ async def test_rolled_back_transaction_notifies_nobody(context, list_pushes, nur
         async with begin_owner_transaction(context) as session:
             send_notification(
                 session,
-                kind=NotificationKind.TASK_ASSIGNED,
+                kind=TaskNotification.TASK_ASSIGNED,
                 actor_id=None,
                 record_id=uuid4(),
                 recipient_ids=[UUID(nurse.id)],
@@ -61,7 +64,7 @@ async def test_notifications_of_one_batch_reach_only_their_own_recipients(
         for user, kind in ((nurse, "task_assigned"), (manager, "task_completed")):
             send_notification(
                 session,
-                kind=NotificationKind(kind),
+                kind=context.notification_kinds[kind],
                 actor_id=None,
                 record_id=uuid4(),
                 recipient_ids=[UUID(user.id)],

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from koridor.notifications.date_texts import format_day_range
+from koridor.core.date_texts import format_day_range
 from tests.support.chat import open_direct_chat, post_group, send_message
 from tests.support.cover import post_request
 from tests.support.leave import insert_leave

@@ -2,10 +2,11 @@ from base64 import b64decode
 
 import pytest
 
-from koridor.privacy.sections import SECTIONS
+from koridor.domains import DOMAINS
 from tests.support.privacy import create_completed_request, create_request, download_data_file
 
 # Columns that reference staff and have no section, each with the reason.
+SECTIONS = [section for domain in DOMAINS for section in domain.personal_data.sections.values()]
 OMITTED_COLUMNS = {
     "conversations.peer_id": "conversationMemberships lists the same direct chats",
     "notifications.actor_id": "another person's inbox; the action is in its own domain's section",
@@ -29,7 +30,7 @@ async def get_own_data_file(user, admin):
 async def test_every_reference_to_staff_has_a_section_or_a_reason(hospital):
     references = {name for (name,) in await hospital.execute_owner_sql(SELECT_STAFF_REFERENCES)}
 
-    exported_columns = {str(section.staff_column.expression) for section in SECTIONS.values()}
+    exported_columns = {str(section.staff_column.expression) for section in SECTIONS}
 
     assert references - exported_columns == OMITTED_COLUMNS.keys()
 
@@ -37,7 +38,7 @@ async def test_every_reference_to_staff_has_a_section_or_a_reason(hospital):
 def test_sections_list_only_existing_columns():
     unknown_names = [
         name
-        for section in SECTIONS.values()
+        for section in SECTIONS
         for name in section.column_names
         if name not in section.staff_column.table.columns
     ]

@@ -6,7 +6,7 @@ from urllib.parse import quote, urlencode
 
 from pydantic.alias_generators import to_camel
 
-from koridor.http.openapi import build_openapi_document
+from koridor.openapi import build_openapi_document
 
 DOCUMENT = build_openapi_document()
 SCHEMAS = DOCUMENT["components"]["schemas"]

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from koridor.facilities.models import Department
+from koridor.directory.models import Department
 from tests.support.shifts import Week, build_assignment
 
 

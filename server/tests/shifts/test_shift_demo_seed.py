@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 from sqlalchemy import text
 
-from dev.demo.hospital import seed_organization
+from dev.demo.hospital import seed_directory
 from dev.demo.leave import seed_leave
 from dev.demo.shifts import seed_shifts
 from koridor.core.database import Session
@@ -13,7 +13,7 @@ from koridor.core.database import Session
 async def query_seed(request, context):
     """Seed at the first and the last hour of a week, in a transaction that is rolled back."""
     async with Session(context.database.owner_engine, context) as session:
-        hospital = await seed_organization(session)
+        hospital = await seed_directory(session)
         hospital.now = datetime.fromisoformat(request.param).astimezone(hospital.now.tzinfo)
         await seed_leave(session, hospital)
         await seed_shifts(session, hospital)

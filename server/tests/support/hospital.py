@@ -5,7 +5,7 @@ from fastapi import FastAPI
 
 from koridor.auth.session_service import start_auth_session
 from koridor.core.transactions import begin_owner_transaction
-from koridor.facilities.models import Department, DepartmentManager, Facility, Team, TeamMember
+from koridor.directory.models import Department, DepartmentManager, Facility, Team, TeamMember
 from koridor.staff.invite_service import insert_staff
 from koridor.staff.schemas import StaffInvite
 from tests.support.users import User, execute_sql

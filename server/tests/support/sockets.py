@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 import socketio
 import uvicorn
 
-from koridor.http.server_options import SERVER_OPTIONS
+from koridor.server_options import SERVER_OPTIONS
 
 EVENT_TIMEOUT_SECONDS = 20
 

@@ -10,7 +10,7 @@ import { AuthLayout } from "@/components/auth/auth-layout";
 import { Button } from "@/components/ui/button";
 import { FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import type { FacilityValues } from "@/hooks/auth/use-sign-in";
-import { useLeaveCountingOptions } from "@/hooks/organization/use-options";
+import { useLeaveCountingOptions } from "@/hooks/directory/use-options";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { createTextSchema } from "@/lib/validation";
 
@@ -68,7 +68,7 @@ export function CreateFacilityStep({
       <FormSelectField
         control={form.control}
         name="leaveCounting"
-        label={t("organization.leaveCounting.label")}
+        label={t("directory.leaveCounting.label")}
         options={leaveCountingOptions}
       />
     </AuthLayout>

@@ -13,7 +13,7 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { MultiSelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import type { Autofill } from "@/hooks/autofill/use-autofill";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { getFill } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";

@@ -5,7 +5,7 @@ import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Button } from "@/components/ui/button";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { useAddGroupMembers } from "@/hooks/chat/use-group-mutations";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
 import { toggleValue } from "@/lib/collections";

@@ -14,7 +14,7 @@ import { List } from "@/components/ui/list";
 import { MonthNavigator } from "@/components/ui/month-navigator";
 import { Footer } from "@/components/ui/screen";
 import { ABSENCE_STYLE, LEAVE_TYPE_STYLES } from "@/constants/leave";
-import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/directory/use-options";
 import { useToday } from "@/hooks/use-now";
 import { useSheet } from "@/hooks/use-sheet";
 import { getMonthStart } from "@/lib/dates/local-date";

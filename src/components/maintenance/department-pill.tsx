@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectPill } from "@/components/ui/filter-pill";
-import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/directory/use-options";
 import { listReadableDepartments } from "@/lib/maintenance/ticket-rules";
 import { useDirectory } from "@/providers/directory-provider";
 

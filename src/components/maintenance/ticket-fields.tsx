@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { type DepartmentRead, type TicketCreate, TicketUrgency } from "@/api/generated/api.schemas";
 import { FormSegmentedField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
+import { buildNameOptions } from "@/hooks/directory/use-options";
 import { useCategoryOptions } from "@/hooks/maintenance/use-category-options";
-import { buildNameOptions } from "@/hooks/organization/use-options";
 import type { TicketFormValues } from "@/lib/maintenance/ticket-forms";
 
 export type TicketFormControl = Control<TicketFormValues, unknown, TicketCreate>;

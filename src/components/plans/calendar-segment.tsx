@@ -13,7 +13,7 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SectionQueryState } from "@/components/ui/section-query-state";
 import { SubtitleSelect } from "@/components/ui/subtitle-select";
-import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/directory/use-options";
 import { useNewPlanAction } from "@/hooks/plans/use-new-plan-action";
 import { useOccurrences } from "@/hooks/plans/use-plans";
 import { useFormatters } from "@/hooks/use-formatters";

@@ -8,7 +8,7 @@ import {
   buildNameOptions,
   useArchivedDepartmentOptions,
   useDepartmentFilterOptions,
-} from "@/hooks/organization/use-options";
+} from "@/hooks/directory/use-options";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSheet } from "@/hooks/use-sheet";
 import { RANGE_PRESETS, type RangePreset, type ReportFilter } from "@/lib/reports/report-filter";

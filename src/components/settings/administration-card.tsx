@@ -8,12 +8,12 @@ import { ListRow } from "@/components/ui/list-row";
 const LINKS = [
   {
     routeName: "FacilitySettings",
-    titleKey: "organization.facility.title",
+    titleKey: "directory.facility.title",
     icon: "hospital",
     tone: "danger",
   },
-  { routeName: "Departments", titleKey: "organization.title", icon: "building", tone: "info" },
-  { routeName: "InviteStaff", titleKey: "organization.invite", icon: "assignPerson", tone: "lime" },
+  { routeName: "Departments", titleKey: "directory.title", icon: "building", tone: "info" },
+  { routeName: "InviteStaff", titleKey: "directory.invite", icon: "assignPerson", tone: "lime" },
   { routeName: "StaffImport", titleKey: "staffImport.title", icon: "spreadsheet", tone: "success" },
   {
     routeName: "PrivacyRequests",

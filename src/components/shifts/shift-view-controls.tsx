@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SubtitleSelect } from "@/components/ui/subtitle-select";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions } from "@/hooks/directory/use-options";
 import { SHIFT_VIEWS, type ShiftViewParams } from "@/lib/shifts/shift-view";
 import { useDirectory } from "@/providers/directory-provider";
 

@@ -14,7 +14,7 @@ export function AddStaffSheet(visibility: SheetVisibility): ReactElement {
       title={t("staff.add")}
       actions={[
         {
-          title: t("organization.invite"),
+          title: t("directory.invite"),
           description: t("staff.inviteDescription"),
           icon: "assignPerson",
           tone: "lime",

@@ -16,7 +16,7 @@ export function DirectoryListItem({ row }: { row: DirectoryRow }): ReactElement 
     return (
       <View className="pb-3">
         <SectionHeader
-          title={getDepartment(row.departmentId)?.name ?? t("organization.noDepartment")}
+          title={getDepartment(row.departmentId)?.name ?? t("directory.noDepartment")}
           detail={t("common.people", { count: row.staffCount })}
         />
       </View>

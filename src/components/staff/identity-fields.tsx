@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { EMAIL_INPUT_PROPS } from "@/components/ui/text-field";
-import { useOptionalDepartmentOptions } from "@/hooks/organization/use-options";
+import { useOptionalDepartmentOptions } from "@/hooks/directory/use-options";
 import type { IdentityValues } from "@/lib/staff/staff-form";
 
 interface IdentityFieldsProps {
@@ -22,7 +22,7 @@ export function IdentityFields({ emailHint, departmentHint }: IdentityFieldsProp
       <FormTextField
         control={control}
         name="fullName"
-        label={t("organization.fullName")}
+        label={t("directory.fullName")}
         autoCapitalize="words"
         autoComplete="off"
       />
@@ -37,8 +37,8 @@ export function IdentityFields({ emailHint, departmentHint }: IdentityFieldsProp
       <FormTextField
         control={control}
         name="title"
-        label={t("organization.jobTitle")}
-        placeholder={t("organization.jobTitlePlaceholder")}
+        label={t("directory.jobTitle")}
+        placeholder={t("directory.jobTitlePlaceholder")}
       />
       <FormSelectField
         control={control}

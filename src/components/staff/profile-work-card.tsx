@@ -31,7 +31,7 @@ export function ProfileWorkCard({ staff, canViewHours }: ProfileWorkCardProps): 
       <ListRow
         icon="building"
         tone="info"
-        title={directory.getDepartment(staff.departmentId)?.name ?? t("organization.noDepartment")}
+        title={directory.getDepartment(staff.departmentId)?.name ?? t("directory.noDepartment")}
         description={t("common.department")}
       />
       {teams.length > 0 && (

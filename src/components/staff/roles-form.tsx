@@ -13,7 +13,7 @@ import { FormMultiSelectField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { OptionList } from "@/components/ui/option-sheet";
 import { Text } from "@/components/ui/text";
-import { buildNameOptions, useRoleOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions, useRoleOptions } from "@/hooks/directory/use-options";
 import { useUpdateRoles } from "@/hooks/staff/use-staff-mutations";
 import { toggleValue } from "@/lib/collections";
 import { rolesFormSchema } from "@/lib/staff/staff-form";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FilterBar, SelectPill } from "@/components/ui/filter-pill";
-import { useOptionalDepartmentOptions, useRoleOptions } from "@/hooks/organization/use-options";
+import { useOptionalDepartmentOptions, useRoleOptions } from "@/hooks/directory/use-options";
 import type { StaffFilter } from "@/lib/staff/directory-rows";
 import { STAFF_STATUSES } from "@/lib/staff/staff-rules";
 import { useDirectory } from "@/providers/directory-provider";

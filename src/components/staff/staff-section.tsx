@@ -35,7 +35,7 @@ export function StaffSection({
           <StaffRow key={staff.id} staff={staff} />
         ))}
         {visibleStaff.length < staffList.length && (
-          <ListRow icon="people" title={t("organization.showAllStaff")} onPress={onShowAll} />
+          <ListRow icon="people" title={t("directory.showAllStaff")} onPress={onShowAll} />
         )}
       </Card>
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { TaskStatusFilter } from "@/api/generated/api.schemas";
 import { FilterBar, FilterPill, SelectPill } from "@/components/ui/filter-pill";
 import { SelectSheet } from "@/components/ui/select-sheet";
-import { useDepartmentFilterOptions } from "@/hooks/organization/use-options";
+import { useDepartmentFilterOptions } from "@/hooks/directory/use-options";
 import { useSheet } from "@/hooks/use-sheet";
 import type { TaskFilter } from "@/lib/tasks/task-filter";
 import { useDirectory } from "@/providers/directory-provider";

@@ -12,7 +12,7 @@ import {
   FormTextField,
 } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
-import { buildNameOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions } from "@/hooks/directory/use-options";
 import { useAssigneeOptions } from "@/hooks/tasks/use-assignee-options";
 import { useToday } from "@/hooks/use-now";
 import {

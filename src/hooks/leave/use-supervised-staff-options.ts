@@ -1,5 +1,5 @@
 import type { SelectOption } from "@/components/ui/option-sheet";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import { canRecordTimeOff } from "@/lib/leave/leave-permissions";
 import { useDirectory } from "@/providers/directory-provider";
 

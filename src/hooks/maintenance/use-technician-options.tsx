@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/ui/avatar";
 import type { SelectOption } from "@/components/ui/option-sheet";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import { listActiveTechnicians } from "@/lib/maintenance/ticket-rules";
 import { useDirectory } from "@/providers/directory-provider";
 

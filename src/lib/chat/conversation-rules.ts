@@ -1,6 +1,6 @@
 import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { getStaffName } from "@/lib/staff/staff-name";
 import { i18n } from "@/locales/i18n";
 

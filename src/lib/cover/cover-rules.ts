@@ -1,5 +1,5 @@
 import type { CoverRequestDetail, CoverStatus } from "@/api/generated/api.schemas";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 
 /** The server keeps the last status of a request whose shift ended before a handover. */
 export type CoverState = CoverStatus | "expired";

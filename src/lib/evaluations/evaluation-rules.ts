@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { API_LIMITS } from "@/api/generated/limits";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { isManagerOfStaff } from "@/lib/staff/staff-rules";
 import { createTextSchema, selectionSchema } from "@/lib/validation";
 import { i18n } from "@/locales/i18n";

@@ -1,5 +1,5 @@
 /** Decides which controls to show. The server and the database enforce the same rules. */
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { isLastAdmin, isManagerOfStaff } from "@/lib/staff/staff-rules";
 
 /** Nobody decides their own leave or absences, except a facility's only admin. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { type ListTicketsParams, TicketStatusFilter } from "@/api/generated/api.schemas";
 import { getLocalDate } from "@/lib/dates/time-zone";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { isTicketOpen, type Ticket } from "@/lib/maintenance/ticket-rules";
 import { matchesSearch } from "@/lib/text";
 

@@ -5,7 +5,7 @@ import type {
   TicketStatus,
 } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 
 export const MAX_PHOTO_COUNT = API_LIMITS.TicketCreate.photoFileIds.maxItems;
 

@@ -1,5 +1,5 @@
 import type { DepartmentRead, MaintenanceOccurrence } from "@/api/generated/api.schemas";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { isTicketOpen } from "@/lib/maintenance/ticket-rules";
 
 export const OCCURRENCE_STATES = ["planned", "open", "done"] as const;

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { type AuditEventRead, PrivacyRequestKind, Role } from "@/api/generated/api.schemas";
 import { addLocalDays } from "@/lib/dates/local-date";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import type { Formatters } from "@/lib/formatters";
 
 const FIELD_NAMES = [
@@ -59,7 +59,7 @@ function describePeriod(details: AuditDetails, formatters: Formatters): string |
 function describeChanges(details: AuditDetails, { t, getDepartment }: AuditTextContext): string[] {
   const getRoleName = (role: Role): string => t(`common.roles.${role}`);
   const getDepartmentName = (id: string): string =>
-    getDepartment(id)?.name ?? t("organization.deletedDepartment");
+    getDepartment(id)?.name ?? t("directory.deletedDepartment");
   const changedFields = FIELD_NAMES.filter((name) => details.changedFields?.includes(name));
   const changes = [
     ["addedRoles", details.addedRoles?.map(getRoleName)],

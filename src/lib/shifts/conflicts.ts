@@ -1,6 +1,6 @@
 /** A clash refuses an edit. Every other conflict is a warning that the manager confirms. */
 import type {
-  ShiftClash,
+  ShiftOverlap,
   ShiftPeriod,
   ShiftRead,
   ShiftWarning,
@@ -25,7 +25,7 @@ type ConflictCause =
 export type Conflict = ConflictCause & { staffId: string; shiftId: string };
 
 interface EditCheck {
-  clashes: ShiftClash[];
+  clashes: ShiftOverlap[];
   warnings: ShiftWarning[];
   hasSecondLeader: boolean;
 }

@@ -1,6 +1,6 @@
-import type { Language, ShiftClash, ShiftWarning } from "@/api/generated/api.schemas";
+import type { Language, ShiftOverlap, ShiftWarning } from "@/api/generated/api.schemas";
 import { groupBy } from "@/lib/collections";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { createShiftFormatters } from "@/lib/shifts/shift-formatters";
 import { getStaffName } from "@/lib/staff/staff-name";
 import { joinDetails } from "@/lib/text";
@@ -37,7 +37,7 @@ export function describeClashError(
 ): string | undefined {
   if (code !== "shift_clash") return undefined;
   const { formatShift } = createShiftFormatters(language, directory.facility);
-  const lines = (params.clashes as ShiftClash[]).map((clash) =>
+  const lines = (params.clashes as ShiftOverlap[]).map((clash) =>
     i18n.t("shifts.clash", {
       name: getStaffName(directory, clash.staffId),
       shift: formatShift(clash),

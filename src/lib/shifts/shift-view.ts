@@ -1,5 +1,5 @@
 import { getWeekStart } from "@/lib/dates/local-date";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { parseWeekStart } from "@/lib/shifts/periods";
 
 export const SHIFT_VIEWS = ["mine", "week", "people"] as const;

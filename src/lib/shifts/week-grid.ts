@@ -1,7 +1,7 @@
 import type { ShiftPeriod, ShiftRead, ShiftWeekRead } from "@/api/generated/api.schemas";
 import { groupBy } from "@/lib/collections";
 import { getLocalDate, getLocalTime } from "@/lib/dates/time-zone";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import {
   getDurationHours,

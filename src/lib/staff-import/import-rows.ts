@@ -5,7 +5,7 @@ import type {
   StaffImportColumn,
   StaffImportCreatedRow,
   StaffImportPreview,
-  StaffImportRefusedRow,
+  StaffImportInvalidRow,
   StaffImportUpdatedRow,
   StaffImportValues,
 } from "@/api/generated/api.schemas";
@@ -15,7 +15,7 @@ import { joinDetails } from "@/lib/text";
 export const LISTED_OUTCOMES = ["created", "updated", "refused"] as const;
 export type ListedOutcome = (typeof LISTED_OUTCOMES)[number];
 export type ImportCounts = Record<`${ListedOutcome | "unchanged"}Count`, number>;
-export type ImportRow = StaffImportCreatedRow | StaffImportUpdatedRow | StaffImportRefusedRow;
+export type ImportRow = StaffImportCreatedRow | StaffImportUpdatedRow | StaffImportInvalidRow;
 
 export function countOutcomes(preview: StaffImportPreview): ImportCounts {
   return {

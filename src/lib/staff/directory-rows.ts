@@ -1,6 +1,6 @@
 import type { Role, StaffRead } from "@/api/generated/api.schemas";
 import { groupBy } from "@/lib/collections";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { getStaffStatus, type StaffStatus } from "@/lib/staff/staff-rules";
 import { normalizeSearchText } from "@/lib/text";
 

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { joinDetails } from "@/lib/text";
 import { i18n } from "@/locales/i18n";
 

@@ -1,5 +1,5 @@
 import type { DepartmentRead, StaffRead } from "@/api/generated/api.schemas";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 
 export const STAFF_STATUSES = ["active", "invited", "deactivated"] as const;
 export type StaffStatus = (typeof STAFF_STATUSES)[number];

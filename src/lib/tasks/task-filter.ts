@@ -1,5 +1,5 @@
 import { type ListTasksParams, type TaskRead, TaskStatusFilter } from "@/api/generated/api.schemas";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import { isTaskClosed, isTaskOverdue } from "@/lib/tasks/task-rules";
 
 const TASK_SCOPES = ["mine", "team", "department"] as const;

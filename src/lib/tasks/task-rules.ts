@@ -1,5 +1,5 @@
 import type { TaskRead } from "@/api/generated/api.schemas";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 
 export interface TaskPermissions {
   /** Edit, reassign and cancel. */

@@ -5,13 +5,13 @@ import { autofill, autofillErrors } from "@/locales/en/autofill";
 import { chat, chatErrors } from "@/locales/en/chat";
 import { common, commonErrors } from "@/locales/en/common";
 import { cover, coverErrors } from "@/locales/en/cover";
+import { directory, directoryErrors } from "@/locales/en/directory";
 import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
 import { files, filesErrors } from "@/locales/en/files";
 import { home } from "@/locales/en/home";
 import { leave, leaveErrors } from "@/locales/en/leave";
 import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
 import { notifications } from "@/locales/en/notifications";
-import { organization, organizationErrors } from "@/locales/en/organization";
 import { outbox } from "@/locales/en/outbox";
 import { plans } from "@/locales/en/plans";
 import { privacy, privacyErrors } from "@/locales/en/privacy";
@@ -36,7 +36,7 @@ export const en = {
   leave,
   maintenance,
   notifications,
-  organization,
+  directory,
   outbox,
   plans,
   privacy,
@@ -57,7 +57,7 @@ export const en = {
     ...filesErrors,
     ...leaveErrors,
     ...maintenanceErrors,
-    ...organizationErrors,
+    ...directoryErrors,
     ...privacyErrors,
     ...reportsErrors,
     ...shiftsErrors,

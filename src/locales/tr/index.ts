@@ -4,13 +4,13 @@ import { autofill, autofillErrors } from "@/locales/tr/autofill";
 import { chat, chatErrors } from "@/locales/tr/chat";
 import { common, commonErrors } from "@/locales/tr/common";
 import { cover, coverErrors } from "@/locales/tr/cover";
+import { directory, directoryErrors } from "@/locales/tr/directory";
 import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
 import { files, filesErrors } from "@/locales/tr/files";
 import { home } from "@/locales/tr/home";
 import { leave, leaveErrors } from "@/locales/tr/leave";
 import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
 import { notifications } from "@/locales/tr/notifications";
-import { organization, organizationErrors } from "@/locales/tr/organization";
 import { outbox } from "@/locales/tr/outbox";
 import { plans } from "@/locales/tr/plans";
 import { privacy, privacyErrors } from "@/locales/tr/privacy";
@@ -35,7 +35,7 @@ export const tr = {
   leave,
   maintenance,
   notifications,
-  organization,
+  directory,
   outbox,
   plans,
   privacy,
@@ -56,7 +56,7 @@ export const tr = {
     ...filesErrors,
     ...leaveErrors,
     ...maintenanceErrors,
-    ...organizationErrors,
+    ...directoryErrors,
     ...privacyErrors,
     ...reportsErrors,
     ...shiftsErrors,

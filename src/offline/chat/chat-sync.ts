@@ -2,7 +2,7 @@
 import { matchQuery, type QueryCacheNotifyEvent } from "@tanstack/react-query";
 
 import { listImageIds } from "@/lib/chat/chat-messages";
-import { type DirectoryData, listChannelMemberIds } from "@/lib/directory-data";
+import { type DirectoryData, listChannelMemberIds } from "@/lib/directory/directory-data";
 import {
   CONVERSATIONS_KEY,
   deleteAttachments,

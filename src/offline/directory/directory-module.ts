@@ -1,7 +1,7 @@
 import { matchQuery } from "@tanstack/react-query";
 
 import type { DirectoryUpdate, StaffRead } from "@/api/generated/api.schemas";
-import { applyDirectoryUpdate } from "@/lib/directory-data";
+import { applyDirectoryUpdate } from "@/lib/directory/directory-data";
 import { getFacilityJitterMs } from "@/lib/jitter";
 import { directoryQuery, getCachedDirectoryData } from "@/offline/directory/directory-query";
 import type { OfflineModule } from "@/offline/offline-module";

@@ -1,13 +1,13 @@
 import type { QueryClient } from "@tanstack/react-query";
 
-import { getDirectoryUpdate, getOrganization, listStaff } from "@/api/generated/api";
+import { getDirectory, getDirectoryUpdate, listStaff } from "@/api/generated/api";
 import { fetchAllPages } from "@/api/pagination";
-import { buildDirectory, type Directory } from "@/lib/directory";
+import { buildDirectory, type Directory } from "@/lib/directory/directory";
 import {
   applyDirectoryUpdate,
   createDirectoryData,
   type DirectoryData,
-} from "@/lib/directory-data";
+} from "@/lib/directory/directory-data";
 import { defineQuery } from "@/offline/queries";
 import type { UserSession } from "@/offline/user-session";
 
@@ -27,7 +27,7 @@ async function fetchChanges(
 }
 
 async function downloadDirectory(client: QueryClient): Promise<DirectoryData> {
-  const data = createDirectoryData(await getOrganization(), await fetchAllPages(listStaff));
+  const data = createDirectoryData(await getDirectory(), await fetchAllPages(listStaff));
   // Live updates apply to `data` from here on, and the request covers those before.
   client.setQueryData(DIRECTORY_KEY, data);
   return (await fetchChanges(client, data)) ?? data;
@@ -41,7 +41,7 @@ export const directoryQuery = defineQuery<DirectoryData>(DIRECTORY_KEY, async ({
 // Every reader gets the same object until the data changes, so that screens do not render again.
 const directoriesByData = new WeakMap<DirectoryData, Directory>();
 
-export function getDirectory(data: DirectoryData, staffId: string): Directory {
+export function getMemoizedDirectory(data: DirectoryData, staffId: string): Directory {
   const directory = directoriesByData.get(data) ?? buildDirectory(data, staffId);
   directoriesByData.set(data, directory);
   return directory;
@@ -53,7 +53,7 @@ export function getCachedDirectoryData({ queryClient }: UserSession): DirectoryD
 
 export function getCachedDirectory(session: UserSession): Directory | undefined {
   const data = getCachedDirectoryData(session);
-  return data && getDirectory(data, session.staffId);
+  return data && getMemoizedDirectory(data, session.staffId);
 }
 
 export function countCachedStaff(session: UserSession): number {

@@ -1,7 +1,7 @@
 import type { ShiftWeekRead } from "@/api/generated/api.schemas";
 import { addLocalDays, countDaysBetween, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
-import type { Directory } from "@/lib/directory";
+import type { Directory } from "@/lib/directory/directory";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { getCachedDirectory } from "@/offline/directory/directory-query";
 import {

@@ -10,7 +10,7 @@ import { API_LIMITS } from "@/api/generated/limits";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { useCreateGroup } from "@/hooks/chat/use-group-mutations";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import { createTextSchema } from "@/lib/validation";
 import { i18n } from "@/locales/i18n";
 import { useDirectory } from "@/providers/directory-provider";

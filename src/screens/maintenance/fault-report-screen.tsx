@@ -5,10 +5,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { TicketCreate } from "@/api/generated/api.schemas";
+import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { AssetField } from "@/components/maintenance/asset-field";
 import { ReportPhotosField } from "@/components/maintenance/report-photos-field";
 import { TicketFields } from "@/components/maintenance/ticket-fields";
-import { NoDepartmentsState } from "@/components/organization/no-departments-state";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Screen } from "@/components/ui/screen";
 import { useReportFault } from "@/hooks/maintenance/use-ticket-actions";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import type { MaintenancePlanCreate, MaintenancePlanRead } from "@/api/generated/api.schemas";
-import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { PlanForm } from "@/components/plans/plan-form";
 import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";

@@ -8,7 +8,7 @@ import { List } from "@/components/ui/list";
 import { NoAccessScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { AUDIT_CATEGORIES } from "@/constants/audit";
-import { useStaffOptions } from "@/hooks/organization/use-options";
+import { useStaffOptions } from "@/hooks/directory/use-options";
 import { type AuditFilter, useAuditEvents } from "@/hooks/privacy/use-audit-events";
 import { useDirectory } from "@/providers/directory-provider";
 

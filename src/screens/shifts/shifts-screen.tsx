@@ -2,7 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from "@react-nav
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { OwnShiftList } from "@/components/shifts/own-shift-list";
 import { ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { WeekPlanner } from "@/components/shifts/week-planner";

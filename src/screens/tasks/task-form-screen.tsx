@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TaskCreate } from "@/api/generated/api.schemas";
-import { NoDepartmentsState } from "@/components/organization/no-departments-state";
+import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { TaskForm } from "@/components/tasks/task-form";
 import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";

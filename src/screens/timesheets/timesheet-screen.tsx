@@ -12,7 +12,7 @@ import { NoAccessScreen } from "@/components/ui/query-screen";
 import { Footer, Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SelectField } from "@/components/ui/select-field";
-import { buildNameOptions, useArchivedDepartmentOptions } from "@/hooks/organization/use-options";
+import { buildNameOptions, useArchivedDepartmentOptions } from "@/hooks/directory/use-options";
 import { useTimesheetExport } from "@/hooks/timesheets/use-timesheet-export";
 import { useToday } from "@/hooks/use-now";
 import { getMonthEnd } from "@/lib/dates/local-date";

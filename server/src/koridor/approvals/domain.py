@@ -1,4 +1,4 @@
 from koridor.approvals.router import router
-from koridor.http.domain import Domain
+from koridor.core.domain import Domain
 
 APPROVALS_DOMAIN = Domain(routers=[router])

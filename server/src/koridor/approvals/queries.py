@@ -18,7 +18,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.local_time import get_day_start
 from koridor.cover.queries import select_undecided_cover_requests
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
 from koridor.leave.queries import select_undecided_leave_requests
 from koridor.leave.serializers import serialize_leave_request
 from koridor.privacy.queries import list_open_privacy_requests

@@ -12,12 +12,12 @@ from koridor.auth.mail import create_code_mail
 from koridor.auth.models import LoginCode
 from koridor.auth.schemas import CodeRequest, CodeVerification, SignInResult
 from koridor.auth.session_service import sign_in_address
-from koridor.auth.tokens import compute_digest
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError, RateLimitError, UnavailableError
 from koridor.core.records import acquire_advisory_lock
+from koridor.core.tokens import compute_digest
 from koridor.core.transactions import begin_owner_transaction
 
 CODE_LIFETIME = timedelta(minutes=10)

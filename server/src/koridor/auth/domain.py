@@ -2,11 +2,13 @@ from datetime import timedelta
 
 from koridor.auth.errors import AuthErrorCode
 from koridor.auth.jobs import delete_expired_credentials
+from koridor.auth.personal_data import PERSONAL_DATA
 from koridor.auth.router import router
-from koridor.http.domain import Domain, ScheduledJob
+from koridor.core.domain import Domain, ScheduledJob
 
 AUTH_DOMAIN = Domain(
     routers=[router],
     error_codes=list(AuthErrorCode),
     jobs=[ScheduledJob(delete_expired_credentials, timedelta(hours=1))],
+    personal_data=PERSONAL_DATA,
 )

@@ -2,10 +2,14 @@
 
 from sqlalchemy import select, update
 
-from koridor.auth.access import create_deactivated_error
 from koridor.auth.models import AuthSession, RefreshToken
 from koridor.auth.schemas import SessionTokens, SignInResult
-from koridor.auth.tokens import (
+from koridor.core.access import create_deactivated_error
+from koridor.core.clock import get_current_time
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+from koridor.core.schemas import Language
+from koridor.core.tokens import (
     ACCESS_TOKEN,
     FACILITY_CREATION_TOKEN,
     REFRESH_TOKEN,
@@ -14,16 +18,12 @@ from koridor.auth.tokens import (
     decode_token,
     encode_token,
 )
-from koridor.core.clock import get_current_time
-from koridor.core.context import AppContext
-from koridor.core.database import Session
-from koridor.core.schemas import Language
 from koridor.core.transactions import begin_owner_transaction
-from koridor.facilities.events import publish_directory_change
-from koridor.facilities.models import Facility
+from koridor.directory.events import publish_directory_change
+from koridor.directory.models import Facility
+from koridor.directory.staff_models import Staff, StaffContact
 from koridor.realtime.events import disconnect_sockets
 from koridor.realtime.rooms import get_auth_session_room
-from koridor.staff.models import Staff, StaffContact
 
 
 async def can_create_facility(session: Session) -> bool:

@@ -1,5 +1,5 @@
 from koridor.autofill.errors import AutofillErrorCode
 from koridor.autofill.router import router
-from koridor.http.domain import Domain
+from koridor.core.domain import Domain
 
 AUTOFILL_DOMAIN = Domain(routers=[router], error_codes=list(AutofillErrorCode))

@@ -7,13 +7,13 @@ from koridor.autofill.problem import RosterProblem, RosterShift
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.periods import TimeRange
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_queries import list_active_member_ids
 from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import ShiftAssignment, ShiftRole, ShiftWeek
 from koridor.shifts.queries import list_working_shifts
 from koridor.shifts.rules import has_leader
-from koridor.staff.models import Staff
-from koridor.staff.queries import list_active_member_ids
 
 
 async def list_past_leader_ids(session: Session, *, staff_ids: Collection[UUID]) -> set[UUID]:

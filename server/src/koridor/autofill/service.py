@@ -5,19 +5,19 @@ from concurrent.futures import ThreadPoolExecutor
 from time import monotonic
 from uuid import UUID
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
 from koridor.autofill.errors import AutofillErrorCode
 from koridor.autofill.problem import RosterProblem
 from koridor.autofill.proposal import build_proposal
 from koridor.autofill.queries import load_roster_problem
 from koridor.autofill.schemas import AutofillApplication, AutofillOptions, AutofillProposal
 from koridor.autofill.solver import TIMEOUT_SECONDS, solve_roster
+from koridor.core.access import begin_actor_transaction
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError
 from koridor.core.records import get_record
+from koridor.core.tokens import AccessClaims
 from koridor.shifts.approval_service import require_status
 from koridor.shifts.assignment_service import change_assignments, load_selection
 from koridor.shifts.events import emit_week_update

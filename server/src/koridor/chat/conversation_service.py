@@ -13,17 +13,17 @@ from koridor.chat.conversation_queries import (
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_service import lock_conversation, publish_message
 from koridor.chat.models import Conversation, ConversationKind, ConversationMember, MessageKind
+from koridor.chat.notification_kinds import ChatNotification
 from koridor.chat.schemas import MAX_GROUP_MEMBER_COUNT, ConversationRead, GroupCreate
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
 from koridor.core.records import acquire_advisory_lock
-from koridor.notifications.kinds import NotificationKind
+from koridor.directory.staff_queries import require_active_staff
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_staff_room
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.queries import require_active_staff
 
 
 async def open_direct_conversation(
@@ -175,7 +175,7 @@ async def insert_members(
     await session.execute(insert(ConversationMember), rows)
     send_notification(
         session,
-        kind=NotificationKind.GROUP_MEMBER_ADDED,
+        kind=ChatNotification.GROUP_MEMBER_ADDED,
         actor_id=actor.id,
         record_id=group.id,
         recipient_ids=staff_ids,

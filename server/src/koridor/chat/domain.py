@@ -4,11 +4,12 @@ from koridor.chat.conversation_queries import load_read_mark_change
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_queries import load_message_change
 from koridor.chat.message_service import mark_conversation_read, send_message
+from koridor.chat.notification_kinds import ChatNotification
+from koridor.chat.personal_data import PERSONAL_DATA
 from koridor.chat.router import router
 from koridor.chat.schemas import MessageChange, MessageSendItem, ReadMarkChange, ReadMarkItem
-from koridor.http.domain import Domain
-from koridor.realtime.events import ClientEvent
-from koridor.sync.handlers import OutboxHandler
+from koridor.core.domain import ClientEvent, Domain
+from koridor.core.outbox_handlers import OutboxHandler
 from koridor.sync.service import apply_outbox_item
 
 MESSAGE_HANDLER = OutboxHandler(
@@ -35,4 +36,6 @@ CHAT_DOMAIN = Domain(
         ),
     ],
     server_event_payloads=[MessageChange, ReadMarkChange],
+    notification_kinds=list(ChatNotification),
+    personal_data=PERSONAL_DATA,
 )

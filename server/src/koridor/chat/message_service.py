@@ -15,21 +15,22 @@ from koridor.chat.models import (
     Message,
     MessageKind,
 )
+from koridor.chat.notification_kinds import ChatNotification
 from koridor.chat.schemas import MessageChange, MessageSendItem, ReadMarkItem
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import get_record, lock_record
+from koridor.directory.staff_queries import require_active_staff
 from koridor.files.models import File, FileOwnerKind
 from koridor.files.service import attach_file
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import emit_event
 from koridor.realtime.rooms import get_staff_room
-from koridor.staff.queries import require_active_staff
 
 
-async def send_message(session: Session, *, actor: Actor, item: MessageSendItem) -> None:
+async def send_message(session: Session, *, actor: Actor, item: MessageSendItem) -> EditResult:
     payload = item.payload
     if not payload.body and payload.file_id is None:
         raise InvalidInputError(
@@ -38,7 +39,7 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
     conversation = await lock_conversation(session, item.record_id)
     # A manual retry may be a new outbox item, which the receipt does not recognise.
     if await load_message_change(session, actor, item) is not None:
-        return
+        return EditResult()
     member_ids = await list_member_ids(session, conversation_id=conversation.id)
     if conversation.kind == ConversationKind.DIRECT:
         await require_active_staff(session, staff_ids=member_ids, field="recordId")
@@ -52,7 +53,7 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
             owner_kind=FileOwnerKind.CONVERSATION,
             owner_id=conversation.id,
         )
-    await publish_message(
+    change = await publish_message(
         session,
         conversation,
         actor=actor,
@@ -64,14 +65,17 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
     )
     send_notification(
         session,
-        kind=NotificationKind.MESSAGE_RECEIVED,
+        kind=ChatNotification.MESSAGE_RECEIVED,
         actor_id=actor.id,
         record_id=conversation.id,
         recipient_ids=member_ids,
     )
+    return EditResult(change)
 
 
-async def mark_conversation_read(session: Session, *, actor: Actor, item: ReadMarkItem) -> None:
+async def mark_conversation_read(
+    session: Session, *, actor: Actor, item: ReadMarkItem
+) -> EditResult:
     """Advance the actor's read mark. It never moves back, nor past the last message."""
     conversation = await get_record(session, Conversation, item.record_id)
     sequence_number = min(item.payload.sequence_number, conversation.last_sequence_number)
@@ -86,6 +90,7 @@ async def mark_conversation_read(session: Session, *, actor: Actor, item: ReadMa
         member_ids = await list_member_ids(session, conversation_id=conversation.id)
         rooms = map(get_staff_room, member_ids)
         emit_event(session, "read:mark", serialize_read_mark(member), rooms=rooms)
+    return EditResult()
 
 
 async def lock_conversation(session: Session, conversation_id: UUID) -> Conversation:
@@ -105,7 +110,7 @@ async def publish_message(
     body: str = "",
     attachment: File | None = None,
     subject_staff_ids: Set[UUID] = frozenset(),
-) -> None:
+) -> MessageChange:
     """Append a message to a locked conversation and send it to `member_ids`."""
     message = Message(
         id=message_id or uuid4(),
@@ -120,5 +125,5 @@ async def publish_message(
     session.add(message)
     await session.flush()
     change = MessageChange(message=serialize_message(session, message, attachment))
-    session.published_record = change
     emit_event(session, "message:new", change, rooms=map(get_staff_room, member_ids))
+    return change

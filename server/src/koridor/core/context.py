@@ -1,21 +1,27 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import TYPE_CHECKING
 
 from socketio import AsyncServer
 
 from koridor.core.background import BackgroundTasks
 from koridor.core.database import Database
 from koridor.core.encryption import Cipher
+from koridor.core.file_store import FileStore
 from koridor.core.mailer import Mailer
+from koridor.core.notification_kinds import NotificationEvent
+from koridor.core.push import PushGateway
 from koridor.core.settings import Settings
-from koridor.files.store import FileStore
-from koridor.notifications.events import NotificationEvent
-from koridor.notifications.gateway import PushGateway
+
+if TYPE_CHECKING:
+    from koridor.core.domain import Domain
 
 
 @dataclass(kw_only=True)
 class AppContext:
     """The dependencies of one worker. An entry point chooses the implementations."""
 
+    domains: Sequence["Domain"]
     settings: Settings
     mailer: Mailer
     push_gateway: PushGateway
@@ -27,3 +33,6 @@ class AppContext:
         self.cipher = Cipher(self.settings.encryption_keys)
         self.background_tasks = BackgroundTasks()
         self.pending_notifications: list[NotificationEvent] = []
+        self.notification_kinds = {
+            kind.key: kind for domain in self.domains for kind in domain.notification_kinds
+        }

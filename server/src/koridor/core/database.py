@@ -6,8 +6,6 @@ from typing import TYPE_CHECKING
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
-from koridor.core.schemas import ApiModel
-
 if TYPE_CHECKING:
     from koridor.core.context import AppContext
 
@@ -61,8 +59,6 @@ class Session(AsyncSession):
     def __init__(self, engine: AsyncEngine, context: "AppContext") -> None:
         super().__init__(engine, expire_on_commit=False)
         self.context = context
-        # The record that an edit built for its live update, which its outbox result reuses.
-        self.published_record: ApiModel | None = None
         self.after_commit_callbacks: list[Callable[[], Awaitable[object]]] = []
 
     def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:

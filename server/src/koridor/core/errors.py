@@ -10,12 +10,14 @@ from koridor.core.schemas import ApiModel
 
 
 class CoreErrorCode(StrEnum):
+    ACCOUNT_DEACTIVATED = auto()
     ALREADY_EXISTS = auto()
     ARCHIVED_REFERENCE = auto()
     DATABASE_UNAVAILABLE = auto()
     FORBIDDEN = auto()
     INTERNAL_ERROR = auto()
     INVALID_INPUT = auto()
+    INVALID_TOKEN = auto()
     INVALID_TRANSITION = auto()
     MAIL_UNAVAILABLE = auto()
     NOT_FOUND = auto()

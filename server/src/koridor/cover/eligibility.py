@@ -14,8 +14,9 @@ from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
 from koridor.core.periods import TimeRange
 from koridor.cover.models import CoverRequest
-from koridor.facilities.models import Facility
-from koridor.leave.models import LeaveRequest, LeaveStatus, StaffEntitlement
+from koridor.directory.models import Facility
+from koridor.directory.staff_models import StaffEntitlement
+from koridor.leave.models import LeaveRequest, LeaveStatus
 from koridor.shifts.availability import WEEK_MARGIN
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.shifts.periods import MAX_SHIFT_DURATION, get_week_range

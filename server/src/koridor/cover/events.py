@@ -6,15 +6,16 @@ from uuid import UUID
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationKind
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverRequest
-from koridor.notifications.kinds import NotificationKind
+from koridor.cover.notification_kinds import CoverNotification
+from koridor.directory.staff_queries import list_active_member_ids, list_manager_or_admin_ids
 from koridor.notifications.service import send_notification
 from koridor.realtime import rooms
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.queries import list_active_member_ids, list_manager_or_admin_ids
 
 
 def publish_cover_change(session: Session, request: CoverRequest) -> None:
@@ -59,4 +60,4 @@ async def notify_eligible_staff(context: AppContext, actor: Actor, request: Cove
         eligible_ids = {staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]}
         approver_ids = await list_cover_approver_ids(session, request)
         staff_ids = (eligible_ids | approver_ids) - {request.staff_id}
-        notify_about_request(session, actor, request, NotificationKind.COVER_REQUESTED, staff_ids)
+        notify_about_request(session, actor, request, CoverNotification.COVER_REQUESTED, staff_ids)

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from koridor.core.clock import get_current_time
 from koridor.core.models import Base, FacilityRecord
+from koridor.directory.staff_models import Staff
 from koridor.shifts.models import AssignmentColumns, PublishedShift, ShiftRole
-from koridor.staff.models import Staff
 
 
 class CoverStatus(StrEnum):

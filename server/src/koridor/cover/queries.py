@@ -16,10 +16,10 @@ from koridor.core.records import get_record
 from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverRequest, CoverStatus
 from koridor.cover.schemas import CoverCandidate, CoverRequestDetail, CoverRequestRead
+from koridor.directory.staff_queries import list_active_member_ids
 from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.rules import StaffSchedule
-from koridor.staff.queries import list_active_member_ids
 
 # Schedules are loaded at least this far on both sides of any shift of the week.
 REST_HORIZON = timedelta(hours=48)

@@ -20,9 +20,9 @@ from koridor.cover.events import (
     publish_cover_change,
 )
 from koridor.cover.models import CoverOffer, CoverRequest, CoverStatus
+from koridor.cover.notification_kinds import CoverNotification
 from koridor.cover.queries import describe_request
 from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail, CoverRequestRead
-from koridor.notifications.kinds import NotificationKind
 from koridor.shifts.approval_service import submit_locked_week
 from koridor.shifts.assignment_service import AssignmentKey, change_assignments, load_selection
 from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftWeek
@@ -62,7 +62,7 @@ async def cancel_cover_request(
         actor.require_manager_of(request.department_id)
     request.status = CoverStatus.CANCELLED
     staff_ids = [request.staff_id, *request.offer_staff_ids]
-    notify_about_request(session, actor, request, NotificationKind.COVER_CANCELLED, staff_ids)
+    notify_about_request(session, actor, request, CoverNotification.COVER_CANCELLED, staff_ids)
     publish_cover_change(session, request)
     return await describe_request(session, actor, request)
 
@@ -82,7 +82,7 @@ async def offer_cover(session: Session, *, actor: Actor, request_id: UUID) -> Co
         )
         await reload_offers(session, request)
         staff_ids = [request.created_by, *await list_cover_approver_ids(session, request)]
-        notify_about_request(session, actor, request, NotificationKind.COVER_OFFERED, staff_ids)
+        notify_about_request(session, actor, request, CoverNotification.COVER_OFFERED, staff_ids)
     publish_cover_change(session, request)
     return CoverRequestDetail(
         **dict(CoverRequestRead.model_validate(request)), can_offer=False, own_conflict=None
@@ -119,9 +119,9 @@ async def accept_cover_offer(
     request.status = CoverStatus.ACCEPTED
     request.replacement_id = acceptance.staff_id
     staff_ids_by_kind = {
-        NotificationKind.COVER_OFFER_ACCEPTED: {acceptance.staff_id},
-        NotificationKind.COVER_OFFER_DECLINED: {*request.offer_staff_ids} - {acceptance.staff_id},
-        NotificationKind.COVER_FILLED: {request.staff_id},
+        CoverNotification.COVER_OFFER_ACCEPTED: {acceptance.staff_id},
+        CoverNotification.COVER_OFFER_DECLINED: {*request.offer_staff_ids} - {acceptance.staff_id},
+        CoverNotification.COVER_FILLED: {request.staff_id},
     }
     for kind, staff_ids in staff_ids_by_kind.items():
         notify_about_request(session, actor, request, kind, staff_ids)

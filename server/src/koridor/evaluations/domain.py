@@ -1,5 +1,8 @@
+from koridor.core.domain import Domain
 from koridor.evaluations.errors import EvaluationErrorCode
+from koridor.evaluations.personal_data import PERSONAL_DATA
 from koridor.evaluations.router import router
-from koridor.http.domain import Domain
 
-EVALUATIONS_DOMAIN = Domain(routers=[router], error_codes=list(EvaluationErrorCode))
+EVALUATIONS_DOMAIN = Domain(
+    routers=[router], error_codes=list(EvaluationErrorCode), personal_data=PERSONAL_DATA
+)

@@ -7,6 +7,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.pagination import Page, fetch_page
 from koridor.core.records import get_record
+from koridor.directory.staff_readers import require_self_or_manager
 from koridor.evaluations.models import Evaluation
 from koridor.evaluations.schemas import (
     EvaluationQuery,
@@ -14,7 +15,6 @@ from koridor.evaluations.schemas import (
     EvaluationScores,
     EvaluationTrendPoint,
 )
-from koridor.staff.readers import require_self_or_manager
 
 TREND_QUARTER_COUNT = 8
 SCORE_COLUMNS = (

@@ -9,16 +9,16 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from koridor.core.local_time import get_local_date
 from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_queries import require_active_staff
+from koridor.directory.staff_readers import list_self_and_manager_rooms
 from koridor.evaluations.errors import EvaluationErrorCode
 from koridor.evaluations.models import Evaluation
 from koridor.evaluations.queries import serialize_evaluation
 from koridor.evaluations.schemas import EvaluationCreate, EvaluationRead, EvaluationUpdate
-from koridor.facilities.queries import get_facility
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.models import Staff
-from koridor.staff.queries import require_active_staff
-from koridor.staff.readers import list_self_and_manager_rooms
 
 
 def format_quarter(day: date) -> str:

@@ -4,13 +4,13 @@ from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from uuid import UUID
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
+from koridor.core.access import begin_actor_transaction
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.core.tokens import AccessClaims
 from koridor.files.content import (
     FileContent,
     FileVariant,

@@ -1,4 +1,4 @@
+from koridor.core.domain import Domain
 from koridor.health.router import router
-from koridor.http.domain import Domain
 
 HEALTH_DOMAIN = Domain(routers=[router])

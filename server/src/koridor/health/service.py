@@ -2,8 +2,8 @@ from redis.asyncio import Redis, RedisError
 from sqlalchemy import select
 
 from koridor.core.context import AppContext
+from koridor.core.file_store import FileStore
 from koridor.core.transactions import begin_transaction
-from koridor.files.store import FileStore
 from koridor.health.schemas import OptionalService, Readiness
 
 PROBE_KEY = "readiness-probe"

@@ -1,4 +1,4 @@
+from koridor.core.domain import Domain
 from koridor.home.router import router
-from koridor.http.domain import Domain
 
 HOME_DOMAIN = Domain(routers=[router])

@@ -7,7 +7,8 @@ from sqlalchemy import exists, func, select
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.facilities.models import Department, DepartmentManager
+from koridor.directory.models import Department, DepartmentManager
+from koridor.directory.staff_models import Staff
 from koridor.home.schemas import (
     DepartmentTile,
     HomeTaskCounts,
@@ -21,7 +22,6 @@ from koridor.reports.schemas import CostSummary
 from koridor.reports.scope import ReportScope
 from koridor.reports.task_queries import aggregate_dated_rates
 from koridor.shifts.models import Shift
-from koridor.staff.models import Staff
 from koridor.tasks.models import Task
 from koridor.tasks.queries import (
     build_completion_condition,

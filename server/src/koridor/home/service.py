@@ -1,12 +1,12 @@
 import asyncio
 from contextlib import AsyncExitStack
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
+from koridor.core.access import begin_actor_transaction
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.local_time import get_day_start, get_month_start
-from koridor.facilities.queries import get_facility
+from koridor.core.tokens import AccessClaims
+from koridor.directory.queries import get_facility
 from koridor.home import queries
 from koridor.home.schemas import DepartmentTile, HomeMonth, HomeSummary
 from koridor.reports.scope import ReportScope

@@ -9,11 +9,11 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims, decode_access_token
+from koridor.core.access import begin_actor_transaction
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
+from koridor.core.tokens import AccessClaims, decode_access_token
 
 CredentialsDep = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))

@@ -5,8 +5,8 @@ import sys
 
 from koridor.core.database import create_engine
 from koridor.core.encryption import Cipher
+from koridor.core.file_store import DiskFileStore
 from koridor.core.settings import Settings
-from koridor.files.store import DiskFileStore
 from koridor.key_rotation.service import RotationReport, rotate_keys
 
 

@@ -18,9 +18,9 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from koridor.core.encryption import KEY_ID_LENGTH, Cipher, UnknownKeyError
+from koridor.core.file_store import FileStore
 from koridor.files.content import FileVariant, get_storage_key
 from koridor.files.models import File
-from koridor.files.store import FileStore
 
 ENCRYPTED_COLUMN_PREFIX = "encrypted_"
 BATCH_SIZE = 500

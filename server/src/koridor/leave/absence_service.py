@@ -11,7 +11,9 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError
 from koridor.core.local_time import get_local_date
 from koridor.core.records import get_record
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_queries import require_active_staff
+from koridor.directory.staff_readers import list_self_and_manager_rooms
 from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
@@ -20,8 +22,6 @@ from koridor.leave.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
 from koridor.leave.serializers import serialize_absence
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.queries import require_active_staff
-from koridor.staff.readers import list_self_and_manager_rooms
 
 
 async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreate) -> AbsenceRead:

@@ -8,8 +8,8 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ForbiddenError
 from koridor.core.records import acquire_advisory_lock, get_record
+from koridor.directory.staff_models import Staff
 from koridor.leave.errors import LeaveErrorCode
-from koridor.staff.models import Staff
 
 
 def build_supervised_condition(staff_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:

@@ -8,9 +8,10 @@ from sqlalchemy import select
 
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
+from koridor.directory.staff_models import StaffEntitlement
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
-from koridor.leave.models import LeaveRequest, LeaveStatus, LeaveType, StaffEntitlement
+from koridor.leave.models import LeaveRequest, LeaveStatus, LeaveType
 from koridor.leave.schemas import LeaveBalance
 
 

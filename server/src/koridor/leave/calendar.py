@@ -5,7 +5,7 @@ from functools import cache
 
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import get_local_date, list_dates
-from koridor.facilities.models import Facility, LeaveCounting
+from koridor.directory.models import Facility, LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.public_holidays import get_public_holidays

@@ -6,7 +6,7 @@ from datetime import date
 from decimal import Decimal
 
 from koridor.core.local_time import list_dates
-from koridor.facilities.models import LeaveCounting
+from koridor.directory.models import LeaveCounting
 from koridor.leave.public_holidays import find_public_holiday
 
 WEEKLY_REST_DAY = SUNDAY

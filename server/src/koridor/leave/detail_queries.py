@@ -8,7 +8,8 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
 from koridor.core.records import get_record
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
 from koridor.leave.access import can_decide_leave
 from koridor.leave.balances import calculate_balances, get_days_by_year
 from koridor.leave.filters import build_active_overlap_condition, build_department_condition
@@ -23,7 +24,6 @@ from koridor.leave.serializers import serialize_absence, serialize_leave_request
 from koridor.shifts.availability import load_availability
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.shifts.schemas import UnavailabilityKind
-from koridor.staff.models import Staff
 
 
 async def get_leave_request(

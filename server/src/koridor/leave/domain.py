@@ -1,8 +1,10 @@
-from koridor.http.domain import Domain
+from koridor.core.domain import Domain
+from koridor.core.outbox_handlers import OutboxHandler
 from koridor.leave import absence_router, router, schemas, service
 from koridor.leave.errors import LeaveErrorCode
+from koridor.leave.notification_kinds import LeaveNotification
+from koridor.leave.personal_data import PERSONAL_DATA
 from koridor.leave.queries import load_leave_change
-from koridor.sync.handlers import OutboxHandler
 
 LEAVE_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -18,4 +20,6 @@ LEAVE_DOMAIN = Domain(
     error_codes=list(LeaveErrorCode),
     outbox_handlers=[LEAVE_OUTBOX_HANDLER],
     server_event_payloads=[schemas.LeaveChange],
+    notification_kinds=list(LeaveNotification),
+    personal_data=PERSONAL_DATA,
 )

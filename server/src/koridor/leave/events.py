@@ -4,15 +4,15 @@ from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationKind
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_readers import list_self_and_manager_rooms
 from koridor.leave.models import LeaveRequest, LeaveStatus
 from koridor.leave.schemas import LeaveChange, LeaveRequestRead
 from koridor.leave.serializers import serialize_leave_request
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.models import Staff
-from koridor.staff.readers import list_self_and_manager_rooms
 
 AUDIT_ACTIONS_BY_STATUS = {
     LeaveStatus.APPROVED: AuditAction.LEAVE_APPROVED,

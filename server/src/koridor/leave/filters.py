@@ -7,10 +7,10 @@ from sqlalchemy import ColumnElement, and_, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_readers import require_self_or_manager
 from koridor.leave.models import ACTIVE_LEAVE_STATUSES, Absence, LeaveRequest
 from koridor.leave.schemas import StaffPeriodQuery
-from koridor.staff.models import Staff
-from koridor.staff.readers import require_self_or_manager
 
 
 def build_active_overlap_condition(start_date: date, end_date: date) -> ColumnElement[bool]:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
-from koridor.core.models import Base, FacilityRecord
+from koridor.core.models import FacilityRecord
 
 
 class LeaveType(StrEnum):
@@ -25,18 +25,6 @@ class LeaveStatus(StrEnum):
 
 
 ACTIVE_LEAVE_STATUSES = (LeaveStatus.PENDING, LeaveStatus.APPROVED)
-
-
-class StaffEntitlement(Base):
-    """A trigger inserts this row with each staff row."""
-
-    __tablename__ = "staff_entitlements"
-
-    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
-    facility_id: Mapped[UUID]
-    annual_leave_days: Mapped[int]
-    # Null selects Facility.weekly_hours.
-    weekly_hours: Mapped[int | None]
 
 
 class LeaveRequest(FacilityRecord):

@@ -8,7 +8,9 @@ from sqlalchemy import Select, or_, select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.pagination import Page, fetch_page
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_readers import require_self_or_manager
 from koridor.leave.access import build_supervised_condition
 from koridor.leave.balances import calculate_balances
 from koridor.leave.calendar import MAX_DAY_COUNT, get_leave_calendar, list_leave_years
@@ -24,8 +26,6 @@ from koridor.leave.schemas import (
     StaffPeriodQuery,
 )
 from koridor.leave.serializers import serialize_absence, serialize_leave_request
-from koridor.staff.models import Staff
-from koridor.staff.readers import require_self_or_manager
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_OFFLINE_REQUEST_COUNT = 500

@@ -8,7 +8,7 @@ from pydantic import Field
 
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, Date, Note
-from koridor.facilities.models import LeaveCounting
+from koridor.directory.models import LeaveCounting
 from koridor.leave.models import LeaveStatus, LeaveType
 from koridor.shifts.models import ShiftRole
 from koridor.sync.schemas import OutboxItemBase

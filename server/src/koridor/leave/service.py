@@ -9,8 +9,11 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, require_permission
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import get_record
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
+from koridor.directory.staff_queries import list_manager_or_admin_ids, require_active_staff
 from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.balances import require_sufficient_balance
 from koridor.leave.calendar import get_leave_calendar, validate_leave_period
@@ -19,6 +22,7 @@ from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.events import publish_leave_change, publish_leave_decision
 from koridor.leave.filters import build_active_overlap_condition
 from koridor.leave.models import LeaveRequest, LeaveStatus, LeaveType
+from koridor.leave.notification_kinds import LeaveNotification
 from koridor.leave.schemas import (
     LeavePeriod,
     LeaveRequestItem,
@@ -26,10 +30,7 @@ from koridor.leave.schemas import (
     LeaveWithdrawItem,
     SickLeaveCreate,
 )
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
-from koridor.staff.models import Staff
-from koridor.staff.queries import list_manager_or_admin_ids, require_active_staff
 
 PREVIOUS_STATUSES = {
     LeaveStatus.APPROVED: LeaveStatus.PENDING,
@@ -38,13 +39,13 @@ PREVIOUS_STATUSES = {
     LeaveStatus.CANCELLED: LeaveStatus.APPROVED,
 }
 NOTIFICATION_KINDS_BY_STATUS = {
-    LeaveStatus.APPROVED: NotificationKind.LEAVE_APPROVED,
-    LeaveStatus.REJECTED: NotificationKind.LEAVE_REJECTED,
-    LeaveStatus.CANCELLED: NotificationKind.LEAVE_CANCELLED,
+    LeaveStatus.APPROVED: LeaveNotification.LEAVE_APPROVED,
+    LeaveStatus.REJECTED: LeaveNotification.LEAVE_REJECTED,
+    LeaveStatus.CANCELLED: LeaveNotification.LEAVE_CANCELLED,
 }
 
 
-async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestItem) -> None:
+async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestItem) -> EditResult:
     requester = await session.get_one(Staff, actor.id)
     request = LeaveRequest(
         id=item.record_id,
@@ -61,7 +62,7 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
     await publish_leave_change(session, request, requester=requester)
     send_notification(
         session,
-        kind=NotificationKind.LEAVE_REQUESTED,
+        kind=LeaveNotification.LEAVE_REQUESTED,
         actor_id=actor.id,
         record_id=request.id,
         recipient_ids=await list_manager_or_admin_ids(
@@ -71,15 +72,17 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
             requester_id=actor.id,
         ),
     )
+    return EditResult()
 
 
-async def withdraw_leave(session: Session, *, actor: Actor, item: LeaveWithdrawItem) -> None:
+async def withdraw_leave(session: Session, *, actor: Actor, item: LeaveWithdrawItem) -> EditResult:
     request = await lock_leave_request(session, item.record_id)
     require_permission(
         request.staff_id == actor.id, f"staff {actor.id} is not the requester of {request.id}"
     )
     set_leave_status(request, LeaveStatus.WITHDRAWN)
     await publish_leave_change(session, request, requester=await session.get_one(Staff, actor.id))
+    return EditResult()
 
 
 async def decide_leave(
@@ -119,7 +122,7 @@ async def record_sick_leave(
     await set_leave_period(session, request, actor=actor, period=values)
     session.add(request)
     return await publish_leave_decision(
-        session, request, actor=actor, requester=staff, kind=NotificationKind.LEAVE_RECORDED
+        session, request, actor=actor, requester=staff, kind=LeaveNotification.LEAVE_RECORDED
     )
 
 

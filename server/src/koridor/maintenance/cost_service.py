@@ -7,6 +7,7 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.maintenance.access import lock_editable_ticket
 from koridor.maintenance.errors import MaintenanceErrorCode
@@ -18,7 +19,7 @@ from koridor.maintenance.outbox_schemas import (
     TicketMaterialRemoveItem,
     TicketMaterialUpdateItem,
 )
-from koridor.maintenance.schemas import TicketEventPayload, TicketMaterialRead
+from koridor.maintenance.schemas import TicketChange, TicketEventPayload, TicketMaterialRead
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_MATERIAL_COUNT = 100
@@ -26,19 +27,25 @@ MAX_MATERIAL_COUNT = 100
 
 async def set_labour_cost(
     session: Session, *, actor: Actor, item: TicketLabourCostItem
-) -> list[str]:
+) -> EditResult:
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     if is_superseded(ticket, "labour_cost", item.updated_at):
-        return [] if item.payload.labour_cost == ticket.labour_cost else ["labourCost"]
+        return EditResult(
+            superseded_fields=[]
+            if item.payload.labour_cost == ticket.labour_cost
+            else ["labourCost"]
+        )
     apply_field_changes(ticket, {"labour_cost": item.payload.labour_cost}, item.updated_at)
     payload = TicketEventPayload(labour_cost=ticket.labour_cost)
-    await publish_ticket_edit(
+    change = await publish_ticket_edit(
         session, ticket, TicketEventKind.LABOUR_COST, payload, actor=actor, item=item
     )
-    return []
+    return EditResult(change)
 
 
-async def add_material(session: Session, *, actor: Actor, item: TicketMaterialAddItem) -> None:
+async def add_material(
+    session: Session, *, actor: Actor, item: TicketMaterialAddItem
+) -> EditResult:
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     if len(ticket.materials) >= MAX_MATERIAL_COUNT:
         raise ConflictError(
@@ -55,14 +62,15 @@ async def add_material(session: Session, *, actor: Actor, item: TicketMaterialAd
         **item.payload.model_dump(by_alias=False, exclude={"material_id"}),
     )
     session.add(material)
-    await publish_material_edit(
+    change = await publish_material_edit(
         session, ticket, material, TicketEventKind.MATERIAL_ADD, actor=actor, item=item
     )
+    return EditResult(change)
 
 
 async def update_material(
     session: Session, *, actor: Actor, item: TicketMaterialUpdateItem
-) -> list[str]:
+) -> EditResult:
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     material = await find_material(session, ticket, item.payload.material_id)
     if material is None:
@@ -75,25 +83,27 @@ async def update_material(
     superseded_fields = apply_field_changes(material, changes, item.updated_at)
     # The table's constraints refuse an explicit null before the material is serialised.
     await session.flush()
+    change = None
     if TicketMaterialRead.model_validate(material) != previous_material:
-        await publish_material_edit(
+        change = await publish_material_edit(
             session, ticket, material, TicketEventKind.MATERIAL_EDIT, actor=actor, item=item
         )
-    return superseded_fields
+    return EditResult(change, superseded_fields)
 
 
 async def remove_material(
     session: Session, *, actor: Actor, item: TicketMaterialRemoveItem
-) -> None:
+) -> EditResult:
     """Removing an absent material succeeds, because another phone may have removed it first."""
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     material = await find_material(session, ticket, item.payload.material_id)
     if material is None:
-        return
+        return EditResult()
     await session.delete(material)
-    await publish_material_edit(
+    change = await publish_material_edit(
         session, ticket, material, TicketEventKind.MATERIAL_REMOVE, actor=actor, item=item
     )
+    return EditResult(change)
 
 
 async def find_material(
@@ -111,7 +121,7 @@ async def publish_material_edit(
     *,
     actor: Actor,
     item: OutboxItemBase,
-) -> None:
+) -> TicketChange:
     increment_ticket_version(ticket, item.updated_at)
     payload = TicketEventPayload(material=TicketMaterialRead.model_validate(material))
-    await publish_ticket_edit(session, ticket, kind, payload, actor=actor, item=item)
+    return await publish_ticket_edit(session, ticket, kind, payload, actor=actor, item=item)

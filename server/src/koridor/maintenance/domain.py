@@ -1,8 +1,10 @@
 from datetime import timedelta
 
-from koridor.http.domain import Domain, ScheduledJob
+from koridor.core.domain import Domain, OpenWorkSource, ScheduledJob
+from koridor.core.outbox_handlers import OutboxHandler
 from koridor.maintenance import (
     cost_service,
+    open_work,
     outbox_schemas,
     photo_service,
     plan_router,
@@ -12,9 +14,11 @@ from koridor.maintenance import (
 )
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.jobs import process_due_plans
+from koridor.maintenance.notification_kinds import TicketNotification
+from koridor.maintenance.personal_data import PERSONAL_DATA
 from koridor.maintenance.queries import load_ticket_change
-from koridor.maintenance.schemas import TicketChange
-from koridor.sync.handlers import OutboxHandler
+from koridor.maintenance.reassignment import release_tickets_of_former_technician
+from koridor.maintenance.schemas import StaffOpenTicket, TicketChange
 
 TICKET_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -35,9 +39,17 @@ TICKET_OUTBOX_HANDLER = OutboxHandler(
 )
 
 MAINTENANCE_DOMAIN = Domain(
-    routers=[router.router, plan_router.router],
+    routers=[router.router, router.staff_router, plan_router.router],
     error_codes=list(MaintenanceErrorCode),
     outbox_handlers=[TICKET_OUTBOX_HANDLER],
     server_event_payloads=[TicketChange],
     jobs=[ScheduledJob(run=process_due_plans, interval=timedelta(minutes=5))],
+    notification_kinds=list(TicketNotification),
+    personal_data=PERSONAL_DATA,
+    open_work={"tickets": OpenWorkSource(list[StaffOpenTicket], open_work.list_assigned_tickets)},
+    department_dependents={
+        "tickets": open_work.select_department_tickets,
+        "plans": open_work.select_department_plans,
+    },
+    role_change_handlers=[release_tickets_of_former_technician],
 )

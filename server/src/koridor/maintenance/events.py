@@ -47,7 +47,7 @@ async def publish_ticket_edit(
     *,
     actor: Actor,
     item: OutboxItemBase,
-) -> None:
+) -> TicketChange:
     """Append the history event of `item`, and send the ticket to its readers."""
     event = TicketEvent(
         id=uuid4(),
@@ -59,14 +59,16 @@ async def publish_ticket_edit(
         payload=payload.model_dump(mode="json", exclude_none=True) if payload else {},
         at=item.updated_at,
     )
-    await publish_ticket(session, ticket, events=[event])
+    return await publish_ticket(session, ticket, events=[event])
 
 
-async def publish_ticket(session: Session, ticket: Ticket, *, events: list[TicketEvent]) -> None:
+async def publish_ticket(
+    session: Session, ticket: Ticket, *, events: list[TicketEvent]
+) -> TicketChange:
     await session.flush()
     # The database computes the total and aggregates the materials and photos.
     await session.refresh(ticket)
     session.add_all(events)
     change = TicketChange.model_validate({"ticket": ticket, "events": events})
-    session.published_record = change
     emit_event(session, "ticket:update", change, rooms=list_reader_rooms(ticket))
+    return change

@@ -9,12 +9,12 @@ from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.transactions import begin_owner_transaction
-from koridor.facilities.models import Facility
+from koridor.directory.models import Facility
 from koridor.maintenance.events import list_reader_rooms, publish_ticket
 from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEvent, TicketEventKind
+from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.notifications import notify_responders
 from koridor.maintenance.recurrence import get_first_due_date
-from koridor.notifications.kinds import NotificationKind
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 
@@ -67,7 +67,7 @@ async def create_planned_ticket(session: Session, plan: MaintenancePlan, now: da
         at=now,
     )
     await publish_ticket(session, ticket, events=[event])
-    await notify_responders(session, ticket, NotificationKind.TICKET_PLANNED, actor_id=None)
+    await notify_responders(session, ticket, TicketNotification.TICKET_PLANNED, actor_id=None)
 
 
 def build_planned_ticket(plan: MaintenancePlan, *, due_date: date, created_at: datetime) -> Ticket:

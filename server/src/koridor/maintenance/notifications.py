@@ -5,19 +5,20 @@ from uuid import UUID
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationKind
+from koridor.directory.staff_queries import list_active_manager_ids, list_active_staff_ids
 from koridor.maintenance.models import Ticket, TicketStatus, TicketUrgency
+from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.technicians import is_active_technician
-from koridor.notifications.kinds import NotificationKind
 from koridor.notifications.service import send_notification
-from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
 
 KINDS_BY_STATUS = {
-    TicketStatus.REPORTED: NotificationKind.TICKET_TECHNICIAN_REMOVED,
-    TicketStatus.ASSIGNED: NotificationKind.TICKET_TECHNICIAN_ASSIGNED,
-    TicketStatus.IN_PROGRESS: NotificationKind.TICKET_STARTED,
-    TicketStatus.ON_HOLD: NotificationKind.TICKET_PUT_ON_HOLD,
-    TicketStatus.RESOLVED: NotificationKind.TICKET_RESOLVED,
-    TicketStatus.CLOSED: NotificationKind.TICKET_CLOSED,
+    TicketStatus.REPORTED: TicketNotification.TICKET_TECHNICIAN_REMOVED,
+    TicketStatus.ASSIGNED: TicketNotification.TICKET_TECHNICIAN_ASSIGNED,
+    TicketStatus.IN_PROGRESS: TicketNotification.TICKET_STARTED,
+    TicketStatus.ON_HOLD: TicketNotification.TICKET_PUT_ON_HOLD,
+    TicketStatus.RESOLVED: TicketNotification.TICKET_RESOLVED,
+    TicketStatus.CLOSED: TicketNotification.TICKET_CLOSED,
 }
 
 
@@ -34,7 +35,7 @@ def notify_assignment(
     session: Session, ticket: Ticket, *, actor: Actor, previous_status: TicketStatus
 ) -> None:
     notify_staff = partial(send_notification, session, actor_id=actor.id, record_id=ticket.id)
-    notify_staff(kind=NotificationKind.TICKET_ASSIGNED, recipient_ids=[ticket.technician_id])
+    notify_staff(kind=TicketNotification.TICKET_ASSIGNED, recipient_ids=[ticket.technician_id])
     if ticket.status != previous_status and ticket.reporter_id != ticket.technician_id:
         notify_staff(kind=KINDS_BY_STATUS[ticket.status], recipient_ids=[ticket.reporter_id])
 
@@ -44,7 +45,7 @@ async def notify_status_change(
 ) -> None:
     kind, recipient_ids = KINDS_BY_STATUS[ticket.status], {ticket.reporter_id}
     if previous_status == TicketStatus.RESOLVED and ticket.is_open:
-        kind = NotificationKind.TICKET_REOPENED
+        kind = TicketNotification.TICKET_REOPENED
         recipient_ids |= await list_responder_ids(session, ticket)
     elif await is_active_technician(session, ticket.technician_id):
         recipient_ids.add(ticket.technician_id)

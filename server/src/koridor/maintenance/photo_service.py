@@ -9,6 +9,7 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
+from koridor.core.outbox_handlers import EditResult
 from koridor.files.models import FileOwnerKind
 from koridor.files.service import attach_file, detach_file
 from koridor.maintenance.access import lock_unclosed_ticket, require_ticket_editor
@@ -22,31 +23,39 @@ from koridor.maintenance.outbox_schemas import (
 )
 
 
-async def add_photo(session: Session, *, actor: Actor, item: TicketPhotoAddItem) -> None:
+async def add_photo(session: Session, *, actor: Actor, item: TicketPhotoAddItem) -> EditResult:
     file_id = item.payload.file_id
     ticket = await lock_unclosed_ticket(session, item.record_id)
     if ticket.reporter_id != actor.id:
         require_ticket_editor(actor, ticket)
     if await find_photo(session, ticket, file_id) is not None:
-        return
+        return EditResult()
     await attach_photos(session, ticket, [file_id], actor=actor, taken_at=item.updated_at)
     increment_ticket_version(ticket, item.updated_at)
-    await publish_ticket_edit(session, ticket, TicketEventKind.PHOTO_ADD, actor=actor, item=item)
+    change = await publish_ticket_edit(
+        session, ticket, TicketEventKind.PHOTO_ADD, actor=actor, item=item
+    )
+    return EditResult(change)
 
 
-async def remove_photo(session: Session, *, actor: Actor, item: TicketPhotoRemoveItem) -> None:
+async def remove_photo(
+    session: Session, *, actor: Actor, item: TicketPhotoRemoveItem
+) -> EditResult:
     """Removing an absent photo succeeds, because another phone may have removed it first."""
     ticket = await lock_unclosed_ticket(session, item.record_id)
     photo = await find_photo(session, ticket, item.payload.file_id)
     if photo is None:
-        return
+        return EditResult()
     if ticket.reporter_id != actor.id or photo.added_by != actor.id:
         require_ticket_editor(actor, ticket)
     await session.delete(photo)
     await session.flush()
     await detach_file(session, file_id=photo.file_id)
     increment_ticket_version(ticket, item.updated_at)
-    await publish_ticket_edit(session, ticket, TicketEventKind.PHOTO_REMOVE, actor=actor, item=item)
+    change = await publish_ticket_edit(
+        session, ticket, TicketEventKind.PHOTO_REMOVE, actor=actor, item=item
+    )
+    return EditResult(change)
 
 
 async def attach_photos(

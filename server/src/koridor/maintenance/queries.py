@@ -26,7 +26,7 @@ from koridor.core.search import (
     build_search_term,
     require_search_scope,
 )
-from koridor.facilities.queries import get_facility, list_offline_department_ids
+from koridor.directory.queries import get_facility, list_offline_department_ids
 from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
 from koridor.maintenance.schemas import (
     AssetSuggestion,

@@ -1,10 +1,11 @@
 """Moves all of a technician's open tickets at once."""
 
+from collections.abc import Set
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from koridor.core.actor import Actor
+from koridor.core.actor import Actor, Role
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.records import lock_record
@@ -26,3 +27,10 @@ async def reassign_open_tickets(
         if ticket.is_open and ticket.technician_id == from_staff_id:
             item = OutboxItemBase(id=uuid4(), record_id=ticket_id, updated_at=get_current_time())
             await set_technician(session, ticket, to_staff_id, actor=actor, item=item)
+
+
+async def release_tickets_of_former_technician(
+    session: Session, actor: Actor, staff_id: UUID, roles: Set[Role]
+) -> None:
+    if Role.TECHNICIAN not in roles:
+        await reassign_open_tickets(session, actor=actor, from_staff_id=staff_id, to_staff_id=None)

@@ -4,8 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
+from koridor.directory.staff_readers import require_admin_of
 from koridor.http.dependencies import ActorDep, SessionDep
 from koridor.maintenance import queries
+from koridor.maintenance.outbox_schemas import TicketAssignment
+from koridor.maintenance.reassignment import reassign_open_tickets
 from koridor.maintenance.schemas import (
     AssetSuggestion,
     AssetSuggestionQuery,
@@ -16,6 +19,7 @@ from koridor.maintenance.schemas import (
 )
 
 router = APIRouter(prefix="/tickets", tags=["maintenance"])
+staff_router = APIRouter(prefix="/staff", tags=["staff"])
 
 
 @router.get("")
@@ -49,3 +53,13 @@ async def list_asset_suggestions(
 @router.get("/{ticket_id}")
 async def get_ticket(session: SessionDep, ticket_id: UUID) -> TicketRead:
     return await queries.get_ticket(session, ticket_id=ticket_id)
+
+
+@staff_router.post("/{staff_id}/reassign-tickets", status_code=204)
+async def reassign_staff_tickets(
+    session: SessionDep, actor: ActorDep, staff_id: UUID, body: TicketAssignment
+) -> None:
+    await require_admin_of(session, actor=actor, staff_id=staff_id)
+    await reassign_open_tickets(
+        session, actor=actor, from_staff_id=staff_id, to_staff_id=body.technician_id
+    )

@@ -130,3 +130,12 @@ class AssetSuggestion(ApiModel):
     category: MaintenanceCategory
     is_exact_match: bool = Field(description="Equals `search`, ignoring case and diacritics.")
     open_ticket: TicketSummary | None
+
+
+class StaffOpenTicket(ApiModel):
+    id: UUID
+    number: int
+    department_id: UUID
+    asset: str
+    urgency: TicketUrgency
+    status: TicketStatus

@@ -3,6 +3,7 @@
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.maintenance.access import lock_editable_ticket
 from koridor.maintenance.errors import MaintenanceErrorCode
@@ -25,7 +26,9 @@ NEXT_STATUSES = {
 }
 
 
-async def set_ticket_status(session: Session, *, actor: Actor, item: TicketStatusItem) -> list[str]:
+async def set_ticket_status(
+    session: Session, *, actor: Actor, item: TicketStatusItem
+) -> EditResult:
     status, note = item.payload.status, item.payload.note
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     previous_status = ticket.status
@@ -37,7 +40,7 @@ async def set_ticket_status(session: Session, *, actor: Actor, item: TicketStatu
         )
     if status != previous_status:
         if is_superseded(ticket, "status", item.updated_at):
-            return ["status"]
+            return EditResult(superseded_fields=["status"])
         require_status_transition(ticket, status)
     # The phone's directory can be stale, so the server chooses the status of a reopened ticket.
     if previous_status == TicketStatus.RESOLVED and status in REOPENED_STATUSES:
@@ -54,12 +57,12 @@ async def set_ticket_status(session: Session, *, actor: Actor, item: TicketStatu
         ticket.resolution = ticket.resolved_at = None
     superseded_fields = apply_field_changes(ticket, changes, item.updated_at)
     payload = TicketEventPayload(status=status, text=note or None)
-    await publish_ticket_edit(
+    change = await publish_ticket_edit(
         session, ticket, TicketEventKind.STATUS, payload, actor=actor, item=item
     )
     if status != previous_status:
         await notify_status_change(session, ticket, actor=actor, previous_status=previous_status)
-    return superseded_fields
+    return EditResult(change, superseded_fields)
 
 
 def require_status_transition(ticket: Ticket, status: TicketStatus) -> None:

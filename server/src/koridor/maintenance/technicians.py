@@ -5,8 +5,8 @@ from uuid import UUID
 from koridor.core.actor import Role
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
+from koridor.directory.staff_queries import has_active_role
 from koridor.maintenance.errors import MaintenanceErrorCode
-from koridor.staff.queries import has_active_role
 
 
 async def is_active_technician(session: Session, staff_id: UUID | None) -> bool:

@@ -5,6 +5,7 @@ from uuid import UUID
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, require_permission
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.maintenance.access import (
     is_ticket_technician,
@@ -18,6 +19,7 @@ from koridor.maintenance.events import (
     publish_ticket_edit,
 )
 from koridor.maintenance.models import Ticket, TicketEventKind, TicketStatus, TicketUrgency
+from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.notifications import notify_assignment, notify_responders
 from koridor.maintenance.outbox_schemas import (
     TicketAssignItem,
@@ -28,13 +30,12 @@ from koridor.maintenance.outbox_schemas import (
 from koridor.maintenance.photo_service import attach_photos
 from koridor.maintenance.schemas import TicketEventPayload
 from koridor.maintenance.technicians import require_active_technician
-from koridor.notifications.kinds import NotificationKind
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 from koridor.sync.schemas import OutboxItemBase
 
 
-async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateItem) -> None:
+async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateItem) -> EditResult:
     ticket = Ticket(
         id=item.record_id,
         facility_id=actor.facility_id,
@@ -48,11 +49,14 @@ async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateIte
     await attach_photos(
         session, ticket, item.payload.photo_file_ids, actor=actor, taken_at=item.updated_at
     )
-    await publish_ticket_edit(session, ticket, TicketEventKind.CREATE, actor=actor, item=item)
-    await notify_responders(session, ticket, NotificationKind.TICKET_REPORTED, actor_id=actor.id)
+    change = await publish_ticket_edit(
+        session, ticket, TicketEventKind.CREATE, actor=actor, item=item
+    )
+    await notify_responders(session, ticket, TicketNotification.TICKET_REPORTED, actor_id=actor.id)
+    return EditResult(change)
 
 
-async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateItem) -> list[str]:
+async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateItem) -> EditResult:
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     if item.payload.department_id is not None and not is_ticket_technician(actor, ticket):
         actor.require_manager_of(item.payload.department_id)
@@ -63,27 +67,29 @@ async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateIte
     superseded_fields = apply_field_changes(ticket, changes, item.updated_at)
     changed_fields = {name for name in changes if getattr(ticket, name) != previous_values[name]}
     if changed_fields:
-        await publish_ticket_edit(session, ticket, TicketEventKind.EDIT, actor=actor, item=item)
+        change = await publish_ticket_edit(
+            session, ticket, TicketEventKind.EDIT, actor=actor, item=item
+        )
     else:
-        await publish_ticket(session, ticket, events=[])
+        change = await publish_ticket(session, ticket, events=[])
     # Former readers get no record; their refetch drops the ticket if it is now hidden from them.
     former_rooms = previous_rooms - list_reader_rooms(ticket)
     invalidate_queries(session, QueryTopic.TICKETS, rooms=former_rooms)
     if "urgency" in changed_fields and ticket.urgency == TicketUrgency.CRITICAL and ticket.is_open:
         await notify_responders(
-            session, ticket, NotificationKind.TICKET_ESCALATED, actor_id=actor.id
+            session, ticket, TicketNotification.TICKET_ESCALATED, actor_id=actor.id
         )
-    return superseded_fields
+    return EditResult(change, superseded_fields)
 
 
-async def assign_ticket(session: Session, *, actor: Actor, item: TicketAssignItem) -> list[str]:
+async def assign_ticket(session: Session, *, actor: Actor, item: TicketAssignItem) -> EditResult:
     technician_id = item.payload.technician_id
     ticket = await lock_editable_ticket(session, actor, item.record_id)
     await require_active_technician(session, technician_id=technician_id)
     return await set_technician(session, ticket, technician_id, actor=actor, item=item)
 
 
-async def claim_ticket(session: Session, *, actor: Actor, item: TicketClaimItem) -> list[str]:
+async def claim_ticket(session: Session, *, actor: Actor, item: TicketClaimItem) -> EditResult:
     require_permission(
         Role.TECHNICIAN in actor.roles, f"staff {actor.id} does not have the technician role"
     )
@@ -104,11 +110,11 @@ async def set_technician(
     *,
     actor: Actor,
     item: OutboxItemBase,
-) -> list[str]:
+) -> EditResult:
     if technician_id == ticket.technician_id:
-        return []
+        return EditResult()
     if is_superseded(ticket, "technician_id", item.updated_at):
-        return ["technicianId"]
+        return EditResult(superseded_fields=["technicianId"])
     if not ticket.is_open:
         raise ConflictError(
             CoreErrorCode.INVALID_TRANSITION,
@@ -123,8 +129,8 @@ async def set_technician(
     elif ticket.status == TicketStatus.REPORTED:
         ticket.status = TicketStatus.ASSIGNED
     payload = TicketEventPayload(technician_id=technician_id)
-    await publish_ticket_edit(
+    change = await publish_ticket_edit(
         session, ticket, TicketEventKind.ASSIGN, payload, actor=actor, item=item
     )
     notify_assignment(session, ticket, actor=actor, previous_status=previous_status)
-    return []
+    return EditResult(change)

@@ -8,11 +8,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import text
 
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationCategory, NotificationEvent
+from koridor.core.push import Push
 from koridor.core.schemas import Language
-from koridor.notifications.catalog import TARGETS
-from koridor.notifications.events import NotificationEvent
-from koridor.notifications.gateway import Push
-from koridor.notifications.kinds import NotificationCategory
 from koridor.notifications.recipients import Recipient, load_active_recipients
 from koridor.notifications.rendering import NotificationRenderer, load_renderer
 from koridor.realtime.events import invalidate_queries
@@ -41,7 +39,7 @@ async def deliver_events(session: Session, events: Sequence[NotificationEvent]) 
         (event, staff_id): uuid4()
         for event in events
         # The chat list has its own unread counts.
-        if TARGETS[event.kind].category != NotificationCategory.CHAT
+        if event.kind.target.category != NotificationCategory.CHAT
         for staff_id in event.recipient_ids & recipients.keys()
     }
     await insert_inbox_entries(session, entry_ids)
@@ -58,7 +56,7 @@ async def insert_inbox_entries(session: Session, entry_ids: EntryIds) -> None:
         "ids": list(entry_ids.values()),
         "staff_ids": staff_ids,
         "actor_ids": [event.actor_id for event in events],
-        "kinds": [event.kind for event in events],
+        "kinds": [event.kind.key for event in events],
         "record_ids": [event.record_id for event in events],
         "creation_times": [event.created_at for event in events],
     }
@@ -76,7 +74,7 @@ def send_pushes(
     # A chat push names no inbox entry, so everyone with one language shares a single send.
     groups = defaultdict(list)
     for recipient in recipients:
-        if TARGETS[event.kind].category not in recipient.disabled_categories:
+        if event.kind.target.category not in recipient.disabled_categories:
             groups[recipient.language, entry_ids.get((event, recipient.id))].append(recipient)
     contents = {language: dict(renderer.render_content(event, language)) for language in Language}
     for (language, entry_id), group in groups.items():

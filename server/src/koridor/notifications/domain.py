@@ -1,11 +1,12 @@
 from datetime import timedelta
 
-from koridor.http.domain import Domain, ScheduledJob
+from koridor.core.domain import Domain, ScheduledJob
+from koridor.core.outbox_handlers import OutboxHandler
+from koridor.core.push import Push
 from koridor.notifications import inbox_service, schemas
-from koridor.notifications.gateway import Push
+from koridor.notifications.personal_data import PERSONAL_DATA
 from koridor.notifications.queries import load_unread_count
 from koridor.notifications.router import router
-from koridor.sync.handlers import OutboxHandler
 
 NOTIFICATION_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -21,4 +22,5 @@ NOTIFICATIONS_DOMAIN = Domain(
     outbox_handlers=[NOTIFICATION_OUTBOX_HANDLER],
     server_event_payloads=[Push],
     jobs=[ScheduledJob(inbox_service.delete_expired_notifications, timedelta(hours=6))],
+    personal_data=PERSONAL_DATA,
 )

@@ -6,6 +6,7 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.database import Session
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.notifications.models import Notification
@@ -19,16 +20,18 @@ INBOX_RETENTION = timedelta(days=90)
 
 async def mark_notification_read(
     session: Session, *, actor: Actor, item: NotificationReadItem
-) -> None:
+) -> EditResult:
     entry = await get_record(session, Notification, item.record_id)
     await mark_entries_read(session, actor, Notification.id == entry.id)
+    return EditResult()
 
 
 async def mark_all_notifications_read(
     session: Session, *, actor: Actor, item: NotificationReadAllItem
-) -> None:
+) -> EditResult:
     newest_entry = await get_record(session, Notification, item.record_id)
     await mark_entries_read(session, actor, Notification.created_at <= newest_entry.created_at)
+    return EditResult()
 
 
 async def mark_entries_read(session: Session, actor: Actor, condition: ColumnElement[bool]) -> None:

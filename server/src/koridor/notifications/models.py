@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.models import Base, FacilityRecord
-from koridor.notifications.kinds import NotificationKind
 
 
 class Notification(FacilityRecord):
@@ -14,7 +13,8 @@ class Notification(FacilityRecord):
 
     staff_id: Mapped[UUID]
     actor_id: Mapped[UUID | None]
-    kind: Mapped[NotificationKind]
+    # The `key` of a NotificationKind.
+    kind: Mapped[str]
     record_id: Mapped[UUID]
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -7,10 +7,10 @@ from sqlalchemy.dialects.postgresql import insert
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.notifications.gateway import PushDevice
+from koridor.core.push import PushDevice
+from koridor.directory.staff_models import Staff
 from koridor.notifications.models import NotificationPreference
 from koridor.notifications.schemas import NotificationPreferences
-from koridor.staff.models import Staff
 
 
 async def get_preferences(session: Session, *, actor: Actor) -> NotificationPreferences:

@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationEvent
 from koridor.core.pagination import Page, fetch_page
 from koridor.notifications.models import Notification
 from koridor.notifications.rendering import load_renderer
@@ -25,16 +26,23 @@ async def list_notifications(
         sort_columns=[Notification.created_at, Notification.id],
         descending=True,
     )
-    renderer = await load_renderer(session, entries)
+    kinds = session.context.notification_kinds
+    events = [
+        NotificationEvent(
+            kinds[entry.kind], entry.actor_id, entry.record_id, {actor.id}, entry.created_at
+        )
+        for entry in entries
+    ]
+    renderer = await load_renderer(session, events)
     items = [
         NotificationRead(
-            **dict(renderer.render_content(entry, query.language)),
+            **dict(renderer.render_content(event, query.language)),
             id=entry.id,
             actor_id=entry.actor_id,
             is_read=entry.is_read,
             created_at=entry.created_at,
         )
-        for entry in entries
+        for entry, event in zip(entries, events, strict=True)
     ]
     return Page[NotificationRead](items=items, next_cursor=cursor)
 

@@ -7,10 +7,10 @@ from sqlalchemy import and_, select
 from koridor.auth.models import AuthSession
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
+from koridor.core.push import PushDevice
 from koridor.core.schemas import Language
-from koridor.notifications.gateway import PushDevice
+from koridor.directory.staff_models import Staff
 from koridor.notifications.models import NotificationPreference
-from koridor.staff.models import Staff
 
 SELECT_RECIPIENTS = (
     select(

@@ -1,7 +1,7 @@
 """Renders the text of pushes and inbox entries from their kind and ids."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,15 +9,13 @@ from sqlalchemy import select
 
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationEvent, Subject, SubjectRow
+from koridor.core.push import NotificationContent
 from koridor.core.schemas import Language
-from koridor.notifications.catalog import TARGETS, SubjectType
-from koridor.notifications.events import NotificationEvent
-from koridor.notifications.gateway import NotificationContent
-from koridor.notifications.models import Notification
-from koridor.notifications.subjects import Subjects, load_subjects
-from koridor.notifications.texts import ANONYMOUS_ACTOR, BODIES, DEFAULT_TITLES
-from koridor.staff.models import Staff
+from koridor.core.translation import Translation
+from koridor.directory.staff_models import Staff
 
+ANONYMOUS_ACTOR = Translation("Eski bir çalışan", "A former colleague")
 SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
     match_id_parameter(Staff.id, "actor_ids")
 )
@@ -25,37 +23,39 @@ SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
 
 @dataclass(frozen=True)
 class NotificationRenderer:
-    subjects: dict[SubjectType, Subjects]
-    actor_names: dict[UUID | None, str]
+    subject_rows: Mapping[tuple[Subject, UUID], SubjectRow]
+    actor_names: Mapping[UUID | None, str]
 
-    def render_content(
-        self, source: Notification | NotificationEvent, language: Language
-    ) -> NotificationContent:
-        target = TARGETS[source.kind]
-        subject = self.subjects[target.subject_type].get(source.record_id)
-        title = subject or DEFAULT_TITLES[target.subject_type]
-        actor = self.actor_names.get(source.actor_id) or ANONYMOUS_ACTOR.get_text(language)
+    def render_content(self, event: NotificationEvent, language: Language) -> NotificationContent:
+        target = event.kind.target
+        subject = target.subject
+        row = self.subject_rows.get((subject, event.record_id))
+        title = (
+            subject.format_row(row, language) if row else subject.default_title.get_text(language)
+        )
+        actor = self.actor_names.get(event.actor_id) or ANONYMOUS_ACTOR.get_text(language)
         return NotificationContent(
-            kind=source.kind,
+            kind=event.kind.key,
             category=target.category,
-            record_id=source.record_id,
-            title=title.get_text(language),
-            body=BODIES[source.kind].get_text(language).format(actor=actor),
-            path=target.path_template.format(record_id=source.record_id),
+            record_id=event.record_id,
+            title=title,
+            body=event.kind.body.get_text(language).format(actor=actor),
+            path=target.path_template.format(record_id=event.record_id),
         )
 
 
 async def load_renderer(
-    session: Session, sources: Sequence[Notification | NotificationEvent]
+    session: Session, events: Sequence[NotificationEvent]
 ) -> NotificationRenderer:
-    """Load the names that `sources` refer to, with one query for each type of record."""
-    record_ids_by_type = defaultdict(set)
-    for source in sources:
-        record_ids_by_type[TARGETS[source.kind].subject_type].add(source.record_id)
-    subjects = {
-        subject_type: await load_subjects(session, subject_type, record_ids)
-        for subject_type, record_ids in record_ids_by_type.items()
-    }
-    actor_ids = list({source.actor_id for source in sources})
+    """Load the names that `events` refer to, with one query for each type of record."""
+    record_ids_by_subject = defaultdict(set)
+    for event in events:
+        record_ids_by_subject[event.kind.target.subject].add(event.record_id)
+    subject_rows: dict[tuple[Subject, UUID], SubjectRow] = {}
+    for subject, record_ids in record_ids_by_subject.items():
+        if subject.statement is not None:
+            rows = await session.execute(subject.statement, {"record_ids": list(record_ids)})
+            subject_rows |= {(subject, row.id): row for row in rows}
+    actor_ids = list({event.actor_id for event in events})
     actors = await session.execute(SELECT_ACTOR_NAMES, {"actor_ids": actor_ids})
-    return NotificationRenderer(subjects, {actor.id: actor.full_name for actor in actors})
+    return NotificationRenderer(subject_rows, {actor.id: actor.full_name for actor in actors})

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from koridor.core.notification_kinds import NotificationCategory
 from koridor.core.pagination import PageQuery
+from koridor.core.push import NotificationContent
 from koridor.core.schemas import ApiModel, Language
-from koridor.notifications.gateway import NotificationContent
-from koridor.notifications.kinds import NotificationCategory
 from koridor.sync.schemas import OutboxItemBase
 
 

@@ -8,10 +8,9 @@ from uuid import UUID
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.database import Session
+from koridor.core.notification_kinds import NotificationEvent, NotificationKind
 from koridor.core.transactions import begin_owner_transaction
 from koridor.notifications.delivery import deliver_events
-from koridor.notifications.events import NotificationEvent
-from koridor.notifications.kinds import NotificationKind
 
 # A delivery runs as many statements as an edit, for one event or for many.
 BATCH_DELAY_SECONDS = 0.05

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from socketio import AsyncServer
 
-from koridor.notifications.gateway import Push, PushDevice
+from koridor.core.push import Push, PushDevice
 from koridor.realtime.rooms import get_auth_session_room
 
 

@@ -18,16 +18,16 @@ from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.encryption import Cipher
 from koridor.core.errors import ConflictError
+from koridor.core.personal_data import Section
 from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
-from koridor.facilities.queries import get_organization
+from koridor.directory.queries import get_directory
+from koridor.directory.staff_models import Staff
 from koridor.files.content import FileVariant, read_content
 from koridor.files.models import File
 from koridor.privacy.errors import PrivacyErrorCode
 from koridor.privacy.models import PrivacyRequest
 from koridor.privacy.schemas import PersonalDataFile, PersonalDataPhoto
-from koridor.privacy.sections import SECTIONS, Section
-from koridor.staff.models import Staff
 
 INTERNAL_COLUMN_NAMES = {"facility_id", "outbox_item_id", "version"}
 
@@ -37,21 +37,26 @@ async def export_personal_data(session: Session, *, actor: Actor, request_id: UU
     request = await get_record(session, PrivacyRequest, request_id)
     require_downloadable_request(request)
     is_own_request = request.staff_id == actor.id
+    all_sections = {
+        name: section
+        for domain in session.context.domains
+        for name, section in domain.personal_data.sections.items()
+    }
     sections = {
         name: section
-        for name, section in SECTIONS.items()
+        for name, section in all_sections.items()
         if is_own_request or not section.is_private
     }
-    organization = await get_organization(session, actor=actor)
+    directory = await get_directory(session, actor=actor)
     data_file = PersonalDataFile(
-        controller=organization.facility.name,
+        controller=directory.facility.name,
         staff_id=request.staff_id,
         generated_at=get_current_time(),
         photo=await load_photo(session, staff_id=request.staff_id),
         sections=await load_sections(session.context, sections, staff_id=request.staff_id),
-        withheld_sections=[name for name in SECTIONS if name not in sections],
-        department_names={row.id: row.name for row in organization.departments},
-        team_names={row.id: row.name for row in organization.teams},
+        withheld_sections=[name for name in all_sections if name not in sections],
+        department_names={row.id: row.name for row in directory.departments},
+        team_names={row.id: row.name for row in directory.teams},
     )
     record_audit_event(
         session,

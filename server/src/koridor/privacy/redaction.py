@@ -3,59 +3,66 @@
 import asyncio
 import re
 from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import ARRAY, func, select, update
+from sqlalchemy import ARRAY, Select, func, select, update
 
 from koridor.core.database import Session
 from koridor.core.encryption import Cipher
-from koridor.privacy.text_sources import (
-    FACILITY_ID,
-    STAFF_ID,
-    TextSource,
-    list_text_sources,
-    select_distinct_values,
-)
-from koridor.staff.models import Staff
+from koridor.core.personal_data import FACILITY_ID, STAFF_ID, TextColumn, TextSource
+from koridor.directory.staff_models import Staff
 
 # One character, so that a redacted value stays within its column's length limits.
 REPLACEMENT = "…"
 # The keys of a history payload, and of its material, under which free text is stored.
 PAYLOAD_TEXT_KEYS = {"text", "material", "name", "unit"}
 
-TEXT_SOURCES = list_text_sources()
-# One row, with an array of values for each of TEXT_SOURCES.
-SELECT_TEXT_VALUES = select(
-    *(
-        func.array(
-            select_distinct_values(source).scalar_subquery(),
-            type_=ARRAY(source.column.type, dimensions=1),
-        )
-        for source in TEXT_SOURCES
-    )
-)
-
 
 async def redact_authored_text(session: Session, *, staff: Staff, pattern: re.Pattern[str]) -> None:
     parameters = {STAFF_ID.key: staff.id, FACILITY_ID.key: staff.facility_id}
-    value_lists = (await session.execute(SELECT_TEXT_VALUES, parameters)).one()
+    targets = [
+        (source, column)
+        for domain in session.context.domains
+        for source in domain.personal_data.text_sources
+        for column in source.columns
+    ]
+    arrays = (
+        func.array(
+            select_distinct_values(source, column).scalar_subquery(),
+            type_=ARRAY(column.type, dimensions=1),
+        )
+        for source, column in targets
+    )
+    value_lists = (await session.execute(select(*arrays), parameters)).one()
     changes = await asyncio.to_thread(find_redactions, session.context.cipher, pattern, value_lists)
-    for (column, condition), value, redacted_value in changes:
+    for index, value, redacted_value in changes:
+        source, column = targets[index]
         statement = (
             update(column.parent.class_)
-            .where(condition, column == value)
+            .where(source.condition, column == value)
             .values({column.key: redacted_value})
             .execution_options(synchronize_session=False)
         )
         await session.execute(statement, parameters)
 
 
+def select_distinct_values(source: TextSource, column: TextColumn) -> Select[Any]:
+    if not source.has_few_values:
+        return select(column).where(source.condition).distinct()
+    # Each step seeks the next value in the index.
+    first_value = select(func.min(column).label("value")).where(source.condition)
+    values = first_value.cte(recursive=True, nesting=True)
+    next_value = first_value.where(column > values.c.value).scalar_subquery()
+    return select(values.union_all(select(next_value).where(values.c.value.is_not(None))))
+
+
 def find_redactions(
     cipher: Cipher, pattern: re.Pattern[str], value_lists: Sequence[Sequence[object]]
-) -> list[tuple[TextSource, object, object]]:
-    """Return each value that holds an identifier, with its source and its redacted form."""
+) -> list[tuple[int, object, object]]:
+    """Return each value that holds an identifier, with its list's index and its redacted form."""
     return [
-        (source, value, redacted_value)
-        for source, values in zip(TEXT_SOURCES, value_lists, strict=True)
+        (index, value, redacted_value)
+        for index, values in enumerate(value_lists)
         for value in values
         if (redacted_value := redact_value(cipher, pattern, value)) != value
     ]

@@ -12,18 +12,18 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, require_permission
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.core.transactions import begin_owner_transaction
-from koridor.notifications.kinds import NotificationKind
+from koridor.directory.locks import lock_staff_administration
+from koridor.directory.staff_queries import list_active_staff_ids
 from koridor.notifications.service import send_notification
 from koridor.privacy.anonymization import anonymize_staff
 from koridor.privacy.errors import PrivacyErrorCode
 from koridor.privacy.models import PrivacyRequest, PrivacyRequestKind, PrivacyRequestStatus
+from koridor.privacy.notification_kinds import PrivacyNotification
 from koridor.privacy.schemas import PrivacyRequestRead
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
-from koridor.shifts.vacancies import notify_vacated_weeks
-from koridor.staff.locks import lock_staff_administration
-from koridor.staff.queries import list_active_staff_ids
+from koridor.staff.access_service import run_deactivation_handlers
 
 
 async def create_privacy_request(
@@ -39,7 +39,7 @@ async def create_privacy_request(
         publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_CREATED)
         send_notification(
             session,
-            kind=NotificationKind.PRIVACY_REQUEST_CREATED,
+            kind=PrivacyNotification.PRIVACY_REQUEST_CREATED,
             actor_id=actor.id,
             record_id=request.id,
             recipient_ids=await list_active_staff_ids(
@@ -78,7 +78,7 @@ async def complete_privacy_request(
         if request.kind == PrivacyRequestKind.DELETION:
             await require_no_pending_data_request(owner_session, staff_id=staff_id)
             await anonymize_staff(owner_session, staff_id=staff_id)
-            await notify_vacated_weeks(owner_session, actor=actor, staff_id=staff_id)
+            await run_deactivation_handlers(owner_session, actor, staff_id)
         mark_request_completed(owner_session, actor, request)
     return PrivacyRequestRead.model_validate(request)
 
@@ -90,7 +90,7 @@ def mark_request_completed(session: Session, actor: Actor, request: PrivacyReque
     publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_COMPLETED)
     send_notification(
         session,
-        kind=NotificationKind.PRIVACY_REQUEST_COMPLETED,
+        kind=PrivacyNotification.PRIVACY_REQUEST_COMPLETED,
         actor_id=actor.id,
         record_id=request.id,
         recipient_ids=[request.staff_id],

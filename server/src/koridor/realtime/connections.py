@@ -8,14 +8,14 @@ from typing import TypeVar
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims, create_invalid_token_error, decode_access_token
+from koridor.core.access import begin_actor_transaction
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
+from koridor.core.domain import ClientEvent
 from koridor.core.errors import AppError
 from koridor.core.schemas import ApiModel
+from koridor.core.tokens import AccessClaims, create_invalid_token_error, decode_access_token
 from koridor.core.validation import convert_validation_errors
-from koridor.realtime.events import ClientEvent
 from koridor.realtime.rooms import get_auth_session_room, get_staff_room, list_membership_rooms
 from koridor.realtime.schemas import SocketCredentials, SocketFailure
 

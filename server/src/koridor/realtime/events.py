@@ -1,25 +1,12 @@
 """What services use to reach sockets. Everything is sent after the commit."""
 
-from collections.abc import Awaitable, Callable, Iterable
-from dataclasses import dataclass
+from collections.abc import Iterable
 from functools import partial
-from typing import Any
 
-from koridor.auth.tokens import AccessClaims
-from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.schemas import ApiModel
 from koridor.realtime.schemas import QueryInvalidation, QueryTopic
 from koridor.realtime.server import DISCONNECT_EVENT
-
-
-@dataclass(frozen=True)
-class ClientEvent:
-    """An event that clients emit. The result of `handle` is its acknowledgement."""
-
-    name: str
-    payload_type: type[ApiModel]
-    handle: Callable[[AppContext, AccessClaims, Any], Awaitable[ApiModel]]
 
 
 def emit_event(session: Session, event: str, payload: ApiModel, *, rooms: Iterable[str]) -> None:

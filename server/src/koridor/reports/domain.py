@@ -1,4 +1,4 @@
-from koridor.http.domain import Domain
+from koridor.core.domain import Domain
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.router import router
 

@@ -8,8 +8,9 @@ from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.schemas import Language
-from koridor.facilities.models import Department, Team
-from koridor.facilities.queries import get_facility
+from koridor.directory.models import Department, Team
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
 from koridor.reports.cost_queries import get_maintenance_cost_report
 from koridor.reports.csv_format import CsvRow, encode_csv
 from koridor.reports.efficiency_queries import get_efficiency_report
@@ -19,7 +20,6 @@ from koridor.reports.schemas import ReportExportQuery, TaskGrouping
 from koridor.reports.scope import ReportScope, resolve_report_scope
 from koridor.reports.shift_queries import get_shift_fill_report
 from koridor.reports.task_queries import get_task_report, list_task_performance
-from koridor.staff.models import Staff
 
 
 async def export_report(session: Session, *, actor: Actor, query: ReportExportQuery) -> bytes:

@@ -20,7 +20,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError, require_permission
 from koridor.core.local_time import get_dates_range, get_day_start
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.periods import list_periods, select_interval
 from koridor.reports.schemas import ReportInterval, ReportPeriod, ReportQuery

@@ -5,9 +5,9 @@ from sqlalchemy import func, select
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.rows import parse_rows
+from koridor.directory.staff_queries import list_active_manager_ids, list_active_staff_ids
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekSummary
-from koridor.staff.queries import list_active_manager_ids, list_active_staff_ids
 
 
 async def list_approvable_weeks(session: Session, *, actor: Actor) -> list[ShiftWeekSummary]:

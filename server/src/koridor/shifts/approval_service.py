@@ -12,8 +12,10 @@ from koridor.core.clock import get_current_time
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, ForbiddenError, InvalidInputError
+from koridor.core.notification_kinds import NotificationKind
 from koridor.core.records import get_record
-from koridor.notifications.kinds import NotificationKind
+from koridor.directory.staff_errors import StaffErrorCode
+from koridor.directory.staff_models import Staff
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_department_room, get_staff_room
@@ -23,12 +25,11 @@ from koridor.shifts.changes import list_affected_staff_ids
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.shifts.queries import list_published_shifts, list_working_shifts
 from koridor.shifts.rules import has_leader
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
 from koridor.shifts.weeks import exclude_members, invalidate_own_shifts, set_week_status
-from koridor.staff.errors import StaffErrorCode
-from koridor.staff.models import Staff
 
 SELECT_INACTIVE_IDS = (
     select(Staff.id)
@@ -61,7 +62,7 @@ async def submit_locked_week(session: Session, *, actor: Actor, week: ShiftWeek)
     week.approver_id = None
     week.note = None
     await set_week_status(session, week, ShiftWeekStatus.SUBMITTED)
-    notify_staff(session, actor, week, NotificationKind.SHIFT_WEEK_SUBMITTED, approver_ids)
+    notify_staff(session, actor, week, ShiftNotification.SHIFT_WEEK_SUBMITTED, approver_ids)
     return await emit_week_update(session, actor=actor, week=week, shifts=shifts)
 
 
@@ -73,10 +74,10 @@ async def approve_shift_week(
     await require_active_assignees(session, week, shifts)
     if week.published_at is None:
         published_shifts = []
-        staff_kind = NotificationKind.SHIFT_WEEK_PUBLISHED
+        staff_kind = ShiftNotification.SHIFT_WEEK_PUBLISHED
     else:
         published_shifts = await list_published_shifts(session, week_id=week.id)
-        staff_kind = NotificationKind.SHIFT_WEEK_CHANGED
+        staff_kind = ShiftNotification.SHIFT_WEEK_CHANGED
     affected_ids = list_affected_staff_ids(published_shifts, shifts)
 
     week.approver_id = actor.id
@@ -94,7 +95,7 @@ async def approve_shift_week(
     invalidate_queries(session, QueryTopic.COVER, rooms=cover_rooms)
     notify_staff(session, actor, week, staff_kind, affected_ids)
     record_week_decision(
-        session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, NotificationKind.SHIFT_WEEK_APPROVED
+        session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, ShiftNotification.SHIFT_WEEK_APPROVED
     )
     return await emit_week_update(session, actor=actor, week=week, shifts=shifts)
 
@@ -107,7 +108,7 @@ async def return_shift_week(
     week.note = note
     await set_week_status(session, week, ShiftWeekStatus.RETURNED)
     record_week_decision(
-        session, actor, week, AuditAction.SHIFT_WEEK_RETURNED, NotificationKind.SHIFT_WEEK_RETURNED
+        session, actor, week, AuditAction.SHIFT_WEEK_RETURNED, ShiftNotification.SHIFT_WEEK_RETURNED
     )
     return await emit_week_update(session, actor=actor, week=week)
 

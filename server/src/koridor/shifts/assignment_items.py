@@ -9,6 +9,7 @@ from uuid import UUID
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import is_superseded
 from koridor.shifts.assignment_service import (
     AssignmentKey,
@@ -26,7 +27,7 @@ from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarningConfirmatio
 from koridor.shifts.weeks import lock_week_for_edit
 
 
-async def apply_assign_item(session: Session, *, actor: Actor, item: ShiftAssignItem) -> list[str]:
+async def apply_assign_item(session: Session, *, actor: Actor, item: ShiftAssignItem) -> EditResult:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
     shift_ids = {entry.shift_id for entry in edit.assignments}
@@ -37,7 +38,7 @@ async def apply_assign_item(session: Session, *, actor: Actor, item: ShiftAssign
     )
 
 
-async def apply_role_item(session: Session, *, actor: Actor, item: ShiftRoleItem) -> list[str]:
+async def apply_role_item(session: Session, *, actor: Actor, item: ShiftRoleItem) -> EditResult:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
     selection = await load_selection(session, week=week, shift_ids={edit.shift_id})
@@ -48,19 +49,19 @@ async def apply_role_item(session: Session, *, actor: Actor, item: ShiftRoleItem
 
 async def apply_unassign_item(
     session: Session, *, actor: Actor, item: ShiftUnassignItem
-) -> list[str]:
+) -> EditResult:
     key = AssignmentKey(item.payload.shift_id, item.payload.staff_id)
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
     selection = await load_selection(session, week=week, shift_ids={key.shift_id})
     if key not in selection.roles:
-        return []
+        return EditResult()
     shift = selection.shifts[key.shift_id]
     if is_superseded(shift, get_assignment_field(key.staff_id), item.updated_at):
-        return ["assignments"]
+        return EditResult(superseded_fields=["assignments"])
     await change_assignments(session, actor=actor, selection=selection, removed_keys={key})
     record_edit_time(shift, key.staff_id, item.updated_at)
-    await emit_week_update(session, actor=actor, week=week)
-    return []
+    change = await emit_week_update(session, actor=actor, week=week)
+    return EditResult(change)
 
 
 async def save_assignments(
@@ -70,7 +71,7 @@ async def save_assignments(
     assignments: list[ShiftAssignmentWrite],
     confirmations: list[ShiftWarningConfirmation],
     edited_at: datetime,
-) -> list[str]:
+) -> EditResult:
     """Save the assignments that no later edit superseded, and return the superseded fields."""
     shifts = selection.shifts
     changes = [
@@ -91,8 +92,8 @@ async def save_assignments(
     require_confirmed_warnings(warnings, confirmations)
     for entry in current_changes:
         record_edit_time(shifts[entry.shift_id], entry.staff_id, edited_at)
-    await emit_week_update(session, actor=actor, week=selection.week)
-    return ["assignments"] if len(current_changes) < len(changes) else []
+    change = await emit_week_update(session, actor=actor, week=selection.week)
+    return EditResult(change, ["assignments"] if len(current_changes) < len(changes) else [])
 
 
 def get_assignment_field(staff_id: UUID) -> str:

@@ -12,6 +12,7 @@ from koridor.core.actor import Actor
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
+from koridor.directory.staff_queries import require_active_staff
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import invalidate_external_availability
@@ -20,7 +21,6 @@ from koridor.shifts.queries import require_shifts
 from koridor.shifts.rules import check_schedules
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarning
 from koridor.shifts.weeks import exclude_members, mark_week_edited
-from koridor.staff.queries import require_active_staff
 
 SELECT_SHIFTS_WITH_ROLES = (
     select(Shift, ShiftAssignment.staff_id, ShiftAssignment.role)

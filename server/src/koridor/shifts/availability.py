@@ -12,7 +12,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.periods import Period, TimeRange
 from koridor.core.records import acquire_advisory_lock
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule

@@ -9,7 +9,8 @@ from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_queries import filter_inactive_staff_ids
 from koridor.shifts.assignment_service import (
     AssignmentKey,
     group_shift_ids_by_staff,
@@ -33,7 +34,6 @@ from koridor.shifts.schemas import (
 )
 from koridor.shifts.shift_service import insert_shifts
 from koridor.shifts.weeks import exclude_members, get_week_id, lock_week_for_edit, mark_week_edited
-from koridor.staff.queries import filter_inactive_staff_ids
 
 
 @dataclass

@@ -1,10 +1,13 @@
-from koridor.http.domain import Domain
-from koridor.shifts import assignment_items, outbox_schemas, shift_service
+from koridor.core.domain import Domain, OpenWorkSource
+from koridor.core.outbox_handlers import OutboxHandler
+from koridor.shifts import assignment_items, open_work, outbox_schemas, shift_service
 from koridor.shifts.errors import ShiftErrorCode
+from koridor.shifts.notification_kinds import ShiftNotification
+from koridor.shifts.personal_data import PERSONAL_DATA
 from koridor.shifts.queries import load_week_record
 from koridor.shifts.router import router
-from koridor.shifts.schemas import ShiftClash, ShiftWeekRead
-from koridor.sync.handlers import OutboxHandler
+from koridor.shifts.schemas import ShiftOverlap, ShiftWeekRead, StaffFutureShift
+from koridor.shifts.vacancies import notify_vacated_weeks
 
 SHIFT_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -23,6 +26,11 @@ SHIFTS_DOMAIN = Domain(
     routers=[router],
     error_codes=list(ShiftErrorCode),
     outbox_handlers=[SHIFT_OUTBOX_HANDLER],
-    # ShiftClash appears only in error params, which are untyped in the OpenAPI file.
-    server_event_payloads=[ShiftWeekRead, ShiftClash],
+    # ShiftOverlap appears only in error params, which are untyped in the OpenAPI file.
+    server_event_payloads=[ShiftWeekRead, ShiftOverlap],
+    notification_kinds=list(ShiftNotification),
+    personal_data=PERSONAL_DATA,
+    open_work={"shifts": OpenWorkSource(list[StaffFutureShift], open_work.list_future_shifts)},
+    department_dependents={"shifts": open_work.select_department_shifts},
+    deactivation_handlers=[notify_vacated_weeks],
 )

@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, select
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
+from koridor.directory.staff_models import Staff
 from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.rooms import get_managers_room
 from koridor.realtime.schemas import QueryTopic
@@ -15,7 +16,6 @@ from koridor.shifts.models import ShiftWeek
 from koridor.shifts.queries import build_week_record
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
 from koridor.shifts.weeks import exclude_members, list_manager_rooms
-from koridor.staff.models import Staff
 
 SELECT_OTHER_DEPARTMENT_IDS = select(Staff.department_id).where(
     match_id_parameter(Staff.id, "staff_ids"), Staff.department_id != bindparam("department_id")
@@ -29,7 +29,6 @@ async def emit_week_update(
     await session.flush()
     record = await build_week_record(session, actor=actor, week=week, shifts=shifts)
     emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
-    session.published_record = record
     return record
 
 

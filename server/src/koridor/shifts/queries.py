@@ -18,7 +18,7 @@ from koridor.core.json_columns import build_json_array, select_json_object
 from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.core.rows import parse_rows
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
 from koridor.shifts.availability import list_staff_availability
 from koridor.shifts.changes import list_shift_changes
 from koridor.shifts.models import (

@@ -17,7 +17,7 @@ from koridor.core.periods import (
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import ShiftRole
 from koridor.shifts.schemas import (
-    ShiftClash,
+    ShiftOverlap,
     ShiftRead,
     ShiftWarning,
     ShiftWarningConfirmation,
@@ -66,11 +66,11 @@ def has_leader(shift: ShiftRead) -> bool:
     return any(member.role == ShiftRole.LEADER for member in shift.assignments)
 
 
-def find_clashes(schedule: StaffSchedule, shift_ids: Iterable[UUID]) -> Iterator[ShiftClash]:
+def find_overlaps(schedule: StaffSchedule, shift_ids: Iterable[UUID]) -> Iterator[ShiftOverlap]:
     """Check `shift_ids`, which are keys of `schedule.week_shifts`."""
     for shift_id in shift_ids:
         for other in schedule.list_overlapping_shifts(shift_id, schedule.week_shifts[shift_id]):
-            yield ShiftClash(
+            yield ShiftOverlap(
                 shift_id=shift_id,
                 staff_id=schedule.staff_id,
                 start_at=other.start_at,
@@ -103,7 +103,7 @@ def check_schedules(
     all_clashes = (
         clash
         for staff_id, shift_ids in shift_ids_by_staff.items()
-        for clash in find_clashes(schedules[staff_id], shift_ids)
+        for clash in find_overlaps(schedules[staff_id], shift_ids)
     )
     if clashes := list(islice(all_clashes, MAX_LISTED_CLASHES)):
         raise ConflictError(

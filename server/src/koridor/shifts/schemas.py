@@ -125,7 +125,7 @@ class ShiftWeekSummary(ShiftWeekHeader):
     total_headcount: int
 
 
-class ShiftClash(ApiModel):
+class ShiftOverlap(ApiModel):
     """The person cannot hold `shiftId`, because they hold a shift from `startAt` to `endAt`."""
 
     shift_id: UUID
@@ -185,3 +185,11 @@ class ShiftWeekCopyResult(ApiModel):
     created_assignment_count: int
     skipped_assignments: list[SkippedShiftAssignment]
     warnings: list[ShiftWarning] = Field(description="Rest and hours of those who were copied.")
+
+
+class StaffFutureShift(ApiModel):
+    shift_id: UUID
+    department_id: UUID
+    week_id: UUID
+    start_at: datetime
+    end_at: datetime

@@ -11,9 +11,10 @@ from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.periods import Period, has_start_within
 from koridor.core.records import apply_field_changes, is_superseded
-from koridor.facilities.queries import get_facility
+from koridor.directory.queries import get_facility
 from koridor.shifts.availability import lock_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_external_availability
@@ -47,13 +48,14 @@ INSERT_SHIFTS = text("""
 """)
 
 
-async def create_shifts(session: Session, *, actor: Actor, item: ShiftCreateItem) -> None:
+async def create_shifts(session: Session, *, actor: Actor, item: ShiftCreateItem) -> EditResult:
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
     await mark_week_edited(session, week)
     await insert_shifts(
         session, actor=actor, week=week, shifts=item.payload.shifts, created_at=item.updated_at
     )
-    await emit_week_update(session, actor=actor, week=week)
+    change = await emit_week_update(session, actor=actor, week=week)
+    return EditResult(change)
 
 
 async def insert_shifts(
@@ -89,7 +91,7 @@ async def insert_shifts(
     await session.execute(INSERT_SHIFTS, parameters)
 
 
-async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem) -> list[str]:
+async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem) -> EditResult:
     edit = item.payload
     week = await lock_week_for_edit(session, actor=actor, edit=edit)
     shift = await get_shift(session, week=week, shift_id=edit.shift_id)
@@ -98,7 +100,11 @@ async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem)
         changes |= dict(edit.period)
     if all(is_superseded(shift, field, item.updated_at) for field in changes):
         # Nothing would be written, so a submitted or published week keeps its status.
-        return [to_camel(field) for field in changes if getattr(shift, field) != changes[field]]
+        return EditResult(
+            superseded_fields=[
+                to_camel(field) for field in changes if getattr(shift, field) != changes[field]
+            ]
+        )
 
     if edit.period is not None and not is_superseded(shift, "start_at", item.updated_at):
         await require_valid_periods(session, actor, week, [edit.period])
@@ -108,11 +114,11 @@ async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem)
         await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
     await mark_week_edited(session, week)
     superseded_fields = apply_field_changes(shift, changes, item.updated_at)
-    await emit_week_update(session, actor=actor, week=week)
-    return superseded_fields
+    change = await emit_week_update(session, actor=actor, week=week)
+    return EditResult(change, superseded_fields)
 
 
-async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem) -> list[str]:
+async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem) -> EditResult:
     """Delete the shifts that still exist, except those that a later edit changed."""
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
     shifts = await find_shifts(session, week=week, shift_ids=set(item.payload.shift_ids))
@@ -121,13 +127,14 @@ async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem
         for shift in shifts.values()
         if not any(is_superseded(shift, field, item.updated_at) for field in shift.field_updated_at)
     ]
+    change = None
     if deleted_ids:
         staff_ids = await list_assigned_staff_ids(session, deleted_ids)
         await mark_week_edited(session, week)
         await session.execute(delete(Shift).where(Shift.id.in_(deleted_ids)))
         await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
-        await emit_week_update(session, actor=actor, week=week)
-    return ["shifts"] if len(deleted_ids) < len(shifts) else []
+        change = await emit_week_update(session, actor=actor, week=week)
+    return EditResult(change, ["shifts"] if len(deleted_ids) < len(shifts) else [])
 
 
 async def check_moved_shift(

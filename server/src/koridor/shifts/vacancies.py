@@ -7,13 +7,13 @@ from sqlalchemy import func, select
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
-from koridor.facilities.models import DepartmentManager
-from koridor.notifications.kinds import NotificationKind
+from koridor.directory.models import DepartmentManager
 from koridor.notifications.service import send_notification
 from koridor.shifts.models import PublishedAssignment
+from koridor.shifts.notification_kinds import ShiftNotification
 
 
-async def notify_vacated_weeks(session: Session, *, actor: Actor, staff_id: UUID) -> None:
+async def notify_vacated_weeks(session: Session, actor: Actor, staff_id: UUID) -> None:
     """Send one notification per week in which `staff_id` has a shift that has not started."""
     assignment = PublishedAssignment
     weeks = await session.execute(
@@ -25,7 +25,7 @@ async def notify_vacated_weeks(session: Session, *, actor: Actor, staff_id: UUID
     for week_id, manager_ids in weeks:
         send_notification(
             session,
-            kind=NotificationKind.SHIFT_ASSIGNEE_DEACTIVATED,
+            kind=ShiftNotification.SHIFT_ASSIGNEE_DEACTIVATED,
             actor_id=actor.id,
             record_id=week_id,
             recipient_ids=manager_ids,

@@ -12,14 +12,14 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.records import find_record, get_record
-from koridor.facilities.models import Department
+from koridor.directory.models import Department
+from koridor.directory.staff_queries import list_active_member_ids
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekEdit
-from koridor.staff.queries import list_active_member_ids
 
 INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek)
 SELECT_PUBLISHED_STAFF_IDS = (

@@ -12,14 +12,13 @@ from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event, record_role_change
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
-from koridor.facilities.events import publish_directory_change
-from koridor.facilities.models import DepartmentManager
-from koridor.maintenance.reassignment import reassign_open_tickets
-from koridor.shifts.vacancies import notify_vacated_weeks
-from koridor.staff.errors import convert_last_admin_error
-from koridor.staff.locks import lock_staff, lock_staff_administration
-from koridor.staff.models import Staff, StaffRole
-from koridor.staff.schemas import StaffRead, StaffRolesUpdate
+from koridor.directory.events import publish_directory_change
+from koridor.directory.locks import lock_staff, lock_staff_administration
+from koridor.directory.models import DepartmentManager
+from koridor.directory.staff_errors import convert_last_admin_error
+from koridor.directory.staff_models import Staff, StaffRole
+from koridor.directory.staff_schemas import StaffRead
+from koridor.staff.schemas import StaffRolesUpdate
 
 
 async def update_roles(
@@ -27,8 +26,9 @@ async def update_roles(
 ) -> StaffRead:
     await lock_staff_administration(session, actor=actor)
     # A ticket edit locks its ticket and then its actor's staff row, so the same order is used here.
-    if Role.TECHNICIAN not in values.roles:
-        await reassign_open_tickets(session, actor=actor, from_staff_id=staff_id, to_staff_id=None)
+    for domain in session.context.domains:
+        for handle_role_change in domain.role_change_handlers:
+            await handle_role_change(session, actor, staff_id, values.roles)
     staff = await lock_staff(session, actor=actor, staff_id=staff_id)
     department_ids = values.managed_department_ids if Role.MANAGER in values.roles else set()
     previous_department_ids = await replace_managed_departments(session, staff, department_ids)
@@ -98,8 +98,14 @@ async def set_active_flag(
             session, facility_id=actor.facility_id, access_changed_for=[staff_id]
         )
         if not is_active:
-            await notify_vacated_weeks(session, actor=actor, staff_id=staff_id)
+            await run_deactivation_handlers(session, actor, staff_id)
         staff.is_active = is_active
         with convert_last_admin_error():
             await session.flush()
     return StaffRead.model_validate(staff)
+
+
+async def run_deactivation_handlers(session: Session, actor: Actor, staff_id: UUID) -> None:
+    for domain in session.context.domains:
+        for handle_deactivation in domain.deactivation_handlers:
+            await handle_deactivation(session, actor, staff_id)

@@ -1,5 +1,4 @@
-from koridor.http.domain import Domain
-from koridor.staff.errors import StaffErrorCode
+from koridor.core.domain import Domain
 from koridor.staff.router import router
 
-STAFF_DOMAIN = Domain(routers=[router], error_codes=list(StaffErrorCode))
+STAFF_DOMAIN = Domain(routers=[router])

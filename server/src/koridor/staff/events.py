@@ -2,11 +2,11 @@ from collections.abc import Set
 from uuid import UUID
 
 from koridor.core.database import Session
-from koridor.facilities.events import publish_directory_change
+from koridor.directory.events import publish_directory_change
+from koridor.directory.staff_models import Staff
 from koridor.realtime.events import disconnect_sockets, invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.models import Staff
 
 DIRECTORY_FIELDS = {"full_name", "title", "department_id"}
 ACCESS_FIELDS = {"department_id", "email"}

@@ -3,21 +3,22 @@ from uuid import UUID
 
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
+from koridor.core.access import begin_actor_transaction
 from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.mailer import Mail
 from koridor.core.records import get_record
-from koridor.facilities.events import publish_directory_change
-from koridor.facilities.queries import get_facility
+from koridor.core.tokens import AccessClaims
+from koridor.directory.events import publish_directory_change
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_errors import StaffErrorCode, convert_email_taken_error
+from koridor.directory.staff_models import Staff, StaffContact, StaffRole
+from koridor.directory.staff_schemas import StaffRead
 from koridor.staff.access_service import replace_managed_departments
-from koridor.staff.errors import StaffErrorCode, convert_email_taken_error
 from koridor.staff.mail import create_invite_mail
-from koridor.staff.models import Staff, StaffContact, StaffRole
-from koridor.staff.schemas import StaffInvite, StaffRead
+from koridor.staff.schemas import StaffInvite
 
 
 async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -> StaffRead:

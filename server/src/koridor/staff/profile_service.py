@@ -9,17 +9,17 @@ from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.records import get_record
-from koridor.facilities.events import publish_directory_change
+from koridor.directory.events import publish_directory_change
+from koridor.directory.locks import lock_staff
+from koridor.directory.staff_errors import convert_email_taken_error
+from koridor.directory.staff_models import Staff, StaffContact, StaffEntitlement
+from koridor.directory.staff_schemas import StaffRead
 from koridor.files.models import FileOwnerKind
 from koridor.files.service import attach_file, detach_file
-from koridor.leave.models import StaffEntitlement
-from koridor.staff.errors import convert_email_taken_error
 from koridor.staff.events import publish_profile_change
 from koridor.staff.invite_service import load_invite_mail
-from koridor.staff.locks import lock_staff
-from koridor.staff.models import Staff, StaffContact
 from koridor.staff.queries import get_staff_profile
-from koridor.staff.schemas import StaffProfile, StaffRead, StaffUpdate
+from koridor.staff.schemas import StaffProfile, StaffUpdate
 
 NULLABLE_FIELDS = ("department_id", "phone", "weekly_hours")
 

@@ -4,16 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
+from koridor.directory import staff_queries
+from koridor.directory.staff_schemas import StaffListEntry, StaffRead
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
-from koridor.maintenance.outbox_schemas import TicketAssignment
-from koridor.staff import access_service, invite_service, open_work, profile_service, queries
-from koridor.staff.open_work_schemas import StaffOpenWork, TaskReassignment
+from koridor.staff import access_service, invite_service, profile_service, queries
 from koridor.staff.schemas import (
     StaffInvite,
-    StaffListEntry,
     StaffPhotoUpdate,
     StaffProfile,
-    StaffRead,
     StaffRolesUpdate,
     StaffUpdate,
 )
@@ -25,7 +23,7 @@ router = APIRouter(prefix="/staff", tags=["staff"])
 async def list_staff(
     session: SessionDep, query: Annotated[PageQuery, Query()]
 ) -> Page[StaffListEntry]:
-    return await queries.list_staff(session, query=query)
+    return await staff_queries.list_staff(session, query=query)
 
 
 @router.post("", status_code=201)
@@ -64,31 +62,6 @@ async def update_staff_roles(
 @router.post("/{staff_id}/resend-invite", status_code=204)
 async def resend_staff_invite(context: ContextDep, claims: ClaimsDep, staff_id: UUID) -> None:
     await invite_service.resend_invite(context, claims=claims, staff_id=staff_id)
-
-
-@router.get("/{staff_id}/open-work")
-async def get_staff_open_work(
-    session: SessionDep, actor: ActorDep, staff_id: UUID
-) -> StaffOpenWork:
-    return await open_work.get_open_work(session, actor=actor, staff_id=staff_id)
-
-
-@router.post("/{staff_id}/reassign-tasks", status_code=204)
-async def reassign_staff_tasks(
-    session: SessionDep, actor: ActorDep, staff_id: UUID, body: TaskReassignment
-) -> None:
-    await open_work.reassign_tasks(
-        session, actor=actor, staff_id=staff_id, assignee_id=body.assignee_id
-    )
-
-
-@router.post("/{staff_id}/reassign-tickets", status_code=204)
-async def reassign_staff_tickets(
-    session: SessionDep, actor: ActorDep, staff_id: UUID, body: TicketAssignment
-) -> None:
-    await open_work.reassign_tickets(
-        session, actor=actor, staff_id=staff_id, technician_id=body.technician_id
-    )
 
 
 @router.post("/{staff_id}/deactivate")

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -7,6 +6,7 @@ from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.actor import Role
 from koridor.core.schemas import ApiModel, Email, Language, Name, Text
+from koridor.directory.staff_schemas import StaffRead
 from koridor.staff.phone import normalize_phone
 
 MAX_ANNUAL_LEAVE_DAYS = 365
@@ -26,22 +26,6 @@ class StaffInvite(ApiModel):
     department_id: UUID | None = None
     roles: Roles
     language: Language
-
-
-class StaffRead(ApiModel):
-    id: UUID
-    department_id: UUID | None
-    full_name: str
-    title: str
-    photo_file_id: UUID | None
-    roles: list[Role]
-    is_active: bool
-    is_anonymized: bool
-    joined_at: datetime | None
-
-
-class StaffListEntry(StaffRead):
-    team_ids: list[UUID]
 
 
 class StaffProfileContact(ApiModel):

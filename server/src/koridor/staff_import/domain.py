@@ -1,4 +1,4 @@
-from koridor.http.domain import Domain
+from koridor.core.domain import Domain
 from koridor.staff_import.errors import StaffImportErrorCode
 from koridor.staff_import.router import router
 

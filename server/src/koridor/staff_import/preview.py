@@ -14,8 +14,8 @@ from koridor.staff_import.schemas import StaffImportCauseCode as CauseCode
 from koridor.staff_import.schemas import StaffImportColumn as Column
 from koridor.staff_import.schemas import (
     StaffImportCreatedRow,
+    StaffImportInvalidRow,
     StaffImportPreview,
-    StaffImportRefusedRow,
     StaffImportUnknownDepartment,
     StaffImportUpdatedRow,
     StaffImportValues,
@@ -96,7 +96,7 @@ def add_preview_row(
     if row.department in snapshot.archived_department_names:
         row.add_cause(CauseCode.DEPARTMENT_ARCHIVED, Column.DEPARTMENT, value=row.department)
     if row.causes or row.email is None:
-        preview.refused.append(StaffImportRefusedRow.model_validate(row))
+        preview.refused.append(StaffImportInvalidRow.model_validate(row))
         return
     cell_values = {
         column.value: value

@@ -5,9 +5,8 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Executable, Text, func, literal, select
 
 from koridor.core.database import Session
-from koridor.facilities.models import Department
-from koridor.leave.models import StaffEntitlement
-from koridor.staff.models import Staff, StaffContact, StaffRole
+from koridor.directory.models import Department
+from koridor.directory.staff_models import Staff, StaffContact, StaffEntitlement, StaffRole
 from koridor.staff_import.schemas import StaffImportValues
 
 

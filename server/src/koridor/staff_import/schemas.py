@@ -71,7 +71,7 @@ class StaffImportUpdatedRow(ApiModel):
     changed_columns: list[StaffImportColumn]
 
 
-class StaffImportRefusedRow(ApiModel):
+class StaffImportInvalidRow(ApiModel):
     row_number: int
     full_name: str | None
     email: str | None
@@ -86,7 +86,7 @@ class StaffImportUnknownDepartment(ApiModel):
 class StaffImportPreview(ApiModel):
     created: list[StaffImportCreatedRow]
     updated: list[StaffImportUpdatedRow]
-    refused: list[StaffImportRefusedRow]
+    refused: list[StaffImportInvalidRow]
     unchanged_count: int
     unknown_departments: list[StaffImportUnknownDepartment] = Field(
         description="Created if `createDepartments` is true; otherwise their rows are refused."

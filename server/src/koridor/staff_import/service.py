@@ -6,8 +6,7 @@ from uuid import UUID
 
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event, record_role_change
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
+from koridor.core.access import begin_actor_transaction
 from koridor.core.actor import Actor
 from koridor.core.background import run_side_effect
 from koridor.core.context import AppContext
@@ -15,14 +14,15 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.mailer import Mail, Mailer
 from koridor.core.schemas import Language
-from koridor.facilities.events import publish_directory_change
-from koridor.facilities.queries import get_facility
+from koridor.core.tokens import AccessClaims
+from koridor.directory.events import publish_directory_change
+from koridor.directory.locks import lock_staff_administration
+from koridor.directory.queries import get_facility
 from koridor.files.content import FileVariant
 from koridor.files.transfer_service import download_file
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
 from koridor.staff.events import PERSONNEL_TOPICS
-from koridor.staff.locks import lock_staff_administration
 from koridor.staff.mail import create_invite_mail
 from koridor.staff_import.errors import StaffImportErrorCode
 from koridor.staff_import.parser import ParsedFile, parse_staff_file

@@ -13,7 +13,7 @@ from sqlalchemy import func, select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.schemas import Language
-from koridor.facilities.models import Department
+from koridor.directory.models import Department
 from koridor.staff_import.cells import convert_cell_to_text
 
 MIN_COLUMN_WIDTH = 26

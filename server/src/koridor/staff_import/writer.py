@@ -8,7 +8,7 @@ from sqlalchemy import text
 from koridor.core.actor import Role
 from koridor.core.database import Session
 from koridor.core.schemas import Language
-from koridor.staff.errors import convert_email_taken_error
+from koridor.directory.staff_errors import convert_email_taken_error
 from koridor.staff_import.schemas import StaffImportPreview, StaffImportValues
 
 ROW_SOURCE = """

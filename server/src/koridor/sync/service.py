@@ -1,7 +1,6 @@
 """Applies one outbox item exactly once, whichever transport delivered it."""
 
-from koridor.auth.access import begin_actor_transaction
-from koridor.auth.tokens import AccessClaims
+from koridor.core.access import begin_actor_transaction
 from koridor.core.context import AppContext
 from koridor.core.errors import (
     AppError,
@@ -10,7 +9,8 @@ from koridor.core.errors import (
     InvalidInputError,
     NotFoundError,
 )
-from koridor.sync.handlers import OutboxHandler
+from koridor.core.outbox_handlers import OutboxHandler
+from koridor.core.tokens import AccessClaims
 from koridor.sync.receipts import insert_receipt, load_stored_result, save_superseded_fields
 from koridor.sync.schemas import OutboxItemBase, OutboxResultBase
 
@@ -43,8 +43,9 @@ async def commit_outcome(
             result = await load_stored_result(session, actor=actor, item_id=item.id)
         elif rejection is None:
             apply_item = handler.operations[type(item)]
-            result.superseded_fields = await apply_item(session, actor=actor, item=item) or []
+            edit = await apply_item(session, actor=actor, item=item)
+            result.record, result.superseded_fields = edit.record, list(edit.superseded_fields)
             await session.flush()
             await save_superseded_fields(session, actor=actor, result=result)
-        result.record = session.published_record or await handler.load_record(session, actor, item)
+        result.record = result.record or await handler.load_record(session, actor, item)
     return result

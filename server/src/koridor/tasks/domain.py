@@ -1,9 +1,11 @@
-from koridor.http.domain import Domain
-from koridor.sync.handlers import OutboxHandler
-from koridor.tasks import schemas, service
+from koridor.core.domain import Domain, OpenWorkSource
+from koridor.core.outbox_handlers import OutboxHandler
+from koridor.tasks import open_work, schemas, service
 from koridor.tasks.errors import TaskErrorCode
+from koridor.tasks.notification_kinds import TaskNotification
+from koridor.tasks.personal_data import PERSONAL_DATA
 from koridor.tasks.queries import load_task_change
-from koridor.tasks.router import router
+from koridor.tasks.router import router, staff_router
 
 TASK_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -19,8 +21,13 @@ TASK_OUTBOX_HANDLER = OutboxHandler(
 )
 
 TASKS_DOMAIN = Domain(
-    routers=[router],
+    routers=[router, staff_router],
     error_codes=list(TaskErrorCode),
     outbox_handlers=[TASK_OUTBOX_HANDLER],
     server_event_payloads=[schemas.TaskChange],
+    notification_kinds=list(TaskNotification),
+    personal_data=PERSONAL_DATA,
+    open_work={"tasks": OpenWorkSource(list[schemas.TaskRead], open_work.list_assigned_tasks)},
+    department_dependents={"tasks": open_work.select_department_tasks},
+    team_dependents={"tasks": open_work.select_team_tasks},
 )

@@ -26,7 +26,7 @@ async def publish_task_change(
     actor: Actor,
     item: OutboxItemBase,
     payloads: Mapping[TaskEventKind, TaskEventPayload],
-) -> None:
+) -> TaskChange:
     """Append one history event per entry of `payloads`, and send the task to its readers."""
     await session.flush()
     events = [
@@ -43,10 +43,11 @@ async def publish_task_change(
         for kind, payload in payloads.items()
     ]
     session.add_all(events)
-    session.published_record = TaskChange.model_validate({"task": task, "events": events})
+    change = TaskChange.model_validate({"task": task, "events": events})
     emit_event(
         session,
         "task:progress" if TaskEventKind.PROGRESS in payloads else "task:update",
-        session.published_record,
+        change,
         rooms=list_reader_rooms(task),
     )
+    return change

@@ -7,16 +7,17 @@ from sqlalchemy import bindparam, select, union
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
-from koridor.facilities.models import DepartmentManager, TeamMember
-from koridor.notifications.kinds import NotificationKind
+from koridor.core.notification_kinds import NotificationKind
+from koridor.directory.models import DepartmentManager, TeamMember
+from koridor.directory.staff_models import Staff, StaffRole
 from koridor.notifications.service import send_notification
-from koridor.staff.models import Staff, StaffRole
 from koridor.tasks.models import Task, TaskStatus
+from koridor.tasks.notification_kinds import TaskNotification
 
 KINDS_BY_STATUS = {
-    TaskStatus.BLOCKED: NotificationKind.TASK_BLOCKED,
-    TaskStatus.DONE: NotificationKind.TASK_COMPLETED,
-    TaskStatus.CANCELLED: NotificationKind.TASK_CANCELLED,
+    TaskStatus.BLOCKED: TaskNotification.TASK_BLOCKED,
+    TaskStatus.DONE: TaskNotification.TASK_COMPLETED,
+    TaskStatus.CANCELLED: TaskNotification.TASK_CANCELLED,
 }
 SELECT_MANAGER_AND_CREATOR_IDS = union(
     select(DepartmentManager.staff_id).filter_by(department_id=bindparam("department_id")),
@@ -27,9 +28,9 @@ SELECT_MANAGER_AND_CREATOR_IDS = union(
 async def notify_assignment(session: Session, task: Task, *, actor: Actor) -> None:
     """Notify the assignee, or else the team members who can claim the task."""
     if task.assignee_id is not None:
-        kind, recipient_ids = NotificationKind.TASK_ASSIGNED, [task.assignee_id]
+        kind, recipient_ids = TaskNotification.TASK_ASSIGNED, [task.assignee_id]
     else:
-        kind = NotificationKind.TASK_OFFERED_TO_TEAM
+        kind = TaskNotification.TASK_OFFERED_TO_TEAM
         recipient_ids = await list_claimant_ids(session, task)
     send_notification(
         session, kind=kind, actor_id=actor.id, record_id=task.id, recipient_ids=recipient_ids
@@ -45,7 +46,7 @@ async def notify_edit(
     elif changed_fields:
         send_notification(
             session,
-            kind=NotificationKind.TASK_UPDATED,
+            kind=TaskNotification.TASK_UPDATED,
             actor_id=actor.id,
             record_id=task.id,
             recipient_ids=[task.assignee_id],

@@ -19,7 +19,7 @@ from koridor.core.pagination import (
 from koridor.core.records import get_record
 from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
 from koridor.core.search import require_search_scope
-from koridor.facilities.queries import list_offline_department_ids
+from koridor.directory.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
 from koridor.tasks.models import Task, TaskEvent, TaskStatus

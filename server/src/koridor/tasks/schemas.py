@@ -143,3 +143,7 @@ class TaskClaimItem(OutboxItemBase):
 class TaskCommentItem(OutboxItemBase):
     kind: Literal["task.comment"]
     payload: TaskCommentCreate
+
+
+class TaskReassignment(ApiModel):
+    assignee_id: UUID | None

@@ -5,20 +5,21 @@ from uuid import UUID
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
+from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import (
     apply_field_changes,
     get_record,
     is_superseded,
     lock_record,
 )
-from koridor.notifications.kinds import NotificationKind
+from koridor.directory.staff_queries import require_active_staff
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
-from koridor.staff.queries import require_active_staff
 from koridor.tasks import notifications
 from koridor.tasks.errors import TaskErrorCode
 from koridor.tasks.events import list_reader_rooms, publish_task_change
 from koridor.tasks.models import ACTIVE_STATUSES, Task, TaskEventKind, TaskStatus
+from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.schemas import (
     TaskClaimItem,
     TaskCommentItem,
@@ -37,7 +38,7 @@ NEXT_STATUSES = {
 ASSIGNMENT_FIELDS = {"assignee_id", "team_id"}
 
 
-async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -> None:
+async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -> EditResult:
     actor.require_manager_of(item.payload.department_id)
     await require_active_assignee(session, item.payload.assignee_id)
     task = Task(
@@ -50,11 +51,12 @@ async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -
     )
     session.add(task)
     payloads = {TaskEventKind.CREATE: describe_assignment(task)}
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     await notifications.notify_assignment(session, task, actor=actor)
+    return EditResult(change)
 
 
-async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -> list[str]:
+async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -> EditResult:
     task = await lock_active_task(session, item.record_id)
     actor.require_manager_of(task.department_id)
     actor.require_manager_of(item.payload.department_id or task.department_id)
@@ -71,14 +73,14 @@ async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -
         payloads[TaskEventKind.EDIT] = TaskEventPayload()
     if changed_fields & ASSIGNMENT_FIELDS:
         payloads[TaskEventKind.ASSIGN] = describe_assignment(task)
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     # Former readers get no record; their refetch drops the task if it is now hidden from them.
     invalidate_queries(session, QueryTopic.TASKS, rooms=previous_rooms - list_reader_rooms(task))
     await notifications.notify_edit(session, task, actor=actor, changed_fields=changed_fields)
-    return superseded_fields
+    return EditResult(change, superseded_fields)
 
 
-async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusItem) -> list[str]:
+async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusItem) -> EditResult:
     status, note = item.payload.status, item.payload.note
     task = await lock_active_task(session, item.record_id)
     require_assignee_or_manager(actor, task)
@@ -90,7 +92,7 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
         )
     is_transition = status != task.status
     if is_transition and is_superseded(task, "status", item.updated_at):
-        return ["status"]
+        return EditResult(superseded_fields=["status"])
     if is_transition and status not in NEXT_STATUSES[task.status]:
         raise ConflictError(
             CoreErrorCode.INVALID_TRANSITION,
@@ -102,24 +104,26 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
         task.progress = 100
         task.completed_at = max(item.updated_at, task.created_at)
     payloads = {TaskEventKind.STATUS: TaskEventPayload(status=status, text=note or None)}
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     if is_transition:
         await notifications.notify_status_change(session, task, actor=actor)
-    return []
+    return EditResult(change)
 
 
-async def set_task_progress(session: Session, *, actor: Actor, item: TaskProgressItem) -> list[str]:
+async def set_task_progress(
+    session: Session, *, actor: Actor, item: TaskProgressItem
+) -> EditResult:
     task = await lock_active_task(session, item.record_id)
     require_assignee_or_manager(actor, task)
     if is_superseded(task, "progress", item.updated_at):
-        return ["progress"]
+        return EditResult(superseded_fields=["progress"])
     apply_field_changes(task, {"progress": item.payload.progress}, item.updated_at)
     payloads = {TaskEventKind.PROGRESS: TaskEventPayload(progress=task.progress)}
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
-    return []
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    return EditResult(change)
 
 
-async def claim_task(session: Session, *, actor: Actor, item: TaskClaimItem) -> list[str]:
+async def claim_task(session: Session, *, actor: Actor, item: TaskClaimItem) -> EditResult:
     task = await lock_active_task(session, item.record_id)
     require_permission(
         task.team_id in actor.team_ids, f"staff {actor.id} is not in team {task.team_id}"
@@ -129,20 +133,21 @@ async def claim_task(session: Session, *, actor: Actor, item: TaskClaimItem) -> 
             TaskErrorCode.TASK_ALREADY_CLAIMED, f"task {task.id} is assigned to {task.assignee_id}"
         )
     if is_superseded(task, "assignee_id", item.updated_at):
-        return ["assigneeId"]
+        return EditResult(superseded_fields=["assigneeId"])
     apply_field_changes(task, {"assignee_id": actor.id}, item.updated_at)
     payloads = {TaskEventKind.ASSIGN: describe_assignment(task)}
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
-    return []
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    return EditResult(change)
 
 
-async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentItem) -> None:
+async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentItem) -> EditResult:
     task = await get_record(session, Task, item.record_id)
     payloads = {TaskEventKind.COMMENT: TaskEventPayload(text=item.payload.text)}
-    await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
+    change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     await notifications.notify_participants(
-        session, task, actor=actor, kind=NotificationKind.TASK_COMMENTED
+        session, task, actor=actor, kind=TaskNotification.TASK_COMMENTED
     )
+    return EditResult(change)
 
 
 async def lock_active_task(session: Session, task_id: UUID) -> Task:

@@ -12,7 +12,7 @@ from koridor.core.periods import (
     get_total_duration,
     has_overlap,
 )
-from koridor.facilities.models import LeaveCounting
+from koridor.directory.models import LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.models import LeaveType
 from koridor.leave.public_holidays import HALF_DAY_START_TIME, find_public_holiday

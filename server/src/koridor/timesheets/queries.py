@@ -10,9 +10,9 @@ from sqlalchemy import and_, or_, select, text
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range, list_dates
 from koridor.core.periods import TimeRange
-from koridor.facilities.models import Department, Facility
+from koridor.directory.models import Department, Facility
+from koridor.directory.staff_models import Staff
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
-from koridor.staff.models import Staff
 from koridor.timesheets.calculation import Attendance, Timesheet, TimesheetRow, calculate_day
 
 SELECT_WORKED_SHIFTS = text(

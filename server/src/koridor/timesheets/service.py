@@ -5,7 +5,7 @@ from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.records import get_record
-from koridor.facilities.models import Department
+from koridor.directory.models import Department
 from koridor.timesheets.queries import load_timesheet
 from koridor.timesheets.schemas import TimesheetQuery
 from koridor.timesheets.workbook import encode_workbook

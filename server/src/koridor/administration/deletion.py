@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+
+from koridor.administration.errors import AdministrationErrorCode
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import ConflictError
+from koridor.core.records import get_record
+from koridor.directory.events import publish_directory_change
+from koridor.directory.locks import lock_staff_administration
+from koridor.directory.models import Department, Team
+
+
+async def delete_department(session: Session, *, actor: Actor, department_id: UUID) -> None:
+    await lock_staff_administration(session, actor=actor)
+    department = await get_record(session, Department, department_id, for_update=True)
+    await delete_unreferenced_record(session, department, AdministrationErrorCode.DEPARTMENT_IN_USE)
+
+
+async def delete_team(session: Session, *, actor: Actor, team_id: UUID) -> None:
+    actor.require_admin()
+    team = await get_record(session, Team, team_id, for_update=True)
+    await delete_unreferenced_record(session, team, AdministrationErrorCode.TEAM_IN_USE)
+
+
+async def delete_unreferenced_record(
+    session: Session, record: Department | Team, error_code: AdministrationErrorCode
+) -> None:
+    """Foreign keys do the check, because they also see rows that row security hides."""
+    await session.delete(record)
+    message = f"{record.__tablename__} row {record.id} is still referenced"
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise ConflictError(error_code, message) from error
+    await publish_directory_change(session, facility_id=record.facility_id)

@@ -1,0 +1,67 @@
+from pydantic.alias_generators import to_camel
+
+from koridor.administration.errors import AdministrationErrorCode
+from koridor.administration.schemas import FacilityCreate, FacilityUpdate
+from koridor.audit.models import AuditAction
+from koridor.audit.service import record_audit_event
+from koridor.auth.schemas import SessionTokens
+from koridor.auth.session_service import can_create_facility, start_auth_session
+from koridor.core.actor import Actor, Role
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+from koridor.core.errors import ForbiddenError
+from koridor.core.records import acquire_advisory_lock
+from koridor.core.tokens import FACILITY_CREATION_TOKEN, decode_token
+from koridor.core.transactions import begin_owner_transaction
+from koridor.directory.events import publish_directory_change
+from koridor.directory.models import Facility
+from koridor.directory.queries import get_facility
+from koridor.directory.schemas import FacilityRead
+from koridor.realtime.events import invalidate_queries
+from koridor.realtime.rooms import get_facility_room
+from koridor.realtime.schemas import QueryTopic
+from koridor.staff.invite_service import insert_staff
+from koridor.staff.schemas import StaffInvite
+
+
+async def create_facility(context: AppContext, *, values: FacilityCreate) -> SessionTokens:
+    claims = decode_token(context.settings, FACILITY_CREATION_TOKEN, values.facility_creation_token)
+    async with begin_owner_transaction(context) as session:
+        await acquire_advisory_lock(session, "facility-creation")
+        if not await can_create_facility(session):
+            raise ForbiddenError(
+                AdministrationErrorCode.FACILITY_CREATION_CLOSED,
+                "a facility exists and ALLOW_MULTIPLE_FACILITIES is false",
+            )
+        facility = Facility(name=values.name, leave_counting=values.leave_counting)
+        session.add(facility)
+        await session.flush()
+        invite = StaffInvite(
+            email=claims["sub"],
+            full_name=values.admin_full_name,
+            roles={Role.ADMIN},
+            language=values.language,
+        )
+        admin = await insert_staff(session, facility_id=facility.id, invite=invite)
+        return await start_auth_session(session, staff=admin)
+
+
+async def update_facility(
+    session: Session, *, actor: Actor, values: FacilityUpdate
+) -> FacilityRead:
+    actor.require_admin()
+    facility = await get_facility(session, actor=actor)
+    changes = {field: value for field, value in values if getattr(facility, field) != value}
+    for field, value in changes.items():
+        setattr(facility, field, value)
+    if changes:
+        record_audit_event(
+            session,
+            actor=actor,
+            action=AuditAction.FACILITY_UPDATED,
+            details={"changedFields": [to_camel(field) for field in changes]},
+        )
+        await publish_directory_change(session, facility_id=facility.id)
+        # The time zone, the currency and the working-time rules affect every domain.
+        invalidate_queries(session, *QueryTopic, rooms=[get_facility_room(facility.id)])
+    return FacilityRead.model_validate(facility)

@@ -1,0 +1,62 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select
+
+from koridor.administration.errors import AdministrationErrorCode
+from koridor.administration.names import require_unique_name
+from koridor.administration.schemas import TeamCreate, TeamUpdate
+from koridor.core.actor import Actor
+from koridor.core.database import Session
+from koridor.core.errors import InvalidInputError
+from koridor.core.records import get_record
+from koridor.directory.events import publish_directory_change
+from koridor.directory.models import Team, TeamMember
+from koridor.directory.schemas import TeamRead
+from koridor.directory.staff_models import Staff
+
+
+async def create_team(session: Session, *, actor: Actor, values: TeamCreate) -> TeamRead:
+    actor.require_admin()
+    team = Team(id=uuid4(), facility_id=actor.facility_id, department_id=values.department_id)
+    return await save_team(session, team, values)
+
+
+async def update_team(
+    session: Session, *, actor: Actor, team_id: UUID, values: TeamUpdate
+) -> TeamRead:
+    actor.require_admin()
+    team = await get_record(session, Team, team_id, for_update=True)
+    return await save_team(session, team, values)
+
+
+async def save_team(session: Session, team: Team, values: TeamUpdate) -> TeamRead:
+    sibling_teams = (Team.id != team.id, Team.department_id == team.department_id)
+    await require_unique_name(session, Team.name, values.name, *sibling_teams)
+    await require_department_members(session, team.department_id, values.member_ids)
+    team.name = values.name
+    session.add(team)
+    await session.execute(delete(TeamMember).where(TeamMember.team_id == team.id))
+    session.add_all(
+        TeamMember(team_id=team.id, staff_id=staff_id, facility_id=team.facility_id)
+        for staff_id in values.member_ids
+    )
+    await publish_directory_change(session, facility_id=team.facility_id)
+    return TeamRead(
+        id=team.id,
+        department_id=team.department_id,
+        name=team.name,
+        is_archived=team.is_archived,
+        member_ids=sorted(values.member_ids),
+    )
+
+
+async def require_department_members(
+    session: Session, department_id: UUID, staff_ids: set[UUID]
+) -> None:
+    member_ids = await session.scalars(select(Staff.id).filter_by(department_id=department_id))
+    if non_member_ids := staff_ids - set(member_ids):
+        raise InvalidInputError(
+            AdministrationErrorCode.STAFF_NOT_IN_DEPARTMENT,
+            f"staff {min(non_member_ids)} is not in department {department_id}",
+            field="memberIds",
+        )

@@ -1,0 +1,36 @@
+from sqlalchemy import Executable, func, select
+
+from koridor.chat.models import Conversation
+from koridor.core.notification_kinds import (
+    ANY_RECORD_ID,
+    NotificationCategory,
+    NotificationKind,
+    Subject,
+    Target,
+)
+from koridor.core.translation import Translation
+from koridor.directory.models import Department
+
+
+def select_named_conversations() -> Executable:
+    name = func.coalesce(Conversation.name, Department.name)
+    return (
+        select(Conversation.id, name.label("name"))
+        .outerjoin(Department, Department.id == Conversation.department_id)
+        .where(Conversation.id == ANY_RECORD_ID, name.is_not(None))
+    )
+
+
+SUBJECT = Subject(Translation("Yeni mesaj", "New message"), select_named_conversations())
+CONVERSATION = Target(NotificationCategory.CHAT, SUBJECT, "chat/{record_id}")
+
+
+class ChatNotification(NotificationKind):
+    """These are pushed but never stored in the inbox."""
+
+    MESSAGE_RECEIVED = CONVERSATION, "{actor} bir mesaj gönderdi.", "{actor} sent a message."
+    GROUP_MEMBER_ADDED = (
+        CONVERSATION,
+        "{actor} sizi gruba ekledi.",
+        "{actor} added you to the group.",
+    )

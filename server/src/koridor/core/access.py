@@ -1,0 +1,46 @@
+"""Transactions under row security, on behalf of the holder of an access token."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from sqlalchemy import text
+
+from koridor.core.actor import Actor, Role
+from koridor.core.context import AppContext
+from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, UnauthorizedError
+from koridor.core.tokens import AccessClaims, create_invalid_token_error
+from koridor.core.transactions import begin_transaction
+
+SET_ACTOR = text("SELECT * FROM set_actor(:staff_id, :auth_session_id)")
+
+
+def create_deactivated_error(staff_id: UUID) -> UnauthorizedError:
+    return UnauthorizedError(CoreErrorCode.ACCOUNT_DEACTIVATED, f"staff {staff_id} is deactivated")
+
+
+@asynccontextmanager
+async def begin_actor_transaction(
+    context: AppContext, claims: AccessClaims
+) -> AsyncIterator[tuple[Session, Actor]]:
+    async with begin_transaction(context, context.database.restricted_engine) as session:
+        yield session, await set_actor(session, claims)
+
+
+async def set_actor(session: Session, claims: AccessClaims) -> Actor:
+    parameters = {"staff_id": claims.staff_id, "auth_session_id": claims.auth_session_id}
+    row = (await session.execute(SET_ACTOR, parameters)).one_or_none()
+    if row is not None and not row.is_active:
+        raise create_deactivated_error(claims.staff_id)
+    if row is None or not row.has_valid_session:
+        raise create_invalid_token_error(f"session {claims.auth_session_id} is revoked")
+    return Actor(
+        id=claims.staff_id,
+        auth_session_id=claims.auth_session_id,
+        facility_id=row.facility_id,
+        department_id=row.department_id,
+        roles=frozenset(map(Role, row.roles)),
+        team_ids=frozenset(row.team_ids),
+        managed_department_ids=frozenset(row.managed_department_ids),
+    )

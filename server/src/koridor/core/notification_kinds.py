@@ -1,0 +1,71 @@
+"""The terms in which a domain declares its notifications."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from enum import Enum, StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Executable, Row, any_, bindparam
+
+from koridor.core.conditions import UUID_ARRAY
+from koridor.core.schemas import Language
+from koridor.core.translation import Translation
+
+SubjectRow = Row[*tuple[Any, ...]]
+ANY_RECORD_ID = any_(bindparam("record_ids", type_=UUID_ARRAY))
+
+
+class NotificationCategory(StrEnum):
+    TASKS = auto()
+    SHIFTS = auto()
+    MAINTENANCE = auto()
+    CHAT = auto()
+    LEAVE = auto()
+    APPROVALS = auto()
+
+
+def format_name(row: SubjectRow, _language: Language) -> str:
+    return str(row.name)
+
+
+@dataclass(frozen=True, eq=False)
+class Subject:
+    """A type of record that notifications name in their title."""
+
+    # The title when the record has no name of its own, or the reader may no longer see it.
+    default_title: Translation
+    # Selects `id`, and the columns that `format_row` reads, for the records in ANY_RECORD_ID.
+    statement: Executable | None = None
+    format_row: Callable[[SubjectRow, Language], str] = format_name
+
+
+@dataclass(frozen=True)
+class Target:
+    category: NotificationCategory
+    subject: Subject
+    path_template: str
+
+
+class NotificationKind(Enum):
+    """A member of a domain's subclass is its target, its Turkish body and its English body.
+
+    No Turkish suffix follows `{actor}` in a body, because a suffix depends on the name's vowels.
+    """
+
+    def __init__(self, target: Target, turkish: str, english: str) -> None:
+        # Stored in inbox entries, so a released member keeps its name.
+        self.key = self.name.lower()
+        self.target = target
+        self.body = Translation(turkish, english)
+
+
+# With eq=False an event hashes by identity, so it can be a dict key although it holds a set.
+@dataclass(frozen=True, eq=False)
+class NotificationEvent:
+    kind: NotificationKind
+    actor_id: UUID | None
+    record_id: UUID
+    recipient_ids: set[UUID]
+    created_at: datetime

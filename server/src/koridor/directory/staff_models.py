@@ -1,0 +1,64 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, func, select
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+
+from koridor.core.actor import Role
+from koridor.core.models import Base, FacilityRecord
+from koridor.core.schemas import Language
+
+
+class StaffRole(Base):
+    __tablename__ = "staff_roles"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    role: Mapped[Role] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+
+
+class StaffContact(Base):
+    __tablename__ = "staff_contacts"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    email: Mapped[str]
+    phone: Mapped[str | None]
+
+
+class Staff(FacilityRecord):
+    """The directory entry, which everyone in the facility reads."""
+
+    __tablename__ = "staff"
+
+    department_id: Mapped[UUID | None]
+    full_name: Mapped[str]
+    title: Mapped[str] = mapped_column(default="")
+    photo_file_id: Mapped[UUID | None]
+    language: Mapped[Language] = mapped_column(default=Language.TURKISH)
+    is_active: Mapped[bool] = mapped_column(default=True)
+    # After a deletion request: full_name is empty and the app shows a neutral label.
+    is_anonymized: Mapped[bool] = mapped_column(default=False)
+    # Null until the first sign-in.
+    joined_at: Mapped[datetime | None]
+
+    @declared_attr
+    @classmethod
+    def roles(cls) -> Mapped[list[str]]:
+        roles = select(StaffRole.role).where(StaffRole.staff_id == cls.id).order_by(StaffRole.role)
+        return column_property(
+            func.array(roles.correlate_except(StaffRole).scalar_subquery(), type_=ARRAY(Text)),
+            expire_on_flush=False,
+        )
+
+
+class StaffEntitlement(Base):
+    """A trigger inserts this row with each staff row."""
+
+    __tablename__ = "staff_entitlements"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    annual_leave_days: Mapped[int]
+    # Null selects Facility.weekly_hours.
+    weekly_hours: Mapped[int | None]

@@ -1,0 +1,29 @@
+from sqlalchemy import select
+
+from koridor.core.personal_data import (
+    STAFF_ID,
+    PersonalData,
+    Section,
+    TextSource,
+    match_author_or_ids,
+)
+from koridor.tasks.models import Task, TaskEvent, TaskEventKind
+
+EDITED_TASK_IDS = select(TaskEvent.task_id).filter_by(actor_id=STAFF_ID, kind=TaskEventKind.EDIT)
+
+PERSONAL_DATA = PersonalData(
+    sections={
+        "assignedTasks": Section(
+            Task.assignee_id,
+            ("id", "department_id", "title", "description", "due_at", "status", "completed_at"),
+        ),
+        "createdTasks": Section(Task.created_by, ("id", "department_id", "title", "created_at")),
+        "taskActivity": Section(TaskEvent.actor_id),
+    },
+    text_sources=[
+        TextSource(
+            match_author_or_ids(Task.created_by, EDITED_TASK_IDS), [Task.title, Task.description]
+        ),
+        TextSource(TaskEvent.actor_id == STAFF_ID, [TaskEvent.payload]),
+    ],
+)
