@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy.exc import DBAPIError
 
-from tests.robustness.access_rules import ACCESS_RULES
+from tests.robustness.dataset import ACCESS_RULES
 from tests.robustness.examples import build_example
 from tests.robustness.operations import OPERATIONS, get_status
 

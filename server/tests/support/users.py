@@ -60,3 +60,7 @@ class User(AsyncClient):
     async def execute_sql(self, statement, **parameters):
         """Run raw SQL as the restricted role with this user's identity."""
         return await execute_sql(self._engine, statement, parameters, staff_id=self.id)
+
+
+def get_id(response):
+    return response.raise_for_status().json()["id"]

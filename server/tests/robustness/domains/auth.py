@@ -1,0 +1,17 @@
+from uuid import uuid4
+
+from tests.support.auth import request_code, verify_code
+
+RULES = []
+
+
+async def add_records(dataset, hospital, *, nurse, **_):
+    context = hospital.app.state.context
+    email = f"{uuid4().hex}@example.org"
+    result = await verify_code(nurse, email, await request_code(nurse, context, email))
+    dataset.add_values(
+        email=email,
+        code=await request_code(nurse, context, email),
+        facilityCreationToken=result.json()["facilityCreationToken"],
+        refreshToken=nurse.tokens.refresh_token,
+    )

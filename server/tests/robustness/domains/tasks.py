@@ -1,0 +1,45 @@
+from uuid import uuid4
+
+from tests.robustness.access_rules import (
+    DEPARTMENT,
+    MANAGERS,
+    SELF,
+    Rule,
+)
+from tests.support.tasks import create_task
+
+RULES = [
+    Rule(
+        "task: read",
+        DEPARTMENT,
+        operations=["getTask", "listTaskEvents"],
+        statements=[
+            "SELECT 1 FROM tasks WHERE id = :taskId",
+            "SELECT 1 FROM task_events WHERE task_id = :taskId",
+        ],
+    ),
+    Rule(
+        "task: write",
+        MANAGERS,
+        operations=["task.create", "task.update"],
+        statements=["UPDATE tasks SET title = 'New' WHERE id = :taskId"],
+    ),
+    Rule(
+        "task: set progress",
+        MANAGERS | SELF,
+        operations=["task.set_status", "task.set_progress"],
+        statements=["UPDATE tasks SET status = 'in_progress', progress = 50 WHERE id = :taskId"],
+    ),
+    Rule("task: claim", {"colleague"}, operations=["task.claim"]),
+    Rule("task: comment", DEPARTMENT, operations=["task.comment"]),
+]
+
+
+async def add_records(dataset, hospital, *, manager, nurse, colleague, **_):
+    team_id = await hospital.create_team(colleague)
+    team_task_id = await create_task(manager, hospital.department_id, teamId=team_id)
+    task_id = await create_task(manager, hospital.department_id, assigneeId=nurse.id)
+    dataset.add_values(taskId=task_id, taskIds=task_id, teamIds=team_id, assigneeId=nurse.id)
+    dataset.add_values("task", recordId=task_id)
+    dataset.add_values("task.claim", recordId=team_task_id)
+    dataset.add_values("task.create", recordId=str(uuid4()))
