@@ -45,7 +45,7 @@ export function DemoLogins(): ReactElement {
             variant="secondary"
             size="small"
             className="grow basis-[45%]"
-            onPress={() => signIn.run(DEMO_EMAILS[role])}
+            onPress={() => signIn.runAction(DEMO_EMAILS[role])}
           />
         ))}
       </View>

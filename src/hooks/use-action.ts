@@ -5,7 +5,7 @@ import { playCommitHaptic } from "@/device/haptics";
 
 export interface Action<Arguments extends unknown[]> {
   /** Resolves with whether the action succeeded. A call while it is running is ignored. */
-  run: (...args: Arguments) => Promise<boolean>;
+  runAction: (...args: Arguments) => Promise<boolean>;
   isRunning: boolean;
 }
 
@@ -19,18 +19,18 @@ export function useAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  async function run(...args: Arguments): Promise<boolean> {
+  async function runAction(...args: Arguments): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
     setIsRunning(true);
     const [result] = await Promise.allSettled([perform(...args)]);
     isRunningRef.current = false;
     setIsRunning(false);
-    if (result.status === "rejected") showErrorToast(result.reason, () => run(...args));
+    if (result.status === "rejected") showErrorToast(result.reason, () => runAction(...args));
     const hasSucceeded = result.status === "fulfilled" && result.value !== false;
     if (hasSucceeded) playCommitHaptic();
     return hasSucceeded;
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

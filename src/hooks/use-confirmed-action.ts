@@ -8,14 +8,14 @@ export function useConfirmedAction<Arguments extends unknown[]>(
   confirmation: Confirmation | NoInfer<(...args: Arguments) => Confirmation>,
 ): Action<Arguments> {
   const requestConfirmation = useConfirmation();
-  const { run, isRunning } = useAction(perform);
+  const { runAction, isRunning } = useAction(perform);
 
   return {
     isRunning,
-    async run(...args) {
+    async runAction(...args) {
       if (isRunning) return false;
       const question = typeof confirmation === "function" ? confirmation(...args) : confirmation;
-      return (await requestConfirmation(question)) && run(...args);
+      return (await requestConfirmation(question)) && runAction(...args);
     },
   };
 }

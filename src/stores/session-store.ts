@@ -14,7 +14,8 @@ import {
   saveLockReason,
 } from "@/offline/account-storage";
 import { ActivityTracker } from "@/offline/activity-tracker";
-import { UserSession } from "@/offline/user-session";
+import { openUserSession } from "@/offline/open-user-session";
+import type { UserSession } from "@/offline/user-session";
 import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 export interface SessionActions {
@@ -45,7 +46,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
   const activity = new ActivityTracker();
 
   const store = createStore<SessionState>((set, get) => {
-    function openUserSession({ tokens }: Account): Promise<UserSession> {
+    function openAccountSession({ tokens }: Account): Promise<UserSession> {
       // A response can arrive after its user has signed out.
       const isCurrent = (): boolean => get().userSession?.tokenManager === tokenManager;
       const tokenManager: TokenManager = new TokenManager(tokens, {
@@ -57,7 +58,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
           if (isCurrent()) handleRejectedRefresh(error);
         },
       });
-      return UserSession.open(tokens.staffId, tokenManager, adapters);
+      return openUserSession(tokens.staffId, tokenManager, adapters);
     }
 
     function handleRejectedRefresh(error: AppError): void {
@@ -71,7 +72,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       if (!account) return;
       await activity.restoreActivity();
       const lockReason = (await loadLockReason(secureStore)) ?? (activity.isIdle() ? "idle" : null);
-      set({ userSession: await openUserSession(account), email: account.email, lockReason });
+      set({ userSession: await openAccountSession(account), email: account.email, lockReason });
     }
 
     async function startSession(email: string, tokens: SessionTokens): Promise<void> {
@@ -85,7 +86,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
         userSession?.tokenManager.revokeTokens();
         await userSession?.close();
         resetPersonalDevice();
-        userSession = await openUserSession({ email, tokens });
+        userSession = await openAccountSession({ email, tokens });
       }
       activity.recordActivity();
       updateSettings({ isDeviceTypeUnconfirmed: false });

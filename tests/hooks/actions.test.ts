@@ -18,14 +18,14 @@ async function runConfirmedAction(perform: () => Promise<void>, isConfirmed: boo
   const { result } = renderHook(() =>
     useConfirmedAction(perform, { title: "Delete?", confirmLabel: "Delete" }),
   );
-  await act(() => result.current.run());
+  await act(() => result.current.runAction());
 }
 
 async function submitForm(onSubmit: () => Promise<void>) {
   const { result } = renderHook(() =>
     useFormSubmit(useForm({ defaultValues: { name: "" } }), onSubmit),
   );
-  await act(() => result.current.run());
+  await act(() => result.current.runAction());
 }
 
 beforeEach(() => jest.clearAllMocks());

@@ -2,7 +2,8 @@ import { waitFor } from "@testing-library/react-native";
 
 import { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
-import { UserSession } from "@/offline/user-session";
+import { openUserSession } from "@/offline/open-user-session";
+import type { UserSession } from "@/offline/user-session";
 
 import { createFakeAdapters } from "./fake-adapters";
 import type { FakeSocket } from "./fake-socket";
@@ -21,7 +22,7 @@ export async function openTestSession(
     saveTokens: jest.fn(),
     onRefreshRejected: jest.fn(),
   });
-  const session = await UserSession.open(staffId, tokenManager, adapters);
+  const session = await openUserSession(staffId, tokenManager, adapters);
   openSessions.push(session);
   return session as UserSession & { socket: FakeSocket };
 }

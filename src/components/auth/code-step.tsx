@@ -49,7 +49,7 @@ export function CodeStep({
   function changeCode(value: string): void {
     setCode(value);
     setError(undefined);
-    if (value.length === CODE_LENGTH) void submit.run(value);
+    if (value.length === CODE_LENGTH) void submit.runAction(value);
   }
 
   // Above the keyboard of a small phone, a second footer button would cover the code.
@@ -71,7 +71,7 @@ export function CodeStep({
           <Button
             label={t("auth.signIn")}
             isLoading={submit.isRunning}
-            onPress={() => submit.run(code)}
+            onPress={() => submit.runAction(code)}
           />
           {!isKeyboardVisible && changeEmailButton}
         </>
@@ -89,7 +89,7 @@ export function CodeStep({
           size="small"
           className="self-start"
           isLoading={resend.isRunning}
-          onPress={resend.run}
+          onPress={resend.runAction}
         />
       )}
       {isKeyboardVisible && changeEmailButton}

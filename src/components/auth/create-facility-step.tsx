@@ -46,7 +46,7 @@ export function CreateFacilityStep({
           <Button
             label={t("auth.createFacility")}
             isLoading={submit.isRunning}
-            onPress={submit.run}
+            onPress={submit.runAction}
           />
           <Button label={t("auth.joinInstead")} variant="plain" onPress={onJoinInstead} />
         </>

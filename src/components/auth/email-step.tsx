@@ -33,7 +33,11 @@ export function EmailStep({ accessory, onSubmit, onBack }: EmailStepProps): Reac
       message={t("auth.welcomeMessage")}
       footer={
         <>
-          <Button label={t("auth.sendCode")} isLoading={submit.isRunning} onPress={submit.run} />
+          <Button
+            label={t("auth.sendCode")}
+            isLoading={submit.isRunning}
+            onPress={submit.runAction}
+          />
           {onBack && <Button label={t("common.back")} variant="plain" onPress={onBack} />}
         </>
       }
@@ -49,7 +53,7 @@ export function EmailStep({ accessory, onSubmit, onBack }: EmailStepProps): Reac
         {...EMAIL_INPUT_PROPS}
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={submit.run}
+        onSubmitEditing={submit.runAction}
       />
       {accessory}
     </AuthLayout>

@@ -33,14 +33,14 @@ export function LockStep({ email, onRequestCode, onChangeEmail }: LockStepProps)
               label={t("auth.unlock")}
               icon="fingerprint"
               className="mb-2"
-              onPress={unlock.run}
+              onPress={unlock.runAction}
             />
           )}
           <Button
             label={t("auth.emailMeCode")}
             variant={canUnlockWithDevice ? "secondary" : "primary"}
             isLoading={requestCode.isRunning}
-            onPress={requestCode.run}
+            onPress={requestCode.runAction}
           />
           <Button label={t("auth.useAnotherEmail")} variant="plain" onPress={onChangeEmail} />
         </>

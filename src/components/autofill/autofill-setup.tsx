@@ -79,7 +79,7 @@ export function AutofillSetup({
           icon="autoFill"
           className="flex-1"
           isDisabled={!isOnline || week.isPending}
-          onPress={autofill.requestProposal.run}
+          onPress={autofill.requestProposal.runAction}
         />
       </Footer>
     </>

@@ -26,13 +26,14 @@ function ProposalFooter({ proposal, autofill }: ProposalReviewProps): ReactEleme
   const { isOutdated, requestProposal, applyProposal, discardProposal } = autofill;
 
   function getMainAction(): ButtonProps | undefined {
-    if (isOutdated) return { label: t("autofill.proposeAgain"), onPress: requestProposal.run };
+    if (isOutdated)
+      return { label: t("autofill.proposeAgain"), onPress: requestProposal.runAction };
     if (proposal.assignments.length === 0) return undefined;
     return {
       label: t("autofill.apply"),
       icon: "check",
       isLoading: applyProposal.isRunning,
-      onPress: () => applyProposal.run(proposal),
+      onPress: () => applyProposal.runAction(proposal),
     };
   }
   const mainAction = getMainAction();

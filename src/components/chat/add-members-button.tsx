@@ -48,7 +48,7 @@ export function AddMembersButton({ group }: { group: ConversationRead }): ReactE
             label={t("chat.group.addSelected", { count: selectedIds.length })}
             isDisabled={selectedIds.length === 0}
             isLoading={addSelected.isRunning}
-            onPress={addSelected.run}
+            onPress={addSelected.runAction}
           />
         }
       />

@@ -30,7 +30,12 @@ export function GroupActionsCard({ group }: { group: ConversationRead }): ReactE
   return (
     <Card isPadded={false}>
       <ListRow icon="edit" title={t("chat.group.rename")} onPress={renameSheet.open} />
-      <ListRow icon="signOut" tone="danger" title={t("chat.leave.action")} onPress={leave.run} />
+      <ListRow
+        icon="signOut"
+        tone="danger"
+        title={t("chat.leave.action")}
+        onPress={leave.runAction}
+      />
       <RenameGroupSheet {...renameSheet.props} group={group} />
     </Card>
   );

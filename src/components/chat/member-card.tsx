@@ -52,7 +52,7 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
     actions.push({
       title: t("chat.member.sendMessage"),
       icon: "chat",
-      onPress: () => openDirectChat.run(staff.id),
+      onPress: () => openDirectChat.runAction(staff.id),
     });
   }
   if (conversation.kind === "group") {
@@ -60,7 +60,7 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
       title: t("chat.remove.action"),
       icon: "personOff",
       tone: "danger",
-      onPress: removal.run,
+      onPress: removal.runAction,
     });
   }
 

@@ -43,9 +43,13 @@ export function MessageSheet({
 
   const actions: MenuAction[] = [];
   if (message.body !== "")
-    actions.push({ title: t("chat.copy"), icon: "copy", onPress: copyText.run });
+    actions.push({ title: t("chat.copy"), icon: "copy", onPress: copyText.runAction });
   if (file)
-    actions.push({ title: t("chat.shareFile"), icon: "share", onPress: () => shareFile.run(file) });
+    actions.push({
+      title: t("chat.shareFile"),
+      icon: "share",
+      onPress: () => shareFile.runAction(file),
+    });
   if (hasMessageFailed(message)) {
     actions.unshift({
       title: t("chat.sendAgain"),

@@ -31,9 +31,9 @@ export function RenameGroupSheet({
         name="name"
         label={t("chat.group.name")}
         enterKeyHint="done"
-        onSubmitEditing={() => submit.run()}
+        onSubmitEditing={() => submit.runAction()}
       />
-      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.run} />
+      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.runAction} />
     </Sheet>
   );
 }

@@ -48,7 +48,7 @@ function MessageButton({ staffId }: { staffId: string }): ReactElement | null {
     <IconButton
       icon="chat"
       label={t("cover.message", { name: getStaffName(staffId) })}
-      onPress={() => openDirectChat.run(staffId)}
+      onPress={() => openDirectChat.runAction(staffId)}
     />
   );
 }

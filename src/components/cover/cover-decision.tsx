@@ -45,7 +45,7 @@ export function CoverDecision({ request }: { request: CoverRequestDetail }): Rea
             className="flex-1"
             isDisabled={selectedOffer.conflict === "overlap"}
             isLoading={acceptOffer.isRunning}
-            onPress={() => acceptOffer.run(selectedOffer.staffId)}
+            onPress={() => acceptOffer.runAction(selectedOffer.staffId)}
           />
         ) : (
           <Button

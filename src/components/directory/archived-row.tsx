@@ -34,7 +34,7 @@ export function ArchivedRow({ kind, record: { id, name } }: ArchivedRowProps): R
           variant="secondary"
           size="small"
           isLoading={restoration.isRunning}
-          onPress={restoration.run}
+          onPress={restoration.runAction}
         />
       }
     />

@@ -66,7 +66,7 @@ export function RemovalMenu({ kind, record, onRemove }: RemovalMenuProps): React
           confirmLabel: t(`directory.${operation}.confirm`),
           isDestructive,
         });
-        if (isConfirmed) await removal.run(operation);
+        if (isConfirmed) await removal.runAction(operation);
       },
     };
   }

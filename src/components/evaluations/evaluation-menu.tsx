@@ -33,7 +33,7 @@ export function EvaluationMenu({ title, evaluationId }: EvaluationMenuProps): Re
           title: t("evaluations.delete"),
           icon: "delete",
           tone: "danger",
-          onPress: deletion.run,
+          onPress: deletion.runAction,
         },
       ]}
     />

@@ -44,7 +44,7 @@ export function GalleryHeader({ fileId, title, onClose }: GalleryHeaderProps): R
         variant="primary"
         label={t("files.share")}
         isDisabled={shareFile.isRunning}
-        onPress={() => shareFile.run(file)}
+        onPress={() => shareFile.runAction(file)}
       />
     </View>
   );

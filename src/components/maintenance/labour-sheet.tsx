@@ -39,7 +39,7 @@ export function LabourSheet({
         inputMode="decimal"
         selectTextOnFocus
       />
-      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.run} />
+      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.runAction} />
     </Sheet>
   );
 }

@@ -40,7 +40,7 @@ function ParticipantRow({
           <IconButton
             icon="chat"
             label={t("maintenance.sendMessage", { name })}
-            onPress={() => openDirectChat.run(staffId)}
+            onPress={() => openDirectChat.runAction(staffId)}
           />
         )
       }

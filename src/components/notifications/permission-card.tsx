@@ -24,7 +24,7 @@ export function PermissionCard({
       <Button
         size="small"
         label={t(status === "denied" ? "files.openSettings" : "notifications.permission.allow")}
-        onPress={requestPermission.run}
+        onPress={requestPermission.runAction}
       />
     </Card>
   );

@@ -27,7 +27,7 @@ export function DamagedEntriesCard({ count }: { count: number }): ReactElement {
         label={t("outbox.damagedAcknowledge")}
         size="small"
         className="self-end"
-        onPress={acknowledge.run}
+        onPress={acknowledge.runAction}
       />
     </Card>
   );

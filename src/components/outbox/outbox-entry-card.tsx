@@ -64,9 +64,11 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
             label={t("outbox.discard")}
             variant="secondary"
             size="small"
-            onPress={discard.run}
+            onPress={discard.runAction}
           />
-          {!isPending && <Button label={t("common.retry")} size="small" onPress={retry.run} />}
+          {!isPending && (
+            <Button label={t("common.retry")} size="small" onPress={retry.runAction} />
+          )}
         </View>
       </View>
     </Card>

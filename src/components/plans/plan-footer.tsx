@@ -21,7 +21,7 @@ export function PlanFooter({ plan }: { plan: MaintenancePlanRead }): ReactElemen
         variant="secondary"
         className="grow"
         isLoading={updatePlan.isRunning}
-        onPress={() => updatePlan.run({ isActive: !plan.isActive })}
+        onPress={() => updatePlan.runAction({ isActive: !plan.isActive })}
       />
       <Button
         label={t("plans.edit")}

@@ -35,7 +35,7 @@ export function DataFileDownload({
         variant={isOwnRequest ? "primary" : "secondary"}
         isLoading={shareExport.isRunning}
         onPress={() =>
-          shareExport.run("koridor-personal-data.json", (options) =>
+          shareExport.runAction("koridor-personal-data.json", (options) =>
             exportPersonalData(request.id, options),
           )
         }

@@ -20,7 +20,7 @@ export function NewRequestRow({ kind, hasPendingRequest }: NewRequestRowProps): 
       {...PRIVACY_KIND_STYLES[kind]}
       title={t(`privacy.create.${kind}.action`)}
       description={t(hasPendingRequest ? "privacy.create.waiting" : `privacy.create.${kind}.hint`)}
-      onPress={hasPendingRequest ? undefined : createRequest.run}
+      onPress={hasPendingRequest ? undefined : createRequest.runAction}
     />
   );
 }

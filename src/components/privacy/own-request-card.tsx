@@ -33,7 +33,7 @@ export function OwnRequestCard({ request }: { request: PrivacyRequestRead }): Re
           variant="secondary"
           size="small"
           isLoading={withdrawRequest.isRunning}
-          onPress={withdrawRequest.run}
+          onPress={withdrawRequest.runAction}
         />
       }
     />

@@ -38,7 +38,7 @@ export function QueuedRequestCard({ request }: { request: PrivacyRequestRead }):
           variant={kind === "deletion" ? "danger" : "primary"}
           size="small"
           isLoading={completeRequest.isRunning}
-          onPress={completeRequest.run}
+          onPress={completeRequest.runAction}
         />
       }
     />

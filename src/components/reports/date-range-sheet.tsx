@@ -35,7 +35,7 @@ function DateRangeForm({ range, onSubmit }: DateRangeFormProps): ReactElement {
         label={t("reports.endDate")}
         hint={t("reports.endDateHint")}
       />
-      <Button label={t("reports.showReport")} className="mt-1" onPress={submit.run} />
+      <Button label={t("reports.showReport")} className="mt-1" onPress={submit.runAction} />
     </>
   );
 }

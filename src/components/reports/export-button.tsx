@@ -18,7 +18,7 @@ export function ExportButton({ scope }: { scope: ReportScope }): ReactElement {
       label={t("reports.export")}
       isDisabled={shareExport.isRunning}
       onPress={() =>
-        shareExport.run(`koridor-${scope.startDate}-${scope.endDate}.csv`, (options) =>
+        shareExport.runAction(`koridor-${scope.startDate}-${scope.endDate}.csv`, (options) =>
           exportReport({ ...scope, language }, options),
         )
       }

@@ -24,7 +24,7 @@ export function SignOutButton(): ReactElement {
       icon="signOut"
       variant="danger"
       className="mt-2"
-      onPress={signOut.run}
+      onPress={signOut.runAction}
     />
   );
 }

@@ -96,7 +96,7 @@ export function AssignForm({ week, shifts, onSubmit }: AssignFormProps): ReactEl
           label={t("shifts.assign.submit")}
           isDisabled={members.length === 0}
           isLoading={submit.isRunning}
-          onPress={submit.run}
+          onPress={submit.runAction}
         />
       )}
       {editedId !== undefined && (

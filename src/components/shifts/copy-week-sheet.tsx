@@ -67,7 +67,7 @@ export function CopyWeekSheet({
         <Button
           label={t("shifts.copy.submit")}
           isLoading={copy.isRunning || (isOnline && week.isPending)}
-          onPress={copy.run}
+          onPress={copy.runAction}
         />
       </Sheet>
       {resultSheet.value && <CopyResultSheet {...resultSheet.props} result={resultSheet.value} />}

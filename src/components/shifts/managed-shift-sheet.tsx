@@ -64,7 +64,7 @@ export function ManagedShiftSheet({
       title: t("shifts.member.askForCover"),
       icon: "swap",
       tone: "info",
-      onPress: () => closeAndRun(() => requestCover.run({ shiftId: shift.id, staffId })),
+      onPress: () => closeAndRun(() => requestCover.runAction({ shiftId: shift.id, staffId })),
     };
     return [
       ...actions,

@@ -62,7 +62,7 @@ function OwnShiftSheet(props: SheetVisibility & { shift: OwnShift }): ReactEleme
         icon="swap"
         onPress={() => {
           props.onClose();
-          void requestCover.run({ shiftId: props.shift.id, staffId: currentStaff.id });
+          void requestCover.runAction({ shiftId: props.shift.id, staffId: currentStaff.id });
         }}
       />
     </ShiftSheet>

@@ -52,7 +52,7 @@ export function SubmitWeekButton({ week, onAssign }: SubmitWeekButtonProps): Rea
         size="small"
         label={t("shifts.submit.action")}
         isDisabled={submit.isRunning || (isOnline && week.isPending)}
-        onPress={leaderlessShifts.length > 0 ? leaderlessSheet.open : submit.run}
+        onPress={leaderlessShifts.length > 0 ? leaderlessSheet.open : submit.runAction}
       />
       <ActionSheet
         {...leaderlessSheet.props}

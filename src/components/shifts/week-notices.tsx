@@ -55,7 +55,7 @@ export function WeekNotices({ week }: { week: ShiftWeek }): ReactElement | null 
           tone="warning"
           icon="error"
           message={t("shifts.week.unconfirmed", { count: unconfirmedEntries.length })}
-          onPress={() => confirmation.run(firstEntry)}
+          onPress={() => confirmation.runAction(firstEntry)}
         />
       )}
       <ReturnNoteBanner week={week} />

@@ -50,7 +50,7 @@ export function WeekReviewFooter({ week }: { week: ShiftWeek }): ReactElement {
     return {
       label: t("shifts.review.approve"),
       isLoading: approval.isRunning,
-      onPress: approval.run,
+      onPress: approval.runAction,
     };
   }
 

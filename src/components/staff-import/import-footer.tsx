@@ -69,7 +69,11 @@ export function ImportFooter({
             />
           </Field>
         )}
-        <Button label={t("staffImport.confirm")} className="mt-2" onPress={confirmImport.run} />
+        <Button
+          label={t("staffImport.confirm")}
+          className="mt-2"
+          onPress={confirmImport.runAction}
+        />
       </Sheet>
     </Footer>
   );

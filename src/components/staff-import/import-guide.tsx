@@ -20,7 +20,7 @@ export function ImportGuide(): ReactElement {
   const shareExport = useShareExport();
 
   function shareTemplate(): void {
-    void shareExport.run(t("staffImport.templateFileName"), (options) =>
+    void shareExport.runAction(t("staffImport.templateFileName"), (options) =>
       downloadStaffImportTemplate({ language }, options),
     );
   }

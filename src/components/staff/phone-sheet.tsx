@@ -35,7 +35,7 @@ export function PhoneSheet({ staffId, phone, ...visibility }: PhoneSheetProps): 
         inputMode="tel"
         autoComplete="tel"
       />
-      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.run} />
+      <Button label={t("common.save")} isLoading={submit.isRunning} onPress={submit.runAction} />
     </Sheet>
   );
 }

@@ -25,7 +25,7 @@ function useMainAction({ staff, permissions }: ProfileFooterProps): ButtonProps 
       label: t("staff.resendInvite"),
       icon: "mail",
       isLoading: resendInvite.isRunning,
-      onPress: resendInvite.run,
+      onPress: resendInvite.runAction,
     };
   }
   if (permissions.canAdminister && status === "deactivated") {
@@ -33,7 +33,7 @@ function useMainAction({ staff, permissions }: ProfileFooterProps): ButtonProps 
       label: t("staff.reactivate"),
       icon: "undo",
       isLoading: setActive.isRunning,
-      onPress: () => setActive.run(true),
+      onPress: () => setActive.runAction(true),
     };
   }
   if (permissions.isSelf || status === "deactivated") return null;
@@ -41,7 +41,7 @@ function useMainAction({ staff, permissions }: ProfileFooterProps): ButtonProps 
     label: t("staff.sendMessage"),
     icon: "chat",
     isLoading: openDirectChat.isRunning,
-    onPress: () => openDirectChat.run(staff.id),
+    onPress: () => openDirectChat.runAction(staff.id),
   };
 }
 

@@ -35,7 +35,7 @@ function EditablePhoto({ staff }: { staff: StaffRead }): ReactElement {
             title: t("staff.photo.remove"),
             icon: "delete",
             tone: "danger",
-            onPress: removal.run,
+            onPress: removal.runAction,
           },
         ]
       : [],

@@ -42,7 +42,7 @@ export function ReassignAllButton({ staff, work }: ReassignAllButtonProps): Reac
         selectedValues={[]}
         onSelect={(recipientId) => {
           sheet.close();
-          void reassignWork.run(recipientId);
+          void reassignWork.runAction(recipientId);
         }}
       />
     </>

@@ -65,7 +65,7 @@ export function FormScreen<Values extends FieldValues, Output>({
             label={submitLabel ?? t("common.save")}
             className="flex-1"
             isLoading={submit.isRunning}
-            onPress={submit.run}
+            onPress={submit.runAction}
           />
         </Footer>
       </KeyboardStickyView>

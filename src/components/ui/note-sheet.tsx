@@ -42,7 +42,7 @@ export function NoteSheet({
   return (
     <Sheet {...sheetProps}>
       <FormTextField control={form.control} name="note" label={fieldLabel} multiline />
-      <Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.run} />
+      <Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.runAction} />
     </Sheet>
   );
 }

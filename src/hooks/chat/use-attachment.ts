@@ -23,7 +23,7 @@ export function useOpenAttachment(conversationId: string): AttachmentOpener {
   const openViewer = useImageViewer();
 
   function openAttachment(file: FileRead): void {
-    if (file.width === null) return void openFile.run(file);
+    if (file.width === null) return void openFile.runAction(file);
     const fileIds = [
       ...new Set([...listImageIds(getCachedMessages(session, conversationId)), file.id]),
     ];

@@ -35,7 +35,7 @@ export function useFailedMessage(messageId: string): FailedMessage {
 
   return {
     reason: entry && describeEntry(session, entry).reason,
-    retryMessage: retry.run,
-    discardMessage: discard.run,
+    retryMessage: retry.runAction,
+    discardMessage: discard.runAction,
   };
 }

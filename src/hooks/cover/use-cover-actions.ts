@@ -34,14 +34,14 @@ export function useCoverActions(
       label: t("cover.offer"),
       icon: "swap",
       isLoading: offer.isRunning,
-      onPress: () => offer.run(request.id),
+      onPress: () => offer.runAction(request.id),
     },
     permissions.canWithdraw && {
       label: t("cover.withdraw"),
       icon: "undo",
       variant: "secondary",
       isLoading: withdrawal.isRunning,
-      onPress: () => withdrawal.run(request.id),
+      onPress: () => withdrawal.runAction(request.id),
     },
     permissions.canOpenWeek && {
       label: t("cover.openWeek"),
@@ -54,7 +54,7 @@ export function useCoverActions(
       icon: "cancel",
       variant: "danger",
       isLoading: cancellation.isRunning,
-      onPress: cancellation.run,
+      onPress: cancellation.runAction,
     },
   ];
   return actions.filter((action) => action !== false);

@@ -57,7 +57,7 @@ export function useFilePicker({
     setIsPicking(true);
     const files = await pickFiles(source, { ...pickOptions, maxCount }).catch(showErrorToast);
     setIsPicking(false);
-    if (files?.length) await deliverFiles.run(files);
+    if (files?.length) await deliverFiles.runAction(files);
   }
 
   const actions: MenuAction[] = [

@@ -34,6 +34,11 @@ export function useAbsenceActions({ id: absenceId, staffId }: AbsenceRead): Menu
       icon: "edit",
       onPress: () => navigation.navigate("EditAbsence", { staffId, absenceId }),
     },
-    { title: t("leave.absences.delete"), icon: "delete", tone: "danger", onPress: deletion.run },
+    {
+      title: t("leave.absences.delete"),
+      icon: "delete",
+      tone: "danger",
+      onPress: deletion.runAction,
+    },
   ];
 }

@@ -35,7 +35,7 @@ export function useQueueEdit(): (draft: OutboxDraft, options?: EnqueueOptions) =
   const { outbox } = useUserSession();
   return useAction((draft: OutboxDraft, options?: EnqueueOptions) =>
     outbox.enqueueItem(draft, options),
-  ).run;
+  ).runAction;
 }
 
 /**

@@ -56,5 +56,9 @@ export function useShiftActions(week: ShiftWeek): ShiftActions {
     }),
   );
 
-  return { setRole: roleChange.run, removeMember: removal.run, deleteShifts: deletion.run };
+  return {
+    setRole: roleChange.runAction,
+    removeMember: removal.runAction,
+    deleteShifts: deletion.runAction,
+  };
 }

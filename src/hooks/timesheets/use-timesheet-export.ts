@@ -15,7 +15,7 @@ export function useTimesheetExport(): Action<[department: DepartmentRead, monthS
 
   return {
     isRunning: shareExport.isRunning,
-    run(department, monthStart) {
+    runAction(department, monthStart) {
       const params = {
         departmentId: department.id,
         year: getYear(monthStart),
@@ -23,7 +23,7 @@ export function useTimesheetExport(): Action<[department: DepartmentRead, monthS
         language,
       };
       const fileName = getTimesheetFileName(t("timesheets.title"), department.name, monthStart);
-      return shareExport.run(fileName, (options) => exportTimesheet(params, options));
+      return shareExport.runAction(fileName, (options) => exportTimesheet(params, options));
     },
   };
 }

@@ -72,7 +72,7 @@ async function persistResults(session: UserSession, results: OutboxResult[]): Pr
   }
   // A refusal without a record means that the phone still shows something that is gone or hidden.
   if (results.some(({ status, record }) => !record && [403, 404].includes(status))) {
-    session.refetcher.scheduleOfflineSetRefetch();
+    session.scheduleOfflineSetRefetch();
   }
   await session.persister.flushChanges();
 }

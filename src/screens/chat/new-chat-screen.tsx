@@ -66,7 +66,7 @@ export function NewChatScreen(): ReactElement {
               leading={<Avatar staffId={id} />}
               title={fullName}
               description={description}
-              onPress={() => openDirectChat.run(id)}
+              onPress={() => openDirectChat.runAction(id)}
             />
           </Card>
         )}

@@ -28,7 +28,7 @@ function DeactivationFooter({ staff }: { staff: StaffRead }): ReactElement {
       isDestructive: true,
     });
     // Deactivating oneself ends the session, which unmounts the navigator.
-    if (isConfirmed && (await setActive.run(false)) && !isSelf) navigation.goBack();
+    if (isConfirmed && (await setActive.runAction(false)) && !isSelf) navigation.goBack();
   }
 
   return (

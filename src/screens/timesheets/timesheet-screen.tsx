@@ -59,7 +59,7 @@ export function TimesheetScreen({
           className="flex-1"
           isDisabled={!isOnline}
           isLoading={timesheetExport.isRunning}
-          onPress={() => timesheetExport.run(department, monthStart)}
+          onPress={() => timesheetExport.runAction(department, monthStart)}
         />
       </Footer>
     </Screen>
