@@ -22,6 +22,8 @@ from koridor.core.tokens import AccessClaims
 # Selects, for a department's or team's id, the rows that prevent archiving it.
 SelectDependents = Callable[[UUID], SelectBase]
 DeactivationHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
+# Takes the id of the record that changed.
+RecordHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 RoleChangeHandler = Callable[[Session, Actor, UUID, Set[Role]], Awaitable[None]]
 
 
@@ -68,3 +70,7 @@ class Domain:
     deactivation_handlers: Sequence[DeactivationHandler] = ()
     # Called with a person's new roles, before they are stored.
     role_change_handlers: Sequence[RoleChangeHandler] = ()
+    # Called with a week's id, once its published shifts and assignments are written.
+    week_publication_handlers: Sequence[RecordHandler] = ()
+    # Called with a leave request's id, once it is stored as approved.
+    leave_approval_handlers: Sequence[RecordHandler] = ()

@@ -14,7 +14,7 @@ from koridor.shifts.models import AssignmentColumns, PublishedShift, ShiftRole
 
 class CoverStatus(StrEnum):
     OPEN = auto()
-    # The working copy has the replacement. Publishing the week sets FILLED, by a trigger.
+    # The working copy has the replacement. Publishing the week sets FILLED.
     ACCEPTED = auto()
     FILLED = auto()
     CANCELLED = auto()

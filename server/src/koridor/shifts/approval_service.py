@@ -17,9 +17,6 @@ from koridor.core.records import get_record
 from koridor.directory.staff_errors import StaffErrorCode
 from koridor.directory.staff_models import Staff
 from koridor.notifications.service import send_notification
-from koridor.realtime.events import invalidate_queries
-from koridor.realtime.rooms import get_admins_room, get_department_room, get_staff_room
-from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.approval_queries import list_approver_ids
 from koridor.shifts.changes import list_affected_staff_ids
 from koridor.shifts.errors import ShiftErrorCode
@@ -83,21 +80,21 @@ async def approve_shift_week(
     week.approver_id = actor.id
     week.published_at = get_current_time()
     await set_week_status(session, week, ShiftWeekStatus.PUBLISHED)
+    await run_publication_handlers(session, actor, week)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     invalidate_own_shifts(session, assigned_ids | affected_ids)
     await invalidate_external_availability(session, week=week, staff_ids=affected_ids)
-    # Publishing also settles the week's cover requests, including those of borrowed staff.
-    cover_rooms = [
-        get_department_room(week.department_id),
-        get_admins_room(week.facility_id),
-        *map(get_staff_room, affected_ids),
-    ]
-    invalidate_queries(session, QueryTopic.COVER, rooms=cover_rooms)
     notify_staff(session, actor, week, staff_kind, affected_ids)
     record_week_decision(
         session, actor, week, AuditAction.SHIFT_WEEK_APPROVED, ShiftNotification.SHIFT_WEEK_APPROVED
     )
     return await emit_week_update(session, actor=actor, week=week, shifts=shifts)
+
+
+async def run_publication_handlers(session: Session, actor: Actor, week: ShiftWeek) -> None:
+    for domain in session.context.domains:
+        for handle_publication in domain.week_publication_handlers:
+            await handle_publication(session, actor, week.id)
 
 
 async def return_shift_week(
