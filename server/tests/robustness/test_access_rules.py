@@ -54,3 +54,35 @@ async def test_exactly_the_permitted_users_have_access(
     permitted_users = {name for name, user in users.items() if await is_permitted(user, access)}
 
     assert permitted_users == expected_users
+
+
+@pytest.mark.parametrize(
+    ("operation_name", "value_name", "permitted_users"),
+    [
+        pytest.param(name, value_name, rule.permitted_users, id=f"{rule.name}: {name}")
+        for rule in ACCESS_RULES
+        for name, value_name in rule.lists.items()
+    ],
+)
+async def test_list_shows_a_record_only_to_permitted_users(
+    dataset, other_dataset, send_request, operation_name, value_name, permitted_users
+):
+    users = dataset.users | {"other_facility_admin": other_dataset.users["admin"]}
+    operation = OPERATIONS[operation_name]
+    values = dataset.get_values(operation)
+    request = build_example(operation.schema, values)
+
+    readers = {
+        name
+        for name, user in users.items()
+        if (response := await send_request(operation, user, request)).is_success
+        and values[value_name] in response.text
+    }
+
+    assert set() < readers <= permitted_users
+
+
+def test_every_operation_has_a_rule():
+    covered_names = {name for rule in ACCESS_RULES for name in (*rule.operations, *rule.lists)}
+
+    assert OPERATIONS.keys() - covered_names == set()

@@ -18,6 +18,8 @@ from koridor.realtime.events import disconnect_sockets, invalidate_queries
 from koridor.realtime.rooms import get_facility_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
 
+CLEARED_STAFF_COLUMNS = (Staff.full_name, Staff.title)
+
 
 async def anonymize_staff(session: Session, *, staff_id: UUID) -> None:
     """Requires an owner transaction: it changes rows that row security hides from admins."""
@@ -37,8 +39,8 @@ async def anonymize_staff(session: Session, *, staff_id: UUID) -> None:
 
 
 async def clear_directory_entry(session: Session, staff: Staff) -> None:
-    staff.full_name = ""
-    staff.title = ""
+    for column in CLEARED_STAFF_COLUMNS:
+        setattr(staff, column.key, "")
     staff.photo_file_id = None
     staff.is_active = False
     staff.is_anonymized = True

@@ -1,8 +1,23 @@
 from uuid import uuid4
 
+from tests.robustness.access_rules import ANY_USER, Rule
 from tests.support.auth import request_code, verify_code
 
-RULES = []
+RULES = [
+    Rule(
+        "sign-in and health: public",
+        ANY_USER,
+        operations=[
+            "requestCode",
+            "verifyCode",
+            "refreshTokens",
+            "endAuthSession",
+            "createFacility",
+            "checkHealth",
+            "checkReadiness",
+        ],
+    ),
+]
 
 
 async def add_records(dataset, hospital, *, nurse, **_):

@@ -1,7 +1,4 @@
-from tests.robustness.access_rules import (
-    CHAT_MEMBERS,
-    Rule,
-)
+from tests.robustness.access_rules import ANY_USER, CHAT_MEMBERS, EVERYONE, SELF, Rule
 from tests.support.chat import post_group, send_message
 from tests.support.files import upload_file
 from tests.support.users import get_id
@@ -16,6 +13,7 @@ RULES = [
             "SELECT 1 FROM messages WHERE conversation_id = :conversationId",
             "SELECT 1 FROM files WHERE owner_id = :conversationId",
         ],
+        lists={"listConversations": "conversationId"},
     ),
     Rule(
         "conversation: write",
@@ -23,6 +21,16 @@ RULES = [
         operations=["message.send", "renameGroup", "addGroupMembers", "removeGroupMember"],
         statements=["UPDATE conversations SET name = 'New' WHERE id = :conversationId"],
     ),
+    Rule("conversation: start", EVERYONE, operations=["createGroup"]),
+    Rule(
+        "conversation: start with the nurse", EVERYONE - SELF, operations=["openDirectConversation"]
+    ),
+    Rule(
+        "conversation: mark read",
+        CHAT_MEMBERS,
+        operations=["conversation.mark_read", "replayOutbox"],
+    ),
+    Rule("own conversations: catch up", ANY_USER, operations=["syncMessages"]),
 ]
 
 

@@ -1,11 +1,6 @@
 from datetime import timedelta
 
-from tests.robustness.access_rules import (
-    DEPARTMENT,
-    MANAGERS,
-    SELF,
-    Rule,
-)
+from tests.robustness.access_rules import DEPARTMENT, MANAGERS, SELF, Rule
 from tests.support import cover
 from tests.support.shifts import MONDAY, Week
 from tests.support.users import get_id
@@ -16,6 +11,7 @@ RULES = [
         DEPARTMENT,
         operations=["getCoverRequest"],
         statements=["SELECT 1 FROM cover_requests WHERE staff_id = :staffId"],
+        lists={"listCoverRequests": "requestId"},
     ),
     Rule(
         "cover request: ask",
@@ -32,6 +28,7 @@ RULES = [
             " WHERE staff_id = :staffId"
         ],
     ),
+    Rule("cover request: withdraw an offer", DEPARTMENT, operations=["withdrawCoverOffer"]),
 ]
 
 

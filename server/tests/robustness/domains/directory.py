@@ -2,9 +2,11 @@ from uuid import uuid4
 
 from tests.robustness.access_rules import (
     ADMIN,
+    ANY_USER,
     EVERYONE,
     MANAGERS,
     NOBODY,
+    OTHER_FACILITY,
     SELF,
     Rule,
 )
@@ -25,6 +27,7 @@ RULES = [
             "SELECT 1 FROM staff_roles WHERE staff_id = :staffId",
             "SELECT 1 FROM directory_changes WHERE record_id = :staffId",
         ],
+        lists={"getDirectory": "departmentId", "listStaff": "staffId"},
     ),
     Rule(
         "directory: write",
@@ -83,6 +86,31 @@ RULES = [
         NOBODY,
         statements=["UPDATE audit_events SET details = '{}'", "DELETE FROM audit_events"],
     ),
+    Rule(
+        "own facility: read",
+        ANY_USER,
+        operations=["listTimeZones", "getDirectoryUpdate", "uploadFile", "getHomeSummary"],
+    ),
+    Rule(
+        "own facility: administer",
+        ADMIN | OTHER_FACILITY,
+        operations=["updateFacility", "listAuditEvents", "downloadStaffImportTemplate"],
+    ),
+    Rule(
+        "staff: administer",
+        ADMIN,
+        operations=[
+            "createDepartment",
+            "inviteStaff",
+            "updateStaff",
+            "resendStaffInvite",
+            "reactivateStaff",
+            "getStaffOpenWork",
+            "previewStaffImport",
+            "confirmStaffImport",
+        ],
+    ),
+    Rule("photo: use the nurse upload", SELF, operations=["updateStaffPhoto"]),
 ]
 
 

@@ -1,11 +1,7 @@
 from datetime import date, timedelta
 
 from koridor.core.clock import get_current_time
-from tests.robustness.access_rules import (
-    MANAGERS,
-    SELF,
-    Rule,
-)
+from tests.robustness.access_rules import ANY_USER, MANAGERS, SELF, Rule
 from tests.support.evaluations import evaluate_user
 from tests.support.leave import insert_leave, record_absence
 from tests.support.users import get_id
@@ -52,6 +48,18 @@ RULES = [
         {"manager"},
         operations=["updateEvaluation", "deleteEvaluation"],
         statements=["UPDATE evaluations SET quality = 5 WHERE staff_id = :staffId"],
+    ),
+    Rule("own leave: request", ANY_USER, operations=["leave.request"]),
+    Rule("evaluation trend: read", MANAGERS | SELF, operations=["getEvaluationTrend"]),
+    Rule(
+        "leave lists: read",
+        MANAGERS | SELF,
+        lists={
+            "getOfflineLeave": "requestId",
+            "listLeaveRequests": "requestId",
+            "listAbsences": "absenceId",
+            "listApprovals": "staffId",
+        },
     ),
 ]
 

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.robustness.access_rules import (
+    ANY_USER,
     DEPARTMENT,
     EVERYONE,
     MANAGERS,
@@ -22,6 +23,7 @@ RULES = [
             "SELECT 1 FROM ticket_materials WHERE ticket_id = :ticketId",
             "SELECT 1 FROM files WHERE owner_id = :ticketId",
         ],
+        lists={"listTickets": "ticketId", "listOfflineTickets": "ticketId"},
     ),
     Rule("ticket: report", EVERYONE, operations=["ticket.create"]),
     Rule(
@@ -53,12 +55,19 @@ RULES = [
         DEPARTMENT | TECHNICIANS,
         operations=["getMaintenancePlan"],
         statements=["SELECT 1 FROM maintenance_plans WHERE id = :planId"],
+        lists={"listMaintenancePlans": "planId"},
     ),
     Rule(
         "plan: write",
         MANAGERS | TECHNICIANS,
         operations=["createMaintenancePlan", "updateMaintenancePlan"],
         statements=["UPDATE maintenance_plans SET interval_days = 30 WHERE id = :planId"],
+    ),
+    Rule("ticket: attach the reporter upload", REPORTER, operations=["ticket.add_photo"]),
+    Rule(
+        "visible assets and plans: list",
+        ANY_USER,
+        operations=["listAssetSuggestions", "listMaintenanceOccurrences"],
     ),
 ]
 

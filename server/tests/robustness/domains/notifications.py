@@ -1,7 +1,4 @@
-from tests.robustness.access_rules import (
-    SELF,
-    Rule,
-)
+from tests.robustness.access_rules import ANY_USER, SELF, Rule
 from tests.support.notifications import list_inbox, set_preferences
 
 RULES = [
@@ -12,6 +9,7 @@ RULES = [
             "SELECT 1 FROM notifications WHERE staff_id = :staffId",
             "SELECT 1 FROM notification_preferences WHERE staff_id = :staffId",
         ],
+        lists={"listNotifications": "notificationId"},
     ),
     Rule(
         "notification: write",
@@ -22,10 +20,28 @@ RULES = [
             " WHERE staff_id = :staffId",
         ],
     ),
+    Rule(
+        "own notifications: manage",
+        ANY_USER,
+        operations=[
+            "countUnreadNotifications",
+            "getNotificationPreferences",
+            "setNotificationPreferences",
+            "registerPushDevice",
+        ],
+    ),
+    Rule(
+        "notification: mark read",
+        SELF,
+        operations=["notification.mark_read", "notification.mark_all_read"],
+    ),
 ]
 
 
 async def add_records(dataset, hospital, *, nurse, **_):
     await set_preferences(nurse)
     await hospital.app.state.context.background_tasks.wait_until_idle()
-    dataset.add_values("notification", recordId=(await list_inbox(nurse))[0]["id"])
+    notification_id = (await list_inbox(nurse))[0]["id"]
+    dataset.add_values(
+        "notification", "notifications", recordId=notification_id, notificationId=notification_id
+    )

@@ -1,8 +1,4 @@
-from tests.robustness.access_rules import (
-    ADMIN,
-    SELF,
-    Rule,
-)
+from tests.robustness.access_rules import ADMIN, ANY_USER, SELF, Rule
 from tests.support import privacy
 
 RULES = [
@@ -21,6 +17,9 @@ RULES = [
         ],
     ),
     Rule("privacy request: complete", ADMIN, operations=["completePrivacyRequest"]),
+    Rule("own privacy request: create", ANY_USER, operations=["createPrivacyRequest"]),
+    Rule("personal data: download", ADMIN | SELF, operations=["exportPersonalData"]),
+    Rule("privacy requests: list", ADMIN | SELF, lists={"listPrivacyRequests": "requestId"}),
 ]
 
 

@@ -58,6 +58,7 @@ RULES = [
             "DELETE FROM published_assignments",
         ],
     ),
+    Rule("own shifts: read", SELF, lists={"listOwnShifts": "staffId"}),
 ]
 
 

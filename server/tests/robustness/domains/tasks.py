@@ -1,11 +1,6 @@
 from uuid import uuid4
 
-from tests.robustness.access_rules import (
-    DEPARTMENT,
-    MANAGERS,
-    SELF,
-    Rule,
-)
+from tests.robustness.access_rules import DEPARTMENT, MANAGERS, SELF, Rule
 from tests.support.tasks import create_task
 
 RULES = [
@@ -17,6 +12,7 @@ RULES = [
             "SELECT 1 FROM tasks WHERE id = :taskId",
             "SELECT 1 FROM task_events WHERE task_id = :taskId",
         ],
+        lists={"listTasks": "taskId", "listOfflineTasks": "taskId"},
     ),
     Rule(
         "task: write",
