@@ -29,8 +29,8 @@ def create_maintenance_engine() -> AsyncEngine:
     return create_async_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
 
 
-async def create_database(database_name: str) -> str:
-    """Create the database if it is missing, migrate it and return its URL."""
+async def create_empty_database(database_name: str) -> str:
+    """Create the database if it is missing, and return its URL."""
     async with create_maintenance_engine().connect() as connection:
         lookup = text("SELECT true FROM pg_database WHERE datname = :name")
         if not await connection.scalar(lookup, {"name": database_name}):
@@ -38,7 +38,12 @@ async def create_database(database_name: str) -> str:
             await connection.exec_driver_sql(
                 f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"
             )
-    database_url = get_database_url(database_name)
+    return get_database_url(database_name)
+
+
+async def create_database(database_name: str) -> str:
+    """Like `create_empty_database`, and migrate it."""
+    database_url = await create_empty_database(database_name)
     config = Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
     )
