@@ -35,9 +35,9 @@ async def test_every_stored_value_is_kept(upgraded):
     ("table", "reader_column", "path"),
     [
         ("tasks", "created_by", "/tasks/{id}"),
-        ("tasks", "created_by", "/tasks/{id}/events"),
+        ("tasks", "created_by", "/tasks/events?taskIds={id}"),
         ("tickets", "reporter_id", "/tickets/{id}"),
-        ("tickets", "reporter_id", "/tickets/{id}/events"),
+        ("tickets", "reporter_id", "/tickets/events?ticketIds={id}"),
         ("leave_requests", "staff_id", "/leave/requests/{id}"),
         ("cover_requests", "staff_id", "/cover-requests/{id}"),
         ("evaluations", "staff_id", "/evaluations/{id}"),
@@ -61,4 +61,4 @@ async def test_stored_message_is_decrypted(upgraded):
 
     page = await sender.get_json(f"/conversations/{message['conversation_id']}/messages")
 
-    assert "Pompa 12 kullanım dışı." in [item["body"] for item in page["items"]]
+    assert "Pompa 12 kullanım dışı." in [item["body"] for item in page["messages"]]
