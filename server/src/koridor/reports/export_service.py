@@ -6,13 +6,13 @@ from sqlalchemy import case, select, union_all
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
+from koridor.core.csv_format import CsvRow, encode_csv
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.directory.models import Department, Team
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
 from koridor.reports.cost_queries import get_maintenance_cost_report
-from koridor.reports.csv_format import CsvRow, encode_csv
 from koridor.reports.efficiency_queries import get_efficiency_report
 from koridor.reports.export_labels import LABELS
 from koridor.reports.export_sheet import ReportSheet

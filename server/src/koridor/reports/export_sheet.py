@@ -4,8 +4,8 @@ from collections.abc import Iterable, Mapping, Sequence
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
+from koridor.core.csv_format import CsvRow
 from koridor.core.schemas import Language
-from koridor.reports.csv_format import CsvRow
 from koridor.reports.export_labels import LABELS
 from koridor.reports.schemas import (
     CostSummary,

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from koridor.core.csv_format import encode_csv, format_cell
 from koridor.core.schemas import Language
-from koridor.reports.csv_format import encode_csv, format_cell
 
 ROW = ["Yoğun Bakım", 3, Decimal("1651.50"), date(2026, 3, 31), None]
 
