@@ -45,7 +45,7 @@ test("an open directory shows 300 imported people", async ({ hospital, openPhone
   await expect(phone.getText("300 people")).toBeVisible();
 });
 
-test("a refused row shows its number and cause", async ({ phone }) => {
+test("an invalid row shows its number and cause", async ({ phone }) => {
   await previewFile(phone, "Personel listesi", HEADER, "", "Deniz Ak;deniz.example.org;Radiology");
 
   await expect(phone.getText("Row 4")).toBeVisible();
@@ -65,7 +65,7 @@ test("importing a file twice changes nothing and invites nobody twice", async ({
   expect(await listMails(email)).toHaveLength(1);
 });
 
-test("a file without an e-mail column is refused with the cause", async ({ phone }) => {
+test("a file without an e-mail column is rejected with the cause", async ({ phone }) => {
   await previewFile(phone, "Ad Soyad;Birim;Unvan", "Deniz Ak;Radiology;Hemşire");
 
   await expect(phone.getText("The file has no “E-mail” column.")).toBeVisible();

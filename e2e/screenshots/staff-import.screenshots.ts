@@ -17,7 +17,7 @@ test("staff import", async ({ hospital, openPhone, captureScreen, t }) => {
   await chooseFiles(phone.getButton(t("staffImport.chooseFile")), [file]);
   await phone.page.getByRole("switch").click();
   await phone.getButton(t("staffImport.importPeople", { count: 3 })).waitFor();
-  await captureScreen(phone, "staff-import/refused");
+  await captureScreen(phone, "staff-import/invalid");
   await phone.pressTab(t("staffImport.outcomes.updated"));
   await captureScreen(phone, "staff-import/updated");
   await phone.pressTab(t("staffImport.outcomes.created"));
@@ -37,8 +37,8 @@ test("staff import states", async ({ hospital, openPhone, captureScreen, t }) =>
   await phone.getText(t("staffImport.noChanges")).waitFor();
   await captureScreen(phone, "staff-import/no-changes");
   await chooseFiles(anotherFileButton, [createCsvFile("Ad Soyad;Birim", "Deniz Ak;Acil")]);
-  await phone.getText(t("staffImport.fileRefused", { name: "personel.csv" })).waitFor();
-  await captureScreen(phone, "staff-import/file-refused");
+  await phone.getText(t("staffImport.fileRejected", { name: "personel.csv" })).waitFor();
+  await captureScreen(phone, "staff-import/file-rejected");
   await phone.page.route("**/staff-import/preview", () => undefined);
   await chooseFiles(anotherFileButton, [unchangedFile]);
   await captureScreen(phone, "staff-import/loading");

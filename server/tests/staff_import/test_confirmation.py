@@ -130,7 +130,7 @@ async def test_unknown_department_is_created_once_on_request(admin, emails):
     assert "Eczane" in await get_manager_ids_by_department(admin)
 
 
-async def test_refused_row_creates_no_department(admin, emails):
+async def test_invalid_row_creates_no_department(admin, emails):
     rows = build_rows(emails[0]) + build_rows("invalid", department="Eczane")[1:]
 
     await import_rows(admin, rows, create_departments=True)
@@ -190,7 +190,7 @@ async def test_one_of_two_simultaneous_confirmations_applies(admin, emails):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_edit_after_the_preview_refuses_the_confirmation(admin, nurse):
+async def test_edit_after_the_preview_rejects_the_confirmation(admin, nurse):
     _, confirmation = await upload_and_preview(admin, build_rows(nurse.email))
     await admin.patch(f"/staff/{nurse.id}", json={"title": "Sorumlu hemşire"})
 

@@ -57,7 +57,7 @@ def test_name_keeps_its_zero_width_non_joiner():
     assert parse_single_row("Name", "Ali\u200creza").full_name == "Ali\u200creza"
 
 
-def test_both_rows_of_a_repeated_address_are_refused():
+def test_both_rows_of_a_repeated_address_are_rejectd():
     content = b"Name,Email\nDeniz Ak,deniz@example.org\nDeniz Kara,DENIZ@example.org\n"
 
     causes = [row.causes[0] for row in parse_staff_file(content).rows]
@@ -68,7 +68,7 @@ def test_both_rows_of_a_repeated_address_are_refused():
     ]
 
 
-def test_unquoted_delimiter_refuses_the_row():
+def test_unquoted_delimiter_rejects_the_row():
     row = parse_staff_file(b"Email,Name,Title\ndeniz@example.org,Ak, Deniz,Nurse\n").rows[0]
 
     assert [cause.code for cause in row.causes] == ["extra_cells"]

@@ -35,7 +35,7 @@ function PreviewPlaceholder({
         <EmptyState
           icon="error"
           tone="danger"
-          title={t("staffImport.fileRefused", { name: file.name })}
+          title={t("staffImport.fileRejected", { name: file.name })}
           message={getErrorMessage(error)}
           action={{ label: t("staffImport.chooseAnotherFile"), onPress: onChooseFile }}
         />

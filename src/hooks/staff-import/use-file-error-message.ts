@@ -5,7 +5,7 @@ import type { StaffImportColumn } from "@/api/generated/api.schemas";
 import { formatFileSize } from "@/lib/files/file-size";
 import { useSettingsStore } from "@/stores/settings-store";
 
-/** Translates the refusal of a whole file, with the parameters that need formatting. */
+/** Translates the rejection of a whole file, with the parameters that need formatting. */
 export function useFileErrorMessage(): (error: ErrorDetails) => string {
   const { t } = useTranslation();
   const language = useSettingsStore((state) => state.language);

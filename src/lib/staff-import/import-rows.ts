@@ -26,7 +26,7 @@ export function countOutcomes(preview: StaffImportPreview): ImportCounts {
   };
 }
 
-/** The admin's choice while it has rows. Otherwise refused rows, which need action, come first. */
+/** The admin's choice while it has rows. Otherwise invalid rows, which need action, come first. */
 export function getVisibleOutcome(
   preview: StaffImportPreview,
   selectedOutcome: ListedOutcome = "refused",
@@ -80,7 +80,7 @@ function describeNewStaff(values: StaffImportValues, t: TFunction): string[] {
   ].filter(Boolean);
 }
 
-/** The lines under a row's name: its values, its changes or the causes of its refusal. */
+/** The lines under a row's name: its values, its changes or the causes of its rejection. */
 export function describeImportRow(row: ImportRow, t: TFunction): string[] {
   if ("causes" in row) return row.causes.map((cause) => describeCause(cause, t));
   if ("changedColumns" in row) return describeChanges(row, t);

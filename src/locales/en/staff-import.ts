@@ -18,7 +18,7 @@ export const staffImport = {
   chooseAnotherFile: "Choose another file",
   uploading: "Uploading the file…",
   reading: "Reading {{name}}…",
-  fileRefused: "{{name}} cannot be imported",
+  fileRejected: "{{name}} cannot be imported",
   uploadExpired: "The server keeps an upload for 24 hours. Choose the file again.",
   outcomes: { created: "New", updated: "Updated", refused: "Refused", unchanged: "Unchanged" },
   createDepartments_one: "Create this department",

@@ -22,7 +22,7 @@ export const staffImport: typeof en.staffImport = {
   chooseAnotherFile: "Başka dosya seç",
   uploading: "Dosya yükleniyor…",
   reading: "{{name}} okunuyor…",
-  fileRefused: "{{name}} aktarılamıyor",
+  fileRejected: "{{name}} aktarılamıyor",
   uploadExpired: "Yüklenen dosya sunucuda 24 saat saklanır. Dosyayı yeniden seçin.",
   outcomes: { created: "Yeni", updated: "Değişen", refused: "Hatalı", unchanged: "Aynı" },
   createDepartments_one: "Bu birimi oluştur",

@@ -13,11 +13,11 @@ const values: StaffImportValues = {
   annualLeaveDays: null,
   weeklyHours: null,
 };
-const refusedRow = { rowNumber: 3, fullName: null, email: null, causes: [] };
+const invalidRow = { rowNumber: 3, fullName: null, email: null, causes: [] };
 const preview: StaffImportPreview = {
   created: [{ rowNumber: 2, values }],
   updated: [],
-  refused: [refusedRow],
+  refused: [invalidRow],
   unchangedCount: 0,
   unknownDepartments: [],
   ignoredHeaders: [],
@@ -45,16 +45,16 @@ test("an updated row shows each change from its previous value", () => {
   expect(lines).toEqual(["Phone: (empty) → 0500 555 01 00", "Role: Staff → Staff, Technician"]);
 });
 
-test("a refused row names the column and the value", () => {
+test("an invalid row names the column and the value", () => {
   const params = { value: "400", min: 0, max: 365 };
   const cause = { code: "invalid_number", column: "annual_leave_days", params } as const;
 
-  expect(describeImportRow({ ...refusedRow, causes: [cause] }, t)).toEqual([
+  expect(describeImportRow({ ...invalidRow, causes: [cause] }, t)).toEqual([
     "Annual leave: “400” is not a whole number from 0 to 365.",
   ]);
 });
 
-test("refused rows are shown first", () => {
+test("invalid rows are shown first", () => {
   expect(getVisibleOutcome(preview)).toBe("refused");
 });
 

@@ -22,7 +22,7 @@ from koridor.staff_import.sheet_reader import MAX_ROW_COUNT, create_row_limit_er
 
 @dataclass
 class ParsedRow:
-    """A field is None if its cell is absent, empty or invalid. Any cause refuses the row."""
+    """A field is None if its cell is absent, empty or invalid. Any cause invalidates the row."""
 
     row_number: int
     full_name: str | None = None
@@ -66,7 +66,7 @@ def parse_staff_file(content: bytes) -> ParsedFile:
     if len(cells_by_row_number) > MAX_ROW_COUNT:
         raise create_row_limit_error()
     rows = [parse_row(number, cells, header) for number, cells in cells_by_row_number.items()]
-    refuse_duplicate_emails(rows)
+    reject_duplicate_emails(rows)
     return ParsedFile(rows, header.ignored_headers)
 
 
@@ -98,8 +98,8 @@ def get_column_texts(cells: Cells, header: Header) -> dict[Column, str]:
     return texts
 
 
-def refuse_duplicate_emails(rows: list[ParsedRow]) -> None:
-    """Refuse every row of a repeated address: nothing tells which one is correct."""
+def reject_duplicate_emails(rows: list[ParsedRow]) -> None:
+    """Reject every row of a repeated address: nothing tells which one is correct."""
     rows_by_email = defaultdict(list)
     for row in rows:
         if row.email is not None:

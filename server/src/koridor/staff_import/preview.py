@@ -67,7 +67,7 @@ def resolve_departments(
 ) -> list[StaffImportUnknownDepartment]:
     """Give each row the stored spelling of its department, or else the file's first spelling.
 
-    Return the unknown departments of the rows that no other cause refuses.
+    Return the unknown departments of the rows that no other cause invalidates.
     """
     stored_names = {fold_text(name): name for name in department_names}
     unknown_names: dict[str, str] = {}

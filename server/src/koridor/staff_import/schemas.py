@@ -89,7 +89,7 @@ class StaffImportPreview(ApiModel):
     refused: list[StaffImportInvalidRow]
     unchanged_count: int
     unknown_departments: list[StaffImportUnknownDepartment] = Field(
-        description="Created if `createDepartments` is true; otherwise their rows are refused."
+        description="Created if `createDepartments` is true; otherwise their rows are invalid."
     )
     ignored_headers: list[str]
     digest: str

@@ -51,7 +51,7 @@ async def preview_import(
 async def confirm_import(
     context: AppContext, *, claims: AccessClaims, confirmation: StaffImportConfirmation
 ) -> StaffImportResult:
-    """Apply exactly the preview that `confirmation.digest` identifies, without its refused rows."""
+    """Apply exactly the preview that `confirmation.digest` identifies, without its invalid rows."""
     parsed_file = await load_staff_file(context, claims, confirmation.file_id)
     async with begin_actor_transaction(context, claims) as (session, actor):
         await lock_staff_administration(session, actor=actor)
