@@ -96,3 +96,9 @@ test("the calendar says when a day has no maintenance", async () => {
 
   expect(await screen.findByText("No maintenance on this day")).toBeOnTheScreen();
 });
+
+test("a nurse has no access to the plan form", async () => {
+  await renderApp("plans/new");
+
+  expect(await screen.findByText("No access")).toBeOnTheScreen();
+});
