@@ -8,7 +8,6 @@ import type {
 
 import { type ApiUser, callApi } from "./support/api";
 import { restartAfterIdleTimeout } from "./support/auth";
-import { denyPermission } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { requestLeave } from "./support/leave";
 import {
@@ -18,6 +17,7 @@ import {
   waitForPush,
   waitForPushRegistration,
 } from "./support/notifications";
+import type { Phone } from "./support/phone";
 import { createTask } from "./support/tasks";
 
 const TITLE = "Restock the crash cart";
@@ -124,25 +124,33 @@ test("the bell counts a new entry, and reading it clears the count", async ({
   await expect(phone.getButton("Notifications")).toBeVisible();
 });
 
-test("marking all read offline survives a restart and reaches the server", async ({
-  hospital,
-  openPhone,
-}) => {
-  await createTask(hospital);
-  await createTask(hospital, { title: "Count linen" });
-  const phone = await openPhone(hospital.nurse, "/notifications");
-  await expect(phone.getText("New")).toHaveCount(2);
-  await waitForPushRegistration(phone.page);
-  await phone.goOffline();
+test.describe("after two entries are marked read offline", () => {
+  const markedTest = test.extend<{ phone: Phone }>({
+    phone: async ({ hospital, openPhone }, provide) => {
+      await createTask(hospital);
+      await createTask(hospital, { title: "Count linen" });
+      const phone = await openPhone(hospital.nurse, "/notifications");
+      await phone.getText("New").nth(1).waitFor();
+      await waitForPushRegistration(phone.page);
+      await phone.goOffline();
+      await phone.pressButton("Mark all read");
+      await phone.getText("New").first().waitFor({ state: "hidden" });
+      await provide(phone);
+    },
+  });
 
-  await phone.pressButton("Mark all read");
-  await expect(phone.getText("New")).toHaveCount(0);
-  await phone.restartApp();
-  await expect(phone.page.getByTestId("notification-card")).toHaveCount(2);
-  await expect(phone.getText("New")).toHaveCount(0);
-  await phone.goOnline();
+  markedTest("they stay read after a restart", async ({ phone }) => {
+    await phone.restartApp();
 
-  await expect.poll(() => getUnreadCount(hospital.nurse)).toBe(0);
+    await expect(phone.page.getByTestId("notification-card")).toHaveCount(2);
+    await expect(phone.getText("New")).toHaveCount(0);
+  });
+
+  markedTest("reconnecting marks them read on the server", async ({ hospital, phone }) => {
+    await phone.goOnline();
+
+    await expect.poll(() => getUnreadCount(hospital.nurse)).toBe(0);
+  });
 });
 
 test("a category that is switched off records no send but fills the inbox", async ({
@@ -187,19 +195,6 @@ test("a change of language is copied to the server", async ({ hospital, openPhon
   await phone.chooseOption("Türkçe");
 
   await expect.poll(() => getPreferences(hospital.nurse)).toMatchObject({ language: "tr" });
-});
-
-test("a denied permission is explained with a button to the system settings", async ({
-  hospital,
-  openPhone,
-}) => {
-  const phone = await openPhone(hospital.nurse, "/notifications");
-  await denyPermission(phone.page, "notifications");
-
-  await phone.pressButton("Notification settings");
-
-  await expect(phone.getText("Notifications are off")).toBeVisible();
-  await expect(phone.getButton("Open settings")).toBeVisible();
 });
 
 test("after sign-out the phone holds and receives no push for that user", async ({

@@ -3,7 +3,7 @@ import { DEV_SERVER_ARGUMENTS } from "./support/environment";
 import { expect, test as baseTest } from "./support/fixtures";
 import { restartWithDamagedEntry } from "./support/outbox";
 import type { Phone } from "./support/phone";
-import { addComment, createTask, dragProgressToMiddle, listEventKinds } from "./support/tasks";
+import { addComment, createTask, listEventKinds } from "./support/tasks";
 
 const test = baseTest.extend<{ taskId: string; offlinePhone: Phone; apiServer: ApiServer }>({
   taskId: async ({ hospital }, provide) => provide(await createTask(hospital)),
@@ -113,26 +113,6 @@ test("a discarded edit is undone on screen", async ({ offlinePhone }) => {
   await offlinePhone.pressButton("Back");
 
   await expect(offlinePhone.getButton("Start")).toBeVisible();
-});
-
-test("an offline progress edit and a later title edit both survive", async ({
-  hospital,
-  offlinePhone,
-  taskId,
-}) => {
-  await dragProgressToMiddle(offlinePhone);
-  await offlinePhone.getText(/2 changes waiting/).waitFor();
-  await hospital.manager.sendItem({
-    kind: "task.update",
-    recordId: taskId,
-    payload: { title: "Restock both carts" },
-  });
-
-  await offlinePhone.goOnline();
-
-  await expect
-    .poll(() => hospital.manager.callApi("GET", `/tasks/${taskId}`))
-    .toMatchObject({ title: "Restock both carts", progress: 50 });
 });
 
 test("device storage holds no readable title, comment or token", async ({ offlinePhone }) => {

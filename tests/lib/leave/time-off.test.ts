@@ -7,8 +7,6 @@ const ABSENCE = {
   staffId: "nurse",
   date: "2027-02-12",
   reason: "No call",
-  recordedBy: "manager",
-  recordedAt: "2027-02-12T08:00:00Z",
 };
 
 test("a pending request does not count as away", () => {

@@ -56,7 +56,6 @@ class LeaveDayWeight(ApiModel):
 
 class LeaveHoliday(ApiModel):
     date: datetime.date
-    is_half_day: bool
     turkish_name: str
     english_name: str
 
@@ -83,8 +82,6 @@ class AbsenceRead(ApiModel):
     staff_id: UUID
     date: datetime.date
     reason: str = ""
-    recorded_by: UUID
-    recorded_at: datetime.datetime
 
 
 class LeaveAffectedShift(ApiModel):

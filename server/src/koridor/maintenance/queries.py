@@ -181,9 +181,9 @@ async def list_asset_suggestions(
         )
         .order_by(Ticket.normalized_asset, Ticket.is_open.desc(), Ticket.reported_at.desc())
     )
-    is_exact_match = (Ticket.normalized_asset == search_term).label("is_exact_match")
-    rows = await session.execute(
-        select(Ticket, is_exact_match)
+    is_exact_match = Ticket.normalized_asset == search_term
+    tickets = await session.scalars(
+        select(Ticket)
         .options(defer(Ticket.materials), defer(Ticket.photos))
         .where(Ticket.id.in_(representative_ids))
         .order_by(is_exact_match.desc(), Ticket.reported_at.desc())
@@ -193,10 +193,9 @@ async def list_asset_suggestions(
         AssetSuggestion(
             asset=ticket.asset,
             category=ticket.category,
-            is_exact_match=is_exact,
             open_ticket=TicketSummary.model_validate(ticket) if ticket.is_open else None,
         )
-        for ticket, is_exact in rows
+        for ticket in tickets
     ]
 
 

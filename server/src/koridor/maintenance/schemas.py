@@ -128,7 +128,6 @@ class AssetSuggestionQuery(ApiModel):
 class AssetSuggestion(ApiModel):
     asset: str
     category: MaintenanceCategory
-    is_exact_match: bool = Field(description="Equals `search`, ignoring case and diacritics.")
     open_ticket: TicketSummary | None
 
 
