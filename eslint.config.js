@@ -50,5 +50,9 @@ module.exports = defineConfig([
     },
   },
   { files: ["src/{offline,api,lib}/**"], rules: { "no-restricted-imports": ["error", "react"] } },
+  {
+    files: ["src/offline/**"],
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+  },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

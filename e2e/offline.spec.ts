@@ -1,7 +1,7 @@
 import { ApiServer } from "./support/api-server";
 import { DEV_SERVER_ARGUMENTS } from "./support/environment";
 import { expect, test as baseTest } from "./support/fixtures";
-import { restartWithDamagedEntry } from "./support/outbox";
+import { restartWithUnreadableEntry } from "./support/outbox";
 import type { Phone } from "./support/phone";
 import { addComment, createTask, listEventKinds } from "./support/tasks";
 
@@ -145,12 +145,12 @@ test("live updates resume after a server restart", async ({
   await expect(managerPhone.getText("Zeynep Aydın started work")).toBeVisible();
 });
 
-test("a damaged queued edit is reported until it is acknowledged", async ({
+test("an unreadable queued edit is reported until it is acknowledged", async ({
   hospital,
   openPhone,
 }) => {
   const phone = await openPhone(hospital.nurse, "/tasks");
-  await restartWithDamagedEntry(phone, hospital.nurse.id);
+  await restartWithUnreadableEntry(phone, hospital.nurse.id);
 
   await phone.pressRow("1 unsent change was lost");
   await phone.pressButton("Got it");

@@ -1,6 +1,6 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { createPlan, createTicket } from "../support/maintenance";
-import { restartWithDamagedEntry } from "../support/outbox";
+import { restartWithUnreadableEntry } from "../support/outbox";
 import { createTask } from "../support/tasks";
 
 test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
@@ -22,12 +22,12 @@ test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "directory/roles-sheet");
 });
 
-test("damaged queued edit", async ({ hospital, openPhone, captureScreen, t }) => {
+test("unreadable queued edit", async ({ hospital, openPhone, captureScreen, t }) => {
   const phone = await openPhone(hospital.nurse, "/tasks");
-  await restartWithDamagedEntry(phone, hospital.nurse.id);
-  await captureScreen(phone, "outbox/damaged-banner");
-  await phone.pressRow(t("outbox.damagedChanges", { count: 1 }));
-  await captureScreen(phone, "outbox/damaged");
+  await restartWithUnreadableEntry(phone, hospital.nurse.id);
+  await captureScreen(phone, "outbox/unreadable-banner");
+  await phone.pressRow(t("outbox.unreadableChanges", { count: 1 }));
+  await captureScreen(phone, "outbox/unreadable");
 });
 
 test("archiving", async ({ hospital, openPhone, captureScreen, t }) => {

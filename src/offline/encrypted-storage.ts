@@ -83,20 +83,20 @@ export class EncryptedStorage {
   }
 
   /** Returns the values whose key starts with `prefix`, and the keys of the unreadable ones. */
-  async readValues<T>(prefix: string): Promise<{ values: T[]; damagedKeys: string[] }> {
+  async readValues<T>(prefix: string): Promise<{ values: T[]; unreadableKeys: string[] }> {
     const pairs = await AsyncStorage.multiGet(await listStorageKeys(`${this.namespace}/${prefix}`));
     const values: T[] = [];
-    const damagedKeys: string[] = [];
+    const unreadableKeys: string[] = [];
     await Promise.all(
       pairs.map(async ([storageKey, text]) => {
         try {
           values.push(decodeJson<T>(await this.decryptBytes(decodeBase64(text ?? ""))));
         } catch {
-          damagedKeys.push(storageKey.slice(`${this.namespace}/`.length));
+          unreadableKeys.push(storageKey.slice(`${this.namespace}/`.length));
         }
       }),
     );
-    return { values, damagedKeys };
+    return { values, unreadableKeys };
   }
 
   async writeValue(key: string, value: unknown): Promise<void> {

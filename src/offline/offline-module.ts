@@ -14,7 +14,7 @@ export interface EntryDescription {
   subject?: string;
   /** What the user typed, so that they can copy it out of a rejected edit. */
   text?: string;
-  /** Why the edit was refused, where the translation of its error code says too little. */
+  /** Why the edit was rejected, where the translation of its error code says too little. */
   reason?: string;
 }
 
@@ -22,6 +22,8 @@ export interface EntryDescription {
 export interface OfflineModule {
   /** Prefixes of the query keys that stay in memory and on disk. */
   persistedKeys?: QueryKey[];
+  /** Prefixes of the persisted keys whose data the server lacks. A new store version keeps them. */
+  localDataKeys?: QueryKey[];
   /** Item kinds that travel as a socket event while the socket is connected. */
   socketEventsByKind?: Partial<Record<OutboxItem["kind"], string>>;
   /**

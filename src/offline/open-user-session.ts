@@ -19,13 +19,24 @@ export async function openUserSession(
   adapters: DeviceAdapters,
 ): Promise<UserSession> {
   const storage = await EncryptedStorage.open(staffId, adapters);
-  const queryClient = createQueryClient(() => refetcher.isFirstConnectPending);
-  const persistedKeys = OFFLINE_MODULES.flatMap((module) => module.persistedKeys ?? []);
-  const persister = new QueryPersister(queryClient, storage, persistedKeys);
+  const queryClient = createQueryClient(() => refetcher.connectionState === "starting");
+  const persister = new QueryPersister(
+    queryClient,
+    storage,
+    OFFLINE_MODULES.flatMap((module) => module.persistedKeys ?? []),
+    OFFLINE_MODULES.flatMap((module) => module.localDataKeys ?? []),
+  );
   const outbox = new Outbox(storage);
   const socket = createSocket(tokenManager);
   const session: UserSession = {
-    ...{ staffId, tokenManager, adapters, storage, queryClient, persister, outbox, socket },
+    staffId,
+    tokenManager,
+    adapters,
+    storage,
+    queryClient,
+    persister,
+    outbox,
+    socket,
     get isOpen() {
       return apiStore.getState().tokenManager === tokenManager;
     },

@@ -1,11 +1,13 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { partialMatchKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
 import { MAX_JITTER_MS } from "@/lib/jitter";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { decodeJson, encodeJson, type EncryptedStorage } from "@/offline/encrypted-storage";
+import { STORE_VERSION } from "@/offline/store-version";
 
 interface StoredQuery {
+  version?: number;
   queryKey: QueryKey;
   queryHash: string;
   data: unknown;
@@ -30,6 +32,7 @@ export class QueryPersister {
     private readonly queryClient: QueryClient,
     private readonly storage: EncryptedStorage,
     persistedKeys: QueryKey[],
+    private readonly localDataKeys: QueryKey[],
   ) {
     for (const queryKey of persistedKeys) {
       queryClient.setQueryDefaults(queryKey, {
@@ -89,7 +92,9 @@ export class QueryPersister {
       .readFile(fileName)
       .catch(() => this.storage.deleteFile(fileName));
     if (!bytes) return;
-    const { queryKey, queryHash, data, updatedAt } = decodeJson<StoredQuery>(bytes);
+    const { version, queryKey, queryHash, data, updatedAt } = decodeJson<StoredQuery>(bytes);
+    const isLocalData = this.localDataKeys.some((prefix) => partialMatchKey(queryKey, prefix));
+    if (version !== STORE_VERSION && !isLocalData) return this.storage.deleteFile(fileName);
     this.fileNamesByHash.set(queryHash, fileName);
     this.queryClient.setQueryData(queryKey, data, { updatedAt });
   }
@@ -100,6 +105,7 @@ export class QueryPersister {
     const query = this.queryClient.getQueryCache().get(queryHash);
     if (query?.state.data === undefined) return this.storage.deleteFile(fileName);
     const stored: StoredQuery = {
+      version: STORE_VERSION,
       queryKey: query.queryKey,
       queryHash,
       data: query.state.data,

@@ -21,13 +21,14 @@ function isRetryable(error: unknown): boolean {
   return !convertToAppError(error).isRejection;
 }
 
+function needsRetry(request: Promise<unknown> | undefined): Promise<boolean> {
+  return Promise.resolve(request).then(() => false, isRetryable);
+}
+
 /** Refetches after connects and invalidations, and repeats what fails. */
 export class QueryRefetcher {
   /** The first connect refetches every query, so a screen that mounts before it does not. */
-  isFirstConnectPending = true;
-  private wasServerUnreachable = false;
-  private prefetchFailureCount = 0;
-  private readonly pendingModules = new Set<OfflineModule>();
+  connectionState: "starting" | "connected" | "unreachable" = "starting";
   /** The queries that were requested since the last connect and have not failed. */
   private readonly requestedHashes = new Set<string>();
   private readonly scheduler = new CoalescingScheduler();
@@ -62,18 +63,15 @@ export class QueryRefetcher {
     };
   }
 
-  /** Refetches what the phone keeps, which also drops what the user may no longer see. */
   refetchOfflineSet(): Promise<void> {
     this.invalidateOfflineSet();
-    return this.prefetchPendingModules();
+    return this.prefetchModules(this.modules);
   }
 
-  /** Calls refetchOfflineSet once for a burst of calls. */
   scheduleOfflineSetRefetch(): void {
     this.scheduler.schedule("offline-set", OFFLINE_SET_DELAY_MS, () => this.refetchOfflineSet());
   }
 
-  /** Refetches the open and the persisted queries under `queryKey`, once for a burst of calls. */
   scheduleInvalidation(queryKey: QueryKey, delayMs = INVALIDATION_DELAY_MS): void {
     this.scheduler.schedule(hashKey(queryKey), delayMs, () => this.refetchQueries(queryKey));
   }
@@ -83,32 +81,28 @@ export class QueryRefetcher {
   }
 
   private handleConnect(): void {
-    if (this.wasServerUnreachable) {
+    if (this.connectionState === "unreachable") {
       // Every phone reconnects after a server restart, so only open screens refetch at once.
       this.invalidateOfflineSet({ predicate: ({ queryKey }) => queryKey[0] !== "directory" });
-      this.schedulePrefetch(this.getJitterMs());
+      this.schedulePrefetch(this.modules, 0, this.getJitterMs());
     } else {
       void this.refetchOfflineSet();
     }
-    this.isFirstConnectPending = false;
-    this.wasServerUnreachable = false;
+    this.connectionState = "connected";
   }
 
   private handleUnreachableServer(): void {
-    if (this.isFirstConnectPending) {
+    if (this.connectionState === "starting") {
       // A network that blocks WebSockets may still pass requests.
       const filters: QueryFilters = { type: "active", stale: true, predicate: isPersisted };
       void this.session.queryClient.refetchQueries(filters, { cancelRefetch: false });
     }
-    this.isFirstConnectPending = false;
-    this.wasServerUnreachable = true;
+    this.connectionState = "unreachable";
   }
 
-  /** Marks every module as pending, and refetches the open queries that match `filters`. */
+  /** Refetches the open queries that match `filters`. */
   private invalidateOfflineSet(filters?: QueryFilters): void {
-    this.prefetchFailureCount = 0;
     this.requestedHashes.clear();
-    this.modules.forEach((module) => this.pendingModules.add(module));
     void this.session.queryClient.invalidateQueries(filters);
   }
 
@@ -122,39 +116,27 @@ export class QueryRefetcher {
     });
   }
 
-  private schedulePrefetch(delayMs: number): void {
-    this.scheduler.schedule("prefetch", delayMs, () => this.prefetchPendingModules());
+  private schedulePrefetch(modules: OfflineModule[], failureCount: number, delayMs: number): void {
+    const key = `prefetch-${modules.map((module) => this.modules.indexOf(module))}`;
+    this.scheduler.schedule(key, delayMs, () => this.prefetchModules(modules, failureCount));
   }
 
-  private async prefetchPendingModules(): Promise<void> {
+  private async prefetchModules(modules: OfflineModule[], failureCount = 0): Promise<void> {
     const { session } = this;
-    const modules = [...this.pendingModules];
-    if (modules.length === 0) return;
-    this.pendingModules.clear();
-
     this.invalidateUnfetchedQueries();
     // What a module keeps depends on the directory, so its failure repeats every module.
-    await session.queryClient
-      .fetchQuery(directoryQuery)
-      .catch((error: unknown) => this.handlePrefetchError(error, modules));
+    const hasDirectoryFailed = await needsRetry(session.queryClient.fetchQuery(directoryQuery));
     if (!session.isOpen) return;
 
     this.invalidateUnfetchedQueries();
-    await Promise.all(
-      modules.map((module) =>
-        module
-          .prefetchQueries?.(session)
-          .catch((error: unknown) => this.handlePrefetchError(error, [module])),
-      ),
+    const failures = await Promise.all(
+      modules.map((module) => needsRetry(module.prefetchQueries?.(session))),
     );
+    const failedModules = modules.filter((_, index) => hasDirectoryFailed || failures[index]);
     // While the socket is down there is no need: the next connect refetches everything.
-    if (this.pendingModules.size > 0 && session.socket.connected) {
-      this.schedulePrefetch(getRetryDelayMs(this.prefetchFailureCount++) + this.getJitterMs());
-    }
-  }
-
-  private handlePrefetchError(error: unknown, modules: OfflineModule[]): void {
-    if (isRetryable(error)) modules.forEach((module) => this.pendingModules.add(module));
+    if (failedModules.length === 0 || !session.socket.connected) return;
+    const delayMs = getRetryDelayMs(failureCount) + this.getJitterMs();
+    this.schedulePrefetch(failedModules, failureCount + 1, delayMs);
   }
 
   private async refetchQueries(queryKey: QueryKey): Promise<void> {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/banner";
-import { useDamagedEntryCount, useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
+import { useUnreadableEntryCount, useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
 import { useIsOnline } from "@/stores/connection-store";
 
 export function SyncBanner(): ReactElement | null {
@@ -12,13 +12,13 @@ export function SyncBanner(): ReactElement | null {
   const route = useRoute();
   const isOnline = useIsOnline();
   const entries = useVisibleOutboxEntries();
-  const damagedCount = useDamagedEntryCount();
+  const unreadableCount = useUnreadableEntryCount();
   const pendingCount = entries.filter((entry) => entry.state === "pending").length;
   const unsavedCount = entries.length - pendingCount;
   const openOutbox = route.name === "Outbox" ? undefined : () => navigation.navigate("Outbox");
 
-  if (damagedCount > 0 && openOutbox) {
-    const message = t("outbox.damagedChanges", { count: damagedCount });
+  if (unreadableCount > 0 && openOutbox) {
+    const message = t("outbox.unreadableChanges", { count: unreadableCount });
     return <Banner tone="danger" icon="error" message={message} onPress={openOutbox} />;
   }
   if (!isOnline) {

@@ -19,8 +19,8 @@ export function useVisibleOutboxEntries(): OutboxEntry[] {
   return useOutboxEntries().filter((entry) => !entry.isImplicit);
 }
 
-export function useDamagedEntryCount(): number {
-  return useStore(useUserSession().outbox.store, (state) => state.damagedKeys.length);
+export function useUnreadableEntryCount(): number {
+  return useStore(useUserSession().outbox.store, (state) => state.unreadableKeys.length);
 }
 
 /** The unsent items, in order, for a hook to apply over cached records. */

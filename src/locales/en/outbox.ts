@@ -8,13 +8,13 @@ export const outbox = {
   offlineWithChanges_other: "You're offline · {{count}} changes waiting",
   unsavedChanges_one: "{{count}} change was not saved",
   unsavedChanges_other: "{{count}} changes were not saved",
-  damagedChanges_one: "{{count}} unsent change was lost",
-  damagedChanges_other: "{{count}} unsent changes were lost",
-  damagedMessage_one:
+  unreadableChanges_one: "{{count}} unsent change was lost",
+  unreadableChanges_other: "{{count}} unsent changes were lost",
+  unreadableMessage_one:
     "It was damaged on this phone and cannot be read. Check your latest tasks, fault reports, shifts, leave requests and messages, and enter anything missing again.",
-  damagedMessage_other:
+  unreadableMessage_other:
     "They were damaged on this phone and cannot be read. Check your latest tasks, fault reports, shifts, leave requests and messages, and enter anything missing again.",
-  damagedAcknowledge: "Got it",
+  unreadableAcknowledge: "Got it",
   states: {
     pending: "Waiting to send",
     failed: "Not sent",

@@ -10,13 +10,13 @@ export const outbox: typeof en.outbox = {
   offlineWithChanges_other: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
   unsavedChanges_one: "{{count}} değişiklik kaydedilemedi",
   unsavedChanges_other: "{{count}} değişiklik kaydedilemedi",
-  damagedChanges_one: "Gönderilmemiş {{count}} değişiklik kayboldu",
-  damagedChanges_other: "Gönderilmemiş {{count}} değişiklik kayboldu",
-  damagedMessage_one:
+  unreadableChanges_one: "Gönderilmemiş {{count}} değişiklik kayboldu",
+  unreadableChanges_other: "Gönderilmemiş {{count}} değişiklik kayboldu",
+  unreadableMessage_one:
     "Bu telefondaki kaydı bozulduğu için okunamıyor. Son görev, arıza bildirimi, vardiya, izin talebi ve mesajlarınızı kontrol edip eksik olanı yeniden girin.",
-  damagedMessage_other:
+  unreadableMessage_other:
     "Bu telefondaki kayıtları bozulduğu için okunamıyor. Son görev, arıza bildirimi, vardiya, izin talebi ve mesajlarınızı kontrol edip eksik olanları yeniden girin.",
-  damagedAcknowledge: "Anladım",
+  unreadableAcknowledge: "Anladım",
   states: {
     pending: "Gönderilecek",
     failed: "Gönderilemedi",

@@ -14,6 +14,7 @@ import type { OfflineModule } from "@/offline/offline-module";
 
 export const chatModule: OfflineModule = {
   persistedKeys: [CONVERSATIONS_KEY, MESSAGES_KEY, DRAFTS_KEY],
+  localDataKeys: [DRAFTS_KEY],
   socketEventsByKind: { "message.send": "message:send", "conversation.mark_read": "read:mark" },
   describeEntry: describeChatEntry,
   // The messages follow every fetch of the list; see subscribeToCacheChanges.

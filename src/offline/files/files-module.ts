@@ -4,6 +4,7 @@ import type { OfflineModule } from "@/offline/offline-module";
 
 export const filesModule: OfflineModule = {
   persistedKeys: [LOCAL_FILES_KEY, CACHE_INDEX_KEY],
+  localDataKeys: [LOCAL_FILES_KEY],
   subscribeToEvents(session) {
     // A failed cleanup is repeated at the next start.
     void Promise.allSettled([

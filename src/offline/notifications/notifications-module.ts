@@ -7,7 +7,11 @@ import {
   storeReadMarks,
   unreadCountQuery,
 } from "@/offline/notifications/inbox";
-import { PREFERENCES_KEY, synchronizePreferences } from "@/offline/notifications/preferences";
+import {
+  PREFERENCES_KEY,
+  synchronizePreferences,
+  UNSENT_TOGGLES_KEY,
+} from "@/offline/notifications/preferences";
 import { eraseReminders, updateReminderSchedule } from "@/offline/notifications/reminders";
 import type { OfflineModule } from "@/offline/offline-module";
 import type { UserSession } from "@/offline/user-session";
@@ -28,6 +32,7 @@ async function registerDevice(session: UserSession): Promise<void> {
 
 export const notificationsModule: OfflineModule = {
   persistedKeys: [INBOX_KEY, PREFERENCES_KEY, unreadCountQuery.queryKey],
+  localDataKeys: [UNSENT_TOGGLES_KEY],
   prefetchQueries: (session) =>
     Promise.all([
       // In this order, the first push already has the phone's language and toggles.

@@ -13,7 +13,7 @@ export interface EnqueueOptions {
   fileIds?: string[];
   /** Failed sends, counted while the device is online, after which the entry is `failed`. */
   maxAttempts?: number;
-  /** An edit that the app made by itself, such as a read mark. It is dropped if refused. */
+  /** An edit that the app made by itself, such as a read mark. It is dropped if rejected. */
   isImplicit?: boolean;
 }
 
@@ -21,6 +21,7 @@ export interface EnqueueOptions {
 type OutboxEntryState = "pending" | "failed" | "rejected" | "superseded";
 
 export interface OutboxEntry extends Pick<EnqueueOptions, "maxAttempts" | "isImplicit"> {
+  version: number;
   /** The replay order, and the identity of the entry on this phone. */
   sequence: number;
   item: OutboxItem;
@@ -28,4 +29,10 @@ export interface OutboxEntry extends Pick<EnqueueOptions, "maxAttempts" | "isImp
   attempts: number;
   fileIds: string[];
   error?: ErrorDetails;
+  supersededFields: string[];
+}
+
+/** Returns an entry of any earlier store version in the current shape. */
+export function migrateEntry(entry: OutboxEntry): OutboxEntry {
+  return entry.version >= 2 ? entry : { ...entry, version: 2, supersededFields: [] };
 }

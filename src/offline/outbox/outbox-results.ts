@@ -22,7 +22,10 @@ export async function recordResults(
         error: { status: result.status, code, params },
       });
     } else if (result.supersededFields.length > 0) {
-      await outbox.updateEntry(entry, { state: "superseded" });
+      await outbox.updateEntry(entry, {
+        state: "superseded",
+        supersededFields: result.supersededFields,
+      });
     } else {
       acceptedEntries.push(entry);
     }

@@ -70,7 +70,7 @@ async function persistResults(session: UserSession, results: OutboxResult[]): Pr
   for (const { record } of results) {
     if (record) OFFLINE_MODULES.forEach((module) => module.storeRecord?.(session, record));
   }
-  // A refusal without a record means that the phone still shows something that is gone or hidden.
+  // A rejection without a record means that the phone still shows something that is gone or hidden.
   if (results.some(({ status, record }) => !record && [403, 404].includes(status))) {
     session.scheduleOfflineSetRefetch();
   }
@@ -78,47 +78,45 @@ async function persistResults(session: UserSession, results: OutboxResult[]): Pr
 }
 
 export function createOutboxTransport(session: UserSession): OutboxTransport {
-  // Records whose item keeps failing go last, so that they do not block other records.
-  const deferredRecordIds = new Set<string>();
-  // An answered item stays pending only if its result could not be stored, and goes last too.
-  let answeredItems = new WeakSet<OutboxItem>();
-  // One item can fail a whole request, so the items of such a request are sent one by one.
-  const isolatedItems = new WeakSet<OutboxItem>();
+  // One item can fail a whole request. The records of such a request are then sent item by item,
+  // in ascending failure count, so that a faulty item blocks only its own record.
+  const failureCountsByRecordId = new Map<string, number>();
+  // These stay pending only if their result could not be stored, and are sent again last.
+  const acknowledgedItems = new WeakSet<OutboxItem>();
 
-  function isDeferred({ item }: OutboxEntry): boolean {
-    return deferredRecordIds.has(item.recordId) || answeredItems.has(item);
+  function getFailureCount({ item }: OutboxEntry): number {
+    return failureCountsByRecordId.get(item.recordId) ?? 0;
   }
 
   function isSentAlone(entry: OutboxEntry): boolean {
     const isSocketEvent = getSocketEvent(session, entry) !== undefined;
-    return isSocketEvent || entry.fileIds.length > 0 || isolatedItems.has(entry.item);
+    return isSocketEvent || entry.fileIds.length > 0 || getFailureCount(entry) > 0;
   }
 
   function handleSendError(batch: OutboxEntry[], error: AppError): never {
-    const isServerError = error.status === 500;
     const isBatchRejection = error.isRejection && batch.length > 1;
-    for (const { item } of batch) {
-      const hasFailedAlone = isServerError && isolatedItems.has(item);
-      if (hasFailedAlone) deferredRecordIds.add(item.recordId);
-      if (isServerError || isBatchRejection) isolatedItems.add(item);
+    for (const entry of error.status === 500 || isBatchRejection ? batch : []) {
+      const failureCount = batch.length > 1 ? 1 : getFailureCount(entry) + 1;
+      failureCountsByRecordId.set(entry.item.recordId, failureCount);
     }
-    // A plain error leaves the entries pending, since the refusal may concern only one of them.
-    throw isBatchRejection ? new Error(`batch of ${batch.length} refused: ${error.code}`) : error;
+    // A plain error leaves the entries pending, since the rejection may concern only one of them.
+    throw isBatchRejection ? new Error(`batch of ${batch.length} rejected: ${error.code}`) : error;
   }
 
   return {
     selectBatch(pendingEntries) {
-      const entries = pendingEntries.filter((entry) => !isDeferred(entry));
-      if (entries.length > 0) return selectBatch(entries, isSentAlone);
-      deferredRecordIds.clear();
-      answeredItems = new WeakSet();
-      return selectBatch(pendingEntries, isSentAlone);
+      const unsentEntries = pendingEntries.filter(({ item }) => !acknowledgedItems.has(item));
+      const entries = [...(unsentEntries.length > 0 ? unsentEntries : pendingEntries)].sort(
+        (first, second) =>
+          getFailureCount(first) - getFailureCount(second) || first.sequence - second.sequence,
+      );
+      return selectBatch(entries, isSentAlone);
     },
     async sendBatch(batch) {
       const results = await sendFilesAndItems(session, batch).catch((error: unknown) =>
         handleSendError(batch, convertToAppError(error)),
       );
-      batch.forEach(({ item }) => answeredItems.add(item));
+      batch.forEach(({ item }) => acknowledgedItems.add(item));
       return results;
     },
     async persistResults(results, batch) {

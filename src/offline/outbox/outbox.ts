@@ -3,7 +3,13 @@ import { createStore } from "zustand/vanilla";
 
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { EncryptedStorage } from "@/offline/encrypted-storage";
-import type { EnqueueOptions, OutboxDraft, OutboxEntry } from "@/offline/outbox/outbox-entry";
+import {
+  type EnqueueOptions,
+  migrateEntry,
+  type OutboxDraft,
+  type OutboxEntry,
+} from "@/offline/outbox/outbox-entry";
+import { STORE_VERSION } from "@/offline/store-version";
 
 const KEY_PREFIX = "outbox/";
 
@@ -14,12 +20,12 @@ function getStorageKey(entry: OutboxEntry): string {
 interface OutboxState {
   entries: OutboxEntry[];
   /** The storage keys of entries that cannot be decrypted, until the user acknowledges them. */
-  damagedKeys: string[];
+  unreadableKeys: string[];
 }
 
 /** The durable queue of edits. Each change reaches the disk before it reaches `store`. */
 export class Outbox {
-  readonly store = createStore<OutboxState>(() => ({ entries: [], damagedKeys: [] }));
+  readonly store = createStore<OutboxState>(() => ({ entries: [], unreadableKeys: [] }));
   private readonly runSerially = createSerialQueue();
   private lastSequence = 0;
   private lastEditTime = 0;
@@ -31,12 +37,14 @@ export class Outbox {
   }
 
   async restoreEntries(): Promise<void> {
-    const { values: entries, damagedKeys } = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
-    entries.sort((first, second) => first.sequence - second.sequence);
-    const damagedSequences = damagedKeys.map((key) => Number(key.slice(KEY_PREFIX.length)));
-    this.lastSequence = Math.max(entries.at(-1)?.sequence ?? 0, ...damagedSequences);
+    const { values, unreadableKeys } = await this.storage.readValues<OutboxEntry>(KEY_PREFIX);
+    const entries = values
+      .map(migrateEntry)
+      .sort((first, second) => first.sequence - second.sequence);
+    const unreadableSequences = unreadableKeys.map((key) => Number(key.slice(KEY_PREFIX.length)));
+    this.lastSequence = Math.max(entries.at(-1)?.sequence ?? 0, ...unreadableSequences);
     this.lastEditTime = Math.max(0, ...entries.map(({ item }) => Date.parse(item.updatedAt)));
-    this.store.setState({ entries, damagedKeys });
+    this.store.setState({ entries, unreadableKeys });
   }
 
   enqueueItem(
@@ -44,11 +52,13 @@ export class Outbox {
     { seenUpdatedAt, fileIds = [], ...options }: EnqueueOptions = {},
   ): Promise<OutboxEntry> {
     const entry: OutboxEntry = {
+      version: STORE_VERSION,
       sequence: ++this.lastSequence,
       item: { ...draft, id: randomUUID(), updatedAt: this.allocateEditTime(seenUpdatedAt) },
       state: "pending",
       attempts: 0,
       fileIds,
+      supersededFields: [],
       ...options,
     };
     return this.runSerially(async () => {
@@ -93,12 +103,12 @@ export class Outbox {
     });
   }
 
-  async removeDamagedEntries(): Promise<void> {
-    await this.storage.deleteValues(this.store.getState().damagedKeys);
-    this.store.setState({ damagedKeys: [] });
+  async removeUnreadableEntries(): Promise<void> {
+    await this.storage.deleteValues(this.store.getState().unreadableKeys);
+    this.store.setState({ unreadableKeys: [] });
   }
 
-  /** Resolves with the entry if the server refuses it within `timeoutMs`, otherwise with null. */
+  /** Resolves with the entry if the server rejects it within `timeoutMs`, otherwise with null. */
   waitForRejection({ sequence }: OutboxEntry, timeoutMs: number): Promise<OutboxEntry | null> {
     return new Promise((resolve) => {
       const finishWaiting = (entry: OutboxEntry | null): void => {

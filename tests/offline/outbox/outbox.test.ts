@@ -130,38 +130,38 @@ test("an edit after a restart is dated after the edits that are still queued", a
 });
 
 /** Queues "First" and "Second" offline, damages the second one, and restarts. */
-async function restartWithDamagedEntry() {
+async function restartWithUnreadableEntry() {
   setDeviceOnline(false);
   const session = await openTestSession();
   await enqueueComment(session, "First");
   await enqueueComment(session, "Second");
   await session.close();
-  await AsyncStorage.setItem("user-nurse/outbox/2", "damaged");
+  await AsyncStorage.setItem("user-nurse/outbox/2", "unreadable");
   return openTestSession(session.adapters);
 }
 
-test("a damaged entry spares the others", async () => {
-  const { outbox } = await restartWithDamagedEntry();
+test("an unreadable entry spares the others", async () => {
+  const { outbox } = await restartWithUnreadableEntry();
 
   expect(outbox.entries).toMatchObject([{ item: { payload: { text: "First" } } }]);
 });
 
-test("a damaged entry is still reported after a new edit and a restart", async () => {
-  const session = await restartWithDamagedEntry();
+test("an unreadable entry is still reported after a new edit and a restart", async () => {
+  const session = await restartWithUnreadableEntry();
   await enqueueComment(session, "Third");
   await session.close();
 
   const { outbox } = await openTestSession(session.adapters);
 
-  expect(outbox.store.getState().damagedKeys).toEqual(["outbox/2"]);
+  expect(outbox.store.getState().unreadableKeys).toEqual(["outbox/2"]);
 });
 
-test("an acknowledged damaged entry is not reported again", async () => {
-  const session = await restartWithDamagedEntry();
-  await session.outbox.removeDamagedEntries();
+test("an acknowledged unreadable entry is not reported again", async () => {
+  const session = await restartWithUnreadableEntry();
+  await session.outbox.removeUnreadableEntries();
   await session.close();
 
   const { outbox } = await openTestSession(session.adapters);
 
-  expect(outbox.store.getState().damagedKeys).toEqual([]);
+  expect(outbox.store.getState().unreadableKeys).toEqual([]);
 });

@@ -9,22 +9,22 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useUserSession } from "@/providers/user-session-provider";
 
-export function DamagedEntriesCard({ count }: { count: number }): ReactElement {
+export function UnreadableEntriesCard({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useUserSession();
-  const acknowledge = useAction(() => outbox.removeDamagedEntries());
+  const acknowledge = useAction(() => outbox.removeUnreadableEntries());
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon="error" tone="danger" />
         <Text variant="strong" className="flex-1">
-          {t("outbox.damagedChanges", { count })}
+          {t("outbox.unreadableChanges", { count })}
         </Text>
       </View>
-      <Text color="content-secondary">{t("outbox.damagedMessage", { count })}</Text>
+      <Text color="content-secondary">{t("outbox.unreadableMessage", { count })}</Text>
       <Button
-        label={t("outbox.damagedAcknowledge")}
+        label={t("outbox.unreadableAcknowledge")}
         size="small"
         className="self-end"
         onPress={acknowledge.runAction}
