@@ -39,7 +39,7 @@ export const SHIFT_MARK_TONES: Record<ShiftMark["kind"], Tone> = {
 };
 
 export const CONFLICT_TONES: Record<Conflict["kind"], Tone> = {
-  clash: "danger",
+  overlap: "danger",
   leave: "warning",
   rest: "warning",
   weekly_hours: "warning",

@@ -21,7 +21,7 @@ async def cover_request_id(hospital, admin, manager, nurse):
     """An open request without offers, for the nurse's shift on 1 January 2080."""
     week = Week(manager, hospital.department_id)
     await week.create_shift(leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     [assignment] = await nurse.execute_sql(
         "SELECT facility_id, department_id, week_id, shift_id, staff_id, role, start_at, end_at"
         " FROM published_assignments"

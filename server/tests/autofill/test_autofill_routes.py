@@ -48,7 +48,7 @@ async def test_applying_keeps_existing_assignments(week, nurse, colleague):
 
 
 async def test_a_full_shift_promotes_a_person_from_another_department(week, other_department_nurse):
-    await week.assign(await week.create_shift(headcount=1), other_department_nurse)
+    await week.assign_staff(await week.create_shift(headcount=1), other_department_nurse)
 
     response = await apply_proposal(week, await get_proposal(week))
 
@@ -154,7 +154,7 @@ async def test_applying_is_refused_after_leave_was_approved(hospital, week, nurs
 
 async def test_a_published_week_is_not_filled(week, admin, nurse):
     await week.create_shift(leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     response = await post_proposal(week)
 

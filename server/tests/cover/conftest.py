@@ -18,7 +18,7 @@ async def second_colleague(hospital):
 async def shift_id(week, admin, nurse):
     """A published shift that the nurse leads."""
     shift_id = await week.create_shift("Wed 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     return shift_id
 
 

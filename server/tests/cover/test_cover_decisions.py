@@ -96,9 +96,9 @@ async def test_republication_without_the_replacement_cancels_the_request(
 ):
     await accept_offer(week.manager, offered_path, colleague)
     await week.apply_item("shift.unassign", shiftId=shift_id, staffId=colleague.id)
-    await week.assign(shift_id, nurse, "leader")
+    await week.assign_staff(shift_id, nurse, "leader")
 
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert (await nurse.get_json(offered_path))["status"] == "cancelled"
 
@@ -164,7 +164,7 @@ async def test_short_rest_since_the_offer_needs_confirmation(
 async def test_a_person_added_to_the_shift_since_offering_is_no_replacement(
     offered_path, week, colleague, shift_id
 ):
-    await week.assign(shift_id, colleague)
+    await week.assign_staff(shift_id, colleague)
 
     response = await accept_offer(week.manager, offered_path, colleague)
 

@@ -34,8 +34,8 @@ async def test_a_sick_call_shows_colleagues_no_reason(
 
 async def test_staff_cannot_ask_for_someone_else_on_their_shift(week, admin, nurse, colleague):
     shift_id = await week.create_shift(leader=nurse)
-    await week.assign(shift_id, colleague)
-    await week.publish(admin)
+    await week.assign_staff(shift_id, colleague)
+    await week.publish_shifts(admin)
 
     assert (await post_request(colleague, shift_id, nurse)).status_code == 403
 
@@ -53,7 +53,7 @@ async def test_an_unassigned_person_has_no_cover(manager, colleague, shift_id):
 async def test_an_ended_shift_has_no_cover(week, admin, nurse):
     past_week = replace(week, week_start=date(2024, 1, 1))
     shift_id = await past_week.create_shift(leader=nurse)
-    await past_week.publish(admin)
+    await past_week.publish_shifts(admin)
 
     assert (await post_request(nurse, shift_id)).json()["code"] == "cover_shift_ended"
 
@@ -69,7 +69,7 @@ async def test_a_person_from_another_department_asks_for_their_shift(
     week, admin, other_department_nurse
 ):
     shift_id = await week.create_shift(leader=other_department_nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     await create_request(other_department_nurse, shift_id)
 
@@ -103,7 +103,7 @@ async def test_a_requester_from_another_department_refetches_after_publishing(
     week, admin, colleague, other_department_nurse, connect_socket
 ):
     shift_id = await week.create_shift(leader=other_department_nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     request_path = await create_request(other_department_nurse, shift_id)
     await offer_cover(request_path, colleague)
     await accept_offer(week.manager, request_path, colleague)
@@ -135,7 +135,7 @@ async def test_an_offer_that_breaks_a_rule_is_refused(
 ):
     for times in held_times:
         await week.create_shift(times, leader=colleague)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     error = (await colleague.put(f"{request_path}/offer")).json()
 
@@ -200,8 +200,8 @@ async def test_publishing_without_the_assignment_cancels_its_request(
     request_path, week, admin, nurse, colleague, shift_id
 ):
     await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
-    await week.assign(shift_id, colleague, "leader")
+    await week.assign_staff(shift_id, colleague, "leader")
 
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert (await nurse.get_json(request_path))["status"] == "cancelled"

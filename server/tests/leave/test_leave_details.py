@@ -18,7 +18,7 @@ async def test_approver_sees_a_published_shift_once(
 ):
     week = Week(manager, hospital.department_id, WEEK_START)
     await week.create_shift("Tue 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert (await get_detail(manager, pending_leave_id))["affectedShifts"] == [
         {

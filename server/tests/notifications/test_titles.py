@@ -26,7 +26,7 @@ async def published_week(hospital, admin, manager, nurse):
     week = Week(manager, hospital.department_id)
     # In UTC this shift starts on the previous Sunday.
     await week.create_shift("Mon 00:30-08:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     return week
 
 
@@ -63,7 +63,7 @@ async def test_cover_request_is_named_by_its_local_times(
 ):
     week = Week(manager, hospital.department_id)
     shift_id = await week.create_shift("Wed 00:30-08:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     request_id = (await post_request(nurse, shift_id)).json()["id"]
 

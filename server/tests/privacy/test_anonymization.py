@@ -259,7 +259,7 @@ async def test_shift_location_is_redacted(
 ):
     week = Week(editor, hospital.department_id)
     await week.create_shift(leader=nurse, location=NAME_TEXT)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert await find_name_before_and_after_deletion() == ({"shifts", "published_shifts"}, set())
 

@@ -27,5 +27,5 @@ async def submitted_week(week, shift_id, admin):
 
 @pytest.fixture
 async def published_week(week, shift_id, admin):
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     return week

@@ -76,7 +76,7 @@ async def test_racing_decisions_leave_one(submitted_week, admin):
 @pytest.mark.usefixtures("shift_id", "admin")
 async def test_leaderless_shift_blocks_submission_and_is_named(week, colleague):
     leaderless_id = await week.create_shift("Tue 08:00-16:00")
-    await week.assign(leaderless_id, colleague, role="supervisor")
+    await week.assign_staff(leaderless_id, colleague, role="supervisor")
 
     response = await week.post_submission()
 
@@ -118,7 +118,7 @@ async def test_deactivated_assignee_of_a_started_shift_is_published(
     await week.create_shift(leader=nurse)
     await hospital.deactivate_user(nurse)
 
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert (await week.get_record())["status"] == "published"
 
@@ -129,7 +129,7 @@ async def test_replacing_a_deactivated_leader_allows_submission(
 ):
     await hospital.deactivate_user(nurse)
     await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
-    await week.assign(shift_id, colleague, role="leader")
+    await week.assign_staff(shift_id, colleague, role="leader")
 
     assert (await week.post_submission()).json()["status"] == "submitted"
 

@@ -46,7 +46,7 @@ async def test_shift_ends_on_the_next_day(week, times, expected_period):
     "end_at",
     ["2080-01-01T07:00:00+03:00", "2080-01-01T08:00:00+03:00", "2080-01-02T08:01:00+03:00"],
 )
-async def test_invalid_duration_is_refused(week, end_at):
+async def test_invalid_duration_is_rejected(week, end_at):
     result = await week.send_item("shift.create", shifts=[week.build_shift(endAt=end_at)])
 
     assert (result["status"], result["error"]["code"]) == (422, "shift_duration_invalid")
@@ -58,7 +58,7 @@ async def test_week_starts_at_midnight_in_the_facility_time_zone(week):
     assert result["status"] == 200
 
 
-async def test_shift_that_starts_in_another_week_is_refused(week):
+async def test_shift_that_starts_in_another_week_is_rejected(week):
     shift = week.get_next_week().build_shift("Mon 00:00-08:00")
 
     result = await week.send_item("shift.create", shifts=[shift])
@@ -75,7 +75,7 @@ async def test_week_start_must_be_a_monday(week):
 
 
 @pytest.mark.parametrize("headcount", [0, 51])
-async def test_headcount_outside_its_range_is_refused(week, headcount):
+async def test_headcount_outside_its_range_is_rejected(week, headcount):
     result = await week.send_item("shift.create", shifts=[week.build_shift(headcount=headcount)])
 
     assert (result["status"], result["error"]["params"]) == (422, {"field": "headcount"})
@@ -129,7 +129,7 @@ async def test_moving_a_shift_moves_its_assignments(week, shift_id, nurse):
     assert result["error"]["code"] == "shift_clash"
 
 
-async def test_shift_does_not_clash_with_its_previous_times(week, shift_id):
+async def test_shift_does_not_overlap_with_its_previous_times(week, shift_id):
     period = week.build_period("Mon 09:00-17:00")
 
     result = await week.send_item("shift.update", shiftId=shift_id, period=period)
@@ -137,7 +137,7 @@ async def test_shift_does_not_clash_with_its_previous_times(week, shift_id):
     assert result["record"]["shifts"][0]["startAt"] == "2080-01-01T06:00:00Z"
 
 
-async def test_moving_a_shift_into_a_clash_is_refused(week, shift_id, nurse):
+async def test_moving_a_shift_into_an_overlap_is_rejected(week, shift_id, nurse):
     await week.create_shift("Tue 08:00-16:00", leader=nurse)
     period = week.build_period("Tue 12:00-20:00")
 
@@ -146,7 +146,7 @@ async def test_moving_a_shift_into_a_clash_is_refused(week, shift_id, nurse):
     assert (result["status"], result["error"]["code"]) == (409, "shift_clash")
 
 
-async def test_moving_a_shift_out_of_its_week_is_refused(week, shift_id):
+async def test_moving_a_shift_out_of_its_week_is_rejected(week, shift_id):
     period = week.get_next_week().build_period("Mon 08:00-16:00")
 
     result = await week.send_item("shift.update", shiftId=shift_id, period=period)

@@ -32,7 +32,7 @@ async def test_replayed_item_creates_its_shift_once(week):
     assert (replayed["status"], len(replayed["record"]["shifts"])) == (200, 1)
 
 
-async def test_queued_assignment_that_clashes_on_replay_names_the_clash(
+async def test_queued_assignment_that_overlaps_on_replay_names_the_overlap(
     week, other_department_week, nurse
 ):
     shift_id = await week.create_shift("Mon 08:00-16:00")
@@ -41,8 +41,8 @@ async def test_queued_assignment_that_clashes_on_replay_names_the_clash(
 
     [result] = await week.manager.send_items(queued_item)
 
-    [clash] = result["error"]["params"]["clashes"]
-    assert (clash["staffId"], clash["startAt"]) == (nurse.id, "2080-01-01T12:00:00Z")
+    [overlap] = result["error"]["params"]["clashes"]
+    assert (overlap["staffId"], overlap["startAt"]) == (nurse.id, "2080-01-01T12:00:00Z")
 
 
 async def test_edits_of_different_fields_both_apply(week, shift_id, earlier_time):

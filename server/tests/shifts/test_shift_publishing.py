@@ -20,8 +20,8 @@ async def list_own_shifts(user, **params):
 async def test_own_shift_has_its_location_roles_and_colleagues(
     week, shift_id, admin, nurse, colleague
 ):
-    await week.assign(shift_id, colleague)
-    await week.publish(admin)
+    await week.assign_staff(shift_id, colleague)
+    await week.publish_shifts(admin)
 
     assert await list_own_shifts(colleague) == [
         {
@@ -57,7 +57,7 @@ async def test_manager_lists_only_their_own_shifts(manager):
 async def test_past_shift_is_listed_only_on_request(week, admin, nurse, params, expected_count):
     past_week = Week(week.manager, week.department_id, date(2024, 1, 1))
     await past_week.create_shift(leader=nurse)
-    await past_week.publish(admin)
+    await past_week.publish_shifts(admin)
 
     assert len(await list_own_shifts(nurse, **params)) == expected_count
 
@@ -65,7 +65,7 @@ async def test_past_shift_is_listed_only_on_request(week, admin, nurse, params, 
 @pytest.mark.usefixtures("shift_id")
 async def test_own_shifts_page_by_start_time(week, admin, nurse):
     later_id = await week.create_shift("Wed 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     first_page = await nurse.get_json("/shifts/mine", limit=1)
 
     shifts = await list_own_shifts(nurse, cursor=first_page["nextCursor"])
@@ -85,7 +85,7 @@ async def test_staff_keep_the_published_version_during_a_revision(published_week
 async def test_republishing_replaces_the_published_version(published_week, shift_id, admin, nurse):
     await published_week.apply_item("shift.update", shiftId=shift_id, location="Ward B")
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     [shift] = await list_own_shifts(nurse)
     assert (shift["location"], shift["isBeingRevised"]) == ("Ward B", False)
@@ -97,9 +97,9 @@ async def test_republishing_updates_a_changed_role(
     await published_week.apply_item(
         "shift.set_role", shiftId=shift_id, staffId=nurse.id, role="supervisor"
     )
-    await published_week.assign(shift_id, colleague, role="leader")
+    await published_week.assign_staff(shift_id, colleague, role="leader")
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     [shift] = await list_own_shifts(nurse)
     assert shift["assignments"] == [
@@ -112,7 +112,7 @@ async def test_republishing_moves_the_assignments_of_a_moved_shift(published_wee
     period = published_week.build_period("Tue 08:00-16:00")
     await published_week.apply_item("shift.update", shiftId=shift_id, period=period)
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     [(start_at,)] = await admin.execute_sql("SELECT start_at FROM published_assignments")
     assert start_at == datetime(2080, 1, 2, 5, tzinfo=UTC)
@@ -122,13 +122,13 @@ async def test_republishing_swaps_people_between_simultaneous_shifts(
     week, shift_id, admin, nurse, colleague
 ):
     other_shift_id = await week.create_shift("Mon 08:00-16:00", leader=colleague)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
     await week.apply_item("shift.unassign", shiftId=other_shift_id, staffId=colleague.id)
-    await week.assign(shift_id, colleague, role="leader")
-    await week.assign(other_shift_id, nurse, role="leader")
+    await week.assign_staff(shift_id, colleague, role="leader")
+    await week.assign_staff(other_shift_id, nurse, role="leader")
 
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert [shift["id"] for shift in await list_own_shifts(nurse)] == [other_shift_id]
 
@@ -136,7 +136,7 @@ async def test_republishing_swaps_people_between_simultaneous_shifts(
 async def test_republishing_an_emptied_week_cancels_its_shifts(published_week, shift_id, admin):
     await published_week.apply_item("shift.delete", shiftIds=[shift_id])
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     assert await admin.execute_sql("SELECT id FROM published_shifts") == []
 
@@ -192,10 +192,10 @@ async def test_publishing_notifies_assigned_staff(nurse, list_push_kinds):
 async def test_republishing_notifies_only_those_whose_shifts_changed(
     published_week, shift_id, admin, nurse, colleague, list_push_kinds
 ):
-    await published_week.assign(shift_id, colleague)
+    await published_week.assign_staff(shift_id, colleague)
     await published_week.apply_item("shift.update", shiftId=shift_id, headcount=2)
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     assert await list_push_kinds(colleague) == ["shift_week_changed"]
     assert await list_push_kinds(nurse) == ["shift_week_published"]
@@ -206,7 +206,7 @@ async def test_republishing_notifies_a_removed_person(
 ):
     await published_week.apply_item("shift.delete", shiftIds=[shift_id])
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     assert await list_push_kinds(nurse) == ["shift_week_published", "shift_week_changed"]
 
@@ -217,6 +217,6 @@ async def test_republishing_notifies_staff_of_a_moved_shift(
     period = published_week.build_period("Mon 09:00-17:00")
     await published_week.apply_item("shift.update", shiftId=shift_id, period=period)
 
-    await published_week.publish(admin)
+    await published_week.publish_shifts(admin)
 
     assert await list_push_kinds(nurse) == ["shift_week_published", "shift_week_changed"]

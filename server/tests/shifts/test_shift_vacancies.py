@@ -40,7 +40,7 @@ async def test_deactivation_ignores_past_shifts(
 ):
     week = Week(manager, hospital.department_id, date(2026, 3, 2))
     await week.create_shift(leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     (await admin.post(f"/staff/{nurse.id}/deactivate")).raise_for_status()
 

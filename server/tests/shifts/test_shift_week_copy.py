@@ -41,7 +41,7 @@ async def test_copy_with_people_keeps_their_roles(next_week, nurse):
 
 
 async def test_copy_returns_the_week_as_it_is_stored(week, next_week, shift_id, colleague):
-    await week.assign(shift_id, colleague)
+    await week.assign_staff(shift_id, colleague)
     await week.create_shift("Wed 08:00-16:00", leader=colleague)
 
     result = await copy_week(next_week)
@@ -61,7 +61,7 @@ async def test_copy_returns_identical_shifts_in_their_stored_order(week, next_we
 async def test_copy_keeps_a_person_from_another_department(
     week, next_week, shift_id, other_department_manager
 ):
-    await week.assign(shift_id, other_department_manager)
+    await week.assign_staff(shift_id, other_department_manager)
 
     assert (await copy_week(next_week))["createdAssignmentCount"] == 2
 
@@ -102,7 +102,7 @@ async def test_copy_skips_a_deactivated_person(hospital, next_week, nurse):
     assert list_skips(await copy_week(next_week)) == [(nurse.id, "inactive")]
 
 
-async def test_copy_skips_a_clash(next_week, other_department_week, nurse):
+async def test_copy_skips_an_overlap(next_week, other_department_week, nurse):
     await other_department_week.get_next_week().create_shift("Mon 12:00-20:00", leader=nurse)
 
     assert list_skips(await copy_week(next_week)) == [(nurse.id, "clash")]
@@ -122,7 +122,7 @@ async def test_copy_reports_short_rest_after_the_previous_week(week, next_week, 
     assert (warning["staffId"], warning["kind"]) == (nurse.id, "rest")
 
 
-async def test_copy_of_an_empty_week_is_refused(next_week):
+async def test_copy_of_an_empty_week_is_rejected(next_week):
     error = await copy_week(next_week, sourceWeekStart="2079-12-25")
 
     assert error["code"] == "shift_week_empty"
@@ -130,6 +130,6 @@ async def test_copy_of_an_empty_week_is_refused(next_week):
 
 async def test_copy_into_a_published_week_needs_confirmation(next_week, admin, colleague):
     await next_week.create_shift("Wed 08:00-16:00", leader=colleague)
-    await next_week.publish(admin)
+    await next_week.publish_shifts(admin)
 
     assert (await copy_week(next_week))["code"] == "shift_week_published"

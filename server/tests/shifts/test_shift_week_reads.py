@@ -51,7 +51,7 @@ async def test_availability_lists_leave_and_shifts_outside_the_week(
     hospital, week, other_department_week, admin, nurse
 ):
     await other_department_week.create_shift("Wed 08:00-16:00", leader=nurse)
-    await other_department_week.publish(admin)
+    await other_department_week.publish_shifts(admin)
     await insert_leave(hospital, nurse, date(2080, 1, 5), date(2080, 1, 6), type="sick")
 
     availability = index_availability(await week.get_record())
@@ -91,7 +91,7 @@ async def test_recent_times_carry_their_latest_location_and_headcount(week):
 async def test_week_awaiting_approval_is_summarised_with_its_fill_counts(
     week, admin, nurse, colleague
 ):
-    await week.assign(await week.create_shift("Wed 08:00-16:00", leader=nurse), colleague)
+    await week.assign_staff(await week.create_shift("Wed 08:00-16:00", leader=nurse), colleague)
     await week.post_submission()
 
     [item] = (await admin.get_json("/approvals"))["items"]

@@ -37,7 +37,7 @@ async def test_only_open_tickets_are_listed(hospital, admin, technician):
 
 async def test_published_shift_is_listed_once(hospital, admin, nurse, week):
     shift_id = await week.create_shift("Tue 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     assert (await get_open_work(admin, nurse))["shifts"] == [
         {

@@ -75,10 +75,10 @@ class Week:
         shift = self.build_shift(times, **overrides)
         await self.apply_item("shift.create", shifts=[shift])
         if leader is not None:
-            await self.assign(shift["id"], leader, role="leader")
+            await self.assign_staff(shift["id"], leader, role="leader")
         return shift["id"]
 
-    async def assign(self, shift_id, user, role="participant"):
+    async def assign_staff(self, shift_id, user, role="participant"):
         """Assign `user`, confirming every warning."""
         await self.apply_item(
             "shift.assign",
@@ -99,6 +99,6 @@ class Week:
         body = {"version": (await self.get_record())["version"]} | body
         return await approver.post(f"/shift-weeks/{self.id}/{action}", json=body)
 
-    async def publish(self, approver):
+    async def publish_shifts(self, approver):
         (await self.post_submission()).raise_for_status()
         (await self.post_decision(approver, "approve")).raise_for_status()

@@ -47,7 +47,7 @@ def get_row(sheet, name):
 
 async def test_a_shift_across_months_is_split_at_midnight(export_sheet, week, admin, nurse):
     await week.create_shift("Sun 16:00-08:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     january = get_row(await export_sheet(month=1), "Ada Er")
     february = get_row(await export_sheet(month=2), "Ada Er")
@@ -66,8 +66,8 @@ async def test_draft_shifts_earn_no_hours(export_sheet, week, nurse):
 async def test_the_total_includes_people_from_other_departments(
     export_sheet, week, admin, nurse, other_department_nurse
 ):
-    await week.assign(await week.create_shift(leader=nurse), other_department_nurse)
-    await week.publish(admin)
+    await week.assign_staff(await week.create_shift(leader=nurse), other_department_nurse)
+    await week.publish_shifts(admin)
 
     assert get_row(await export_sheet(), "Total")["25"] == 16
 
@@ -85,7 +85,7 @@ async def test_an_absence_removes_its_shift_from_both_months(
     export_sheet, hospital, week, admin, nurse
 ):
     await week.create_shift("Sun 16:00-08:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     owners = {"facility_id": hospital.id, "staff_id": nurse.id, "recorded_by": admin.id}
     await hospital.insert_rows(Absence(date=date(2027, 1, 31), **owners))
 
@@ -99,7 +99,7 @@ async def test_a_shift_that_ends_on_the_first_day_of_leave_keeps_its_hours(
     export_sheet, hospital, week, admin, nurse
 ):
     await week.create_shift("Mon 16:00-08:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     await insert_leave(hospital, nurse, date(2027, 1, 26), date(2027, 1, 26))
 
     assert get_row(await export_sheet(), "Ada Er")["Total hours"] == 16
@@ -109,7 +109,7 @@ async def test_leave_removes_the_shift_of_a_person_from_another_department(
     export_sheet, hospital, week, admin, other_department_nurse
 ):
     await week.create_shift("Mon 00:00-08:00", leader=other_department_nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     await insert_leave(hospital, other_department_nurse, date(2027, 1, 25), date(2027, 1, 25))
 
     assert get_row(await export_sheet(), "Total")["Total hours"] == 0
@@ -119,7 +119,7 @@ async def test_an_absence_removes_its_shift_after_a_transfer(
     export_sheet, hospital, week, admin, nurse
 ):
     await week.create_shift("Mon 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     owners = {"facility_id": hospital.id, "staff_id": nurse.id, "recorded_by": admin.id}
     await hospital.insert_rows(Absence(date=date(2027, 1, 25), **owners))
 
@@ -132,7 +132,7 @@ async def test_worked_shifts_are_hidden_from_other_managers(
     hospital, week, admin, nurse, other_department_manager
 ):
     await week.create_shift(leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
 
     rows = await other_department_manager.execute_sql(
         "SELECT * FROM list_worked_shifts(:id, '2027-01-01', '2027-02-01')",

@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import type { Autofill } from "@/hooks/autofill/use-autofill";
 import { useStaffOptions } from "@/hooks/directory/use-options";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
-import { getFill } from "@/lib/shifts/week-rules";
+import { countFilledSlots } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 import { useIsOnline } from "@/stores/connection-store";
 
@@ -39,7 +39,7 @@ export function AutofillSetup({
   const memberOptions = useStaffOptions(
     useDirectory().activeStaff.filter(({ departmentId }) => departmentId === week.departmentId),
   );
-  const { filledCount, headcount } = getFill(week.shifts);
+  const { filledCount, headcount } = countFilledSlots(week.shifts);
 
   return (
     <>

@@ -8,7 +8,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
-import { getFill } from "@/lib/shifts/week-rules";
+import { countFilledSlots } from "@/lib/shifts/week-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -22,7 +22,7 @@ export function CoverageCard({ week, title, detail }: CoverageCardProps): ReactE
   const { t } = useTranslation();
   const { getDepartment } = useDirectory();
   const { formatWeek } = useShiftFormatters();
-  const { filledCount, headcount } = getFill(week.shifts);
+  const { filledCount, headcount } = countFilledSlots(week.shifts);
   const fillLabel = t("shifts.filled", { filledCount, headcount });
 
   return (

@@ -86,7 +86,7 @@ export function CoverCandidateList({
             />
             {offer.conflict && (
               <View className="items-start pb-2 pe-4 ps-[68px]">
-                <ConflictChip kind={offer.conflict === "overlap" ? "clash" : offer.conflict} />
+                <ConflictChip kind={offer.conflict} />
               </View>
             )}
           </View>

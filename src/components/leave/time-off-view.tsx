@@ -18,7 +18,7 @@ import { useDepartmentFilterOptions } from "@/hooks/directory/use-options";
 import { useToday } from "@/hooks/use-now";
 import { useSheet } from "@/hooks/use-sheet";
 import { getMonthStart } from "@/lib/dates/local-date";
-import { listAwayStaffIds } from "@/lib/leave/time-off";
+import { listStaffIdsOnTimeOff } from "@/lib/leave/time-off";
 import { getTimeOffQuery } from "@/offline/leave/leave-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -84,7 +84,9 @@ export function TimeOffView(): ReactElement {
       <List
         query={query}
         header={
-          showsToday ? <AwayTodayCard staffIds={listAwayStaffIds(entries, today)} /> : undefined
+          showsToday ? (
+            <AwayTodayCard staffIds={listStaffIdsOnTimeOff(entries, today)} />
+          ) : undefined
         }
         renderItem={(entry) => <TimeOffCard entry={entry} monthStart={monthStart} />}
         estimatedItemSize={90}

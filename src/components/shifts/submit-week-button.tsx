@@ -10,7 +10,7 @@ import { useWeekMutations } from "@/hooks/shifts/use-week-mutations";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
-import { getFill, listLeaderlessShifts } from "@/lib/shifts/week-rules";
+import { countFilledSlots, listLeaderlessShifts } from "@/lib/shifts/week-rules";
 import { useConfirmation } from "@/providers/sheet-provider";
 import { useIsOnline } from "@/stores/connection-store";
 
@@ -42,7 +42,9 @@ export function SubmitWeekButton({ week, onAssign }: SubmitWeekButtonProps): Rea
 
   const submit = useConfirmedAction(() => submitWeek().catch(offerSecondManager), {
     title: t("shifts.submit.title", { week: formatWeek(week.weekStart) }),
-    message: t("shifts.submit.message", { fill: t("shifts.filled", getFill(week.shifts)) }),
+    message: t("shifts.submit.message", {
+      fill: t("shifts.filled", countFilledSlots(week.shifts)),
+    }),
     confirmLabel: t("shifts.submit.confirm"),
   });
 

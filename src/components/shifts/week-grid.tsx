@@ -12,7 +12,7 @@ import { findWeekConflicts } from "@/lib/shifts/conflicts";
 import { getGridLayout, GRID_GAP } from "@/lib/shifts/grid-layout";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { buildWeekGrid } from "@/lib/shifts/week-grid";
-import { getFill } from "@/lib/shifts/week-rules";
+import { countFilledSlots } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** Days by shift times. Columns that do not fit scroll sideways, beside the pinned days. */
@@ -22,7 +22,7 @@ export function WeekGrid({ week, ...controls }: GridControls & { week: ShiftWeek
   const { width, fontScale } = useWindowDimensions();
   const { columns, rows } = buildWeekGrid(week, facility.timeZone);
   const conflicts = findWeekConflicts(week, facility);
-  const fill = getFill(week.shifts);
+  const fill = countFilledSlots(week.shifts);
   const layout = getGridLayout({
     availableWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * GUTTER,
     columnCount: columns.length,

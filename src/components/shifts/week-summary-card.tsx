@@ -10,7 +10,7 @@ import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
-import { getFill } from "@/lib/shifts/week-rules";
+import { countFilledSlots } from "@/lib/shifts/week-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -56,7 +56,7 @@ export function WeekSummaryCard({ week }: { week: ShiftWeek }): ReactElement {
           {joinDetails(
             getDepartment(week.departmentId)?.name,
             t("shifts.shiftCount", { count: week.shifts.length }),
-            t("shifts.filled", getFill(week.shifts)),
+            t("shifts.filled", countFilledSlots(week.shifts)),
           )}
         </Text>
       </View>

@@ -14,7 +14,7 @@ export function useConflictDetail(conflict: Conflict | undefined): string | unde
   const { formatWeekday, formatTimeRange, formatHours } = useShiftFormatters();
 
   switch (conflict?.kind) {
-    case "clash":
+    case "overlap":
       return `${formatWeekday(conflict.period)} ${formatTimeRange(conflict.period)}`;
     case "leave": {
       const firstDate = getLocalDate(conflict.period.startAt, timeZone);

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { convertToAppError, translateError } from "@/api/errors";
 import type { ShiftWarning } from "@/api/generated/api.schemas";
-import { describeClashError, describeWarnings } from "@/lib/shifts/describe-conflicts";
+import { describeOverlapError, describeWarnings } from "@/lib/shifts/describe-conflicts";
 import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 import { useSettingsStore } from "@/stores/settings-store";
@@ -10,7 +10,7 @@ import { useSettingsStore } from "@/stores/settings-store";
 interface ConflictMessages {
   /** Resolves with whether the user accepts the warnings. */
   confirmWarnings: (warnings: ShiftWarning[]) => Promise<boolean>;
-  /** Translates any error, and names the people and times of a clash. */
+  /** Translates any error, and names the people and times of an overlap. */
   describeError: (cause: unknown) => string;
 }
 
@@ -30,7 +30,7 @@ export function useConflictMessages(): ConflictMessages {
       }),
     describeError(cause) {
       const error = convertToAppError(cause);
-      return describeClashError(error, directory, language) ?? translateError(error);
+      return describeOverlapError(error, directory, language) ?? translateError(error);
     },
   };
 }

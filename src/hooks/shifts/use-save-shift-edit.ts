@@ -49,9 +49,10 @@ export function useSaveShiftEdit(week: ShiftWeek): (edit: ShiftEdit) => Promise<
   const { confirmWarnings } = useConflictMessages();
 
   return async (edit) => {
-    const { clashes, warnings, hasSecondLeader } = checkShiftEdit(week, edit, facility);
+    const { overlaps, warnings, hasSecondLeader } = checkShiftEdit(week, edit, facility);
     if (hasSecondLeader) throw new AppError(409, { code: "shift_second_leader" });
-    if (clashes.length > 0) throw new AppError(409, { code: "shift_clash", params: { clashes } });
+    if (overlaps.length > 0)
+      throw new AppError(409, { code: "shift_clash", params: { clashes: overlaps } });
     if (!(await confirmRevision())) return false;
 
     async function confirmAndSubmit(currentWarnings: ShiftWarning[]): Promise<boolean> {

@@ -20,7 +20,7 @@ export function mergeTimeOff(requests: LeaveRequestRead[], absences: AbsenceRead
 }
 
 /** A request that is still pending does not count. */
-export function listAwayStaffIds(entries: TimeOff[], date: string): string[] {
+export function listStaffIdsOnTimeOff(entries: TimeOff[], date: string): string[] {
   const staffIds = entries
     .filter((entry) => entry.kind === "absence" || entry.status === "approved")
     .filter((entry) => includesDate(entry, date))

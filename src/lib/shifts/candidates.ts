@@ -40,7 +40,7 @@ export function buildCandidate(
   };
 }
 
-const CONFLICT_RANKS = { weekly_hours: 2, rest: 3, leave: 4, clash: 5 };
+const CONFLICT_RANKS = { weekly_hours: 2, rest: 3, leave: 4, overlap: 5 };
 
 function getRank({ conflict, isOnEveryShift }: Candidate, needsLeader: boolean): number {
   if (isOnEveryShift) return needsLeader ? 0 : 6;

@@ -1,4 +1,4 @@
-/** A clash refuses an edit. Every other conflict is a warning that the manager confirms. */
+/** An overlap rejects an edit. Every other conflict is a warning that the manager confirms. */
 import type {
   ShiftOverlap,
   ShiftPeriod,
@@ -18,31 +18,31 @@ import {
 } from "@/lib/shifts/schedule";
 
 type ConflictCause =
-  | { kind: "clash" | "leave"; period: ShiftPeriod }
+  | { kind: "overlap" | "leave"; period: ShiftPeriod }
   | { kind: "rest"; restHours: number }
   | { kind: "weekly_hours"; weeklyHours: number };
 
 export type Conflict = ConflictCause & { staffId: string; shiftId: string };
 
 interface EditCheck {
-  clashes: ShiftOverlap[];
+  overlaps: ShiftOverlap[];
   warnings: ShiftWarning[];
   hasSecondLeader: boolean;
 }
 
-const SEVERITY_RANKS = { clash: 0, leave: 1, rest: 2, weekly_hours: 3 };
+const SEVERITY_RANKS = { overlap: 0, leave: 1, rest: 2, weekly_hours: 3 };
 
 function findCauses(schedule: Schedule, shift: ShiftRead): ConflictCause[] {
   const otherShifts = [
     ...schedule.externalShifts,
     ...schedule.weekShifts.filter(({ id }) => id !== shift.id),
   ];
-  const listOverlaps = (kind: "clash" | "leave", periods: ShiftPeriod[]): ConflictCause[] =>
+  const listOverlaps = (kind: "overlap" | "leave", periods: ShiftPeriod[]): ConflictCause[] =>
     periods
       .filter((period) => hasOverlap(shift, period))
       .map(({ startAt, endAt }) => ({ kind, period: { startAt, endAt } }));
   const causes = [
-    ...listOverlaps("clash", otherShifts),
+    ...listOverlaps("overlap", otherShifts),
     ...listOverlaps("leave", schedule.leavePeriods),
   ];
   const restHours = Math.min(...otherShifts.map((other) => getGapHours(shift, other)));
@@ -78,7 +78,7 @@ export function findWeekConflicts(week: ShiftWeekRead, settings: ScheduleSetting
 export function groupWarnings(conflicts: Conflict[]): ShiftWarning[] {
   const warnings: ShiftWarning[] = [];
   for (const { staffId, shiftId, kind } of conflicts) {
-    if (kind === "clash") continue;
+    if (kind === "overlap") continue;
     const warning = warnings.find((other) => other.staffId === staffId && other.kind === kind);
     if (warning) warning.shiftIds.push(shiftId);
     else warnings.push({ staffId, kind, shiftIds: [shiftId] });
@@ -108,8 +108,8 @@ export function checkShiftEdit(
     ),
   );
   return {
-    clashes: conflicts.flatMap(({ staffId, shiftId, ...cause }) =>
-      cause.kind === "clash" ? { staffId, shiftId, ...cause.period } : [],
+    overlaps: conflicts.flatMap(({ staffId, shiftId, ...cause }) =>
+      cause.kind === "overlap" ? { staffId, shiftId, ...cause.period } : [],
     ),
     warnings: groupWarnings(conflicts),
     hasSecondLeader: shifts.some(

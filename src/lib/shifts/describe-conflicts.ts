@@ -30,17 +30,17 @@ export function describeWarnings(warnings: ShiftWarning[], directory: StaffDirec
 }
 
 /** One line per person and shift that they already hold; undefined for any other error. */
-export function describeClashError(
+export function describeOverlapError(
   { code, params }: CodedError,
   directory: StaffDirectory,
   language: Language,
 ): string | undefined {
   if (code !== "shift_clash") return undefined;
   const { formatShift } = createShiftFormatters(language, directory.facility);
-  const lines = (params.clashes as ShiftOverlap[]).map((clash) =>
-    i18n.t("shifts.clash", {
-      name: getStaffName(directory, clash.staffId),
-      shift: formatShift(clash),
+  const lines = (params.clashes as ShiftOverlap[]).map((overlap) =>
+    i18n.t("shifts.overlap", {
+      name: getStaffName(directory, overlap.staffId),
+      shift: formatShift(overlap),
     }),
   );
   return [...new Set(lines)].join("\n");

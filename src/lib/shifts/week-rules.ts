@@ -11,7 +11,7 @@ export function listLeaderlessShifts(shifts: ShiftRead[]): ShiftRead[] {
 }
 
 /** An overstaffed shift does not make up for a short one. */
-export function getFill(shifts: ShiftRead[]): { filledCount: number; headcount: number } {
+export function countFilledSlots(shifts: ShiftRead[]): { filledCount: number; headcount: number } {
   return {
     filledCount: shifts.reduce(
       (sum, shift) => sum + Math.min(shift.assignments.length, shift.headcount),

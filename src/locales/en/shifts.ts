@@ -8,7 +8,12 @@ export const shifts = {
     returned: "Returned",
   },
   types: { day: "Day", evening: "Evening", night: "Night", fullDay: "Full day" },
-  conflicts: { clash: "Clash", leave: "On leave", rest: "Short rest", weekly_hours: "Over hours" },
+  conflicts: {
+    overlap: "Clash",
+    leave: "On leave",
+    rest: "Short rest",
+    weekly_hours: "Over hours",
+  },
   day: "{{weekday}} {{date}}",
   hours: "{{hours}} h",
   shiftCount_one: "{{count}} shift",
@@ -16,7 +21,7 @@ export const shifts = {
   assignmentCount_one: "{{count}} assignment",
   assignmentCount_other: "{{count}} assignments",
   filled: "{{filledCount}} of {{headcount}} filled",
-  clash: "Clash: {{name}} already works {{shift}}.",
+  overlap: "Clash: {{name}} already works {{shift}}.",
   warnings: { title: "Save despite these warnings?", confirm: "Save anyway" },
   workload: {
     nights_one: "{{count}} night",

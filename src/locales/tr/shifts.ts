@@ -6,7 +6,7 @@ export const shifts: typeof en.shifts = {
   statuses: { draft: "Taslak", submitted: "Onayda", published: "Yayında", returned: "İade" },
   types: { day: "Gündüz", evening: "Akşam", night: "Gece", fullDay: "Nöbet" },
   conflicts: {
-    clash: "Çakışma",
+    overlap: "Çakışma",
     leave: "İzinli",
     rest: "Kısa dinlenme",
     weekly_hours: "Fazla mesai",
@@ -18,7 +18,7 @@ export const shifts: typeof en.shifts = {
   assignmentCount_one: "{{count}} atama",
   assignmentCount_other: "{{count}} atama",
   filled: "{{filledCount}}/{{headcount}} dolu",
-  clash: "Çakışma: {{name}} zaten {{shift}} vardiyasında.",
+  overlap: "Çakışma: {{name}} zaten {{shift}} vardiyasında.",
   warnings: {
     title: "Yine de kaydedilsin mi?",
     confirm: "Yine de kaydet",

@@ -1,4 +1,4 @@
-import { describeClashError } from "@/lib/shifts/describe-conflicts";
+import { describeOverlapError } from "@/lib/shifts/describe-conflicts";
 import { isShiftItem, type ShiftItem } from "@/lib/shifts/pending-shift-edits";
 import { createShiftFormatters } from "@/lib/shifts/shift-formatters";
 import { joinDetails } from "@/lib/text";
@@ -56,6 +56,6 @@ export function describeShiftEntry(
     action: i18n.t(`shifts.edits.${ACTION_KEYS[item.kind]}`),
     subject: joinDetails(directory.getDepartment(departmentId)?.name, formatWeek(weekStart)),
     text: [joinDetails(...names), ...shifts.map(formatShift)].filter(Boolean).join("\n"),
-    reason: error && describeClashError(error, directory, language),
+    reason: error && describeOverlapError(error, directory, language),
   };
 }

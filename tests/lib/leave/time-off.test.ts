@@ -1,4 +1,4 @@
-import { listAwayStaffIds, mergeTimeOff } from "@/lib/leave/time-off";
+import { listStaffIdsOnTimeOff, mergeTimeOff } from "@/lib/leave/time-off";
 
 import { buildLeaveRequest } from "../../support/leave";
 
@@ -12,11 +12,11 @@ const ABSENCE = {
 test("a pending request does not count as away", () => {
   const entries = mergeTimeOff([buildLeaveRequest({ status: "pending" })], []);
 
-  expect(listAwayStaffIds(entries, "2027-02-12")).toEqual([]);
+  expect(listStaffIdsOnTimeOff(entries, "2027-02-12")).toEqual([]);
 });
 
 test("a person with leave and an absence on one day counts once", () => {
   const entries = mergeTimeOff([buildLeaveRequest({ status: "approved" })], [ABSENCE]);
 
-  expect(listAwayStaffIds(entries, "2027-02-12")).toEqual(["nurse"]);
+  expect(listStaffIdsOnTimeOff(entries, "2027-02-12")).toEqual(["nurse"]);
 });

@@ -36,7 +36,7 @@ test("the draft and published copies of an external shift count once", () => {
   expect(getNurseWorkload([], ranges).hours).toBe(9);
 });
 
-test("free candidates with the fewest hours come first, and a clash last", () => {
+test("free candidates with the fewest hours come first, and an overlap last", () => {
   const shift = buildShift(0, "08-16");
   const week = buildWeek([
     shift,

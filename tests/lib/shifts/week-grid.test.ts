@@ -1,6 +1,6 @@
 import type { ShiftRead } from "@/api/generated/api.schemas";
 import { buildWeekGrid, listShiftMarks } from "@/lib/shifts/week-grid";
-import { getFill } from "@/lib/shifts/week-rules";
+import { countFilledSlots } from "@/lib/shifts/week-rules";
 
 import { buildTestDirectory } from "../../support/directory";
 import { buildShift, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
@@ -65,5 +65,5 @@ test.each([
 test("an overstaffed shift does not fill another", () => {
   const shifts = [buildShift(0, "08-16", "nurse", "colleague", "manager"), buildShift(1, "08-16")];
 
-  expect(getFill(shifts)).toEqual({ filledCount: 2, headcount: 4 });
+  expect(countFilledSlots(shifts)).toEqual({ filledCount: 2, headcount: 4 });
 });

@@ -20,7 +20,7 @@ from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
 from koridor.shifts.queries import require_shifts
 from koridor.shifts.rules import check_schedules
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarning
-from koridor.shifts.weeks import exclude_members, mark_week_edited
+from koridor.shifts.weeks import mark_week_edited
 
 SELECT_SHIFTS_WITH_ROLES = (
     select(Shift, ShiftAssignment.staff_id, ShiftAssignment.role)
@@ -130,8 +130,7 @@ async def check_new_assignments(
     if not keys:
         return []
     staff_ids = {key.staff_id for key in keys}
-    non_member_ids = await exclude_members(session, selection.week, staff_ids)
-    await require_active_staff(session, staff_ids=non_member_ids, field="assignments")
+    await require_active_staff(session, staff_ids=staff_ids, field="assignments")
     schedules = await lock_schedules(session, actor=actor, week=selection.week, staff_ids=staff_ids)
     for shift_id, staff_id in keys:
         schedules[staff_id].week_shifts[shift_id] = selection.shifts[shift_id]

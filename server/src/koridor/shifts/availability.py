@@ -17,7 +17,6 @@ from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, UnavailableRange
-from koridor.shifts.weeks import get_member_ids
 
 # The longest shift (24 hours) plus the largest min_rest_hours (48).
 WEEK_MARGIN = timedelta(hours=72)
@@ -40,24 +39,14 @@ async def list_staff_availability(
     session: Session, *, actor: Actor, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> list[StaffAvailability]:
     """Return each person's commitments around `week`, except their assignments in `week`."""
-    entries = get_loaded_availability(session, week)
-    if missing_ids := set(staff_ids) - entries.keys():
-        facility = await get_facility(session, actor=actor)
-        week_range = get_week_range(week.week_start, facility.zone_info)
-        missing_entries = await load_availability(
-            session,
-            staff_ids=missing_ids,
-            period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
-            excluded_week_id=week.id,
-        )
-        entries.update({entry.staff_id: entry for entry in missing_entries})
-    return [entries[staff_id] for staff_id in sorted(entries.keys() & staff_ids)]
-
-
-def get_loaded_availability(session: Session, week: ShiftWeek) -> dict[UUID, StaffAvailability]:
-    """An edit of `week` changes none of these, so its checks and its result share them."""
-    entries: dict[UUID, StaffAvailability] = session.info.setdefault(("availability", week.id), {})
-    return entries
+    facility = await get_facility(session, actor=actor)
+    week_range = get_week_range(week.week_start, facility.zone_info)
+    return await load_availability(
+        session,
+        staff_ids=staff_ids,
+        period=TimeRange(week_range.start_at - WEEK_MARGIN, week_range.end_at + WEEK_MARGIN),
+        excluded_week_id=week.id,
+    )
 
 
 async def load_availability(
@@ -117,10 +106,6 @@ async def lock_schedules(
 ) -> dict[UUID, StaffSchedule]:
     """Load schedules to which no other transaction can add a shift until this one ends."""
     await acquire_advisory_lock(session, *(f"schedule:{staff_id}" for staff_id in staff_ids))
-    get_loaded_availability(session, week).clear()
-    # Preload the members too, whom the edit's result lists, to save it a second query.
-    listed_ids = {*staff_ids, *await get_member_ids(session, week)}
-    await list_staff_availability(session, actor=actor, week=week, staff_ids=listed_ids)
     return await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
 
 

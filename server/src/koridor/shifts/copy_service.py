@@ -33,7 +33,7 @@ from koridor.shifts.schemas import (
     SkippedShiftAssignment,
 )
 from koridor.shifts.shift_service import insert_shifts
-from koridor.shifts.weeks import exclude_members, get_week_id, lock_week_for_edit, mark_week_edited
+from koridor.shifts.weeks import get_week_id, lock_week_for_edit, mark_week_edited
 
 
 @dataclass
@@ -123,8 +123,7 @@ async def plan_assignments(
     """Add the members of each source to its target, except those who cannot take it."""
     staff_ids = {member.staff_id for source in sources for member in source.assignments}
     schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    non_member_ids = await exclude_members(session, week, staff_ids)
-    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=non_member_ids)
+    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=staff_ids)
     plan = AssignmentPlan()
     for source, target in zip(sources, targets, strict=True):
         for member in source.assignments:
@@ -152,7 +151,7 @@ def find_skip_reason(
     if schedule.is_on_leave(target):
         return ShiftSkipReason.LEAVE
     if schedule.list_overlapping_shifts(target.id, target):
-        return ShiftSkipReason.CLASH
+        return ShiftSkipReason.OVERLAP
     if member.role == ShiftRole.LEADER and has_leader(target):
         return ShiftSkipReason.SECOND_LEADER
     return None

@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 
 
 class ShiftErrorCode(StrEnum):
-    SHIFT_CLASH = auto()
+    SHIFT_OVERLAP = "shift_clash"
     SHIFT_DURATION_INVALID = auto()
     SHIFT_LEADER_MISSING = auto()
     SHIFT_LIMIT_EXCEEDED = auto()

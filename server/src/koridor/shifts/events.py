@@ -15,7 +15,7 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.queries import build_week_record
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
-from koridor.shifts.weeks import exclude_members, list_manager_rooms
+from koridor.shifts.weeks import list_manager_rooms
 
 SELECT_OTHER_DEPARTMENT_IDS = select(Staff.department_id).where(
     match_id_parameter(Staff.id, "staff_ids"), Staff.department_id != bindparam("department_id")
@@ -36,10 +36,9 @@ async def invalidate_external_availability(
     session: Session, *, week: ShiftWeek, staff_ids: Collection[UUID]
 ) -> None:
     """Make the managers of people from other departments refetch those people's availability."""
-    non_member_ids = await exclude_members(session, week, staff_ids)
-    if not non_member_ids:
+    if not staff_ids:
         return
-    parameters = {"staff_ids": list(non_member_ids), "department_id": week.department_id}
+    parameters = {"staff_ids": list(staff_ids), "department_id": week.department_id}
     department_ids = await session.scalars(SELECT_OTHER_DEPARTMENT_IDS, parameters)
     rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]
     invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

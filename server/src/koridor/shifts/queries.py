@@ -19,6 +19,7 @@ from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.core.rows import parse_rows
 from koridor.directory.queries import get_facility
+from koridor.directory.staff_queries import list_active_member_ids
 from koridor.shifts.availability import list_staff_availability
 from koridor.shifts.changes import list_shift_changes
 from koridor.shifts.models import (
@@ -43,7 +44,7 @@ from koridor.shifts.schemas import (
     StaffAvailability,
     StaffAvailabilityQuery,
 )
-from koridor.shifts.weeks import get_member_ids, get_shift_week
+from koridor.shifts.weeks import get_shift_week
 
 ShiftModel = type[Shift | PublishedShift]
 AssignmentModel = type[ShiftAssignment | PublishedAssignment]
@@ -95,7 +96,7 @@ async def build_week_record(
     changes = []
     if week.published_at is not None and week.status != ShiftWeekStatus.PUBLISHED:
         changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
-    member_ids = await get_member_ids(session, week)
+    member_ids = await list_active_member_ids(session, department_id=week.department_id)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
     return ShiftWeekRead(
         **dict(ShiftWeekHeader.model_validate(week)),

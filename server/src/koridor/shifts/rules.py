@@ -1,4 +1,4 @@
-"""The scheduling rules, as pure functions. A clash refuses an edit; a warning needs confirming."""
+"""The scheduling rules, as pure functions. An overlap is an error; the rest are warnings."""
 
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -24,7 +24,7 @@ from koridor.shifts.schemas import (
     ShiftWarningKind,
 )
 
-MAX_LISTED_CLASHES = 2000
+MAX_LISTED_OVERLAPS = 2000
 
 
 @dataclass(kw_only=True)
@@ -99,17 +99,17 @@ def find_warnings(schedule: StaffSchedule, shift_ids: Sequence[UUID]) -> list[Sh
 def check_schedules(
     schedules: Mapping[UUID, StaffSchedule], shift_ids_by_staff: Mapping[UUID, Sequence[UUID]]
 ) -> list[ShiftWarning]:
-    """Raise an error that lists the clashes of the given shifts, or return their warnings."""
-    all_clashes = (
-        clash
+    """Raise an error that lists the overlaps of the given shifts, or return their warnings."""
+    all_overlaps = (
+        overlap
         for staff_id, shift_ids in shift_ids_by_staff.items()
-        for clash in find_overlaps(schedules[staff_id], shift_ids)
+        for overlap in find_overlaps(schedules[staff_id], shift_ids)
     )
-    if clashes := list(islice(all_clashes, MAX_LISTED_CLASHES)):
+    if overlaps := list(islice(all_overlaps, MAX_LISTED_OVERLAPS)):
         raise ConflictError(
-            ShiftErrorCode.SHIFT_CLASH,
-            f"shift {clashes[0].shift_id} overlaps another shift of staff {clashes[0].staff_id}",
-            clashes=clashes,
+            ShiftErrorCode.SHIFT_OVERLAP,
+            f"shift {overlaps[0].shift_id} overlaps another shift of staff {overlaps[0].staff_id}",
+            clashes=overlaps,
         )
     return [
         warning

@@ -170,7 +170,7 @@ class ShiftWeekCopy(ShiftWeekEdit):
 
 class ShiftSkipReason(StrEnum):
     INACTIVE = auto()
-    CLASH = auto()
+    OVERLAP = "clash"
     LEAVE = auto()
     SECOND_LEADER = auto()
 

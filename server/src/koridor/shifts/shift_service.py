@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import bindparam, delete, func, select, text
+from sqlalchemy import delete, func, select, text
 
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
@@ -32,7 +32,6 @@ from koridor.shifts.rules import check_schedules, require_confirmed_warnings
 from koridor.shifts.schemas import ShiftRead, ShiftWarning
 from koridor.shifts.weeks import lock_week_for_edit, mark_week_edited
 
-COUNT_SHIFTS = select(func.count()).where(Shift.week_id == bindparam("week_id"))
 # One statement for all rows, so that PostgreSQL prepares the policies and constraints once.
 INSERT_SHIFTS = text("""
     INSERT INTO shifts (
@@ -70,7 +69,7 @@ async def insert_shifts(
     if not shifts:
         return
     await require_valid_periods(session, actor, week, shifts)
-    counts = await session.scalars(COUNT_SHIFTS, {"week_id": week.id})
+    counts = await session.scalars(select(func.count()).where(Shift.week_id == week.id))
     if (shift_count := counts.one() + len(shifts)) > MAX_SHIFTS_PER_WEEK:
         raise InvalidInputError(
             ShiftErrorCode.SHIFT_LIMIT_EXCEEDED,

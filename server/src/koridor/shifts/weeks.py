@@ -1,10 +1,10 @@
 """Addressing and locking a week. Every write to its shifts or assignments holds its row lock."""
 
-from collections.abc import Iterable, Set
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID, uuid5
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from koridor.core.actor import Actor
@@ -20,11 +20,6 @@ from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.schemas import ShiftWeekEdit
-
-INSERT_WEEK = insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek)
-SELECT_PUBLISHED_STAFF_IDS = (
-    select(PublishedAssignment.staff_id).filter_by(week_id=bindparam("week_id")).distinct()
-)
 
 
 def get_week_id(department_id: UUID, week_start: date) -> UUID:
@@ -66,7 +61,9 @@ async def lock_shift_week(
     }
     return (
         await find_record(session, ShiftWeek, week_id, for_update=True)
-        or await session.scalar(INSERT_WEEK, values)
+        or await session.scalar(
+            insert(ShiftWeek).on_conflict_do_nothing().returning(ShiftWeek), values
+        )
         # A concurrent transaction inserted the row first.
         or await get_record(session, ShiftWeek, week_id, for_update=True)
     )
@@ -85,20 +82,11 @@ async def lock_week_for_edit(session: Session, *, actor: Actor, edit: ShiftWeekE
     return week
 
 
-async def get_member_ids(session: Session, week: ShiftWeek) -> Set[UUID]:
-    """Load the active members of the week's department once per transaction."""
-    key = ("member_ids", week.department_id)
-    if key not in session.info:
-        session.info[key] = await list_active_member_ids(session, department_id=week.department_id)
-    member_ids: Set[UUID] = session.info[key]
-    return member_ids
-
-
 async def exclude_members(
     session: Session, week: ShiftWeek, staff_ids: Iterable[UUID]
 ) -> set[UUID]:
     """Return the `staff_ids` that are not active members of the week's department."""
-    return set(staff_ids) - await get_member_ids(session, week)
+    return set(staff_ids) - await list_active_member_ids(session, department_id=week.department_id)
 
 
 async def set_week_status(session: Session, week: ShiftWeek, status: ShiftWeekStatus) -> None:
@@ -116,7 +104,9 @@ async def mark_week_edited(session: Session, week: ShiftWeek) -> None:
     """Call this before writing shifts or assignments: row security permits that only in a draft."""
     if week.status == ShiftWeekStatus.PUBLISHED:
         # The published shifts are about to be marked as being revised.
-        staff_ids = await session.scalars(SELECT_PUBLISHED_STAFF_IDS, {"week_id": week.id})
+        staff_ids = await session.scalars(
+            select(PublishedAssignment.staff_id).filter_by(week_id=week.id).distinct()
+        )
         invalidate_own_shifts(session, staff_ids)
     await set_week_status(session, week, ShiftWeekStatus.DRAFT)
 

@@ -36,7 +36,7 @@ async def add_records(dataset, hospital, *, admin, manager, nurse, colleague, **
     week = Week(manager, hospital.department_id, MONDAY - timedelta(weeks=1))
     requested_shift_id = await week.create_shift(leader=nurse)
     shift_id = await week.create_shift("Fri 08:00-16:00", leader=nurse)
-    await week.publish(admin)
+    await week.publish_shifts(admin)
     request_id = get_id(await cover.post_request(nurse, requested_shift_id))
     await cover.offer_cover(f"/cover-requests/{request_id}", colleague)
     dataset.add_values("cover", requestId=request_id, shiftId=shift_id)
