@@ -69,7 +69,6 @@ export function ProposalReview({ proposal, autofill }: ProposalReviewProps): Rea
           title={t("autofill.added", { count: addedCount })}
           detail={t("autofill.notSaved")}
         />
-        {!proposal.isCoverageOptimal && <Banner message={t("autofill.timedOut")} />}
         <SegmentedControl
           options={VIEWS.map((value) => ({
             value,

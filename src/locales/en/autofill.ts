@@ -33,7 +33,6 @@ export const autofill = {
   added_other: "{{count}} new assignments",
   notSaved: "Proposal, not saved",
   allFilled: "Every shift is full",
-  timedOut: "The search ran out of time. A fuller schedule may exist.",
   proposeAgain: "Propose again",
   views: { shifts: "Shifts", people: "People", unfilled: "Unfilled ({{shortageCount}})" },
   changes: "What changes",

@@ -35,7 +35,6 @@ export const autofill: typeof en.autofill = {
   added_other: "{{count}} yeni atama",
   notSaved: "Henüz kaydedilmedi",
   allFilled: "Tüm vardiyalar dolu",
-  timedOut: "Arama süresi doldu. Daha dolu bir plan mümkün olabilir.",
   proposeAgain: "Yeniden hazırla",
   views: { shifts: "Vardiyalar", people: "Kişiler", unfilled: "Eksik ({{shortageCount}})" },
   changes: "Değişiklikler",

@@ -45,7 +45,6 @@ class AutofillProposal(ApiModel):
     )
     workloads: list[AutofillWorkload]
     shortages: list[AutofillShortage]
-    is_coverage_optimal: bool = Field(description="False if the timeout ended the search.")
 
 
 class AutofillApplication(ApiModel):

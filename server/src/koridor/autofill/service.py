@@ -40,26 +40,20 @@ async def propose_autofill(
     async with begin_actor_transaction(context, claims) as (session, actor):
         week = await get_record(session, ShiftWeek, week_id)
         require_status(week, *FILLABLE_STATUSES)
-        problem = await load_roster_problem(
+        problem, schedules = await load_roster_problem(
             session, actor=actor, week=week, excluded_ids=options.excluded_staff_ids
         )
     require_solvable_size(problem)
-    return await wrap_future(
-        SOLVER_EXECUTOR.submit(compute_proposal, problem, week.version, deadline)
+    solution = await wrap_future(
+        SOLVER_EXECUTOR.submit(solve_roster, problem, timeout=deadline - monotonic())
     )
-
-
-def compute_proposal(
-    problem: RosterProblem, week_version: int, deadline: float
-) -> AutofillProposal:
-    solution = solve_roster(problem, timeout=deadline - monotonic())
-    return build_proposal(problem, solution, week_version=week_version)
+    return build_proposal(problem, schedules, solution, week_version=week.version)
 
 
 def require_solvable_size(problem: RosterProblem) -> None:
-    pair_count = len(problem.schedules) * len(problem.shifts)
+    pair_count = len(problem.staff) * len(problem.shifts)
     # A shift with no vacancy may still need an assignment that names its leader.
-    assignment_count = sum(shift.vacancy_count or 1 for shift in problem.shifts)
+    assignment_count = sum(shift.open_slot_count or 1 for shift in problem.shifts)
     if pair_count > MAX_STAFF_SHIFT_PAIRS or assignment_count > MAX_BULK_ASSIGNMENTS:
         raise InvalidInputError(
             AutofillErrorCode.AUTOFILL_TOO_LARGE,

@@ -1,90 +1,132 @@
-"""Auto-fill with no I/O. It blocks, so the server calls it from a worker thread."""
+"""Auto-fill of a week or a month, with no I/O. It blocks, so the server runs it in an executor."""
 
 from collections import Counter
-from dataclasses import dataclass
-from random import Random
+from collections.abc import Callable
 from time import monotonic
 from uuid import UUID
 
-from koridor.autofill.greedy import build_greedy_roster
-from koridor.autofill.integer_program import RosterProgram
-from koridor.autofill.objectives import build_imbalance, build_shortfall
-from koridor.autofill.problem import Roster, RosterProblem
+from koridor.autofill.allowance import find_min_allowance, get_needed_allowance, maximize_coverage
+from koridor.autofill.explanations import list_denied_days_off, list_shortages
+from koridor.autofill.problem import (
+    AllowanceSuggestion,
+    RosterAssignment,
+    RosterProblem,
+    RosterSolution,
+)
+from koridor.autofill.search.annealing import SearchBudget, anneal_roster
+from koridor.autofill.search.bitsets import list_indexes
+from koridor.autofill.search.model import Roster, RosterModel
+from koridor.autofill.search.moves import fill_open_slots, reassign_avoided_shifts
+from koridor.autofill.search.objectives import FairnessObjective, Objective, RequirementObjective
+from koridor.autofill.search.state import SearchState
 from koridor.shifts.models import ShiftRole
-from koridor.shifts.schemas import ShiftAssignmentWrite
 
-TIMEOUT_SECONDS = 10.0
-COVERAGE_TIME_SHARE = 0.8
-BALANCE_SECONDS_PER_PERSON = 0.08
-MIN_BALANCE_SECONDS = 1.5
-GROUP_SIZE = 5
-GROUP_TIMEOUT_SECONDS = 0.25
-
-
-@dataclass(frozen=True)
-class RosterSolution:
-    # New assignments, and existing ones whose person becomes the leader.
-    assignments: list[ShiftAssignmentWrite]
-    # False if the timeout ended the search, so that a fuller roster may exist.
-    is_coverage_optimal: bool
+TIMEOUT_SECONDS = 8.0
+# The fraction of the timeout by which each stage ends. It is also the progress reported then.
+ALLOWANCE_END = 0.25
+COVERAGE_END = 0.35
+REQUIREMENTS_END = 0.5
+ITERATIONS_PER_SLOT = 400
+MIN_ITERATIONS = 2000
+PROGRESS_STEP = 0.05
 
 
-def solve_roster(problem: RosterProblem, *, timeout: float = TIMEOUT_SECONDS) -> RosterSolution:
-    """Minimise empty shifts, then unfilled headcount, then the imbalance of workloads."""
-    deadline = monotonic() + timeout
-    roster = build_greedy_roster(problem)
-    if not any(roster.values()):
-        return RosterSolution(assign_roles(problem, roster), is_coverage_optimal=True)
+def solve_roster(
+    problem: RosterProblem,
+    report_progress: Callable[[float], None] | None = None,
+    *,
+    timeout: float = TIMEOUT_SECONDS,
+    iterations_per_slot: int = ITERATIONS_PER_SLOT,
+) -> RosterSolution:
+    """Fill slots, meet qualifications, grant days off, then even out workloads, in that order."""
+    started_at = monotonic()
+    progress = ProgressReporter(report_progress)
+    model = RosterModel(problem)
+    iteration_count = MIN_ITERATIONS + iterations_per_slot * sum(model.slot_counts)
 
-    program = RosterProgram(problem)
-    program.set_objective(build_shortfall(program))
-    coverage_timeout = COVERAGE_TIME_SHARE * (deadline - monotonic())
-    roster = program.improve_roster(roster, staff_ids=problem.schedules, timeout=coverage_timeout)
-    is_coverage_optimal = program.is_optimal()
-    if program.has_solution():
-        program.constrain_objective()
-        roster = balance_roster(program, roster, deadline=deadline)
-    return RosterSolution(assign_roles(problem, roster), is_coverage_optimal)
+    def get_seconds_until(fraction: float) -> float:
+        return started_at + fraction * timeout - monotonic()
+
+    suggestion, roster = find_min_allowance(model, deadline=started_at + ALLOWANCE_END * timeout)
+    allowance = problem.overtime_allowance_hours
+    if allowance is None:
+        allowance = suggestion.hours
+    progress.update(ALLOWANCE_END)
+    if allowance < suggestion.hours:
+        seconds = get_seconds_until(COVERAGE_END)
+        roster = maximize_coverage(model, roster, allowance, seconds=seconds)
+
+    def build_state(objective: Objective, roster: Roster) -> SearchState:
+        return SearchState(model, objective, roster, allowance_hours=allowance)
+
+    roster = anneal_roster(
+        build_state(RequirementObjective(model), roster),
+        SearchBudget(iteration_count // 2, get_seconds_until(REQUIREMENTS_END)),
+        report_progress=progress.scale(COVERAGE_END, REQUIREMENTS_END),
+    )
+    roster = anneal_roster(
+        build_state(FairnessObjective(model), roster),
+        SearchBudget(iteration_count, get_seconds_until(1)),
+        report_progress=progress.scale(REQUIREMENTS_END, 1),
+    )
+    state = build_state(FairnessObjective(model), roster)
+    complete_roster(state)
+    return RosterSolution(
+        assignments=assign_roles(state),
+        shortages=list_shortages(state),
+        denied_days_off=list_denied_days_off(state),
+        overtime_allowance_hours=allowance,
+        suggestion=improve_suggestion(suggestion, state),
+    )
 
 
-def balance_roster(program: RosterProgram, roster: Roster, *, deadline: float) -> Roster:
-    """Balance workloads among a few people at a time, until a whole pass changes nothing.
+class ProgressReporter:
+    """Passes on a fraction between 0 and 1 whenever it has grown by `PROGRESS_STEP`."""
 
-    With shifts of mixed lengths, one search over everyone can time out with no improvement.
-    """
-    staff_ids = list(program.variables_by_staff)
-    balance_timeout = max(BALANCE_SECONDS_PER_PERSON * len(staff_ids), MIN_BALANCE_SECONDS)
-    deadline = min(deadline, monotonic() + balance_timeout)
-    program.set_objective(build_imbalance(program))
-    random = Random(0)
+    def __init__(self, report_progress: Callable[[float], None] | None) -> None:
+        self.report_progress = report_progress
+        self.fraction = 0.0
+
+    def update(self, fraction: float) -> None:
+        if self.report_progress and fraction >= self.fraction + PROGRESS_STEP:
+            self.fraction = fraction
+            self.report_progress(fraction)
+
+    def scale(self, start: float, end: float) -> Callable[[float], None]:
+        return lambda fraction: self.update(start + fraction * (end - start))
+
+
+def complete_roster(state: SearchState) -> None:
+    """Make every direct improvement, so that a rule explains each open slot and denied day off."""
     previous_roster = None
-    while roster != previous_roster:
-        previous_roster = roster
-        random.shuffle(staff_ids)
-        for index in range(0, len(staff_ids), GROUP_SIZE):
-            timeout = min(deadline - monotonic(), GROUP_TIMEOUT_SECONDS)
-            if timeout <= 0:
-                return roster
-            group = staff_ids[index : index + GROUP_SIZE]
-            roster = program.improve_roster(roster, staff_ids=group, timeout=timeout)
-    return roster
+    while state.roster != previous_roster:
+        previous_roster = list(state.roster)
+        fill_open_slots(state)
+        reassign_avoided_shifts(state)
 
 
-def assign_roles(problem: RosterProblem, roster: Roster) -> list[ShiftAssignmentWrite]:
+def improve_suggestion(suggestion: AllowanceSuggestion, state: SearchState) -> AllowanceSuggestion:
+    """The later stages may have filled more slots, or as many with less overtime."""
+    reached = AllowanceSuggestion(
+        get_needed_allowance(state.model, state.roster), state.model.count_open_slots(state.roster)
+    )
+    return min(suggestion, reached, key=lambda entry: (entry.open_slot_count, entry.hours))
+
+
+def assign_roles(state: SearchState) -> list[RosterAssignment]:
     """Give each staffed shift a leader. An existing role changes only if nobody is added."""
+    staff = state.model.problem.staff
+    past_leader_ids = {person.id for person in staff if person.has_led}
     lead_counts: Counter[UUID] = Counter()
     assignments = []
-    for shift, added_ids in roster.items():
+    for shift, members in zip(state.model.shifts, state.members, strict=True):
+        added_ids = [staff[person].id for person in reversed(list_indexes(members))]
         roles = dict.fromkeys(added_ids, ShiftRole.PARTICIPANT)
         if not shift.has_leader and (candidate_ids := added_ids or shift.assigned_ids):
             leader_id = min(
-                candidate_ids,
-                key=lambda key: (key not in problem.past_leader_ids, lead_counts[key]),
+                candidate_ids, key=lambda key: (key not in past_leader_ids, lead_counts[key])
             )
             lead_counts[leader_id] += 1
             roles[leader_id] = ShiftRole.LEADER
-        assignments += [
-            ShiftAssignmentWrite(shift_id=shift.id, staff_id=staff_id, role=role)
-            for staff_id, role in roles.items()
-        ]
+        assignments += [RosterAssignment(shift.id, key, role) for key, role in roles.items()]
     return assignments
