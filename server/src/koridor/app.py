@@ -39,6 +39,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         yield
     await context.background_tasks.wait_until_idle()
     await context.socket_server.shutdown()
+    context.executors.shut_down()
     await context.database.close_connections()
     logger.info("worker stopped")
 

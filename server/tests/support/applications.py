@@ -17,5 +17,6 @@ async def open_isolated_app(upload_directory, **options):
         yield create_app(context)
     finally:
         await context.background_tasks.wait_until_idle()
+        context.executors.shut_down()
         await context.database.close_connections()
         await drop_database(database_name)

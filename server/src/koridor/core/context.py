@@ -7,6 +7,7 @@ from socketio import AsyncServer
 from koridor.core.background import BackgroundTasks
 from koridor.core.database import Database
 from koridor.core.encryption import Cipher
+from koridor.core.executors import Executors
 from koridor.core.file_store import FileStore
 from koridor.core.mailer import Mailer
 from koridor.core.notification_kinds import NotificationEvent
@@ -31,6 +32,7 @@ class AppContext:
     def __post_init__(self) -> None:
         self.database = Database(self.settings.database_url)
         self.cipher = Cipher(self.settings.encryption_keys)
+        self.executors = Executors()
         self.background_tasks = BackgroundTasks()
         self.pending_notifications: list[NotificationEvent] = []
         self.notification_kinds = {

@@ -41,6 +41,10 @@ class AppError(Exception):
         super().__init__(message)
         self.body = ErrorBody(code=code, message=message, params=to_jsonable_python(params))
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Make the error picklable, so that a job in another process can raise it."""
+        return type(self), (self.body.code, self.body.message), {"body": self.body}
+
 
 class UnauthorizedError(AppError):
     status_code = 401
@@ -72,6 +76,16 @@ class RateLimitError(AppError):
 
 class UnavailableError(AppError):
     status_code = 503
+
+
+def create_rate_limit_error(name: str, *, limit: int, retry_after_seconds: int) -> RateLimitError:
+    return RateLimitError(
+        CoreErrorCode.RATE_LIMITED,
+        f"limit '{name}' of {limit} is reached; retry after {retry_after_seconds} s",
+        limitName=name,
+        limit=limit,
+        retryAfterSeconds=retry_after_seconds,
+    )
 
 
 def require_permission(is_permitted: bool, message: str) -> None:

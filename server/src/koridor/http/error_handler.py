@@ -32,6 +32,8 @@ async def handle_exception(request: Request, error: Exception) -> JSONResponse:
     status_code, body = describe_exception(error)
     request.scope[ERROR_CODE_SCOPE_KEY] = body.code
     headers = dict(getattr(error, "headers", None) or {})
+    if "retryAfterSeconds" in body.params:
+        headers["Retry-After"] = str(body.params["retryAfterSeconds"])
     # Starlette sends the response to an unhandled error from outside every middleware.
     headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
     return JSONResponse(body.model_dump(mode="json"), status_code, headers)
