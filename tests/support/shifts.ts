@@ -24,6 +24,7 @@ export function buildShift(day: number, hours: string, ...staffIds: string[]): S
     ...buildTestPeriod(day, hours),
     location: "Ward A",
     headcount: 2,
+    shiftTypeId: null,
     assignments: staffIds.map((staffId, index) => ({
       staffId,
       role: index === 0 ? "leader" : "participant",

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import select
 
@@ -13,13 +13,14 @@ from koridor.core.database import Session
 from koridor.core.periods import Period, TimeRange
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.shifts.assignment_service import AssignmentKey, insert_assignments
-from koridor.shifts.models import Shift, ShiftRole, ShiftWeek, ShiftWeekStatus
+from koridor.shifts.models import Shift, ShiftRole, ShiftType, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.weeks import get_week_id
 
 
 class ShiftPattern(NamedTuple):
+    name: str
     start_hour: int
     duration_hours: int
     location: str
@@ -28,17 +29,23 @@ class ShiftPattern(NamedTuple):
 
 
 PATTERNS = {
-    "Yoğun Bakım": [ShiftPattern(hour, 8, "Genel yoğun bakım, 3. kat", 3) for hour in (8, 16, 0)],
+    "Yoğun Bakım": [
+        ShiftPattern(name, hour, 8, "Genel yoğun bakım, 3. kat", 3)
+        for name, hour in (("Gündüz", 8), ("Akşam", 16), ("Gece", 0))
+    ],
     "Acil Servis": [
-        ShiftPattern(8, 12, "Erişkin acil", 3),
-        ShiftPattern(20, 12, "Erişkin acil", 2),
+        ShiftPattern("Gündüz", 8, 12, "Erişkin acil", 3),
+        ShiftPattern("Gece", 20, 12, "Erişkin acil", 2),
     ],
     "Radyoloji": [
-        ShiftPattern(8, 8, "BT ve MR ünitesi", 2, range(5)),
-        ShiftPattern(16, 16, "Acil röntgen", 1, range(5)),
-        ShiftPattern(8, 24, "Acil röntgen", 1, range(5, 7)),
+        ShiftPattern("Gündüz", 8, 8, "BT ve MR ünitesi", 2, range(5)),
+        ShiftPattern("Nöbet", 16, 16, "Acil röntgen", 1, range(5)),
+        ShiftPattern("Hafta sonu nöbeti", 8, 24, "Acil röntgen", 1, range(5, 7)),
     ],
-    "Dahiliye": [ShiftPattern(8, 8, "2. kat servis", 2), ShiftPattern(16, 16, "2. kat servis", 1)],
+    "Dahiliye": [
+        ShiftPattern("Gündüz", 8, 8, "2. kat servis", 2),
+        ShiftPattern("Nöbet", 16, 16, "2. kat servis", 1),
+    ],
 }
 # The current week is planned first, so that its neighbours leave rest around today's shifts.
 PUBLISHED_WEEK_OFFSETS = range(0, -9, -1)
@@ -127,6 +134,9 @@ async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
     submitted_week = planner.plan_week("Acil Servis", 1)
     weeks = [*published_weeks, draft_week, submitted_week]
     session.add_all(weeks)
+    session.add_all(
+        build_shift_type(hospital, name, pattern) for name in PATTERNS for pattern in PATTERNS[name]
+    )
     await session.flush()
     session.add_all(planner.rosters)
     await session.flush()
@@ -194,6 +204,24 @@ def build_week(hospital: DemoHospital, department_name: str, week_offset: int) -
     )
 
 
+def build_shift_type(
+    hospital: DemoHospital, department_name: str, pattern: ShiftPattern
+) -> ShiftType:
+    department_id = hospital.departments[department_name].id
+    headcounts = [pattern.headcount if day in pattern.weekdays else 0 for day in range(7)]
+    return ShiftType(
+        id=uuid5(department_id, pattern.name),
+        facility_id=hospital.facility.id,
+        department_id=department_id,
+        name=pattern.name,
+        start_time=time(pattern.start_hour),
+        end_time=time((pattern.start_hour + pattern.duration_hours) % 24),
+        location=pattern.location,
+        weekday_headcounts=headcounts,
+        holiday_headcount=headcounts[-1],
+    )
+
+
 def build_shift(
     hospital: DemoHospital, week: ShiftWeek, pattern: ShiftPattern, weekday: int
 ) -> Shift:
@@ -208,6 +236,7 @@ def build_shift(
         end_at=start_at + timedelta(hours=pattern.duration_hours),
         location=pattern.location,
         headcount=pattern.headcount,
+        shift_type_id=uuid5(week.department_id, pattern.name),
         updated_at=hospital.now,
     )
 

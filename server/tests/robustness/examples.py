@@ -18,7 +18,7 @@ def build_example(schema, values, name=None):
             if key in schema.get("required", []) or key == "departmentId"
         }
     if schema["type"] == "array" and values.get(name) != []:
-        return [build_example(schema["items"], values, name)]
+        return [build_example(schema["items"], values, name)] * max(schema.get("minItems", 1), 1)
     for key in (name, schema.get("format")):
         if key in values and "const" not in schema:
             return values[key]

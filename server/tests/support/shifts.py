@@ -71,6 +71,20 @@ class Week:
     async def apply_item(self, kind, **payload):
         return require_success(await self.send_item(kind, isRevisionConfirmed=True, **payload))
 
+    async def create_shift_type(self, times="08:00-16:00", *, headcount=2, **overrides):
+        start_time, end_time = times.split("-")
+        body = {
+            "departmentId": self.department_id,
+            "name": "Day",
+            "startTime": start_time,
+            "endTime": end_time,
+            "location": "Ward A",
+            "weekdayHeadcounts": [headcount] * 7,
+            "holidayHeadcount": headcount,
+        }
+        response = await self.manager.put(f"/shift-types/{uuid4()}", json=body | overrides)
+        return response.raise_for_status().json()["id"]
+
     async def create_shift(self, times="Mon 08:00-16:00", *, leader=None, **overrides):
         shift = self.build_shift(times, **overrides)
         await self.apply_item("shift.create", shifts=[shift])

@@ -49,7 +49,11 @@ function addAssignments(shift: ShiftRead, assignments: ShiftAssignmentWrite[]): 
 export function applyShiftEdit(shifts: ShiftRead[], { kind, payload }: ShiftEdit): ShiftRead[] {
   switch (kind) {
     case "shift.create": {
-      const newShifts = payload.shifts.map((shift) => ({ ...shift, assignments: [] }));
+      const newShifts = payload.shifts.map((shift) => ({
+        ...shift,
+        shiftTypeId: shift.shiftTypeId ?? null,
+        assignments: [],
+      }));
       return [...indexById([...newShifts, ...shifts]).values()];
     }
     case "shift.update":

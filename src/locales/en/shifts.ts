@@ -221,6 +221,8 @@ export const shiftsErrors = {
   shift_second_leader: "A shift can have only one leader.",
   shift_staff_inactive:
     "Remove deactivated staff from the week's upcoming shifts first: {{names}}.",
+  shift_type_duplicate: "Another shift type has the same times and location.",
+  shift_type_limit_exceeded: "A department can have at most {{limit}} shift types.",
   shift_warnings_unconfirmed: "There are new warnings. Open the week to confirm them.",
   shift_week_changed: "The week changed after you opened it. Check it again.",
   shift_week_empty: "That week has no shifts.",

@@ -221,6 +221,8 @@ export const shiftsErrors: typeof en.shiftsErrors = {
   shift_second_leader: "Bir vardiyanın yalnızca bir sorumlusu olabilir.",
   shift_staff_inactive:
     "Önce hesabı devre dışı olan personeli haftanın başlamamış vardiyalarından çıkarın: {{names}}.",
+  shift_type_duplicate: "Saatleri ve yeri aynı olan başka bir vardiya türü var.",
+  shift_type_limit_exceeded: "Bir birimde en fazla {{limit}} vardiya türü olabilir.",
   shift_warnings_unconfirmed: "Yeni uyarılar var. Teyit etmek için haftayı açın.",
   shift_week_changed: "Hafta siz açtıktan sonra değişti. Yeniden inceleyin.",
   shift_week_empty: "O haftada vardiya yok.",

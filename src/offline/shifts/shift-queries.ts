@@ -5,16 +5,22 @@ import {
   getShiftWeek,
   getShiftWeekById,
   listOwnShifts,
+  listShiftTypes,
   listStaffAvailability,
 } from "@/api/generated/api";
-import type { ShiftWeekRead, StaffAvailability } from "@/api/generated/api.schemas";
+import type { ShiftTypeRead, ShiftWeekRead, StaffAvailability } from "@/api/generated/api.schemas";
 import { fetchAllPages } from "@/api/pagination";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
 export const SHIFT_WEEKS_KEY = ["shifts", "weeks"] as const;
+export const SHIFT_TYPES_KEY = ["shifts", "types"] as const;
 
 export const ownShiftsQuery = defineQuery(["shifts", "own"], () => fetchAllPages(listOwnShifts));
+
+export function getShiftTypesQuery(departmentId: string): QueryDefinition<ShiftTypeRead[]> {
+  return defineQuery([...SHIFT_TYPES_KEY, departmentId], () => listShiftTypes({ departmentId }));
+}
 
 /** An equal version replaces the cached week, because `availability` changes without a new one. */
 function selectCurrentWeek(

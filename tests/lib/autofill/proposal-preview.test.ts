@@ -8,6 +8,7 @@ function buildShift(headcount: number, ...staffIds: string[]): ShiftRead {
     endAt: "2027-01-11T13:00:00Z",
     location: "",
     headcount,
+    shiftTypeId: null,
     assignments: staffIds.map((staffId) => ({ staffId, role: "participant" })),
   };
 }

@@ -8,6 +8,8 @@ class ShiftErrorCode(StrEnum):
     SHIFT_LIMIT_EXCEEDED = auto()
     SHIFT_OUTSIDE_WEEK = auto()
     SHIFT_SECOND_LEADER = auto()
+    SHIFT_TYPE_DUPLICATE = auto()
+    SHIFT_TYPE_LIMIT_EXCEEDED = auto()
     SHIFT_WARNINGS_UNCONFIRMED = auto()
     SHIFT_WEEK_CHANGED = auto()
     SHIFT_WEEK_EMPTY = auto()

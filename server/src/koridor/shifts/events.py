@@ -10,7 +10,7 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.directory.staff_models import Staff
 from koridor.realtime.events import emit_event, invalidate_queries
-from koridor.realtime.rooms import get_managers_room
+from koridor.realtime.rooms import get_admins_room, get_department_room, get_managers_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.queries import build_week_record
@@ -41,4 +41,13 @@ async def invalidate_external_availability(
     parameters = {"staff_ids": list(staff_ids), "department_id": week.department_id}
     department_ids = await session.scalars(SELECT_OTHER_DEPARTMENT_IDS, parameters)
     rooms = [get_managers_room(department_id) for department_id in department_ids if department_id]
+    invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)
+
+
+def invalidate_department_rosters(session: Session, actor: Actor, department_id: UUID) -> None:
+    rooms = [
+        get_department_room(department_id),
+        get_managers_room(department_id),
+        get_admins_room(actor.facility_id),
+    ]
     invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

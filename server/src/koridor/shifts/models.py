@@ -1,7 +1,10 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Integer
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
@@ -21,6 +24,28 @@ class ShiftRole(StrEnum):
     SUPERVISOR = auto()
 
 
+class ShiftChangeKind(StrEnum):
+    ADDED = auto()
+    EDITED = auto()
+    DELETED = auto()
+
+
+class ShiftType(FacilityRecord):
+    """Local times, and the headcounts of the department's weekly staffing pattern."""
+
+    __tablename__ = "shift_types"
+
+    department_id: Mapped[UUID]
+    name: Mapped[str]
+    start_time: Mapped[time]
+    end_time: Mapped[time]
+    location: Mapped[str]
+    weekday_headcounts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    holiday_headcount: Mapped[int]
+    required_qualifications: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    is_archived: Mapped[bool] = mapped_column(default=False)
+
+
 class ShiftWeek(FacilityRecord):
     __tablename__ = "shift_weeks"
 
@@ -35,6 +60,8 @@ class ShiftWeek(FacilityRecord):
     note: Mapped[str | None]
     # The last publication. It stays set while the week is being revised.
     published_at: Mapped[datetime | None]
+    published_submitted_by: Mapped[UUID | None]
+    published_approver_id: Mapped[UUID | None]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # Incremented by every change to the week, its shifts or its assignments.
     version: Mapped[int] = mapped_column(default=0)
@@ -57,6 +84,7 @@ class WeekPeriodColumns:
 class ShiftColumns(WeekPeriodColumns):
     location: Mapped[str]
     headcount: Mapped[int]
+    shift_type_id: Mapped[UUID | None]
 
 
 class AssignmentColumns(WeekPeriodColumns):
@@ -91,3 +119,15 @@ class PublishedShift(ShiftColumns, FacilityRecord):
 
 class PublishedAssignment(AssignmentRecord):
     __tablename__ = "published_assignments"
+
+
+class PublishedChange(WeekPeriodColumns, Base):
+    """What the latest revision that affected a person changed for them."""
+
+    __tablename__ = "published_changes"
+
+    week_id: Mapped[UUID] = mapped_column(primary_key=True)
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    shift_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    kind: Mapped[ShiftChangeKind]

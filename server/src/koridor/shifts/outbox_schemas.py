@@ -6,15 +6,15 @@ from uuid import UUID
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
-from koridor.core.schemas import ApiModel, Text, Timestamp
+from koridor.core.schemas import ApiModel, Timestamp
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarningConfirmation, ShiftWeekEdit
+from koridor.shifts.type_schemas import MAX_HEADCOUNT, Location
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_SHIFTS_PER_WEEK = 200
 MAX_BULK_ASSIGNMENTS = 2000
 
-Location = Annotated[Text, Field(max_length=120)]
-Headcount = Annotated[int, Field(ge=1, le=50)]
+Headcount = Annotated[int, Field(ge=1, le=MAX_HEADCOUNT)]
 
 
 class ShiftPeriod(ApiModel):
@@ -26,6 +26,9 @@ class ShiftWrite(ShiftPeriod):
     id: UUID
     location: Location
     headcount: Headcount
+    shift_type_id: UUID | None = Field(
+        default=None, description="Defaults to the type with the same times and location."
+    )
 
 
 class ShiftCreate(ShiftWeekEdit):

@@ -155,7 +155,7 @@ async def list_week_shifts(
 def select_week_shifts(model: ShiftModel, assignment_model: AssignmentModel) -> Executable:
     return (
         select(model.id, model.start_at, model.end_at, model.location, model.headcount)
-        .add_columns(build_members_column(model, assignment_model))
+        .add_columns(model.shift_type_id, build_members_column(model, assignment_model))
         .where(model.week_id == bindparam("week_id"))
         .order_by(model.start_at, model.end_at, model.location, model.id)
     )

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page
 from koridor.http.dependencies import ActorDep, SessionDep
-from koridor.shifts import approval_service, copy_service, queries
+from koridor.shifts import approval_service, copy_service, queries, type_service
 from koridor.shifts.schemas import (
     OwnShiftQuery,
     PublishedShiftRead,
@@ -18,6 +18,7 @@ from koridor.shifts.schemas import (
     StaffAvailability,
     StaffAvailabilityQuery,
 )
+from koridor.shifts.type_schemas import ShiftTypeQuery, ShiftTypeRead, ShiftTypeWrite
 
 router = APIRouter(tags=["shifts"])
 
@@ -27,6 +28,22 @@ async def list_own_shifts(
     session: SessionDep, actor: ActorDep, query: Annotated[OwnShiftQuery, Query()]
 ) -> Page[PublishedShiftRead]:
     return await queries.list_own_shifts(session, actor=actor, query=query)
+
+
+@router.get("/shift-types")
+async def list_shift_types(
+    session: SessionDep, query: Annotated[ShiftTypeQuery, Query()]
+) -> list[ShiftTypeRead]:
+    return await type_service.list_shift_types(session, department_id=query.department_id)
+
+
+@router.put("/shift-types/{shift_type_id}")
+async def save_shift_type(
+    session: SessionDep, actor: ActorDep, shift_type_id: UUID, body: ShiftTypeWrite
+) -> ShiftTypeRead:
+    return await type_service.save_shift_type(
+        session, actor=actor, shift_type_id=shift_type_id, values=body
+    )
 
 
 @router.get("/shift-weeks")

@@ -41,6 +41,7 @@ class ShiftRead(ApiModel):
     end_at: datetime
     location: str
     headcount: int
+    shift_type_id: UUID | None = None
     assignments: list[ShiftMember] = Field(default=[], description="The leader is first.")
 
 

@@ -36,14 +36,23 @@ from koridor.shifts.weeks import lock_week_for_edit, mark_week_edited
 INSERT_SHIFTS = text("""
     INSERT INTO shifts (
         facility_id, department_id, week_id, updated_at, field_updated_at, version,
-        id, start_at, end_at, location, headcount
+        id, start_at, end_at, location, headcount, shift_type_id
     )
-    SELECT :facility_id, :department_id, :week_id, :created_at, '{}', 1, *
+    SELECT
+        :facility_id, :department_id, :week_id, :created_at, '{}', 1,
+        id, start_at, end_at, location, headcount, coalesce(shift_type_id, (
+            SELECT t.id FROM shift_types t
+            WHERE t.department_id = :department_id AND NOT t.is_archived
+                AND t.location = entry.location
+                AND t.start_time = CAST(start_at AT TIME ZONE :time_zone AS time)
+                AND t.end_time = CAST(end_at AT TIME ZONE :time_zone AS time)
+            LIMIT 1
+        ))
     FROM unnest(
         CAST(:ids AS uuid[]), CAST(:start_times AS timestamptz[]),
         CAST(:end_times AS timestamptz[]), CAST(:locations AS text[]),
-        CAST(:headcounts AS integer[])
-    )
+        CAST(:headcounts AS integer[]), CAST(:shift_type_ids AS uuid[])
+    ) AS entry (id, start_at, end_at, location, headcount, shift_type_id)
 """)
 
 
@@ -86,6 +95,8 @@ async def insert_shifts(
         "end_times": [shift.end_at for shift in shifts],
         "locations": [shift.location for shift in shifts],
         "headcounts": [shift.headcount for shift in shifts],
+        "shift_type_ids": [shift.shift_type_id for shift in shifts],
+        "time_zone": (await get_facility(session, actor=actor)).time_zone,
     }
     await session.execute(INSERT_SHIFTS, parameters)
 

@@ -1,5 +1,6 @@
 from tests.robustness.access_rules import (
     ADMIN,
+    ANY_USER,
     MANAGERS,
     NOBODY,
     SELF,
@@ -58,6 +59,13 @@ RULES = [
             "DELETE FROM published_assignments",
         ],
     ),
+    Rule("shift type: read", ANY_USER, operations=["listShiftTypes"]),
+    Rule(
+        "shift type: write",
+        MANAGERS,
+        operations=["saveShiftType"],
+        statements=["UPDATE shift_types SET holiday_headcount = 9 WHERE id = :shiftTypeId"],
+    ),
     Rule("own shifts: read", SELF, lists={"listOwnShifts": "staffId"}),
 ]
 
@@ -71,12 +79,14 @@ async def add_records(dataset, hospital, *, manager, nurse, colleague, **_):
     dataset.add_values(
         **draft.key | draft.build_period("Wed 08:00-16:00"),
         weekId=draft.id,
+        shiftTypeId=await draft.create_shift_type(),
         weekVersion=(await draft.get_record())["version"],
         shiftId=shift_id,
         shiftIds=shift_id,
         role="participant",
         sourceWeekStart=submitted.key["weekStart"],
     )
+    dataset.add_values("saveShiftType", startTime="09:00", endTime="17:00")
     dataset.add_values("applyAutofill", "shift.assign", staffId=colleague.id)
     dataset.add_values(
         "approveShiftWeek",
