@@ -1,3 +1,6 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+
 import {
   createDepartment,
   createTeam,
@@ -23,12 +26,23 @@ export function useSaveFacility(): (values: FacilityUpdate) => Promise<FacilityR
   return useServerMutation((values: FacilityUpdate) => updateFacility(values), ["directory"]);
 }
 
+function hasSameIds(ids: string[], otherIds: string[]): boolean {
+  return ids.length === otherIds.length && ids.every((id) => otherIds.includes(id));
+}
+
+/** A repeated creation returns its first result, so values that were edited since are saved too. */
 export function useSaveDepartment(
   departmentId?: string,
 ): (values: DepartmentWrite) => Promise<DepartmentRead> {
+  const [id] = useState(randomUUID);
   return useServerMutation(
-    (values: DepartmentWrite) =>
-      departmentId ? updateDepartment(departmentId, values) : createDepartment(values),
+    async (values: DepartmentWrite) => {
+      if (departmentId) return updateDepartment(departmentId, values);
+      const created = await createDepartment({ ...values, id });
+      const isCurrent =
+        created.name === values.name && hasSameIds(created.managerIds, values.managerIds);
+      return isCurrent ? created : updateDepartment(id, values);
+    },
     ["directory"],
   );
 }
@@ -37,9 +51,15 @@ export function useSaveTeam(
   departmentId: string,
   teamId?: string,
 ): (values: TeamUpdate) => Promise<TeamRead> {
+  const [id] = useState(randomUUID);
   return useServerMutation(
-    (values: TeamUpdate) =>
-      teamId ? updateTeam(teamId, values) : createTeam({ ...values, departmentId }),
+    async (values: TeamUpdate) => {
+      if (teamId) return updateTeam(teamId, values);
+      const created = await createTeam({ ...values, id, departmentId });
+      const isCurrent =
+        created.name === values.name && hasSameIds(created.memberIds, values.memberIds);
+      return isCurrent ? created : updateTeam(id, values);
+    },
     ["directory"],
   );
 }

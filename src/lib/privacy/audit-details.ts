@@ -5,6 +5,7 @@ import { type AuditEventRead, PrivacyRequestKind, Role } from "@/api/generated/a
 import { addLocalDays } from "@/lib/dates/local-date";
 import type { Directory } from "@/lib/directory/directory";
 import type { Formatters } from "@/lib/formatters";
+import { joinDetails } from "@/lib/text";
 
 const FIELD_NAMES = [
   "fullName",
@@ -37,6 +38,8 @@ const detailsSchema = z
     weekStart: z.iso.date(),
     year: z.number(),
     month: z.number(),
+    recordName: z.string(),
+    teamDepartmentId: z.string(),
     kind: z.enum(PrivacyRequestKind),
   })
   .partial();
@@ -83,6 +86,8 @@ export function describeAuditDetails(
   const details = detailsSchema.safeParse(rawDetails).data ?? {};
   const { kind, createdCount, updatedCount = 0, refusedCount = 0 } = details;
   const lines = [
+    details.recordName &&
+      joinDetails(details.recordName, context.getDepartment(details.teamDepartmentId)?.name),
     kind && t(`privacy.kinds.${kind}`),
     describePeriod(details, formatters),
     createdCount !== undefined &&

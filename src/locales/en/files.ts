@@ -26,6 +26,8 @@ export const filesErrors = {
   file_not_uploaded: "The attachment did not reach the server. Add it again.",
   file_store_unavailable: "The server cannot reach its files right now. Try again in a moment.",
   file_too_large: "This file is larger than 20 MB. Choose a smaller one.",
+  file_unreadable: "This file is damaged and cannot be opened. Ask its sender to send it again.",
+  upload_timeout: "The upload stalled. Check your connection and try again.",
   image_too_large: "This photo's resolution is too high. Choose a smaller one.",
   image_unreadable: "This photo could not be read. Choose another one.",
 };

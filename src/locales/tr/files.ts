@@ -28,6 +28,8 @@ export const filesErrors: typeof en.filesErrors = {
   file_not_uploaded: "Ek sunucuya ulaşmadı. Yeniden ekleyin.",
   file_store_unavailable: "Sunucu şu anda dosyalara erişemiyor. Biraz sonra tekrar deneyin.",
   file_too_large: "Bu dosya 20 MB'tan büyük. Daha küçük bir dosya seçin.",
+  file_unreadable: "Bu dosya bozulmuş, açılamıyor. Gönderenden yeniden göndermesini isteyin.",
+  upload_timeout: "Yükleme yarıda kaldı. Bağlantınızı kontrol edip tekrar deneyin.",
   image_too_large: "Bu fotoğrafın çözünürlüğü çok yüksek. Daha küçük bir fotoğraf seçin.",
   image_unreadable: "Bu fotoğraf okunamadı. Başka bir fotoğraf seçin.",
 };

@@ -9,8 +9,10 @@ from uuid import UUID
 
 from sqlalchemy import SelectBase, delete, func, select
 
+from koridor.administration.audit import record_structure_change
 from koridor.administration.department_service import remove_managers
 from koridor.administration.errors import AdministrationErrorCode
+from koridor.audit.models import AuditAction
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
@@ -32,6 +34,8 @@ async def archive_department(session: Session, *, actor: Actor, department_id: U
     await require_no_dependents(session, dependents)
     manager_ids = await list_manager_ids(session, department_id=department_id)
     await remove_managers(session, actor, department, manager_ids)
+    if not department.is_archived:
+        record_structure_change(session, actor, AuditAction.DEPARTMENT_ARCHIVED, department)
     department.is_archived = True
     await publish_directory_change(
         session, facility_id=actor.facility_id, access_changed_for=manager_ids
@@ -48,6 +52,8 @@ async def archive_team(session: Session, *, actor: Actor, team_id: UUID) -> None
     }
     await require_no_dependents(session, dependents)
     await session.execute(delete(TeamMember).where(TeamMember.team_id == team_id))
+    if not team.is_archived:
+        record_structure_change(session, actor, AuditAction.TEAM_ARCHIVED, team)
     team.is_archived = True
     await publish_directory_change(session, facility_id=actor.facility_id)
 
@@ -57,6 +63,9 @@ async def restore_record(
 ) -> None:
     actor.require_admin()
     record = await get_record(session, model, record_id, for_update=True)
+    if record.is_archived:
+        action = AuditAction.TEAM_RESTORED if model is Team else AuditAction.DEPARTMENT_RESTORED
+        record_structure_change(session, actor, action, record)
     record.is_archived = False
     await publish_directory_change(session, facility_id=actor.facility_id)
 

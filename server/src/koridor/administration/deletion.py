@@ -2,7 +2,9 @@ from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
 
+from koridor.administration.audit import record_structure_change
 from koridor.administration.errors import AdministrationErrorCode
+from koridor.audit.models import AuditAction
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
@@ -16,12 +18,14 @@ async def delete_department(session: Session, *, actor: Actor, department_id: UU
     await lock_staff_administration(session, actor=actor)
     department = await get_record(session, Department, department_id, for_update=True)
     await delete_unreferenced_record(session, department, AdministrationErrorCode.DEPARTMENT_IN_USE)
+    record_structure_change(session, actor, AuditAction.DEPARTMENT_DELETED, department)
 
 
 async def delete_team(session: Session, *, actor: Actor, team_id: UUID) -> None:
     actor.require_admin()
     team = await get_record(session, Team, team_id, for_update=True)
     await delete_unreferenced_record(session, team, AdministrationErrorCode.TEAM_IN_USE)
+    record_structure_change(session, actor, AuditAction.TEAM_DELETED, team)
 
 
 async def delete_unreferenced_record(

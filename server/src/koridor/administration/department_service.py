@@ -1,10 +1,12 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
+from koridor.administration.audit import record_structure_change
 from koridor.administration.names import require_unique_name
-from koridor.administration.schemas import DepartmentWrite
+from koridor.administration.schemas import DepartmentCreate, DepartmentWrite
+from koridor.audit.models import AuditAction
 from koridor.audit.service import record_role_change
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
@@ -12,17 +14,20 @@ from koridor.core.records import get_record
 from koridor.directory.events import publish_directory_change
 from koridor.directory.locks import lock_staff_administration
 from koridor.directory.models import Department, DepartmentManager
-from koridor.directory.queries import list_manager_ids
+from koridor.directory.queries import list_departments, list_manager_ids
 from koridor.directory.schemas import DepartmentRead
 from koridor.directory.staff_models import StaffRole
 from koridor.directory.staff_queries import require_active_staff
 
 
 async def create_department(
-    session: Session, *, actor: Actor, values: DepartmentWrite
+    session: Session, *, actor: Actor, values: DepartmentCreate
 ) -> DepartmentRead:
     await lock_staff_administration(session, actor=actor)
-    department = Department(id=uuid4(), facility_id=actor.facility_id)
+    if existing_departments := await list_departments(session, Department.id == values.id):
+        return existing_departments[0]
+    department = Department(id=values.id, facility_id=actor.facility_id, name=values.name)
+    record_structure_change(session, actor, AuditAction.DEPARTMENT_CREATED, department)
     return await save_department(session, actor, department, values)
 
 
@@ -38,7 +43,9 @@ async def save_department(
     session: Session, actor: Actor, department: Department, values: DepartmentWrite
 ) -> DepartmentRead:
     await require_unique_name(session, Department.name, values.name, Department.id != department.id)
-    department.name = values.name
+    if department.name != values.name:
+        department.name = values.name
+        record_structure_change(session, actor, AuditAction.DEPARTMENT_RENAMED, department)
     session.add(department)
     current_ids = await list_manager_ids(session, department_id=department.id)
     await remove_managers(session, actor, department, current_ids - values.manager_ids)

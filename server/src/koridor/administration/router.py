@@ -10,6 +10,7 @@ from koridor.administration import (
     team_service,
 )
 from koridor.administration.schemas import (
+    DepartmentCreate,
     DepartmentWrite,
     FacilityCreate,
     FacilityUpdate,
@@ -42,7 +43,7 @@ async def update_facility(
 
 @router.post("/departments", status_code=201)
 async def create_department(
-    session: SessionDep, actor: ActorDep, body: DepartmentWrite
+    session: SessionDep, actor: ActorDep, body: DepartmentCreate
 ) -> DepartmentRead:
     return await department_service.create_department(session, actor=actor, values=body)
 

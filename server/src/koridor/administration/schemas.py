@@ -1,5 +1,5 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 
@@ -7,6 +7,10 @@ from koridor.core.schemas import ApiModel, Language, Name, Token
 from koridor.directory.models import LeaveCounting
 from koridor.directory.time_zones import validate_time_zone
 from koridor.staff.schemas import WeeklyHours
+
+ClientId = Annotated[
+    UUID, Field(default_factory=uuid4, description="Repeating it returns the first result.")
+]
 
 
 class FacilityCreate(ApiModel):
@@ -34,10 +38,15 @@ class DepartmentWrite(ApiModel):
     manager_ids: set[UUID] = Field(max_length=50)
 
 
+class DepartmentCreate(DepartmentWrite):
+    id: ClientId
+
+
 class TeamUpdate(ApiModel):
     name: Name
     member_ids: set[UUID] = Field(max_length=2000)
 
 
 class TeamCreate(TeamUpdate):
+    id: ClientId
     department_id: UUID

@@ -1,24 +1,36 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from koridor.administration.audit import record_structure_change
 from koridor.administration.errors import AdministrationErrorCode
 from koridor.administration.names import require_unique_name
 from koridor.administration.schemas import TeamCreate, TeamUpdate
+from koridor.audit.models import AuditAction
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
-from koridor.core.records import get_record
+from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.directory.events import publish_directory_change
 from koridor.directory.models import Team, TeamMember
+from koridor.directory.queries import list_teams
 from koridor.directory.schemas import TeamRead
 from koridor.directory.staff_models import Staff
 
 
 async def create_team(session: Session, *, actor: Actor, values: TeamCreate) -> TeamRead:
     actor.require_admin()
-    team = Team(id=uuid4(), facility_id=actor.facility_id, department_id=values.department_id)
-    return await save_team(session, team, values)
+    await acquire_advisory_lock(session, f"teams:{values.id}")
+    if existing_teams := await list_teams(session, Team.id == values.id):
+        return existing_teams[0]
+    team = Team(
+        id=values.id,
+        facility_id=actor.facility_id,
+        department_id=values.department_id,
+        name=values.name,
+    )
+    record_structure_change(session, actor, AuditAction.TEAM_CREATED, team)
+    return await save_team(session, actor, team, values)
 
 
 async def update_team(
@@ -26,14 +38,16 @@ async def update_team(
 ) -> TeamRead:
     actor.require_admin()
     team = await get_record(session, Team, team_id, for_update=True)
-    return await save_team(session, team, values)
+    return await save_team(session, actor, team, values)
 
 
-async def save_team(session: Session, team: Team, values: TeamUpdate) -> TeamRead:
+async def save_team(session: Session, actor: Actor, team: Team, values: TeamUpdate) -> TeamRead:
     sibling_teams = (Team.id != team.id, Team.department_id == team.department_id)
     await require_unique_name(session, Team.name, values.name, *sibling_teams)
     await require_department_members(session, team.department_id, values.member_ids)
-    team.name = values.name
+    if team.name != values.name:
+        team.name = values.name
+        record_structure_change(session, actor, AuditAction.TEAM_RENAMED, team)
     session.add(team)
     await session.execute(delete(TeamMember).where(TeamMember.team_id == team.id))
     session.add_all(
