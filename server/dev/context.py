@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from dev.fake_mailer import FakeMailer
 from dev.recording_push_gateway import RecordingPushGateway
@@ -31,6 +31,8 @@ def create_dev_context(
             upload_directory=upload_directory,
             allow_multiple_facilities=allow_multiple_facilities,
             redis_url=redis_url,
+            public_url=HttpUrl("https://koridor.example.org"),
+            smtp_max_mails_per_minute=100_000,
         ),
         mailer=FakeMailer(),
         push_gateway=RecordingPushGateway(SocketPushGateway(socket_server)),

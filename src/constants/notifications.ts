@@ -12,4 +12,6 @@ export const NOTIFICATION_APPEARANCES: Record<
   chat: { icon: "chat", tone: "violet" },
   leave: { icon: "leave", tone: "success" },
   approvals: { icon: "approval", tone: "warning" },
+  announcements: { icon: "announcement", tone: "violet" },
+  account: { icon: "badge", tone: "info" },
 };

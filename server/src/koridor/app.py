@@ -36,8 +36,10 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
         logger.info("worker started")
+        if context.settings.public_url is None:
+            logger.warning("PUBLIC_URL is not set, so many mail clients will not open the links")
         yield
-    await context.background_tasks.wait_until_idle()
+    await context.background_tasks.stop_tasks()
     await context.socket_server.shutdown()
     context.executors.shut_down()
     await context.database.close_connections()

@@ -15,6 +15,8 @@ from koridor.files.domain import FILES_DOMAIN
 from koridor.health.domain import HEALTH_DOMAIN
 from koridor.home.domain import HOME_DOMAIN
 from koridor.leave.domain import LEAVE_DOMAIN
+from koridor.links.domain import LINKS_DOMAIN
+from koridor.mail.domain import MAIL_DOMAIN
 from koridor.maintenance.domain import MAINTENANCE_DOMAIN
 from koridor.notifications.domain import NOTIFICATIONS_DOMAIN
 from koridor.privacy.domain import PRIVACY_DOMAIN
@@ -47,6 +49,8 @@ DOMAINS = (
     HEALTH_DOMAIN,
     HOME_DOMAIN,
     LEAVE_DOMAIN,
+    LINKS_DOMAIN,
+    MAIL_DOMAIN,
     MAINTENANCE_DOMAIN,
     NOTIFICATIONS_DOMAIN,
     PRIVACY_DOMAIN,

@@ -6,9 +6,9 @@ from koridor.app import create_app
 from koridor.core.context import AppContext
 from koridor.core.file_store import DiskFileStore
 from koridor.core.logs import configure_logging
-from koridor.core.mailer import SmtpMailer
 from koridor.core.settings import Settings, SmtpSettings
 from koridor.domains import DOMAINS
+from koridor.mail.smtp_mailer import SmtpMailer
 from koridor.notifications.socket_gateway import SocketPushGateway
 from koridor.realtime.server import create_socket_server
 

@@ -142,7 +142,7 @@ async def test_gateway_failure_does_not_stop_later_sends(
 async def test_every_category_is_enabled_by_default(nurse):
     preferences = await nurse.get_json("/notifications/preferences")
 
-    assert preferences == {"language": "en", "disabledCategories": []}
+    assert preferences == {"language": "en", "disabledCategories": [], "isMailEnabled": True}
 
 
 async def test_saved_preferences_replace_the_previous_ones(nurse):
@@ -151,4 +151,4 @@ async def test_saved_preferences_replace_the_previous_ones(nurse):
     await set_preferences(nurse, language="tr", disabled_categories=["chat"])
 
     preferences = await nurse.get_json("/notifications/preferences")
-    assert preferences == {"language": "tr", "disabledCategories": ["chat"]}
+    assert preferences == {"language": "tr", "disabledCategories": ["chat"], "isMailEnabled": True}

@@ -12,13 +12,16 @@ def run_worker(context, tmp_path_factory):
 
     @asynccontextmanager
     async def run_worker_process(*, smtp_port, **overrides):
-        environment = build_environment(
-            context.settings,
-            SMTP_HOST="127.0.0.1",
-            SMTP_PORT=str(smtp_port),
-            SMTP_SECURITY="none",
-            SMTP_SENDER="koridor@example.org",
-            **overrides,
+        environment = (
+            build_environment(
+                context.settings,
+                SMTP_HOST="127.0.0.1",
+                SMTP_PORT=str(smtp_port),
+                SMTP_SECURITY="none",
+                SMTP_SENDER="koridor@example.org",
+                SMTP_MAX_MAILS_PER_MINUTE="100000",
+            )
+            | overrides
         )
         log_path = tmp_path_factory.mktemp("worker") / "output.log"
         with socket.create_server(("127.0.0.1", 0)) as listener:

@@ -12,6 +12,8 @@ export const notifications = {
     chat: "Chat",
     leave: "Leave",
     approvals: "Approvals",
+    announcements: "Announcements",
+    account: "My account",
   },
   permission: {
     title: "Notifications are off",
@@ -27,6 +29,8 @@ export const notifications = {
       chat: "New messages and groups",
       leave: "Decisions on your leave",
       approvals: "Requests waiting for you",
+      announcements: "From managers and admins",
+      account: "Roles, teams and evaluations",
     },
     inboxNote:
       "Switching a topic off stops its alerts. You still see its updates in Notifications, and messages in Chat.",

@@ -14,6 +14,8 @@ export const notifications: typeof en.notifications = {
     chat: "Sohbet",
     leave: "İzin",
     approvals: "Onaylar",
+    announcements: "Duyurular",
+    account: "Hesabım",
   },
   permission: {
     title: "Bildirim izni kapalı",
@@ -29,6 +31,8 @@ export const notifications: typeof en.notifications = {
       chat: "Yeni mesajlar ve gruplar",
       leave: "İzin taleplerinizin sonucu",
       approvals: "Sizi bekleyen talepler",
+      announcements: "Yönetimden gelenler",
+      account: "Rol, ekip ve değerlendirme",
     },
     inboxNote:
       "Kapattığınız konularda uyarı gelmez. Gelişmeleri yine Bildirimler'de, mesajları Sohbet'te görürsünüz.",

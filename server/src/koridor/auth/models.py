@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.models import Base
+from koridor.core.push import PushPlatform
 
 
 class LoginCode(Base):
@@ -27,6 +28,7 @@ class AuthSession(Base):
     staff_id: Mapped[UUID]
     is_revoked: Mapped[bool] = mapped_column(default=False)
     push_token: Mapped[str | None]
+    push_platform: Mapped[PushPlatform | None]
     created_at: Mapped[datetime]
 
 

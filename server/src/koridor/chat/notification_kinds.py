@@ -22,7 +22,8 @@ def select_named_conversations() -> Executable:
 
 
 SUBJECT = Subject(Translation("Yeni mesaj", "New message"), select_named_conversations())
-CONVERSATION = Target(NotificationCategory.CHAT, SUBJECT, "chat/{record_id}")
+# The chat list has its own unread counts.
+CONVERSATION = Target(NotificationCategory.CHAT, SUBJECT, "chat/{record_id}", is_stored=False)
 
 
 class ChatNotification(NotificationKind):

@@ -17,6 +17,8 @@ async def run_side_effect(callback: Callable[[], Awaitable[object]]) -> None:
 class BackgroundTasks:
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[None]] = set()
+        # Set at shutdown. A task that could run for long checks it and returns.
+        self.is_stopping = False
 
     def start_task(self, callback: Callable[[], Awaitable[object]]) -> None:
         task = asyncio.create_task(run_side_effect(callback))
@@ -26,3 +28,7 @@ class BackgroundTasks:
     async def wait_until_idle(self) -> None:
         while self._tasks:
             await asyncio.wait(self._tasks)
+
+    async def stop_tasks(self) -> None:
+        self.is_stopping = True
+        await self.wait_until_idle()

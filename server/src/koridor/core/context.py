@@ -34,7 +34,7 @@ class AppContext:
         self.cipher = Cipher(self.settings.encryption_keys)
         self.executors = Executors()
         self.background_tasks = BackgroundTasks()
-        self.pending_notifications: list[NotificationEvent] = []
+        self.pending_pushes: list[NotificationEvent] = []
         self.notification_kinds = {
             kind.key: kind for domain in self.domains for kind in domain.notification_kinds
         }

@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 from typing import TYPE_CHECKING
 
 from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 
 if TYPE_CHECKING:
     from koridor.core.context import AppContext
@@ -56,17 +56,22 @@ class Database:
 class Session(AsyncSession):
     """One transaction, with the application context and the side effects of its commit."""
 
-    def __init__(self, engine: AsyncEngine, context: "AppContext") -> None:
+    def __init__(self, engine: AsyncEngine | AsyncConnection, context: "AppContext") -> None:
         super().__init__(engine, expire_on_commit=False)
         self.context = context
+        self.before_commit_callbacks: list[Callable[[], Awaitable[object]]] = []
         self.after_commit_callbacks: list[Callable[[], Awaitable[object]]] = []
+
+    def run_before_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
+        """Await `callback` as the last step of the transaction. A failure rolls it back."""
+        self.before_commit_callbacks.append(callback)
 
     def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         """Await `callback` after the commit and before the response. A failure is only logged."""
         self.after_commit_callbacks.append(callback)
 
     def start_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
-        """Start `callback` in the background after the commit. For mail, pushes and slow work."""
+        """Start `callback` in the background after the commit. For slow work that may be lost."""
 
         async def start_task() -> None:
             self.context.background_tasks.start_task(callback)

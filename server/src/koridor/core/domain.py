@@ -13,6 +13,7 @@ from sqlalchemy import SelectBase
 from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
+from koridor.core.mailer import ComposedMail, MailKind
 from koridor.core.notification_kinds import NotificationKind
 from koridor.core.outbox_handlers import OutboxHandler
 from koridor.core.personal_data import PersonalData
@@ -25,6 +26,8 @@ DeactivationHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 # Takes the id of the record that changed.
 RecordHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 RoleChangeHandler = Callable[[Session, Actor, UUID, Set[Role]], Awaitable[None]]
+# Writes a queued mail to a staff id at send time, or returns None if it is no longer needed.
+MailComposer = Callable[[Session, UUID], Awaitable[ComposedMail | None]]
 
 
 @dataclass(frozen=True)
@@ -62,6 +65,7 @@ class Domain:
     server_event_payloads: Sequence[type[ApiModel]] = ()
     jobs: Sequence[ScheduledJob] = ()
     notification_kinds: Sequence[NotificationKind] = ()
+    mail_composers: Mapping[MailKind, MailComposer] = field(default_factory=dict)
     personal_data: PersonalData = field(default_factory=PersonalData)
     # Each key of these three is a field name in the API.
     open_work: Mapping[str, OpenWorkSource] = field(default_factory=dict)

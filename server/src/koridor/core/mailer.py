@@ -1,14 +1,45 @@
+"""The terms of outgoing mail. Services queue it through `koridor.mail.queue`."""
+
 from dataclasses import dataclass
-from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from enum import IntEnum, StrEnum, auto
 from typing import Protocol
 
-import aiosmtplib
+from sqlalchemy import Executable
 
 from koridor.core.errors import CoreErrorCode, UnavailableError
-from koridor.core.settings import SmtpSettings
 
-SMTP_TIMEOUT_SECONDS = 10
+
+class MailPriority(IntEnum):
+    """A lower value is sent first."""
+
+    CODE = 1
+    CRITICAL_FAULT = 2
+    ALERT = 3
+    ANNOUNCEMENT = 4
+    INVITE = 5
+
+
+class MailKind(StrEnum):
+    """A prepared mail is stored with its text. A domain composes the others at send time."""
+
+    PREPARED = auto()
+    ALERT = auto()
+    INVITE = auto()
+
+
+class MailFailureCause(StrEnum):
+    # These four concern the SMTP server or its settings, so every other mail would fail too.
+    SERVER_UNAVAILABLE = auto()
+    TLS_FAILED = auto()
+    AUTHENTICATION_FAILED = auto()
+    SENDER_REFUSED = auto()
+    # A 4xx reply, such as a rate limit.
+    DEFERRED = auto()
+    # The connection ended during the transfer, so the server may have accepted the mail.
+    UNCONFIRMED = auto()
+    # A retry cannot help these two.
+    RECIPIENT_REFUSED = auto()
+    MESSAGE_REFUSED = auto()
 
 
 @dataclass(frozen=True)
@@ -18,36 +49,22 @@ class Mail:
     body: str
 
 
+@dataclass(frozen=True)
+class ComposedMail:
+    mail: Mail
+    # Runs in the transaction that records the mail as sent or permanently refused.
+    completion_statement: Executable | None = None
+
+
+class MailDeliveryError(UnavailableError):
+    def __init__(self, cause: MailFailureCause, reply_code: int | None = None) -> None:
+        super().__init__(
+            CoreErrorCode.MAIL_UNAVAILABLE, f"mail delivery failed: {cause}, reply {reply_code}"
+        )
+        self.cause = cause
+        self.reply_code = reply_code
+
+
 class Mailer(Protocol):
-    async def send_mail(self, mail: Mail) -> None: ...
-
-
-class SmtpMailer:
-    def __init__(self, settings: SmtpSettings) -> None:
-        self._settings = settings
-
     async def send_mail(self, mail: Mail) -> None:
-        settings = self._settings
-        message = EmailMessage()
-        message["From"] = settings.sender
-        message["To"] = mail.recipient
-        message["Subject"] = " ".join(mail.subject.split())
-        message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=settings.host)
-        message.set_content(mail.body)
-        try:
-            await aiosmtplib.send(
-                message,
-                hostname=settings.host,
-                port=settings.port,
-                username=settings.username,
-                password=settings.password.get_secret_value() if settings.password else None,
-                use_tls=settings.security == "tls",
-                start_tls=settings.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            # The cause is dropped because SMTP errors quote the recipient's address.
-            raise UnavailableError(
-                CoreErrorCode.MAIL_UNAVAILABLE, f"SMTP delivery failed: {type(error).__name__}"
-            ) from None
+        """Return once the mail is accepted, or raise MailDeliveryError."""

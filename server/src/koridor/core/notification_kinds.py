@@ -1,7 +1,7 @@
 """The terms in which a domain declares its notifications."""
 
-from collections.abc import Callable
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass, field
 from datetime import datetime
 from enum import Enum, StrEnum, auto
 from typing import Any
@@ -10,10 +10,12 @@ from uuid import UUID
 from sqlalchemy import Executable, Row, any_, bindparam
 
 from koridor.core.conditions import UUID_ARRAY
+from koridor.core.mailer import MailPriority
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
 
 SubjectRow = Row[*tuple[Any, ...]]
+NotificationDetails = Mapping[str, str | int]
 ANY_RECORD_ID = any_(bindparam("record_ids", type_=UUID_ARRAY))
 
 
@@ -24,6 +26,9 @@ class NotificationCategory(StrEnum):
     CHAT = auto()
     LEAVE = auto()
     APPROVALS = auto()
+    ANNOUNCEMENTS = auto()
+    # A person's own roles, department, teams and records.
+    ACCOUNT = auto()
 
 
 def format_name(row: SubjectRow, _language: Language) -> str:
@@ -45,7 +50,10 @@ class Subject:
 class Target:
     category: NotificationCategory
     subject: Subject
+    # The app's deep link, with `{record_id}` and the names of the notification's details.
     path_template: str
+    # False for a push without an inbox entry.
+    is_stored: bool = True
 
 
 class NotificationKind(Enum):
@@ -61,11 +69,14 @@ class NotificationKind(Enum):
         self.body = Translation(turkish, english)
 
 
-# With eq=False an event hashes by identity, so it can be a dict key although it holds a set.
-@dataclass(frozen=True, eq=False)
+@dataclass(frozen=True)
 class NotificationEvent:
     kind: NotificationKind
     actor_id: UUID | None
     record_id: UUID
     recipient_ids: set[UUID]
     created_at: datetime
+    details: NotificationDetails = field(default_factory=dict)
+    mail_priority: MailPriority | None = None
+    # The id of each recipient's inbox entry, once it is stored.
+    entry_ids: Mapping[UUID, UUID] = field(default_factory=dict)

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from enum import StrEnum, auto
 from typing import Protocol
 from uuid import UUID
 
@@ -24,10 +25,26 @@ class Push(NotificationContent):
     notification_id: UUID | None
 
 
+class PushPlatform(StrEnum):
+    ANDROID = auto()
+    IOS = auto()
+
+
 @dataclass(frozen=True)
 class PushDevice:
+    staff_id: UUID
     auth_session_id: UUID
     token: str
+    # None until a phone that registered without a platform registers again.
+    platform: PushPlatform | None
+
+
+def build_push_data(push: Push, device: PushDevice) -> dict[str, str]:
+    """Return the data that a vendor must deliver with `push`, for a tap to open its record."""
+    data = {"staffId": str(device.staff_id), "path": push.path}
+    if push.notification_id is not None:
+        data["notificationId"] = str(push.notification_id)
+    return data
 
 
 class PushGateway(Protocol):

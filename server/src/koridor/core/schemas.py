@@ -37,12 +37,24 @@ def normalize_email(value: object) -> object:
     return value.strip().replace("İ", "i").lower() if isinstance(value, str) else value
 
 
+def require_ascii_local_part(email: str) -> str:
+    """Most mail servers refuse an address such as `alı@…`, which is nearly always a typing slip."""
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("the part before @ must contain only ASCII characters")
+    return email
+
+
 # PostgreSQL text cannot hold NUL. Every use adds its own max_length.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, Field(min_length=1, max_length=120)]
 LongText = Annotated[Text, Field(max_length=4000)]
 Note = Annotated[Text, Field(max_length=1000)]
-Email = Annotated[EmailStr, Field(max_length=254), BeforeValidator(normalize_email)]
+Email = Annotated[
+    EmailStr,
+    Field(max_length=254),
+    BeforeValidator(normalize_email),
+    AfterValidator(require_ascii_local_part),
+]
 Token = Annotated[Text, Field(min_length=1, max_length=2000)]
 Date = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]
 Timestamp = Annotated[

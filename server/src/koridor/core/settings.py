@@ -1,12 +1,13 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic import Field, FilePath, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
+IMPLICIT_TLS_PORT = 465
 
 
 class DatabaseSettings(BaseSettings):
@@ -21,6 +22,10 @@ class Settings(DatabaseSettings):
     upload_directory: Path
     redis_url: str | None = None
     allow_multiple_facilities: bool = False
+    public_url: HttpUrl | None = None
+    # The defaults are the limits of a Microsoft 365 mailbox.
+    smtp_max_connections: int = Field(default=3, ge=1, le=100)
+    smtp_max_mails_per_minute: int = Field(default=30, ge=1)
     android_app_url: HttpUrl | None = None
     ios_app_url: HttpUrl | None = None
 
@@ -36,6 +41,27 @@ class SmtpSettings(BaseSettings):
     host: str
     sender: str
     port: int = 587
-    security: Literal["starttls", "tls", "none"] = "starttls"
+    security: Literal["starttls", "tls", "none"] | None = None
     username: str | None = None
     password: SecretStr | None = None
+    # A private certificate authority, trusted in addition to the system's.
+    ca_file: FilePath | None = None
+    oauth_token_url: HttpUrl | None = None
+    oauth_client_id: str | None = None
+    oauth_client_secret: SecretStr | None = None
+    oauth_scope: str = "https://outlook.office365.com/.default"
+
+    def get_security(self) -> str:
+        return self.security or ("tls" if self.port == IMPLICIT_TLS_PORT else "starttls")
+
+    @model_validator(mode="after")
+    def check_oauth_settings(self) -> Self:
+        values = (self.oauth_token_url, self.oauth_client_id, self.oauth_client_secret)
+        if any(values) and not all((*values, self.username)):
+            raise ValueError(
+                "XOAUTH2 needs SMTP_OAUTH_TOKEN_URL, SMTP_OAUTH_CLIENT_ID,"
+                " SMTP_OAUTH_CLIENT_SECRET and SMTP_USERNAME"
+            )
+        if self.oauth_token_url and self.oauth_token_url.scheme != "https":
+            raise ValueError("SMTP_OAUTH_TOKEN_URL must be an https URL")
+        return self

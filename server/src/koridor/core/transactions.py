@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from koridor.core.background import run_side_effect
 from koridor.core.context import AppContext
@@ -12,12 +12,16 @@ from koridor.core.database_errors import convert_connection_errors, convert_stat
 
 
 @asynccontextmanager
-async def begin_transaction(context: AppContext, engine: AsyncEngine) -> AsyncIterator[Session]:
+async def begin_transaction(
+    context: AppContext, engine: AsyncEngine | AsyncConnection
+) -> AsyncIterator[Session]:
     with convert_statement_errors():
         async with Session(engine, context) as session, session.begin():
             with convert_connection_errors():
                 await session.connection()
             yield session
+            for callback in session.before_commit_callbacks:
+                await callback()
     for callback in session.after_commit_callbacks:
         await run_side_effect(callback)
 
@@ -25,7 +29,7 @@ async def begin_transaction(context: AppContext, engine: AsyncEngine) -> AsyncIt
 def begin_owner_transaction(context: AppContext) -> AbstractAsyncContextManager[Session]:
     """Begin a transaction that bypasses row security.
 
-    Reserved for sign-in, facility creation, notification delivery, directory events, completing
+    Reserved for sign-in, facility creation, pushes, mail, directory events, completing
     privacy requests and scheduled jobs.
     """
     return begin_transaction(context, context.database.owner_engine)

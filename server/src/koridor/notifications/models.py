@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -16,6 +17,9 @@ class Notification(FacilityRecord):
     # The `key` of a NotificationKind.
     kind: Mapped[str]
     record_id: Mapped[UUID]
+    details: Mapped[dict[str, Any] | None]
+    # A MailPriority, while the entry waits to be mailed.
+    mail_priority: Mapped[int | None]
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
@@ -26,3 +30,4 @@ class NotificationPreference(Base):
     staff_id: Mapped[UUID] = mapped_column(primary_key=True)
     facility_id: Mapped[UUID]
     disabled_categories: Mapped[list[str]]
+    is_mail_enabled: Mapped[bool] = mapped_column(default=True)

@@ -12,4 +12,5 @@ PERSONAL_DATA = PersonalData(
         "notificationPreferences": Section(NotificationPreference.staff_id, is_private=True),
     },
     erasures=[delete(Notification), delete(NotificationPreference)],
+    impersonal_columns=[Notification.details],
 )

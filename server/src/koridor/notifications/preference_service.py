@@ -10,23 +10,31 @@ from koridor.core.database import Session
 from koridor.core.push import PushDevice
 from koridor.directory.staff_models import Staff
 from koridor.notifications.models import NotificationPreference
-from koridor.notifications.schemas import NotificationPreferences
+from koridor.notifications.schemas import NotificationPreferences, PushDeviceRegistration
 
 
 async def get_preferences(session: Session, *, actor: Actor) -> NotificationPreferences:
     statement = (
-        select(Staff.language, NotificationPreference.disabled_categories)
+        select(Staff.language, NotificationPreference)
         .outerjoin(NotificationPreference, NotificationPreference.staff_id == Staff.id)
         .where(Staff.id == actor.id)
     )
-    language, disabled_categories = (await session.execute(statement)).one()
-    return NotificationPreferences(language=language, disabled_categories=disabled_categories or [])
+    language, preference = (await session.execute(statement)).one()
+    return NotificationPreferences(
+        language=language,
+        disabled_categories=preference.disabled_categories if preference else [],
+        is_mail_enabled=preference.is_mail_enabled if preference else True,
+    )
 
 
 async def set_preferences(
     session: Session, *, actor: Actor, preferences: NotificationPreferences
 ) -> None:
-    values = {"disabled_categories": sorted(set(preferences.disabled_categories))}
+    values: dict[str, object] = {
+        "disabled_categories": sorted(set(preferences.disabled_categories))
+    }
+    if "is_mail_enabled" in preferences.model_fields_set:
+        values["is_mail_enabled"] = preferences.is_mail_enabled
     await session.execute(
         insert(NotificationPreference)
         .values(staff_id=actor.id, facility_id=actor.facility_id, **values)
@@ -35,7 +43,12 @@ async def set_preferences(
     await session.execute(select(func.set_current_staff_language(preferences.language.value)))
 
 
-async def register_device(session: Session, *, actor: Actor, token: str) -> None:
-    await session.execute(select(func.set_push_token(actor.auth_session_id, token)))
-    device = PushDevice(actor.auth_session_id, token)
+async def register_device(
+    session: Session, *, actor: Actor, registration: PushDeviceRegistration
+) -> None:
+    device = PushDevice(actor.id, actor.auth_session_id, registration.token, registration.platform)
+    platform = device.platform and device.platform.value
+    await session.execute(
+        select(func.set_push_token(actor.auth_session_id, device.token, platform))
+    )
     session.start_after_commit(partial(session.context.push_gateway.register, device))

@@ -4,10 +4,9 @@ from sqlalchemy import func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.core.notification_kinds import NotificationEvent
 from koridor.core.pagination import Page, fetch_page
 from koridor.notifications.models import Notification
-from koridor.notifications.rendering import load_renderer
+from koridor.notifications.rendering import build_event, load_renderer
 from koridor.notifications.schemas import (
     NotificationQuery,
     NotificationRead,
@@ -26,13 +25,7 @@ async def list_notifications(
         sort_columns=[Notification.created_at, Notification.id],
         descending=True,
     )
-    kinds = session.context.notification_kinds
-    events = [
-        NotificationEvent(
-            kinds[entry.kind], entry.actor_id, entry.record_id, {actor.id}, entry.created_at
-        )
-        for entry in entries
-    ]
+    events = [build_event(session.context, entry) for entry in entries]
     renderer = await load_renderer(session, events)
     items = [
         NotificationRead(
@@ -40,6 +33,7 @@ async def list_notifications(
             id=entry.id,
             actor_id=entry.actor_id,
             is_read=entry.is_read,
+            is_available=renderer.is_available(event),
             created_at=entry.created_at,
         )
         for entry, event in zip(entries, events, strict=True)

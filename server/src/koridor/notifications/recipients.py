@@ -19,6 +19,7 @@ SELECT_RECIPIENTS = (
         NotificationPreference.disabled_categories,
         AuthSession.id,
         AuthSession.push_token,
+        AuthSession.push_platform,
     )
     .outerjoin(NotificationPreference, NotificationPreference.staff_id == Staff.id)
     .outerjoin(
@@ -46,10 +47,10 @@ async def load_active_recipients(
 ) -> dict[UUID, Recipient]:
     rows = await session.execute(SELECT_RECIPIENTS, {"staff_ids": list(staff_ids)})
     recipients: dict[UUID, Recipient] = {}
-    for staff_id, language, disabled_categories, auth_session_id, push_token in rows:
+    for staff_id, language, disabled_categories, auth_session_id, push_token, platform in rows:
         recipient = recipients.setdefault(
             staff_id, Recipient(staff_id, language, disabled_categories or ())
         )
         if push_token is not None:
-            recipient.devices.append(PushDevice(auth_session_id, push_token))
+            recipient.devices.append(PushDevice(staff_id, auth_session_id, push_token, platform))
     return recipients

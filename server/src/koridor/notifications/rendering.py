@@ -3,17 +3,20 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from urllib.parse import quote
 from uuid import UUID
 
 from sqlalchemy import select
 
 from koridor.core.conditions import match_id_parameter
+from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationEvent, Subject, SubjectRow
 from koridor.core.push import NotificationContent
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
 from koridor.directory.staff_models import Staff
+from koridor.notifications.models import Notification
 
 ANONYMOUS_ACTOR = Translation("Eski bir çalışan", "A former colleague")
 SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
@@ -26,6 +29,13 @@ class NotificationRenderer:
     subject_rows: Mapping[tuple[Subject, UUID], SubjectRow]
     actor_names: Mapping[UUID | None, str]
 
+    def is_available(self, event: NotificationEvent) -> bool:
+        """Return False if the path names a record that the loading session could not read."""
+        target = event.kind.target
+        if target.subject.statement is None or "{record_id}" not in target.path_template:
+            return True
+        return (target.subject, event.record_id) in self.subject_rows
+
     def render_content(self, event: NotificationEvent, language: Language) -> NotificationContent:
         target = event.kind.target
         subject = target.subject
@@ -34,14 +44,31 @@ class NotificationRenderer:
             subject.format_row(row, language) if row else subject.default_title.get_text(language)
         )
         actor = self.actor_names.get(event.actor_id) or ANONYMOUS_ACTOR.get_text(language)
+        path_values = {name: quote(str(value)) for name, value in event.details.items()}
         return NotificationContent(
             kind=event.kind.key,
             category=target.category,
             record_id=event.record_id,
             title=title,
-            body=event.kind.body.get_text(language).format(actor=actor),
-            path=target.path_template.format(record_id=event.record_id),
+            body=fill_template(event.kind.body.get_text(language), **event.details, actor=actor),
+            path=fill_template(target.path_template, **path_values, record_id=event.record_id),
         )
+
+
+def fill_template(template: str, /, **values: object) -> str:
+    """A missing value is left empty, so that one stored entry cannot fail a whole inbox."""
+    return template.format_map(defaultdict(str, values))
+
+
+def build_event(context: AppContext, entry: Notification) -> NotificationEvent:
+    return NotificationEvent(
+        context.notification_kinds[entry.kind],
+        entry.actor_id,
+        entry.record_id,
+        {entry.staff_id},
+        entry.created_at,
+        entry.details or {},
+    )
 
 
 async def load_renderer(

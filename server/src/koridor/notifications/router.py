@@ -48,4 +48,4 @@ async def set_notification_preferences(
 async def register_push_device(
     session: SessionDep, actor: ActorDep, body: PushDeviceRegistration
 ) -> None:
-    await preference_service.register_device(session, actor=actor, token=body.token)
+    await preference_service.register_device(session, actor=actor, registration=body)

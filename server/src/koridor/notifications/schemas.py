@@ -6,7 +6,7 @@ from pydantic import Field
 
 from koridor.core.notification_kinds import NotificationCategory
 from koridor.core.pagination import PageQuery
-from koridor.core.push import NotificationContent
+from koridor.core.push import NotificationContent, PushPlatform
 from koridor.core.schemas import ApiModel, Language
 from koridor.sync.schemas import OutboxItemBase
 
@@ -15,6 +15,9 @@ class NotificationRead(NotificationContent):
     id: UUID
     actor_id: UUID | None
     is_read: bool
+    is_available: bool = Field(
+        description="False if the record was deleted, or the reader may no longer open it."
+    )
     created_at: datetime
 
 
@@ -30,11 +33,13 @@ class UnreadNotificationCount(ApiModel):
 class NotificationPreferences(ApiModel):
     language: Language
     disabled_categories: list[NotificationCategory] = Field(max_length=len(NotificationCategory))
+    is_mail_enabled: bool = Field(default=True, description="If absent, it keeps its value.")
 
 
 class PushDeviceRegistration(ApiModel):
     # Printable ASCII, so that the longest token still fits in an index entry.
     token: Annotated[str, Field(pattern=r"^[!-~]+$", max_length=2000)]
+    platform: PushPlatform | None = None
 
 
 class NotificationReadItem(OutboxItemBase):

@@ -1,19 +1,17 @@
-"""Collects the notifications of committed transactions, and delivers them in batches."""
+"""What domains use to notify people. Inbox entries commit with the caller's transaction."""
 
-import asyncio
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from functools import partial
 from uuid import UUID
 
 from koridor.core.clock import get_current_time
-from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.core.notification_kinds import NotificationEvent, NotificationKind
-from koridor.core.transactions import begin_owner_transaction
-from koridor.notifications.delivery import deliver_events
+from koridor.core.mailer import MailPriority
+from koridor.core.notification_kinds import NotificationDetails, NotificationEvent, NotificationKind
+from koridor.notifications.batch import NotificationBatch
+from koridor.notifications.delivery import deliver_batch
 
-# A delivery runs as many statements as an edit, for one event or for many.
-BATCH_DELAY_SECONDS = 0.05
+SESSION_INFO_KEY = "notification_batch"
 
 
 def send_notification(
@@ -23,22 +21,33 @@ def send_notification(
     actor_id: UUID | None,
     record_id: UUID,
     recipient_ids: Iterable[UUID | None],
+    details: NotificationDetails | None = None,
+    mail_priority: MailPriority | None = None,
 ) -> None:
-    """Notify after the commit. `actor_id`, None, duplicates and inactive staff are skipped."""
+    """Notify `recipient_ids`, except `actor_id`, None, duplicates and inactive staff.
+
+    `details` fill the kind's body and path. They are stored unencrypted and survive an erasure, so
+    they hold ids, dates and numbers, never names or typed text. With `mail_priority`, an entry
+    that stays unread for two minutes is mailed.
+    """
     staff_ids = {staff_id for staff_id in recipient_ids if staff_id and staff_id != actor_id}
     if staff_ids:
-        event = NotificationEvent(kind, actor_id, record_id, staff_ids, get_current_time())
-        session.run_after_commit(partial(enqueue_event, session.context, event))
+        event = NotificationEvent(
+            kind, actor_id, record_id, staff_ids, get_current_time(), details or {}, mail_priority
+        )
+        get_batch(session).add_event(event)
 
 
-async def enqueue_event(context: AppContext, event: NotificationEvent) -> None:
-    if not context.pending_notifications:
-        context.background_tasks.start_task(partial(deliver_next_batch, context))
-    context.pending_notifications.append(event)
+def merge_notifications(
+    session: Session, *, kinds: Collection[NotificationKind], into: NotificationKind
+) -> None:
+    """Give whoever this transaction sends several of `kinds` one `into`, with `{count}` records."""
+    get_batch(session).summary_kinds |= dict.fromkeys(kinds, into)
 
 
-async def deliver_next_batch(context: AppContext) -> None:
-    await asyncio.sleep(BATCH_DELAY_SECONDS)
-    events, context.pending_notifications = context.pending_notifications, []
-    async with begin_owner_transaction(context) as session:
-        await deliver_events(session, events)
+def get_batch(session: Session) -> NotificationBatch:
+    batch: NotificationBatch | None = session.info.get(SESSION_INFO_KEY)
+    if batch is None:
+        batch = session.info[SESSION_INFO_KEY] = NotificationBatch()
+        session.run_before_commit(partial(deliver_batch, session, batch))
+    return batch

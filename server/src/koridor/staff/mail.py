@@ -1,3 +1,4 @@
+from koridor.core.links import get_public_origin
 from koridor.core.mailer import Mail
 from koridor.core.schemas import Language
 from koridor.core.settings import Settings
@@ -13,13 +14,19 @@ BODY = Translation(
         "{facility}; görevler, vardiyalar, bakım ve sohbet için Koridor’u kullanıyor.\n\n"
         "{download_text}\n\n"
         "Katılmak için Koridor uygulamasını açın ve {email} adresiyle giriş yapın.\n"
+        "{server_text}"
     ),
     english=(
         "Hello {name},\n\n"
         "{facility} uses Koridor for tasks, shifts, maintenance and chat.\n\n"
         "{download_text}\n\n"
         "To join, open the Koridor app and sign in with {email}.\n"
+        "{server_text}"
     ),
+)
+SERVER_TEXT = Translation(
+    turkish="Uygulama sunucu adresini sorarsa şunu yazın: {origin}\n",
+    english="If the app asks for the server address, enter: {origin}\n",
 )
 DOWNLOAD_HEADING = Translation(
     turkish="Uygulamayı telefonunuza yükleyin:",
@@ -42,10 +49,12 @@ def format_download_text(settings: Settings, language: Language) -> str:
 def create_invite_mail(
     recipient: str, *, full_name: str, language: Language, facility_name: str, settings: Settings
 ) -> Mail:
+    origin = get_public_origin(settings)
     values = {
         "name": full_name,
         "facility": facility_name,
         "email": recipient,
+        "server_text": SERVER_TEXT.get_text(language).format(origin=origin) if origin else "",
         "download_text": format_download_text(settings, language),
     }
     return Mail(

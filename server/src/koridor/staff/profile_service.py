@@ -1,5 +1,4 @@
 from collections.abc import Mapping
-from functools import partial
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
@@ -17,7 +16,7 @@ from koridor.directory.staff_schemas import StaffRead
 from koridor.files.models import FileOwnerKind
 from koridor.files.service import attach_file, detach_file
 from koridor.staff.events import publish_profile_change
-from koridor.staff.invite_service import load_invite_mail
+from koridor.staff.invite_service import queue_invites
 from koridor.staff.queries import get_staff_profile
 from koridor.staff.schemas import StaffProfile, StaffUpdate
 
@@ -53,8 +52,7 @@ async def update_staff(
             previous_department_id=previous_department_id,
         )
     if "email" in changed_fields and staff.is_active:
-        mail = await load_invite_mail(session, actor=actor, staff=staff)
-        session.start_after_commit(partial(session.context.mailer.send_mail, mail))
+        await queue_invites(session, actor=actor, staff_ids=[staff_id])
     return await get_staff_profile(session, staff_id=staff_id)
 
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from koridor.core.pagination import Page, PageQuery
 from koridor.directory import staff_queries
 from koridor.directory.staff_schemas import StaffListEntry, StaffRead
-from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
+from koridor.http.dependencies import ActorDep, SessionDep
 from koridor.staff import access_service, invite_service, profile_service, queries
 from koridor.staff.schemas import (
     StaffInvite,
@@ -60,8 +60,8 @@ async def update_staff_roles(
 
 
 @router.post("/{staff_id}/resend-invite", status_code=204)
-async def resend_staff_invite(context: ContextDep, claims: ClaimsDep, staff_id: UUID) -> None:
-    await invite_service.resend_invite(context, claims=claims, staff_id=staff_id)
+async def resend_staff_invite(session: SessionDep, actor: ActorDep, staff_id: UUID) -> None:
+    await invite_service.resend_invite(session, actor=actor, staff_id=staff_id)
 
 
 @router.post("/{staff_id}/deactivate")

@@ -3,6 +3,12 @@ from tests.support.notifications import list_inbox, set_preferences
 
 RULES = [
     Rule(
+        "invite: read and resend",
+        ADMIN,
+        operations=["getInviteState"],
+        statements=["SELECT 1 FROM mails WHERE facility_id = :facilityId"],
+    ),
+    Rule(
         "notification: read",
         SELF,
         statements=[

@@ -1,9 +1,8 @@
 import pytest
 
-from koridor.auth.mail import create_code_mail
 from koridor.core.errors import UnavailableError
-from koridor.core.mailer import Mail, SmtpMailer
-from koridor.core.settings import SmtpSettings
+from koridor.core.mailer import Mail
+from tests.support.mail import create_smtp_mailer
 from tests.support.smtp import run_smtp_server
 
 
@@ -15,15 +14,11 @@ def received_messages(smtp_port):
 
 @pytest.fixture
 def mailer(smtp_port):
-    return SmtpMailer(
-        SmtpSettings(
-            host="127.0.0.1", port=smtp_port, sender="koridor@example.org", security="none"
-        )
-    )
+    return create_smtp_mailer(smtp_port, security="none")
 
 
-async def test_code_is_delivered_over_smtp(mailer, received_messages):
-    await mailer.send_mail(create_code_mail("elif@example.org", "123456", "tr"))
+async def test_mail_is_delivered_over_smtp(mailer, received_messages):
+    await mailer.send_mail(Mail("elif@example.org", "Koridor giriş kodunuz: 123456", "Body"))
 
     assert [(message["To"], message["Subject"]) for message in received_messages] == [
         ("elif@example.org", "Koridor giriş kodunuz: 123456")

@@ -5,8 +5,8 @@ import trustme
 from aiosmtpd.smtp import AuthResult
 
 from koridor.core.errors import UnavailableError
-from koridor.core.mailer import Mail, SmtpMailer
-from koridor.core.settings import SmtpSettings
+from koridor.core.mailer import Mail
+from tests.support.mail import create_smtp_mailer
 from tests.support.smtp import run_smtp_server
 
 
@@ -25,8 +25,7 @@ def trusted_context(monkeypatch):
 
 
 async def send_test_mail(port, **options):
-    settings = SmtpSettings(host="127.0.0.1", port=port, sender="koridor@example.org", **options)
-    await SmtpMailer(settings).send_mail(Mail("elif@example.org", "Subject", "Body"))
+    await create_smtp_mailer(port, **options).send_mail(Mail("elif@example.org", "Subject", "Body"))
 
 
 def check_credentials(_server, _session, _envelope, _mechanism, credentials):
@@ -53,7 +52,7 @@ async def test_mail_is_delivered_over_starttls_with_a_login(smtp_port, authentic
 
 @pytest.mark.usefixtures("authenticated_messages")
 async def test_wrong_password_raises_unavailable(smtp_port):
-    with pytest.raises(UnavailableError, match="SMTPAuthenticationError"):
+    with pytest.raises(UnavailableError, match="authentication_failed, reply 535"):
         await send_test_mail(smtp_port, username="koridor", password="wrong")
 
 
