@@ -185,7 +185,7 @@ test("a toggle that is switched offline reaches the server later", async ({
 
   await expect
     .poll(() => getPreferences(hospital.nurse))
-    .toEqual({ language: "en", disabledCategories: ["chat"] });
+    .toEqual({ language: "en", disabledCategories: ["chat"], isMailEnabled: true });
 });
 
 test("a change of language is copied to the server", async ({ hospital, openPhone }) => {

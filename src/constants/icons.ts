@@ -14,6 +14,7 @@ import roundBolt from "@iconify-icons/ic/round-bolt";
 import roundBuild from "@iconify-icons/ic/round-build";
 import roundCalendarMonth from "@iconify-icons/ic/round-calendar-month";
 import roundCall from "@iconify-icons/ic/round-call";
+import roundCampaign from "@iconify-icons/ic/round-campaign";
 import roundCancel from "@iconify-icons/ic/round-cancel";
 import roundChatBubble from "@iconify-icons/ic/round-chat-bubble";
 import roundCheck from "@iconify-icons/ic/round-check";
@@ -92,6 +93,7 @@ import type { SFSymbol } from "expo-symbols";
 /** An SF Symbol for iOS and a rounded Material icon for Android. */
 export const ICONS = {
   add: { ios: "plus", material: roundAdd },
+  announcement: { ios: "megaphone.fill", material: roundCampaign },
   approval: { ios: "checkmark.seal.fill", material: roundApproval },
   archive: { ios: "archivebox.fill", material: roundArchive },
   arrowUp: { ios: "arrow.up", material: roundArrowUpward },

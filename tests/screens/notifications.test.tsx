@@ -20,6 +20,7 @@ const NOTIFICATION: NotificationRead = {
   path: "tasks/task",
   actorId: "manager",
   isRead: false,
+  isAvailable: true,
   createdAt: "2027-01-04T08:00:00Z",
 };
 

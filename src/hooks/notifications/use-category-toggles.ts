@@ -3,7 +3,11 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import type { NotificationCategory } from "@/api/generated/api.schemas";
 import { showErrorToast } from "@/components/ui/toast";
 import { playCommitHaptic } from "@/device/haptics";
-import { applyToggles, type CategoryToggles } from "@/lib/notifications/category-toggles";
+import {
+  applyToggles,
+  type CategoryToggles,
+  type ToggleName,
+} from "@/lib/notifications/category-toggles";
 import {
   preferencesQuery,
   setCategoryEnabled,
@@ -13,7 +17,8 @@ import { useUserSession } from "@/providers/user-session-provider";
 
 interface CategoryToggleControl {
   disabledCategories: NotificationCategory[];
-  setEnabled: (category: NotificationCategory, isEnabled: boolean) => void;
+  isMailEnabled: boolean;
+  setEnabled: (name: ToggleName, isEnabled: boolean) => void;
 }
 
 export function useCategoryToggles(): CategoryToggleControl {
@@ -23,8 +28,9 @@ export function useCategoryToggles(): CategoryToggleControl {
 
   return {
     disabledCategories: applyToggles(confirmed.data?.disabledCategories, unsent.data),
-    setEnabled(category, isEnabled) {
-      setCategoryEnabled(session, category, isEnabled).then(playCommitHaptic, showErrorToast);
+    isMailEnabled: unsent.data?.mail ?? confirmed.data?.isMailEnabled ?? true,
+    setEnabled(name, isEnabled) {
+      setCategoryEnabled(session, name, isEnabled).then(playCommitHaptic, showErrorToast);
     },
   };
 }

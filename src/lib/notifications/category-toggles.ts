@@ -1,7 +1,9 @@
 import { NotificationCategory } from "@/api/generated/api.schemas";
 
-/** Whether a category is enabled, for those that were switched on this phone. */
-export type CategoryToggles = Partial<Record<NotificationCategory, boolean>>;
+export type ToggleName = NotificationCategory | "mail";
+
+/** Whether each toggle is enabled, for those that were switched on this phone. */
+export type CategoryToggles = Partial<Record<ToggleName, boolean>>;
 
 /** Returns the disabled categories. One that `toggles` omits keeps what another phone chose. */
 export function applyToggles(

@@ -34,6 +34,10 @@ export const notifications = {
     },
     inboxNote:
       "Switching a topic off stops its alerts. You still see its updates in Notifications, and messages in Chat.",
+    mail: "E-mail",
+    mailDescription: "For urgent, unread alerts",
+    mailNote:
+      "A critical fault, an urgent task, a cover request or a change to a shift in the next 48 hours is e-mailed if it stays unread for 2 minutes.",
     deliveryNote:
       "Alerts arrive while Koridor is open. Shift reminders also appear while it is closed.",
   },

@@ -36,6 +36,10 @@ export const notifications: typeof en.notifications = {
     },
     inboxNote:
       "Kapattığınız konularda uyarı gelmez. Gelişmeleri yine Bildirimler'de, mesajları Sohbet'te görürsünüz.",
+    mail: "E-posta",
+    mailDescription: "Okunmayan acil uyarılar",
+    mailNote:
+      "Kritik arıza, acil görev, vardiya devri talebi ve 48 saat içindeki vardiya değişikliği 2 dakika içinde okunmazsa e-postayla da gönderilir.",
     deliveryNote:
       "Uyarılar Koridor açıkken gelir. Vardiya hatırlatmaları uygulama kapalıyken de gösterilir.",
   },

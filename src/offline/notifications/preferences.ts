@@ -1,7 +1,11 @@
 import { getNotificationPreferences, setNotificationPreferences } from "@/api/generated/api";
 import type { NotificationCategory } from "@/api/generated/api.schemas";
 import { pickChangedFields } from "@/lib/collections";
-import { applyToggles, type CategoryToggles } from "@/lib/notifications/category-toggles";
+import {
+  applyToggles,
+  type CategoryToggles,
+  type ToggleName,
+} from "@/lib/notifications/category-toggles";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { defineQuery } from "@/offline/queries";
 import type { UserSession } from "@/offline/user-session";
@@ -35,7 +39,8 @@ async function sendPreferences(session: UserSession): Promise<void> {
   const { language } = useSettingsStore.getState();
   if (Object.keys(toggles).length > 0 || language !== preferences.language) {
     const disabledCategories = applyToggles(preferences.disabledCategories, toggles);
-    preferences = { language, disabledCategories };
+    const isMailEnabled = toggles.mail ?? preferences.isMailEnabled;
+    preferences = { language, disabledCategories, isMailEnabled };
     await setNotificationPreferences(preferences);
     // A refetch that started before the write would restore the previous value.
     await queryClient.cancelQueries(preferencesQuery);
@@ -55,10 +60,10 @@ export function synchronizePreferences(session: UserSession): Promise<void> {
 /** Takes effect on this phone at once, and resolves when the change is on disk. */
 export async function setCategoryEnabled(
   session: UserSession,
-  category: NotificationCategory,
+  name: ToggleName,
   isEnabled: boolean,
 ): Promise<void> {
-  const toggles = { ...getUnsentToggles(session), [category]: isEnabled };
+  const toggles = { ...getUnsentToggles(session), [name]: isEnabled };
   session.queryClient.setQueryData(UNSENT_TOGGLES_KEY, toggles);
   void synchronizePreferences(session);
   await session.persister.flushChanges();

@@ -14,7 +14,7 @@ import { useNotificationPermission } from "@/hooks/notifications/use-notificatio
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { disabledCategories, setEnabled } = useCategoryToggles();
+  const { disabledCategories, isMailEnabled, setEnabled } = useCategoryToggles();
   const permission = useNotificationPermission();
 
   return (
@@ -35,6 +35,19 @@ export function NotificationSettingsScreen(): ReactElement {
         </Card>
         <Text variant="caption" color="content-secondary" className="px-1">
           {t("notifications.settings.inboxNote")}
+        </Text>
+        <Card isPadded={false}>
+          <SwitchRow
+            icon="mail"
+            tone="info"
+            title={t("notifications.settings.mail")}
+            description={t("notifications.settings.mailDescription")}
+            value={isMailEnabled}
+            onChange={(isEnabled) => setEnabled("mail", isEnabled)}
+          />
+        </Card>
+        <Text variant="caption" color="content-secondary" className="px-1">
+          {t("notifications.settings.mailNote")}
         </Text>
         <Text variant="caption" color="content-secondary" className="px-1">
           {t("notifications.settings.deliveryNote")}

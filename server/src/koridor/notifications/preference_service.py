@@ -10,7 +10,11 @@ from koridor.core.database import Session
 from koridor.core.push import PushDevice
 from koridor.directory.staff_models import Staff
 from koridor.notifications.models import NotificationPreference
-from koridor.notifications.schemas import NotificationPreferences, PushDeviceRegistration
+from koridor.notifications.schemas import (
+    NotificationPreferences,
+    NotificationPreferencesUpdate,
+    PushDeviceRegistration,
+)
 
 
 async def get_preferences(session: Session, *, actor: Actor) -> NotificationPreferences:
@@ -28,12 +32,12 @@ async def get_preferences(session: Session, *, actor: Actor) -> NotificationPref
 
 
 async def set_preferences(
-    session: Session, *, actor: Actor, preferences: NotificationPreferences
+    session: Session, *, actor: Actor, preferences: NotificationPreferencesUpdate
 ) -> None:
     values: dict[str, object] = {
         "disabled_categories": sorted(set(preferences.disabled_categories))
     }
-    if "is_mail_enabled" in preferences.model_fields_set:
+    if preferences.is_mail_enabled is not None:
         values["is_mail_enabled"] = preferences.is_mail_enabled
     await session.execute(
         insert(NotificationPreference)

@@ -7,6 +7,7 @@ from koridor.http.dependencies import ActorDep, SessionDep
 from koridor.notifications import preference_service, queries
 from koridor.notifications.schemas import (
     NotificationPreferences,
+    NotificationPreferencesUpdate,
     NotificationQuery,
     NotificationRead,
     PushDeviceRegistration,
@@ -39,7 +40,7 @@ async def get_notification_preferences(
 
 @router.put("/preferences", status_code=204)
 async def set_notification_preferences(
-    session: SessionDep, actor: ActorDep, body: NotificationPreferences
+    session: SessionDep, actor: ActorDep, body: NotificationPreferencesUpdate
 ) -> None:
     await preference_service.set_preferences(session, actor=actor, preferences=body)
 

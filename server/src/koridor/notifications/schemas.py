@@ -32,8 +32,14 @@ class UnreadNotificationCount(ApiModel):
 
 class NotificationPreferences(ApiModel):
     language: Language
+    disabled_categories: list[NotificationCategory]
+    is_mail_enabled: bool
+
+
+class NotificationPreferencesUpdate(ApiModel):
+    language: Language
     disabled_categories: list[NotificationCategory] = Field(max_length=len(NotificationCategory))
-    is_mail_enabled: bool = Field(default=True, description="If absent, it keeps its value.")
+    is_mail_enabled: bool | None = Field(default=None, description="Null keeps its value.")
 
 
 class PushDeviceRegistration(ApiModel):

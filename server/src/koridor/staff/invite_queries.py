@@ -32,7 +32,7 @@ async def get_invite_overview(session: Session, *, actor: Actor) -> InviteOvervi
             QueuedMail.status
         )
     )
-    counts = {status: count for status, count in rows}
+    counts = dict(rows.all())
     unsent_invites = await session.scalars(
         pending_invites.where(QueuedMail.status != MailStatus.SENT)
         .order_by(QueuedMail.status != MailStatus.FAILED, Staff.full_name, Staff.id)

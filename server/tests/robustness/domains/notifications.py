@@ -1,12 +1,17 @@
-from tests.robustness.access_rules import ANY_USER, SELF, Rule
+from tests.robustness.access_rules import ADMIN, ANY_USER, OTHER_FACILITY, SELF, Rule
 from tests.support.notifications import list_inbox, set_preferences
 
 RULES = [
     Rule(
-        "invite: read and resend",
+        "invite: read",
         ADMIN,
         operations=["getInviteState"],
         statements=["SELECT 1 FROM mails WHERE facility_id = :facilityId"],
+    ),
+    Rule(
+        "own facility's invites: list and resend",
+        ADMIN | OTHER_FACILITY,
+        operations=["getInviteOverview", "resendFailedInvites"],
     ),
     Rule(
         "notification: read",
