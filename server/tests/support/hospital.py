@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from fastapi import FastAPI
+from sqlalchemy import text
 
 from koridor.auth.session_service import start_auth_session
 from koridor.core.transactions import begin_owner_transaction
@@ -9,6 +10,12 @@ from koridor.directory.models import Department, DepartmentManager, Facility, Te
 from koridor.staff.invite_service import insert_staff
 from koridor.staff.schemas import StaffInvite
 from tests.support.users import User, execute_sql
+
+# A test user has been a member since 2020, whatever today's date is.
+BACKDATE_STAFF = text("""
+    WITH entitlement AS (UPDATE leave_entitlements SET year = 2020 WHERE staff_id = :id)
+    UPDATE employment_periods SET valid_from = '2020-01-01' WHERE staff_id = :id AND is_active
+""")
 
 
 @dataclass
@@ -39,6 +46,7 @@ class Hospital:
         invite = StaffInvite(department_id=department_id, roles=roles, **defaults | overrides)
         async with begin_owner_transaction(self.app.state.context) as session:
             staff = await insert_staff(session, facility_id=UUID(self.id), invite=invite)
+            await session.execute(BACKDATE_STAFF, {"id": staff.id})
             return User(self.app, invite.email, await start_auth_session(session, staff=staff))
 
     async def create_manager(self, department_id, **overrides):

@@ -15,6 +15,11 @@ class LeaveCounting(StrEnum):
     WORKING_DAYS = auto()
 
 
+class EmploymentType(StrEnum):
+    CIVIL_SERVANT = auto()
+    WORKER = auto()
+
+
 class Facility(Base):
     __tablename__ = "facilities"
 
@@ -25,6 +30,7 @@ class Facility(Base):
     leave_counting: Mapped[LeaveCounting] = mapped_column(default=LeaveCounting.CALENDAR_DAYS)
     min_rest_hours: Mapped[int] = mapped_column(default=11)
     weekly_hours: Mapped[int] = mapped_column(default=45)
+    employment_type: Mapped[EmploymentType] = mapped_column(default=EmploymentType.WORKER)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

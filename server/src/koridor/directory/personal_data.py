@@ -1,8 +1,10 @@
-from sqlalchemy import delete
+from sqlalchemy import delete, null, update
 
 from koridor.core.personal_data import (
+    STAFF_ID,
     PersonalData,
     Section,
+    TextSource,
 )
 from koridor.directory.models import Department, DepartmentManager, Facility, Team, TeamMember
 from koridor.directory.staff_models import Staff, StaffContact, StaffEntitlement, StaffRole
@@ -16,7 +18,8 @@ PERSONAL_DATA = PersonalData(
         "teams": Section(TeamMember.staff_id),
         "entitlements": Section(StaffEntitlement.staff_id),
     },
-    erasures=[*map(delete, (DepartmentManager, StaffContact, StaffRole, TeamMember))],
+    erasures=[*map(delete, (DepartmentManager, StaffContact, StaffRole, TeamMember)), update(StaffEntitlement).values(staff_number=null())],
+    text_sources=[TextSource(StaffEntitlement.staff_id == STAFF_ID, [StaffEntitlement.staff_number])],
     impersonal_columns=[
         Facility.name,
         Facility.time_zone,

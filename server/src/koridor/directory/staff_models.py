@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, func, select
@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 from koridor.core.actor import Role
 from koridor.core.models import Base, FacilityRecord
 from koridor.core.schemas import Language
+from koridor.directory.models import EmploymentType
 
 
 class StaffRole(Base):
@@ -53,12 +54,15 @@ class Staff(FacilityRecord):
 
 
 class StaffEntitlement(Base):
-    """A trigger inserts this row with each staff row."""
+    """Today's terms. Triggers insert this row with each staff row, and record its history."""
 
     __tablename__ = "staff_entitlements"
 
     staff_id: Mapped[UUID] = mapped_column(primary_key=True)
     facility_id: Mapped[UUID]
     annual_leave_days: Mapped[int]
-    # Null selects Facility.weekly_hours.
+    # Null selects the facility's default, here and in `employment_type`.
     weekly_hours: Mapped[int | None]
+    employment_type: Mapped[EmploymentType | None]
+    staff_number: Mapped[str | None]
+    start_date: Mapped[date | None]

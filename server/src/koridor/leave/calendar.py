@@ -8,7 +8,7 @@ from koridor.core.local_time import get_local_date, list_dates
 from koridor.directory.models import Facility, LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.errors import LeaveErrorCode
-from koridor.leave.public_holidays import get_public_holidays
+from koridor.core.public_holidays import get_public_holidays
 from koridor.leave.schemas import LeaveCalendar, LeaveDayWeight, LeaveHoliday, LeavePeriod
 
 MAX_DAY_COUNT = 366

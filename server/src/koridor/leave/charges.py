@@ -7,7 +7,7 @@ from decimal import Decimal
 
 from koridor.core.local_time import list_dates
 from koridor.directory.models import LeaveCounting
-from koridor.leave.public_holidays import find_public_holiday
+from koridor.core.public_holidays import find_public_holiday
 
 WEEKLY_REST_DAY = SUNDAY
 

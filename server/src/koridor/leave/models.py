@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
-from koridor.core.models import FacilityRecord
+from koridor.core.models import Base, FacilityRecord
 
 
 class LeaveType(StrEnum):
@@ -58,3 +58,14 @@ class Absence(FacilityRecord):
     encrypted_reason: Mapped[bytes | None]
     recorded_by: Mapped[UUID]
     recorded_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
+
+
+class LeaveEntitlement(Base):
+    """Annual leave from `year` until the person's next row. Triggers write this table."""
+
+    __tablename__ = "leave_entitlements"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    year: Mapped[int] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    days: Mapped[int]

@@ -6,7 +6,7 @@ from koridor.core.personal_data import (
     Section,
     TextSource,
 )
-from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
+from koridor.leave.models import Absence, LeaveEntitlement, LeaveRequest, LeaveStatus
 
 IS_PENDING = LeaveRequest.status == LeaveStatus.PENDING
 
@@ -15,6 +15,7 @@ PERSONAL_DATA = PersonalData(
         "leave": Section(LeaveRequest.staff_id),
         "createdLeave": Section(LeaveRequest.created_by, ("id", "created_at")),
         "decidedLeave": Section(LeaveRequest.decided_by, ("id", "decided_at")),
+        "leaveEntitlements": Section(LeaveEntitlement.staff_id),
         "absences": Section(Absence.staff_id),
         "recordedAbsences": Section(Absence.recorded_by, ("id", "recorded_at")),
     },

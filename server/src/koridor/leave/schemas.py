@@ -2,7 +2,7 @@
 
 import datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -128,6 +128,7 @@ class LeaveRequestCreate(LeavePeriod):
 
 
 class SickLeaveCreate(LeavePeriod):
+    id: UUID = Field(default_factory=uuid4, description="A repeat returns the first result.")
     staff_id: UUID
 
 

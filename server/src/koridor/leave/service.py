@@ -1,7 +1,7 @@
 """Leave rules. A requester's edits arrive as outbox items; decisions need a connection."""
 
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -109,7 +109,7 @@ async def record_sick_leave(
     staff = await get_supervised_staff(session, actor=actor, staff_id=values.staff_id)
     await require_active_staff(session, staff_ids={staff.id}, field="staffId")
     request = LeaveRequest(
-        id=uuid4(),
+        id=values.id,
         facility_id=actor.facility_id,
         staff_id=staff.id,
         type=LeaveType.SICK,

@@ -15,7 +15,7 @@ from koridor.core.periods import (
 from koridor.directory.models import LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.models import LeaveType
-from koridor.leave.public_holidays import HALF_DAY_START_TIME, find_public_holiday
+from koridor.core.public_holidays import HALF_DAY_START_TIME, find_public_holiday
 
 
 @dataclass

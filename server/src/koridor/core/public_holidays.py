@@ -35,3 +35,13 @@ def get_public_holidays(year: int) -> Mapping[date, PublicHoliday]:
 
 def find_public_holiday(day: date) -> PublicHoliday | None:
     return get_public_holidays(day.year).get(day)
+
+
+def list_public_holidays(start_date: date, end_date: date) -> list[PublicHoliday]:
+    """Return the holidays from `start_date` to `end_date`, both included."""
+    return [
+        holiday
+        for year in range(start_date.year, end_date.year + 1)
+        for holiday in get_public_holidays(year).values()
+        if start_date <= holiday.date <= end_date
+    ]

@@ -1,0 +1,23 @@
+from sqlalchemy import null, update
+
+from koridor.core.domain import Domain
+from koridor.core.personal_data import STAFF_ID, PersonalData, Section, TextSource
+from koridor.employment.models import EmploymentPeriod, WorkedHours
+
+EMPLOYMENT_DOMAIN = Domain(
+    personal_data=PersonalData(
+        sections={
+            "employmentHistory": Section(EmploymentPeriod.staff_id),
+            "workedHours": Section(WorkedHours.staff_id),
+            "recordedWorkedHours": Section(WorkedHours.recorded_by, ("id", "recorded_at")),
+        },
+        erasures=[
+            update(EmploymentPeriod).values(title=""),
+            update(WorkedHours).values(encrypted_reason=null()),
+        ],
+        text_sources=[
+            TextSource(EmploymentPeriod.staff_id == STAFF_ID, [EmploymentPeriod.title]),
+            TextSource(WorkedHours.recorded_by == STAFF_ID, [WorkedHours.encrypted_reason]),
+        ],
+    )
+)

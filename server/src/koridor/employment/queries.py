@@ -1,0 +1,49 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+
+from koridor.core.conditions import match_any_id
+from koridor.core.database import Session
+from koridor.directory.models import EmploymentType
+from koridor.employment.history import EmploymentHistory, Terms
+from koridor.employment.models import EmploymentPeriod
+
+
+async def load_employments(
+    session: Session, *, staff_ids: Iterable[UUID]
+) -> dict[UUID, EmploymentHistory]:
+    """Row security omits everyone except the actor and the staff that they manage."""
+    rows = await session.execute(
+        select(EmploymentPeriod.__table__).where(match_any_id(EmploymentPeriod.staff_id, staff_ids))
+    )
+    return group_periods(rows)
+
+
+async def load_employment(session: Session, *, staff_id: UUID) -> EmploymentHistory:
+    return (await load_employments(session, staff_ids=[staff_id]))[staff_id]
+
+
+def group_periods(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, EmploymentHistory]:
+    periods = defaultdict(list)
+    for row in sorted(rows, key=lambda row: row.valid_from):
+        periods[row.staff_id].append(
+            Terms(
+                valid_from=row.valid_from,
+                department_id=row.department_id,
+                title=row.title,
+                is_active=row.is_active,
+                employment_type=EmploymentType(row.employment_type),
+                weekly_hours=row.weekly_hours,
+                start_date=row.start_date,
+            )
+        )
+    return {staff_id: EmploymentHistory(terms) for staff_id, terms in periods.items()}
+
+
+async def set_effective_date(session: Session, day: date) -> None:
+    """Make the history triggers date this transaction's changes from `day`."""
+    await session.execute(select(func.set_config("app.effective_date", day.isoformat(), True)))
