@@ -124,11 +124,11 @@ def test_missing_required_column_is_named(build_file, header, expected_column):
     assert get_file_error(content) == ("import_missing_column", {"column": expected_column})
 
 
-def test_file_without_a_header_is_rejectd(build_file):
+def test_file_without_a_header_is_rejected(build_file):
     assert get_file_error(build_file([CELLS])) == ("import_header_not_found", {})
 
 
-def test_file_without_rows_is_rejectd(build_file):
+def test_file_without_rows_is_rejected(build_file):
     assert get_file_error(build_file([HEADER])) == ("import_no_rows", {})
 
 
@@ -143,7 +143,7 @@ def test_unclosed_quote_names_its_row():
     [b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", build_xlsx(Liste=[HEADER])[:500], bytes(range(256))],
     ids=["xls", "truncated_xlsx", "binary"],
 )
-def test_unreadable_format_is_rejectd(content):
+def test_unreadable_format_is_rejected(content):
     assert get_file_error(content) == ("import_unsupported_format", {})
 
 
@@ -152,13 +152,13 @@ def test_row_count_at_the_limit_is_read():
 
 
 @pytest.mark.parametrize("row_count", [10_001, 50_000])
-def test_row_count_above_the_limit_is_rejectd(row_count):
+def test_row_count_above_the_limit_is_rejected(row_count):
     content = build_csv([HEADER, *[["Deniz"]] * row_count])
 
     assert get_file_error(content) == ("import_too_many_rows", {"maxRows": 10_000})
 
 
-def test_workbook_above_the_unpacked_limit_is_rejectd():
+def test_workbook_above_the_unpacked_limit_is_rejected():
     output = BytesIO(build_xlsx(Liste=[HEADER, CELLS]))
     with ZipFile(output, "a", ZIP_DEFLATED) as archive:
         archive.writestr("xl/media/image1.bmp", bytes(20_971_520))

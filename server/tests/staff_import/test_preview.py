@@ -55,7 +55,7 @@ async def test_unknown_department_is_listed_once_and_rejects_its_rows(admin, ema
     assert list_cause_codes(preview) == ["unknown_department", "unknown_department"]
 
 
-async def test_deactivated_person_is_rejectd(hospital, admin, nurse):
+async def test_deactivated_person_is_rejected(hospital, admin, nurse):
     await hospital.deactivate_user(nurse)
 
     preview = await preview_rows(admin, [["Name", "Email"], ["Deniz Ak", nurse.email]])
@@ -63,7 +63,7 @@ async def test_deactivated_person_is_rejectd(hospital, admin, nurse):
     assert list_cause_codes(preview) == ["staff_deactivated"]
 
 
-async def test_address_of_another_facility_is_rejectd(admin, other_facility_admin):
+async def test_address_of_another_facility_is_rejected(admin, other_facility_admin):
     preview = await preview_rows(admin, [["Name", "Email"], ["Ali", other_facility_admin.email]])
 
     assert list_cause_codes(preview) == ["email_taken"]

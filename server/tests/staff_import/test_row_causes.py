@@ -57,7 +57,7 @@ def test_name_keeps_its_zero_width_non_joiner():
     assert parse_single_row("Name", "Ali\u200creza").full_name == "Ali\u200creza"
 
 
-def test_both_rows_of_a_repeated_address_are_rejectd():
+def test_both_rows_of_a_repeated_address_are_rejected():
     content = b"Name,Email\nDeniz Ak,deniz@example.org\nDeniz Kara,DENIZ@example.org\n"
 
     causes = [row.causes[0] for row in parse_staff_file(content).rows]
