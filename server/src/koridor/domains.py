@@ -10,6 +10,7 @@ from koridor.core.domain import Domain
 from koridor.core.errors import CoreErrorCode
 from koridor.cover.domain import COVER_DOMAIN
 from koridor.directory.domain import DIRECTORY_DOMAIN
+from koridor.employment.domain import EMPLOYMENT_DOMAIN
 from koridor.evaluations.domain import EVALUATIONS_DOMAIN
 from koridor.files.domain import FILES_DOMAIN
 from koridor.health.domain import HEALTH_DOMAIN
@@ -44,6 +45,7 @@ DOMAINS = (
     CHAT_DOMAIN,
     COVER_DOMAIN,
     DIRECTORY_DOMAIN,
+    EMPLOYMENT_DOMAIN,
     EVALUATIONS_DOMAIN,
     FILES_DOMAIN,
     HEALTH_DOMAIN,

@@ -18,8 +18,13 @@ PERSONAL_DATA = PersonalData(
         "teams": Section(TeamMember.staff_id),
         "entitlements": Section(StaffEntitlement.staff_id),
     },
-    erasures=[*map(delete, (DepartmentManager, StaffContact, StaffRole, TeamMember)), update(StaffEntitlement).values(staff_number=null())],
-    text_sources=[TextSource(StaffEntitlement.staff_id == STAFF_ID, [StaffEntitlement.staff_number])],
+    erasures=[
+        *map(delete, (DepartmentManager, StaffContact, StaffRole, TeamMember)),
+        update(StaffEntitlement).values(staff_number=null()),
+    ],
+    text_sources=[
+        TextSource(StaffEntitlement.staff_id == STAFF_ID, [StaffEntitlement.staff_number])
+    ],
     impersonal_columns=[
         Facility.name,
         Facility.time_zone,

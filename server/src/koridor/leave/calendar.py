@@ -5,10 +5,10 @@ from functools import cache
 
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import get_local_date, list_dates
+from koridor.core.public_holidays import get_public_holidays
 from koridor.directory.models import Facility, LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.errors import LeaveErrorCode
-from koridor.core.public_holidays import get_public_holidays
 from koridor.leave.schemas import LeaveCalendar, LeaveDayWeight, LeaveHoliday, LeavePeriod
 
 MAX_DAY_COUNT = 366

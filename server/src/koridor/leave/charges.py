@@ -6,8 +6,8 @@ from datetime import date
 from decimal import Decimal
 
 from koridor.core.local_time import list_dates
-from koridor.directory.models import LeaveCounting
 from koridor.core.public_holidays import find_public_holiday
+from koridor.directory.models import LeaveCounting
 
 WEEKLY_REST_DAY = SUNDAY
 

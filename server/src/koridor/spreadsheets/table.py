@@ -106,5 +106,7 @@ def describe_columns(headers: list[str], rows: list[list[str]]) -> list[SheetCol
         values = islice(dict.fromkeys(filter(None, texts)), SAMPLE_COUNT)
         samples = [value[:MAX_TEXT_LENGTH] for value in values]
         if header or samples:
-            columns.append(SheetColumn(index=index, header=header[:MAX_TEXT_LENGTH], samples=samples))
+            columns.append(
+                SheetColumn(index=index, header=header[:MAX_TEXT_LENGTH], samples=samples)
+            )
     return columns

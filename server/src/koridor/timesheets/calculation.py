@@ -12,10 +12,10 @@ from koridor.core.periods import (
     get_total_duration,
     has_overlap,
 )
+from koridor.core.public_holidays import HALF_DAY_START_TIME, find_public_holiday
 from koridor.directory.models import LeaveCounting
 from koridor.leave.charges import get_day_weight
 from koridor.leave.models import LeaveType
-from koridor.core.public_holidays import HALF_DAY_START_TIME, find_public_holiday
 
 
 @dataclass

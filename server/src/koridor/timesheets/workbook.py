@@ -15,9 +15,9 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from koridor.core.date_texts import MONTH_NAMES
 from koridor.core.local_time import is_weekend
+from koridor.core.public_holidays import find_public_holiday
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
-from koridor.core.public_holidays import find_public_holiday
 from koridor.reports.export_labels import LABELS as REPORT_LABELS
 from koridor.timesheets import labels
 from koridor.timesheets.calculation import Timesheet, TimesheetDay, TimesheetRow
