@@ -10,7 +10,7 @@ from asyncpg import PostgresError
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy.exc import DBAPIError
 
-from dev.context import create_dev_context
+from dev.context import FIRST_ADMIN_EMAIL, create_dev_context
 from dev.database import (
     SERVER_DIRECTORY,
     create_database,
@@ -46,7 +46,9 @@ async def prepare_database(context: AppContext, arguments: argparse.Namespace) -
         server_url = get_server_url().set(drivername="postgresql")
         cause = str(error).partition("\n")[0]
         sys.exit(f"Cannot use PostgreSQL at {server_url} ({cause}). Start it or set DATABASE_URL.")
-    if not arguments.empty:
+    if arguments.empty:
+        print(f"Sign in as {FIRST_ADMIN_EMAIL} to create the first facility.", flush=True)
+    else:
         await seed_demo_hospital(context)
     await context.background_tasks.wait_until_idle()
     await context.database.close_connections()

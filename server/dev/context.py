@@ -12,6 +12,7 @@ from koridor.notifications.socket_gateway import SocketPushGateway
 from koridor.realtime.server import create_socket_server
 
 DEV_SECRET = SecretStr("development-only-secret-never-for-production")
+FIRST_ADMIN_EMAIL = "admin@example.org"
 
 
 def create_dev_context(
@@ -29,6 +30,7 @@ def create_dev_context(
             secret_key=DEV_SECRET,
             encryption_keys=[DEV_SECRET],
             upload_directory=upload_directory,
+            first_admin_email=FIRST_ADMIN_EMAIL,
             allow_multiple_facilities=allow_multiple_facilities,
             redis_url=redis_url,
             public_url=HttpUrl("https://koridor.example.org"),

@@ -6,10 +6,10 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, NullPool, text
+from sqlalchemy import URL, NullPool, make_url, text
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
-from koridor.core.database import parse_database_url
+from koridor.core.database import get_engine_url, get_options_dsn
 
 # No host and no user: the local socket, as the operating system user.
 DEFAULT_SERVER_URL = "postgresql:///postgres"
@@ -17,7 +17,7 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
 def get_server_url() -> URL:
-    return parse_database_url(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL))
+    return make_url(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL))
 
 
 def get_database_url(database_name: str) -> str:
@@ -25,8 +25,13 @@ def get_database_url(database_name: str) -> str:
 
 
 def create_maintenance_engine() -> AsyncEngine:
-    url = get_server_url().set(database="postgres")
-    return create_async_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    database_url = get_database_url("postgres")
+    return create_async_engine(
+        get_engine_url(database_url),
+        connect_args={"dsn": get_options_dsn(database_url)},
+        isolation_level="AUTOCOMMIT",
+        poolclass=NullPool,
+    )
 
 
 async def create_empty_database(database_name: str) -> str:

@@ -18,7 +18,7 @@ async def store_file(
     owner_id: UUID,
 ) -> File:
     """Store `content` as a file that is already attached. It requires an owner transaction."""
-    file_content = await prepare_content(content, declared_mime_type=mime_type)
+    file_content = await prepare_content(session.context, content, declared_mime_type=mime_type)
     file = build_file(
         session,
         file_id=uuid4(),

@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from koridor.core.context import AppContext
 from koridor.core.errors import ErrorBody
 from koridor.domains import DOMAINS
+from koridor.health.startup import StartupError, run_startup_checks
 from koridor.http.body_limit import BodyLimitMiddleware
 from koridor.http.cache_control import NoStoreMiddleware
 from koridor.http.error_handler import register_error_handler
@@ -19,6 +20,7 @@ from koridor.http.websocket_dispatch import WebSocketDispatchMiddleware
 from koridor.open_work_router import router as open_work_router
 from koridor.outbox_batch.router import router as outbox_router
 from koridor.realtime.connections import register_socket_handlers
+from koridor.realtime.server import shut_down_socket_server
 from koridor.scheduler import run_scheduler
 
 logger = logging.getLogger(__name__)
@@ -31,6 +33,12 @@ GC_ALLOCATION_THRESHOLD = 5000
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    try:
+        await run_startup_checks(context)
+    except StartupError as error:
+        # The log omits the message of an exception.
+        logger.critical("cannot start: %s", error)
+        raise
     # A full collection would otherwise scan every imported module and pause all requests.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
@@ -40,7 +48,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
             logger.warning("PUBLIC_URL is not set, so many mail clients will not open the links")
         yield
     await context.background_tasks.stop_tasks()
-    await context.socket_server.shutdown()
+    await shut_down_socket_server(context.socket_server)
     context.executors.shut_down()
     await context.database.close_connections()
     logger.info("worker stopped")

@@ -17,4 +17,4 @@ def test_missing_key_is_named_in_the_error():
     ciphertext = Cipher([OLD_KEY]).encrypt_text("Şubat")
 
     with pytest.raises(LookupError, match="ENCRYPTION_KEYS"):
-        Cipher([NEW_KEY]).decrypt_text(ciphertext)
+        Cipher([NEW_KEY]).decrypt_bytes(ciphertext)

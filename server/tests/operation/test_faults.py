@@ -1,6 +1,7 @@
 """Each fault gives a clear error, and the same request succeeds once the fault has ended."""
 
 import asyncio
+import socket
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
@@ -10,7 +11,8 @@ from httpx import TransportError
 from koridor.core.records import lock_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.tasks.models import Task
-from tests.support.processes import wait_until
+from tests.support.files import upload_file
+from tests.support.processes import WorkerProcess, wait_until
 from tests.support.smtp import run_smtp_server
 from tests.support.users import build_item
 
@@ -107,3 +109,16 @@ async def test_upload_recovers_from_an_unwritable_directory(worker, upload_direc
 
     assert (failure.status_code, failure.json()["code"]) == (503, "file_store_unavailable")
     assert (await worker.send_request("GET", f"/files/{file_id}", user=nurse)).content == b"roster"
+
+
+async def test_worker_with_a_wrong_key_exits_and_names_the_setting(worker, nurse, tmp_path):
+    await upload_file(nurse)
+    environment = worker.environment | {"ENCRYPTION_KEYS": "k" * 32}
+
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        second_worker = WorkerProcess(listener, environment, tmp_path / "output.log")
+        await second_worker.start_process()
+        await second_worker.wait_for_exit()
+
+    assert second_worker.process.returncode != 0
+    assert "ENCRYPTION_KEYS cannot read" in second_worker.read_log_entries()[0]["message"]

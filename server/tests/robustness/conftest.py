@@ -4,6 +4,7 @@ import logging
 
 import pytest
 
+from koridor.core.request_limits import RequestLimits
 from tests.robustness.dataset import create_dataset
 from tests.robustness.operations import get_status
 from tests.robustness.snapshot import create_snapshot
@@ -45,6 +46,12 @@ async def send_request(restore_snapshot):
     yield send_and_restore
     # A refused request can write too, as a wrong sign-in code counts its attempt.
     await restore_snapshot()
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(populated_app):
+    """The same few people send every request of these tests."""
+    populated_app.state.context.limits = RequestLimits()
 
 
 @pytest.fixture

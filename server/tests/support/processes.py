@@ -29,6 +29,7 @@ def build_environment(settings, **overrides):
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "ENCRYPTION_KEYS": ",".join(key.get_secret_value() for key in settings.encryption_keys),
         "UPLOAD_DIRECTORY": str(settings.upload_directory),
+        "FIRST_ADMIN_EMAIL": settings.first_admin_email,
         **overrides,
     }
 
@@ -38,7 +39,7 @@ class WorkerProcess:
 
     def __init__(self, listener, environment, log_path):
         self._listener = listener
-        self._environment = environment
+        self.environment = environment
         self.log_path = log_path
         self.url = f"http://127.0.0.1:{listener.getsockname()[1]}"
 
@@ -48,7 +49,7 @@ class WorkerProcess:
         with self.log_path.open("ab") as log_file:
             self.process = await asyncio.create_subprocess_exec(
                 *(sys.executable, "-m", "koridor", "--fd", str(descriptor)),
-                env=self._environment,
+                env=self.environment,
                 pass_fds=[descriptor],
                 stdout=log_file,
                 stderr=log_file,

@@ -9,7 +9,13 @@ from sqlalchemy import text
 from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.core.errors import CoreErrorCode, UnauthorizedError
+from koridor.core.errors import (
+    CoreErrorCode,
+    InvalidInputError,
+    RateLimitError,
+    UnauthorizedError,
+    UnavailableError,
+)
 from koridor.core.tokens import AccessClaims, create_invalid_token_error
 from koridor.core.transactions import begin_transaction
 
@@ -24,8 +30,21 @@ def create_deactivated_error(staff_id: UUID) -> UnauthorizedError:
 async def begin_actor_transaction(
     context: AppContext, claims: AccessClaims
 ) -> AsyncIterator[tuple[Session, Actor]]:
-    async with begin_transaction(context, context.database.restricted_engine) as session:
-        yield session, await set_actor(session, claims)
+    """Never nest two of these: a person's transactions wait for each other's slots."""
+    engine = context.database.restricted_engine
+    async with context.limits.transactions.hold_slot(claims.staff_id):
+        await context.limits.transaction_rate.spend_amount(claims.staff_id)
+        try:
+            async with begin_transaction(context, engine) as session:
+                yield session, await set_actor(session, claims)
+        except (UnauthorizedError, InvalidInputError, RateLimitError, UnavailableError):
+            raise
+        except Exception:
+            # A deactivation hides every row from the statements after it, which then fail in any
+            # way. In that case this raises the 401 instead.
+            async with begin_transaction(context, engine) as session:
+                await set_actor(session, claims)
+            raise
 
 
 async def set_actor(session: Session, claims: AccessClaims) -> Actor:

@@ -12,6 +12,7 @@ from koridor.core.file_store import FileStore
 from koridor.core.mailer import Mailer
 from koridor.core.notification_kinds import NotificationEvent
 from koridor.core.push import PushGateway
+from koridor.core.request_limits import RequestLimits
 from koridor.core.settings import Settings
 
 if TYPE_CHECKING:
@@ -33,6 +34,7 @@ class AppContext:
         self.database = Database(self.settings.database_url)
         self.cipher = Cipher(self.settings.encryption_keys)
         self.executors = Executors()
+        self.limits = RequestLimits()
         self.background_tasks = BackgroundTasks()
         self.pending_pushes: list[NotificationEvent] = []
         self.notification_kinds = {

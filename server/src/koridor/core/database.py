@@ -1,7 +1,8 @@
 """The two engines and the session type."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Mapping
 from typing import TYPE_CHECKING
+from urllib.parse import urlencode
 
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
@@ -12,18 +13,28 @@ if TYPE_CHECKING:
 RESTRICTED_ROLE = "koridor_app"
 # The application has more distinct statements than the default caches hold.
 STATEMENT_CACHE_SIZE = 1000
-
-
-def parse_database_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+# A stuck transaction holds its locks, and the connections that wait for them, no longer than this.
+REQUEST_TIMEOUTS = {
+    "lock_timeout": "3s",
+    "statement_timeout": "15s",
+    "idle_in_transaction_session_timeout": "60s",
+}
+OWNER_TIMEOUTS = REQUEST_TIMEOUTS | {"lock_timeout": "10s", "statement_timeout": "120s"}
+# libpq options that asyncpg lacks, and would send to the server as settings.
+UNSUPPORTED_URL_OPTIONS = ("channel_binding", "connect_timeout")
 
 
 def create_engine(
-    database_url: str, *, role: str = "none", pool_size: int = 5, pool_pre_ping: bool = False
+    database_url: str,
+    *,
+    role: str = "none",
+    timeouts: Mapping[str, str] | None = None,
+    pool_size: int = 5,
+    pool_pre_ping: bool = False,
 ) -> AsyncEngine:
     """`role="none"` keeps the login role, which owns the tables and bypasses row security."""
     return create_async_engine(
-        parse_database_url(database_url),
+        get_engine_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
@@ -33,20 +44,39 @@ def create_engine(
         pool_use_lifo=True,
         query_cache_size=STATEMENT_CACHE_SIZE,
         connect_args={
+            "dsn": get_options_dsn(database_url),
             "timeout": 10,
             "prepared_statement_cache_size": STATEMENT_CACHE_SIZE,
-            # Starting either takes longer than a request's index scans. Reports enable workers.
-            "server_settings": {"role": role, "jit": "off", "max_parallel_workers_per_gather": "0"},
+            "server_settings": {
+                "role": role,
+                # Starting either takes longer than a request's index scans. Reports enable workers.
+                "jit": "off",
+                "max_parallel_workers_per_gather": "0",
+                **(timeouts or {}),
+            },
         },
     )
+
+
+def get_engine_url(database_url: str) -> URL:
+    """Return the address without its options, which SQLAlchemy would pass as keyword arguments."""
+    return make_url(database_url).set(drivername="postgresql+asyncpg", query={})
+
+
+def get_options_dsn(database_url: str) -> str:
+    """Return the options of `database_url`. asyncpg reads `sslmode` and its kin only from a DSN."""
+    options = make_url(database_url).difference_update_query(UNSUPPORTED_URL_OPTIONS).query
+    return f"postgresql://?{urlencode(options, doseq=True)}"
 
 
 class Database:
     def __init__(self, database_url: str) -> None:
         # The app retries a request that meets a dropped connection. Nothing retries a notification
         # or a scheduled job, so their engine tests each connection before using it.
-        self.owner_engine = create_engine(database_url, pool_pre_ping=True)
-        self.restricted_engine = create_engine(database_url, role=RESTRICTED_ROLE, pool_size=10)
+        self.owner_engine = create_engine(database_url, timeouts=OWNER_TIMEOUTS, pool_pre_ping=True)
+        self.restricted_engine = create_engine(
+            database_url, role=RESTRICTED_ROLE, timeouts=REQUEST_TIMEOUTS, pool_size=10
+        )
 
     async def close_connections(self) -> None:
         await self.owner_engine.dispose()

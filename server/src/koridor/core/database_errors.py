@@ -28,8 +28,14 @@ ERRORS_BY_SQLSTATE: dict[str, tuple[type[AppError], CoreErrorCode]] = {
     "KR001": (ConflictError, CoreErrorCode.ARCHIVED_REFERENCE),  # require_unarchived_* triggers
 }
 
-# Connection exception, transaction rollback, insufficient resources, operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+TRANSIENT_SQLSTATE_PREFIXES = (
+    "08",  # connection exception
+    "25P03",  # idle_in_transaction_session_timeout
+    "40",  # transaction rollback
+    "53",  # insufficient resources
+    "55P03",  # lock_not_available
+    "57",  # operator intervention, which includes statement_timeout
+)
 
 
 def get_constraint_name(error: DBAPIError) -> str | None:
@@ -56,7 +62,7 @@ def convert_statement_errors() -> Iterator[None]:
         raise ForbiddenError(CoreErrorCode.FORBIDDEN, "the write matched no row") from error
     except DBAPIError as error:
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
+        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
             raise create_unavailable_error(f"SQLSTATE {sqlstate}") from error
         if sqlstate not in ERRORS_BY_SQLSTATE:
             raise

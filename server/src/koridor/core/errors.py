@@ -58,6 +58,10 @@ class NotFoundError(AppError):
     status_code = 404
 
 
+class RequestTimeoutError(AppError):
+    status_code = 408
+
+
 class ConflictError(AppError):
     status_code = 409
 

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+from collections.abc import AsyncGenerator
 from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
@@ -10,6 +11,8 @@ from uuid import uuid4
 import aiofiles
 import aiofiles.os
 
+CHUNK_BYTES = 256 * 1024
+
 
 class FileStore(Protocol):
     """Every method raises OSError when the storage fails."""
@@ -17,6 +20,9 @@ class FileStore(Protocol):
     async def write_file(self, key: str, content: bytes) -> None: ...
 
     async def read_file(self, key: str) -> bytes: ...
+
+    def stream_file(self, key: str) -> AsyncGenerator[bytes, None]:
+        """Yield chunks of CHUNK_BYTES; only the last is shorter."""
 
     async def delete_file(self, key: str) -> None: ...
 
@@ -41,6 +47,11 @@ class DiskFileStore:
     async def read_file(self, key: str) -> bytes:
         async with aiofiles.open(self._directory / key, "rb") as file:
             return await file.read()
+
+    async def stream_file(self, key: str) -> AsyncGenerator[bytes, None]:
+        async with aiofiles.open(self._directory / key, "rb") as file:
+            while chunk := await file.read(CHUNK_BYTES):
+                yield chunk
 
     async def delete_file(self, key: str) -> None:
         with suppress(FileNotFoundError):

@@ -6,6 +6,8 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, FilePath, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from koridor.core.schemas import Email
+
 Secret = Annotated[SecretStr, Field(min_length=32)]
 IMPLICIT_TLS_PORT = 465
 
@@ -21,6 +23,7 @@ class Settings(DatabaseSettings):
     encryption_keys: Annotated[list[Secret], NoDecode, Field(min_length=1)]
     upload_directory: Path
     redis_url: str | None = None
+    first_admin_email: Email | None = None
     allow_multiple_facilities: bool = False
     public_url: HttpUrl | None = None
     # The defaults are the limits of a Microsoft 365 mailbox.

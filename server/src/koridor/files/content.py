@@ -3,16 +3,17 @@
 import asyncio
 import logging
 import re
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncGenerator, Iterator
+from contextlib import aclosing, contextmanager
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
 
 from koridor.core.context import AppContext
-from koridor.core.errors import UnavailableError
+from koridor.core.encryption import DECRYPTION_ERRORS
+from koridor.core.errors import ConflictError, UnavailableError
 from koridor.files.errors import FileErrorCode
-from koridor.files.images import MIME_TYPES_BY_FORMAT, normalize_image
+from koridor.files.images import MIME_TYPES_BY_FORMAT, is_image, normalize_image
 
 logger = logging.getLogger(__name__)
 
@@ -37,11 +38,13 @@ def get_storage_key(file_id: UUID, variant: FileVariant) -> str:
     return f"{file_id}.{variant}"
 
 
-async def prepare_content(content: bytes, *, declared_mime_type: str) -> FileContent:
+async def prepare_content(
+    context: AppContext, content: bytes, *, declared_mime_type: str
+) -> FileContent:
     """The bytes decide whether a file is an image; `declared_mime_type` only labels documents."""
-    image = await asyncio.to_thread(normalize_image, content)
-    if image is None:
+    if not is_image(content):
         return FileContent({FileVariant.ORIGINAL: content}, parse_document_type(declared_mime_type))
+    image = await context.executors.images.run_job(normalize_image, content)
     variants = {FileVariant.ORIGINAL: image.content, FileVariant.THUMBNAIL: image.thumbnail}
     return FileContent(variants, image.mime_type, image.width, image.height)
 
@@ -61,9 +64,26 @@ async def write_content(context: AppContext, file_id: UUID, content: FileContent
 
 
 async def read_content(context: AppContext, file_id: UUID, variant: FileVariant) -> bytes:
-    with convert_store_errors():
-        ciphertext = await context.file_store.read_file(get_storage_key(file_id, variant))
-    return await asyncio.to_thread(context.cipher.decrypt_bytes, ciphertext)
+    return b"".join([chunk async for chunk in stream_content(context, file_id, variant)])
+
+
+async def verify_content(context: AppContext, file_id: UUID, variant: FileVariant) -> int:
+    """Return the size in bytes. A damaged file fails here, before a response has started."""
+    return sum([len(chunk) async for chunk in stream_content(context, file_id, variant)])
+
+
+async def stream_content(
+    context: AppContext, file_id: UUID, variant: FileVariant
+) -> AsyncGenerator[bytes, None]:
+    key = get_storage_key(file_id, variant)
+    try:
+        with convert_store_errors():
+            async with aclosing(context.file_store.stream_file(key)) as encrypted_chunks:
+                async for chunk in context.cipher.decrypt_chunks(encrypted_chunks):
+                    yield chunk
+    except DECRYPTION_ERRORS as error:
+        logger.error("file %s is unreadable: %s", key, type(error).__name__)
+        raise ConflictError(FileErrorCode.FILE_UNREADABLE, f"{key} cannot be decrypted") from error
 
 
 async def delete_content(context: AppContext, file_id: UUID) -> None:

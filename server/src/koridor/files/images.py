@@ -1,4 +1,4 @@
-"""Decodes and re-encodes raster images. CPU-bound: call it in a thread."""
+"""Decodes and re-encodes raster images. CPU-bound: run it on the images executor."""
 
 import re
 import struct
@@ -14,6 +14,11 @@ MIME_TYPES_BY_FORMAT = {"JPEG": "image/jpeg", "PNG": "image/png", "WEBP": "image
 SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
 THUMBNAIL_MIME_TYPE = "image/jpeg"
 MAX_DECODED_PIXEL_COUNT = 25_000_000
+# A baseline JPEG decodes at a reduced scale, so a 64-megapixel camera's original is accepted.
+MAX_CAMERA_PIXEL_COUNT = 65_000_000
+JPEG_SCAN_MARKER = b"\xff\xda"
+# An encoder writes about ten scans. The video of a motion photo holds the marker by chance.
+MAX_JPEG_SCAN_COUNT = 500
 MAX_IMAGE_EDGE = 1600
 MAX_THUMBNAIL_EDGE = 640
 IMAGE_QUALITY = 85
@@ -40,10 +45,13 @@ class NormalizedImage:
     height: int
 
 
-def normalize_image(content: bytes) -> NormalizedImage | None:
-    """Return an upright copy without metadata, or None if `content` is not JPEG, PNG or WebP."""
-    if not SIGNATURE_PATTERN.match(content):
-        return None
+def is_image(content: bytes) -> bool:
+    """Return True if `content` starts as a JPEG, PNG or WebP file does."""
+    return SIGNATURE_PATTERN.match(content) is not None
+
+
+def normalize_image(content: bytes) -> NormalizedImage:
+    """Return an upright copy without metadata."""
     try:
         image, image_format = decode_image(content)
     except Image.DecompressionBombError as error:
@@ -67,7 +75,7 @@ def normalize_image(content: bytes) -> NormalizedImage | None:
 
 def decode_image(content: bytes) -> tuple[Image.Image, str]:
     with Image.open(BytesIO(content), formats=list(MIME_TYPES_BY_FORMAT)) as source:
-        # A JPEG decodes at a reduced scale, so a 50-megapixel photo stays within the limit.
+        require_bounded_decoding(source, content)
         source.draft(None, (MAX_IMAGE_EDGE, MAX_IMAGE_EDGE))
         if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
             raise Image.DecompressionBombError
@@ -83,11 +91,24 @@ def decode_image(content: bytes) -> tuple[Image.Image, str]:
     return image, image_format
 
 
+def require_bounded_decoding(source: Image.Image, content: bytes) -> None:
+    """Check the size in the header. `draft` reduces a JPEG's output, but not the coefficients
+    that the decoder keeps at full size, and visits once for each scan."""
+    is_jpeg = source.format in ("JPEG", "MPO")
+    is_camera_jpeg = is_jpeg and source.mode != "CMYK" and not source.info.get("progressive")
+    max_pixel_count = MAX_CAMERA_PIXEL_COUNT if is_camera_jpeg else MAX_DECODED_PIXEL_COUNT
+    if source.width * source.height > max_pixel_count:
+        raise Image.DecompressionBombError
+    if is_jpeg and content.count(JPEG_SCAN_MARKER) > MAX_JPEG_SCAN_COUNT:
+        raise ValueError(f"JPEG has more than {MAX_JPEG_SCAN_COUNT} scans")
+
+
 def convert_to_rgb(image: Image.Image) -> Image.Image:
     # Image.convert clips 16-bit grayscale values instead of scaling them.
     if image.mode == "I;16":
         return image.point(lambda value: value / 256).convert("RGB")
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    return image if image.mode == mode else image.convert(mode)
 
 
 def limit_long_edge(image: Image.Image, max_edge: int) -> Image.Image:

@@ -24,21 +24,43 @@ from koridor.files.schemas import FileRead, FileUploadFields
 from koridor.files.service import build_file, serialize_file
 from koridor.files.upload_form import Upload
 
+MAX_SMALL_UPLOAD_BYTES = 1024 * 1024
+
 
 @dataclass(frozen=True)
 class Download:
     name: str
     mime_type: str
     is_image: bool
+
+
+@dataclass(frozen=True)
+class LoadedDownload:
+    name: str
     content: bytes
 
 
 async def upload_file(
-    context: AppContext, *, claims: AccessClaims, read_upload: Callable[[], Awaitable[Upload]]
+    context: AppContext,
+    *,
+    claims: AccessClaims,
+    max_size_bytes: int,
+    read_upload: Callable[[], Awaitable[Upload]],
 ) -> FileRead:
-    await require_valid_session(context, claims)
-    upload = await read_upload()
-    content = await prepare_content(upload.content, declared_mime_type=upload.declared_mime_type)
+    """The body stays unread, in the network's buffers, until the upload has its slots."""
+    limits = context.limits
+    is_small = max_size_bytes <= MAX_SMALL_UPLOAD_BYTES
+    async with limits.uploads.hold_slot(claims.staff_id):
+        await require_valid_session(context, claims)
+        await limits.upload_rate.spend_amount(claims.staff_id, max_size_bytes)
+        async with (limits.small_uploads if is_small else limits.large_uploads).hold_slot():
+            return await store_upload(context, claims, await read_upload())
+
+
+async def store_upload(context: AppContext, claims: AccessClaims, upload: Upload) -> FileRead:
+    content = await prepare_content(
+        context, upload.content, declared_mime_type=upload.declared_mime_type
+    )
     # The row precedes the content, so the cleanup job finds whatever a failed upload wrote.
     async with begin_actor_transaction(context, claims) as (session, actor):
         file = await reserve_file(session, actor, upload.fields, content)
@@ -82,7 +104,7 @@ async def reserve_file(
     return file
 
 
-async def download_file(
+async def authorize_download(
     context: AppContext, *, claims: AccessClaims, file_id: UUID, variant: FileVariant
 ) -> Download:
     async with begin_actor_transaction(context, claims) as (session, _):
@@ -94,5 +116,12 @@ async def download_file(
         name=context.cipher.decrypt_text(file.encrypted_name),
         mime_type=THUMBNAIL_MIME_TYPE if is_thumbnail else file.mime_type,
         is_image=file.is_image,
-        content=await read_content(context, file_id, variant),
     )
+
+
+async def download_file(
+    context: AppContext, *, claims: AccessClaims, file_id: UUID, variant: FileVariant
+) -> LoadedDownload:
+    """Load a whole file for the server's own use."""
+    download = await authorize_download(context, claims=claims, file_id=file_id, variant=variant)
+    return LoadedDownload(download.name, await read_content(context, file_id, variant))

@@ -1,5 +1,7 @@
 """Reads the multipart body of `POST /files`."""
 
+import asyncio
+from collections.abc import AsyncGenerator
 from dataclasses import dataclass
 from typing import Any
 
@@ -8,15 +10,21 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect, Request
 
-from koridor.core.errors import CoreErrorCode, InvalidInputError, PayloadTooLargeError
+from koridor.core.errors import (
+    CoreErrorCode,
+    InvalidInputError,
+    PayloadTooLargeError,
+    RequestTimeoutError,
+)
 from koridor.core.validation import convert_validation_errors
 from koridor.files.errors import FileErrorCode
 from koridor.files.schemas import FileUploadFields
-from koridor.http.body_limit import set_body_limit
+from koridor.http.body_limit import STALL_TIMEOUT_SECONDS, set_body_limit
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 # The file, plus the text fields, part headers and boundaries.
 MAX_FORM_BYTES = MAX_FILE_BYTES + 16 * 1024
+UPLOAD_TIMEOUT_SECONDS = 15 * 60
 
 
 @dataclass(frozen=True)
@@ -39,6 +47,10 @@ def describe_upload_body() -> dict[str, Any]:
     return {"required": True, "content": {"multipart/form-data": {"schema": schema}}}
 
 
+def get_max_body_size(request: Request) -> int:
+    return min(int(request.headers.get("content-length", MAX_FORM_BYTES)), MAX_FORM_BYTES)
+
+
 async def read_upload(request: Request) -> Upload:
     form = await parse_form(request)
     try:
@@ -51,13 +63,27 @@ async def parse_form(request: Request) -> FormData:
     if not request.headers.get("content-type", "").lower().startswith("multipart/form-data"):
         raise create_form_error("Content-Type must be multipart/form-data")
     set_body_limit(request, MAX_FORM_BYTES)
-    parser = InMemoryMultiPartParser(request.headers, request.stream(), max_files=1, max_fields=10)
+    parser = InMemoryMultiPartParser(
+        request.headers, stream_body(request), max_files=1, max_fields=10
+    )
     try:
-        return await parser.parse()
+        async with asyncio.timeout(UPLOAD_TIMEOUT_SECONDS):
+            return await parser.parse()
+    except TimeoutError as error:
+        raise RequestTimeoutError(
+            FileErrorCode.UPLOAD_TIMEOUT,
+            f"body stalled for {STALL_TIMEOUT_SECONDS} s or took over {UPLOAD_TIMEOUT_SECONDS} s",
+        ) from error
     except PayloadTooLargeError as error:
         raise create_size_error() from error
     except (MultiPartException, ClientDisconnect, ValueError) as error:
         raise create_form_error("body is not a complete multipart form with one file") from error
+
+
+async def stream_body(request: Request) -> AsyncGenerator[bytes, None]:
+    chunks = request.stream()
+    while chunk := await asyncio.wait_for(anext(chunks, b""), STALL_TIMEOUT_SECONDS):
+        yield chunk
 
 
 async def validate_form(form: FormData) -> Upload:

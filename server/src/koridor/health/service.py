@@ -1,3 +1,5 @@
+import asyncio
+
 from redis.asyncio import Redis, RedisError
 from sqlalchemy import select
 
@@ -7,6 +9,7 @@ from koridor.core.transactions import begin_transaction
 from koridor.health.schemas import OptionalService, Readiness
 
 PROBE_KEY = "readiness-probe"
+REDIS_TIMEOUT_SECONDS = 2
 
 
 async def check_readiness(context: AppContext) -> Readiness:
@@ -33,8 +36,8 @@ async def is_file_store_writable(file_store: FileStore) -> bool:
 
 async def is_redis_reachable(redis_url: str) -> bool:
     try:
-        async with Redis.from_url(redis_url) as client:
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS), Redis.from_url(redis_url) as client:
             await client.ping()
-    except RedisError:
+    except (RedisError, TimeoutError):
         return False
     return True

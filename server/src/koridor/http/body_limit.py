@@ -10,6 +10,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from koridor.core.errors import CoreErrorCode, PayloadTooLargeError
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
+# A transfer in either direction ends after this long without progress.
+STALL_TIMEOUT_SECONDS = 30
 LIMIT_SCOPE_KEY = "koridor.max_body_bytes"
 
 

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass, field
 
-from cryptography.exceptions import InvalidTag
 from sqlalchemy import (
     ColumnClause,
     Connection,
@@ -17,15 +16,13 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
-from koridor.core.encryption import KEY_ID_LENGTH, Cipher, UnknownKeyError
+from koridor.core.encryption import DECRYPTION_ERRORS, KEY_ID_LENGTH, Cipher
 from koridor.core.file_store import FileStore
 from koridor.files.content import FileVariant, get_storage_key
 from koridor.files.models import File
 
 ENCRYPTED_COLUMN_PREFIX = "encrypted_"
 BATCH_SIZE = 500
-# AES-GCM raises ValueError for a ciphertext that is truncated within its nonce.
-DECRYPTION_ERRORS = (UnknownKeyError, InvalidTag, ValueError)
 
 
 @dataclass
@@ -44,11 +41,13 @@ class EncryptedColumn:
 
 async def rotate_keys(engine: AsyncEngine, cipher: Cipher, file_store: FileStore) -> RotationReport:
     report = RotationReport()
+    # Files come first: the start-up check reads only columns, so their names must need a key as
+    # long as their content does.
+    await rotate_files(engine, cipher, file_store, report)
     async with engine.connect() as connection:
         encrypted_columns = await connection.run_sync(find_encrypted_columns)
     for encrypted_column in encrypted_columns:
         await rotate_column(engine, cipher, encrypted_column, report)
-    await rotate_files(engine, cipher, file_store, report)
     return report
 
 

@@ -12,7 +12,7 @@ from koridor.core.access import begin_actor_transaction
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.domain import ClientEvent
-from koridor.core.errors import AppError
+from koridor.core.errors import AppError, create_rate_limit_error
 from koridor.core.schemas import ApiModel
 from koridor.core.tokens import AccessClaims, create_invalid_token_error, decode_access_token
 from koridor.core.validation import convert_validation_errors
@@ -20,6 +20,9 @@ from koridor.realtime.rooms import get_auth_session_room, get_staff_room, list_m
 from koridor.realtime.schemas import SocketCredentials, SocketFailure
 
 PayloadT = TypeVar("PayloadT", bound=ApiModel)
+
+# Each socket receives its own copy of every event.
+MAX_SOCKETS_PER_PERSON = 20
 
 
 def parse_payload(payload_type: type[PayloadT], arguments: Sequence[object]) -> PayloadT:
@@ -43,6 +46,7 @@ class SocketConnections:
     async def handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
         try:
             claims = self._decode_credentials([auth])
+            self._require_socket_quota(claims)
             identity_rooms = [
                 get_staff_room(claims.staff_id),
                 get_auth_session_room(claims.auth_session_id),
@@ -82,6 +86,13 @@ class SocketConnections:
     def _decode_credentials(self, arguments: Sequence[object]) -> AccessClaims:
         credentials = parse_payload(SocketCredentials, arguments)
         return decode_access_token(self._context.settings, credentials.token)
+
+    def _require_socket_quota(self, claims: AccessClaims) -> None:
+        sockets = self._server.manager.get_participants("/", get_staff_room(claims.staff_id))
+        if len(list(sockets)) >= MAX_SOCKETS_PER_PERSON:
+            raise create_rate_limit_error(
+                "sockets", limit=MAX_SOCKETS_PER_PERSON, retry_after_seconds=30
+            )
 
     async def _join_rooms(self, socket_id: str, rooms: Sequence[str]) -> None:
         for room in rooms:

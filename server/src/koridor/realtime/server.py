@@ -1,3 +1,6 @@
+import asyncio
+from collections import deque
+from contextlib import suppress
 from typing import Any
 
 from engineio import packet as engineio_packet
@@ -7,6 +10,9 @@ from socketio.packet import EVENT, Packet
 
 DISCONNECT_EVENT = "server:disconnect"
 MAX_PACKET_BYTES = 64 * 1024
+# While Redis does not answer, the oldest messages beyond this count are dropped.
+MAX_UNPUBLISHED_COUNT = 10_000
+FLUSH_TIMEOUT_SECONDS = 2
 
 
 class ModelCodec:
@@ -56,7 +62,29 @@ class LocalManager(AsyncManager):  # type: ignore[misc]
 
 
 class RedisManager(AsyncRedisManager, LocalManager):  # type: ignore[misc]
-    """Publishes each emit through Redis; every worker then delivers it with LocalManager."""
+    """Publishes each emit through Redis; every worker then delivers it with LocalManager.
+
+    Publishing runs in the background, in order, so that no request waits for Redis.
+    """
+
+    def __init__(self, redis_url: str) -> None:
+        super().__init__(redis_url)
+        self._unpublished: deque[object] = deque(maxlen=MAX_UNPUBLISHED_COUNT)
+        self._publisher: asyncio.Task[None] | None = None
+
+    async def flush_messages(self) -> None:
+        if self._publisher is not None:
+            with suppress(TimeoutError):
+                await asyncio.wait_for(self._publisher, FLUSH_TIMEOUT_SECONDS)
+
+    async def _publish(self, data: object) -> None:
+        self._unpublished.append(data)
+        if self._publisher is None or self._publisher.done():
+            self._publisher = asyncio.create_task(self._publish_in_order())
+
+    async def _publish_in_order(self) -> None:
+        while self._unpublished:
+            await super()._publish(self._unpublished.popleft())
 
 
 def create_socket_server(redis_url: str | None) -> AsyncServer:
@@ -69,3 +97,9 @@ def create_socket_server(redis_url: str | None) -> AsyncServer:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+
+
+async def shut_down_socket_server(server: AsyncServer) -> None:
+    if isinstance(server.manager, RedisManager):
+        await server.manager.flush_messages()
+    await server.shutdown()
