@@ -24,6 +24,7 @@ from koridor.privacy.domain import PRIVACY_DOMAIN
 from koridor.realtime.schemas import QueryInvalidation, SocketCredentials, SocketFailure
 from koridor.reports.domain import REPORTS_DOMAIN
 from koridor.shifts.domain import SHIFTS_DOMAIN
+from koridor.sign_in.domain import SIGN_IN_DOMAIN
 from koridor.staff.domain import STAFF_DOMAIN
 from koridor.staff_import.domain import STAFF_IMPORT_DOMAIN
 from koridor.sync.domain import SYNC_DOMAIN
@@ -58,6 +59,7 @@ DOMAINS = (
     PRIVACY_DOMAIN,
     REPORTS_DOMAIN,
     SHIFTS_DOMAIN,
+    SIGN_IN_DOMAIN,
     STAFF_DOMAIN,
     STAFF_IMPORT_DOMAIN,
     SYNC_DOMAIN,

@@ -28,10 +28,10 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
     claims = decode_token(context.settings, FACILITY_CREATION_TOKEN, values.facility_creation_token)
     async with begin_owner_transaction(context) as session:
         await acquire_advisory_lock(session, "facility-creation")
-        if not await can_create_facility(session):
+        if not await can_create_facility(session, email=claims["sub"]):
             raise ForbiddenError(
                 AdministrationErrorCode.FACILITY_CREATION_CLOSED,
-                "a facility exists and ALLOW_MULTIPLE_FACILITIES is false",
+                "address is not FIRST_ADMIN_EMAIL, or ALLOW_MULTIPLE_FACILITIES is false",
             )
         facility = Facility(name=values.name, leave_counting=values.leave_counting)
         session.add(facility)
@@ -43,7 +43,7 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
             language=values.language,
         )
         admin = await insert_staff(session, facility_id=facility.id, invite=invite)
-        return await start_auth_session(session, staff=admin)
+        return await start_auth_session(session, staff=admin, phone_key=values.phone_key)
 
 
 async def update_facility(

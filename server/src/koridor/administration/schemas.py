@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 
+from koridor.auth.schemas import PhoneKey
 from koridor.core.schemas import ApiModel, Language, Name, Token
 from koridor.directory.models import LeaveCounting
 from koridor.directory.time_zones import validate_time_zone
@@ -19,6 +20,7 @@ class FacilityCreate(ApiModel):
     admin_full_name: Name
     leave_counting: LeaveCounting
     language: Language
+    phone_key: PhoneKey = None
 
 
 class FacilityUpdate(ApiModel):

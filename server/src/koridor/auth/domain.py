@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from koridor.auth.errors import AuthErrorCode
 from koridor.auth.jobs import delete_expired_credentials
 from koridor.auth.personal_data import PERSONAL_DATA
 from koridor.auth.router import router
@@ -8,7 +7,6 @@ from koridor.core.domain import Domain, ScheduledJob
 
 AUTH_DOMAIN = Domain(
     routers=[router],
-    error_codes=list(AuthErrorCode),
     jobs=[ScheduledJob(delete_expired_credentials, timedelta(hours=1))],
     personal_data=PERSONAL_DATA,
 )

@@ -7,18 +7,6 @@ from koridor.core.models import Base
 from koridor.core.push import PushPlatform
 
 
-class LoginCode(Base):
-    __tablename__ = "login_codes"
-
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email_digest: Mapped[str]
-    client_digest: Mapped[str]
-    code_hash: Mapped[str]
-    attempt_count: Mapped[int] = mapped_column(default=0)
-    is_used: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime]
-
-
 class AuthSession(Base):
     """One sign-in on one device: the family of its refresh tokens."""
 
@@ -40,3 +28,11 @@ class RefreshToken(Base):
     parent_digest: Mapped[str | None]
     is_superseded: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[datetime]
+
+
+class TrustedPhone(Base):
+    __tablename__ = "trusted_phones"
+
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    phone_digest: Mapped[str] = mapped_column(primary_key=True)
+    last_used_at: Mapped[datetime]

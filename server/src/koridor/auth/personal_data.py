@@ -1,6 +1,6 @@
 from sqlalchemy import delete
 
-from koridor.auth.models import AuthSession, LoginCode, RefreshToken
+from koridor.auth.models import AuthSession, RefreshToken, TrustedPhone
 from koridor.core.personal_data import (
     PersonalData,
     Section,
@@ -11,14 +11,9 @@ PERSONAL_DATA = PersonalData(
     sections={
         "signInSessions": Section(
             AuthSession.staff_id, ("created_at", "is_revoked"), is_private=True
-        )
+        ),
+        "trustedPhones": Section(TrustedPhone.staff_id, ("last_used_at",), is_private=True),
     },
-    erasures=[delete(AuthSession)],
-    impersonal_columns=[
-        LoginCode.email_digest,
-        LoginCode.client_digest,
-        LoginCode.code_hash,
-        RefreshToken.token_digest,
-        RefreshToken.parent_digest,
-    ],
+    erasures=[delete(AuthSession), delete(TrustedPhone)],
+    impersonal_columns=[RefreshToken.token_digest, RefreshToken.parent_digest],
 )

@@ -3,20 +3,20 @@ from uuid import UUID
 
 from pydantic import Field
 
-from koridor.core.schemas import ApiModel, Email, Language, Token
+from koridor.core.schemas import ApiModel, Token
+
+PhoneKey = Annotated[
+    UUID | None,
+    Field(description="A secret of the installation. Signing in or refreshing makes it trusted."),
+]
 
 
-class CodeRequest(ApiModel):
-    email: Email
-    language: Language
-
-
-class CodeVerification(CodeRequest):
-    code: Annotated[str, Field(pattern=r"^[0-9]{6}$", max_length=6)]
-
-
-class RefreshRequest(ApiModel):
+class SignOutRequest(ApiModel):
     refresh_token: Token
+
+
+class RefreshRequest(SignOutRequest):
+    phone_key: PhoneKey = None
 
 
 class SessionTokens(ApiModel):

@@ -4,6 +4,7 @@ from typing import TYPE_CHECKING
 
 from socketio import AsyncServer
 
+from koridor.core.attempt_replay import AttemptReplay
 from koridor.core.background import BackgroundTasks
 from koridor.core.database import Database
 from koridor.core.encryption import Cipher
@@ -35,6 +36,7 @@ class AppContext:
         self.cipher = Cipher(self.settings.encryption_keys)
         self.executors = Executors()
         self.limits = RequestLimits()
+        self.code_mail_attempts = AttemptReplay()
         self.background_tasks = BackgroundTasks()
         self.pending_pushes: list[NotificationEvent] = []
         self.notification_kinds = {

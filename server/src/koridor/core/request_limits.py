@@ -107,9 +107,10 @@ class RequestLimits:
         self.downloads = ConcurrencyLimit(
             "downloads", max_running=8, max_waiting=256, timeout_seconds=10
         )
-        # By trusted phone, session or IP address. No rate applies: a hospital shares an address.
+        self.refresh_rate = RateLimit("refreshes_per_minute", RateLimitItemPerMinute(300))
+        # By person for a refresh, else by IP address. A hospital shares one, so it has no rate.
         self.sign_ins = ConcurrencyLimit(
-            "sign_ins", max_running=1, max_waiting=256, timeout_seconds=10
+            "sign_ins", max_running=1, max_waiting=2000, timeout_seconds=10
         )
         # For the whole worker, because an upload stays in memory until it is encrypted.
         self.small_uploads = ConcurrencyLimit(
