@@ -2,6 +2,7 @@ import { createUniqueEmail, callApi } from "./support/api";
 import {
   completeFirstSignIn,
   enterMailedCode,
+  getMailedLinkPath,
   restartAfterIdleTimeout,
   signInWithCode,
 } from "./support/auth";

@@ -3,13 +3,28 @@ import type { Page } from "@playwright/test";
 import type { Language } from "@/api/generated/api.schemas";
 import type { DeviceType } from "@/stores/settings-store";
 
-import { createUniqueEmail, listMails, signInWithoutCode } from "./api";
+import { callApi, createUniqueEmail, listMails, signInWithoutCode } from "./api";
 import type { Phone } from "./phone";
 
 export async function enterMailedCode(phone: Phone, email: string, fieldLabel = "Six-digit code") {
   await phone.getField(fieldLabel).waitFor();
   const code = (await listMails(email)).at(-1)!.subject.slice(-6);
   await phone.fillField(fieldLabel, code);
+}
+
+/** Returns the app path of the link in the latest sign-in mail. */
+export async function getMailedLinkPath(email: string) {
+  return (await listMails(email)).at(-1)!.body.match(/\/sign-in#\S+/)![0];
+}
+
+/** Spends the daily guesses of the address's untrusted phones, as a stranger would. */
+export async function spendGuesses(email: string) {
+  const body = { email, language: "en" };
+  for (let index = 0; index < 10; index++) {
+    if (index % 5 === 0) await callApi("POST", "/auth/request-code", body);
+    const code = (await listMails(email)).at(-1)!.subject.endsWith("000000") ? "111111" : "000000";
+    await callApi("POST", "/auth/verify", { ...body, code }).catch(() => undefined);
+  }
 }
 
 export async function signInWithCode(phone: Phone, email: string) {

@@ -5,6 +5,8 @@ import type { SessionTokens } from "@/api/generated/api.schemas";
 
 interface TokenCallbacks {
   saveTokens: (tokens: SessionTokens) => Promise<void>;
+  /** With its key, a refresh keeps the phone trusted. */
+  loadPhoneKey?: () => Promise<string | null>;
   onRefreshRejected: (error: AppError) => void;
 }
 
@@ -61,7 +63,8 @@ export class TokenManager {
   private async rotateTokens(): Promise<void> {
     const usedTokens = this.tokens;
     try {
-      const tokens = await refreshTokens({ refreshToken: usedTokens.refreshToken }, ANONYMOUS);
+      const phoneKey = await this.callbacks.loadPhoneKey?.();
+      const tokens = await refreshTokens({ refreshToken: usedTokens.refreshToken, phoneKey }, ANONYMOUS);
       if (usedTokens !== this.tokens) return;
       await this.callbacks.saveTokens(tokens);
       this.tokens = tokens;

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 
 import { hideToast } from "@/components/ui/toast";
+import { useSignInLinks } from "@/hooks/auth/use-sign-in-links";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useClockTicks } from "@/hooks/use-now";
 import { SignedInApp } from "@/navigation/signed-in-app";
@@ -16,7 +17,9 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
   const email = useSessionState((state) => state.email);
   const isLocked = useSessionState((state) => state.lockReason !== null);
   const { lockIfIdle, recordActivity } = useSessionActions();
+  const link = useSessionState((state) => state.signInLink);
   useClockTicks(lockIfIdle);
+  useSignInLinks();
 
   useEffect(() => {
     if (!isLocked) return;
@@ -49,7 +52,7 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
       )}
       {(!session || isLocked) && (
         <SheetProvider key={email}>
-          <SignInScreen lockedEmail={email} accessory={signInAccessory} />
+          <SignInScreen key={link?.token} link={link} lockedEmail={email} accessory={signInAccessory} />
         </SheetProvider>
       )}
     </View>

@@ -6,7 +6,7 @@ export interface Account {
   tokens: SessionTokens;
 }
 
-export type LockReason = "idle" | "refresh_rejected";
+export type LockReason = "idle" | "manual" | "refresh_rejected";
 
 const ACCOUNT_KEY = "account";
 const LOCK_REASON_KEY = "lock-reason";

@@ -4,6 +4,7 @@ import type { AppError } from "@/api/errors";
 import type { SessionTokens } from "@/api/generated/api.schemas";
 import { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
+import type { SignInLink } from "@/lib/sign-in-link";
 import {
   type Account,
   deleteAccount,
@@ -16,6 +17,7 @@ import {
 import { ActivityTracker } from "@/offline/activity-tracker";
 import { openUserSession } from "@/offline/open-user-session";
 import type { UserSession } from "@/offline/user-session";
+import { loadPhoneKey } from "@/offline/phone-key";
 import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 export interface SessionActions {
@@ -24,6 +26,9 @@ export interface SessionActions {
   /** Signs out and erases the user's data from the phone. */
   endSession: () => Promise<void>;
   lockIfIdle: () => void;
+  lockNow: () => void;
+  /** Returns false if another person is using the app. */
+  receiveSignInLink: (link: SignInLink) => boolean;
   recordActivity: () => void;
   unlockWithDevice: (prompt: string) => Promise<void>;
 }
@@ -32,6 +37,7 @@ export interface SessionState {
   userSession: UserSession | null;
   email: string | null;
   lockReason: LockReason | null;
+  signInLink: SignInLink | null;
   wasDeactivated: boolean;
   actions: SessionActions;
 }
@@ -54,6 +60,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
           const { email } = get();
           if (isCurrent() && email) await saveAccount(secureStore, { email, tokens: newTokens });
         },
+        loadPhoneKey: () => loadPhoneKey(secureStore),
         onRefreshRejected(error) {
           if (isCurrent()) handleRejectedRefresh(error);
         },
@@ -90,7 +97,7 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       }
       activity.recordActivity();
       updateSettings({ isDeviceTypeUnconfirmed: false });
-      set({ userSession, email, lockReason: null, wasDeactivated: false });
+      set({ userSession, email, lockReason: null, signInLink: null, wasDeactivated: false });
     }
 
     async function endSession(): Promise<void> {
@@ -106,15 +113,27 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       if (userSession && !lockReason && activity.isIdle()) set({ lockReason: "idle" });
     }
 
+    function lockNow(): void {
+      if (get().userSession && !get().lockReason) set({ lockReason: "manual" });
+    }
+
+    function receiveSignInLink(signInLink: SignInLink): boolean {
+      lockIfIdle();
+      const { userSession, lockReason, email } = get();
+      if (userSession && !lockReason) return email?.toLowerCase() === signInLink.email;
+      set({ signInLink });
+      return true;
+    }
+
     function recordActivity(): void {
       lockIfIdle();
       if (!get().lockReason) activity.recordActivity();
     }
 
     async function unlockWithDevice(prompt: string): Promise<void> {
-      if ((await deviceUnlock.authenticateUser(prompt)) && get().lockReason === "idle") {
+      if ((await deviceUnlock.authenticateUser(prompt)) && get().lockReason !== "refresh_rejected") {
         activity.recordActivity();
-        set({ lockReason: null });
+        set({ lockReason: null, signInLink: null });
       }
     }
 
@@ -122,12 +141,15 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
       userSession: null,
       email: null,
       lockReason: null,
+      signInLink: null,
       wasDeactivated: false,
       actions: {
         restoreSession,
         startSession,
         endSession,
         lockIfIdle,
+        lockNow,
+        receiveSignInLink,
         recordActivity,
         unlockWithDevice,
       },

@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import type { DeviceAdapters } from "@/device/adapters";
 import { IDLE_TIMEOUT_MS } from "@/lib/idle-lock";
+import { loadPhoneKey } from "@/offline/phone-key";
 import { createSessionStore } from "@/stores/session-store";
 import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
@@ -97,4 +98,34 @@ test("a session reopens after another user's sign-in failed on the phone", async
   await signIn("nurse");
 
   expect(store.getState().userSession?.isOpen).toBe(true);
+});
+
+test("a manual lock survives a restart", async () => {
+  store.getState().actions.lockNow();
+
+  await restartOffline();
+
+  expect(store.getState().lockReason).toBe("manual");
+});
+
+test("the phone's own check ends a manual lock", async () => {
+  jest.spyOn(adapters.deviceUnlock, "authenticateUser").mockResolvedValue(true);
+  store.getState().actions.lockNow();
+
+  await store.getState().actions.unlockWithDevice("");
+
+  expect(store.getState().lockReason).toBeNull();
+});
+
+test("a refresh sends the phone's key, which Sign out keeps", async () => {
+  const phoneKey = await loadPhoneKey(adapters.secureStore);
+  await store.getState().actions.endSession();
+  await signIn("colleague");
+  const handleRefresh = jest.fn().mockReturnValue({ staffId: "colleague" });
+  mockApi({ "POST /auth/refresh": handleRefresh });
+
+  await store.getState().userSession?.tokenManager.refreshTokens();
+
+  expect(phoneKey).toHaveLength(36);
+  expect(JSON.parse(handleRefresh.mock.lastCall[0].data)).toMatchObject({ phoneKey });
 });

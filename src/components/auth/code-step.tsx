@@ -92,6 +92,9 @@ export function CodeStep({
           onPress={resend.runAction}
         />
       )}
+      <Text variant="caption" color="content-secondary">
+        {t("auth.noMailHint")}
+      </Text>
       {isKeyboardVisible && changeEmailButton}
     </AuthLayout>
   );

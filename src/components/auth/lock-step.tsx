@@ -16,8 +16,8 @@ interface LockStepProps {
 
 export function LockStep({ email, onRequestCode, onChangeEmail }: LockStepProps): ReactElement {
   const { t } = useTranslation();
-  const isIdleLock = useSessionState((state) => state.lockReason === "idle");
-  const canUnlockWithDevice = useCanUnlockWithDevice() && isIdleLock;
+  const lockReason = useSessionState((state) => state.lockReason) ?? "idle";
+  const canUnlockWithDevice = useCanUnlockWithDevice() && lockReason !== "refresh_rejected";
   const { unlockWithDevice } = useSessionActions();
   const unlock = useAction(() => unlockWithDevice(t("auth.unlockPrompt")));
   const requestCode = useAction(onRequestCode);
@@ -25,7 +25,7 @@ export function LockStep({ email, onRequestCode, onChangeEmail }: LockStepProps)
   return (
     <AuthLayout
       title={t("auth.lockedTitle")}
-      message={t(isIdleLock ? "auth.idleLockMessage" : "auth.expiredLockMessage")}
+      message={t(`auth.lockMessages.${lockReason}`)}
       footer={
         <>
           {canUnlockWithDevice && (

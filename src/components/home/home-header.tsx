@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { LockButton } from "@/components/auth/lock-button";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { Avatar } from "@/components/ui/avatar";
 import { Logo } from "@/components/ui/logo";
@@ -23,9 +24,12 @@ export function HomeHeader(): ReactElement {
       >
         <Avatar staffId={staffId} size={44} />
       </Pressable>
+      {/* As wide as the lock button, so that the logo stays centred. */}
+      <View className="w-11" />
       <View aria-hidden className="flex-1 items-center">
         <Logo />
       </View>
+      <LockButton />
       <NotificationBell />
     </>
   );

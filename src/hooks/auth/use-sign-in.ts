@@ -1,8 +1,12 @@
 import { useState } from "react";
 
 import { ANONYMOUS } from "@/api/client";
-import { createFacility, requestCode, verifyCode } from "@/api/generated/api";
-import type { FacilityCreate } from "@/api/generated/api.schemas";
+import { convertToAppError } from "@/api/errors";
+import { createFacility, requestCode, verifyCode, verifyLink } from "@/api/generated/api";
+import type { CodeRequest, FacilityCreate, SignInResult } from "@/api/generated/api.schemas";
+import type { SignInLink } from "@/lib/sign-in-link";
+import { loadPhoneKey } from "@/offline/phone-key";
+import { useDevice } from "@/providers/device-provider";
 import { useSessionActions } from "@/providers/session-provider";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -10,43 +14,71 @@ export type FacilityValues = Pick<FacilityCreate, "name" | "adminFullName" | "le
 
 export type SignInStep =
   | { name: "email" }
-  | { name: "locked" | "code" | "noMembership"; email: string }
-  | { name: "createFacility"; email: string; token: string };
+  | { name: "locked" | "code" | "noMembership" | "expiredLink"; email: string }
+  | { name: "linkRequired"; email: string; cause: "guesses" | "requests" }
+  | { name: "link" | "createFacility"; email: string; token: string };
 
 interface SignInFlow {
   step: SignInStep;
   setStep: (step: SignInStep) => void;
   sendCode: (email: string) => Promise<void>;
   submitCode: (email: string, code: string) => Promise<void>;
+  submitLink: (link: SignInLink) => Promise<void>;
   submitFacility: (email: string, token: string, values: FacilityValues) => Promise<void>;
+}
+
+/** Returns the step that explains a refusal which a retry cannot overcome. */
+function findRefusalStep(cause: unknown, email: string): SignInStep | null {
+  const { code, params } = convertToAppError(cause);
+  if (code === "code_checks_paused") return { name: "linkRequired", email, cause: "guesses" };
+  if (params.limitName === "codes") return { name: "linkRequired", email, cause: "requests" };
+  return code === "link_expired" ? { name: "expiredLink", email } : null;
 }
 
 export function useSignIn(initialStep: SignInStep): SignInFlow {
   const language = useSettingsStore((state) => state.language);
+  const { secureStore } = useDevice();
   const { startSession } = useSessionActions();
   const [step, setStep] = useState(initialStep);
+
+  async function sendForAddress(
+    email: string,
+    send: (request: CodeRequest) => Promise<void>,
+  ): Promise<void> {
+    const phoneKey = await loadPhoneKey(secureStore);
+    await send({ email, language, phoneKey }).catch((cause: unknown) => {
+      const refusalStep = findRefusalStep(cause, email);
+      if (!refusalStep) throw cause;
+      setStep(refusalStep);
+    });
+  }
+
+  async function applyResult(email: string, result: SignInResult): Promise<void> {
+    const { tokens, facilityCreationToken: token } = result;
+    if (tokens) return startSession(email, tokens);
+    setStep(token ? { name: "createFacility", email, token } : { name: "noMembership", email });
+  }
 
   return {
     step,
     setStep,
-    async sendCode(email) {
-      await requestCode({ email, language }, ANONYMOUS);
-      setStep({ name: "code", email });
-    },
-    async submitCode(email, code) {
-      const { tokens, facilityCreationToken: token } = await verifyCode(
-        { email, code, language },
-        ANONYMOUS,
-      );
-      if (tokens) await startSession(email, tokens);
-      else
-        setStep(token ? { name: "createFacility", email, token } : { name: "noMembership", email });
-    },
+    sendCode: (email) =>
+      sendForAddress(email, async (request) => {
+        await requestCode(request, ANONYMOUS);
+        setStep({ name: "code", email });
+      }),
+    submitCode: (email, code) =>
+      sendForAddress(email, async (request) =>
+        applyResult(email, await verifyCode({ ...request, code }, ANONYMOUS)),
+      ),
+    submitLink: ({ email, token }) =>
+      sendForAddress(email, async (request) =>
+        applyResult(email, await verifyLink({ ...request, linkToken: token }, ANONYMOUS)),
+      ),
     async submitFacility(email, facilityCreationToken, values) {
-      await startSession(
-        email,
-        await createFacility({ ...values, facilityCreationToken, language }, ANONYMOUS),
-      );
+      const phoneKey = await loadPhoneKey(secureStore);
+      const body = { ...values, facilityCreationToken, language, phoneKey };
+      await startSession(email, await createFacility(body, ANONYMOUS));
     },
   };
 }

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, null, or_, select
 
-from koridor.auth.models import LoginCode
+from koridor.sign_in.models import LoginCode
 from koridor.core.database import Session
 from koridor.core.personal_data import STAFF_ID
 from koridor.core.tokens import compute_digest

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.robustness.access_rules import ANY_USER, Rule
-from tests.support.auth import request_code, verify_code
+from tests.support.auth import get_link_token, request_code, verify_code
 
 RULES = [
     Rule(
@@ -10,6 +10,7 @@ RULES = [
         operations=[
             "requestCode",
             "verifyCode",
+            "verifyLink",
             "refreshTokens",
             "endAuthSession",
             "createFacility",
@@ -27,6 +28,7 @@ async def add_records(dataset, hospital, *, nurse, **_):
     dataset.add_values(
         email=email,
         code=await request_code(nurse, context, email),
+        linkToken=get_link_token(context, email),
         facilityCreationToken=result.json()["facilityCreationToken"],
         refreshToken=nurse.tokens.refresh_token,
     )
