@@ -5,6 +5,7 @@ import {
   getMailedLinkPath,
   restartAfterIdleTimeout,
   signInWithCode,
+  spendGuesses,
 } from "./support/auth";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
@@ -48,6 +49,48 @@ test("an uninvited person is told to ask for an invite", async ({ openPhone }) =
   await phone.pressButton("My facility already uses Koridor");
 
   await expect(phone.getText("Ask your admin for an invite")).toBeVisible();
+});
+
+test("after a stranger's guesses, a new phone signs in with the mailed link", async ({ hospital, openPhone }) => {
+  const { email } = hospital.nurse;
+  await spendGuesses(email);
+  const phone = await openPhone(null);
+  await signInWithCode(phone, email);
+  await expect(phone.getText("Use the link in the e-mail")).toBeVisible();
+
+  await phone.openLink(await getMailedLinkPath(email));
+  await phone.pressButton("Sign in");
+  await completeFirstSignIn(phone);
+
+  await expect(phone.getButton("Lock Koridor")).toBeVisible();
+});
+
+test("after a stranger's guesses, a phone that signed out still takes a code", async ({ hospital, openPhone }) => {
+  const { email } = hospital.nurse;
+  const phone = await openPhone(null);
+  await signInWithCode(phone, email);
+  await completeFirstSignIn(phone);
+  await phone.openLink("/settings");
+  await phone.pressButton("Sign out");
+  await phone.page.getByRole("button", { name: "Sign out" }).last().click();
+  await spendGuesses(email);
+
+  await signInWithCode(phone, email);
+
+  await expect(phone.getText("Whose phone is this?")).toBeVisible();
+});
+
+test("two taps on Home lock a shared phone for a colleague", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.nurse, "/", { deviceType: "shared" });
+
+  await phone.pressButton("Lock Koridor");
+  await expect(phone.getText(/Once someone else signs in/)).toBeVisible();
+  await phone.pressButton("Lock now");
+  await phone.pressButton("Use another e-mail");
+  await signInWithCode(phone, hospital.colleague.email);
+  await phone.pressButton("I have read this");
+
+  await expect(phone.getText(/, Mert$/)).toBeVisible();
 });
 
 test("an invalid access token is refreshed silently", async ({ hospital, openPhone }) => {

@@ -1,6 +1,6 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { createUniqueEmail } from "../support/api";
-import { enterMailedCode, restartAfterIdleTimeout } from "../support/auth";
+import { enterMailedCode, getMailedLinkPath, restartAfterIdleTimeout, spendGuesses } from "../support/auth";
 
 test("sign-in", async ({ openPhone, captureScreen, t }) => {
   const email = createUniqueEmail();
@@ -34,4 +34,28 @@ test("lock", async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(DEMO_USERS.nurse);
   await restartAfterIdleTimeout(phone);
   await captureScreen(phone, "auth/locked");
+});
+
+test("lock now", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.nurse);
+  await phone.pressButton(t("auth.lock.open"));
+  await captureScreen(phone, "auth/lock-now");
+  await phone.pressButton(t("auth.lock.confirm"));
+  await captureScreen(phone, "auth/locked-manually");
+});
+
+test("sign-in link", async ({ openPhone, captureScreen, t }) => {
+  const email = createUniqueEmail();
+  await spendGuesses(email);
+  const phone = await openPhone(null);
+  await phone.fillField(t("auth.email"), email);
+  await phone.pressButton(t("auth.sendCode"));
+  await enterMailedCode(phone, email, t("auth.code"));
+  await phone.getText(t("auth.link.requiredTitle")).waitFor();
+  await captureScreen(phone, "auth/link-required");
+  await phone.openLink(`${await getMailedLinkPath(email)}-expired`);
+  await captureScreen(phone, "auth/link");
+  await phone.pressButton(t("auth.signIn"));
+  await phone.getText(t("auth.link.expiredTitle")).waitFor();
+  await captureScreen(phone, "auth/link-expired");
 });
