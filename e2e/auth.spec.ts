@@ -51,7 +51,10 @@ test("an uninvited person is told to ask for an invite", async ({ openPhone }) =
   await expect(phone.getText("Ask your admin for an invite")).toBeVisible();
 });
 
-test("after a stranger's guesses, a new phone signs in with the mailed link", async ({ hospital, openPhone }) => {
+test("after a stranger's guesses, a new phone signs in with the mailed link", async ({
+  hospital,
+  openPhone,
+}) => {
   const { email } = hospital.nurse;
   await spendGuesses(email);
   const phone = await openPhone(null);
@@ -65,7 +68,10 @@ test("after a stranger's guesses, a new phone signs in with the mailed link", as
   await expect(phone.getButton("Lock Koridor")).toBeVisible();
 });
 
-test("after a stranger's guesses, a phone that signed out still takes a code", async ({ hospital, openPhone }) => {
+test("after a stranger's guesses, a phone that signed out still takes a code", async ({
+  hospital,
+  openPhone,
+}) => {
   const { email } = hospital.nurse;
   const phone = await openPhone(null);
   await signInWithCode(phone, email);

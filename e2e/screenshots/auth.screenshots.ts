@@ -1,6 +1,11 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { createUniqueEmail } from "../support/api";
-import { enterMailedCode, getMailedLinkPath, restartAfterIdleTimeout, spendGuesses } from "../support/auth";
+import {
+  enterMailedCode,
+  getMailedLinkPath,
+  restartAfterIdleTimeout,
+  spendGuesses,
+} from "../support/auth";
 
 test("sign-in", async ({ openPhone, captureScreen, t }) => {
   const email = createUniqueEmail();

@@ -7,12 +7,12 @@ from fastapi import APIRouter
 from dev.fake_mailer import FakeMailer
 from dev.recording_push_gateway import RecordingPushGateway
 from koridor.auth.schemas import SignInResult
-from koridor.sign_in.schemas import CodeRequest
 from koridor.auth.session_service import sign_in_address
 from koridor.core.mailer import Mail
 from koridor.core.push import Push
 from koridor.core.transactions import begin_owner_transaction
 from koridor.http.dependencies import ContextDep
+from koridor.sign_in.schemas import CodeRequest
 
 router = APIRouter(prefix="/dev")
 
@@ -20,7 +20,9 @@ router = APIRouter(prefix="/dev")
 @router.post("/sign-in")
 async def sign_in_without_code(context: ContextDep, body: CodeRequest) -> SignInResult:
     async with begin_owner_transaction(context) as session:
-        return await sign_in_address(session, email=body.email, language=body.language, phone_key=body.phone_key)
+        return await sign_in_address(
+            session, email=body.email, language=body.language, phone_key=body.phone_key
+        )
 
 
 @router.get("/mails")

@@ -64,7 +64,10 @@ export class TokenManager {
     const usedTokens = this.tokens;
     try {
       const phoneKey = await this.callbacks.loadPhoneKey?.();
-      const tokens = await refreshTokens({ refreshToken: usedTokens.refreshToken, phoneKey }, ANONYMOUS);
+      const tokens = await refreshTokens(
+        { refreshToken: usedTokens.refreshToken, phoneKey },
+        ANONYMOUS,
+      );
       if (usedTokens !== this.tokens) return;
       await this.callbacks.saveTokens(tokens);
       this.tokens = tokens;

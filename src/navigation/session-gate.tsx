@@ -52,7 +52,12 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
       )}
       {(!session || isLocked) && (
         <SheetProvider key={email}>
-          <SignInScreen key={link?.token} link={link} lockedEmail={email} accessory={signInAccessory} />
+          <SignInScreen
+            key={link?.token}
+            link={link}
+            lockedEmail={email}
+            accessory={signInAccessory}
+          />
         </SheetProvider>
       )}
     </View>

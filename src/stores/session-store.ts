@@ -16,8 +16,8 @@ import {
 } from "@/offline/account-storage";
 import { ActivityTracker } from "@/offline/activity-tracker";
 import { openUserSession } from "@/offline/open-user-session";
-import type { UserSession } from "@/offline/user-session";
 import { loadPhoneKey } from "@/offline/phone-key";
+import type { UserSession } from "@/offline/user-session";
 import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 export interface SessionActions {
@@ -131,7 +131,10 @@ export function createSessionStore(adapters: DeviceAdapters): StoreApi<SessionSt
     }
 
     async function unlockWithDevice(prompt: string): Promise<void> {
-      if ((await deviceUnlock.authenticateUser(prompt)) && get().lockReason !== "refresh_rejected") {
+      if (
+        (await deviceUnlock.authenticateUser(prompt)) &&
+        get().lockReason !== "refresh_rejected"
+      ) {
         activity.recordActivity();
         set({ lockReason: null, signInLink: null });
       }

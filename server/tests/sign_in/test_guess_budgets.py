@@ -86,9 +86,7 @@ async def test_facility_budget_leaves_another_facility_alone(
     assert get_staff_id(await new_phone.sign_in(nurse.email)) == nurse.id
 
 
-async def test_unknown_address_pauses_with_the_facility(
-    set_limit, hospital, stranger_phone, nurse
-):
+async def test_unknown_address_pauses_with_the_facility(set_limit, hospital, stranger_phone, nurse):
     set_limit("FACILITY_GUESSES", 3)
     await hospital.execute_owner_sql(
         "UPDATE facilities SET created_at = (SELECT min(created_at) FROM facilities)"

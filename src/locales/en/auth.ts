@@ -34,9 +34,12 @@ export const auth = {
   lock: {
     open: "Lock Koridor",
     title: "Lock Koridor?",
-    message: "Nothing is erased. Once someone else signs in, any unsent work waits on this phone until you sign in here again.",
-    unsent_one: "{{count}} change has not been sent yet. Once someone else signs in, it waits on this phone until you sign in here again.",
-    unsent_other: "{{count}} changes have not been sent yet. Once someone else signs in, they wait on this phone until you sign in here again.",
+    message:
+      "Nothing is erased. Once someone else signs in, any unsent work waits on this phone until you sign in here again.",
+    unsent_one:
+      "{{count}} change has not been sent yet. Once someone else signs in, it waits on this phone until you sign in here again.",
+    unsent_other:
+      "{{count}} changes have not been sent yet. Once someone else signs in, they wait on this phone until you sign in here again.",
     confirm: "Lock now",
   },
   link: {
@@ -46,9 +49,11 @@ export const auth = {
     expiredTitle: "This link no longer works",
     requiredTitle: "Use the link in the e-mail",
     requiredHint: "On this phone, open the latest Koridor e-mail and tap its link",
-    tooManyRequests: "Too many codes were requested for this address. You can ask for another within 15 minutes.",
+    tooManyRequests:
+      "Too many codes were requested for this address. You can ask for another within 15 minutes.",
     enterCode: "I have a code",
-    someoneIsSignedIn: "Another account is signed in. Lock Koridor from Home, then open the link again.",
+    someoneIsSignedIn:
+      "Another account is signed in. Lock Koridor from Home, then open the link again.",
   },
   lockKeepsData: "Your unsent changes are kept",
   unlock: "Unlock",
@@ -67,7 +72,8 @@ export const auth = {
 export const authErrors = {
   account_deactivated: "Your account has been deactivated. Ask your admin if this is a mistake.",
   code_attempts_exceeded: "Too many incorrect attempts. Ask for a new code.",
-  code_checks_paused: "Too many wrong codes were tried, so codes are paused for up to 24 hours. The link still signs you in.",
+  code_checks_paused:
+    "Too many wrong codes were tried, so codes are paused for up to 24 hours. The link still signs you in.",
   link_expired: "A sign-in link works once, for 30 minutes. Ask for a new e-mail.",
   code_expired: "This code has expired or was already used. Ask for a new one.",
   code_incorrect: "That code is not correct. Check the latest e-mail.",

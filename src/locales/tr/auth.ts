@@ -15,7 +15,8 @@ export const auth: typeof en.auth = {
   useAnotherEmail: "Başka e-posta kullan",
   resendIn: "0:{{seconds}} sonra yeniden gönderebilirsiniz",
   resend: "Yeniden gönder",
-  noMailHint: "E-posta gelmediyse istenmeyen klasörüne bakın. Yeniyseniz yöneticinizden davet isteyin.",
+  noMailHint:
+    "E-posta gelmediyse istenmeyen klasörüne bakın. Yeniyseniz yöneticinizden davet isteyin.",
   noMembershipTitle: "Yöneticinizden davet isteyin",
   noMembershipMessage:
     "Bu adres henüz bir kuruma kayıtlı değil. Davet edildikten sonra yeniden giriş yaparak katılabilirsiniz.",
@@ -36,9 +37,12 @@ export const auth: typeof en.auth = {
   lock: {
     open: "Koridor'u kilitle",
     title: "Koridor kilitlensin mi?",
-    message: "Hiçbir şey silinmez. Başka biri giriş yaparsa gönderilmemiş değişiklikleriniz, siz bu telefonda yeniden giriş yapana kadar bekler.",
-    unsent_one: "{{count}} değişiklik henüz gönderilmedi. Başka biri giriş yaparsa, siz bu telefonda yeniden giriş yapana kadar bekler.",
-    unsent_other: "{{count}} değişiklik henüz gönderilmedi. Başka biri giriş yaparsa, siz bu telefonda yeniden giriş yapana kadar bekler.",
+    message:
+      "Hiçbir şey silinmez. Başka biri giriş yaparsa gönderilmemiş değişiklikleriniz, siz bu telefonda yeniden giriş yapana kadar bekler.",
+    unsent_one:
+      "{{count}} değişiklik henüz gönderilmedi. Başka biri giriş yaparsa, siz bu telefonda yeniden giriş yapana kadar bekler.",
+    unsent_other:
+      "{{count}} değişiklik henüz gönderilmedi. Başka biri giriş yaparsa, siz bu telefonda yeniden giriş yapana kadar bekler.",
     confirm: "Şimdi kilitle",
   },
   link: {
@@ -48,9 +52,11 @@ export const auth: typeof en.auth = {
     expiredTitle: "Bağlantı artık geçersiz",
     requiredTitle: "E-postadaki bağlantıyı açın",
     requiredHint: "Son Koridor e-postasını bu telefonda açıp bağlantıya dokunun",
-    tooManyRequests: "Bu adres için çok fazla kod istendi. En geç 15 dakika sonra yenisini isteyebilirsiniz.",
+    tooManyRequests:
+      "Bu adres için çok fazla kod istendi. En geç 15 dakika sonra yenisini isteyebilirsiniz.",
     enterCode: "Kodum var",
-    someoneIsSignedIn: "Başka bir hesap açık. Koridor'u ana sayfadan kilitleyip bağlantıyı yeniden açın.",
+    someoneIsSignedIn:
+      "Başka bir hesap açık. Koridor'u ana sayfadan kilitleyip bağlantıyı yeniden açın.",
   },
   lockKeepsData: "Gönderilmemiş değişiklikleriniz saklanıyor",
   unlock: "Kilidi aç",
@@ -70,8 +76,10 @@ export const auth: typeof en.auth = {
 export const authErrors: typeof en.authErrors = {
   account_deactivated: "Hesabınız devre dışı bırakıldı. Bir yanlışlık varsa yöneticinize başvurun.",
   code_attempts_exceeded: "Çok fazla hatalı deneme yapıldı. Yeni kod isteyin.",
-  code_checks_paused: "Çok fazla hatalı kod denendiği için kodla giriş en çok 24 saat durduruldu. Bağlantıyla giriş yapabilirsiniz.",
-  link_expired: "Giriş bağlantısı 30 dakika geçerlidir ve bir kez kullanılır. Yeni bir e-posta isteyin.",
+  code_checks_paused:
+    "Çok fazla hatalı kod denendiği için kodla giriş en çok 24 saat durduruldu. Bağlantıyla giriş yapabilirsiniz.",
+  link_expired:
+    "Giriş bağlantısı 30 dakika geçerlidir ve bir kez kullanılır. Yeni bir e-posta isteyin.",
   code_expired: "Bu kodun süresi dolmuş veya kod kullanılmış. Yeni kod isteyin.",
   code_incorrect: "Kod hatalı. En son gelen e-postaya bakın.",
   invalid_token: "Oturumunuz sona erdi. Yeniden giriş yapın.",

@@ -22,7 +22,9 @@ export function SignInScreen({ lockedEmail, link, accessory }: SignInScreenProps
   const initialStep: SignInStep = lockedEmail
     ? { name: "locked", email: lockedEmail }
     : { name: "email" };
-  const { step, setStep, sendCode, submitCode, submitLink, submitFacility } = useSignIn(link ? { name: "link", ...link } : initialStep);
+  const { step, setStep, sendCode, submitCode, submitLink, submitFacility } = useSignIn(
+    link ? { name: "link", ...link } : initialStep,
+  );
   const goBack = (): void => setStep(initialStep);
   const changeEmail = (): void => setStep({ name: "email" });
   // Going back from the facility form would lose its text.
@@ -58,7 +60,13 @@ export function SignInScreen({ lockedEmail, link, accessory }: SignInScreenProps
     case "link":
       return <LinkStep email={step.email} onSubmit={() => submitLink(step)} onCancel={goBack} />;
     case "expiredLink":
-      return <ExpiredLinkStep email={step.email} onSubmit={() => sendCode(step.email)} onCancel={goBack} />;
+      return (
+        <ExpiredLinkStep
+          email={step.email}
+          onSubmit={() => sendCode(step.email)}
+          onCancel={goBack}
+        />
+      );
     case "linkRequired":
       return (
         <LinkRequiredStep

@@ -63,7 +63,9 @@ async def sign_in_address(
     return SignInResult(facility_creation_token=token)
 
 
-async def start_auth_session(session: Session, *, staff: Staff, phone_key: UUID | None = None) -> SessionTokens:
+async def start_auth_session(
+    session: Session, *, staff: Staff, phone_key: UUID | None = None
+) -> SessionTokens:
     if not staff.is_active:
         raise create_deactivated_error(staff.id)
     staff.joined_at = staff.joined_at or get_current_time()

@@ -11,15 +11,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from koridor.core.encryption import KEY_ID_LENGTH, Cipher
+from koridor.key_rotation.models import EncryptionKeyId
 from koridor.key_rotation.service import find_encrypted_columns
-
-KEY_ID = column("key_id", LargeBinary)
-KEY_IDS = table("encryption_key_ids", KEY_ID)
 
 
 async def find_missing_key_ids(connection: AsyncConnection, cipher: Cipher) -> set[bytes]:
     """Return the ids of the keys that the data needs and `cipher` lacks."""
-    registered_ids = set(await connection.scalars(select(KEY_ID)))
+    registered_ids = set(await connection.scalars(select(EncryptionKeyId.key_id)))
     if registered_ids and registered_ids <= cipher.key_ids:
         return set()
     value_counts = await count_values_by_key_id(connection)
@@ -31,11 +29,15 @@ async def find_missing_key_ids(connection: AsyncConnection, cipher: Cipher) -> s
 
 async def register_keys(connection: AsyncConnection, cipher: Cipher) -> None:
     """Call this only if no key is missing."""
-    is_first_start = await connection.scalar(select(KEY_ID).limit(1)) is None
+    is_first_start = await connection.scalar(select(EncryptionKeyId.key_id).limit(1)) is None
     key_ids = cipher.key_ids if is_first_start else [cipher.current_key_id]
-    await connection.execute(delete(KEY_IDS).where(KEY_ID.not_in(cipher.key_ids)))
     await connection.execute(
-        insert(KEY_IDS).values([{"key_id": key_id} for key_id in key_ids]).on_conflict_do_nothing()
+        delete(EncryptionKeyId).where(EncryptionKeyId.key_id.not_in(cipher.key_ids))
+    )
+    await connection.execute(
+        insert(EncryptionKeyId)
+        .values([{"key_id": key_id} for key_id in key_ids])
+        .on_conflict_do_nothing()
     )
 
 

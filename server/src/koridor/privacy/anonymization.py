@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, null, or_, select
 
-from koridor.sign_in.models import LoginCode
 from koridor.core.database import Session
 from koridor.core.personal_data import STAFF_ID
 from koridor.core.tokens import compute_digest
@@ -17,6 +16,7 @@ from koridor.privacy.redaction import redact_authored_text
 from koridor.realtime.events import disconnect_sockets, invalidate_queries
 from koridor.realtime.rooms import get_facility_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
+from koridor.sign_in.models import LoginCode
 
 CLEARED_STAFF_COLUMNS = (Staff.full_name, Staff.title)
 
