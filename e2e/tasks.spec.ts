@@ -172,3 +172,22 @@ test("a link to another department's list shows no access", async ({ hospital, o
 
   await expect(phone.getText("No access")).toBeVisible();
 });
+
+test("an open form warns before it replaces another manager's text", async ({
+  hospital,
+  openPhone,
+}) => {
+  const recordId = await createTask(hospital);
+  const phone = await openPhone(hospital.manager, `/tasks/${recordId}/edit`);
+  await phone.fillField("Description", "All drawers");
+  await hospital.admin.sendItem({
+    kind: "task.update",
+    recordId,
+    payload: { description: "Top drawer" },
+  });
+  await phone.getText(/Someone changed this/).waitFor();
+
+  await phone.pressButton("Save");
+
+  await expect(phone.getText(/Description: Top drawer/)).toBeVisible();
+});

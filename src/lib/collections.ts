@@ -42,10 +42,15 @@ export function toggleValue<T>(values: readonly T[], value: T): T[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
+/** Compares JSON values whose objects list their keys in the same order. */
+export function isEqualValue(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Returns the properties of `next` that differ from `previous`. An edit carries only these. */
 export function pickChangedFields<T extends object>(previous: T, next: T): Partial<T> {
   const changedEntries = Object.entries(next).filter(
-    ([key, value]) => previous[key as keyof T] !== value,
+    ([key, value]) => !isEqualValue(previous[key as keyof T], value),
   );
   return Object.fromEntries(changedEntries) as Partial<T>;
 }

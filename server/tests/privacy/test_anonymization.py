@@ -233,7 +233,7 @@ async def test_edit_of_another_persons_task_is_redacted(
     task_id = await create_task(admin, hospital.department_id)
     await editor.send_item("task.update", task_id, {"title": NAME_TEXT, "description": NAME_TEXT})
 
-    assert await find_name_before_and_after_deletion() == ({"tasks"}, set())
+    assert await find_name_before_and_after_deletion() == ({"tasks", "task_events"}, set())
 
 
 async def test_rename_of_another_persons_group_is_redacted(

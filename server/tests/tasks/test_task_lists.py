@@ -142,3 +142,13 @@ async def test_another_facilitys_task_is_not_found(other_facility_admin, task_id
 
 async def test_unknown_task_is_not_found(nurse):
     assert (await nurse.get(f"/tasks/{uuid4()}")).status_code == 404
+
+
+@pytest.mark.parametrize("status", ["active", "cancelled"])
+async def test_admin_searches_every_department(hospital, admin, status):
+    for title in ("Tüp sayımı", "Linen"):
+        task_id = await create_task(admin, hospital.other_department_id, title=title)
+        if status == "cancelled":
+            await set_status(admin, task_id, status)
+
+    assert await list_titles(admin, status=status, search="tup", limit=1) == ["Tüp sayımı"]

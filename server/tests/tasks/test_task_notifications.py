@@ -39,7 +39,7 @@ async def test_reassignment_notifies_the_new_assignee(manager, colleague, task_i
 
 
 async def test_edit_notifies_the_assignee(manager, nurse, task_id, list_kinds):
-    await manager.send_item("task.update", task_id, {"priority": "urgent"})
+    await manager.send_item("task.update", task_id, {"priority": "high"})
 
     assert await list_kinds(nurse) == ["task_assigned", "task_updated"]
 
@@ -97,3 +97,41 @@ async def test_replayed_item_notifies_once(manager, nurse, task_id, list_kinds):
     await nurse.send_items(item, item)
 
     assert await list_kinds(manager) == ["task_commented"]
+
+
+async def test_reassignment_notifies_the_former_assignee(
+    manager, nurse, colleague, task_id, list_kinds
+):
+    await manager.send_item("task.update", task_id, {"assigneeId": colleague.id})
+
+    assert await list_kinds(nurse) == ["task_assigned", "task_unassigned"]
+
+
+async def test_reassignment_notifies_the_former_team(
+    hospital, manager, nurse, colleague, list_kinds
+):
+    team_id = await hospital.create_team(nurse)
+    task_id = await create_task(manager, hospital.department_id, teamId=team_id)
+
+    await manager.send_item("task.update", task_id, {"assigneeId": colleague.id})
+
+    assert await list_kinds(nurse) == ["task_offered_to_team", "task_unassigned"]
+
+
+async def test_lifting_a_block_notifies_the_assignee(manager, nurse, task_id, list_kinds):
+    await set_status(nurse, task_id, "blocked", note="No stock")
+
+    await set_status(manager, task_id, "in_progress")
+
+    assert await list_kinds(nurse) == ["task_assigned", "task_resumed"]
+
+
+async def test_bulk_reassignment_sends_one_entry(hospital, admin, nurse, colleague, list_pushes):
+    for _ in range(3):
+        await create_task(admin, hospital.department_id, assigneeId=nurse.id)
+
+    await admin.post(f"/staff/{nurse.id}/reassign-tasks", json={"assigneeId": colleague.id})
+
+    assert [push.body for push in await list_pushes(colleague)] == [
+        "Deniz Ak assigned you 3 tasks."
+    ]

@@ -1,19 +1,35 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { FieldChanges } from "@/components/history/field-changes";
 import { ActivityRow, CommentRow } from "@/components/ui/activity-row";
 import { ActivitySection } from "@/components/ui/activity-section";
 import type { IconName } from "@/constants/icons";
 import { TASK_STATUS_STYLES } from "@/constants/tasks";
 import { useTaskEvents } from "@/hooks/tasks/use-task";
+import { useTaskFieldTexts } from "@/hooks/tasks/use-task-field-texts";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { Task, TaskEvent } from "@/lib/tasks/pending-task-edits";
 import { useDirectory } from "@/providers/directory-provider";
 
-function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
+/** True if the status before `event` was `blocked`. */
+function followsBlock(event: TaskEvent, history: TaskEvent[]): boolean {
+  const statusEvents = history.filter(({ kind }) => kind === "status");
+  return statusEvents[statusEvents.indexOf(event) - 1]?.payload.status === "blocked";
+}
+
+function TaskEventRow({
+  event,
+  history,
+}: {
+  event: TaskEvent;
+  history: TaskEvent[];
+}): ReactElement {
   const { t } = useTranslation();
   const { getTeam } = useDirectory();
   const getStaffName = useStaffName();
+  const fieldTexts = useTaskFieldTexts();
   const { kind, actorId, payload, at, isPending } = event;
   const name = getStaffName(actorId);
 
@@ -28,6 +44,8 @@ function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
   }
 
   function describeEvent(): { icon: IconName; summary: string } {
+    if (payload.status === "in_progress" && followsBlock(event, history))
+      return { icon: "play", summary: t("tasks.events.resume", { name }) };
     if (payload.status)
       return {
         icon: TASK_STATUS_STYLES[payload.status].icon,
@@ -47,7 +65,14 @@ function TaskEventRow({ event }: { event: TaskEvent }): ReactElement {
     return (
       <CommentRow authorId={actorId} text={payload.text ?? ""} at={at} isPending={isPending} />
     );
-  return <ActivityRow {...describeEvent()} note={payload.text} at={at} isPending={isPending} />;
+  return (
+    <View className="gap-1">
+      <ActivityRow {...describeEvent()} note={payload.text} at={at} isPending={isPending} />
+      {kind === "edit" && payload.changes && (
+        <FieldChanges changes={payload.changes} texts={fieldTexts} />
+      )}
+    </View>
+  );
 }
 
 export function TaskActivity({ task }: { task: Task }): ReactElement {
@@ -55,7 +80,9 @@ export function TaskActivity({ task }: { task: Task }): ReactElement {
   return (
     <ActivitySection
       query={events}
-      renderEvent={(event) => <TaskEventRow key={event.id} event={event} />}
+      renderEvent={(event, history) => (
+        <TaskEventRow key={event.id} event={event} history={history} />
+      )}
     />
   );
 }

@@ -41,7 +41,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
             {task.title}
           </Text>
           <Text variant="caption" color="content-secondary" numberOfLines={1}>
-            {joinDetails(t(`tasks.priorities.${task.priority}`), groupName)}
+            {joinDetails(t(`tasks.priorityLabels.${task.priority}`), groupName)}
           </Text>
         </View>
         {task.assigneeId !== null && <Avatar staffId={task.assigneeId} size={30} />}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type TaskCreate, TaskPriority } from "@/api/generated/api.schemas";
+import { Banner } from "@/components/ui/banner";
 import {
   FormDateTimeField,
   FormSegmentedField,
@@ -26,10 +27,11 @@ import { useDirectory } from "@/providers/directory-provider";
 interface TaskFormProps {
   title: string;
   task: Partial<TaskCreate>;
-  onSubmit: (edited: TaskCreate, initial: TaskCreate) => Promise<void>;
+  warning?: string;
+  onSubmit: (payload: TaskCreate) => Promise<unknown>;
 }
 
-export function TaskForm({ title, task, onSubmit }: TaskFormProps): ReactElement {
+export function TaskForm({ title, task, warning, onSubmit }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const {
     facility: { timeZone },
@@ -58,10 +60,9 @@ export function TaskForm({ title, task, onSubmit }: TaskFormProps): ReactElement
     <FormScreen
       title={title}
       form={form}
-      onSubmit={(values) =>
-        onSubmit(buildTaskPayload(values, timeZone), buildTaskPayload(initialValues, timeZone))
-      }
+      onSubmit={(values) => onSubmit(buildTaskPayload(values, timeZone))}
     >
+      {warning !== undefined && <Banner tone="warning" message={warning} />}
       <FormTextField
         control={control}
         name="title"

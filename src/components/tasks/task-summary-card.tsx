@@ -27,7 +27,7 @@ export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
     <Card className="gap-3">
       <View className="flex-row flex-wrap gap-2">
         <Chip
-          label={t(`tasks.priorities.${task.priority}`)}
+          label={t(`tasks.priorityLabels.${task.priority}`)}
           {...TASK_PRIORITY_STYLES[task.priority]}
         />
         {overdueLabel !== undefined && <Chip label={overdueLabel} tone="danger" />}

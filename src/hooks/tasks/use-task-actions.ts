@@ -13,16 +13,23 @@ interface TaskActions {
   addComment: (text: string) => Promise<boolean>;
 }
 
-export function useTaskActions({ id: recordId, updatedAt }: TaskRead): TaskActions {
+export function useTaskActions({
+  id: recordId,
+  updatedAt,
+  version: seenVersion,
+}: TaskRead): TaskActions {
   const queueEdit = useQueueEdit();
   const options = { seenUpdatedAt: updatedAt };
   return {
     setStatus: (status, note) =>
-      queueEdit({ kind: "task.set_status", recordId, payload: { status, note } }, options),
+      queueEdit(
+        { kind: "task.set_status", recordId, seenVersion, payload: { status, note } },
+        options,
+      ),
     setProgress: (progress) =>
       queueEdit({ kind: "task.set_progress", recordId, payload: { progress } }, options),
     setAssignee: (assigneeId) =>
-      queueEdit({ kind: "task.update", recordId, payload: { assigneeId } }, options),
+      queueEdit({ kind: "task.update", recordId, seenVersion, payload: { assigneeId } }, options),
     claimTask: () => queueEdit({ kind: "task.claim", recordId }, options),
     addComment: (text) => queueEdit({ kind: "task.comment", recordId, payload: { text } }, options),
   };
@@ -41,13 +48,13 @@ export function useCreateTask(): (payload: TaskCreate) => Promise<string> {
 /** Sends only what differs from `initial`, so that others' edits to the other fields survive. */
 export function useUpdateTask(
   task: TaskRead,
-): (edited: TaskCreate, initial: TaskCreate) => Promise<void> {
+): (edited: TaskCreate, initial: TaskCreate, seenVersion: number) => Promise<void> {
   const submitEdit = useSubmitEdit();
-  return async (edited, initial) => {
+  return async (edited, initial, seenVersion) => {
     const payload = pickChangedFields(initial, edited);
     if (Object.keys(payload).length === 0) return;
     await submitEdit(
-      { kind: "task.update", recordId: task.id, payload },
+      { kind: "task.update", recordId: task.id, seenVersion, payload },
       { seenUpdatedAt: task.updatedAt },
     );
   };

@@ -94,8 +94,5 @@ export function buildTaskParams(
     const teamIds = listScopeTeamIds(directory);
     return teamIds.length > 0 ? { ...params, teamIds } : null;
   }
-  // The server searches one department at a time.
-  return filter.departmentId
-    ? { ...params, departmentId: filter.departmentId }
-    : { ...params, search: undefined };
+  return { ...params, departmentId: filter.departmentId };
 }

@@ -8,6 +8,7 @@ import { cover, coverErrors } from "@/locales/en/cover";
 import { directory, directoryErrors } from "@/locales/en/directory";
 import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
 import { files, filesErrors } from "@/locales/en/files";
+import { history } from "@/locales/en/history";
 import { home } from "@/locales/en/home";
 import { leave, leaveErrors } from "@/locales/en/leave";
 import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
@@ -32,6 +33,7 @@ export const en = {
   cover,
   evaluations,
   files,
+  history,
   home,
   leave,
   maintenance,

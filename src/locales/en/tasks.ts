@@ -17,6 +17,12 @@ export const tasks = {
   },
   doneThisMonth: "Done this month",
   priorities: { low: "Low", normal: "Normal", high: "High", urgent: "Urgent" },
+  priorityLabels: {
+    low: "Low priority",
+    normal: "Normal priority",
+    high: "High priority",
+    urgent: "Urgent",
+  },
   emptyTitle: "No tasks yet",
   emptyMessages: {
     mine: "Tasks that are assigned to you appear here at once.",
@@ -61,6 +67,7 @@ export const tasks = {
   events: {
     open: "{{name}} created the task",
     in_progress: "{{name}} started work",
+    resume: "{{name}} resumed the task",
     blocked: "{{name}} marked it blocked",
     done: "{{name}} finished the task",
     cancelled: "{{name}} cancelled the task",
@@ -75,5 +82,7 @@ export const tasks = {
 export const tasksErrors = {
   block_note_required: "Add a note that says what is blocking the task.",
   task_already_claimed: "A colleague has already taken this task.",
+  task_blocked: "The task was blocked in the meantime: “{{note}}”",
+  task_reassigned: "This task was given to someone else, so your change was not saved.",
   task_closed: "This task was closed in the meantime, so your change was not saved.",
 };

@@ -7,6 +7,7 @@ import { cover, coverErrors } from "@/locales/tr/cover";
 import { directory, directoryErrors } from "@/locales/tr/directory";
 import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
 import { files, filesErrors } from "@/locales/tr/files";
+import { history } from "@/locales/tr/history";
 import { home } from "@/locales/tr/home";
 import { leave, leaveErrors } from "@/locales/tr/leave";
 import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
@@ -31,6 +32,7 @@ export const tr = {
   cover,
   evaluations,
   files,
+  history,
   home,
   leave,
   maintenance,

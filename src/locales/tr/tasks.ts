@@ -19,6 +19,12 @@ export const tasks: typeof en.tasks = {
   },
   doneThisMonth: "Bu ay tamamlanan",
   priorities: { low: "Düşük", normal: "Normal", high: "Yüksek", urgent: "Acil" },
+  priorityLabels: {
+    low: "Düşük öncelik",
+    normal: "Normal öncelik",
+    high: "Yüksek öncelik",
+    urgent: "Acil öncelikli",
+  },
   emptyTitle: "Henüz görev yok",
   emptyMessages: {
     mine: "Size atanan görevler anında burada görünür.",
@@ -63,6 +69,7 @@ export const tasks: typeof en.tasks = {
   events: {
     open: "{{name}} görevi oluşturdu",
     in_progress: "{{name}} çalışmaya başladı",
+    resume: "{{name}} göreve devam etti",
     blocked: "{{name}} engel bildirdi",
     done: "{{name}} görevi tamamladı",
     cancelled: "{{name}} görevi iptal etti",
@@ -77,5 +84,7 @@ export const tasks: typeof en.tasks = {
 export const tasksErrors: typeof en.tasksErrors = {
   block_note_required: "Görevi neyin engellediğini yazın.",
   task_already_claimed: "Bu görevi başka bir çalışma arkadaşınız üstlendi.",
+  task_blocked: "Bu arada görevde engel bildirildi: “{{note}}”",
+  task_reassigned: "Görev başkasına atandığı için değişikliğiniz kaydedilmedi.",
   task_closed: "Görev bu arada kapatıldığı için değişikliğiniz kaydedilmedi.",
 };

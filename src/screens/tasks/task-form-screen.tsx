@@ -9,7 +9,10 @@ import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { useTask } from "@/hooks/tasks/use-task";
 import { useCreateTask, useUpdateTask } from "@/hooks/tasks/use-task-actions";
+import { useTaskFieldTexts } from "@/hooks/tasks/use-task-field-texts";
+import { useEditConflict } from "@/hooks/use-edit-conflict";
 import type { Task } from "@/lib/tasks/pending-task-edits";
+import { buildTaskFormValues, buildTaskPayload } from "@/lib/tasks/task-form";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function NewTaskScreen({
@@ -47,15 +50,25 @@ export function NewTaskScreen({
 function EditTaskForm({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManagerOf } = useDirectory();
+  const { isManagerOf, facility } = useDirectory();
   const updateTask = useUpdateTask(task);
+  const values = buildTaskPayload(buildTaskFormValues(task, facility.timeZone), facility.timeZone);
+  const conflict = useEditConflict(values, task.version, useTaskFieldTexts());
+
+  async function submitForm(edited: TaskCreate): Promise<boolean> {
+    if (!(await conflict.confirmOverwrite(edited))) return false;
+    await updateTask(edited, conflict.initialValues, conflict.seenVersion);
+    navigation.goBack();
+    return true;
+  }
 
   if (!isManagerOf(task.departmentId)) return <NoAccessScreen title={t("tasks.edit")} />;
   return (
     <TaskForm
       title={t("tasks.edit")}
       task={task}
-      onSubmit={(edited, initial) => updateTask(edited, initial).then(navigation.goBack)}
+      warning={conflict.warning}
+      onSubmit={submitForm}
     />
   );
 }

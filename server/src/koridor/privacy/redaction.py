@@ -14,8 +14,12 @@ from koridor.directory.staff_models import Staff
 
 # One character, so that a redacted value stays within its column's length limits.
 REPLACEMENT = "…"
-# The keys of a history payload, and of its material, under which free text is stored.
-PAYLOAD_TEXT_KEYS = {"text", "material", "name", "unit"}
+# The keys of a JSON column, at any depth, under which free text is stored.
+PAYLOAD_TEXT_KEYS = {
+    *("text", "material", "name", "unit"),
+    *("changes", "previousValue", "newValue"),
+    *("answer", "label", "value"),
+}
 
 
 async def redact_authored_text(session: Session, *, staff: Staff, pattern: re.Pattern[str]) -> None:
@@ -75,6 +79,8 @@ def redact_value(cipher: Cipher, pattern: re.Pattern[str], value: object) -> obj
         case bytes():
             text, match_count = pattern.subn(REPLACEMENT, cipher.decrypt_text(value))
             return cipher.encrypt_text(text) if match_count else value
+        case list():
+            return [redact_value(cipher, pattern, entry) for entry in value]
         case dict():
             text_keys = PAYLOAD_TEXT_KEYS & value.keys()
             return value | {key: redact_value(cipher, pattern, value[key]) for key in text_keys}

@@ -37,7 +37,7 @@ async def publish_task_change(
             actor_id=actor.id,
             outbox_item_id=item.id,
             kind=kind,
-            payload=payload.model_dump(mode="json", exclude_none=True),
+            payload=payload.model_dump(mode="json", exclude_none=True) | {"version": task.version},
             at=item.updated_at,
         )
         for kind, payload in payloads.items()

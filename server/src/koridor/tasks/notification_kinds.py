@@ -15,6 +15,9 @@ SUBJECT = Subject(
     select(Task.id, Task.title.label("name")).where(Task.id == ANY_RECORD_ID),
 )
 TASK = Target(NotificationCategory.TASKS, SUBJECT, "tasks/{record_id}")
+TASK_LIST = Target(
+    NotificationCategory.TASKS, Subject(Translation("Görevler", "Tasks")), "tasks?scope=mine"
+)
 
 
 class TaskNotification(NotificationKind):
@@ -33,3 +36,39 @@ class TaskNotification(NotificationKind):
     )
     TASK_COMPLETED = TASK, "{actor} görevi tamamladı.", "{actor} completed the task."
     TASK_CANCELLED = TASK, "{actor} görevi iptal etti.", "{actor} cancelled the task."
+    TASK_RESUMED = TASK, "{actor} görevdeki engeli kaldırdı.", "{actor} lifted the task's block."
+    TASK_MADE_URGENT = (
+        TASK,
+        "{actor} görevinizin önceliğini acil yaptı.",
+        "{actor} made your task urgent.",
+    )
+    TASK_MOVED = (
+        TASK,
+        "{actor} görevi başka bir birimden aktardı.",
+        "{actor} moved the task from another department.",
+    )
+    TASK_UNASSIGNED = (
+        TASK,
+        "{actor} atamayı değiştirdi; bu görev artık sizde değil.",
+        "{actor} reassigned the task. It is no longer yours.",
+    )
+    TASK_EDIT_REPLACED = (
+        TASK,
+        "{actor} sizinle aynı alanı değiştirdi. Sizin yazdığınız görevin geçmişinde duruyor.",
+        "{actor} replaced your edit. Your version is in the task's history.",
+    )
+    TASKS_ASSIGNED = (
+        TASK_LIST,
+        "{actor} size {count} görev atadı.",
+        "{actor} assigned you {count} tasks.",
+    )
+    TASKS_OFFERED_TO_TEAM = (
+        Target(NotificationCategory.TASKS, TASK_LIST.subject, "tasks?scope=team"),
+        "{actor} ekibinize {count} görev verdi.",
+        "{actor} gave your team {count} tasks.",
+    )
+    TASKS_UNASSIGNED = (
+        TASK_LIST,
+        "{actor} atamaları değiştirdi; {count} görev artık sizde değil.",
+        "{actor} reassigned {count} of your tasks.",
+    )

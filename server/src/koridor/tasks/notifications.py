@@ -1,17 +1,21 @@
-"""Who is notified of a task change. A push names the task, so every recipient is a reader."""
+"""Who is notified of a task change. A push names the task, so each recipient has read access
+to it, or had until this change.
+"""
 
 from collections.abc import Sequence
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, union
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
+from koridor.core.mailer import MailPriority
 from koridor.core.notification_kinds import NotificationKind
 from koridor.directory.models import DepartmentManager, TeamMember
 from koridor.directory.staff_models import Staff, StaffRole
 from koridor.notifications.service import send_notification
-from koridor.tasks.models import Task, TaskStatus
+from koridor.tasks.models import Task, TaskPriority, TaskStatus
 from koridor.tasks.notification_kinds import TaskNotification
 
 KINDS_BY_STATUS = {
@@ -27,53 +31,81 @@ SELECT_MANAGER_AND_CREATOR_IDS = union(
 
 async def notify_assignment(session: Session, task: Task, *, actor: Actor) -> None:
     """Notify the assignee, or else the team members who can claim the task."""
-    if task.assignee_id is not None:
-        kind, recipient_ids = TaskNotification.TASK_ASSIGNED, [task.assignee_id]
-    else:
-        kind = TaskNotification.TASK_OFFERED_TO_TEAM
-        recipient_ids = await list_claimant_ids(session, task)
+    is_assigned = task.assignee_id is not None
     send_notification(
-        session, kind=kind, actor_id=actor.id, record_id=task.id, recipient_ids=recipient_ids
+        session,
+        kind=TaskNotification.TASK_ASSIGNED
+        if is_assigned
+        else TaskNotification.TASK_OFFERED_TO_TEAM,
+        actor_id=actor.id,
+        record_id=task.id,
+        recipient_ids=await list_holder_ids(session, task),
+        mail_priority=MailPriority.ALERT if task.priority == TaskPriority.URGENT else None,
     )
 
 
 async def notify_edit(
-    session: Session, task: Task, *, actor: Actor, changed_fields: set[str]
+    session: Session,
+    task: Task,
+    *,
+    actor: Actor,
+    changed_fields: set[str],
+    previous_holder_ids: set[UUID],
+    replaced_author_ids: set[UUID],
 ) -> None:
+    send = partial(send_notification, session, actor_id=actor.id, record_id=task.id)
+    holder_ids = await list_holder_ids(session, task)
     is_offered_to_new_team = task.assignee_id is None and "team_id" in changed_fields
     if "assignee_id" in changed_fields or is_offered_to_new_team:
         await notify_assignment(session, task, actor=actor)
-    elif changed_fields:
-        send_notification(
-            session,
-            kind=TaskNotification.TASK_UPDATED,
-            actor_id=actor.id,
-            record_id=task.id,
-            recipient_ids=[task.assignee_id],
+    elif "priority" in changed_fields and task.priority == TaskPriority.URGENT:
+        send(
+            kind=TaskNotification.TASK_MADE_URGENT,
+            recipient_ids=holder_ids,
+            mail_priority=MailPriority.ALERT,
         )
+    elif changed_fields:
+        send(kind=TaskNotification.TASK_UPDATED, recipient_ids=holder_ids - replaced_author_ids)
+    send(kind=TaskNotification.TASK_UNASSIGNED, recipient_ids=previous_holder_ids - holder_ids)
+    send(kind=TaskNotification.TASK_EDIT_REPLACED, recipient_ids=replaced_author_ids)
+    if "department_id" in changed_fields:
+        manager_ids = await list_manager_and_creator_ids(session, task)
+        send(kind=TaskNotification.TASK_MOVED, recipient_ids=set(manager_ids) - holder_ids)
 
 
-async def notify_status_change(session: Session, task: Task, *, actor: Actor) -> None:
+async def notify_status_change(
+    session: Session, task: Task, *, actor: Actor, previous_status: TaskStatus
+) -> None:
     if task.status in KINDS_BY_STATUS:
         await notify_participants(session, task, actor=actor, kind=KINDS_BY_STATUS[task.status])
+    elif previous_status == TaskStatus.BLOCKED:
+        await notify_participants(session, task, actor=actor, kind=TaskNotification.TASK_RESUMED)
 
 
 async def notify_participants(
     session: Session, task: Task, *, actor: Actor, kind: NotificationKind
 ) -> None:
-    recipient_ids = [task.assignee_id, *await list_manager_and_creator_ids(session, task)]
+    recipient_ids = [
+        *await list_holder_ids(session, task),
+        *await list_manager_and_creator_ids(session, task),
+    ]
     send_notification(
         session, kind=kind, actor_id=actor.id, record_id=task.id, recipient_ids=recipient_ids
     )
 
 
-async def list_claimant_ids(session: Session, task: Task) -> list[UUID]:
+async def list_holder_ids(session: Session, task: Task) -> set[UUID]:
+    """Return the assignee, or else the team members who can claim the task."""
+    if task.assignee_id is not None:
+        return {task.assignee_id}
+    if task.team_id is None:
+        return set()
     statement = (
         select(Staff.id)
         .join(TeamMember, TeamMember.staff_id == Staff.id)
         .where(TeamMember.team_id == task.team_id, Staff.department_id == task.department_id)
     )
-    return list(await session.scalars(statement))
+    return set(await session.scalars(statement))
 
 
 async def list_manager_and_creator_ids(session: Session, task: Task) -> Sequence[UUID]:

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import select, union_all
 
 from koridor.core.personal_data import (
     STAFF_ID,
@@ -10,6 +10,9 @@ from koridor.core.personal_data import (
 from koridor.tasks.models import Task, TaskEvent, TaskEventKind
 
 EDITED_TASK_IDS = select(TaskEvent.task_id).filter_by(actor_id=STAFF_ID, kind=TaskEventKind.EDIT)
+AUTHORED_TASK_IDS = union_all(
+    select(Task.id).filter_by(created_by=STAFF_ID), EDITED_TASK_IDS.correlate(None)
+)
 
 PERSONAL_DATA = PersonalData(
     sections={
@@ -25,5 +28,10 @@ PERSONAL_DATA = PersonalData(
             match_author_or_ids(Task.created_by, EDITED_TASK_IDS), [Task.title, Task.description]
         ),
         TextSource(TaskEvent.actor_id == STAFF_ID, [TaskEvent.payload]),
+        # Another person's edit records the text that it replaced.
+        TextSource(
+            TaskEvent.task_id.in_(AUTHORED_TASK_IDS) & (TaskEvent.kind == TaskEventKind.EDIT),
+            [TaskEvent.payload],
+        ),
     ],
 )

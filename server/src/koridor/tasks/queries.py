@@ -18,7 +18,6 @@ from koridor.core.pagination import (
 )
 from koridor.core.records import get_record
 from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
-from koridor.core.search import require_search_scope
 from koridor.directory.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
@@ -64,10 +63,6 @@ def build_completion_condition(completed_since: datetime) -> ColumnElement[bool]
 
 async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Page[TaskRead]:
     """List active tasks by priority and due date, or closed tasks from the most recent."""
-    if query.search is not None:
-        require_search_scope(
-            departmentId=query.department_id, assigneeId=query.assignee_id, teamIds=query.team_ids
-        )
     is_closed = query.status in CLOSED_FILTERS
     scopes = list_closed_scopes(actor, query) if is_closed else [build_reader_condition(actor)]
     rows, cursor = await fetch_scoped_page(
@@ -83,7 +78,9 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
 
 def list_closed_scopes(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
     """Split the read policy by index, unless `query` has a `department_id` or an `assignee_id`."""
-    if actor.is_admin or query.department_id or query.assignee_id:
+    # Only the index by department holds the search text.
+    is_whole_facility = actor.is_admin and query.search is None
+    if is_whole_facility or query.department_id or query.assignee_id:
         return [Task.facility_id == actor.facility_id]
     return [
         Task.assignee_id == actor.id,

@@ -8,6 +8,7 @@ from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, LongText, Name, Note, Timestamp
+from koridor.sync.field_edits import VersionedEventPayload, VersionedItem
 from koridor.sync.schemas import OutboxItemBase
 from koridor.tasks.models import TaskEventKind, TaskPriority, TaskStatus
 
@@ -30,7 +31,7 @@ class TaskRead(ApiModel):
     version: int
 
 
-class TaskEventPayload(ApiModel):
+class TaskEventPayload(VersionedEventPayload):
     """The event's `kind` decides which fields are set."""
 
     status: TaskStatus | None = None
@@ -121,12 +122,12 @@ class TaskCreateItem(OutboxItemBase):
     payload: TaskCreate
 
 
-class TaskUpdateItem(OutboxItemBase):
+class TaskUpdateItem(VersionedItem):
     kind: Literal["task.update"]
     payload: TaskUpdate
 
 
-class TaskStatusItem(OutboxItemBase):
+class TaskStatusItem(VersionedItem):
     kind: Literal["task.set_status"]
     payload: TaskStatusUpdate
 

@@ -10,15 +10,26 @@ from koridor.core.records import (
     apply_field_changes,
     get_record,
     is_superseded,
-    lock_record,
 )
 from koridor.directory.staff_queries import require_active_staff
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
+from koridor.sync.field_edits import (
+    FieldChange,
+    FieldEdit,
+    apply_field_edit,
+    list_replaced_author_ids,
+)
 from koridor.tasks import notifications
+from koridor.tasks.access import (
+    list_unseen_task_events,
+    lock_active_task,
+    require_assignee_or_manager,
+    require_block_seen,
+)
 from koridor.tasks.errors import TaskErrorCode
 from koridor.tasks.events import list_reader_rooms, publish_task_change
-from koridor.tasks.models import ACTIVE_STATUSES, Task, TaskEventKind, TaskStatus
+from koridor.tasks.models import Task, TaskEventKind, TaskStatus
 from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.schemas import (
     TaskClaimItem,
@@ -35,7 +46,7 @@ NEXT_STATUSES = {
     TaskStatus.IN_PROGRESS: {TaskStatus.DONE, TaskStatus.BLOCKED, TaskStatus.CANCELLED},
     TaskStatus.BLOCKED: {TaskStatus.IN_PROGRESS, TaskStatus.CANCELLED},
 }
-ASSIGNMENT_FIELDS = {"assignee_id", "team_id"}
+ASSIGNMENT_FIELDS = {"assigneeId", "teamId"}
 
 
 async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -> EditResult:
@@ -62,35 +73,56 @@ async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -
     actor.require_manager_of(item.payload.department_id or task.department_id)
     await require_active_assignee(session, item.payload.assignee_id)
 
-    changes = item.payload.model_dump(by_alias=False, exclude_unset=True)
-    previous_values = {field: getattr(task, field) for field in changes}
+    unseen_events = await list_unseen_task_events(session, task, item)
     previous_rooms = list_reader_rooms(task)
-    superseded_fields = apply_field_changes(task, changes, item.updated_at)
-    changed_fields = {field for field in changes if getattr(task, field) != previous_values[field]}
+    previous_holder_ids = await notifications.list_holder_ids(session, task)
+    values = item.payload.model_dump(by_alias=False, exclude_unset=True)
+    edit = apply_field_edit(task, values, item=item)
 
-    payloads = {}
-    if changed_fields - ASSIGNMENT_FIELDS:
-        payloads[TaskEventKind.EDIT] = TaskEventPayload()
-    if changed_fields & ASSIGNMENT_FIELDS:
-        payloads[TaskEventKind.ASSIGN] = describe_assignment(task)
+    payloads = describe_edit(task, edit)
     change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     # Former readers get no record; their refetch drops the task if it is now hidden from them.
     invalidate_queries(session, QueryTopic.TASKS, rooms=previous_rooms - list_reader_rooms(task))
-    await notifications.notify_edit(session, task, actor=actor, changed_fields=changed_fields)
-    return EditResult(change, superseded_fields)
+    await notifications.notify_edit(
+        session,
+        task,
+        actor=actor,
+        changed_fields=edit.changed_fields,
+        previous_holder_ids=previous_holder_ids,
+        replaced_author_ids=list_replaced_author_ids(edit, unseen_events),
+    )
+    return EditResult(change, edit.superseded_fields)
+
+
+def describe_edit(task: Task, edit: FieldEdit) -> dict[TaskEventKind, TaskEventPayload]:
+    assignments = [
+        change
+        for change in edit.changes
+        if change.field in ASSIGNMENT_FIELDS and not change.is_superseded
+    ]
+    other_changes = [change for change in edit.changes if change not in assignments]
+    payloads = {}
+    if other_changes:
+        payloads[TaskEventKind.EDIT] = TaskEventPayload(changes=other_changes)
+    if assignments:
+        payloads[TaskEventKind.ASSIGN] = describe_assignment(task, assignments)
+    return payloads
 
 
 async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusItem) -> EditResult:
     status, note = item.payload.status, item.payload.note
     task = await lock_active_task(session, item.record_id)
-    require_assignee_or_manager(actor, task)
+    await require_assignee_or_manager(session, actor, task)
     if status == TaskStatus.CANCELLED:
         actor.require_manager_of(task.department_id)
     if status == TaskStatus.BLOCKED and not note:
         raise InvalidInputError(
             TaskErrorCode.BLOCK_NOTE_REQUIRED, "status 'blocked' requires a note", field="note"
         )
-    is_transition = status != task.status
+    if task.status == TaskStatus.BLOCKED and status in (TaskStatus.IN_PROGRESS, TaskStatus.DONE):
+        await require_block_seen(session, task, actor=actor, item=item)
+    previous_status = task.status
+    is_transition = status != previous_status
     if is_transition and is_superseded(task, "status", item.updated_at):
         return EditResult(superseded_fields=["status"])
     if is_transition and status not in NEXT_STATUSES[task.status]:
@@ -106,7 +138,9 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
     payloads = {TaskEventKind.STATUS: TaskEventPayload(status=status, text=note or None)}
     change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     if is_transition:
-        await notifications.notify_status_change(session, task, actor=actor)
+        await notifications.notify_status_change(
+            session, task, actor=actor, previous_status=previous_status
+        )
     return EditResult(change)
 
 
@@ -114,7 +148,7 @@ async def set_task_progress(
     session: Session, *, actor: Actor, item: TaskProgressItem
 ) -> EditResult:
     task = await lock_active_task(session, item.record_id)
-    require_assignee_or_manager(actor, task)
+    await require_assignee_or_manager(session, actor, task)
     if is_superseded(task, "progress", item.updated_at):
         return EditResult(superseded_fields=["progress"])
     apply_field_changes(task, {"progress": item.payload.progress}, item.updated_at)
@@ -134,8 +168,7 @@ async def claim_task(session: Session, *, actor: Actor, item: TaskClaimItem) -> 
         )
     if is_superseded(task, "assignee_id", item.updated_at):
         return EditResult(superseded_fields=["assigneeId"])
-    apply_field_changes(task, {"assignee_id": actor.id}, item.updated_at)
-    payloads = {TaskEventKind.ASSIGN: describe_assignment(task)}
+    payloads = describe_edit(task, apply_field_edit(task, {"assignee_id": actor.id}, item=item))
     change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
     return EditResult(change)
 
@@ -150,24 +183,10 @@ async def add_task_comment(session: Session, *, actor: Actor, item: TaskCommentI
     return EditResult(change)
 
 
-async def lock_active_task(session: Session, task_id: UUID) -> Task:
-    task = await lock_record(session, Task, task_id)
-    if task.status not in ACTIVE_STATUSES:
-        raise ConflictError(TaskErrorCode.TASK_CLOSED, f"task {task.id} has status '{task.status}'")
-    return task
-
-
-def require_assignee_or_manager(actor: Actor, task: Task) -> None:
-    require_permission(
-        task.assignee_id == actor.id or actor.is_manager_of(task.department_id),
-        f"staff {actor.id} is neither the assignee nor a manager of task {task.id}",
-    )
-
-
 async def require_active_assignee(session: Session, assignee_id: UUID | None) -> None:
     if assignee_id is not None:
         await require_active_staff(session, staff_ids={assignee_id}, field="assigneeId")
 
 
-def describe_assignment(task: Task) -> TaskEventPayload:
-    return TaskEventPayload(assignee_id=task.assignee_id, team_id=task.team_id)
+def describe_assignment(task: Task, changes: list[FieldChange] | None = None) -> TaskEventPayload:
+    return TaskEventPayload(assignee_id=task.assignee_id, team_id=task.team_id, changes=changes)
