@@ -1,6 +1,7 @@
 import {
   blockSending,
   buildNumberedBodies,
+  countUnread,
   createDirectChat,
   getBubbles,
   listMessageBodies,
@@ -218,6 +219,33 @@ test.describe("with 50 of 90 messages unread", () => {
 
     await expect(nursePhone.getText(/· Sent$/)).toBeInViewport();
   });
+
+  test("a reply leaves the skipped messages unread", async ({ hospital, nursePhone }) => {
+    await expect(nursePhone.getText("Update 41")).toBeInViewport();
+
+    await sendMessage(nursePhone, MESSAGE);
+
+    await expect(nursePhone.getText("Unread messages above")).toBeVisible();
+    await expect.poll(() => countUnread(hospital.nurse, hospital.departmentId)).toBeLessThan(50);
+    expect(await countUnread(hospital.nurse, hospital.departmentId)).toBeGreaterThan(20);
+  });
+});
+
+test("messages from a signal drop come into view before they are read", async ({
+  hospital,
+  openPhone,
+  channelPath,
+}) => {
+  await postMessages(hospital.nurse, hospital.departmentId, buildNumberedBodies(60));
+  const phone = await openPhone(hospital.nurse, channelPath);
+  await expect(phone.getText("Update 60")).toBeInViewport();
+  await phone.goOffline();
+  await postMessages(hospital.colleague, hospital.departmentId, ["First", "Second", "Third"]);
+
+  await phone.goOnline();
+
+  await expect.poll(() => countUnread(hospital.nurse, hospital.departmentId)).toBe(0);
+  await expect(phone.getText("Third")).toBeInViewport();
 });
 
 test("the end of an open chat follows live messages", async ({

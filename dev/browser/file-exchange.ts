@@ -25,6 +25,7 @@ export const browserTemporaryFiles: TemporaryFiles = {
 
 /** Expo's pickers work in a browser, but it never denies them a permission. */
 export const browserFilePicker: FilePicker = {
+  ...phoneFilePicker,
   pickFiles: async (source, options) =>
     source === "camera" && getPermissionStatus("camera") === "denied"
       ? "permission_denied"

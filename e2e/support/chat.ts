@@ -72,3 +72,8 @@ export async function blockSending(phone: Phone) {
     isBlocked = false;
   };
 }
+
+export async function countUnread(reader: ApiUser, conversationId: string) {
+  const path = `/conversations/${conversationId}`;
+  return (await reader.callApi<ConversationRead>("GET", path)).unreadCount;
+}

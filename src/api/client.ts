@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { AppError, convertToAppError } from "@/api/errors";
 import type { TokenManager } from "@/api/token-manager";
+import { recordServerTime } from "@/lib/clock";
 import { setServerReachable, useConnectionStore } from "@/stores/connection-store";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -15,7 +16,6 @@ export interface RequestOptions extends AxiosRequestConfig {
 export const ANONYMOUS: RequestOptions = { isAnonymous: true };
 
 export const httpClient = axios.create({
-  timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
   paramsSerializer: { indexes: null },
 });
@@ -31,22 +31,48 @@ function isWebPage({ headers }: AxiosResponse): boolean {
   return String(headers["content-type"]).startsWith("text/html") && !headers["content-disposition"];
 }
 
+/** Android reports its own timeout as a network failure, so the request is aborted from here. */
+async function requestWithTimeout<T>({
+  timeout: timeoutMs = REQUEST_TIMEOUT_MS,
+  ...config
+}: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  if (timeoutMs === 0) return httpClient.request<T>(config);
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  if (config.signal?.aborted) abortRequest();
+  config.signal?.addEventListener?.("abort", abortRequest);
+  try {
+    return await httpClient.request<T>({ ...config, signal: controller.signal });
+  } catch (error) {
+    if (!controller.signal.aborted || config.signal?.aborted) throw error;
+    throw new AppError(0, { code: "timeout", message: `${config.url} exceeded ${timeoutMs} ms` });
+  } finally {
+    clearTimeout(timer);
+    config.signal?.removeEventListener?.("abort", abortRequest);
+  }
+}
+
 async function performRequest<T>(config: AxiosRequestConfig, accessToken?: string): Promise<T> {
   if (!useConnectionStore.getState().isDeviceOnline) throw new AppError(0, { code: "offline" });
+  const requestedAt = Date.now();
   try {
-    const response = await httpClient.request<T>({
-      ...config,
+    const response = await requestWithTimeout<T>({
       baseURL: apiStore.getState().baseUrl,
+      ...config,
       headers: { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` },
     });
     if (isWebPage(response)) {
       throw new AppError(0, { code: "offline", message: `${config.url} returned a web page` });
     }
     setServerReachable(true);
+    // A file may come from the system's HTTP cache, with its original date.
+    if (!config.responseType) recordServerTime(Date.parse(response.headers.date), requestedAt);
     return response.data;
   } catch (cause) {
     const error = convertToAppError(cause);
-    if (error.code === "offline" && !axios.isCancel(cause)) setServerReachable(false);
+    const isUnreachable = error.code === "offline" || error.code === "certificate_untrusted";
+    if (isUnreachable && !axios.isCancel(cause)) setServerReachable(false, error.code);
     throw error;
   }
 }

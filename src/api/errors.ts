@@ -6,6 +6,8 @@ import { i18n } from "@/locales/i18n";
 export type AppErrorCode =
   | ErrorCode
   | "offline"
+  | "certificate_untrusted"
+  | "local_file_unreadable"
   | "timeout"
   | "server_unavailable"
   | "storage_full"
@@ -17,6 +19,12 @@ export interface ErrorDetails {
   code: AppErrorCode;
   params: Record<string, unknown>;
 }
+
+// A proxy's 429 has no error body.
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+// React Native puts the system's message into the response text: Java's exception, or the
+// description of an NSURLError in the phone's language.
+const CERTIFICATE_ERROR_PATTERN = /certificate|CertPath|not verified|sertifika/i;
 
 export class AppError extends Error implements ErrorDetails {
   readonly status: number;
@@ -33,9 +41,15 @@ export class AppError extends Error implements ErrorDetails {
     this.params = body.params ?? {};
   }
 
-  /** True if the server refused the request itself, so that sending it again cannot succeed. */
+  /** True if the server rejected the request itself, so that sending it again cannot succeed. */
   get isRejection(): boolean {
     return this.code !== "server_unavailable" && [403, 404, 409, 413, 422].includes(this.status);
+  }
+
+  /** How long a 429 asks to wait, or 0 for any other error. */
+  get retryAfterMs(): number {
+    if (this.status !== 429) return 0;
+    return (Number(this.params.retryAfterSeconds) || DEFAULT_RETRY_AFTER_SECONDS) * 1000;
   }
 }
 
@@ -53,7 +67,10 @@ export function convertToAppError(error: unknown): AppError {
   const message = String(error);
   if (!isAxiosError(error)) return new AppError(0, { code: "internal_error", message });
   if (!error.response) {
-    return new AppError(0, { code: error.code === "ETIMEDOUT" ? "timeout" : "offline", message });
+    if (error.code === "ETIMEDOUT") return new AppError(0, { code: "timeout", message });
+    const isText = !error.config?.responseType;
+    const isUntrusted = isText && CERTIFICATE_ERROR_PATTERN.test(error.request?.responseText ?? "");
+    return new AppError(0, { code: isUntrusted ? "certificate_untrusted" : "offline", message });
   }
   const { status, data, headers } = error.response;
   // A response without an error body comes from a proxy or a captive portal.

@@ -66,7 +66,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     clearTimeout(reconnectTimer);
     socket.disconnect();
     if (!isTokenRejection(error)) {
-      setServerReachable(false);
+      if (error.data?.status !== 429) setServerReachable(false);
       return scheduleReconnect();
     }
     const refreshError = await tokenManager.refreshTokens().catch(convertToAppError);

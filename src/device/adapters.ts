@@ -59,6 +59,8 @@ export interface FilePicker {
     source: FileSource,
     options: PickOptions,
   ) => Promise<PickedFile[] | "permission_denied">;
+  /** The photos that were picked after Android killed the app behind its picker. */
+  getPendingFiles: () => Promise<PickedFile[]>;
 }
 
 export interface FileSharing {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import {
+  getPendingResultAsync,
   type ImagePickerOptions,
   type ImagePickerResult,
   launchCameraAsync,
@@ -65,4 +66,8 @@ const PICKERS_BY_SOURCE = { camera: takePhoto, library: pickPhotos, documents: p
 
 export const phoneFilePicker: FilePicker = {
   pickFiles: (source, options) => PICKERS_BY_SOURCE[source](options),
+  async getPendingFiles() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? listPickedImages(result) : [];
+  },
 };

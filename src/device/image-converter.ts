@@ -4,10 +4,10 @@ const MAX_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 /**
- * Writes the image at `uri` to a temporary JPEG whose long edge is at most 1600 px. Decoding applies
+ * Writes the image at `uri` to a temporary file whose long edge is at most 1600 px. Decoding applies
  * the EXIF orientation, and encoding writes only pixels, so the result has no location.
  */
-export async function convertToJpeg(uri: string): Promise<ImageResult> {
+export async function convertImage(uri: string, format: "jpeg" | "png"): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   let image;
   try {
@@ -20,7 +20,10 @@ export async function convertToJpeg(uri: string): Promise<ImageResult> {
       image = await context.renderAsync();
       fullSizeImage.release();
     }
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await image.saveAsync({
+      format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
   } finally {
     image?.release();
     context.release();

@@ -3,10 +3,14 @@ import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { convertToAppError, translateError } from "@/api/errors";
 import { type Action, useAction } from "@/hooks/use-action";
 
-/** Validates and submits `form`. A server error that names one of its fields is shown there. */
+/**
+ * Validates and submits `form`, unless `prepareValues` resolves with false. A server error that
+ * names one of its fields is shown there.
+ */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
+  prepareValues?: () => Promise<boolean>,
 ): Action<[]> {
   function showFieldError(cause: unknown): void {
     const error = convertToAppError(cause);
@@ -16,6 +20,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   }
 
   return useAction(async () => {
+    if (prepareValues && !(await prepareValues())) return false;
     let isSaved = false;
     await form.handleSubmit(async (values) => {
       try {

@@ -5,6 +5,7 @@ import { tr } from "date-fns/locale/tr";
 import type { FacilityRead, Language } from "@/api/generated/api.schemas";
 import { countDaysBetween, getYear } from "@/lib/dates/local-date";
 import { getLocalDate, getLocalTime, type Instant } from "@/lib/dates/time-zone";
+import { roundPercent } from "@/lib/percent";
 import { i18n } from "@/locales/i18n";
 
 /** Formats values in the user's language and the facility's time zone and currency. */
@@ -90,7 +91,9 @@ export function createFormatters(
     formatNumber: (value, maximumFractionDigits = 1) =>
       Number(value).toLocaleString(numberLocale, { maximumFractionDigits }),
     formatPercent: (ratio) =>
-      ratio === null ? "—" : t("common.percent", { value: Math.round(ratio * 100) }),
+      ratio === null
+        ? "—"
+        : t("common.percent", { value: roundPercent(ratio).toLocaleString(numberLocale) }),
     formatMoney(amount, fractionDigits = 2) {
       const digits = Number(amount).toLocaleString(numberLocale, {
         minimumFractionDigits: fractionDigits,

@@ -1,13 +1,15 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 
+import { useInterruptedScreen } from "@/hooks/files/use-interrupted-pick";
 import { usePushNotifications } from "@/hooks/notifications/use-push-notifications";
 import { useOutboxNotices } from "@/hooks/outbox/use-outbox-notices";
 import { useDevice } from "@/providers/device-provider";
 import { SheetProvider } from "@/providers/sheet-provider";
 
 /** A component of its own, since it needs the SheetProvider and renders on every navigation. */
-function PushNotificationListener(): null {
+function NavigationListeners(): null {
   usePushNotifications();
+  useInterruptedScreen();
   return null;
 }
 
@@ -19,7 +21,7 @@ export function RootLayout({ children }: PropsWithChildren): ReactElement {
 
   return (
     <SheetProvider>
-      <PushNotificationListener />
+      <NavigationListeners />
       {children}
     </SheetProvider>
   );

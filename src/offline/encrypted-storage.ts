@@ -59,14 +59,16 @@ export class EncryptedStorage {
     return names.filter((name) => name.startsWith(prefix));
   }
 
-  /** Returns null if the file is absent. A damaged file is deleted and counts as absent. */
+  /** Returns null if the file is absent. A file that fails to decrypt is kept. */
   async readFile(name: string): Promise<Uint8Array | null> {
-    const ciphertext = await this.adapters.fileStorage.readFile(this.namespace, name);
     try {
+      const ciphertext = await this.adapters.fileStorage.readFile(this.namespace, name);
       return ciphertext && (await this.decryptBytes(ciphertext));
-    } catch {
-      await this.deleteFile(name);
-      return null;
+    } catch (cause) {
+      throw new AppError(0, {
+        code: "local_file_unreadable",
+        message: `reading ${name}: ${cause}`,
+      });
     }
   }
 
@@ -118,7 +120,9 @@ export class EncryptedStorage {
   private async decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array> {
     // On Android, fromCombined accepts bytes but not base64.
     const sealedData = AESSealedData.fromCombined(ciphertext);
-    const plaintext = await aesDecryptAsync(sealedData, this.key);
+    const decrypt = (): Promise<Uint8Array> => aesDecryptAsync(sealedData, this.key);
+    // expo-crypto reports a lack of memory like a wrong tag, so one failure proves nothing.
+    const plaintext = await decrypt().catch(decrypt);
     // Before Android 10, the result ends with one extra zero for each byte of the tag.
     return plaintext.slice(0, ciphertext.length - sealedData.ivSize - sealedData.tagSize);
   }

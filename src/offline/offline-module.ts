@@ -16,6 +16,8 @@ export interface EntryDescription {
   text?: string;
   /** Why the edit was rejected, where the translation of its error code says too little. */
   reason?: string;
+  /** The form that corrects the entry after a rejection. See `useOutboxItem`. */
+  editRoute?: { name: string; params: object };
 }
 
 /** What one domain adds to a user's session. */

@@ -4,6 +4,7 @@ import type { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
 import { EncryptedStorage } from "@/offline/encrypted-storage";
 import { OFFLINE_MODULES } from "@/offline/modules";
+import { describeEntry } from "@/offline/outbox/describe-entry";
 import { Outbox } from "@/offline/outbox/outbox";
 import { OutboxSender } from "@/offline/outbox/outbox-sender";
 import { createOutboxTransport } from "@/offline/outbox/outbox-transport";
@@ -26,7 +27,8 @@ export async function openUserSession(
     OFFLINE_MODULES.flatMap((module) => module.persistedKeys ?? []),
     OFFLINE_MODULES.flatMap((module) => module.localDataKeys ?? []),
   );
-  const outbox = new Outbox(storage);
+  const outbox: Outbox = new Outbox(storage, (entry) => describeEntry(session, entry).subject);
+  const sender = new OutboxSender(outbox, () => createOutboxTransport(session));
   const socket = createSocket(tokenManager);
   const session: UserSession = {
     staffId,
@@ -36,6 +38,7 @@ export async function openUserSession(
     queryClient,
     persister,
     outbox,
+    sender,
     socket,
     get isOpen() {
       return apiStore.getState().tokenManager === tokenManager;
@@ -61,7 +64,6 @@ export async function openUserSession(
     },
   };
   const refetcher: QueryRefetcher = new QueryRefetcher(session, OFFLINE_MODULES);
-  const sender = new OutboxSender(outbox, () => createOutboxTransport(session));
 
   // Restored first: a live event or an outbox result would otherwise overwrite stored data.
   await Promise.all([persister.restoreQueries(), outbox.restoreEntries()]);

@@ -5,9 +5,12 @@ import {
   type QueryKey,
 } from "@tanstack/react-query";
 
+import { convertToAppError } from "@/api/errors";
 import type { QueryTopic } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
 import { selectNewer, upsertRecords, type VersionedRecord } from "@/lib/versions";
+
+const MAX_RATE_LIMIT_WAIT_MS = 10_000;
 
 /** The server invalidates queries by topic, so every key starts with one. */
 export type TopicKey = readonly [QueryTopic | "reports" | "files", ...unknown[]];
@@ -57,6 +60,12 @@ export function defineRecordListQuery<T extends VersionedRecord>(
   });
 }
 
+/** After a longer limit, the screen shows the error, which says how long to wait. */
+function isBrieflyRateLimited(error: unknown): boolean {
+  const { retryAfterMs } = convertToAppError(error);
+  return retryAfterMs > 0 && retryAfterMs <= MAX_RATE_LIMIT_WAIT_MS;
+}
+
 export function createQueryClient(isFirstConnectPending: () => boolean): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -64,7 +73,8 @@ export function createQueryClient(isFirstConnectPending: () => boolean): QueryCl
       // once and the screen shows cached data or its offline state.
       queries: {
         networkMode: "always",
-        retry: false,
+        retry: (failureCount, error) => failureCount === 0 && isBrieflyRateLimited(error),
+        retryDelay: (_, error) => convertToAppError(error).retryAfterMs,
         staleTime: 60_000,
         refetchOnMount: ({ meta }) => !(meta?.isPersisted && isFirstConnectPending()),
         refetchOnWindowFocus: false,

@@ -6,6 +6,7 @@ import type { TokenManager } from "@/api/token-manager";
 import type { DeviceAdapters } from "@/device/adapters";
 import type { EncryptedStorage } from "@/offline/encrypted-storage";
 import type { Outbox } from "@/offline/outbox/outbox";
+import type { OutboxSender } from "@/offline/outbox/outbox-sender";
 import type { QueryPersister } from "@/offline/query-persister";
 
 /** Everything that belongs to one signed-in person: storage, cache, outbox and socket. */
@@ -17,6 +18,7 @@ export interface UserSession {
   readonly queryClient: QueryClient;
   readonly persister: QueryPersister;
   readonly outbox: Outbox;
+  readonly sender: OutboxSender;
   readonly socket: Socket;
   /** False once another person may be signed in. Check it between the steps of a long operation. */
   readonly isOpen: boolean;

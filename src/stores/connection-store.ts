@@ -3,16 +3,25 @@ import { create } from "zustand";
 interface ConnectionState {
   isDeviceOnline: boolean;
   isServerReachable: boolean;
+  /** Stays set until the server is reachable, since only a request can detect it. */
+  isCertificateUntrusted: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isDeviceOnline: true,
   isServerReachable: true,
+  isCertificateUntrusted: false,
 }));
 
-export function setServerReachable(isServerReachable: boolean): void {
-  if (useConnectionStore.getState().isServerReachable !== isServerReachable) {
-    useConnectionStore.setState({ isServerReachable });
+export function setServerReachable(isServerReachable: boolean, errorCode?: string): void {
+  const state = useConnectionStore.getState();
+  const isCertificateUntrusted =
+    !isServerReachable && (state.isCertificateUntrusted || errorCode === "certificate_untrusted");
+  if (
+    state.isServerReachable !== isServerReachable ||
+    state.isCertificateUntrusted !== isCertificateUntrusted
+  ) {
+    useConnectionStore.setState({ isServerReachable, isCertificateUntrusted });
   }
 }
 

@@ -1,6 +1,6 @@
 import { ImageManipulator, type ImageManipulatorContext } from "expo-image-manipulator";
 
-import { convertToJpeg } from "@/device/image-converter";
+import { convertImage } from "@/device/image-converter";
 
 jest.mock("expo-image-manipulator");
 
@@ -20,7 +20,7 @@ test.each([
 ])("$width x $height is resized by $expectedSizes", async ({ width, height, expectedSizes }) => {
   const { context } = mockDecodedImage(width, height);
 
-  await convertToJpeg("file:///photo.heic");
+  await convertImage("file:///photo.heic", "jpeg");
 
   expect(context.resize.mock.calls.flat()).toEqual(expectedSizes);
 });
@@ -28,7 +28,7 @@ test.each([
 test("a small image is encoded again, which drops its metadata", async () => {
   const { image } = mockDecodedImage(640, 480);
 
-  await convertToJpeg("file:///photo.jpg");
+  await convertImage("file:///photo.jpg", "jpeg");
 
   expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.8 });
 });
@@ -37,7 +37,7 @@ test("the decoded image is released if saving fails", async () => {
   const { image } = mockDecodedImage(640, 480);
   image.saveAsync.mockRejectedValue(new Error("ENOSPC"));
 
-  await expect(convertToJpeg("file:///photo.jpg")).rejects.toThrow("ENOSPC");
+  await expect(convertImage("file:///photo.jpg", "jpeg")).rejects.toThrow("ENOSPC");
 
   expect(image.release).toHaveBeenCalledTimes(1);
 });

@@ -31,7 +31,7 @@ export function createFakeAdapters() {
       deleteAllFiles: async () => temporaryFilesByUri.clear(),
       sendAsFormPart: ({ bytes }, send) => send(new Blob([new Uint8Array(bytes)])),
     },
-    filePicker: { pickFiles: jest.fn() },
+    filePicker: { pickFiles: jest.fn(), getPendingFiles: jest.fn(async () => []) },
     fileSharing: { openFile: jest.fn(), shareFile: jest.fn() },
     pushGateway: {
       register: jest.fn(async () => undefined),

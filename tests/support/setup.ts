@@ -5,6 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { cleanupAsync, configure } from "@testing-library/react-native";
 
+import { clockStore } from "@/lib/clock";
 import { useConnectionStore } from "@/stores/connection-store";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -74,6 +75,7 @@ const consoleMessages: string[] = [];
 console.warn = console.error = (...values) => void consoleMessages.push(format(...values));
 
 beforeEach(async () => {
+  clockStore.setState(clockStore.getInitialState());
   await AsyncStorage.clear();
   useConnectionStore.setState(useConnectionStore.getInitialState());
 });

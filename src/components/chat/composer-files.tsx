@@ -1,20 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ActivityIndicator, ScrollView, View } from "react-native";
 
 import type { FileRead } from "@/api/generated/api.schemas";
 import { DocumentAttachment } from "@/components/chat/message-attachment";
 import { StoredImage } from "@/components/files/stored-image";
 import { IconButton } from "@/components/ui/icon-button";
+import { useThemeColors } from "@/providers/theme-provider";
 
 interface ComposerFilesProps {
   files: FileRead[];
+  isImporting: boolean;
   onRemove: (file: FileRead) => void;
 }
 
 /** The picked files, which the user can check and remove before sending. */
-export function ComposerFiles({ files, onRemove }: ComposerFilesProps): ReactElement {
+export function ComposerFiles({ files, isImporting, onRemove }: ComposerFilesProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useThemeColors();
   return (
     <View className="-mx-5 mb-1">
       <ScrollView
@@ -45,6 +48,11 @@ export function ComposerFiles({ files, onRemove }: ComposerFilesProps): ReactEle
             />
           </View>
         ))}
+        {isImporting && (
+          <View className="h-[68px] w-[68px] items-center justify-center rounded-control bg-surface-inset">
+            <ActivityIndicator aria-label={t("files.preparing")} color={colors.content} />
+          </View>
+        )}
       </ScrollView>
     </View>
   );

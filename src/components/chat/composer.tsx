@@ -31,6 +31,7 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
   const filePicker = useFilePicker({
     sources: ["camera", "library", "documents"],
     maxCount: MAX_FILES_PER_PICK,
+    host: composer.pickerHost,
     onPick: composer.addFiles,
   });
 
@@ -38,8 +39,12 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Footer>
         <View className="-mb-1.5 flex-1 gap-1.5">
-          {composer.files.length > 0 && (
-            <ComposerFiles files={composer.files} onRemove={composer.removeFile} />
+          {(composer.files.length > 0 || filePicker.isBusy) && (
+            <ComposerFiles
+              files={composer.files}
+              isImporting={filePicker.isBusy}
+              onRemove={composer.removeFile}
+            />
           )}
           <View className="flex-row items-end gap-2">
             <IconButton

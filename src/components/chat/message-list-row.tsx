@@ -12,7 +12,7 @@ import { OwnMessage } from "@/components/chat/own-message";
 import { ReceivedMessage } from "@/components/chat/received-message";
 import { getDelivery } from "@/lib/chat/conversation-rules";
 import type { MessageRow } from "@/lib/chat/message-rows";
-import { useUserSession } from "@/providers/user-session-provider";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface MessageListRowProps {
   row: MessageRow;
@@ -25,7 +25,7 @@ export function MessageListRow({
   conversation,
   onShowDetails,
 }: MessageListRowProps): ReactElement {
-  const { staffId } = useUserSession();
+  const directory = useDirectory();
   const isDirect = conversation.kind === "direct";
 
   switch (row.type) {
@@ -41,8 +41,8 @@ export function MessageListRow({
       const props = { ...row, isDirect, onShowDetails };
       return (
         <View className={row.isLastInGroup ? "pb-3" : "pb-[3px]"}>
-          {row.message.senderId === staffId ? (
-            <OwnMessage {...props} {...getDelivery(conversation, row.message)} />
+          {row.message.senderId === directory.currentStaff.id ? (
+            <OwnMessage {...props} {...getDelivery(conversation, row.message, directory)} />
           ) : (
             <ReceivedMessage {...props} />
           )}

@@ -11,6 +11,7 @@ import { HistoryHeader } from "@/components/chat/history-header";
 import { MessageListRow } from "@/components/chat/message-list-row";
 import { MessageSheet } from "@/components/chat/message-sheet";
 import { ScrollToEndButton } from "@/components/chat/scroll-to-end-button";
+import { SkippedMessagesBanner } from "@/components/chat/skipped-messages-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useOlderMessages } from "@/hooks/chat/use-message-history";
 import { useMessageScrolling } from "@/hooks/chat/use-message-scrolling";
@@ -34,6 +35,8 @@ const POSITION_ANCHORING = {
   data: true,
   shouldRestorePosition: (row: MessageRow) => "message" in row,
 };
+// A row that only passes by, during a jump or before the list has settled, has not been seen.
+const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 // The list sizes its pool of row containers from this estimate.
 const MIN_ROW_HEIGHT = 32;
 
@@ -48,7 +51,7 @@ export function MessageList({
   const { contentContainerStyle } = useScrollProps();
   const { currentStaff, facility } = useDirectory();
   const olderMessages = useOlderMessages(conversation.id, history);
-  const { unreadCursor, recordVisibleRows } = useReadTracking(conversation, history);
+  const reading = useReadTracking(conversation, history);
   const messages = appendUnsentMessages(
     history,
     useUnsentMessages().filter(({ conversationId }) => conversationId === conversation.id),
@@ -56,7 +59,7 @@ export function MessageList({
   const rows = buildMessageRows(messages, {
     staffId: currentStaff.id,
     timeZone: facility.timeZone,
-    unreadCursor,
+    unreadCursor: reading.unreadCursor,
   });
   const scrolling = useMessageScrolling(listRef, rows, initialMessageId);
   const [selectedMessageId, setSelectedMessageId] = useState<string>();
@@ -92,9 +95,10 @@ export function MessageList({
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           onStartReached={olderMessages.loadPage}
+          viewabilityConfig={VIEWABILITY}
           onViewableItemsChanged={({ viewableItems }) => {
             const visibleRows = viewableItems.map(({ item }) => item);
-            recordVisibleRows(visibleRows);
+            reading.recordVisibleRows(visibleRows);
             scrolling.recordVisibleRows(visibleRows);
           }}
           ListHeaderComponent={olderMessages.hasMore ? <HistoryHeader {...olderMessages} /> : null}
@@ -107,6 +111,12 @@ export function MessageList({
           }
         />
       </KeyboardGestureArea>
+      {reading.hasSkippedMessages && (
+        <SkippedMessagesBanner
+          onShow={() => scrolling.showFirstMessageAfter(reading.seenCursor)}
+          onMarkRead={reading.markAllRead}
+        />
+      )}
       {!scrolling.isNearEnd && (
         <ScrollToEndButton
           unreadCount={conversation.unreadCount}

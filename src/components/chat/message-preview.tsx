@@ -10,7 +10,7 @@ import { useMessageText } from "@/hooks/chat/use-message-text";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 import { getDelivery } from "@/lib/chat/conversation-rules";
-import { useUserSession } from "@/providers/user-session-provider";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface MessagePreviewProps {
   conversation: ConversationRead;
@@ -28,7 +28,8 @@ export function MessagePreview({
   const file = useAttachment(message);
   const getStaffName = useStaffName();
   const getMessageText = useMessageText();
-  const isOwn = message.senderId === useUserSession().staffId;
+  const directory = useDirectory();
+  const isOwn = message.senderId === directory.currentStaff.id;
   const isUserMessage = message.kind === "user";
   const hasSenderName = isUserMessage && !isOwn && conversation.kind !== "direct";
   const fileLabel = file?.width ? t("chat.photo") : file?.name;
@@ -37,7 +38,10 @@ export function MessagePreview({
   return (
     <>
       {isOwn && isUserMessage && (
-        <Icon {...DELIVERY_STYLES[getDelivery(conversation, message).status]} size={16} />
+        <Icon
+          {...DELIVERY_STYLES[getDelivery(conversation, message, directory).status]}
+          size={16}
+        />
       )}
       {file && (
         <Icon name={file.width ? "image" : "document"} color="content-secondary" size={16} />

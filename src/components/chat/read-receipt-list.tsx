@@ -41,7 +41,7 @@ interface ReadReceiptListProps {
 
 export function ReadReceiptList({ conversation, message }: ReadReceiptListProps): ReactElement {
   const { t } = useTranslation();
-  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message);
+  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message, useDirectory());
   return (
     <>
       <ReceiptSection title={t("chat.readers")} staffIds={readerIds} />

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -11,6 +10,7 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useRenameGroup } from "@/hooks/chat/use-group-mutations";
 import { useFormSubmit } from "@/hooks/use-form-submit";
+import { useSheetForm } from "@/hooks/use-sheet-form";
 import { createTextSchema } from "@/lib/validation";
 
 const schema = z.object({ name: createTextSchema(API_LIMITS.GroupUpdate.name) });
@@ -21,7 +21,10 @@ export function RenameGroupSheet({
 }: SheetVisibility & { group: ConversationRead }): ReactElement {
   const { t } = useTranslation();
   const renameGroup = useRenameGroup(group.id);
-  const form = useForm({ resolver: zodResolver(schema), values: { name: group.name ?? "" } });
+  const form = useSheetForm(visibility.isOpen, {
+    resolver: zodResolver(schema),
+    defaultValues: { name: group.name ?? "" },
+  });
   const submit = useFormSubmit(form, ({ name }) => renameGroup(name).then(visibility.onClose));
 
   return (

@@ -16,7 +16,7 @@ export function GalleryImage({ fileId }: { fileId: string }): ReactElement {
   const frame = useSafeAreaFrame();
   const original = useImageUri(fileId, "original");
   const thumbnail = useImageUri(fileId, "thumbnail");
-  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const uri = original.data ?? thumbnail.data;
 
   if (!uri && original.error) return <Icon name="image" color="on-hero" size={56} />;
@@ -31,7 +31,10 @@ export function GalleryImage({ fileId }: { fileId: string }): ReactElement {
       accessible
       accessibilityLabel={t("files.photo")}
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      style={fitContainer(aspectRatio, frame)}
+      style={[
+        fitContainer(aspectRatio ?? frame.width / frame.height, frame),
+        aspectRatio !== null && { backgroundColor: "white" },
+      ]}
     />
   );
 }

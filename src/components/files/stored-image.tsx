@@ -62,7 +62,7 @@ export function StoredImage({
           contentFit={contentFit}
           accessible={!!label}
           accessibilityLabel={label ?? ""}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, contentFit === "cover" && { backgroundColor: "white" }]}
         />
       ) : (
         (fallback ?? <ImagePlaceholder error={error} />)

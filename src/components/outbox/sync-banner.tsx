@@ -1,16 +1,21 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { useUnreadableEntryCount, useVisibleOutboxEntries } from "@/hooks/outbox/use-outbox";
-import { useIsOnline } from "@/stores/connection-store";
+import { useUserSession } from "@/providers/user-session-provider";
+import { useConnectionStore, useIsOnline } from "@/stores/connection-store";
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isOnline = useIsOnline();
+  const isCertificateUntrusted = useConnectionStore((state) => state.isCertificateUntrusted);
+  const { sender } = useUserSession();
+  const isStalled = useStore(sender.store, (state) => state.isStalled);
   const entries = useVisibleOutboxEntries();
   const unreadableCount = useUnreadableEntryCount();
   const pendingCount = entries.filter((entry) => entry.state === "pending").length;
@@ -21,12 +26,27 @@ export function SyncBanner(): ReactElement | null {
     const message = t("outbox.unreadableChanges", { count: unreadableCount });
     return <Banner tone="danger" icon="error" message={message} onPress={openOutbox} />;
   }
+  if (isCertificateUntrusted) {
+    const message = t("errors.certificate_untrusted");
+    return <Banner tone="danger" icon="lock" message={message} onPress={openOutbox} />;
+  }
   if (!isOnline) {
     const message =
       pendingCount > 0
         ? t("outbox.offlineWithChanges", { count: pendingCount })
         : t("outbox.offline");
     return <Banner tone="warning" icon="offline" message={message} onPress={openOutbox} />;
+  }
+  if (isStalled && pendingCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="error"
+        message={t("outbox.stalledChanges", { count: pendingCount })}
+        onPress={openOutbox}
+        action={{ label: t("common.retry"), onPress: () => sender.replayOutbox() }}
+      />
+    );
   }
   if (unsavedCount === 0 || !openOutbox) return null;
   return (

@@ -12,6 +12,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   onPress?: () => void;
+  /** A button at the end, in place of the chevron. */
+  action?: { label: string; onPress: () => void };
 }
 
 export function Banner({
@@ -19,26 +21,44 @@ export function Banner({
   tone = "info",
   icon = "info",
   onPress,
+  action,
 }: BannerProps): ReactElement {
   const backgroundColor = useThemeColors()[`${tone}-tint`];
+  const className = "min-h-11 flex-1 flex-row items-center gap-2.5 px-3.5 py-2.5";
   const content = (
-    <View
-      aria-live="polite"
-      className="min-h-11 flex-row items-center gap-2.5 rounded-tile px-3.5 py-2.5"
-      style={{ backgroundColor }}
-    >
+    <>
       <Icon name={icon} color={tone} size={18} />
       <Text variant="label" color={tone} className="flex-1">
         {message}
       </Text>
-      {onPress && <Icon name="chevronRight" color={tone} size={18} />}
-    </View>
+      {onPress && !action && <Icon name="chevronRight" color={tone} size={18} />}
+    </>
   );
 
-  if (!onPress) return content;
   return (
-    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
-      {content}
-    </Pressable>
+    <View aria-live="polite" className="flex-row rounded-tile" style={{ backgroundColor }}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={`${className} active:opacity-70`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={className}>{content}</View>
+      )}
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="justify-center pe-3.5 ps-1 active:opacity-70"
+        >
+          <Text variant="label" weight="bold" color={tone} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Footer, Screen, type ScreenProps } from "@/components/ui/screen";
+import { PickerHostContext, usePickerHost } from "@/hooks/files/use-picker-host";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useScrollProps } from "@/hooks/use-scroll-props";
@@ -39,13 +40,19 @@ export function FormScreen<Values extends FieldValues, Output>({
   const scrollProps = useScrollProps();
   const { isDirty } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
-  const submit = useFormSubmit(form, (values) => {
+  const pickerHost = usePickerHost({
+    getValues: () => form.getValues(),
+    restoreValues: (values) => form.reset(values as Values, { keepDefaultValues: true }),
+  });
+
+  function saveValues(values: Output): Promise<unknown> {
     isSavingRef.current = true;
     return onSubmit(values).finally(() => {
       isSavingRef.current = false;
     });
-  });
-  useDiscardGuard(isDirty, () => isSavingRef.current);
+  }
+  const submit = useFormSubmit(form, saveValues, pickerHost.waitForImports);
+  useDiscardGuard(isDirty || pickerHost.isImporting, () => isSavingRef.current);
 
   return (
     <Screen {...screenProps}>
@@ -56,7 +63,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       >
         <View className="gap-4">
           {needsConnection && !isOnline && <Banner message={t("common.savingNeedsConnection")} />}
-          {children}
+          <PickerHostContext value={pickerHost}>{children}</PickerHostContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-fields";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
 import { useFormSubmit } from "@/hooks/use-form-submit";
+import { useSheetForm } from "@/hooks/use-sheet-form";
 import { createTextSchema } from "@/lib/validation";
 
 interface NoteSheetProps extends Omit<SheetProps, "children"> {
@@ -19,7 +19,7 @@ interface NoteSheetProps extends Omit<SheetProps, "children"> {
   onSubmit: (note: string) => Promise<unknown>;
 }
 
-/** Asks for one text. What was typed is kept when the sheet is closed without submitting. */
+/** Asks for one text. */
 export function NoteSheet({
   fieldLabel,
   submitLabel,
@@ -29,14 +29,13 @@ export function NoteSheet({
   ...sheetProps
 }: NoteSheetProps): ReactElement {
   const noteSchema = createTextSchema({ maxLength }).min(requiredMessage ? 1 : 0, requiredMessage);
-  const form = useForm({
+  const form = useSheetForm(sheetProps.isOpen, {
     resolver: zodResolver(z.object({ note: noteSchema })),
     defaultValues: { note: "" },
   });
   const submit = useFormSubmit(form, async ({ note }) => {
     if ((await onSubmit(note)) === false) return;
     sheetProps.onClose();
-    form.reset();
   });
 
   return (

@@ -5,6 +5,7 @@ import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { DetailSkeleton } from "@/components/ui/skeleton";
+import { useCloseViewerOnLoss } from "@/hooks/files/use-close-viewer-on-loss";
 
 interface QueryScreenProps<Data> {
   /** The title while there is no data. */
@@ -20,6 +21,7 @@ export function QueryScreen<Data>({
   children,
 }: QueryScreenProps<Data>): ReactElement {
   const data = getVisibleData(query);
+  useCloseViewerOnLoss(data === undefined);
   if (data !== undefined) return children(data);
   return (
     <Screen title={title}>

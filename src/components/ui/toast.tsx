@@ -11,23 +11,31 @@ import { i18n } from "@/locales/i18n";
 
 const TOAST_ICONS = { success: "check", info: "info", warning: "error", danger: "error" } as const;
 
-interface Notice {
+export const NOTICE_DURATION_MS = 7000;
+
+export interface Notice {
   message: string;
   title?: string;
   tone?: keyof typeof TOAST_ICONS;
   action?: { label: string; onPress: () => void };
 }
 
+/** Shows `notices` one below the other, in place of what is showing. */
+export function showToasts(notices: Notice[]): void {
+  const visibilityTime = notices.some(({ tone }) => tone) ? NOTICE_DURATION_MS : 2500;
+  Toast.show({ type: "default", props: { notices }, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(notices.map(({ message }) => message).join(" "));
+}
+
 export function showToast(notice: Notice): void {
-  Toast.show({ type: "default", props: notice, visibilityTime: notice.tone ? 7000 : 2500 });
-  AccessibilityInfo.announceForAccessibility(notice.message);
+  showToasts([notice]);
 }
 
 export function hideToast(): void {
   Toast.hide();
 }
 
-/** Offers `onRetry` unless the server refused the request itself. */
+/** Offers `onRetry` unless the server rejected the request itself. */
 export function showErrorToast(cause: unknown, onRetry?: () => void): void {
   const error = convertToAppError(cause);
   const action =
@@ -73,7 +81,15 @@ function ToastCard({ message, title, tone = "success", action }: Notice): ReactE
   );
 }
 
-const TOAST_CONFIG = { default: ({ props }: { props: Notice }) => <ToastCard {...props} /> };
+const TOAST_CONFIG = {
+  default: ({ props }: { props: { notices: Notice[] } }) => (
+    <View className="w-full items-center gap-2">
+      {props.notices.map((notice, index) => (
+        <ToastCard key={index} {...notice} />
+      ))}
+    </View>
+  ),
+};
 // Below the header, so that a toast never covers the back button.
 const HEADER_HEIGHT = 68;
 

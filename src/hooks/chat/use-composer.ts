@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import type { FileRead } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { showErrorToast } from "@/components/ui/toast";
 import { playCommitHaptic } from "@/device/haptics";
+import { type PickerHost, usePickerHost } from "@/hooks/files/use-picker-host";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
 import { enqueueMessage } from "@/offline/chat/chat-outbox";
@@ -16,6 +17,7 @@ interface ComposerState {
   files: FileRead[];
   isTooLong: boolean;
   canSend: boolean;
+  pickerHost: PickerHost;
   changeText: (text: string) => void;
   addFiles: (files: FileRead[]) => void;
   removeFile: (file: FileRead) => void;
@@ -26,19 +28,32 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   const session = useUserSession();
   const getSavedText = (): string => getDrafts(session)[conversationId] ?? "";
   const [text, setText] = useState(getSavedText);
-  const [files, setFiles] = useState<FileRead[]>([]);
+  const [files, setShownFiles] = useState<FileRead[]>([]);
+  // A send that has waited for an import runs before the next render.
+  const filesRef = useRef(files);
+  const [isWaitingForFiles, setIsWaitingForFiles] = useState(false);
+  const pickerHost = usePickerHost({
+    getValues: () => files,
+    restoreValues: (values) => setFiles(values as FileRead[]),
+  });
+  const hasFiles = files.length > 0 || pickerHost.isImporting;
   const trimmedText = text.trim();
   const isTooLong = trimmedText.length > MAX_MESSAGE_LENGTH;
   // A draft holds only the text.
-  useDiscardGuard(files.length > 0, () => false);
+  useDiscardGuard(hasFiles, () => false);
 
   function changeText(newText: string): void {
     setText(newText);
     saveDraft(session, conversationId, newText);
   }
 
+  function setFiles(newFiles: FileRead[]): void {
+    filesRef.current = newFiles;
+    setShownFiles(newFiles);
+  }
+
   function addFiles(newFiles: FileRead[]): void {
-    setFiles((current) => [...current, ...newFiles]);
+    setFiles([...filesRef.current, ...newFiles]);
   }
 
   /** If the outbox cannot store the message, it returns to the composer. */
@@ -51,22 +66,32 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   }
 
   /** Clears the input before the disk write, so that typing can continue. Each file is a message. */
-  function sendDraft(): void {
+  function queueDraft(): void {
+    const body = getSavedText().trim();
+    const draftFiles = filesRef.current;
+    if ((body === "" && draftFiles.length === 0) || body.length > MAX_MESSAGE_LENGTH) return;
     changeText("");
     setFiles([]);
     playCommitHaptic();
-    files.slice(0, -1).forEach((file) => queueMessage("", file));
-    queueMessage(trimmedText, files.at(-1));
+    draftFiles.slice(0, -1).forEach((file) => queueMessage("", file));
+    queueMessage(body, draftFiles.at(-1));
+  }
+
+  async function queueDraftAfterImports(): Promise<void> {
+    setIsWaitingForFiles(true);
+    if (await pickerHost.waitForImports()) queueDraft();
+    setIsWaitingForFiles(false);
   }
 
   return {
     text,
     files,
     isTooLong,
-    canSend: (trimmedText !== "" || files.length > 0) && !isTooLong,
+    canSend: (trimmedText !== "" || hasFiles) && !isTooLong && !isWaitingForFiles,
+    pickerHost,
     changeText,
     addFiles,
     removeFile: (file) => setFiles(files.filter((other) => other !== file)),
-    sendDraft,
+    sendDraft: pickerHost.isImporting ? queueDraftAfterImports : queueDraft,
   };
 }

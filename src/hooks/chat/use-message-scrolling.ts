@@ -7,11 +7,15 @@ import type { MessageRow } from "@/lib/chat/message-rows";
 interface MessageScrolling {
   initialScrollProps: Pick<LegendListProps, "initialScrollAtEnd" | "initialScrollIndex">;
   isNearEnd: boolean;
+  showFirstMessageAfter: (sequenceNumber: number) => void;
   recordVisibleRows: (visibleRows: MessageRow[]) => void;
 }
 
 // Leaves the preceding message visible above the target row.
 const VIEW_OFFSET = 80;
+// A scroll that precedes the layout of new rows stops at the old end, while the list believes that
+// it has arrived and reports those rows as visible.
+const LAYOUT_DELAY_MS = 80;
 const END_ROW_COUNT = 2;
 
 /** Opens at `initialMessageId`, or else at the new-messages marker, or else at the end. */
@@ -29,14 +33,13 @@ export function useMessageScrolling(
   );
   const [isNearEnd, setIsNearEnd] = useState(true);
 
-  // After a catch-up, following the end would skip the missed messages and mark them read.
+  function showRow(index: number): void {
+    void listRef.current?.scrollToIndex({ index, viewOffset: VIEW_OFFSET, animated: false });
+  }
+
+  // After a catch-up, following the end would skip the missed messages.
   const showMovedMarker = useEffectEvent(() => {
-    if (isNearEnd)
-      void listRef.current?.scrollToIndex({
-        index: markerIndex,
-        viewOffset: VIEW_OFFSET,
-        animated: false,
-      });
+    if (isNearEnd) setTimeout(() => showRow(markerIndex), LAYOUT_DELAY_MS);
   });
   useEffect(() => {
     if (!isScreenVisible || !markerId || markerId === shownMarkerIdRef.current) return;
@@ -50,6 +53,12 @@ export function useMessageScrolling(
         ? { initialScrollAtEnd: true }
         : { initialScrollIndex: { index: initialIndex, viewOffset: VIEW_OFFSET } },
     isNearEnd,
+    showFirstMessageAfter: (sequenceNumber) =>
+      showRow(
+        rows.findIndex(
+          (row) => "message" in row && (row.message.sequenceNumber ?? 0) > sequenceNumber,
+        ),
+      ),
     recordVisibleRows: (visibleRows) => {
       const endRowIds = rows.slice(-END_ROW_COUNT).map(({ id }) => id);
       if (visibleRows.length > 0)

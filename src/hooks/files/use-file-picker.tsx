@@ -1,13 +1,22 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { NavigationRouteContext } from "@react-navigation/native";
+import { type ReactElement, use, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { FileRead } from "@/api/generated/api.schemas";
 import { ActionSheet, type MenuAction } from "@/components/ui/action-menu";
 import { showErrorToast } from "@/components/ui/toast";
-import type { FileSource, PickOptions } from "@/device/adapters";
-import { usePickFiles } from "@/hooks/files/use-pick-files";
+import type { FileSource, PickedFile, PickOptions } from "@/device/adapters";
+import { useInterruptedPick } from "@/hooks/files/use-interrupted-pick";
+import { importFiles, usePickFiles } from "@/hooks/files/use-pick-files";
+import { type PickerHost, PickerHostContext } from "@/hooks/files/use-picker-host";
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
+import {
+  INTERRUPTED_PICK_KEY,
+  type InterruptedPick,
+  storePickDuring,
+} from "@/offline/files/interrupted-pick";
+import { useUserSession } from "@/providers/user-session-provider";
 
 const SOURCE_APPEARANCES: Record<FileSource, Pick<MenuAction, "icon" | "tone">> = {
   camera: { icon: "camera", tone: "lime" },
@@ -18,6 +27,8 @@ const SOURCE_APPEARANCES: Record<FileSource, Pick<MenuAction, "icon" | "tone">> 
 interface FilePickerOptions extends Partial<PickOptions> {
   sources: FileSource[];
   title?: string;
+  /** Defaults to the surrounding FormScreen. */
+  host?: PickerHost;
   /** Rows of the sheet after the sources. */
   extraActions?: MenuAction[];
   /** Receives at least one file, already in the encrypted storage. A rejection shows a toast. */
@@ -34,6 +45,7 @@ interface FilePickerControl {
 export function useFilePicker({
   sources,
   title,
+  host: ownHost,
   extraActions = [],
   onPick,
   maxCount = 1,
@@ -41,6 +53,11 @@ export function useFilePicker({
 }: FilePickerOptions): FilePickerControl {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const session = useUserSession();
+  const route = use(NavigationRouteContext);
+  const formHost = use(PickerHostContext);
+  const host = ownHost ?? formHost;
+  const interruptedPick = useInterruptedPick();
   const pickFiles = usePickFiles();
   const [isPicking, setIsPicking] = useState(false);
   // The form can change while photos are converted, so the files go to the latest `onPick`.
@@ -49,16 +66,48 @@ export function useFilePicker({
     onPickRef.current = onPick;
   });
   // An action of its own, so that its retry repeats `onPick` and not the picking.
-  const deliverFiles = useAction(async (files: FileRead[]) => onPickRef.current(files));
+  const deliverFiles = useAction(async (files: FileRead[]) => {
+    // A form field's onChange can resolve with false, which is no failure.
+    await onPickRef.current(files);
+  });
   const isBusy = isPicking || deliverFiles.isRunning;
 
-  async function pickFromSource(source: FileSource): Promise<void> {
-    if (isBusy) return;
+  async function importPickedFiles(picking: Promise<PickedFile[]>): Promise<boolean> {
     setIsPicking(true);
-    const files = await pickFiles(source, { ...pickOptions, maxCount }).catch(showErrorToast);
+    const result = await picking
+      .then((pickedFiles) => importFiles(session, pickedFiles, maxCount))
+      .catch(showErrorToast);
     setIsPicking(false);
-    if (files?.length) await deliverFiles.runAction(files);
+    if (!result) return false;
+    const isDelivered = result.files.length === 0 || (await deliverFiles.runAction(result.files));
+    return isDelivered && result.isComplete;
   }
+
+  function receiveFiles(picking: Promise<PickedFile[]>): void {
+    const result = importPickedFiles(picking);
+    host?.trackImport(result);
+  }
+
+  function pickFromSource(source: FileSource): void {
+    if (isBusy) return;
+    const openPicker = (): Promise<PickedFile[]> => pickFiles(source, { ...pickOptions, maxCount });
+    if (!route) return receiveFiles(openPicker());
+    const pick = { routeName: route.name, routeParams: route.params, values: host?.getValues() };
+    receiveFiles(storePickDuring(session, pick, openPicker));
+  }
+
+  const resumePick = useEffectEvent((pick: InterruptedPick) => {
+    // The picker of another screen, or a second one on this screen, leaves the pick alone.
+    const isUnclaimed = session.queryClient.getQueryData(INTERRUPTED_PICK_KEY) === pick;
+    if (!isUnclaimed || pick.routeName !== route?.name) return;
+    session.queryClient.setQueryData(INTERRUPTED_PICK_KEY, null);
+    if (pick.values !== undefined) host?.restoreValues(pick.values);
+    receiveFiles(session.adapters.filePicker.getPendingFiles());
+  });
+  useEffect(() => {
+    // Deferred until the effects of the surrounding form have run too.
+    if (interruptedPick) queueMicrotask(() => resumePick(interruptedPick));
+  }, [interruptedPick]);
 
   const actions: MenuAction[] = [
     ...sources.map((source) => ({

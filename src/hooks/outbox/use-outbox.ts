@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useStore } from "zustand";
 
 import { AppError } from "@/api/errors";
@@ -38,22 +39,41 @@ export function useQueueEdit(): (draft: OutboxDraft, options?: EnqueueOptions) =
   ).runAction;
 }
 
+/** The item of the entry that a form was opened to correct, if it is still in the outbox. */
+export function useOutboxItem<Kind extends OutboxItem["kind"]>(
+  sequence: number | undefined,
+  kind: Kind,
+): Extract<OutboxItem, { kind: Kind }> | undefined {
+  const { outbox } = useUserSession();
+  // Read once, so that the form does not change when its entry is accepted.
+  const [item] = useState(() => outbox.entries.find((entry) => entry.sequence === sequence)?.item);
+  return item?.kind === kind ? (item as Extract<OutboxItem, { kind: Kind }>) : undefined;
+}
+
+interface SubmitOptions extends EnqueueOptions {
+  /** The `sequence` of the rejected entry that this edit corrects. */
+  replacedSequence?: number;
+}
+
 /**
- * For forms: stores an edit and waits briefly for its result. A prompt rejection is thrown and
- * leaves the outbox, because the open form still holds the user's text.
+ * For forms: stores an edit and waits briefly for its result. A prompt rejection is thrown, and a
+ * new entry then leaves the outbox, because the open form still holds the user's text.
  */
-export function useSubmitEdit(): (draft: OutboxDraft, options?: EnqueueOptions) => Promise<void> {
+export function useSubmitEdit(): (draft: OutboxDraft, options?: SubmitOptions) => Promise<void> {
   const { outbox } = useUserSession();
   const isOnline = useIsOnline();
 
-  return async (draft, options) => {
-    const entry = await outbox.enqueueItem(draft, options);
+  return async (draft, { replacedSequence, ...options } = {}) => {
+    const replacedEntry = outbox.entries.find(({ sequence }) => sequence === replacedSequence);
+    const entry = await (replacedEntry
+      ? outbox.replaceEntry(replacedEntry, draft, options)
+      : outbox.enqueueItem(draft, options));
     const rejectedEntry = isOnline
       ? await outbox.waitForRejection(entry, FORM_RESULT_TIMEOUT_MS)
       : null;
     if (!rejectedEntry?.error) return;
     hideToast();
-    await outbox.removeEntries([rejectedEntry]);
+    if (!replacedEntry) await outbox.removeEntries([rejectedEntry]);
     throw new AppError(rejectedEntry.error.status, rejectedEntry.error);
   };
 }

@@ -2,6 +2,7 @@ import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas"
 import {
   appendUnsentMessages,
   type ChatMessage,
+  hasMessageFailed,
   type UnsentMessage,
 } from "@/lib/chat/chat-messages";
 import { matchesSearch } from "@/lib/text";
@@ -36,7 +37,12 @@ export function buildChatList(
       lastMessage ? [lastMessage] : [],
       unsentMessages.filter(({ conversationId }) => conversationId === id),
     );
-    return { id, conversation, message: messages.at(-1), draft: drafts[id] };
+    // A failed message stays last in its chat, however old it is.
+    const isOutdated = (message: ChatMessage): boolean =>
+      hasMessageFailed(message) &&
+      Date.parse(message.sentAt) < Date.parse(lastMessage?.sentAt ?? message.sentAt);
+    const message = messages.filter((other) => !isOutdated(other)).at(-1);
+    return { id, conversation, message, draft: drafts[id] };
   });
   return sortByRecency(
     items.filter(

@@ -35,24 +35,34 @@ export function getConversationTitle(conversation: ConversationRead, directory: 
   }
 }
 
-/** Splits the members, other than the sender, by whether they have read a message. */
+/**
+ * Splits the members, other than the sender, by whether they have read a message. Nobody waits for
+ * a deactivated member, or for one who joined after it.
+ */
 export function getReadReceipts(
   { members }: ConversationRead,
   { senderId, sequenceNumber }: MessageRead,
+  { getStaff }: Pick<Directory, "getStaff">,
 ): ReadReceipts {
   const receipts: ReadReceipts = { readerIds: [], nonReaderIds: [] };
-  for (const { staffId, lastReadSequenceNumber } of members) {
+  for (const { staffId, lastReadSequenceNumber, joinedSequenceNumber } of members) {
     if (staffId === senderId) continue;
-    receipts[lastReadSequenceNumber >= sequenceNumber ? "readerIds" : "nonReaderIds"].push(staffId);
+    if (joinedSequenceNumber >= sequenceNumber) continue;
+    if (lastReadSequenceNumber >= sequenceNumber) receipts.readerIds.push(staffId);
+    else if (getStaff(staffId)?.isActive) receipts.nonReaderIds.push(staffId);
   }
   return receipts;
 }
 
-export function getDelivery(conversation: ConversationRead, message: ChatMessage): Delivery {
+export function getDelivery(
+  conversation: ConversationRead,
+  message: ChatMessage,
+  directory: Pick<Directory, "getStaff">,
+): Delivery {
   if (message.sequenceNumber === null) {
     return { status: message.hasFailed ? "failed" : "sending", readerCount: 0 };
   }
-  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message);
+  const { readerIds, nonReaderIds } = getReadReceipts(conversation, message, directory);
   const readerCount = readerIds.length;
   if (readerCount === 0) return { status: "sent", readerCount };
   return { status: nonReaderIds.length > 0 ? "readBySome" : "readByAll", readerCount };

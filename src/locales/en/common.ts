@@ -85,9 +85,11 @@ export const commonErrors = {
   invalid_transition: "The status has changed since, so this step no longer applies.",
   mail_unavailable: "The e-mail could not be sent. Try again in a moment.",
   not_found: "This record does not exist, or the link is incorrect.",
+  certificate_untrusted:
+    "This phone does not trust the server's certificate. Check the phone's date, then tell your IT department.",
   offline: "No connection to the server. This needs a connection.",
   payload_too_large: "This is too large to send.",
-  rate_limited: "Too many attempts. Try again in 15 minutes.",
+  rate_limited: "Too many requests at once. Wait a moment and try again.",
   server_unavailable: "The server is not responding. Try again in a moment.",
   storage_full: "This could not be saved on your phone. Free up some space and try again.",
   timeout: "The server took too long to respond.",

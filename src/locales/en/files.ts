@@ -14,6 +14,7 @@ export const files = {
     "To take a photo, open your phone's settings and allow Koridor to use the camera. You can also go on without a photo.",
   openSettings: "Open settings",
   notNow: "Not now",
+  preparing: "Preparing",
   uploading: "Uploading",
   photoUnavailable: "The photo could not be loaded",
   originalNeedsConnection: "The full-size photo loads when you are back online.",
@@ -22,6 +23,7 @@ export const files = {
 };
 
 export const filesErrors = {
+  local_file_unreadable: "The phone could not read this file. Close other apps and try again.",
   file_empty: "This file is empty. Choose another one.",
   file_not_uploaded: "The attachment did not reach the server. Add it again.",
   file_store_unavailable: "The server cannot reach its files right now. Try again in a moment.",

@@ -92,9 +92,11 @@ export const commonErrors: typeof en.commonErrors = {
   invalid_transition: "Durum bu arada değiştiği için bu adım artık geçerli değil.",
   mail_unavailable: "E-posta gönderilemedi. Birazdan tekrar deneyin.",
   not_found: "Aradığınız kayıt yok veya silinmiş.",
+  certificate_untrusted:
+    "Bu telefon sunucunun sertifikasına güvenmiyor. Telefonun tarihini kontrol edin, düzelmezse bilgi işleme bildirin.",
   offline: "Sunucuya ulaşılamıyor. Bu işlem için bağlantı gerekir.",
   payload_too_large: "İçerik gönderilemeyecek kadar büyük.",
-  rate_limited: "Çok fazla deneme yapıldı. 15 dakika sonra tekrar deneyin.",
+  rate_limited: "Aynı anda çok fazla istek var. Biraz bekleyip tekrar deneyin.",
   server_unavailable: "Sunucu yanıt vermiyor. Birazdan tekrar deneyin.",
   storage_full: "Telefonunuza kaydedilemedi. Yer açıp tekrar deneyin.",
   timeout: "Sunucu zamanında yanıt vermedi.",

@@ -16,6 +16,7 @@ export const files: typeof en.files = {
     "Fotoğraf çekmek için telefonunuzun ayarlarından Koridor'a kamera izni verin. Fotoğraf eklemeden de devam edebilirsiniz.",
   openSettings: "Ayarları aç",
   notNow: "Şimdi değil",
+  preparing: "Hazırlanıyor",
   uploading: "Gönderiliyor",
   photoUnavailable: "Fotoğraf yüklenemedi",
   originalNeedsConnection: "Fotoğrafın tam boyutu bağlantı gelince yüklenecek.",
@@ -24,6 +25,8 @@ export const files: typeof en.files = {
 };
 
 export const filesErrors: typeof en.filesErrors = {
+  local_file_unreadable:
+    "Telefon bu dosyayı okuyamadı. Diğer uygulamaları kapatıp yeniden deneyin.",
   file_empty: "Bu dosya boş. Başka bir dosya seçin.",
   file_not_uploaded: "Ek sunucuya ulaşmadı. Yeniden ekleyin.",
   file_store_unavailable: "Sunucu şu anda dosyalara erişemiyor. Biraz sonra tekrar deneyin.",

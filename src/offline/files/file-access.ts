@@ -48,10 +48,15 @@ export async function loadFileBytes(
   fileId: string,
   variant: FileVariant,
 ): Promise<Uint8Array> {
-  const { storage } = session;
-  let bytes = await storage.readFile(getStorageName(fileId, variant));
+  // A download replaces an unreadable cached file, but the server may not have a local one.
+  const readVariant = (name: FileVariant): Promise<Uint8Array | null> =>
+    session.storage.readFile(getStorageName(fileId, name)).catch((error: unknown) => {
+      if (findLocalFile(session, fileId)) throw error;
+      return null;
+    });
+  let bytes = await readVariant(variant);
   // A photo that was picked on this phone has only its original.
-  if (variant === "thumbnail") bytes ??= await storage.readFile(getStorageName(fileId, "original"));
+  if (variant === "thumbnail") bytes ??= await readVariant("original");
   return bytes ?? downloadToCache(session, fileId, variant);
 }
 

@@ -4,6 +4,7 @@ import { AppError } from "@/api/errors";
 import { uploadFile } from "@/api/generated/api";
 import type { FileRead } from "@/api/generated/api.schemas";
 import { runTransfer } from "@/api/transfer";
+import { DEFAULT_MIME_TYPE } from "@/lib/files/mime-types";
 import { findLocalFile, requireOpenSession } from "@/offline/files/file-access";
 import { getStorageName } from "@/offline/files/file-cache";
 import { markUploaded } from "@/offline/files/local-files";
@@ -20,13 +21,13 @@ export async function uploadLocalFile(
 ): Promise<FileRead> {
   const bytes = await session.storage.readFile(getStorageName(fileId, "original"));
   requireOpenSession(session);
-  const localFile = findLocalFile(session, fileId);
-  if (!localFile || !bytes) {
+  if (!bytes) {
     const message = `file ${fileId} is not in the local storage`;
     throw new AppError(422, { code: "file_not_uploaded", message });
   }
 
-  const { name, mimeType } = localFile;
+  // If the list of local files was unreadable, the server still recognises an image by its bytes.
+  const { name = fileId, mimeType = DEFAULT_MIME_TYPE } = findLocalFile(session, fileId) ?? {};
   const setProgress = (ratio?: number): void => uploadProgressStore.setState({ [fileId]: ratio });
   const sendForm = (file: Blob): Promise<FileRead> =>
     runTransfer((options) => uploadFile({ id: fileId, name, file }, options), {

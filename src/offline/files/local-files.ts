@@ -61,6 +61,8 @@ export async function moveToCache(session: UserSession, fileIds: string[]): Prom
 
 /** Runs only at start-up, when no open form can hold a picked file that is not yet queued. */
 export async function deleteOrphanedFiles(session: UserSession): Promise<void> {
+  // An unreadable entry may name any file, and may be readable at the next start.
+  if (session.outbox.store.getState().unreadableKeys.length > 0) return;
   const queuedIds = new Set(session.outbox.entries.flatMap((entry) => entry.fileIds));
   const localFiles = listLocalFiles(session);
   const queuedFiles = localFiles.filter(({ id }) => queuedIds.has(id));
@@ -70,6 +72,7 @@ export async function deleteOrphanedFiles(session: UserSession): Promise<void> {
   // Closing the session empties both indexes in memory.
   if (!session.isOpen) return;
   const listedNames = new Set([
+    ...[...queuedIds].map((id) => getStorageName(id, "original")),
     ...listLocalFiles(session).map(({ id }) => getStorageName(id, "original")),
     ...listCacheEntries(session).map(({ storageName }) => storageName),
   ]);

@@ -5,8 +5,22 @@ import type { EntryDescription } from "@/offline/offline-module";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import type { UserSession } from "@/offline/user-session";
 
-function getDefaultReason({ state, error }: OutboxEntry): string | undefined {
-  if (state === "superseded") return i18n.t("outbox.supersededReason");
+function getSupersededReason(fields: string[]): string {
+  const labelsByField: Partial<Record<string, string>> = i18n.t("outbox.fields", {
+    returnObjects: true,
+  });
+  const labels = [...new Set(fields.flatMap((field) => labelsByField[field] ?? []))];
+  return labels.length > 0
+    ? i18n.t("outbox.supersededFieldsReason", { fields: labels.join(", ") })
+    : i18n.t("outbox.supersededReason");
+}
+
+function getDefaultReason({ state, error, supersededFields }: OutboxEntry): string | undefined {
+  if (state === "superseded") return getSupersededReason(supersededFields);
+  // The screen allowed the edit when it was made, so the record has changed since.
+  if (error?.code === "forbidden" || error?.code === "not_found") {
+    return i18n.t("outbox.lostAccessReason");
+  }
   return error && translateError(error);
 }
 
@@ -18,6 +32,7 @@ export function describeEntry(session: UserSession, entry: OutboxEntry): EntryDe
     action: i18n.t("outbox.change"),
     icon: "edit",
     ...description,
+    subject: description?.subject ?? entry.subject,
     reason: description?.reason ?? getDefaultReason(entry),
   };
 }

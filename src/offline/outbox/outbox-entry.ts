@@ -11,7 +11,7 @@ export interface EnqueueOptions {
   seenUpdatedAt?: string;
   /** Local files to upload before the item is sent. */
   fileIds?: string[];
-  /** Failed sends, counted while the device is online, after which the entry is `failed`. */
+  /** Failed sends, counted while the server is reachable, after which the entry is `failed`. */
   maxAttempts?: number;
   /** An edit that the app made by itself, such as a read mark. It is dropped if rejected. */
   isImplicit?: boolean;
@@ -30,6 +30,8 @@ export interface OutboxEntry extends Pick<EnqueueOptions, "maxAttempts" | "isImp
   fileIds: string[];
   error?: ErrorDetails;
   supersededFields: string[];
+  /** The record's name when the edit was made. The record may be hidden when the edit fails. */
+  subject?: string;
 }
 
 /** Returns an entry of any earlier store version in the current shape. */

@@ -1,9 +1,18 @@
 import type { AppError } from "@/api/errors";
-import type { OutboxResult } from "@/api/generated/api.schemas";
+import type { OutboxItem, OutboxResult } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
 import type { Outbox } from "@/offline/outbox/outbox";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
-import { useConnectionStore } from "@/stores/connection-store";
+
+// An expired token, a rate limit or an outage says nothing about the item.
+const TEMPORARY_STATUSES = [401, 408, 429, 502, 503, 504];
+
+/** The other fields of an update were saved, so they are neither shown nor sent again. */
+function keepFields(item: OutboxItem, fields: string[]): OutboxItem {
+  if (item.kind !== "task.update" && item.kind !== "ticket.update") return item;
+  const entries = Object.entries(item.payload).filter(([field]) => fields.includes(field));
+  return { ...item, payload: Object.fromEntries(entries) };
+}
 
 export async function recordResults(
   outbox: Outbox,
@@ -22,10 +31,9 @@ export async function recordResults(
         error: { status: result.status, code, params },
       });
     } else if (result.supersededFields.length > 0) {
-      await outbox.updateEntry(entry, {
-        state: "superseded",
-        supersededFields: result.supersededFields,
-      });
+      const { supersededFields } = result;
+      const item = keepFields(entry.item, supersededFields);
+      await outbox.updateEntry(entry, { state: "superseded", supersededFields, item });
     } else {
       acceptedEntries.push(entry);
     }
@@ -38,9 +46,10 @@ export async function recordFailure(
   outbox: Outbox,
   batch: OutboxEntry[],
   failure: AppError,
+  isServerReachable: boolean,
 ): Promise<void> {
   const error = { status: failure.status, code: failure.code, params: failure.params };
-  const isAttempt = useConnectionStore.getState().isDeviceOnline && failure.status !== 401;
+  const isAttempt = isServerReachable && !TEMPORARY_STATUSES.includes(failure.status);
   for (const entry of batch) {
     if (failure.isRejection && entry.isImplicit) {
       await outbox.removeEntries([entry]);

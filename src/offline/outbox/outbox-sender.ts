@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
 import { convertToAppError } from "@/api/errors";
 import type { OutboxResult } from "@/api/generated/api.schemas";
 import { getRetryDelayMs } from "@/lib/backoff";
@@ -10,6 +12,7 @@ import { useConnectionStore } from "@/stores/connection-store";
 export interface OutboxTransport {
   /** Returns the next entries of `pendingEntries` to travel together: at least one. */
   selectBatch: (pendingEntries: OutboxEntry[]) => OutboxEntry[];
+  isServerReachable: () => boolean;
   sendBatch: (batch: OutboxEntry[]) => Promise<OutboxResult[]>;
   /** Puts the resulting records in the cache and on disk. */
   persistResults: (results: OutboxResult[], batch: OutboxEntry[]) => Promise<void>;
@@ -20,12 +23,16 @@ interface SendQueue {
   transport: OutboxTransport;
   isSending: boolean;
   failureCount: number;
+  isRateLimited?: boolean;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
 
 // A fault's photo can pass a large chat file, and the system's five or so connections per host
 // still leave room for other requests.
 const MAX_CONCURRENT_UPLOADS = 2;
+
+// Fewer failures pass within two seconds, which is not worth a banner.
+const STALL_FAILURE_COUNT = 3;
 
 function listPendingEntries(entries: OutboxEntry[]): OutboxEntry[] {
   return entries.filter((entry) => entry.state === "pending");
@@ -38,6 +45,8 @@ function cancelBackoff(queue: SendQueue): void {
 
 /** Sends each queue of pending entries in order, one batch at a time, and retries with backoff. */
 export class OutboxSender {
+  /** `isStalled` is true while a queue fails repeatedly, whatever the cause. */
+  readonly store = createStore(() => ({ isStalled: false }));
   private isRunning = false;
   private readonly queuesById = new Map<string, SendQueue>();
   private unsubscribe: (() => void) | undefined;
@@ -66,9 +75,11 @@ export class OutboxSender {
     this.queuesById.forEach(cancelBackoff);
   }
 
-  /** Sends the pending entries at once, without waiting for a backoff. */
+  /** Sends the pending entries at once, without waiting for a backoff. A rate limit still applies. */
   replayOutbox(): void {
-    this.queuesById.forEach(cancelBackoff);
+    for (const queue of this.queuesById.values()) {
+      if (!queue.isRateLimited) cancelBackoff(queue);
+    }
     this.startIdleQueues();
   }
 
@@ -94,7 +105,10 @@ export class OutboxSender {
   }
 
   private startIdleQueues(): void {
-    for (const queueId of this.groupSendableEntries().keys()) {
+    const queueIds = [...this.groupSendableEntries().keys()];
+    const isStalled = queueIds.some((id) => this.getQueue(id).failureCount >= STALL_FAILURE_COUNT);
+    if (isStalled !== this.store.getState().isStalled) this.store.setState({ isStalled });
+    for (const queueId of queueIds) {
       const queue = this.getQueue(queueId);
       const isIdle = !queue.isSending && queue.retryTimer === undefined;
       const hasCapacity = queueId === MAIN_QUEUE_ID || this.countUploads() < MAX_CONCURRENT_UPLOADS;
@@ -111,19 +125,23 @@ export class OutboxSender {
         queue.failureCount = 0;
       }
       this.queuesById.delete(queue.id);
-    } catch {
+    } catch (error) {
       // The entries are still pending, and the server ignores any that it has already applied.
-      if (this.isRunning) this.scheduleRetry(queue);
+      if (this.isRunning) this.scheduleRetry(queue, convertToAppError(error).retryAfterMs);
     }
     queue.isSending = false;
     this.startIdleQueues();
   }
 
-  private scheduleRetry(queue: SendQueue): void {
-    queue.retryTimer = setTimeout(() => {
-      queue.retryTimer = undefined;
-      this.startIdleQueues();
-    }, getRetryDelayMs(queue.failureCount++));
+  private scheduleRetry(queue: SendQueue, retryAfterMs: number): void {
+    queue.isRateLimited = retryAfterMs > 0;
+    queue.retryTimer = setTimeout(
+      () => {
+        queue.retryTimer = undefined;
+        this.startIdleQueues();
+      },
+      retryAfterMs + getRetryDelayMs(queue.failureCount++),
+    );
   }
 
   private async deliverBatch(transport: OutboxTransport, batch: OutboxEntry[]): Promise<void> {
@@ -133,7 +151,7 @@ export class OutboxSender {
       await transport.persistResults(outcome, batch);
       await recordResults(this.outbox, batch, outcome);
     } else {
-      await recordFailure(this.outbox, batch, outcome);
+      await recordFailure(this.outbox, batch, outcome, transport.isServerReachable());
       if (!outcome.isRejection) throw outcome;
     }
   }

@@ -8,6 +8,7 @@ import { OFFLINE_MODULES } from "@/offline/modules";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import type { OutboxTransport } from "@/offline/outbox/outbox-sender";
 import type { UserSession } from "@/offline/user-session";
+import { useConnectionStore } from "@/stores/connection-store";
 
 // A UTF-16 code unit takes at most 3 bytes, so a batch stays under the 1 MB body limit.
 const MAX_BATCH_LENGTH = 300_000;
@@ -111,6 +112,10 @@ export function createOutboxTransport(session: UserSession): OutboxTransport {
           getFailureCount(first) - getFailureCount(second) || first.sequence - second.sequence,
       );
       return selectBatch(entries, isSentAlone);
+    },
+    isServerReachable() {
+      const { isDeviceOnline, isServerReachable } = useConnectionStore.getState();
+      return isDeviceOnline && (isServerReachable || session.socket.connected);
     },
     async sendBatch(batch) {
       const results = await sendFilesAndItems(session, batch).catch((error: unknown) =>

@@ -1,8 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand/vanilla";
 
+import type { OutboxItem } from "@/api/generated/api.schemas";
+import { getServerTime } from "@/lib/clock";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { EncryptedStorage } from "@/offline/encrypted-storage";
+import { listDependentEntries } from "@/offline/outbox/outbox-dependencies";
 import {
   type EnqueueOptions,
   migrateEntry,
@@ -30,7 +33,10 @@ export class Outbox {
   private lastSequence = 0;
   private lastEditTime = 0;
 
-  constructor(private readonly storage: EncryptedStorage) {}
+  constructor(
+    private readonly storage: EncryptedStorage,
+    private readonly findSubject: (entry: OutboxEntry) => string | undefined,
+  ) {}
 
   get entries(): OutboxEntry[] {
     return this.store.getState().entries;
@@ -61,6 +67,7 @@ export class Outbox {
       supersededFields: [],
       ...options,
     };
+    entry.subject = this.findSubject(entry);
     return this.runSerially(async () => {
       await this.storage.writeValue(getStorageKey(entry), entry);
       this.store.setState({ entries: [...this.entries, entry] });
@@ -81,16 +88,31 @@ export class Outbox {
     });
   }
 
-  /**
-   * The server may have applied a `failed` item, so it keeps its id. Any other item has a stored
-   * result that its id would only replay, so it is sent as a new edit.
-   */
-  retryEntry(entry: OutboxEntry): Promise<void> {
-    const item =
-      entry.state === "failed"
-        ? entry.item
-        : { ...entry.item, id: randomUUID(), updatedAt: this.allocateEditTime() };
-    return this.updateEntry(entry, { item, state: "pending", attempts: 0, error: undefined });
+  /** Sends `entry` again, followed by the entries that failed for lack of it. */
+  async retryEntry(entry: OutboxEntry): Promise<void> {
+    await this.requeueEntry(entry);
+    await this.requeueDependents(entry);
+  }
+
+  /** Sends `draft` in the position of a rejected entry, which the user has corrected. */
+  async replaceEntry(
+    entry: OutboxEntry,
+    draft: OutboxDraft,
+    { fileIds = [] }: EnqueueOptions = {},
+  ): Promise<OutboxEntry> {
+    await this.requeueEntry({
+      ...entry,
+      state: "rejected",
+      item: { ...entry.item, ...draft } as OutboxItem,
+      fileIds,
+    });
+    await this.requeueDependents(entry);
+    return entry;
+  }
+
+  /** Removes `entry` together with the entries that depend on it. */
+  discardEntry(entry: OutboxEntry): Promise<void> {
+    return this.removeEntries([entry, ...listDependentEntries(this.entries, entry)]);
   }
 
   removeEntries(entries: OutboxEntry[]): Promise<void> {
@@ -117,16 +139,43 @@ export class Outbox {
         resolve(entry);
       };
       const timer = setTimeout(() => finishWaiting(null), timeoutMs);
-      const unsubscribe = this.store.subscribe(({ entries }) => {
-        const entry = entries.find((other) => other.sequence === sequence);
+      const checkEntry = (): void => {
+        const entry = this.entries.find((other) => other.sequence === sequence);
         if (entry?.state !== "pending") finishWaiting(entry?.state === "rejected" ? entry : null);
-      });
+      };
+      const unsubscribe = this.store.subscribe(checkEntry);
+      checkEntry();
     });
+  }
+
+  /**
+   * The server may have applied a `failed` item, so it keeps its id. Any other item has a stored
+   * result that its id would only replay, so it is sent as a new edit.
+   */
+  private requeueEntry(entry: OutboxEntry): Promise<void> {
+    const item =
+      entry.state === "failed"
+        ? entry.item
+        : { ...entry.item, id: randomUUID(), updatedAt: this.allocateEditTime() };
+    return this.updateEntry(entry, {
+      item,
+      fileIds: entry.fileIds,
+      state: "pending",
+      attempts: 0,
+      error: undefined,
+      supersededFields: [],
+    });
+  }
+
+  private async requeueDependents(entry: OutboxEntry): Promise<void> {
+    for (const dependent of listDependentEntries(this.entries, entry)) {
+      if (dependent.error) await this.requeueEntry(dependent);
+    }
   }
 
   private allocateEditTime(seenUpdatedAt?: string): string {
     this.lastEditTime = Math.max(
-      Date.now(),
+      getServerTime(),
       this.lastEditTime + 1,
       seenUpdatedAt ? Date.parse(seenUpdatedAt) + 1 : 0,
     );

@@ -1,18 +1,17 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { type ReactElement, useRef } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Composer } from "@/components/chat/composer";
 import { ConversationGate } from "@/components/chat/conversation-gate";
 import { ConversationHeader } from "@/components/chat/conversation-header";
+import { InactivePeerFooter } from "@/components/chat/inactive-peer-footer";
 import { MessageList } from "@/components/chat/message-list";
 import { MessagesSkeleton } from "@/components/chat/messages-skeleton";
 import { QueryPlaceholder } from "@/components/ui/query-state";
-import { Footer, ScreenFrame } from "@/components/ui/screen";
+import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Text } from "@/components/ui/text";
 import { useMessageHistory } from "@/hooks/chat/use-message-history";
 import { getPeerId } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -23,7 +22,6 @@ interface ConversationProps {
 }
 
 function Conversation({ conversation, initialMessageId }: ConversationProps): ReactElement {
-  const { t } = useTranslation();
   const { currentStaff, getStaff } = useDirectory();
   const history = useMessageHistory(conversation);
   const listRef = useRef<LegendListRef>(null);
@@ -44,11 +42,7 @@ function Conversation({ conversation, initialMessageId }: ConversationProps): Re
         </ScrollContent>
       )}
       {peer && !peer.isActive ? (
-        <Footer>
-          <Text color="content-secondary" className="flex-1 text-center">
-            {t("chat.inactivePeer")}
-          </Text>
-        </Footer>
+        <InactivePeerFooter conversationId={conversation.id} />
       ) : (
         <Composer
           conversationId={conversation.id}

@@ -61,3 +61,12 @@ test("search finds bodies and file names without case or diacritics", () => {
     { id: "message-3" },
   ]);
 });
+
+test("a failed message does not hide a newer one", () => {
+  const message = buildQueuedMessage("failed", {
+    updatedAt: "2027-01-11T08:00:00Z",
+    hasFailed: true,
+  });
+
+  expect(buildChatList([CHANNEL], [message], {})[0]?.message?.id).toBe("message-1");
+});

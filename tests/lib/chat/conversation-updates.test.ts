@@ -8,6 +8,7 @@ import {
 import { getRetentionCursor } from "@/lib/chat/message-history";
 
 import { buildConversation, buildMember, buildMessage, CHANNEL_ID } from "../../support/chat";
+import { buildStaff } from "../../support/directory";
 
 const TWO_UNREAD = buildConversation({ lastSequenceNumber: 2, unreadCount: 2 });
 
@@ -57,6 +58,20 @@ test("a slow response undoes neither a live message nor a read mark", () => {
   });
 });
 
+const DIRECTORY = {
+  getStaff: (id?: string | null) => buildStaff("", { isActive: id !== "former" }),
+};
+const OWN_MESSAGE = buildMessage(5, { senderId: "nurse" });
+
+test.each([
+  ["joined later", { ...buildMember("manager"), joinedSequenceNumber: 5 }],
+  ["is deactivated", buildMember("former")],
+])("a message does not wait for a member who %s", (_, member) => {
+  const conversation = buildConversation({ members: [buildMember("colleague", 5), member] });
+
+  expect(getDelivery(conversation, OWN_MESSAGE, DIRECTORY).status).toBe("readByAll");
+});
+
 test.each([
   [4, 4, { status: "sent", readerCount: 0 }],
   [5, 4, { status: "readBySome", readerCount: 1 }],
@@ -70,9 +85,7 @@ test.each([
       buildMember("manager", managerMark),
     ];
 
-    expect(
-      getDelivery(buildConversation({ members }), buildMessage(5, { senderId: "nurse" })),
-    ).toEqual(expected);
+    expect(getDelivery(buildConversation({ members }), OWN_MESSAGE, DIRECTORY)).toEqual(expected);
   },
 );
 

@@ -1,10 +1,12 @@
 import { waitFor } from "@testing-library/react-native";
+import { AxiosError } from "axios";
 
 import { enqueueMessage, enqueueReadMark } from "@/offline/chat/chat-outbox";
 import { useConnectionStore } from "@/stores/connection-store";
 
 import { CHANNEL_ID } from "../../support/chat";
 import { FakeChatServer, listStoredBodies } from "../../support/chat-server";
+import { mockApi } from "../../support/fake-api";
 import { openTestSession, waitForEmptyOutbox } from "../../support/user-session";
 
 jest.mock("@/lib/backoff", () => ({ getRetryDelayMs: () => 1 }));
@@ -62,6 +64,25 @@ test("an hour in airplane mode uses no attempt", async () => {
   jest.useRealTimers();
 
   expect(session.outbox.entries).toMatchObject([{ state: "pending", attempts: 0 }]);
+});
+
+test("messages wait in order while Wi-Fi cannot reach the server", async () => {
+  let requestCount = 0;
+  mockApi({
+    "POST /sync/outbox": () => {
+      requestCount++;
+      throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+    },
+  });
+  const session = await openTestSession();
+  await enqueueMessage(session, CHANNEL_ID, "First");
+  await waitFor(() => expect(requestCount).toBeGreaterThan(10));
+  await enqueueMessage(session, CHANNEL_ID, "Second");
+
+  mockApi(server.routes);
+
+  await waitForEmptyOutbox(session);
+  expect(server.messages.map(({ body }) => body)).toEqual(["First", "Second"]);
 });
 
 test("a manual retry sends a failed message", async () => {
