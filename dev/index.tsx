@@ -9,8 +9,9 @@ import { DemoLogins } from "./demo-logins";
 
 const isBrowser = Platform.OS === "web";
 const apiHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(":")[0];
-// End-to-end tests store the address of their own server.
+// End-to-end tests store the address of their own server, or "ask" for the address screen.
 const apiUrl = (isBrowser && sessionStorage.getItem("dev-api-url")) || `http://${apiHost}:8000`;
+const asksForServer = apiUrl === "ask";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set loads only on its platform. */
 const adapters: DeviceAdapters = isBrowser
@@ -19,7 +20,13 @@ const adapters: DeviceAdapters = isBrowser
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 function DevApp(): ReactElement {
-  return <App apiUrl={apiUrl} adapters={adapters} signInAccessory={<DemoLogins />} />;
+  return (
+    <App
+      apiUrl={asksForServer ? undefined : apiUrl}
+      adapters={adapters}
+      signInAccessory={<DemoLogins />}
+    />
+  );
 }
 
 registerRootComponent(DevApp);

@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { createStore } from "zustand/vanilla";
 
+import { sendWithNativeDownloads } from "@/api/download-adapter";
 import { AppError, convertToAppError } from "@/api/errors";
 import type { TokenManager } from "@/api/token-manager";
 import { recordServerTime } from "@/lib/clock";
@@ -16,13 +17,23 @@ export interface RequestOptions extends AxiosRequestConfig {
 export const ANONYMOUS: RequestOptions = { isAnonymous: true };
 
 export const httpClient = axios.create({
+  adapter: sendWithNativeDownloads,
   transitional: { clarifyTimeoutError: true },
   paramsSerializer: { indexes: null },
 });
 
+interface ApiState {
+  /** Empty until the user enters the server's address. */
+  baseUrl: string;
+  /** True if the address is compiled into the app. */
+  isBaseUrlFixed: boolean;
+  tokenManager: TokenManager | null;
+}
+
 /** The server and the user that the generated API functions address. */
-export const apiStore = createStore<{ baseUrl: string; tokenManager: TokenManager | null }>(() => ({
+export const apiStore = createStore<ApiState>(() => ({
   baseUrl: "",
+  isBaseUrlFixed: true,
   tokenManager: null,
 }));
 

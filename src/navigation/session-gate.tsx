@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
+import { useStore } from "zustand";
 
+import { apiStore } from "@/api/client";
 import { hideToast } from "@/components/ui/toast";
 import { useSignInLinks } from "@/hooks/auth/use-sign-in-links";
 import { useBackButton } from "@/hooks/use-back-button";
@@ -9,6 +11,7 @@ import { SignedInApp } from "@/navigation/signed-in-app";
 import { useSessionActions, useSessionState } from "@/providers/session-provider";
 import { SheetProvider } from "@/providers/sheet-provider";
 import { UserSessionProvider } from "@/providers/user-session-provider";
+import { ServerAddressScreen } from "@/screens/auth/server-address-screen";
 import { SignInScreen } from "@/screens/auth/sign-in-screen";
 
 /** Chooses between sign-in, the lock screen and the app, and tracks activity for the idle lock. */
@@ -18,6 +21,7 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
   const isLocked = useSessionState((state) => state.lockReason !== null);
   const { lockIfIdle, recordActivity } = useSessionActions();
   const link = useSessionState((state) => state.signInLink);
+  const hasServer = useStore(apiStore, (state) => state.baseUrl !== "");
   useClockTicks(lockIfIdle);
   useSignInLinks();
 
@@ -34,6 +38,7 @@ export function SessionGate({ signInAccessory }: { signInAccessory: ReactNode })
     return false;
   }
 
+  if (!hasServer) return <ServerAddressScreen />;
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={handleTouch}>
       {session && (

@@ -11,7 +11,8 @@ import { SessionProvider } from "@/providers/session-provider";
 import { ThemeProvider } from "@/providers/theme-provider";
 
 export interface AppProvidersProps {
-  apiUrl: string;
+  /** Without it, the app asks for the address of the hospital's server. */
+  apiUrl?: string;
   adapters: DeviceAdapters;
   children: ReactNode;
 }

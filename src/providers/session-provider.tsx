@@ -27,7 +27,7 @@ export function useSessionActions(): SessionActions {
 export function SessionProvider({
   apiUrl,
   children,
-}: PropsWithChildren<{ apiUrl: string }>): ReactElement | null {
+}: PropsWithChildren<{ apiUrl?: string }>): ReactElement | null {
   const adapters = useDevice();
   const [store] = useState(() => createSessionStore(adapters));
   const [startResult, setStartResult] = useState<{ error?: unknown } | null>(null);

@@ -14,11 +14,15 @@ useSettingsStore.subscribe(({ language }) => {
 });
 
 /** Everything that must finish before the splash screen hides. */
-export async function startApp(apiUrl: string, { restoreSession }: SessionActions): Promise<void> {
-  apiStore.setState({ baseUrl: apiUrl });
+export async function startApp(
+  apiUrl: string | undefined,
+  { restoreSession }: SessionActions,
+): Promise<void> {
   await Promise.all([
     loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
     useSettingsStore.persist.rehydrate(),
   ]);
-  await restoreSession();
+  const baseUrl = apiUrl ?? useSettingsStore.getState().serverUrl ?? "";
+  apiStore.setState({ baseUrl, isBaseUrlFixed: apiUrl !== undefined });
+  if (baseUrl) await restoreSession();
 }

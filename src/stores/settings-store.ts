@@ -16,6 +16,8 @@ interface Settings {
   deviceType: DeviceType | null;
   /** Anyone who holds an unlocked phone can change `deviceType`, so the next code confirms it. */
   isDeviceTypeUnconfirmed: boolean;
+  /** The address that the user entered, in a build without one. */
+  serverUrl: string | null;
 }
 
 export const useSettingsStore = create<Settings>()(
@@ -25,6 +27,7 @@ export const useSettingsStore = create<Settings>()(
       theme: "system",
       deviceType: null,
       isDeviceTypeUnconfirmed: false,
+      serverUrl: null,
     }),
     {
       name: "settings",

@@ -37,3 +37,27 @@ test("a technician sees an unclaimed ticket", async () => {
 
   expect(await screen.findByText("Infusion pump 12")).toBeOnTheScreen();
 });
+
+test("the overdue count includes a task that became overdue after the summary", async () => {
+  const tasks = { assigneeId: "nurse", activeCount: 1, overdueCount: 0, doneCount: 0 };
+  const summary = {
+    generatedAt: "2019-12-31T00:00:00Z",
+    tasks,
+    month: {},
+    openTicketCount: 0,
+    departments: [],
+    setup: null,
+  };
+  mockApi({
+    ...DIRECTORY_ROUTES,
+    "GET /home": () => summary,
+    "GET /tasks/offline-set": () => ({
+      items: [buildTask({ dueAt: "2020-01-01T00:00:00Z" })],
+      nextCursor: null,
+    }),
+  });
+
+  await renderApp("");
+
+  expect(await screen.findByRole("button", { name: "Overdue tasks: 1" })).toBeOnTheScreen();
+});

@@ -13,7 +13,8 @@ import { createFakeAdapters } from "./fake-adapters";
 
 interface RenderOptions {
   adapters?: DeviceAdapters;
-  apiUrl?: string;
+  /** Null renders a build without an address. */
+  apiUrl?: string | null;
   /** Null renders a fresh install. The default is the nurse of DIRECTORY_ROUTES. */
   tokens?: SessionTokens | null;
 }
@@ -36,7 +37,7 @@ export async function renderApp(
     useDismissalStore.setState({ privacyNotice: [tokens.staffId] });
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`koridor://${path}`);
-  render(<App apiUrl={apiUrl} adapters={adapters} />);
+  render(<App apiUrl={apiUrl ?? undefined} adapters={adapters} />);
   await screen.findAllByRole("heading");
 }
 

@@ -65,12 +65,13 @@ async def test_large_photo_is_scaled_down(nurse, variant, expected_size):
     assert (await download_image(nurse, file_id, variant=variant)).size == expected_size
 
 
-async def test_thumbnail_of_a_transparent_image_is_white(nurse):
+@pytest.mark.parametrize("variant", ["original", "thumbnail"])
+async def test_transparent_image_is_flattened_on_white(nurse, variant):
     file_id = await upload_image(nurse, image_format="PNG", mode="RGBA")
 
-    thumbnail = await download_image(nurse, file_id, variant="thumbnail")
+    image = await download_image(nurse, file_id, variant=variant)
 
-    assert thumbnail.getpixel((0, 0)) == (255, 255, 255)
+    assert image.getpixel((0, 0)) == (255, 255, 255)
 
 
 async def test_thin_image_keeps_one_pixel(nurse):

@@ -13,6 +13,8 @@ async def open_isolated_app(upload_directory, **options):
     context = create_dev_context(
         await create_database(database_name), upload_directory=upload_directory, **options
     )
+    # Tests create past records by dating their outbox items.
+    context.settings.max_edit_age_days = 36_500
     try:
         yield create_app(context)
     finally:

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { AuthLayout } from "@/components/auth/auth-layout";
+import { ServerAddressRow } from "@/components/auth/server-address-row";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-fields";
@@ -55,6 +56,7 @@ export function EmailStep({ accessory, onSubmit, onBack }: EmailStepProps): Reac
         enterKeyHint="send"
         onSubmitEditing={submit.runAction}
       />
+      <ServerAddressRow />
       {accessory}
     </AuthLayout>
   );

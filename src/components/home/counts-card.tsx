@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useOpenList } from "@/hooks/home/use-open-list";
+import { useTaskCounts } from "@/hooks/home/use-task-counts";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { useIsOnline } from "@/stores/connection-store";
@@ -18,17 +19,18 @@ export function CountsCard({ summary }: { summary: HomeSummary }): ReactElement 
   const isOnline = useIsOnline();
   const now = useNow();
   const { tasks, month } = summary;
+  const taskCounts = useTaskCounts(summary);
   const scope = tasks.assigneeId === null ? "department" : "mine";
 
   const figures = [
     {
       name: "open",
-      count: tasks.activeCount,
+      count: taskCounts.open,
       onPress: () => openTaskList({ scope, status: "active" }),
     },
     {
       name: "overdue",
-      count: tasks.overdueCount,
+      count: taskCounts.overdue,
       onPress: () => openTaskList({ scope, status: "overdue" }),
     },
     {

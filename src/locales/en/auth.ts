@@ -1,5 +1,17 @@
 export const auth = {
   switchLanguage: "Türkçeye geç",
+  server: {
+    title: "Connect to your hospital",
+    message: "Enter the server address from your invite e-mail. You only do this once.",
+    address: "Server address",
+    placeholder: "koridor.example.org",
+    connect: "Connect",
+    invalid: "Enter an address such as koridor.example.org. Only https is supported.",
+    unreachable: "This address cannot be reached. Check its spelling and your connection.",
+    notKoridor: "No Koridor server answers at this address. Compare it with your invite.",
+    current: "Server: {{host}}",
+    change: "Change",
+  },
   welcomeTitle: "Welcome",
   welcomeMessage: "Enter your work e-mail and we will send you a sign-in code.",
   email: "E-mail",

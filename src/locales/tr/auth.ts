@@ -2,6 +2,18 @@ import type * as en from "@/locales/en/auth";
 
 export const auth: typeof en.auth = {
   switchLanguage: "Switch to English",
+  server: {
+    title: "Kurumunuza bağlanın",
+    message: "Davet e-postanızdaki sunucu adresini girin. Bunu yalnızca bir kez yaparsınız.",
+    address: "Sunucu adresi",
+    placeholder: "koridor.hastane.example",
+    connect: "Bağlan",
+    invalid: "koridor.hastane.example gibi bir adres girin. Yalnızca https desteklenir.",
+    unreachable: "Bu adrese ulaşılamıyor. Yazımını ve bağlantınızı kontrol edin.",
+    notKoridor: "Bu adreste bir Koridor sunucusu yanıt vermiyor. Davetinizle karşılaştırın.",
+    current: "Sunucu: {{host}}",
+    change: "Değiştir",
+  },
   welcomeTitle: "Hoş geldiniz",
   welcomeMessage: "İş e-postanızı yazın, size bir giriş kodu gönderelim.",
   email: "E-posta",

@@ -29,6 +29,7 @@ class Settings(DatabaseSettings):
     # The defaults are the limits of a Microsoft 365 mailbox.
     smtp_max_connections: int = Field(default=3, ge=1, le=100)
     smtp_max_mails_per_minute: int = Field(default=30, ge=1)
+    max_edit_age_days: int = Field(default=30, ge=1, le=36_500)
     android_app_url: HttpUrl | None = None
     ios_app_url: HttpUrl | None = None
 

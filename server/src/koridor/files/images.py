@@ -84,6 +84,7 @@ def decode_image(content: bytes) -> tuple[Image.Image, str]:
         image_format = source.format if source.format in MIME_TYPES_BY_FORMAT else "JPEG"
         color_profile = source.info.get("icc_profile") if source.mode == image.mode else None
         orientation = source.getexif().get(ExifTags.Base.Orientation)
+    image = flatten_on_white(image)
     if orientation in TRANSPOSITIONS_BY_ORIENTATION:
         image = image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
     # Encoders copy entries of `info`, which holds EXIF, XMP and comments, into their output.
@@ -111,6 +112,15 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
     return image if image.mode == mode else image.convert(mode)
 
 
+def flatten_on_white(image: Image.Image) -> Image.Image:
+    """Dark text on a transparent background would be invisible in a dark viewer."""
+    if image.mode != "RGBA":
+        return image
+    flattened_image = Image.new("RGB", image.size, "white")
+    flattened_image.paste(image, mask=image)
+    return flattened_image
+
+
 def limit_long_edge(image: Image.Image, max_edge: int) -> Image.Image:
     scale = min(1, max_edge / max(image.size))
     width, height = (max(1, round(edge * scale)) for edge in image.size)
@@ -118,9 +128,7 @@ def limit_long_edge(image: Image.Image, max_edge: int) -> Image.Image:
 
 
 def create_thumbnail(image: Image.Image) -> bytes:
-    foreground = limit_long_edge(image, MAX_THUMBNAIL_EDGE).convert("RGBA")
-    thumbnail = Image.new("RGB", foreground.size, "white")
-    thumbnail.paste(foreground, mask=foreground)
+    thumbnail = limit_long_edge(image, MAX_THUMBNAIL_EDGE)
     thumbnail.info = image.info
     return encode_image(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
 

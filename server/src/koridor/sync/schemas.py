@@ -16,7 +16,9 @@ class OutboxItemBase(ApiModel):
     updated_at: Annotated[
         Timestamp,
         AfterValidator(lambda value: min(value, get_current_time())),
-        Field(description="When the user made the edit. Capped at server time."),
+        Field(
+            description="When the user made the edit. Bounded by server time and MAX_EDIT_AGE_DAYS."
+        ),
     ]
 
 

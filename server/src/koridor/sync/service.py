@@ -1,6 +1,9 @@
 """Applies one outbox item exactly once, whichever transport delivered it."""
 
+from datetime import timedelta
+
 from koridor.core.access import begin_actor_transaction
+from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.errors import (
     AppError,
@@ -18,6 +21,10 @@ from koridor.sync.schemas import OutboxItemBase, OutboxResultBase
 async def apply_outbox_item(
     context: AppContext, claims: AccessClaims, item: OutboxItemBase, *, handler: OutboxHandler
 ) -> OutboxResultBase:
+    # An older time comes from a wrong device clock rather than from a phone that was offline.
+    earliest_time = get_current_time() - timedelta(days=context.settings.max_edit_age_days)
+    if item.updated_at < earliest_time:
+        item = item.model_copy(update={"updated_at": earliest_time})
     try:
         return await commit_outcome(context, claims, item, handler, rejection=None)
     except (ForbiddenError, NotFoundError, ConflictError, InvalidInputError) as error:
