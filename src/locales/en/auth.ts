@@ -60,7 +60,7 @@ export const auth = {
     notMe: "This is not my address",
     expiredTitle: "This link no longer works",
     requiredTitle: "Use the link in the e-mail",
-    requiredHint: "On this phone, open the latest Koridor e-mail and tap its link",
+    requiredHint: "Open the latest e-mail on this phone and tap its link",
     tooManyRequests:
       "Too many codes were requested for this address. You can ask for another within 15 minutes.",
     enterCode: "I have a code",

@@ -27,8 +27,7 @@ export const auth: typeof en.auth = {
   useAnotherEmail: "Başka e-posta kullan",
   resendIn: "0:{{seconds}} sonra yeniden gönderebilirsiniz",
   resend: "Yeniden gönder",
-  noMailHint:
-    "E-posta gelmediyse istenmeyen klasörüne bakın. Yeniyseniz yöneticinizden davet isteyin.",
+  noMailHint: "E-posta gelmediyse spam klasörüne bakın. Yeniyseniz yöneticinizden davet isteyin.",
   noMembershipTitle: "Yöneticinizden davet isteyin",
   noMembershipMessage:
     "Bu adres henüz bir kuruma kayıtlı değil. Davet edildikten sonra yeniden giriş yaparak katılabilirsiniz.",
@@ -62,7 +61,7 @@ export const auth: typeof en.auth = {
     message: "Yalnızca bu adres sizinse devam edin.",
     notMe: "Bu adres benim değil",
     expiredTitle: "Bağlantı artık geçersiz",
-    requiredTitle: "E-postadaki bağlantıyı açın",
+    requiredTitle: "Bağlantıyla giriş yapın",
     requiredHint: "Son Koridor e-postasını bu telefonda açıp bağlantıya dokunun",
     tooManyRequests:
       "Bu adres için çok fazla kod istendi. En geç 15 dakika sonra yenisini isteyebilirsiniz.",
@@ -89,7 +88,7 @@ export const authErrors: typeof en.authErrors = {
   account_deactivated: "Hesabınız devre dışı bırakıldı. Bir yanlışlık varsa yöneticinize başvurun.",
   code_attempts_exceeded: "Çok fazla hatalı deneme yapıldı. Yeni kod isteyin.",
   code_checks_paused:
-    "Çok fazla hatalı kod denendiği için kodla giriş en çok 24 saat durduruldu. Bağlantıyla giriş yapabilirsiniz.",
+    "Çok fazla hatalı kod denendiği için kodla giriş en çok 24 saat durduruldu. E-postadaki bağlantı çalışıyor.",
   link_expired:
     "Giriş bağlantısı 30 dakika geçerlidir ve bir kez kullanılır. Yeni bir e-posta isteyin.",
   code_expired: "Bu kodun süresi dolmuş veya kod kullanılmış. Yeni kod isteyin.",
