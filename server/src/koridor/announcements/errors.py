@@ -1,0 +1,6 @@
+from enum import StrEnum, auto
+
+
+class AnnouncementErrorCode(StrEnum):
+    ANNOUNCEMENT_CLOSED = auto()
+    ANNOUNCEMENT_END_DATE_INVALID = auto()

@@ -1,0 +1,49 @@
+from tests.robustness.access_rules import ADMIN, DEPARTMENT, MANAGERS, NOBODY, SELF, Rule
+from tests.support.announcements import build_content, post_announcement
+from tests.support.users import get_id
+
+RULES = [
+    Rule(
+        "announcement: read",
+        DEPARTMENT,
+        operations=["getAnnouncement", "announcement.confirm"],
+        statements=["SELECT 1 FROM announcements WHERE id = :announcementId"],
+        lists={"listAnnouncements": "announcementId", "listActiveAnnouncements": "announcementId"},
+    ),
+    Rule(
+        "announcement: write",
+        MANAGERS,
+        operations=["publishAnnouncement", "updateAnnouncement", "withdrawAnnouncement", "remindAnnouncementRecipients", "listAnnouncementRecipients", "exportAnnouncementRecipients"],
+        statements=["UPDATE announcements SET title = 'New' WHERE id = :announcementId"],
+    ),
+    Rule(
+        "announcement: address everyone",
+        ADMIN,
+        statements=[
+            "INSERT INTO announcements VALUES (gen_random_uuid(), :facilityId,"
+            " get_current_staff_id(), 'Title', '', false, '{}', '{}', now(), now(), 1, now())"
+        ],
+    ),
+    Rule(
+        "confirmation: read",
+        MANAGERS | SELF,
+        statements=["SELECT 1 FROM announcement_recipients WHERE staff_id = :staffId"],
+    ),
+    Rule(
+        "confirmation: write",
+        SELF,
+        statements=[
+            "UPDATE announcement_recipients SET confirmed_revision = 1, confirmed_at = now()"
+            " WHERE staff_id = :staffId"
+        ],
+    ),
+    Rule("recipient: remove", NOBODY, statements=["DELETE FROM announcement_recipients"]),
+]
+
+
+async def add_records(dataset, hospital, *, manager, **_):
+    department_id = hospital.department_id
+    announcement_id = get_id(await post_announcement(manager, departmentIds=[department_id]))
+    dataset.add_values(announcementId=announcement_id)
+    dataset.add_values("announcement", recordId=announcement_id)
+    dataset.add_values("announcements", departmentIds=department_id, fileIds=[], endDate=build_content()["endDate"])

@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AnnouncementStatusChip, UrgentChip } from "@/components/announcements/announcement-chips";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
+import { useStaffName } from "@/hooks/use-staff-name";
+import type { Announcement } from "@/lib/announcements/announcement-rules";
+import { joinDetails } from "@/lib/text";
+
+export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactElement {
+  const navigation = useNavigation();
+  const { formatRecentTime } = useFormatters();
+  const getStaffName = useStaffName();
+  const now = useNow();
+  const { id, title, isUrgent, authorId, createdAt } = announcement;
+
+  return (
+    <Card className="flex-row gap-3" onPress={() => navigation.navigate("Announcement", { announcementId: id })}>
+      <IconTile icon="announcement" tone={isUrgent ? "danger" : "info"} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>{title}</Text>
+        <Text variant="caption" color="content-secondary" numberOfLines={1}>
+          {joinDetails(getStaffName(authorId), formatRecentTime(createdAt, now))}
+        </Text>
+        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          {isUrgent && <UrgentChip />}
+          <AnnouncementStatusChip announcement={announcement} />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+
+import { exportAnnouncementRecipients, publishAnnouncement, remindAnnouncementRecipients, updateAnnouncement, withdrawAnnouncement } from "@/api/generated/api";
+import type { AnnouncementRead } from "@/api/generated/api.schemas";
+import { showToast } from "@/components/ui/toast";
+import { useShareExport } from "@/hooks/files/use-file-sharing";
+import { useUploadFile } from "@/hooks/files/use-local-file";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
+import { useServerMutation } from "@/hooks/use-server-mutation";
+import type { AnnouncementFormValues } from "@/lib/announcements/announcement-form";
+import { useSettingsStore } from "@/stores/settings-store";
+
+/** Publishes the announcement `id`, or updates it if `saved` is its current state. */
+export function useSaveAnnouncement(id: string, saved?: AnnouncementRead): (values: AnnouncementFormValues) => Promise<AnnouncementRead> {
+  const uploadFile = useUploadFile();
+  return useServerMutation(
+    async ({ attachments, audienceKind, departmentIds, roles, ...text }: AnnouncementFormValues) => {
+      const fileIds = attachments.map((file) => file.id);
+      for (const fileId of fileIds) {
+        if (!saved?.attachments.some((file) => file.id === fileId)) await uploadFile(fileId);
+      }
+      if (saved) return updateAnnouncement(id, { ...text, fileIds });
+      return publishAnnouncement({
+        ...text,
+        id,
+        fileIds,
+        departmentIds: audienceKind === "departments" ? departmentIds : [],
+        roles: audienceKind === "roles" ? roles : [],
+      });
+    },
+    ["announcements"],
+  );
+}
+
+export function useRemindRecipients(announcementId: string): Action<[]> {
+  const { t } = useTranslation();
+  return useAction(async () => {
+    await remindAnnouncementRecipients(announcementId);
+    showToast({ message: t("announcements.reminded") });
+  });
+}
+
+export function useWithdrawAnnouncement(announcementId: string): Action<[]> {
+  const { t } = useTranslation();
+  const withdraw = useServerMutation(() => withdrawAnnouncement(announcementId), ["announcements"]);
+  return useConfirmedAction(() => withdraw(), {
+    title: t("announcements.withdrawTitle"),
+    message: t("announcements.withdrawMessage"),
+    confirmLabel: t("announcements.withdrawConfirm"),
+    isDestructive: true,
+  });
+}
+
+export function useExportRecipients({ id, endDate }: AnnouncementRead): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const language = useSettingsStore((state) => state.language);
+  const { runAction } = useShareExport();
+  return () =>
+    runAction(`${t("announcements.announcement")} ${endDate}.csv`, (options) =>
+      exportAnnouncementRecipients(id, { language }, options),
+    );
+}
