@@ -46,3 +46,12 @@ async def list_conversation_ids(user):
 async def list_member_ids(user, conversation_id):
     conversation = await user.get_json(f"/conversations/{conversation_id}")
     return {member["staffId"] for member in conversation["members"]}
+
+
+async def delete_message(user, conversation_id, sequence_number=1):
+    return await user.send_item("message.delete", conversation_id, {"sequenceNumber": sequence_number})
+
+
+async def search_messages(user, conversation_id, text, **options):
+    path = f"/conversations/{conversation_id}/messages/search"
+    return (await user.post(path, json={"text": text, **options})).raise_for_status().json()

@@ -27,7 +27,7 @@ SELECT_MEMBERS = (
     .where(match_id_parameter(ConversationMember.conversation_id, "conversation_ids"))
     .order_by(ConversationMember.staff_id)
 )
-SELECT_MEMBER_IDS = select(ConversationMember.staff_id).filter_by(
+SELECT_MEMBER_IDS = select(ConversationMember.staff_id, ConversationMember.is_muted).filter_by(
     conversation_id=bindparam("conversation_id")
 )
 
@@ -55,14 +55,26 @@ def build_unread_count() -> ColumnElement[int]:
     return Conversation.last_sequence_number - read_number - own_message_count.scalar_subquery()
 
 
-WITH_UNREAD_COUNT = with_expression(Conversation.unread_count, build_unread_count())
+# A phone stores 200 messages of a conversation, so older deletions cannot concern it.
+MAX_DELETION_COUNT = 1000
+DELETED_SEQUENCE_NUMBERS = (
+    select(Message.sequence_number)
+    .where(Message.conversation_id == Conversation.id, Message.is_deleted)
+    .order_by(Message.sequence_number.desc())
+    .limit(MAX_DELETION_COUNT)
+)
+WITH_MEMBER_STATE = (
+    with_expression(Conversation.unread_count, build_unread_count()),
+    with_expression(Conversation.is_muted, ConversationMember.is_muted),
+    with_expression(Conversation.deleted_sequence_numbers, func.array(DELETED_SEQUENCE_NUMBERS.scalar_subquery())),
+)
 
 
 def select_conversations_with_unread_count(actor: Actor) -> Select[Conversation]:
     """One statement reads `unread_count` and `last_sequence_number`, so they always agree."""
     return (
         select_conversations(actor)
-        .options(WITH_UNREAD_COUNT)
+        .options(*WITH_MEMBER_STATE)
         .execution_options(populate_existing=True)
     )
 
@@ -110,6 +122,8 @@ async def serialize_conversations(
             last_sequence_number=conversation.last_sequence_number,
             last_message=next(iter(last_messages[conversation.id]), None),
             unread_count=conversation.unread_count,
+            is_muted=conversation.is_muted,
+            deleted_sequence_numbers=conversation.deleted_sequence_numbers,
         )
         for conversation in conversations
     ]
@@ -126,6 +140,12 @@ async def load_members(
 
 async def list_member_ids(session: Session, *, conversation_id: UUID) -> set[UUID]:
     return set(await session.scalars(SELECT_MEMBER_IDS, {"conversation_id": conversation_id}))
+
+
+async def load_mute_flags(session: Session, *, conversation_id: UUID) -> dict[UUID, bool]:
+    """Return, by staff id, whether each member has muted the conversation."""
+    rows = await session.execute(SELECT_MEMBER_IDS, {"conversation_id": conversation_id})
+    return {row.staff_id: row.is_muted for row in rows}
 
 
 def serialize_read_mark(member: ConversationMember) -> ReadMarkChange:

@@ -1,9 +1,9 @@
-"""Direct chats and groups. Every member of a group may rename it and change its members."""
+"""Direct chats and groups. Every member may rename a group and add people; owners remove them."""
 
 from collections.abc import Set
 from uuid import UUID
 
-from sqlalchemy import delete, insert, or_
+from sqlalchemy import delete, func, insert, or_, select, update
 
 from koridor.chat.conversation_queries import (
     get_conversation,
@@ -18,6 +18,7 @@ from koridor.chat.schemas import MAX_GROUP_MEMBER_COUNT, ConversationRead, Group
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
+from koridor.core.errors import NotFoundError
 from koridor.core.records import acquire_advisory_lock
 from koridor.directory.staff_queries import require_active_staff
 from koridor.notifications.service import send_notification
@@ -137,6 +138,8 @@ async def remove_group_member(
     group, member_ids = await lock_group(session, conversation_id)
     if staff_id not in member_ids:
         return
+    if staff_id != actor.id:
+        await require_group_owner(session, actor, group)
     # The message comes first: an actor who has left can no longer insert one.
     await publish_message(
         session,
@@ -150,6 +153,30 @@ async def remove_group_member(
         delete(ConversationMember).filter_by(conversation_id=group.id, staff_id=staff_id)
     )
     invalidate_chat_lists(session, member_ids)
+
+
+async def add_group_owner(session: Session, *, actor: Actor, conversation_id: UUID, staff_id: UUID) -> ConversationRead:
+    group, member_ids = await lock_group(session, conversation_id)
+    await require_group_owner(session, actor, group)
+    member = await session.get(ConversationMember, (group.id, staff_id))
+    if member is None:
+        raise NotFoundError(CoreErrorCode.NOT_FOUND, f"staff {staff_id} is not in group {group.id}")
+    if not member.is_owner:
+        await session.execute(select(func.add_group_owner(group.id, staff_id)))
+        await publish_message(session, group, actor=actor, member_ids=member_ids, kind=MessageKind.OWNER_ADDED, subject_staff_ids={staff_id})
+        invalidate_chat_lists(session, member_ids)
+    return await get_conversation(session, actor=actor, conversation_id=group.id)
+
+
+async def set_conversation_muted(session: Session, *, actor: Actor, conversation_id: UUID, is_muted: bool) -> ConversationRead:
+    await session.execute(update(ConversationMember).filter_by(conversation_id=conversation_id, staff_id=actor.id).values(is_muted=is_muted))
+    invalidate_chat_lists(session, {actor.id})
+    return await get_conversation(session, actor=actor, conversation_id=conversation_id)
+
+
+async def require_group_owner(session: Session, actor: Actor, group: Conversation) -> None:
+    member = await session.get_one(ConversationMember, (group.id, actor.id))
+    require_permission(member.is_owner, f"staff {actor.id} is not an owner of group {group.id}")
 
 
 async def lock_group(session: Session, conversation_id: UUID) -> tuple[Conversation, set[UUID]]:

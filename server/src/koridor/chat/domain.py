@@ -1,6 +1,8 @@
 from functools import partial
 
 from koridor.chat.conversation_queries import load_read_mark_change
+from koridor.chat.deletion_service import delete_message, load_message_deletion
+from koridor.chat.schemas import MessageDeleteItem, MessageDeletion
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_queries import load_message_change
 from koridor.chat.message_service import mark_conversation_read, send_message
@@ -22,11 +24,16 @@ READ_MARK_HANDLER = OutboxHandler(
     record_type=ReadMarkChange,
     load_record=load_read_mark_change,
 )
+DELETION_HANDLER = OutboxHandler(
+    operations={MessageDeleteItem: delete_message},
+    record_type=MessageDeletion,
+    load_record=load_message_deletion,
+)
 
 CHAT_DOMAIN = Domain(
     routers=[router],
     error_codes=list(ChatErrorCode),
-    outbox_handlers=[MESSAGE_HANDLER, READ_MARK_HANDLER],
+    outbox_handlers=[MESSAGE_HANDLER, READ_MARK_HANDLER, DELETION_HANDLER],
     client_events=[
         ClientEvent(
             "message:send", MessageSendItem, partial(apply_outbox_item, handler=MESSAGE_HANDLER)
@@ -35,7 +42,7 @@ CHAT_DOMAIN = Domain(
             "read:mark", ReadMarkItem, partial(apply_outbox_item, handler=READ_MARK_HANDLER)
         ),
     ],
-    server_event_payloads=[MessageChange, ReadMarkChange],
+    server_event_payloads=[MessageChange, MessageDeletion, ReadMarkChange],
     notification_kinds=list(ChatNotification),
     personal_data=PERSONAL_DATA,
 )

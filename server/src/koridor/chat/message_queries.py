@@ -4,14 +4,16 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Integer, and_, bindparam, func, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy.orm import Bundle, aliased
 
-from koridor.chat.models import Conversation, Message
+from koridor.chat.models import Conversation, Message, MessageKind
+from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.chat.schemas import (
     MAX_MESSAGE_PAGE_SIZE,
     MessageChange,
     MessagePage,
     MessageQuery,
+    MessageQuote,
     MessageRead,
     MessageSendItem,
     MessageSyncRequest,
@@ -25,8 +27,14 @@ from koridor.files.service import serialize_file
 
 # Plain rows with the attributes of Message. A prefetch reads too many to build ORM instances.
 MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
+QUOTED = aliased(Message)
+QUOTE_COLUMNS: Bundle[Message] = Bundle("quoted", QUOTED.sequence_number, QUOTED.sender_id, QUOTED.encrypted_body, QUOTED.is_deleted)
+MAX_QUOTE_LENGTH = 160
 SELECT_MESSAGES = (
-    select(MESSAGE_COLUMNS, File).select_from(Message).outerjoin(File, File.id == Message.file_id)
+    select(MESSAGE_COLUMNS, File, QUOTE_COLUMNS)
+    .select_from(Message)
+    .outerjoin(File, File.id == Message.file_id)
+    .outerjoin(QUOTED, and_(QUOTED.conversation_id == Message.conversation_id, QUOTED.sequence_number == Message.quoted_sequence_number))
 )
 # With the sender in the statement, the planner scans the sender's messages instead of the key.
 SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
@@ -48,18 +56,33 @@ SELECT_MESSAGE_RANGES = SELECT_MESSAGES.join(
 ).order_by(Message.sequence_number)
 
 
-def serialize_message(session: Session, message: Message, file: File | None) -> MessageRead:
+def serialize_quote(session: Session, quoted: Message) -> MessageQuote:
+    body = session.context.cipher.decrypt_optional_text(quoted.encrypted_body)
+    return MessageQuote(sequence_number=quoted.sequence_number, sender_id=quoted.sender_id, body=body[:MAX_QUOTE_LENGTH], is_deleted=quoted.is_deleted)
+
+
+def serialize_message(session: Session, message: Message, file: File | None, quoted: Message | None) -> MessageRead:
     return MessageRead(
         id=message.id,
         conversation_id=message.conversation_id,
         sequence_number=message.sequence_number,
         sender_id=message.sender_id,
         kind=message.kind,
-        body=session.context.cipher.decrypt_text(message.encrypted_body),
+        body=session.context.cipher.decrypt_optional_text(message.encrypted_body),
         attachment=serialize_file(session, file) if file else None,
         subject_staff_ids=message.subject_staff_ids,
+        quote=serialize_quote(session, quoted) if quoted and quoted.sender_id else None,
+        mentioned_staff_ids=message.mentioned_staff_ids,
+        is_deleted=message.is_deleted,
         sent_at=message.sent_at,
     )
+
+
+async def get_user_message(session: Session, *, conversation_id: UUID, sequence_number: int) -> Message:
+    message = await session.scalar(select(Message).filter_by(conversation_id=conversation_id, sequence_number=sequence_number, kind=MessageKind.USER))
+    if message is None:
+        raise NotFoundError(CoreErrorCode.NOT_FOUND, f"conversation {conversation_id} has no user message {sequence_number}")
+    return message
 
 
 async def load_message_ranges(
@@ -72,8 +95,8 @@ async def load_message_ranges(
         "limit": limit,
     }
     messages: dict[UUID, list[MessageRead]] = {key: [] for key in after_sequence_numbers}
-    for message, file in await session.execute(SELECT_MESSAGE_RANGES, parameters):
-        messages[message.conversation_id].append(serialize_message(session, message, file))
+    for message, file, quoted in await session.execute(SELECT_MESSAGE_RANGES, parameters):
+        messages[message.conversation_id].append(serialize_message(session, message, file, quoted))
     return messages
 
 

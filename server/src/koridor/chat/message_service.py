@@ -6,6 +6,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import update
 
 from koridor.chat.conversation_queries import list_member_ids, serialize_read_mark
+from koridor.chat.conversation_queries import load_mute_flags
+from koridor.chat.message_queries import get_user_message
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_queries import load_message_change, serialize_message
 from koridor.chat.models import (
@@ -40,10 +42,16 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
     # A manual retry may be a new outbox item, which the receipt does not recognise.
     if await load_message_change(session, actor, item) is not None:
         return EditResult()
-    member_ids = await list_member_ids(session, conversation_id=conversation.id)
+    mute_flags = await load_mute_flags(session, conversation_id=conversation.id)
+    member_ids = mute_flags.keys()
+    # Someone who was mentioned offline may have left since.
+    mentioned_ids = payload.mentioned_staff_ids & member_ids
     if conversation.kind == ConversationKind.DIRECT:
         await require_active_staff(session, staff_ids=member_ids, field="recordId")
 
+    quoted = None
+    if payload.quoted_sequence_number is not None:
+        quoted = await get_user_message(session, conversation_id=conversation.id, sequence_number=payload.quoted_sequence_number)
     attachment = None
     if payload.file_id is not None:
         attachment = await attach_file(
@@ -62,13 +70,23 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
         message_id=payload.message_id,
         body=payload.body,
         attachment=attachment,
+        quoted=quoted,
+        mentioned_staff_ids=mentioned_ids,
+    )
+    send_notification(
+        session,
+        kind=ChatNotification.MESSAGE_MENTIONED,
+        actor_id=actor.id,
+        record_id=conversation.id,
+        recipient_ids=mentioned_ids,
+        details={"sequence_number": change.message.sequence_number},
     )
     send_notification(
         session,
         kind=ChatNotification.MESSAGE_RECEIVED,
         actor_id=actor.id,
         record_id=conversation.id,
-        recipient_ids=member_ids,
+        recipient_ids=(staff_id for staff_id in member_ids - mentioned_ids if not mute_flags[staff_id]),
     )
     return EditResult(change)
 
@@ -109,6 +127,8 @@ async def publish_message(
     message_id: UUID | None = None,
     body: str = "",
     attachment: File | None = None,
+    quoted: Message | None = None,
+    mentioned_staff_ids: Set[UUID] = frozenset(),
     subject_staff_ids: Set[UUID] = frozenset(),
 ) -> MessageChange:
     """Append a message to a locked conversation and send it to `member_ids`."""
@@ -120,10 +140,12 @@ async def publish_message(
         kind=kind,
         encrypted_body=session.context.cipher.encrypt_text(body),
         file_id=attachment.id if attachment else None,
+        quoted_sequence_number=quoted.sequence_number if quoted else None,
+        mentioned_staff_ids=sorted(mentioned_staff_ids),
         subject_staff_ids=sorted(subject_staff_ids),
     )
     session.add(message)
     await session.flush()
-    change = MessageChange(message=serialize_message(session, message, attachment))
+    change = MessageChange(message=serialize_message(session, message, attachment, quoted))
     emit_event(session, "message:new", change, rooms=map(get_staff_room, member_ids))
     return change

@@ -24,6 +24,7 @@ class MessageKind(StrEnum):
     MEMBERS_ADDED = auto()
     MEMBER_REMOVED = auto()
     MEMBER_LEFT = auto()
+    OWNER_ADDED = auto()
 
 
 class Conversation(FacilityRecord):
@@ -38,8 +39,10 @@ class Conversation(FacilityRecord):
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    # Not a column: a query computes it for one member.
+    # Not columns: a query computes them for one member.
     unread_count: Mapped[int] = query_expression(literal(0))
+    is_muted: Mapped[bool] = query_expression(literal(False))
+    deleted_sequence_numbers: Mapped[list[int]] = query_expression()
 
 
 class ConversationMember(Base):
@@ -54,6 +57,9 @@ class ConversationMember(Base):
     joined_sequence_number: Mapped[int] = mapped_column(server_default=FetchedValue())
     last_read_sequence_number: Mapped[int] = mapped_column(server_default=FetchedValue())
     last_read_at: Mapped[datetime | None]
+    # Triggers keep an active owner in every group.
+    is_owner: Mapped[bool] = mapped_column(server_default=FetchedValue())
+    is_muted: Mapped[bool] = mapped_column(server_default=FetchedValue())
 
 
 class Message(FacilityRecord):
@@ -63,7 +69,11 @@ class Message(FacilityRecord):
     sequence_number: Mapped[int] = mapped_column(server_default=FetchedValue())
     sender_id: Mapped[UUID]
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.USER)
-    encrypted_body: Mapped[bytes]
+    encrypted_body: Mapped[bytes | None]
     file_id: Mapped[UUID | None]
     subject_staff_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    quoted_sequence_number: Mapped[int | None]
+    mentioned_staff_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # A deleted message keeps only its sender, time and sequence number.
+    is_deleted: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -16,6 +16,15 @@ SequenceNumber = Annotated[int, Field(ge=0, le=1_000_000_000)]
 MemberIds = Annotated[set[UUID], Field(min_length=1, max_length=MAX_GROUP_MEMBER_COUNT)]
 
 
+class MessageQuote(ApiModel):
+    """The start of the message that another one replies to."""
+
+    sequence_number: int
+    sender_id: UUID
+    body: str
+    is_deleted: bool
+
+
 class MessageRead(ApiModel):
     id: UUID
     conversation_id: UUID
@@ -25,6 +34,9 @@ class MessageRead(ApiModel):
     body: str = Field(description="The group's name for group_created and group_renamed.")
     attachment: FileRead | None
     subject_staff_ids: list[UUID] = Field(description="Who was added, removed or left.")
+    quote: MessageQuote | None
+    mentioned_staff_ids: list[UUID]
+    is_deleted: bool
     sent_at: datetime
 
 
@@ -35,8 +47,17 @@ class MessageChange(ApiModel):
     message: MessageRead
 
 
+class MessageDeletion(ApiModel):
+    """`message:delete` and the outbox record of `message.delete`."""
+
+    record_type: Literal["message_deletion"] = "message_deletion"
+    conversation_id: UUID
+    sequence_number: int
+
+
 class ConversationMemberRead(ApiModel):
     staff_id: UUID
+    is_owner: bool
     joined_sequence_number: int
     last_read_sequence_number: int
     last_read_at: datetime | None
@@ -61,6 +82,8 @@ class ConversationRead(ApiModel):
     last_sequence_number: int
     last_message: MessageRead | None
     unread_count: int
+    is_muted: bool
+    deleted_sequence_numbers: list[int] = Field(description="The latest deleted messages, which a phone that was offline removes.")
 
 
 class MessageQuery(ApiModel):
@@ -85,6 +108,22 @@ class MessagePage(ApiModel):
     has_more: bool
 
 
+class MessageSearch(ApiModel):
+    text: Name
+    before_sequence_number: SequenceNumber | None = None
+
+
+class MessageSearchResult(ApiModel):
+    """Matches from the newest."""
+
+    messages: list[MessageRead]
+    before_sequence_number: int | None = Field(description="Continues the search. Null once it has reached the first message.")
+
+
+class ConversationMute(ApiModel):
+    is_muted: bool
+
+
 class DirectConversationCreate(ApiModel):
     staff_id: UUID
 
@@ -107,9 +146,11 @@ class MessageCreate(ApiModel):
     message_id: UUID = Field(description="Generated on the device. A retry keeps it.")
     body: LongText
     file_id: UUID | None = None
+    quoted_sequence_number: SequenceNumber | None = None
+    mentioned_staff_ids: set[UUID] = Field(default_factory=set, max_length=50)
 
 
-class ReadMarkUpdate(ApiModel):
+class MessageReference(ApiModel):
     sequence_number: SequenceNumber
 
 
@@ -124,4 +165,11 @@ class ReadMarkItem(OutboxItemBase):
     """`record_id` is the conversation. Also the payload of `read:mark` from a client."""
 
     kind: Literal["conversation.mark_read"]
-    payload: ReadMarkUpdate
+    payload: MessageReference
+
+
+class MessageDeleteItem(OutboxItemBase):
+    """`record_id` is the conversation."""
+
+    kind: Literal["message.delete"]
+    payload: MessageReference

@@ -7,7 +7,7 @@ RULES = [
     Rule(
         "conversation: read",
         CHAT_MEMBERS,
-        operations=["getConversation", "listMessages", "downloadFile"],
+        operations=["getConversation", "listMessages", "downloadFile", "searchMessages", "setConversationMuted"],
         statements=[
             "SELECT 1 FROM conversations WHERE id = :conversationId",
             "SELECT 1 FROM messages WHERE conversation_id = :conversationId",
@@ -18,8 +18,22 @@ RULES = [
     Rule(
         "conversation: write",
         CHAT_MEMBERS,
-        operations=["message.send", "renameGroup", "addGroupMembers", "removeGroupMember"],
+        operations=["message.send", "renameGroup", "addGroupMembers"],
         statements=["UPDATE conversations SET name = 'New' WHERE id = :conversationId"],
+    ),
+    Rule(
+        "group: manage members",
+        SELF,
+        operations=["removeGroupMember", "addGroupOwner"],
+        statements=["DELETE FROM conversation_members WHERE conversation_id = :conversationId"
+" AND staff_id <> get_current_staff_id()"],
+    ),
+    Rule(
+        "message: delete the nurse's",
+        SELF,
+        operations=["message.delete"],
+        statements=["UPDATE messages SET is_deleted = true, encrypted_body = NULL, file_id = NULL"
+" WHERE kind = 'user'"],
     ),
     Rule("conversation: start", EVERYONE, operations=["createGroup"]),
     Rule(
@@ -40,4 +54,5 @@ async def add_records(dataset, _hospital, *, nurse, other_nurse, **_):
     await send_message(nurse, conversation_id, fileId=file_id)
     dataset.add_values(conversationId=conversation_id)
     dataset.add_values("message", "conversation", "replayOutbox", recordId=conversation_id)
+    dataset.add_values("message.delete", sequenceNumber=2)
     dataset.add_values("downloadFile", fileId=file_id)
