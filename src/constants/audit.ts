@@ -2,7 +2,13 @@ import type { AuditAction } from "@/api/generated/api.schemas";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
-export const AUDIT_CATEGORIES = ["administration", "approvals", "exports", "privacy"] as const;
+export const AUDIT_CATEGORIES = [
+  "administration",
+  "approvals",
+  "messages",
+  "exports",
+  "privacy",
+] as const;
 
 export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
@@ -35,6 +41,10 @@ export const AUDIT_ACTIONS: Record<
   worked_hours_corrected: { category: "approvals", icon: "edit", tone: "warning" },
   shift_week_approved: { category: "approvals", icon: "calendar", tone: "success" },
   shift_week_returned: { category: "approvals", icon: "calendar", tone: "warning" },
+  announcement_published: { category: "messages", icon: "announcement", tone: "info" },
+  announcement_corrected: { category: "messages", icon: "announcement", tone: "neutral" },
+  announcement_withdrawn: { category: "messages", icon: "announcement", tone: "warning" },
+  message_deleted: { category: "messages", icon: "delete", tone: "danger" },
   report_exported: { category: "exports", icon: "reports", tone: "info" },
   timesheet_exported: { category: "exports", icon: "spreadsheet", tone: "info" },
   personal_data_exported: { category: "exports", icon: "download", tone: "info" },

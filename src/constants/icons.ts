@@ -72,6 +72,7 @@ import roundPrivacyTip from "@iconify-icons/ic/round-privacy-tip";
 import roundRefresh from "@iconify-icons/ic/round-refresh";
 import roundRemove from "@iconify-icons/ic/round-remove";
 import roundRepeat from "@iconify-icons/ic/round-repeat";
+import roundReply from "@iconify-icons/ic/round-reply";
 import roundReport from "@iconify-icons/ic/round-report";
 import roundSearch from "@iconify-icons/ic/round-search";
 import roundSearchOff from "@iconify-icons/ic/round-search-off";
@@ -162,6 +163,7 @@ export const ICONS = {
   progress: { ios: "chart.line.uptrend.xyaxis", material: roundTrendingUp },
   remove: { ios: "minus", material: roundRemove },
   repeat: { ios: "repeat", material: roundRepeat },
+  reply: { ios: "arrowshape.turn.up.left.fill", material: roundReply },
   reports: { ios: "chart.bar.fill", material: roundLeaderboard },
   retry: { ios: "arrow.clockwise", material: roundRefresh },
   search: { ios: "magnifyingglass", material: roundSearch },

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { NotFoundScreen } from "@/components/ui/query-screen";
 import { RootLayout } from "@/navigation/root-layout";
+import { announcementRoutes } from "@/navigation/routes/announcement-routes";
 import { chatRoutes, chatTab } from "@/navigation/routes/chat-routes";
 import { directoryRoutes } from "@/navigation/routes/directory-routes";
 import { fileRoutes } from "@/navigation/routes/file-routes";
@@ -33,6 +34,7 @@ export const RootStack = createNativeStackNavigator({
   UNSTABLE_router: overrideStackRouter,
   screens: {
     Tabs: { screen: Tabs },
+    ...announcementRoutes,
     ...chatRoutes,
     ...fileRoutes,
     ...leaveRoutes,

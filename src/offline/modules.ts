@@ -1,3 +1,4 @@
+import { announcementsModule } from "@/offline/announcements/announcements-module";
 import { approvalsModule } from "@/offline/approvals/approvals-module";
 import { chatModule } from "@/offline/chat/chat-module";
 import { coverModule } from "@/offline/cover/cover-module";
@@ -12,6 +13,7 @@ import { shiftsModule } from "@/offline/shifts/shifts-module";
 import { tasksModule } from "@/offline/tasks/tasks-module";
 
 export const OFFLINE_MODULES: OfflineModule[] = [
+  announcementsModule,
   approvalsModule,
   chatModule,
   coverModule,

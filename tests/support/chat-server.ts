@@ -17,6 +17,7 @@ export class FakeChatServer {
   readonly messages: MessageRead[] = [];
   readSequenceNumber = 0;
   isMember = true;
+  deletedSequenceNumbers: number[] = [];
 
   readonly routes: Parameters<typeof mockApi>[0] = {
     ...DIRECTORY_ROUTES,
@@ -86,6 +87,7 @@ export class FakeChatServer {
     return buildConversation({
       members: [buildMember("nurse", this.readSequenceNumber), buildMember("colleague")],
       lastSequenceNumber: this.messages.length,
+      deletedSequenceNumbers: this.deletedSequenceNumbers,
       lastMessage: this.messages.at(-1) ?? null,
       unreadCount: laterMessages.filter(({ senderId }) => senderId !== "nurse").length,
     });

@@ -21,6 +21,9 @@ export function buildMessage(
     body: `Update ${sequenceNumber}`,
     attachment: null,
     subjectStaffIds: [],
+    quote: null,
+    mentionedStaffIds: [],
+    isDeleted: false,
     sentAt: SENT_AT,
     ...overrides,
   };
@@ -39,7 +42,13 @@ export function buildQueuedMessage(
 }
 
 export function buildMember(staffId: string, lastReadSequenceNumber = 0): ConversationMemberRead {
-  return { staffId, joinedSequenceNumber: 0, lastReadSequenceNumber, lastReadAt: null };
+  return {
+    staffId,
+    isOwner: false,
+    joinedSequenceNumber: 0,
+    lastReadSequenceNumber,
+    lastReadAt: null,
+  };
 }
 
 export function buildConversation(overrides: Partial<ConversationRead> = {}): ConversationRead {
@@ -54,6 +63,8 @@ export function buildConversation(overrides: Partial<ConversationRead> = {}): Co
     lastSequenceNumber: 0,
     lastMessage: null,
     unreadCount: 0,
+    isMuted: false,
+    deletedSequenceNumbers: [],
     ...overrides,
   };
 }

@@ -74,6 +74,7 @@ export async function startDemoServer(server: ApiServer) {
     ":requestId": (await getFirstItem("/leave/requests?statuses=pending")).id,
     ":departmentId": departmentId,
     ":conversationId": departmentId,
+    ":announcementId": (await getFirstItem("/announcements")).id,
     ":staffId": absence.staffId,
     ":absenceId": absence.id,
     ":evaluationId": evaluation.data.id,

@@ -38,7 +38,12 @@ async def seed_announcements(session: Session, hospital: DemoHospital) -> None:
         department_ids=[hospital.departments["Yoğun Bakım"].id],
         created_at=hospital.now - timedelta(days=2),
     )
-    await seed_announcement(session, hospital, ward_notice, "Yeni liste ektedir. Pazartesiden itibaren bunu kullanıyoruz.")
+    await seed_announcement(
+        session,
+        hospital,
+        ward_notice,
+        "Yeni liste ektedir. Pazartesiden itibaren bunu kullanıyoruz.",
+    )
     await seed_attachment(session, ward_notice)
     past_notice = Announcement(
         author_id=hospital.staff[AYSE].id,
@@ -47,11 +52,23 @@ async def seed_announcements(session: Session, hospital: DemoHospital) -> None:
         department_ids=[],
         created_at=hospital.now - timedelta(days=30),
     )
-    await seed_announcement(session, hospital, past_notice, "Aşılar bu hafta 10:00–15:00 arasında zemin katta yapılıyor.")
+    await seed_announcement(
+        session,
+        hospital,
+        past_notice,
+        "Aşılar bu hafta 10:00–15:00 arasında zemin katta yapılıyor.",
+    )
     past_notice.end_at = get_day_range(past_notice.end_date, hospital.facility.zone_info).end_at
 
 
-async def seed_announcement(session: Session, hospital: DemoHospital, announcement: Announcement, body: str, *, unconfirmed_name: str | None = None) -> None:
+async def seed_announcement(
+    session: Session,
+    hospital: DemoHospital,
+    announcement: Announcement,
+    body: str,
+    *,
+    unconfirmed_name: str | None = None,
+) -> None:
     announcement.facility_id = hospital.facility.id
     announcement.encrypted_body = session.context.cipher.encrypt_text(body)
     announcement.roles = []
@@ -65,7 +82,9 @@ async def seed_announcement(session: Session, hospital: DemoHospital, announceme
     statement = select(AnnouncementRecipient).filter_by(announcement_id=announcement.id)
     recipients = {row.staff_id: row for row in await session.scalars(statement)}
     for name, staff in hospital.staff.items():
-        is_confirmed = name != unconfirmed_name and (name in (AYSE, ELIF, ZEYNEP) or hospital.random.random() < CONFIRMED_SHARE)
+        is_confirmed = name != unconfirmed_name and (
+            name in (AYSE, ELIF, ZEYNEP) or hospital.random.random() < CONFIRMED_SHARE
+        )
         if is_confirmed and staff.id in recipients:
             delay = timedelta(minutes=hospital.random.randint(2, 170))
             recipients[staff.id].confirmed_revision = 1
@@ -83,4 +102,8 @@ async def seed_attachment(session: Session, announcement: Announcement) -> None:
         owner_kind=FileOwnerKind.ANNOUNCEMENT,
         owner_id=announcement.id,
     )
-    session.add(AnnouncementAttachment(file_id=file.id, announcement_id=announcement.id, facility_id=file.facility_id))
+    session.add(
+        AnnouncementAttachment(
+            file_id=file.id, announcement_id=announcement.id, facility_id=file.facility_id
+        )
+    )

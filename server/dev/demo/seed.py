@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from dev.demo.announcements import seed_announcements
 from dev.demo.chat import seed_chat
 from dev.demo.cover import seed_cover
 from dev.demo.evaluations import seed_evaluations
@@ -22,6 +23,7 @@ DOMAIN_SEEDS = (
     seed_cover,
     seed_maintenance,
     seed_chat,
+    seed_announcements,
     seed_privacy,
     seed_notifications,
 )

@@ -1,6 +1,7 @@
 """Every domain of the application."""
 
 from koridor.administration.domain import ADMINISTRATION_DOMAIN
+from koridor.announcements.domain import ANNOUNCEMENTS_DOMAIN
 from koridor.approvals.domain import APPROVALS_DOMAIN
 from koridor.audit.domain import AUDIT_DOMAIN
 from koridor.auth.domain import AUTH_DOMAIN
@@ -39,6 +40,7 @@ CORE_DOMAIN = Domain(
 DOMAINS = (
     CORE_DOMAIN,
     ADMINISTRATION_DOMAIN,
+    ANNOUNCEMENTS_DOMAIN,
     APPROVALS_DOMAIN,
     AUDIT_DOMAIN,
     AUTH_DOMAIN,

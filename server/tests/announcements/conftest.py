@@ -11,4 +11,6 @@ async def path(hospital, manager, nurse, colleague):
 
 @pytest.fixture
 def end_announcements(hospital):
-    return lambda: hospital.execute_owner_sql("UPDATE announcements SET end_at = now() WHERE facility_id = :id", id=hospital.id)
+    return lambda: hospital.execute_owner_sql(
+        "UPDATE announcements SET end_at = now() WHERE facility_id = :id", id=hospital.id
+    )

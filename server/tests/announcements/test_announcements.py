@@ -2,7 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.announcements import build_content, confirm_announcement, get_confirmations, post_announcement, publish_announcement
+from tests.support.announcements import (
+    build_content,
+    confirm_announcement,
+    get_confirmations,
+    post_announcement,
+    publish_announcement,
+)
 from tests.support.files import upload_file
 from tests.support.notifications import list_inbox
 
@@ -55,7 +61,9 @@ async def test_late_confirmation_does_not_cover_a_corrected_text(path, manager, 
     assert (result["record"]["confirmedRevision"], result["record"]["revision"]) == (1, 2)
 
 
-async def test_confirmation_that_arrives_after_the_end_date_counts(path, end_announcements, manager, nurse):
+async def test_confirmation_that_arrives_after_the_end_date_counts(
+    path, end_announcements, manager, nurse
+):
     await end_announcements()
 
     await confirm_announcement(nurse, path)

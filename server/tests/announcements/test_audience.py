@@ -1,6 +1,11 @@
 import pytest
 
-from tests.support.announcements import confirm_announcement, get_confirmations, post_announcement, publish_announcement
+from tests.support.announcements import (
+    confirm_announcement,
+    get_confirmations,
+    post_announcement,
+    publish_announcement,
+)
 from tests.support.notifications import list_inbox
 
 
@@ -15,7 +20,9 @@ def move_staff(admin, context):
 
 
 async def list_announcement_kinds(user):
-    return [entry["kind"] for entry in await list_inbox(user) if entry["category"] == "announcements"]
+    return [
+        entry["kind"] for entry in await list_inbox(user) if entry["category"] == "announcements"
+    ]
 
 
 @pytest.mark.usefixtures("other_department_nurse")
@@ -41,13 +48,17 @@ async def test_manager_cannot_address_everyone(manager):
     assert (await post_announcement(manager)).status_code == 403
 
 
-async def test_person_who_joins_the_audience_is_told(path, hospital, move_staff, other_department_nurse):
+async def test_person_who_joins_the_audience_is_told(
+    path, hospital, move_staff, other_department_nurse
+):
     await move_staff(other_department_nurse, hospital.department_id)
 
     assert await list_announcement_kinds(other_department_nurse) == ["announcement_published"]
 
 
-async def test_person_who_joins_after_the_end_date_is_no_recipient(path, hospital, move_staff, end_announcements, other_department_nurse):
+async def test_person_who_joins_after_the_end_date_is_no_recipient(
+    path, hospital, move_staff, end_announcements, other_department_nurse
+):
     await end_announcements()
 
     await move_staff(other_department_nurse, hospital.department_id)
@@ -55,7 +66,9 @@ async def test_person_who_joins_after_the_end_date_is_no_recipient(path, hospita
     assert (await other_department_nurse.get(path)).status_code == 403
 
 
-async def test_leaving_the_audience_removes_only_those_who_have_not_confirmed(path, hospital, move_staff, manager, nurse, colleague):
+async def test_leaving_the_audience_removes_only_those_who_have_not_confirmed(
+    path, hospital, move_staff, manager, nurse, colleague
+):
     await confirm_announcement(nurse, path)
 
     for user in (nurse, colleague):

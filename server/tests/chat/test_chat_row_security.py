@@ -88,7 +88,7 @@ async def test_member_updates_only_their_own_read_mark(nurse):
     "statement",
     [
         "DELETE FROM messages",
-        "UPDATE messages SET encrypted_body = ''",
+        "UPDATE messages SET sent_at = now()",
         "UPDATE conversations SET last_sequence_number = 9",
     ],
 )
@@ -106,3 +106,10 @@ async def test_conversation_cannot_be_created_as_a_colleague(nurse, colleague):
 async def test_pair_cannot_have_a_second_direct_chat(nurse, colleague):
     with pytest.raises(DBAPIError, match="conversations_direct_key"):
         await colleague.execute_sql(INSERT_DIRECT_CHAT, created_by=colleague.id, peer_id=nurse.id)
+
+
+async def test_sender_cannot_rewrite_a_message(nurse, channel_id):
+    await send_message(nurse, channel_id)
+
+    with pytest.raises(DBAPIError, match="row-level security"):
+        await nurse.execute_sql("UPDATE messages SET encrypted_body = ''")

@@ -25,7 +25,9 @@ async def test_group_passes_to_a_member_when_its_last_owner_leaves(nurse, collea
     assert await list_owner_ids(colleague, group_id) == {colleague.id}
 
 
-async def test_group_gains_an_owner_when_its_last_is_deactivated(hospital, nurse, colleague, group_id):
+async def test_group_gains_an_owner_when_its_last_is_deactivated(
+    hospital, nurse, colleague, group_id
+):
     await hospital.deactivate_user(nurse)
 
     assert colleague.id in await list_owner_ids(colleague, group_id)

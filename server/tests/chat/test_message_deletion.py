@@ -37,7 +37,9 @@ async def test_deleted_message_is_in_no_search_result(colleague, channel_id):
 
 @pytest.mark.usefixtures("deleted_message")
 async def test_deleted_message_is_in_no_data_export(nurse, admin):
-    response = await download_data_file(nurse, await create_completed_request(nurse, "data", admin=admin))
+    response = await download_data_file(
+        nurse, await create_completed_request(nurse, "data", admin=admin)
+    )
 
     assert SECRET not in response.raise_for_status().text
 

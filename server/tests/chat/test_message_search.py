@@ -30,7 +30,9 @@ async def test_search_continues_after_a_limit(nurse, channel_id, monkeypatch, li
     monkeypatch.setattr(message_search, limit_name, 3)
     first = await search_messages(nurse, channel_id, "ilac")
 
-    second = await search_messages(nurse, channel_id, "ilac", beforeSequenceNumber=first["beforeSequenceNumber"])
+    second = await search_messages(
+        nurse, channel_id, "ilac", beforeSequenceNumber=first["beforeSequenceNumber"]
+    )
 
     assert list_numbers(first) + list_numbers(second) == [7, 5, 3, 1]
 

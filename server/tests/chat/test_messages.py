@@ -22,6 +22,9 @@ async def test_result_carries_the_stored_message(nurse, channel_id):
         "body": "Günaydın 👋",
         "attachment": None,
         "subjectStaffIds": [],
+        "quote": None,
+        "mentionedStaffIds": [],
+        "isDeleted": False,
         "sentAt": None,
     }
 

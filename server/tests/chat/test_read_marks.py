@@ -68,6 +68,7 @@ async def test_sender_sees_who_has_read_and_when(nurse, colleague, channel_id):
 
     assert {
         "staffId": nurse.id,
+        "isOwner": False,
         "joinedSequenceNumber": 0,
         "lastReadSequenceNumber": 2,
         "lastReadAt": "2026-03-02T09:40:00Z",

@@ -32,7 +32,9 @@ async def test_mention_of_a_non_member_tells_nobody(nurse, other_department_nurs
     assert await list_inbox(other_department_nurse) == []
 
 
-async def test_muted_conversation_pushes_no_message(nurse, colleague, muted_channel_id, list_pushes):
+async def test_muted_conversation_pushes_no_message(
+    nurse, colleague, muted_channel_id, list_pushes
+):
     await send_message(nurse, muted_channel_id)
 
     assert await list_pushes(colleague) == []

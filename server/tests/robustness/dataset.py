@@ -4,6 +4,7 @@ from collections import defaultdict
 
 from koridor.core.clock import get_current_time
 from tests.robustness.domains import (
+    announcements,
     auth,
     chat,
     cover,
@@ -27,6 +28,7 @@ POPULATED_DOMAINS = (
     cover,
     maintenance,
     chat,
+    announcements,
     leave,
     privacy,
     notifications,

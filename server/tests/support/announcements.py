@@ -22,7 +22,9 @@ async def publish_announcement(author, **overrides):
 
 
 async def confirm_announcement(user, path, revision=1):
-    return await user.send_item("announcement.confirm", path.rpartition("/")[2], {"revision": revision})
+    return await user.send_item(
+        "announcement.confirm", path.rpartition("/")[2], {"revision": revision}
+    )
 
 
 async def get_confirmations(author, path):

@@ -49,7 +49,9 @@ async def list_member_ids(user, conversation_id):
 
 
 async def delete_message(user, conversation_id, sequence_number=1):
-    return await user.send_item("message.delete", conversation_id, {"sequenceNumber": sequence_number})
+    return await user.send_item(
+        "message.delete", conversation_id, {"sequenceNumber": sequence_number}
+    )
 
 
 async def search_messages(user, conversation_id, text, **options):

@@ -20,10 +20,15 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
   const { id, title, isUrgent, authorId, createdAt } = announcement;
 
   return (
-    <Card className="flex-row gap-3" onPress={() => navigation.navigate("Announcement", { announcementId: id })}>
+    <Card
+      className="flex-row gap-3"
+      onPress={() => navigation.navigate("Announcement", { announcementId: id })}
+    >
       <IconTile icon="announcement" tone={isUrgent ? "danger" : "info"} />
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>{title}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
         <Text variant="caption" color="content-secondary" numberOfLines={1}>
           {joinDetails(getStaffName(authorId), formatRecentTime(createdAt, now))}
         </Text>

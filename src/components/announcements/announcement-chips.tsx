@@ -3,7 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Chip, PendingChip } from "@/components/ui/chip";
 import { useNow } from "@/hooks/use-now";
-import { type Announcement, isActiveAnnouncement, needsConfirmation } from "@/lib/announcements/announcement-rules";
+import {
+  type Announcement,
+  isActiveAnnouncement,
+  needsConfirmation,
+} from "@/lib/announcements/announcement-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 const MAX_NAME_COUNT = 2;
@@ -26,7 +30,11 @@ export function AudienceChip({ announcement }: { announcement: Announcement }): 
 }
 
 /** Where the announcement stands for its reader. */
-export function AnnouncementStatusChip({ announcement }: { announcement: Announcement }): ReactElement | null {
+export function AnnouncementStatusChip({
+  announcement,
+}: {
+  announcement: Announcement;
+}): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
 
@@ -34,6 +42,7 @@ export function AnnouncementStatusChip({ announcement }: { announcement: Announc
   if (announcement.isPending) return <PendingChip />;
   if (announcement.confirmedRevision === announcement.revision)
     return <Chip tone="success" icon="check" label={t("announcements.confirmedByMe")} />;
-  if (needsConfirmation(announcement, now)) return <Chip tone="lime" label={t("announcements.unconfirmed")} />;
+  if (needsConfirmation(announcement, now))
+    return <Chip tone="lime" label={t("announcements.unconfirmed")} />;
   return isActiveAnnouncement(announcement, now) ? null : <Chip label={t("announcements.ended")} />;
 }

@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AnnouncementStatusChip, AudienceChip, UrgentChip } from "@/components/announcements/announcement-chips";
+import {
+  AnnouncementStatusChip,
+  AudienceChip,
+  UrgentChip,
+} from "@/components/announcements/announcement-chips";
 import { AttachmentRow } from "@/components/announcements/attachment-row";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
@@ -14,7 +18,11 @@ import { useStaffName } from "@/hooks/use-staff-name";
 import { type Announcement, needsConfirmation } from "@/lib/announcements/announcement-rules";
 import { joinDetails } from "@/lib/text";
 
-export function AnnouncementContent({ announcement }: { announcement: Announcement }): ReactElement {
+export function AnnouncementContent({
+  announcement,
+}: {
+  announcement: Announcement;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
   const getStaffName = useStaffName();
@@ -23,7 +31,9 @@ export function AnnouncementContent({ announcement }: { announcement: Announceme
 
   return (
     <>
-      {announcement.withdrawnAt && <Banner tone="warning" message={t("announcements.withdrawnNotice")} />}
+      {announcement.withdrawnAt && (
+        <Banner tone="warning" message={t("announcements.withdrawnNotice")} />
+      )}
       {!!confirmedRevision && needsConfirmation(announcement, now) && (
         <Banner tone="warning" icon="edit" message={t("announcements.correctedNotice")} />
       )}
@@ -33,7 +43,9 @@ export function AnnouncementContent({ announcement }: { announcement: Announceme
           <AudienceChip announcement={announcement} />
           <AnnouncementStatusChip announcement={announcement} />
         </View>
-        <Text variant="heading" role="heading">{announcement.title}</Text>
+        <Text variant="heading" role="heading">
+          {announcement.title}
+        </Text>
         <Text selectable>{announcement.body}</Text>
         <View className="flex-row items-center gap-2.5">
           <Avatar staffId={authorId} size={32} />
@@ -44,7 +56,8 @@ export function AnnouncementContent({ announcement }: { announcement: Announceme
             <Text variant="caption" color="content-secondary">
               {joinDetails(
                 t("announcements.endsOn", { date: formatDate(announcement.endDate) }),
-                correctedAt && t("announcements.correctedAt", { time: formatDateTime(correctedAt, now) }),
+                correctedAt &&
+                  t("announcements.correctedAt", { time: formatDateTime(correctedAt, now) }),
               )}
             </Text>
           </View>
@@ -52,7 +65,9 @@ export function AnnouncementContent({ announcement }: { announcement: Announceme
       </Card>
       {attachments.length > 0 && (
         <Card isPadded={false}>
-          {attachments.map((file) => <AttachmentRow key={file.id} file={file} />)}
+          {attachments.map((file) => (
+            <AttachmentRow key={file.id} file={file} />
+          ))}
         </Card>
       )}
     </>

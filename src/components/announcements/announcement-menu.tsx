@@ -3,7 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
-import { useExportRecipients, useWithdrawAnnouncement } from "@/hooks/announcements/use-announcement-actions";
+import {
+  useExportRecipients,
+  useWithdrawAnnouncement,
+} from "@/hooks/announcements/use-announcement-actions";
 import { useNow } from "@/hooks/use-now";
 import { type Announcement, isActiveAnnouncement } from "@/lib/announcements/announcement-rules";
 
@@ -13,10 +16,16 @@ export function AnnouncementMenu({ announcement }: { announcement: Announcement 
   const now = useNow();
   const withdrawal = useWithdrawAnnouncement(announcement.id);
   const exportRecipients = useExportRecipients(announcement);
-  const openForm = (): void => navigation.navigate("EditAnnouncement", { announcementId: announcement.id });
+  const openForm = (): void =>
+    navigation.navigate("EditAnnouncement", { announcementId: announcement.id });
   const changeActions: MenuAction[] = [
     { title: t("announcements.edit"), icon: "edit", onPress: openForm },
-    { title: t("announcements.withdraw"), icon: "undo", tone: "danger", onPress: withdrawal.runAction },
+    {
+      title: t("announcements.withdraw"),
+      icon: "undo",
+      tone: "danger",
+      onPress: withdrawal.runAction,
+    },
   ];
 
   return (

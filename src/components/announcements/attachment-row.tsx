@@ -18,7 +18,8 @@ export function AttachmentRow({ file, trailing }: AttachmentRowProps): ReactElem
   const openViewer = useImageViewer();
   const openDocument = useOpenFile().runAction;
   const isImage = file.width !== null;
-  const openFile = (): unknown => (isImage ? openViewer({ fileIds: [file.id] }) : openDocument(file));
+  const openFile = (): unknown =>
+    isImage ? openViewer({ fileIds: [file.id] }) : openDocument(file);
 
   return (
     <ListRow
@@ -26,7 +27,11 @@ export function AttachmentRow({ file, trailing }: AttachmentRowProps): ReactElem
       description={getFileSummary(file)}
       icon="document"
       tone="info"
-      leading={isImage ? <StoredImage fileId={file.id} label={file.name} className="h-10 w-10 rounded-tile" /> : undefined}
+      leading={
+        isImage ? (
+          <StoredImage fileId={file.id} label={file.name} className="h-10 w-10 rounded-tile" />
+        ) : undefined
+      }
       trailing={trailing}
       onPress={trailing ? undefined : openFile}
     />

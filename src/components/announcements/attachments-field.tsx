@@ -29,14 +29,25 @@ export function AttachmentsField({ control }: { control: AnnouncementControl }):
               key={file.id}
               file={file}
               trailing={
-                <IconButton icon="close" variant="plain" label={t("chat.removeFile", { name: file.name })} onPress={() => onChange(files.filter(({ id }) => id !== file.id))} />
+                <IconButton
+                  icon="close"
+                  variant="plain"
+                  label={t("chat.removeFile", { name: file.name })}
+                  onPress={() => onChange(files.filter(({ id }) => id !== file.id))}
+                />
               }
             />
           ))}
         </Card>
       )}
       {remainingCount > 0 && (
-        <Button variant="secondary" icon="add" label={t("files.attach")} isLoading={picker.isBusy} onPress={picker.open} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t("files.attach")}
+          isLoading={picker.isBusy}
+          onPress={picker.open}
+        />
       )}
       {picker.sheet}
     </>

@@ -22,14 +22,27 @@ export function AudienceFields({ control }: { control: AnnouncementControl }): R
           control={control}
           name="audienceKind"
           label={t("announcements.audience")}
-          options={AUDIENCE_KINDS.map((value) => ({ value, label: t(`announcements.audiences.${value}`) }))}
+          options={AUDIENCE_KINDS.map((value) => ({
+            value,
+            label: t(`announcements.audiences.${value}`),
+          }))}
         />
       )}
       {audienceKind === "departments" && (
-        <FormMultiSelectField control={control} name="departmentIds" label={t("announcements.audiences.departments")} options={buildNameOptions(managedDepartments)} />
+        <FormMultiSelectField
+          control={control}
+          name="departmentIds"
+          label={t("announcements.audiences.departments")}
+          options={buildNameOptions(managedDepartments)}
+        />
       )}
       {audienceKind === "roles" && (
-        <FormMultiSelectField control={control} name="roles" label={t("announcements.audiences.roles")} options={roleOptions} />
+        <FormMultiSelectField
+          control={control}
+          name="roles"
+          label={t("announcements.audiences.roles")}
+          options={roleOptions}
+        />
       )}
     </>
   );

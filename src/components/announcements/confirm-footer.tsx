@@ -17,7 +17,9 @@ export function ConfirmFooter({ announcement }: { announcement: AnnouncementRead
         icon="check"
         label={t("announcements.confirm")}
         className="flex-1"
-        onPress={() => queueEdit({ kind: "announcement.confirm", recordId: id, payload: { revision } })}
+        onPress={() =>
+          queueEdit({ kind: "announcement.confirm", recordId: id, payload: { revision } })
+        }
       />
     </Footer>
   );

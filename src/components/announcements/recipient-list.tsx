@@ -20,7 +20,11 @@ import { useAnnouncementRecipients } from "@/hooks/announcements/use-announcemen
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
-import { type Announcement, isActiveAnnouncement, needsConfirmation } from "@/lib/announcements/announcement-rules";
+import {
+  type Announcement,
+  isActiveAnnouncement,
+  needsConfirmation,
+} from "@/lib/announcements/announcement-rules";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -37,8 +41,15 @@ function RecipientRow({ staffId, confirmedAt, isOnDuty }: AnnouncementRecipientR
     <Card isPadded={false}>
       <PersonRow
         staffId={staffId}
-        description={joinDetails(getDepartment(staff?.departmentId)?.name, confirmedAt && formatRecentTime(confirmedAt, now))}
-        chips={isOnDuty && !confirmedAt ? <Chip tone="lime" label={t("announcements.onDuty")} /> : undefined}
+        description={joinDetails(
+          getDepartment(staff?.departmentId)?.name,
+          confirmedAt && formatRecentTime(confirmedAt, now),
+        )}
+        chips={
+          isOnDuty && !confirmedAt ? (
+            <Chip tone="lime" label={t("announcements.onDuty")} />
+          ) : undefined
+        }
         onPress={canMessage ? () => openChat(staffId) : undefined}
       />
     </Card>
@@ -71,7 +82,10 @@ export function RecipientList({ announcement }: { announcement: Announcement }):
         <View className="flex-row items-center justify-between gap-3">
           <Text variant="strong">{t("announcements.confirmed")}</Text>
           <Text variant="section">
-            {t("announcements.confirmedCount", { count: confirmed.length, total: recipients.length })}
+            {t("announcements.confirmedCount", {
+              count: confirmed.length,
+              total: recipients.length,
+            })}
           </Text>
         </View>
         <ProgressBar ratio={confirmed.length / recipients.length} />
@@ -106,7 +120,11 @@ export function RecipientList({ announcement }: { announcement: Announcement }):
   return (
     <>
       <List
-        query={{ data: query.data && (showsConfirmed ? confirmed : unconfirmed), error: query.error, refetch: query.refetch }}
+        query={{
+          data: query.data && (showsConfirmed ? confirmed : unconfirmed),
+          error: query.error,
+          refetch: query.refetch,
+        }}
         header={
           <>
             <AnnouncementContent announcement={announcement} />
@@ -116,7 +134,12 @@ export function RecipientList({ announcement }: { announcement: Announcement }):
         renderItem={(recipient) => <RecipientRow {...recipient} />}
         estimatedItemSize={68}
         gap={8}
-        emptyState={<EmptyState icon="people" title={t(`announcements.${recipients.length > 0 ? emptyKey : "noRecipients"}`)} />}
+        emptyState={
+          <EmptyState
+            icon="people"
+            title={t(`announcements.${recipients.length > 0 ? emptyKey : "noRecipients"}`)}
+          />
+        }
       />
       {renderFooter()}
     </>

@@ -21,7 +21,11 @@ export function UnconfirmedAnnouncements(): ReactElement {
         <AnnouncementCard key={announcement.id} announcement={announcement} />
       ))}
       {hiddenCount > 0 && (
-        <Banner icon="announcement" message={t("announcements.moreUnconfirmed", { count: hiddenCount })} onPress={() => navigation.navigate("Announcements")} />
+        <Banner
+          icon="announcement"
+          message={t("announcements.moreUnconfirmed", { count: hiddenCount })}
+          onPress={() => navigation.navigate("Announcements")}
+        />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { ConversationAvatar } from "@/components/chat/conversation-avatar";
 import { MessagePreview } from "@/components/chat/message-preview";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow, useToday } from "@/hooks/use-now";
@@ -31,16 +32,10 @@ function MessageTime({ sentAt, isUnread }: { sentAt: string; isUnread: boolean }
   );
 }
 
-function ChatPreview({ conversation, message, draft, isSearchMatch }: ChatListItem): ReactElement {
+function ChatPreview({ conversation, message, draft, search }: ChatListItem): ReactElement {
   const { t } = useTranslation();
   if (message && !draft) {
-    return (
-      <MessagePreview
-        conversation={conversation}
-        message={message}
-        lineCount={isSearchMatch ? 3 : 1}
-      />
-    );
+    return <MessagePreview conversation={conversation} message={message} search={search} />;
   }
   return (
     <Text variant="caption" color="content-secondary" numberOfLines={1} className="flex-1">
@@ -53,9 +48,9 @@ function ChatPreview({ conversation, message, draft, isSearchMatch }: ChatListIt
 export const ChatCard = memo(function ChatCard(item: ChatListItem): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { conversation, message, isSearchMatch } = item;
+  const { conversation, message, search } = item;
   const title = getConversationTitle(conversation, useDirectory());
-  const unreadCount = isSearchMatch ? 0 : conversation.unreadCount;
+  const unreadCount = search ? 0 : conversation.unreadCount;
 
   return (
     <Card
@@ -64,7 +59,7 @@ export const ChatCard = memo(function ChatCard(item: ChatListItem): ReactElement
       onPress={() =>
         navigation.navigate("Conversation", {
           conversationId: conversation.id,
-          messageId: isSearchMatch ? message?.id : undefined,
+          sequenceNumber: (search && message?.sequenceNumber) || undefined,
         })
       }
     >
@@ -78,6 +73,11 @@ export const ChatCard = memo(function ChatCard(item: ChatListItem): ReactElement
         </View>
         <View className="min-h-6 flex-row items-center gap-1">
           <ChatPreview {...item} />
+          {conversation.isMuted && !search && (
+            <View aria-label={t("chat.mute.status")}>
+              <Icon name="bellOff" color="content-secondary" size={16} />
+            </View>
+          )}
           {unreadCount > 0 && (
             <View aria-label={t("chat.unreadCount", { count: unreadCount })} className="ms-1">
               <Badge count={unreadCount} />

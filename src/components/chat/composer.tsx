@@ -4,16 +4,23 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { ConversationRead, MessageQuote } from "@/api/generated/api.schemas";
 import { ComposerFiles } from "@/components/chat/composer-files";
+import { MentionSuggestions } from "@/components/chat/mention-suggestions";
+import { QuoteContent } from "@/components/chat/message-quote";
 import { IconButton } from "@/components/ui/icon-button";
 import { Footer } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { MAX_MESSAGE_LENGTH, useComposer } from "@/hooks/chat/use-composer";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
+import { completeMention } from "@/lib/chat/mentions";
 
 interface ComposerProps {
-  conversationId: string;
+  conversation: ConversationRead;
+  /** The message that the draft replies to. */
+  quote: MessageQuote | undefined;
+  onRemoveQuote: () => void;
   onQueued: () => void;
 }
 
@@ -24,10 +31,15 @@ const INPUT_STYLE = {
   paddingVertical: 12,
 };
 
-export function Composer({ conversationId, onQueued }: ComposerProps): ReactElement {
+export function Composer({
+  conversation,
+  quote,
+  onRemoveQuote,
+  onQueued,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const composer = useComposer(conversationId, onQueued);
+  const composer = useComposer(conversation, quote?.sequenceNumber, onQueued);
   const filePicker = useFilePicker({
     sources: ["camera", "library", "documents"],
     maxCount: MAX_FILES_PER_PICK,
@@ -44,6 +56,23 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
               files={composer.files}
               isImporting={filePicker.isBusy}
               onRemove={composer.removeFile}
+            />
+          )}
+          {quote && (
+            <View className="flex-row items-center justify-between gap-2">
+              <QuoteContent quote={quote} />
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t("chat.cancelReply")}
+                onPress={onRemoveQuote}
+              />
+            </View>
+          )}
+          {composer.mentionSuggestions.length > 0 && (
+            <MentionSuggestions
+              staffList={composer.mentionSuggestions}
+              onSelect={(staff) => composer.changeText(completeMention(composer.text, staff))}
             />
           )}
           <View className="flex-row items-end gap-2">

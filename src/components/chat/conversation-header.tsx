@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { ConversationAvatar } from "@/components/chat/conversation-avatar";
-import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { BackButton } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useConversationSubtitle } from "@/hooks/chat/use-conversation-subtitle";
@@ -42,8 +42,12 @@ export function ConversationHeader({
             {subtitle}
           </Text>
         </View>
-        <Icon name="chevronRight" color="content-secondary" size={20} />
       </Pressable>
+      <IconButton
+        icon="search"
+        label={t("chat.search.title")}
+        onPress={() => navigation.navigate("MessageSearch", { conversationId: conversation.id })}
+      />
     </>
   );
 }

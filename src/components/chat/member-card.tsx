@@ -8,11 +8,12 @@ import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
-import { useRemoveGroupMember } from "@/hooks/chat/use-group-mutations";
+import { useAddGroupOwner, useRemoveGroupMember } from "@/hooks/chat/use-group-mutations";
 import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
 import { useStaffName } from "@/hooks/use-staff-name";
+import { isGroupOwner } from "@/lib/chat/conversation-rules";
 import { describeStaffPosition } from "@/lib/staff/staff-name";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -33,6 +34,14 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
   const description = staff.isActive
     ? describeStaffPosition(directory, staff.id)
     : t("chat.member.inactive");
+
+  const isOwner = isGroupOwner(conversation, staff.id);
+  const addOwner = useAddGroupOwner(conversation.id);
+  const promotion = useConfirmedAction(() => addOwner(staff.id), {
+    title: t("chat.owner.title", { name }),
+    message: t("chat.owner.message"),
+    confirmLabel: t("chat.owner.confirm"),
+  });
 
   const removal = useConfirmedAction(() => removeGroupMember(staff.id), {
     title: t("chat.remove.title", { name }),
@@ -55,7 +64,9 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
       onPress: () => openDirectChat.runAction(staff.id),
     });
   }
-  if (conversation.kind === "group") {
+  if (isGroupOwner(conversation, directory.currentStaff.id)) {
+    if (staff.isActive && !isOwner)
+      actions.push({ title: t("chat.owner.action"), icon: "star", onPress: promotion.runAction });
     actions.push({
       title: t("chat.remove.action"),
       icon: "personOff",
@@ -70,6 +81,9 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
         leading={<Avatar staffId={staff.id} />}
         title={name}
         description={description}
+        chips={
+          isOwner ? <Chip tone="lime" icon="star" label={t("chat.owner.status")} /> : undefined
+        }
         trailing={isSelf ? <Chip label={t("chat.member.self")} /> : undefined}
         onPress={isSelf ? undefined : sheet.open}
       />

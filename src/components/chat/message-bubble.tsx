@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { DocumentAttachment, ImageAttachment } from "@/components/chat/message-attachment";
-import { Text } from "@/components/ui/text";
+import { MessageBody } from "@/components/chat/message-body";
+import { QuoteLink } from "@/components/chat/message-quote";
 import { useAttachment, useOpenAttachment } from "@/hooks/chat/use-attachment";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 
@@ -43,14 +44,23 @@ export function MessageBubble({
       className={`min-h-11 max-w-[82%] justify-center gap-0.5 rounded-card active:opacity-80 ${sizeClass} ${sideClass} ${isFirstInGroup ? "" : groupedClass}`}
     >
       {!!header && <View className={textClass}>{header}</View>}
+      {message.quote && (
+        <View className={textClass}>
+          <QuoteLink
+            conversationId={message.conversationId}
+            quote={message.quote}
+            isOnBrand={isOwn}
+          />
+        </View>
+      )}
       {file && isImage && <ImageAttachment file={file} />}
       {file && !isImage && (
         <DocumentAttachment file={file} isOnBrand={isOwn} isOpening={isOpening} />
       )}
-      {message.body !== "" && (
-        <Text color={isOwn ? "on-brand" : "content"} className={textClass}>
-          {message.body}
-        </Text>
+      {(message.body !== "" || message.isDeleted) && (
+        <View className={textClass}>
+          <MessageBody message={message} isOwn={isOwn} />
+        </View>
       )}
     </Pressable>
   );

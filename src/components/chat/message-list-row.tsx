@@ -17,12 +17,14 @@ import { useDirectory } from "@/providers/directory-provider";
 interface MessageListRowProps {
   row: MessageRow;
   conversation: ConversationRead;
+  isHighlighted: boolean;
   onShowDetails: (messageId: string) => void;
 }
 
 export function MessageListRow({
   row,
   conversation,
+  isHighlighted,
   onShowDetails,
 }: MessageListRowProps): ReactElement {
   const directory = useDirectory();
@@ -40,12 +42,16 @@ export function MessageListRow({
     case "bubble": {
       const props = { ...row, isDirect, onShowDetails };
       return (
-        <View className={row.isLastInGroup ? "pb-3" : "pb-[3px]"}>
-          {row.message.senderId === directory.currentStaff.id ? (
-            <OwnMessage {...props} {...getDelivery(conversation, row.message, directory)} />
-          ) : (
-            <ReceivedMessage {...props} />
-          )}
+        <View className={row.isLastInGroup ? "pb-[9px]" : "pb-0"}>
+          <View
+            className={`-mx-2 rounded-card px-2 py-[1.5px] ${isHighlighted ? "bg-outline" : "bg-transparent"}`}
+          >
+            {row.message.senderId === directory.currentStaff.id ? (
+              <OwnMessage {...props} {...getDelivery(conversation, row.message, directory)} />
+            ) : (
+              <ReceivedMessage {...props} />
+            )}
+          </View>
         </View>
       );
     }

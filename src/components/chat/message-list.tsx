@@ -16,6 +16,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { useOlderMessages } from "@/hooks/chat/use-message-history";
 import { useMessageScrolling } from "@/hooks/chat/use-message-scrolling";
 import { useReadTracking } from "@/hooks/chat/use-read-tracking";
+import { useTargetMessageId } from "@/hooks/chat/use-show-message";
 import { useUnsentMessages } from "@/hooks/chat/use-unsent-messages";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import { useSheet } from "@/hooks/use-sheet";
@@ -26,7 +27,8 @@ import { useDirectory } from "@/providers/directory-provider";
 interface MessageListProps {
   conversation: ConversationRead;
   history: MessageRead[];
-  initialMessageId: string | undefined;
+  targetSequenceNumber: number | undefined;
+  onReply: (sequenceNumber: number) => void;
   listRef: RefObject<LegendListRef | null>;
 }
 
@@ -43,7 +45,8 @@ const MIN_ROW_HEIGHT = 32;
 export function MessageList({
   conversation,
   history,
-  initialMessageId,
+  targetSequenceNumber,
+  onReply,
   listRef,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
@@ -61,10 +64,13 @@ export function MessageList({
     timeZone: facility.timeZone,
     unreadCursor: reading.unreadCursor,
   });
-  const scrolling = useMessageScrolling(listRef, rows, initialMessageId);
+  const targetId = useTargetMessageId(conversation.id, history, targetSequenceNumber);
+  const scrolling = useMessageScrolling(listRef, rows, targetId);
   const [selectedMessageId, setSelectedMessageId] = useState<string>();
   const selectedMessage = messages.find(({ id }) => id === selectedMessageId);
   const sheet = useSheet();
+
+  const rowInputs = [conversation, targetId];
 
   function showDetails(messageId: string): void {
     setSelectedMessageId(messageId);
@@ -80,11 +86,16 @@ export function MessageList({
           style={{ flex: 1 }}
           contentContainerStyle={{ ...contentContainerStyle, paddingBottom: 0 }}
           data={rows}
-          extraData={conversation}
+          extraData={rowInputs}
           keyExtractor={(row) => row.id}
           getItemType={(row) => row.type}
           renderItem={({ item }) => (
-            <MessageListRow row={item} conversation={conversation} onShowDetails={showDetails} />
+            <MessageListRow
+              row={item}
+              conversation={conversation}
+              isHighlighted={item.id === targetId}
+              onShowDetails={showDetails}
+            />
           )}
           estimatedItemSize={MIN_ROW_HEIGHT}
           recycleItems={false}
@@ -124,7 +135,12 @@ export function MessageList({
         />
       )}
       {selectedMessage && (
-        <MessageSheet {...sheet.props} conversation={conversation} message={selectedMessage} />
+        <MessageSheet
+          {...sheet.props}
+          conversation={conversation}
+          message={selectedMessage}
+          onReply={onReply}
+        />
       )}
     </View>
   );

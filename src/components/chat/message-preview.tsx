@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Icon } from "@/components/ui/icon";
+import { SearchExcerpt } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
 import { DELIVERY_STYLES } from "@/constants/chat";
 import { useAttachment } from "@/hooks/chat/use-attachment";
@@ -10,19 +11,21 @@ import { useMessageText } from "@/hooks/chat/use-message-text";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 import { getDelivery } from "@/lib/chat/conversation-rules";
+import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 interface MessagePreviewProps {
   conversation: ConversationRead;
   message: ChatMessage;
-  lineCount: number;
+  /** The text to highlight in a search result. */
+  search?: string;
 }
 
 /** A message as the chat list shows it, for a parent that lays its children out in a row. */
 export function MessagePreview({
   conversation,
   message,
-  lineCount,
+  search,
 }: MessagePreviewProps): ReactElement {
   const { t } = useTranslation();
   const file = useAttachment(message);
@@ -37,7 +40,7 @@ export function MessagePreview({
 
   return (
     <>
-      {isOwn && isUserMessage && (
+      {isOwn && isUserMessage && !message.isDeleted && (
         <Icon
           {...DELIVERY_STYLES[getDelivery(conversation, message, directory).status]}
           size={16}
@@ -49,10 +52,15 @@ export function MessagePreview({
       <Text
         variant="caption"
         color="content-secondary"
-        numberOfLines={lineCount}
+        numberOfLines={search ? 3 : 1}
         className="flex-1"
       >
-        {hasSenderName ? `${getStaffName(message.senderId)}: ${text}` : text}
+        {hasSenderName && `${getStaffName(message.senderId)}: `}
+        {search ? (
+          <SearchExcerpt text={joinDetails(file?.name, message.body)} search={search} />
+        ) : (
+          text
+        )}
       </Text>
     </>
   );

@@ -1,6 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { exportAnnouncementRecipients, publishAnnouncement, remindAnnouncementRecipients, updateAnnouncement, withdrawAnnouncement } from "@/api/generated/api";
+import {
+  exportAnnouncementRecipients,
+  publishAnnouncement,
+  remindAnnouncementRecipients,
+  updateAnnouncement,
+  withdrawAnnouncement,
+} from "@/api/generated/api";
 import type { AnnouncementRead } from "@/api/generated/api.schemas";
 import { showToast } from "@/components/ui/toast";
 import { useShareExport } from "@/hooks/files/use-file-sharing";
@@ -12,10 +18,19 @@ import type { AnnouncementFormValues } from "@/lib/announcements/announcement-fo
 import { useSettingsStore } from "@/stores/settings-store";
 
 /** Publishes the announcement `id`, or updates it if `saved` is its current state. */
-export function useSaveAnnouncement(id: string, saved?: AnnouncementRead): (values: AnnouncementFormValues) => Promise<AnnouncementRead> {
+export function useSaveAnnouncement(
+  id: string,
+  saved?: AnnouncementRead,
+): (values: AnnouncementFormValues) => Promise<AnnouncementRead> {
   const uploadFile = useUploadFile();
   return useServerMutation(
-    async ({ attachments, audienceKind, departmentIds, roles, ...text }: AnnouncementFormValues) => {
+    async ({
+      attachments,
+      audienceKind,
+      departmentIds,
+      roles,
+      ...text
+    }: AnnouncementFormValues) => {
       const fileIds = attachments.map((file) => file.id);
       for (const fileId of fileIds) {
         if (!saved?.attachments.some((file) => file.id === fileId)) await uploadFile(fileId);

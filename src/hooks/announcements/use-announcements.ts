@@ -7,9 +7,16 @@ import type { QueryResult } from "@/components/ui/query-state";
 import { usePendingItems } from "@/hooks/outbox/use-outbox";
 import { useNow } from "@/hooks/use-now";
 import { type PagedResult, usePagedQuery } from "@/hooks/use-paged-query";
-import { type Announcement, applyPendingConfirmations, needsConfirmation } from "@/lib/announcements/announcement-rules";
+import {
+  type Announcement,
+  applyPendingConfirmations,
+  needsConfirmation,
+} from "@/lib/announcements/announcement-rules";
 import { indexById } from "@/lib/collections";
-import { activeAnnouncementsQuery, getAnnouncementQuery } from "@/offline/announcements/announcement-queries";
+import {
+  activeAnnouncementsQuery,
+  getAnnouncementQuery,
+} from "@/offline/announcements/announcement-queries";
 
 // An event for each of 2,000 confirmations would cost more than polling an open screen.
 const RECIPIENTS_REFETCH_INTERVAL_MS = 10_000;
@@ -28,7 +35,9 @@ export function useUnconfirmedAnnouncements(): Announcement[] {
 export function useAnnouncementList(): PagedResult<Announcement> {
   const items = usePendingItems();
   const { data: active } = useQuery(activeAnnouncementsQuery);
-  const pages = usePagedQuery(["announcements", "pages"], (cursor) => listAnnouncements({ cursor }));
+  const pages = usePagedQuery(["announcements", "pages"], (cursor) =>
+    listAnnouncements({ cursor }),
+  );
   const activeById = indexById(active ?? []);
   const data = (pages.data ?? (active?.length ? active : undefined))?.map((announcement) =>
     applyPendingConfirmations(activeById.get(announcement.id) ?? announcement, items),
@@ -40,13 +49,19 @@ export function useAnnouncement(announcementId: string): QueryResult<Announcemen
   const items = usePendingItems();
   const activeQuery = useQuery(activeAnnouncementsQuery);
   const active = activeQuery.data?.find(({ id }) => id === announcementId);
-  const detailQuery = useQuery({ ...getAnnouncementQuery(announcementId), enabled: !active, staleTime: 0 });
+  const detailQuery = useQuery({
+    ...getAnnouncementQuery(announcementId),
+    enabled: !active,
+    staleTime: 0,
+  });
   const { error, refetch } = active ? activeQuery : detailQuery;
   const announcement = active ?? detailQuery.data;
   return { data: announcement && applyPendingConfirmations(announcement, items), error, refetch };
 }
 
-export function useAnnouncementRecipients(announcementId: string): QueryResult<AnnouncementRecipientRead[]> {
+export function useAnnouncementRecipients(
+  announcementId: string,
+): QueryResult<AnnouncementRecipientRead[]> {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: ["announcements", "recipients", announcementId],

@@ -1,22 +1,33 @@
 import { useRef, useState } from "react";
 
-import type { FileRead } from "@/api/generated/api.schemas";
+import type {
+  ConversationRead,
+  FileRead,
+  MessageCreate,
+  StaffRead,
+} from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { showErrorToast } from "@/components/ui/toast";
 import { playCommitHaptic } from "@/device/haptics";
 import { type PickerHost, usePickerHost } from "@/hooks/files/use-picker-host";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { listMentionableStaff } from "@/lib/chat/conversation-rules";
+import { listMentionedIds, listMentionSuggestions } from "@/lib/chat/mentions";
 import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
 import { enqueueMessage } from "@/offline/chat/chat-outbox";
+import { useDirectory } from "@/providers/directory-provider";
 import { useUserSession } from "@/providers/user-session-provider";
 
 export const MAX_MESSAGE_LENGTH = API_LIMITS.MessageCreate.body.maxLength;
+
+const MAX_MENTION_COUNT = API_LIMITS.MessageCreate.mentionedStaffIds.maxItems;
 
 interface ComposerState {
   text: string;
   files: FileRead[];
   isTooLong: boolean;
   canSend: boolean;
+  mentionSuggestions: StaffRead[];
   pickerHost: PickerHost;
   changeText: (text: string) => void;
   addFiles: (files: FileRead[]) => void;
@@ -24,7 +35,13 @@ interface ComposerState {
   sendDraft: () => void;
 }
 
-export function useComposer(conversationId: string, onQueued: () => void): ComposerState {
+export function useComposer(
+  conversation: ConversationRead,
+  quotedSequenceNumber: number | undefined,
+  onQueued: () => void,
+): ComposerState {
+  const conversationId = conversation.id;
+  const mentionableStaff = listMentionableStaff(conversation, useDirectory());
   const session = useUserSession();
   const getSavedText = (): string => getDrafts(session)[conversationId] ?? "";
   const [text, setText] = useState(getSavedText);
@@ -57,12 +74,15 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   }
 
   /** If the outbox cannot store the message, it returns to the composer. */
-  function queueMessage(body: string, file?: FileRead): void {
-    enqueueMessage(session, conversationId, body, file?.id).then(onQueued, (error: unknown) => {
-      changeText(body + getSavedText());
-      if (file) addFiles([file]);
-      showErrorToast(error);
-    });
+  function queueMessage(content: Omit<MessageCreate, "messageId">, file?: FileRead): void {
+    enqueueMessage(session, conversationId, { ...content, fileId: file?.id }).then(
+      onQueued,
+      (error: unknown) => {
+        changeText(content.body + getSavedText());
+        if (file) addFiles([file]);
+        showErrorToast(error);
+      },
+    );
   }
 
   /** Clears the input before the disk write, so that typing can continue. Each file is a message. */
@@ -73,8 +93,9 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
     changeText("");
     setFiles([]);
     playCommitHaptic();
-    draftFiles.slice(0, -1).forEach((file) => queueMessage("", file));
-    queueMessage(body, draftFiles.at(-1));
+    draftFiles.slice(0, -1).forEach((file) => queueMessage({ body: "" }, file));
+    const mentionedStaffIds = listMentionedIds(body, mentionableStaff).slice(0, MAX_MENTION_COUNT);
+    queueMessage({ body, quotedSequenceNumber, mentionedStaffIds }, draftFiles.at(-1));
   }
 
   async function queueDraftAfterImports(): Promise<void> {
@@ -87,6 +108,7 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
     text,
     files,
     isTooLong,
+    mentionSuggestions: listMentionSuggestions(text, mentionableStaff),
     canSend: (trimmedText !== "" || hasFiles) && !isTooLong && !isWaitingForFiles,
     pickerHost,
     changeText,

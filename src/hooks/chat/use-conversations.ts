@@ -4,6 +4,7 @@ import type { ConversationRead } from "@/api/generated/api.schemas";
 import type { QueryResult } from "@/components/ui/query-state";
 import { usePendingItems } from "@/hooks/outbox/use-outbox";
 import { applyPendingReadMarks } from "@/lib/chat/conversation-updates";
+import { applyPendingDeletions } from "@/lib/chat/message-deletion";
 import { getConversationQuery, getConversationsQuery } from "@/offline/chat/chat-queries";
 import { useUserSession } from "@/providers/user-session-provider";
 
@@ -13,7 +14,10 @@ export function useConversations(): QueryResult<ConversationRead[]> {
   const { data, error, refetch } = useQuery(getConversationsQuery(session));
   return {
     data: data?.map((conversation) =>
-      applyPendingReadMarks(conversation, pendingItems, session.staffId),
+      applyPendingDeletions(
+        applyPendingReadMarks(conversation, pendingItems, session.staffId),
+        pendingItems,
+      ),
     ),
     error,
     refetch,
@@ -32,6 +36,9 @@ export function useConversation(conversationId: string): QueryResult<Conversatio
   return { data, error: data ? null : error, refetch };
 }
 
+/** Muted conversations are left out. */
 export function useUnreadMessageCount(): number {
-  return (useConversations().data ?? []).reduce((sum, { unreadCount }) => sum + unreadCount, 0);
+  return (useConversations().data ?? [])
+    .filter(({ isMuted }) => !isMuted)
+    .reduce((sum, { unreadCount }) => sum + unreadCount, 0);
 }

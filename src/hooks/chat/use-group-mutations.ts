@@ -1,5 +1,12 @@
 import { convertToAppError } from "@/api/errors";
-import { addGroupMembers, createGroup, removeGroupMember, renameGroup } from "@/api/generated/api";
+import {
+  addGroupMembers,
+  addGroupOwner,
+  createGroup,
+  removeGroupMember,
+  renameGroup,
+  setConversationMuted,
+} from "@/api/generated/api";
 import type { ConversationRead, GroupCreate } from "@/api/generated/api.schemas";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useUserSession } from "@/providers/user-session-provider";
@@ -33,6 +40,19 @@ export function useLeaveGroup(groupId: string): () => Promise<void> {
         // A repeated request gets 403, because the first one ended the membership.
         if (convertToAppError(error).code !== "forbidden") throw error;
       }),
+    ["chat"],
+  );
+}
+
+export function useAddGroupOwner(groupId: string): (staffId: string) => Promise<ConversationRead> {
+  return useServerMutation((staffId: string) => addGroupOwner(groupId, staffId), ["chat"]);
+}
+
+export function useSetMuted(
+  conversationId: string,
+): (isMuted: boolean) => Promise<ConversationRead> {
+  return useServerMutation(
+    (isMuted: boolean) => setConversationMuted(conversationId, { isMuted }),
     ["chat"],
   );
 }

@@ -18,18 +18,18 @@ const VIEW_OFFSET = 80;
 const LAYOUT_DELAY_MS = 80;
 const END_ROW_COUNT = 2;
 
-/** Opens at `initialMessageId`, or else at the new-messages marker, or else at the end. */
+/** Opens at `targetMessageId`, or else at the new-messages marker, or else at the end. */
 export function useMessageScrolling(
   listRef: RefObject<LegendListRef | null>,
   rows: MessageRow[],
-  initialMessageId: string | undefined,
+  targetMessageId: string | undefined,
 ): MessageScrolling {
   const isScreenVisible = useIsScreenVisible();
   const markerIndex = rows.findIndex(({ type }) => type === "unread");
   const markerId = rows[markerIndex]?.id;
   const shownMarkerIdRef = useRef(markerId);
   const [initialIndex] = useState(() =>
-    rows.findIndex(({ id }) => id === (initialMessageId ?? markerId)),
+    rows.findIndex(({ id }) => id === (targetMessageId ?? markerId)),
   );
   const [isNearEnd, setIsNearEnd] = useState(true);
 
@@ -46,6 +46,17 @@ export function useMessageScrolling(
     shownMarkerIdRef.current = markerId;
     showMovedMarker();
   }, [isScreenVisible, markerId]);
+
+  const shownTargetIdRef = useRef(targetMessageId);
+  const showTarget = useEffectEvent(() =>
+    showRow(rows.findIndex(({ id }) => id === targetMessageId)),
+  );
+
+  useEffect(() => {
+    if (!isScreenVisible || targetMessageId === shownTargetIdRef.current) return;
+    shownTargetIdRef.current = targetMessageId;
+    if (targetMessageId) showTarget();
+  }, [isScreenVisible, targetMessageId]);
 
   return {
     initialScrollProps:

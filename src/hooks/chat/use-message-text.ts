@@ -7,12 +7,12 @@ import type { ChatMessage } from "@/lib/chat/chat-messages";
 export function useMessageText(): (message: ChatMessage) => string {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
-  return ({ kind, senderId, body, subjectStaffIds }) =>
-    kind === "user"
-      ? body
-      : t(`chat.events.${kind}`, {
-          actor: getStaffName(senderId),
-          name: body,
-          members: subjectStaffIds.map(getStaffName).join(", "),
-        });
+  return ({ kind, senderId, body, subjectStaffIds, isDeleted }) => {
+    if (kind === "user") return isDeleted ? t("chat.deletion.deleted") : body;
+    return t(`chat.events.${kind}`, {
+      actor: getStaffName(senderId),
+      name: body,
+      members: subjectStaffIds.map(getStaffName).join(", "),
+    });
+  };
 }

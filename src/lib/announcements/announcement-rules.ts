@@ -5,7 +5,10 @@ export interface Announcement extends AnnouncementRead {
   isPending: boolean;
 }
 
-export function applyPendingConfirmations(announcement: AnnouncementRead, items: OutboxItem[]): Announcement {
+export function applyPendingConfirmations(
+  announcement: AnnouncementRead,
+  items: OutboxItem[],
+): Announcement {
   const isPending = items.some(
     (item) =>
       item.kind === "announcement.confirm" &&
@@ -16,17 +19,27 @@ export function applyPendingConfirmations(announcement: AnnouncementRead, items:
   return { ...announcement, confirmedRevision, isPending };
 }
 
-export function isActiveAnnouncement({ withdrawnAt, endAt }: AnnouncementRead, now: number): boolean {
+export function isActiveAnnouncement(
+  { withdrawnAt, endAt }: AnnouncementRead,
+  now: number,
+): boolean {
   return withdrawnAt === null && Date.parse(endAt) > now;
 }
 
 export function needsConfirmation(announcement: AnnouncementRead, now: number): boolean {
   const { confirmedRevision, revision } = announcement;
-  return confirmedRevision !== null && confirmedRevision < revision && isActiveAnnouncement(announcement, now);
+  return (
+    confirmedRevision !== null &&
+    confirmedRevision < revision &&
+    isActiveAnnouncement(announcement, now)
+  );
 }
 
 /** Keeps the later text and the later confirmation, whichever response held each. */
-export function mergeAnnouncement(cached: AnnouncementRead | undefined, received: AnnouncementRead): AnnouncementRead {
+export function mergeAnnouncement(
+  cached: AnnouncementRead | undefined,
+  received: AnnouncementRead,
+): AnnouncementRead {
   if (!cached || received.confirmedRevision === null) return received;
   return {
     ...(cached.revision > received.revision ? cached : received),

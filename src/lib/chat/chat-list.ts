@@ -16,7 +16,8 @@ export interface ChatListItem {
   /** The latest message, sent or not, or the one that a search found. */
   message: ChatMessage | undefined;
   draft?: string;
-  isSearchMatch?: boolean;
+  /** The text that a search found in `message`. */
+  search?: string;
 }
 
 function sortByRecency(items: ChatListItem[]): ChatListItem[] {
@@ -64,6 +65,10 @@ export function matchesChatFilter(conversation: ConversationRead, filter: ChatFi
   }
 }
 
+export function matchesMessage({ kind, body, attachment }: MessageRead, search: string): boolean {
+  return kind === "user" && matchesSearch(search, body, attachment?.name);
+}
+
 /** `histories` holds the messages of each of `conversations`, at the same index. */
 export function searchMessages(
   conversations: ConversationRead[],
@@ -72,11 +77,8 @@ export function searchMessages(
 ): ChatListItem[] {
   const items = conversations.flatMap((conversation, index) =>
     (histories[index] ?? [])
-      .filter(
-        ({ kind, body, attachment }) =>
-          kind === "user" && matchesSearch(search, body, attachment?.name),
-      )
-      .map((message) => ({ id: message.id, conversation, message, isSearchMatch: true })),
+      .filter((message) => matchesMessage(message, search))
+      .map((message) => ({ id: message.id, conversation, message, search })),
   );
   return sortByRecency(items);
 }

@@ -4,6 +4,7 @@ import type { MessageRead, MessageSendItem } from "@/api/generated/api.schemas";
 export interface UnsentMessage extends Omit<MessageRead, "sequenceNumber"> {
   sequenceNumber: null;
   fileId: string | null;
+  quotedSequenceNumber: number | null;
   hasFailed: boolean;
 }
 
@@ -23,6 +24,10 @@ export function buildUnsentMessage(
     body: payload.body,
     attachment: null,
     subjectStaffIds: [],
+    quote: null,
+    quotedSequenceNumber: payload.quotedSequenceNumber ?? null,
+    mentionedStaffIds: payload.mentionedStaffIds ?? [],
+    isDeleted: false,
     sentAt: updatedAt,
     fileId: payload.fileId ?? null,
     hasFailed,
@@ -39,7 +44,13 @@ export function appendUnsentMessages(
   unsentMessages: UnsentMessage[],
 ): ChatMessage[] {
   const sentIds = new Set(history.map(({ id }) => id));
-  return [...history, ...unsentMessages.filter(({ id }) => !sentIds.has(id))];
+  const addQuote = (message: UnsentMessage): UnsentMessage => {
+    const quote = history.find(
+      ({ sequenceNumber }) => sequenceNumber === message.quotedSequenceNumber,
+    );
+    return quote ? { ...message, quote } : message;
+  };
+  return [...history, ...unsentMessages.filter(({ id }) => !sentIds.has(id)).map(addQuote)];
 }
 
 export function listAttachmentIds(messages: MessageRead[]): string[] {

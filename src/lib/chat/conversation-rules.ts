@@ -1,4 +1,4 @@
-import type { ConversationRead, MessageRead } from "@/api/generated/api.schemas";
+import type { ConversationRead, MessageRead, StaffRead } from "@/api/generated/api.schemas";
 import type { ChatMessage } from "@/lib/chat/chat-messages";
 import type { Directory } from "@/lib/directory/directory";
 import { getStaffName } from "@/lib/staff/staff-name";
@@ -66,4 +66,29 @@ export function getDelivery(
   const readerCount = readerIds.length;
   if (readerCount === 0) return { status: "sent", readerCount };
   return { status: nonReaderIds.length > 0 ? "readBySome" : "readByAll", readerCount };
+}
+
+export function isGroupOwner({ members }: ConversationRead, staffId: string): boolean {
+  return members.some((member) => member.staffId === staffId && member.isOwner);
+}
+
+export function canDeleteMessage(
+  { departmentId }: ConversationRead,
+  { senderId, isDeleted }: MessageRead,
+  { currentStaff, isManagerOf }: Directory,
+): boolean {
+  return (
+    !isDeleted &&
+    (senderId === currentStaff.id || (departmentId !== null && isManagerOf(departmentId)))
+  );
+}
+
+/** The active members other than the user. A direct chat has nobody to mention. */
+export function listMentionableStaff(
+  { kind, members }: ConversationRead,
+  { activeStaff, currentStaff }: Directory,
+): StaffRead[] {
+  if (kind === "direct") return [];
+  const memberIds = new Set(members.map(({ staffId }) => staffId));
+  return activeStaff.filter(({ id }) => memberIds.has(id) && id !== currentStaff.id);
 }

@@ -5,8 +5,9 @@ import type {
   MessageRead,
   OutboxItem,
 } from "@/api/generated/api.schemas";
+import { applyDeletions, removeDeletedContent } from "@/lib/chat/message-deletion";
 
-type ReadMark = Omit<ConversationMemberRead, "joinedSequenceNumber">;
+type ReadMark = Omit<ConversationMemberRead, "joinedSequenceNumber" | "isOwner">;
 
 /** Messages from before a member joined never count as unread. */
 export function getReadSequenceNumber({ members }: ConversationRead, staffId: string): number {
@@ -26,7 +27,7 @@ export function applyMessage(
   return {
     ...conversation,
     lastSequenceNumber: message.sequenceNumber,
-    lastMessage: message,
+    lastMessage: removeDeletedContent(message, conversation.deletedSequenceNumbers),
     unreadCount: conversation.unreadCount + (isUnread ? 1 : 0),
   };
 }
@@ -65,7 +66,7 @@ export function mergeConversation(
   for (const member of cached?.members ?? []) {
     merged = applyReadMark(merged, member, currentStaffId, knownMessages);
   }
-  return merged;
+  return applyDeletions(merged, (cached ?? fetched).deletedSequenceNumbers);
 }
 
 export function applyPendingReadMarks(

@@ -41,7 +41,8 @@ export const announcements = {
   export: "Export the list",
   withdraw: "Withdraw",
   withdrawTitle: "Withdraw this announcement?",
-  withdrawMessage: "It leaves Home, and everyone who received it is told that it no longer applies.",
+  withdrawMessage:
+    "It leaves Home, and everyone who received it is told that it no longer applies.",
   withdrawConfirm: "Yes, withdraw",
   audiences: { departments: "Departments", roles: "Roles", everyone: "Everyone" },
 };

@@ -4,7 +4,8 @@ export const chat = {
   emptyTitle: "No chats yet",
   emptyMessage: "Message a colleague or create a group.",
   searchPlaceholder: "Search chats and messages",
-  searchScope: "Search covers the recent messages on this phone.",
+  searchScope:
+    "This search covers only the recent messages on this phone. Open a chat and search there for its whole history.",
   filters: { all: "All", unread: "Unread", groups: "Groups", direct: "People" },
   unreadCount_zero: "No unread messages",
   unreadCount_one: "{{count}} unread message",
@@ -19,7 +20,8 @@ export const chat = {
   kindDescriptions: {
     department:
       "The department's staff and managers are members automatically. Nobody else can read this channel.",
-    group: "Only members can read this group. Any member can rename it, and add or remove people.",
+    group:
+      "Only members can read this group. Any member can rename it and add people; owners can remove them.",
     direct: "Only the two of you can read this chat. Admins cannot open it.",
   },
   noAccess: {
@@ -62,6 +64,45 @@ export const chat = {
   nonReaders: "Not read yet",
   copy: "Copy text",
   copied: "Copied",
+  reply: "Reply",
+  cancelReply: "Cancel the reply",
+  attachment: "Photo or file",
+  loadNewer: "Load newer messages",
+  deletion: {
+    action: "Delete for everyone",
+    title: "Delete this message for everyone?",
+    message: "Its text and file are removed from the server and from every phone.",
+    managerMessage:
+      "Its text and file are removed from the server and from every phone. The sender is told, and the audit log records it.",
+    deleted: "This message was deleted",
+    pending: "Will be deleted once you are connected",
+  },
+  mute: {
+    action: "Mute",
+    status: "Muted",
+    hint: "You are notified only when someone mentions you.",
+    directHint: "You are not notified of new messages.",
+  },
+  owner: {
+    status: "Owner",
+    action: "Make an owner",
+    title: "Make {{name}} an owner?",
+    message: "An owner can remove anyone from the group, and make other owners.",
+    confirm: "Make owner",
+  },
+  search: {
+    title: "Search this chat",
+    hint: "Type at least two letters of a message or a file name.",
+    noMatches: "No matches",
+    noRecentMatches: "No matches in recent messages",
+    further: "Search older",
+    clear: "Clear the search",
+    coverage: {
+      whole: "The whole chat was searched.",
+      latest: "Older messages have not been searched yet.",
+      phone: "The server could not be reached, so only the messages on this phone were searched.",
+    },
+  },
   sendAgain: "Send again",
   discard: { action: "Delete message", title: "Delete this unsent message?", confirm: "Delete" },
   events: {
@@ -69,6 +110,7 @@ export const chat = {
     group_renamed: "{{actor}} renamed the group to “{{name}}”",
     members_added: "{{actor}} added {{members}}",
     member_removed: "{{actor}} removed {{members}}",
+    owner_added: "{{actor}} made {{members}} an owner",
     member_left: "{{actor}} left the group",
   },
   group: {
@@ -83,6 +125,9 @@ export const chat = {
     addSelected_zero: "Add",
     addSelected_one: "Add {{count}} person",
     addSelected_other: "Add {{count}} people",
+    addUnit: "Add a department or team",
+    personCount_one: "{{count}} person",
+    personCount_other: "{{count}} people",
     historyHint: "New members can read the earlier messages.",
   },
   member: {

@@ -1,4 +1,5 @@
 import type { AppErrorCode } from "@/api/errors";
+import { announcements, announcementsErrors } from "@/locales/en/announcements";
 import { approvals } from "@/locales/en/approvals";
 import { auth, authErrors } from "@/locales/en/auth";
 import { autofill, autofillErrors } from "@/locales/en/autofill";
@@ -25,6 +26,7 @@ import { tasks, tasksErrors } from "@/locales/en/tasks";
 import { timesheets } from "@/locales/en/timesheets";
 
 export const en = {
+  announcements,
   approvals,
   auth,
   autofill,
@@ -50,6 +52,7 @@ export const en = {
   tasks,
   timesheets,
   errors: {
+    ...announcementsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,

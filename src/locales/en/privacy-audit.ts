@@ -5,6 +5,7 @@ export const audit = {
   categories: {
     administration: "Accounts and settings",
     approvals: "Approvals",
+    messages: "Announcements and chat",
     exports: "Exports",
     privacy: "Privacy requests",
   },
@@ -39,6 +40,10 @@ export const audit = {
     worked_hours_corrected: "Worked hours corrected",
     shift_week_approved: "Schedule approved",
     shift_week_returned: "Schedule returned",
+    announcement_published: "Announcement published",
+    announcement_corrected: "Announcement corrected",
+    announcement_withdrawn: "Announcement withdrawn",
+    message_deleted: "Message deleted by a manager",
     report_exported: "Report exported",
     timesheet_exported: "Timesheet exported",
     personal_data_exported: "Personal data file downloaded",

@@ -6,7 +6,8 @@ export const chat: typeof en.chat = {
   emptyTitle: "Henüz sohbet yok",
   emptyMessage: "Bir çalışma arkadaşınıza yazın veya grup kurun.",
   searchPlaceholder: "Sohbetlerde ve mesajlarda ara",
-  searchScope: "Arama, bu telefondaki son mesajları kapsar.",
+  searchScope:
+    "Bu arama yalnızca telefondaki son mesajları kapsar. Geçmişin tamamı için sohbeti açıp içinde arayın.",
   filters: { all: "Tümü", unread: "Okunmamış", groups: "Gruplar", direct: "Kişiler" },
   unreadCount_zero: "Okunmamış mesaj yok",
   unreadCount_one: "{{count}} okunmamış mesaj",
@@ -22,7 +23,7 @@ export const chat: typeof en.chat = {
     department:
       "Birim personeli ve birim sorumluları kendiliğinden üye olur. Bu kanalı başka kimse okuyamaz.",
     group:
-      "Bu grubu yalnızca üyeleri okuyabilir. Her üye grubun adını değiştirebilir, kişi ekleyip çıkarabilir.",
+      "Bu grubu yalnızca üyeleri okuyabilir. Her üye adını değiştirebilir ve kişi ekleyebilir; üyeleri grup sahipleri çıkarır.",
     direct: "Bu sohbeti yalnızca ikiniz okuyabilirsiniz. Yöneticiler açamaz.",
   },
   noAccess: {
@@ -65,6 +66,45 @@ export const chat: typeof en.chat = {
   nonReaders: "Henüz okumayanlar",
   copy: "Metni kopyala",
   copied: "Kopyalandı",
+  reply: "Yanıtla",
+  cancelReply: "Yanıttan vazgeç",
+  attachment: "Fotoğraf veya dosya",
+  loadNewer: "Sonraki mesajları yükle",
+  deletion: {
+    action: "Herkesten sil",
+    title: "Bu mesaj herkesten silinsin mi?",
+    message: "Metni ve dosyası sunucudan ve tüm telefonlardan kaldırılır.",
+    managerMessage:
+      "Metni ve dosyası sunucudan ve tüm telefonlardan kaldırılır. Gönderene bildirilir ve işlem kayda geçer.",
+    deleted: "Bu mesaj silindi",
+    pending: "Bağlantı gelince silinecek",
+  },
+  mute: {
+    action: "Sessize al",
+    status: "Sessizde",
+    hint: "Yalnızca sizden bahsedildiğinde bildirim alırsınız.",
+    directHint: "Yeni mesajlar için bildirim almazsınız.",
+  },
+  owner: {
+    status: "Grup sahibi",
+    action: "Grup sahibi yap",
+    title: "{{name}} grup sahibi olsun mu?",
+    message: "Grup sahibi herkesi gruptan çıkarabilir ve başkalarını da grup sahibi yapabilir.",
+    confirm: "Evet, yap",
+  },
+  search: {
+    title: "Bu sohbette ara",
+    hint: "Mesajdan veya dosya adından en az iki harf yazın.",
+    noMatches: "Sonuç yok",
+    noRecentMatches: "Son mesajlarda sonuç yok",
+    further: "Eskilerde ara",
+    clear: "Aramayı temizle",
+    coverage: {
+      whole: "Sohbetin tamamı arandı.",
+      latest: "Daha eski mesajlar henüz aranmadı.",
+      phone: "Sunucuya ulaşılamadığı için yalnızca bu telefondaki mesajlar arandı.",
+    },
+  },
   sendAgain: "Yeniden gönder",
   discard: { action: "Mesajı sil", title: "Gönderilemeyen mesaj silinsin mi?", confirm: "Sil" },
   events: {
@@ -72,6 +112,7 @@ export const chat: typeof en.chat = {
     group_renamed: "{{actor}}, grubun adını “{{name}}” olarak değiştirdi",
     members_added: "{{actor}} gruba ekledi: {{members}}",
     member_removed: "{{actor}} gruptan çıkardı: {{members}}",
+    owner_added: "{{actor}}, {{members}} adlı üyeyi grup sahibi yaptı",
     member_left: "{{actor}} gruptan ayrıldı",
   },
   group: {
@@ -86,6 +127,9 @@ export const chat: typeof en.chat = {
     addSelected_zero: "Ekle",
     addSelected_one: "{{count}} kişiyi ekle",
     addSelected_other: "{{count}} kişiyi ekle",
+    addUnit: "Bölüm veya ekip ekle",
+    personCount_one: "{{count}} kişi",
+    personCount_other: "{{count}} kişi",
     historyHint: "Yeni üyeler önceki mesajları da okuyabilir.",
   },
   member: {

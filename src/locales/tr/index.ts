@@ -1,3 +1,4 @@
+import { announcements, announcementsErrors } from "@/locales/tr/announcements";
 import { approvals } from "@/locales/tr/approvals";
 import { auth, authErrors } from "@/locales/tr/auth";
 import { autofill, autofillErrors } from "@/locales/tr/autofill";
@@ -24,6 +25,7 @@ import { tasks, tasksErrors } from "@/locales/tr/tasks";
 import { timesheets } from "@/locales/tr/timesheets";
 
 export const tr = {
+  announcements,
   approvals,
   auth,
   autofill,
@@ -49,6 +51,7 @@ export const tr = {
   tasks,
   timesheets,
   errors: {
+    ...announcementsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,

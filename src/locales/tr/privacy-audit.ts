@@ -7,6 +7,7 @@ export const audit: typeof en.audit = {
   categories: {
     administration: "Hesaplar ve ayarlar",
     approvals: "Onaylar",
+    messages: "Duyurular ve sohbet",
     exports: "Dışa aktarmalar",
     privacy: "KVKK başvuruları",
   },
@@ -42,6 +43,10 @@ export const audit: typeof en.audit = {
     worked_hours_corrected: "Çalışılan saat düzeltildi",
     shift_week_approved: "Vardiya planı onaylandı",
     shift_week_returned: "Vardiya planı iade edildi",
+    announcement_published: "Duyuru yayınlandı",
+    announcement_corrected: "Duyuru düzeltildi",
+    announcement_withdrawn: "Duyuru geri çekildi",
+    message_deleted: "Mesaj sorumlu tarafından silindi",
     report_exported: "Rapor dışa aktarıldı",
     timesheet_exported: "Puantaj dışa aktarıldı",
     personal_data_exported: "Kişisel veri dosyası indirildi",

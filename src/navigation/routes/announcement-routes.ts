@@ -1,4 +1,7 @@
-import { EditAnnouncementScreen, NewAnnouncementScreen } from "@/screens/announcements/announcement-form-screen";
+import {
+  EditAnnouncementScreen,
+  NewAnnouncementScreen,
+} from "@/screens/announcements/announcement-form-screen";
 import { AnnouncementListScreen } from "@/screens/announcements/announcement-list-screen";
 import { AnnouncementScreen } from "@/screens/announcements/announcement-screen";
 
@@ -6,5 +9,8 @@ export const announcementRoutes = {
   Announcements: { screen: AnnouncementListScreen, linking: "announcements" },
   NewAnnouncement: { screen: NewAnnouncementScreen, linking: "announcements/new" },
   Announcement: { screen: AnnouncementScreen, linking: "announcements/:announcementId" },
-  EditAnnouncement: { screen: EditAnnouncementScreen, linking: "announcements/:announcementId/edit" },
+  EditAnnouncement: {
+    screen: EditAnnouncementScreen,
+    linking: "announcements/:announcementId/edit",
+  },
 };

@@ -6,12 +6,19 @@ import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
 const ACTIVE_KEY = ["announcements", "active"] as const;
 
-export const activeAnnouncementsQuery = defineQuery<AnnouncementRead[]>(ACTIVE_KEY, async ({ client }) => {
-  const announcements = await listActiveAnnouncements();
-  const cachedById = indexById(client.getQueryData<AnnouncementRead[]>(ACTIVE_KEY) ?? []);
-  return announcements.map((received) => mergeAnnouncement(cachedById.get(received.id), received));
-});
+export const activeAnnouncementsQuery = defineQuery<AnnouncementRead[]>(
+  ACTIVE_KEY,
+  async ({ client }) => {
+    const announcements = await listActiveAnnouncements();
+    const cachedById = indexById(client.getQueryData<AnnouncementRead[]>(ACTIVE_KEY) ?? []);
+    return announcements.map((received) =>
+      mergeAnnouncement(cachedById.get(received.id), received),
+    );
+  },
+);
 
 export function getAnnouncementQuery(announcementId: string): QueryDefinition<AnnouncementRead> {
-  return defineQuery(["announcements", "detail", announcementId], () => getAnnouncement(announcementId));
+  return defineQuery(["announcements", "detail", announcementId], () =>
+    getAnnouncement(announcementId),
+  );
 }

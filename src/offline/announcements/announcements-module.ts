@@ -10,7 +10,9 @@ export const announcementsModule: OfflineModule = {
   storeRecord({ queryClient }, record) {
     if (record.recordType !== "announcement") return;
     queryClient.setQueryData(activeAnnouncementsQuery.queryKey, (announcements) =>
-      announcements?.map((cached) => (cached.id === record.id ? mergeAnnouncement(cached, record) : cached)),
+      announcements?.map((cached) =>
+        cached.id === record.id ? mergeAnnouncement(cached, record) : cached,
+      ),
     );
   },
 

@@ -1,11 +1,13 @@
 import type {
   ConversationRead,
   MessageChange,
+  MessageDeletion,
   MessageRead,
   ReadMarkChange,
 } from "@/api/generated/api.schemas";
 import { listAttachmentIds, listImageIds } from "@/lib/chat/chat-messages";
 import { applyMessage, applyReadMark, mergeConversation } from "@/lib/chat/conversation-updates";
+import { applyDeletions, removeDeletedContent } from "@/lib/chat/message-deletion";
 import { getRetentionCursor, mergeMessages } from "@/lib/chat/message-history";
 import { deleteCachedFiles, prefetchThumbnails } from "@/offline/files/file-access";
 import type { UserSession } from "@/offline/user-session";
@@ -74,14 +76,20 @@ export function storeMessages(
   const cursor = isConversationOpen(session, conversationId)
     ? 0
     : getRetentionCursor(conversation, session.staffId);
-  const history = mergeMessages(getCachedMessages(session, conversationId), messages);
+  const deletedNumbers = conversation.deletedSequenceNumbers;
+  const cachedMessages = getCachedMessages(session, conversationId);
+  const history = mergeMessages(cachedMessages, messages);
   session.queryClient.setQueryData(
     [...MESSAGES_KEY, conversationId],
-    history.filter(({ sequenceNumber }) => sequenceNumber > cursor),
+    history
+      .filter(({ sequenceNumber }) => sequenceNumber > cursor)
+      .map((message) => removeDeletedContent(message, deletedNumbers)),
   );
   deleteAttachments(
     session,
-    history.filter(({ sequenceNumber }) => sequenceNumber <= cursor),
+    [...cachedMessages, ...messages].filter(
+      ({ sequenceNumber }) => sequenceNumber <= cursor || deletedNumbers.includes(sequenceNumber),
+    ),
   );
 }
 
@@ -98,6 +106,16 @@ export function storeMessageChange(session: UserSession, { message }: MessageCha
   if (message.attachment && !isConversationOpen(session, conversation.id)) {
     void prefetchThumbnails(session, listImageIds([message]));
   }
+}
+
+export function storeMessageDeletion(
+  session: UserSession,
+  { conversationId, sequenceNumber }: MessageDeletion,
+): void {
+  const conversation = getCachedConversation(session, conversationId);
+  if (!conversation) return;
+  replaceConversation(session, applyDeletions(conversation, [sequenceNumber]));
+  storeMessages(session, conversationId, []);
 }
 
 export function storeReadMarkChange(

@@ -1,8 +1,9 @@
-import type { MessageChange, ReadMarkChange } from "@/api/generated/api.schemas";
+import type { MessageChange, MessageDeletion, ReadMarkChange } from "@/api/generated/api.schemas";
 import {
   CONVERSATIONS_KEY,
   MESSAGES_KEY,
   storeMessageChange,
+  storeMessageDeletion,
   storeReadMarkChange,
 } from "@/offline/chat/chat-cache";
 import { DRAFTS_KEY } from "@/offline/chat/chat-drafts";
@@ -22,6 +23,9 @@ export const chatModule: OfflineModule = {
   subscribeToEvents(session) {
     const { socket, outbox } = session;
     socket.on("message:new", (change: MessageChange) => storeMessageChange(session, change));
+    socket.on("message:delete", (deletion: MessageDeletion) =>
+      storeMessageDeletion(session, deletion),
+    );
     socket.on("read:mark", (change: ReadMarkChange) => storeReadMarkChange(session, change));
     const unsubscribeFromCache = subscribeToCacheChanges(session);
     const unsubscribeFromOutbox = outbox.store.subscribe(() => removeDeliveredEntries(session));
@@ -32,6 +36,7 @@ export const chatModule: OfflineModule = {
   },
   storeRecord(session, record) {
     if (record.recordType === "message") storeMessageChange(session, record);
+    if (record.recordType === "message_deletion") storeMessageDeletion(session, record);
     if (record.recordType === "read_mark") storeReadMarkChange(session, record);
   },
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
+import type { MessageCreate } from "@/api/generated/api.schemas";
 import { getCachedMessages } from "@/offline/chat/chat-cache";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import type { UserSession } from "@/offline/user-session";
@@ -9,16 +10,15 @@ const MAX_SEND_ATTEMPTS = 5;
 export function enqueueMessage(
   { outbox }: UserSession,
   conversationId: string,
-  body: string,
-  fileId?: string,
+  content: Omit<MessageCreate, "messageId">,
 ): Promise<OutboxEntry> {
   return outbox.enqueueItem(
     {
       kind: "message.send",
       recordId: conversationId,
-      payload: { messageId: randomUUID(), body, fileId },
+      payload: { messageId: randomUUID(), ...content },
     },
-    { maxAttempts: MAX_SEND_ATTEMPTS, fileIds: fileId ? [fileId] : [] },
+    { maxAttempts: MAX_SEND_ATTEMPTS, fileIds: content.fileId ? [content.fileId] : [] },
   );
 }
 

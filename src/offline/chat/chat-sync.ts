@@ -38,6 +38,10 @@ function removeOtherConversations(session: UserSession, conversationIds: string[
 async function synchronizeMessages(session: UserSession): Promise<void> {
   const conversationIds = getCachedConversations(session).map(({ id }) => id);
   removeOtherConversations(session, conversationIds);
+  // Removes the messages that were deleted while the phone was offline.
+  for (const { id, deletedSequenceNumbers } of getCachedConversations(session)) {
+    if (deletedSequenceNumbers.length > 0) storeMessages(session, id, []);
+  }
   await fetchMissingMessages(session, conversationIds);
   const recentMessages = conversationIds.flatMap((id) =>
     getCachedMessages(session, id).slice(-THUMBNAIL_MESSAGE_COUNT),

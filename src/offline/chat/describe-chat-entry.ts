@@ -20,15 +20,18 @@ export function describeChatEntry(
   entry: OutboxEntry,
 ): EntryDescription | undefined {
   const { item } = entry;
-  if (item.kind !== "message.send") return undefined;
+  if (item.kind !== "message.send" && item.kind !== "message.delete") return undefined;
   const conversation = getCachedConversation(session, item.recordId);
   const directory = getCachedDirectory(session);
+  const subject = conversation && directory && getConversationTitle(conversation, directory);
+  if (item.kind === "message.delete")
+    return { icon: "delete", action: i18n.t("chat.deletion.action"), subject };
   const { body, fileId } = item.payload;
   const fileName = fileId && findLocalFile(session, fileId)?.name;
   return {
     icon: "chat",
     action: i18n.t("chat.message"),
-    subject: conversation && directory && getConversationTitle(conversation, directory),
+    subject,
     text: [fileName, body].filter(Boolean).join("\n"),
     reason: getFailureReason(entry),
   };

@@ -17,7 +17,10 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { useSaveAnnouncement } from "@/hooks/announcements/use-announcement-actions";
 import { useAnnouncement } from "@/hooks/announcements/use-announcements";
 import { useToday } from "@/hooks/use-now";
-import { announcementFormSchema, type AnnouncementFormValues } from "@/lib/announcements/announcement-form";
+import {
+  announcementFormSchema,
+  type AnnouncementFormValues,
+} from "@/lib/announcements/announcement-form";
 import { addLocalDays } from "@/lib/dates/local-date";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -48,7 +51,9 @@ function AnnouncementForm({ saved }: { saved?: AnnouncementRead }): ReactElement
 
   async function submitForm(values: AnnouncementFormValues): Promise<void> {
     await saveAnnouncement(values);
-    navigation.dispatch(saved ? StackActions.pop() : StackActions.replace("Announcement", { announcementId }));
+    navigation.dispatch(
+      saved ? StackActions.pop() : StackActions.replace("Announcement", { announcementId }),
+    );
   }
 
   return (
@@ -59,10 +64,20 @@ function AnnouncementForm({ saved }: { saved?: AnnouncementRead }): ReactElement
       onSubmit={submitForm}
       needsConnection
     >
-      {saved ? <Banner message={t("announcements.correctionHint")} /> : <AudienceFields control={control} />}
+      {saved ? (
+        <Banner message={t("announcements.correctionHint")} />
+      ) : (
+        <AudienceFields control={control} />
+      )}
       <FormTextField control={control} name="title" label={t("announcements.titleField")} />
       <FormTextField control={control} name="body" label={t("announcements.body")} multiline />
-      <FormDateTimeField control={control} name="endDate" mode="date" label={t("announcements.endDate")} hint={t("announcements.endDateHint")} />
+      <FormDateTimeField
+        control={control}
+        name="endDate"
+        mode="date"
+        label={t("announcements.endDate")}
+        hint={t("announcements.endDateHint")}
+      />
       <Card isPadded={false}>
         <SwitchRow
           icon="announcement"
@@ -81,10 +96,16 @@ function AnnouncementForm({ saved }: { saved?: AnnouncementRead }): ReactElement
 export function NewAnnouncementScreen(): ReactElement {
   const { t } = useTranslation();
   const { isAdmin, managedDepartments } = useDirectory();
-  return isAdmin || managedDepartments.length > 0 ? <AnnouncementForm /> : <NoAccessScreen title={t("announcements.new")} />;
+  return isAdmin || managedDepartments.length > 0 ? (
+    <AnnouncementForm />
+  ) : (
+    <NoAccessScreen title={t("announcements.new")} />
+  );
 }
 
-export function EditAnnouncementScreen({ route }: StaticScreenProps<{ announcementId: string }>): ReactElement {
+export function EditAnnouncementScreen({
+  route,
+}: StaticScreenProps<{ announcementId: string }>): ReactElement {
   const { t } = useTranslation();
   const { isAdmin, currentStaff } = useDirectory();
   const query = useAnnouncement(route.params.announcementId);
@@ -93,7 +114,11 @@ export function EditAnnouncementScreen({ route }: StaticScreenProps<{ announceme
   return (
     <QueryScreen title={title} query={query}>
       {(saved) =>
-        isAdmin || saved.authorId === currentStaff.id ? <AnnouncementForm key={saved.id} saved={saved} /> : <NoAccessScreen title={title} />
+        isAdmin || saved.authorId === currentStaff.id ? (
+          <AnnouncementForm key={saved.id} saved={saved} />
+        ) : (
+          <NoAccessScreen title={title} />
+        )
       }
     </QueryScreen>
   );

@@ -16,10 +16,17 @@ export function AnnouncementListScreen(): ReactElement {
   const { isAdmin, managedDepartments } = useDirectory();
   const canPublish = isAdmin || managedDepartments.length > 0;
   const query = useAnnouncementList();
-  const newAction = { icon: "add", label: t("announcements.new"), onPress: () => navigation.navigate("NewAnnouncement") } as const;
+  const newAction = {
+    icon: "add",
+    label: t("announcements.new"),
+    onPress: () => navigation.navigate("NewAnnouncement"),
+  } as const;
 
   return (
-    <Screen title={t("announcements.title")} actions={canPublish && <IconButton {...newAction} variant="primary" />}>
+    <Screen
+      title={t("announcements.title")}
+      actions={canPublish && <IconButton {...newAction} variant="primary" />}
+    >
       <List
         query={query}
         renderItem={(announcement) => <AnnouncementCard announcement={announcement} />}

@@ -14,7 +14,9 @@ import { useNow } from "@/hooks/use-now";
 import { needsConfirmation } from "@/lib/announcements/announcement-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
-export function AnnouncementScreen({ route }: StaticScreenProps<{ announcementId: string }>): ReactElement {
+export function AnnouncementScreen({
+  route,
+}: StaticScreenProps<{ announcementId: string }>): ReactElement {
   const { t } = useTranslation();
   const { isAdmin, currentStaff } = useDirectory();
   const now = useNow();
@@ -25,7 +27,11 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ announcementId
     <QueryScreen title={title} query={query}>
       {(announcement) =>
         isAdmin || announcement.authorId === currentStaff.id ? (
-          <Screen key={announcement.id} title={title} actions={<AnnouncementMenu announcement={announcement} />}>
+          <Screen
+            key={announcement.id}
+            title={title}
+            actions={<AnnouncementMenu announcement={announcement} />}
+          >
             <RecipientList announcement={announcement} />
           </Screen>
         ) : (

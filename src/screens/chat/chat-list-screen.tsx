@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { TabScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useUnconfirmedAnnouncements } from "@/hooks/announcements/use-announcements";
 import { useChatList } from "@/hooks/chat/use-chat-list";
 import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
@@ -28,6 +29,7 @@ export function ChatListScreen(): ReactElement {
   const [filter, setFilter] = useState<ChatFilter>("all");
   const chatList = useChatList(filter, searchText);
   const unreadCount = useUnreadMessageCount();
+  const announcementCount = useUnconfirmedAnnouncements().length;
   const startChat = (): void => navigation.navigate("NewChat");
 
   function clearFilters(): void {
@@ -35,9 +37,19 @@ export function ChatListScreen(): ReactElement {
     setFilter("all");
   }
 
+  const noMatchesState = searchText ? (
+    <EmptyState
+      icon="searchOff"
+      title={t("chat.search.noRecentMatches")}
+      message={t("chat.searchScope")}
+      action={{ label: t("chat.search.clear"), variant: "secondary", onPress: clearFilters }}
+    />
+  ) : (
+    <NoMatchesState onClear={clearFilters} />
+  );
   const emptyState =
     searchText || filter !== "all" ? (
-      <NoMatchesState onClear={clearFilters} />
+      noMatchesState
     ) : (
       <EmptyState
         icon="chat"
@@ -54,6 +66,12 @@ export function ChatListScreen(): ReactElement {
       actions={
         <>
           {search.button}
+          <IconButton
+            icon="announcement"
+            label={t("announcements.title")}
+            badgeCount={announcementCount}
+            onPress={() => navigation.navigate("Announcements")}
+          />
           <IconButton icon="add" variant="primary" label={t("chat.new")} onPress={startChat} />
         </>
       }

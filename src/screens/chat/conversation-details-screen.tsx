@@ -5,10 +5,12 @@ import { View } from "react-native";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { AddMembersButton } from "@/components/chat/add-members-button";
+import { AddUnitButton } from "@/components/chat/add-unit-button";
 import { ConversationAvatar } from "@/components/chat/conversation-avatar";
 import { ConversationGate } from "@/components/chat/conversation-gate";
 import { GroupActionsCard } from "@/components/chat/group-actions-card";
 import { MemberCard } from "@/components/chat/member-card";
+import { MuteCard } from "@/components/chat/mute-card";
 import { Card, Divider } from "@/components/ui/card";
 import { List } from "@/components/ui/list";
 import { Footer, Screen } from "@/components/ui/screen";
@@ -16,6 +18,8 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useConversationSubtitle } from "@/hooks/chat/use-conversation-subtitle";
+import { useAddGroupMembers } from "@/hooks/chat/use-group-mutations";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useRefresh } from "@/hooks/use-refresh";
 import { getConversationTitle } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -28,6 +32,12 @@ function ConversationDetails({ conversation }: { conversation: ConversationRead 
   const memberIds = new Set(conversation.members.map(({ staffId }) => staffId));
   const members = directory.allStaff.filter(({ id }) => memberIds.has(id));
   const isGroup = conversation.kind === "group";
+
+  const unitAddition = useConfirmedAction(useAddGroupMembers(conversation.id), (staffIds) => ({
+    title: t("chat.group.addMembers"),
+    message: t("chat.group.historyHint"),
+    confirmLabel: t("chat.group.addSelected", { count: staffIds.length }),
+  }));
 
   const header = (
     <>
@@ -44,8 +54,10 @@ function ConversationDetails({ conversation }: { conversation: ConversationRead 
           {t(`chat.kindDescriptions.${conversation.kind}`)}
         </Text>
       </Card>
+      <MuteCard conversation={conversation} />
       {isGroup && <GroupActionsCard group={conversation} />}
       <SectionHeader title={t("chat.members")} />
+      {isGroup && <AddUnitButton excludedIds={[...memberIds]} onAdd={unitAddition.runAction} />}
     </>
   );
 

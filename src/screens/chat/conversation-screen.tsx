@@ -1,6 +1,6 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { Composer } from "@/components/chat/composer";
@@ -18,14 +18,21 @@ import { useDirectory } from "@/providers/directory-provider";
 
 interface ConversationProps {
   conversation: ConversationRead;
-  initialMessageId: string | undefined;
+  targetSequenceNumber: number | undefined;
 }
 
-function Conversation({ conversation, initialMessageId }: ConversationProps): ReactElement {
+function Conversation({ conversation, targetSequenceNumber }: ConversationProps): ReactElement {
   const { currentStaff, getStaff } = useDirectory();
   const history = useMessageHistory(conversation);
   const listRef = useRef<LegendListRef>(null);
   const peer = getStaff(getPeerId(conversation, currentStaff.id));
+
+  const [quotedNumber, setQuotedNumber] = useState<number>();
+
+  function showQueuedMessage(): void {
+    setQuotedNumber(undefined);
+    void listRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <ScreenFrame header={<ConversationHeader conversation={conversation} />}>
@@ -33,7 +40,8 @@ function Conversation({ conversation, initialMessageId }: ConversationProps): Re
         <MessageList
           conversation={conversation}
           history={history.data}
-          initialMessageId={initialMessageId}
+          targetSequenceNumber={targetSequenceNumber}
+          onReply={setQuotedNumber}
           listRef={listRef}
         />
       ) : (
@@ -45,8 +53,10 @@ function Conversation({ conversation, initialMessageId }: ConversationProps): Re
         <InactivePeerFooter conversationId={conversation.id} />
       ) : (
         <Composer
-          conversationId={conversation.id}
-          onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
+          conversation={conversation}
+          quote={history.data?.find(({ sequenceNumber }) => sequenceNumber === quotedNumber)}
+          onRemoveQuote={() => setQuotedNumber(undefined)}
+          onQueued={showQueuedMessage}
         />
       )}
     </ScreenFrame>
@@ -55,15 +65,15 @@ function Conversation({ conversation, initialMessageId }: ConversationProps): Re
 
 export function ConversationScreen({
   route,
-}: StaticScreenProps<{ conversationId: string; messageId?: string }>): ReactElement {
-  const { conversationId, messageId } = route.params;
+}: StaticScreenProps<{ conversationId: string; sequenceNumber?: number }>): ReactElement {
+  const { conversationId, sequenceNumber } = route.params;
   return (
     <ConversationGate conversationId={conversationId}>
       {(conversation) => (
         <Conversation
           key={conversationId}
           conversation={conversation}
-          initialMessageId={messageId}
+          targetSequenceNumber={Number(sequenceNumber) || undefined}
         />
       )}
     </ConversationGate>

@@ -2,11 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { API_LIMITS } from "@/api/generated/limits";
+import { AddUnitButton } from "@/components/chat/add-unit-button";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { useCreateGroup } from "@/hooks/chat/use-group-mutations";
@@ -41,6 +42,8 @@ export function NewGroupScreen(): ReactElement {
     defaultValues: { name: "", memberIds: [] },
   });
 
+  const membersField = useController({ control: form.control, name: "memberIds" }).field;
+
   async function submitGroup(values: z.output<typeof schema>): Promise<void> {
     await createGroup({ id: conversationId, ...values });
     navigation.dispatch(StackActions.replace("Conversation", { conversationId }));
@@ -66,6 +69,10 @@ export function NewGroupScreen(): ReactElement {
         label={t("chat.members")}
         hint={t("chat.group.membersHint")}
         options={staffOptions}
+      />
+      <AddUnitButton
+        excludedIds={[currentStaff.id, ...membersField.value]}
+        onAdd={(staffIds) => membersField.onChange([...membersField.value, ...staffIds])}
       />
     </FormScreen>
   );

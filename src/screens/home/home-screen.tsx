@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { UnconfirmedAnnouncements } from "@/components/announcements/unconfirmed-announcements";
 import { ApprovalsCard } from "@/components/approvals/approvals-card";
 import { CountsCard, CountsSkeleton } from "@/components/home/counts-card";
 import { DepartmentsSection } from "@/components/home/departments-section";
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
   const summary = useHomeSummary();
   const refreshHome = useRefresh(
     "home",
+    "announcements",
     "approvals",
     "notifications",
     "shifts",
@@ -31,6 +33,7 @@ export function HomeScreen(): ReactElement {
     <ScreenFrame header={<HomeHeader />}>
       <ScrollContent onRefresh={refreshHome}>
         <Greeting />
+        <UnconfirmedAnnouncements />
         {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
         <NextShiftCard />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>

@@ -1,8 +1,18 @@
 import type { AnnouncementRead, OutboxItem } from "@/api/generated/api.schemas";
-import { applyPendingConfirmations, mergeAnnouncement, needsConfirmation } from "@/lib/announcements/announcement-rules";
+import {
+  applyPendingConfirmations,
+  mergeAnnouncement,
+  needsConfirmation,
+} from "@/lib/announcements/announcement-rules";
 
 const NOW = Date.parse("2027-01-15T09:00:00Z");
-const ANNOUNCEMENT = { id: "announcement", revision: 2, confirmedRevision: 0, endAt: "2027-01-20T21:00:00Z", withdrawnAt: null } as AnnouncementRead;
+const ANNOUNCEMENT = {
+  id: "announcement",
+  revision: 2,
+  confirmedRevision: 0,
+  endAt: "2027-01-20T21:00:00Z",
+  withdrawnAt: null,
+} as AnnouncementRead;
 
 test.each([
   [{}, true],
@@ -19,7 +29,11 @@ test.each([
   [2, 2],
   [1, 0],
 ])("a queued confirmation of revision %i gives confirmedRevision %i", (revision, expected) => {
-  const item = { kind: "announcement.confirm", recordId: "announcement", payload: { revision } } as OutboxItem;
+  const item = {
+    kind: "announcement.confirm",
+    recordId: "announcement",
+    payload: { revision },
+  } as OutboxItem;
 
   expect(applyPendingConfirmations(ANNOUNCEMENT, [item]).confirmedRevision).toBe(expected);
 });

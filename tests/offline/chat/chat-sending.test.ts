@@ -25,7 +25,7 @@ async function sendUntilFailed({ isStoredByServer = false } = {}) {
     if (isStoredByServer) server.applyItem(item);
     throw ACK_TIMEOUT_ERROR;
   });
-  await enqueueMessage(session, CHANNEL_ID, "Pump 12 is out of use");
+  await enqueueMessage(session, CHANNEL_ID, { body: "Pump 12 is out of use" });
   await waitFor(() => expect(session.outbox.entries[0]?.state).toBe("failed"));
   session.socket.emitWithAck.mockImplementation(async (_, item) => server.applyItem(item));
   return session;
@@ -38,7 +38,7 @@ test("a message whose ack is lost is sent again with the same ids and stored onc
     throw ACK_TIMEOUT_ERROR;
   });
 
-  const { item } = await enqueueMessage(session, CHANNEL_ID, "Pump 12 is out of use");
+  const { item } = await enqueueMessage(session, CHANNEL_ID, { body: "Pump 12 is out of use" });
   await waitForEmptyOutbox(session);
 
   expect(session.socket.emitWithAck.mock.calls).toEqual([
@@ -58,7 +58,7 @@ test("an hour in airplane mode uses no attempt", async () => {
   const session = await server.connectSession();
   jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
   useConnectionStore.setState({ isDeviceOnline: false });
-  await enqueueMessage(session, CHANNEL_ID, "Pump 12 is out of use");
+  await enqueueMessage(session, CHANNEL_ID, { body: "Pump 12 is out of use" });
 
   await jest.advanceTimersByTimeAsync(60 * 60_000);
   jest.useRealTimers();
@@ -75,9 +75,9 @@ test("messages wait in order while Wi-Fi cannot reach the server", async () => {
     },
   });
   const session = await openTestSession();
-  await enqueueMessage(session, CHANNEL_ID, "First");
+  await enqueueMessage(session, CHANNEL_ID, { body: "First" });
   await waitFor(() => expect(requestCount).toBeGreaterThan(10));
-  await enqueueMessage(session, CHANNEL_ID, "Second");
+  await enqueueMessage(session, CHANNEL_ID, { body: "Second" });
 
   mockApi(server.routes);
 
@@ -97,7 +97,7 @@ test("a manual retry sends a failed message", async () => {
 test("a failed message does not hold back a later one", async () => {
   const session = await sendUntilFailed();
 
-  await enqueueMessage(session, CHANNEL_ID, "Use the spare");
+  await enqueueMessage(session, CHANNEL_ID, { body: "Use the spare" });
 
   await waitFor(() => expect(listStoredBodies(session)).toEqual(["Use the spare"]));
 });
@@ -114,8 +114,8 @@ test("a failed message that did reach the server leaves the outbox at the next c
 test("messages written offline survive a restart and arrive in order", async () => {
   const session = await server.connectSession();
   useConnectionStore.setState({ isDeviceOnline: false });
-  await enqueueMessage(session, CHANNEL_ID, "First");
-  await enqueueMessage(session, CHANNEL_ID, "Second");
+  await enqueueMessage(session, CHANNEL_ID, { body: "First" });
+  await enqueueMessage(session, CHANNEL_ID, { body: "Second" });
   await session.close();
   const restartedSession = await openTestSession(session.adapters);
 

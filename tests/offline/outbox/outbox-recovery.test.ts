@@ -89,7 +89,7 @@ describe("after a 429 that asks for 30 seconds", () => {
     );
     mockApi({ "POST /sync/outbox": replayOutbox });
     const session = await openTestSession();
-    await enqueueMessage(session, "conversation", "First");
+    await enqueueMessage(session, "conversation", { body: "First" });
     await jest.advanceTimersByTimeAsync(0);
     return { session, replayOutbox };
   }

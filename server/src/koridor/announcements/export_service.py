@@ -24,17 +24,26 @@ HEADERS = (
     Translation("Saat", "Time"),
 )
 CONFIRMED = Translation("Okudu", "Confirmed")
-CONFIRMED_EARLIER_TEXT = Translation("Düzeltmeden önceki metni okudu", "Confirmed before the correction")
+CONFIRMED_EARLIER_TEXT = Translation(
+    "Düzeltmeden önceki metni okudu", "Confirmed before the correction"
+)
 UNCONFIRMED = Translation("Onaylamadı", "Not confirmed")
 FORMER_STAFF = Translation("Eski çalışan", "Former staff member")
 
 
-async def export_recipients(session: Session, *, actor: Actor, announcement_id: UUID, language: Language) -> bytes:
+async def export_recipients(
+    session: Session, *, actor: Actor, announcement_id: UUID, language: Language
+) -> bytes:
     announcement = await get_record(session, Announcement, announcement_id)
     require_editor(actor, announcement)
     time_zone = (await get_facility(session, actor=actor)).zone_info
     recipients = await session.execute(
-        select(Staff.full_name, Department.name, AnnouncementRecipient.confirmed_revision, AnnouncementRecipient.confirmed_at)
+        select(
+            Staff.full_name,
+            Department.name,
+            AnnouncementRecipient.confirmed_revision,
+            AnnouncementRecipient.confirmed_at,
+        )
         .join(AnnouncementRecipient, AnnouncementRecipient.staff_id == Staff.id)
         .outerjoin(Department, Department.id == Staff.department_id)
         .where(AnnouncementRecipient.announcement_id == announcement_id)
@@ -46,5 +55,7 @@ async def export_recipients(session: Session, *, actor: Actor, announcement_id: 
         status = statuses.get(revision, CONFIRMED_EARLIER_TEXT).get_text(language)
         local_time = confirmed_at and confirmed_at.astimezone(time_zone)
         time_cells = [local_time.date(), f"{local_time:%H:%M}"] if local_time else [None, None]
-        rows.append([full_name or FORMER_STAFF.get_text(language), department_name, status, *time_cells])
+        rows.append(
+            [full_name or FORMER_STAFF.get_text(language), department_name, status, *time_cells]
+        )
     return encode_csv(rows, language)

@@ -7,6 +7,11 @@ PERSONAL_DATA = PersonalData(
         "receivedAnnouncements": Section(AnnouncementRecipient.staff_id),
     },
     # An admin may have corrected anyone's announcement.
-    text_sources=[TextSource(Announcement.facility_id == FACILITY_ID, [Announcement.title, Announcement.encrypted_body])],
+    text_sources=[
+        TextSource(
+            Announcement.facility_id == FACILITY_ID,
+            [Announcement.title, Announcement.encrypted_body],
+        )
+    ],
     impersonal_columns=[Announcement.roles],
 )

@@ -36,7 +36,9 @@ def require_editor(actor: Actor, announcement: Announcement) -> None:
     )
 
 
-async def list_announcements(session: Session, *, actor: Actor, query: PageQuery) -> Page[AnnouncementRead]:
+async def list_announcements(
+    session: Session, *, actor: Actor, query: PageQuery
+) -> Page[AnnouncementRead]:
     rows, cursor = await fetch_page(
         session,
         select(Announcement).filter_by(facility_id=actor.facility_id),
@@ -44,7 +46,9 @@ async def list_announcements(session: Session, *, actor: Actor, query: PageQuery
         sort_columns=[Announcement.created_at, Announcement.id],
         descending=True,
     )
-    return Page[AnnouncementRead](items=await serialize_announcements(session, actor, rows), next_cursor=cursor)
+    return Page[AnnouncementRead](
+        items=await serialize_announcements(session, actor, rows), next_cursor=cursor
+    )
 
 
 async def list_active_announcements(session: Session, *, actor: Actor) -> list[AnnouncementRead]:
@@ -53,24 +57,35 @@ async def list_active_announcements(session: Session, *, actor: Actor) -> list[A
     statement = (
         select(Announcement)
         .filter_by(facility_id=actor.facility_id)
-        .where(match_active(), or_(Announcement.author_id == actor.id, Announcement.id.in_(received_ids)))
+        .where(
+            match_active(),
+            or_(Announcement.author_id == actor.id, Announcement.id.in_(received_ids)),
+        )
         .order_by(Announcement.created_at.desc())
         .limit(MAX_ACTIVE_COUNT)
     )
     return await serialize_announcements(session, actor, (await session.scalars(statement)).all())
 
 
-async def get_announcement(session: Session, *, actor: Actor, announcement_id: UUID) -> AnnouncementRead:
+async def get_announcement(
+    session: Session, *, actor: Actor, announcement_id: UUID
+) -> AnnouncementRead:
     announcement = await get_record(session, Announcement, announcement_id)
     return (await serialize_announcements(session, actor, [announcement]))[0]
 
 
-async def load_announcement(session: Session, actor: Actor, item: OutboxItemBase) -> AnnouncementRead | None:
+async def load_announcement(
+    session: Session, actor: Actor, item: OutboxItemBase
+) -> AnnouncementRead | None:
     announcement = await session.get(Announcement, item.record_id)
-    return (await serialize_announcements(session, actor, [announcement]))[0] if announcement else None
+    return (
+        (await serialize_announcements(session, actor, [announcement]))[0] if announcement else None
+    )
 
 
-async def serialize_announcements(session: Session, actor: Actor, announcements: Sequence[Announcement]) -> list[AnnouncementRead]:
+async def serialize_announcements(
+    session: Session, actor: Actor, announcements: Sequence[Announcement]
+) -> list[AnnouncementRead]:
     if not announcements:
         return []
     ids = [announcement.id for announcement in announcements]
@@ -101,7 +116,9 @@ async def serialize_announcements(session: Session, actor: Actor, announcements:
     ]
 
 
-async def list_recipients(session: Session, *, actor: Actor, announcement_id: UUID) -> list[AnnouncementRecipientRead]:
+async def list_recipients(
+    session: Session, *, actor: Actor, announcement_id: UUID
+) -> list[AnnouncementRecipientRead]:
     announcement = await get_record(session, Announcement, announcement_id)
     require_editor(actor, announcement)
     now = get_current_time()

@@ -21,7 +21,12 @@ UPDATE_RECIPIENTS = text("SELECT * FROM update_announcement_recipients(:announce
 
 
 def notify_recipients(
-    session: Session, announcement: Announcement, kind: AnnouncementNotification, *, actor_id: UUID, staff_ids: Collection[UUID]
+    session: Session,
+    announcement: Announcement,
+    kind: AnnouncementNotification,
+    *,
+    actor_id: UUID,
+    staff_ids: Collection[UUID],
 ) -> None:
     send_notification(
         session,
@@ -39,9 +44,15 @@ def invalidate_announcements(session: Session, staff_ids: Collection[UUID]) -> N
 
 async def update_recipients(session: Session, announcement: Announcement) -> None:
     changes = (await session.execute(UPDATE_RECIPIENTS, {"announcement_id": announcement.id})).all()
-    kind = AnnouncementNotification.ANNOUNCEMENT_URGENT if announcement.is_urgent else AnnouncementNotification.ANNOUNCEMENT_PUBLISHED
+    kind = (
+        AnnouncementNotification.ANNOUNCEMENT_URGENT
+        if announcement.is_urgent
+        else AnnouncementNotification.ANNOUNCEMENT_PUBLISHED
+    )
     added_ids = [staff_id for staff_id, is_added in changes if is_added]
-    notify_recipients(session, announcement, kind, actor_id=announcement.author_id, staff_ids=added_ids)
+    notify_recipients(
+        session, announcement, kind, actor_id=announcement.author_id, staff_ids=added_ids
+    )
     invalidate_announcements(session, [staff_id for staff_id, _ in changes])
 
 

@@ -10,8 +10,17 @@ from koridor.announcements.errors import AnnouncementErrorCode
 from koridor.announcements.models import Announcement, AnnouncementAttachment, AnnouncementRecipient
 from koridor.announcements.notification_kinds import AnnouncementNotification
 from koridor.announcements.queries import get_announcement, require_editor
-from koridor.announcements.recipients import invalidate_announcements, notify_recipients, update_recipients
-from koridor.announcements.schemas import AnnouncementConfirmItem, AnnouncementCreate, AnnouncementRead, AnnouncementUpdate
+from koridor.announcements.recipients import (
+    invalidate_announcements,
+    notify_recipients,
+    update_recipients,
+)
+from koridor.announcements.schemas import (
+    AnnouncementConfirmItem,
+    AnnouncementCreate,
+    AnnouncementRead,
+    AnnouncementUpdate,
+)
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
@@ -30,9 +39,12 @@ MAX_DURATION = timedelta(days=366)
 REMINDER_INTERVAL = timedelta(minutes=10)
 
 
-async def publish_announcement(session: Session, *, actor: Actor, values: AnnouncementCreate) -> AnnouncementRead:
+async def publish_announcement(
+    session: Session, *, actor: Actor, values: AnnouncementCreate
+) -> AnnouncementRead:
     require_permission(
-        values.department_ids <= actor.managed_department_ids and (actor.is_admin or bool(values.department_ids)),
+        values.department_ids <= actor.managed_department_ids
+        and (actor.is_admin or bool(values.department_ids)),
         f"departmentIds must name departments that staff {actor.id} manages",
     )
     await acquire_advisory_lock(session, f"{Announcement.__tablename__}:{values.id}")
@@ -59,7 +71,9 @@ async def publish_announcement(session: Session, *, actor: Actor, values: Announ
     return await get_announcement(session, actor=actor, announcement_id=values.id)
 
 
-async def update_announcement(session: Session, *, actor: Actor, announcement_id: UUID, values: AnnouncementUpdate) -> AnnouncementRead:
+async def update_announcement(
+    session: Session, *, actor: Actor, announcement_id: UUID, values: AnnouncementUpdate
+) -> AnnouncementRead:
     """A new title, text or attachment asks everyone to confirm again. A new end date does not."""
     announcement = await lock_editable_announcement(session, actor, announcement_id)
     require_active_announcement(announcement)
@@ -77,10 +91,18 @@ async def update_announcement(session: Session, *, actor: Actor, announcement_id
         announcement.revision += 1
         announcement.corrected_at = get_current_time()
         kind = AnnouncementNotification.ANNOUNCEMENT_CORRECTED
-        notify_recipients(session, announcement, kind, actor_id=actor.id, staff_ids={*staff_ids, announcement.author_id})
+        notify_recipients(
+            session,
+            announcement,
+            kind,
+            actor_id=actor.id,
+            staff_ids={*staff_ids, announcement.author_id},
+        )
         record_change(session, actor, announcement, AuditAction.ANNOUNCEMENT_CORRECTED)
     elif becomes_urgent:
-        await notify_unconfirmed(session, actor, announcement, AnnouncementNotification.ANNOUNCEMENT_URGENT)
+        await notify_unconfirmed(
+            session, actor, announcement, AnnouncementNotification.ANNOUNCEMENT_URGENT
+        )
     invalidate_announcements(session, staff_ids)
     return await get_announcement(session, actor=actor, announcement_id=announcement_id)
 
@@ -104,10 +126,14 @@ async def remind_recipients(session: Session, *, actor: Actor, announcement_id: 
     now = get_current_time()
     if announcement.reminded_at is None or now - announcement.reminded_at >= REMINDER_INTERVAL:
         announcement.reminded_at = now
-        await notify_unconfirmed(session, actor, announcement, AnnouncementNotification.ANNOUNCEMENT_REMINDER)
+        await notify_unconfirmed(
+            session, actor, announcement, AnnouncementNotification.ANNOUNCEMENT_REMINDER
+        )
 
 
-async def confirm_announcement(session: Session, *, actor: Actor, item: AnnouncementConfirmItem) -> EditResult:
+async def confirm_announcement(
+    session: Session, *, actor: Actor, item: AnnouncementConfirmItem
+) -> EditResult:
     """A late confirmation is recorded for the revision that was read, also after the end date."""
     announcement = await get_record(session, Announcement, item.record_id)
     revision = min(item.payload.revision, announcement.revision)
@@ -115,12 +141,16 @@ async def confirm_announcement(session: Session, *, actor: Actor, item: Announce
         update(AnnouncementRecipient)
         .filter_by(announcement_id=announcement.id, staff_id=actor.id)
         .where(AnnouncementRecipient.confirmed_revision < revision)
-        .values(confirmed_revision=revision, confirmed_at=max(item.updated_at, announcement.created_at))
+        .values(
+            confirmed_revision=revision, confirmed_at=max(item.updated_at, announcement.created_at)
+        )
     )
     return EditResult()
 
 
-async def lock_editable_announcement(session: Session, actor: Actor, announcement_id: UUID) -> Announcement:
+async def lock_editable_announcement(
+    session: Session, actor: Actor, announcement_id: UUID
+) -> Announcement:
     announcement = await lock_record(session, Announcement, announcement_id)
     require_editor(actor, announcement)
     return announcement
@@ -129,7 +159,8 @@ async def lock_editable_announcement(session: Session, actor: Actor, announcemen
 def require_active_announcement(announcement: Announcement) -> None:
     if announcement.withdrawn_at is not None or announcement.end_at <= get_current_time():
         raise ConflictError(
-            AnnouncementErrorCode.ANNOUNCEMENT_CLOSED, f"announcement {announcement.id} has ended or is withdrawn"
+            AnnouncementErrorCode.ANNOUNCEMENT_CLOSED,
+            f"announcement {announcement.id} has ended or is withdrawn",
         )
 
 
@@ -145,7 +176,9 @@ async def get_end_time(session: Session, actor: Actor, end_date: date) -> dateti
     return get_day_range(end_date, time_zone).end_at
 
 
-async def replace_attachments(session: Session, actor: Actor, announcement: Announcement, file_ids: Set[UUID]) -> bool:
+async def replace_attachments(
+    session: Session, actor: Actor, announcement: Announcement, file_ids: Set[UUID]
+) -> bool:
     """Return whether the attachments changed."""
     statement = select(AnnouncementAttachment.file_id).filter_by(announcement_id=announcement.id)
     current_ids = set(await session.scalars(statement))
@@ -153,21 +186,39 @@ async def replace_attachments(session: Session, actor: Actor, announcement: Anno
         await session.execute(delete(AnnouncementAttachment).filter_by(file_id=file_id))
         await detach_file(session, file_id=file_id)
     for file_id in file_ids - current_ids:
-        await attach_file(session, actor=actor, file_id=file_id, owner_kind=FileOwnerKind.ANNOUNCEMENT, owner_id=announcement.id)
-        session.add(AnnouncementAttachment(file_id=file_id, announcement_id=announcement.id, facility_id=actor.facility_id))
+        await attach_file(
+            session,
+            actor=actor,
+            file_id=file_id,
+            owner_kind=FileOwnerKind.ANNOUNCEMENT,
+            owner_id=announcement.id,
+        )
+        session.add(
+            AnnouncementAttachment(
+                file_id=file_id, announcement_id=announcement.id, facility_id=actor.facility_id
+            )
+        )
     return file_ids != current_ids
 
 
-async def list_recipient_ids(session: Session, announcement: Announcement, *conditions: ColumnElement[bool]) -> list[UUID]:
+async def list_recipient_ids(
+    session: Session, announcement: Announcement, *conditions: ColumnElement[bool]
+) -> list[UUID]:
     statement = select(AnnouncementRecipient.staff_id).filter_by(announcement_id=announcement.id)
     return list(await session.scalars(statement.where(*conditions)))
 
 
-async def notify_unconfirmed(session: Session, actor: Actor, announcement: Announcement, kind: AnnouncementNotification) -> None:
+async def notify_unconfirmed(
+    session: Session, actor: Actor, announcement: Announcement, kind: AnnouncementNotification
+) -> None:
     is_unconfirmed = AnnouncementRecipient.confirmed_revision < announcement.revision
     staff_ids = await list_recipient_ids(session, announcement, is_unconfirmed)
     notify_recipients(session, announcement, kind, actor_id=actor.id, staff_ids=staff_ids)
 
 
-def record_change(session: Session, actor: Actor, announcement: Announcement, action: AuditAction) -> None:
-    record_audit_event(session, actor=actor, action=action, details={"announcementId": announcement.id})
+def record_change(
+    session: Session, actor: Actor, announcement: Announcement, action: AuditAction
+) -> None:
+    record_audit_event(
+        session, actor=actor, action=action, details={"announcementId": announcement.id}
+    )

@@ -66,7 +66,10 @@ DELETED_SEQUENCE_NUMBERS = (
 WITH_MEMBER_STATE = (
     with_expression(Conversation.unread_count, build_unread_count()),
     with_expression(Conversation.is_muted, ConversationMember.is_muted),
-    with_expression(Conversation.deleted_sequence_numbers, func.array(DELETED_SEQUENCE_NUMBERS.scalar_subquery())),
+    with_expression(
+        Conversation.deleted_sequence_numbers,
+        func.array(DELETED_SEQUENCE_NUMBERS.scalar_subquery()),
+    ),
 )
 
 

@@ -17,8 +17,13 @@ from koridor.chat.notification_kinds import ChatNotification
 from koridor.chat.schemas import MAX_GROUP_MEMBER_COUNT, ConversationRead, GroupCreate
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.core.errors import ConflictError, CoreErrorCode, InvalidInputError, require_permission
-from koridor.core.errors import NotFoundError
+from koridor.core.errors import (
+    ConflictError,
+    CoreErrorCode,
+    InvalidInputError,
+    NotFoundError,
+    require_permission,
+)
 from koridor.core.records import acquire_advisory_lock
 from koridor.directory.staff_queries import require_active_staff
 from koridor.notifications.service import send_notification
@@ -155,7 +160,9 @@ async def remove_group_member(
     invalidate_chat_lists(session, member_ids)
 
 
-async def add_group_owner(session: Session, *, actor: Actor, conversation_id: UUID, staff_id: UUID) -> ConversationRead:
+async def add_group_owner(
+    session: Session, *, actor: Actor, conversation_id: UUID, staff_id: UUID
+) -> ConversationRead:
     group, member_ids = await lock_group(session, conversation_id)
     await require_group_owner(session, actor, group)
     member = await session.get(ConversationMember, (group.id, staff_id))
@@ -163,13 +170,26 @@ async def add_group_owner(session: Session, *, actor: Actor, conversation_id: UU
         raise NotFoundError(CoreErrorCode.NOT_FOUND, f"staff {staff_id} is not in group {group.id}")
     if not member.is_owner:
         await session.execute(select(func.add_group_owner(group.id, staff_id)))
-        await publish_message(session, group, actor=actor, member_ids=member_ids, kind=MessageKind.OWNER_ADDED, subject_staff_ids={staff_id})
+        await publish_message(
+            session,
+            group,
+            actor=actor,
+            member_ids=member_ids,
+            kind=MessageKind.OWNER_ADDED,
+            subject_staff_ids={staff_id},
+        )
         invalidate_chat_lists(session, member_ids)
     return await get_conversation(session, actor=actor, conversation_id=group.id)
 
 
-async def set_conversation_muted(session: Session, *, actor: Actor, conversation_id: UUID, is_muted: bool) -> ConversationRead:
-    await session.execute(update(ConversationMember).filter_by(conversation_id=conversation_id, staff_id=actor.id).values(is_muted=is_muted))
+async def set_conversation_muted(
+    session: Session, *, actor: Actor, conversation_id: UUID, is_muted: bool
+) -> ConversationRead:
+    await session.execute(
+        update(ConversationMember)
+        .filter_by(conversation_id=conversation_id, staff_id=actor.id)
+        .values(is_muted=is_muted)
+    )
     invalidate_chat_lists(session, {actor.id})
     return await get_conversation(session, actor=actor, conversation_id=conversation_id)
 

@@ -1,5 +1,7 @@
 """Deleting a message for everyone."""
 
+from sqlalchemy import select
+
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.chat.conversation_queries import list_member_ids
@@ -16,13 +18,14 @@ from koridor.files.service import detach_file
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import emit_event
 from koridor.realtime.rooms import get_staff_room
-from sqlalchemy import select
 
 
 async def delete_message(session: Session, *, actor: Actor, item: MessageDeleteItem) -> EditResult:
     """Its sender deletes a message, and so does a manager in their department's channel."""
     conversation = await lock_conversation(session, item.record_id)
-    message = await get_user_message(session, conversation_id=conversation.id, sequence_number=item.payload.sequence_number)
+    message = await get_user_message(
+        session, conversation_id=conversation.id, sequence_number=item.payload.sequence_number
+    )
     require_permission(
         message.sender_id == actor.id or conversation.department_id in actor.managed_department_ids,
         f"staff {actor.id} neither sent message {message.id} nor manages its channel",
@@ -32,7 +35,13 @@ async def delete_message(session: Session, *, actor: Actor, item: MessageDeleteI
         return EditResult(deletion)
     await clear_message(session, message)
     if message.sender_id != actor.id:
-        record_audit_event(session, actor=actor, action=AuditAction.MESSAGE_DELETED, subject_staff_id=message.sender_id, department_id=conversation.department_id)
+        record_audit_event(
+            session,
+            actor=actor,
+            action=AuditAction.MESSAGE_DELETED,
+            subject_staff_id=message.sender_id,
+            department_id=conversation.department_id,
+        )
         send_notification(
             session,
             kind=ChatNotification.MESSAGE_DELETED,
@@ -57,9 +66,19 @@ async def clear_message(session: Session, message: Message) -> None:
 
 
 def serialize_deletion(message: Message) -> MessageDeletion:
-    return MessageDeletion(conversation_id=message.conversation_id, sequence_number=message.sequence_number)
+    return MessageDeletion(
+        conversation_id=message.conversation_id, sequence_number=message.sequence_number
+    )
 
 
-async def load_message_deletion(session: Session, _actor: Actor, item: MessageDeleteItem) -> MessageDeletion | None:
-    message = await session.scalar(select(Message).filter_by(conversation_id=item.record_id, sequence_number=item.payload.sequence_number, is_deleted=True))
+async def load_message_deletion(
+    session: Session, _actor: Actor, item: MessageDeleteItem
+) -> MessageDeletion | None:
+    message = await session.scalar(
+        select(Message).filter_by(
+            conversation_id=item.record_id,
+            sequence_number=item.payload.sequence_number,
+            is_deleted=True,
+        )
+    )
     return serialize_deletion(message) if message else None

@@ -2,14 +2,20 @@ from functools import partial
 
 from koridor.chat.conversation_queries import load_read_mark_change
 from koridor.chat.deletion_service import delete_message, load_message_deletion
-from koridor.chat.schemas import MessageDeleteItem, MessageDeletion
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_queries import load_message_change
 from koridor.chat.message_service import mark_conversation_read, send_message
 from koridor.chat.notification_kinds import ChatNotification
 from koridor.chat.personal_data import PERSONAL_DATA
 from koridor.chat.router import router
-from koridor.chat.schemas import MessageChange, MessageSendItem, ReadMarkChange, ReadMarkItem
+from koridor.chat.schemas import (
+    MessageChange,
+    MessageDeleteItem,
+    MessageDeletion,
+    MessageSendItem,
+    ReadMarkChange,
+    ReadMarkItem,
+)
 from koridor.core.domain import ClientEvent, Domain
 from koridor.core.outbox_handlers import OutboxHandler
 from koridor.sync.service import apply_outbox_item

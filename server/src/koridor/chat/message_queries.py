@@ -7,7 +7,6 @@ from sqlalchemy import ARRAY, Integer, and_, bindparam, func, select
 from sqlalchemy.orm import Bundle, aliased
 
 from koridor.chat.models import Conversation, Message, MessageKind
-from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.chat.schemas import (
     MAX_MESSAGE_PAGE_SIZE,
     MessageChange,
@@ -21,6 +20,7 @@ from koridor.chat.schemas import (
 from koridor.core.actor import Actor
 from koridor.core.conditions import UUID_ARRAY
 from koridor.core.database import Session
+from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.core.records import get_record
 from koridor.files.models import File
 from koridor.files.service import serialize_file
@@ -28,13 +28,21 @@ from koridor.files.service import serialize_file
 # Plain rows with the attributes of Message. A prefetch reads too many to build ORM instances.
 MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
 QUOTED = aliased(Message)
-QUOTE_COLUMNS: Bundle[Message] = Bundle("quoted", QUOTED.sequence_number, QUOTED.sender_id, QUOTED.encrypted_body, QUOTED.is_deleted)
+QUOTE_COLUMNS: Bundle[Message] = Bundle(
+    "quoted", QUOTED.sequence_number, QUOTED.sender_id, QUOTED.encrypted_body, QUOTED.is_deleted
+)
 MAX_QUOTE_LENGTH = 160
 SELECT_MESSAGES = (
     select(MESSAGE_COLUMNS, File, QUOTE_COLUMNS)
     .select_from(Message)
     .outerjoin(File, File.id == Message.file_id)
-    .outerjoin(QUOTED, and_(QUOTED.conversation_id == Message.conversation_id, QUOTED.sequence_number == Message.quoted_sequence_number))
+    .outerjoin(
+        QUOTED,
+        and_(
+            QUOTED.conversation_id == Message.conversation_id,
+            QUOTED.sequence_number == Message.quoted_sequence_number,
+        ),
+    )
 )
 # With the sender in the statement, the planner scans the sender's messages instead of the key.
 SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
@@ -58,10 +66,17 @@ SELECT_MESSAGE_RANGES = SELECT_MESSAGES.join(
 
 def serialize_quote(session: Session, quoted: Message) -> MessageQuote:
     body = session.context.cipher.decrypt_optional_text(quoted.encrypted_body)
-    return MessageQuote(sequence_number=quoted.sequence_number, sender_id=quoted.sender_id, body=body[:MAX_QUOTE_LENGTH], is_deleted=quoted.is_deleted)
+    return MessageQuote(
+        sequence_number=quoted.sequence_number,
+        sender_id=quoted.sender_id,
+        body=body[:MAX_QUOTE_LENGTH],
+        is_deleted=quoted.is_deleted,
+    )
 
 
-def serialize_message(session: Session, message: Message, file: File | None, quoted: Message | None) -> MessageRead:
+def serialize_message(
+    session: Session, message: Message, file: File | None, quoted: Message | None
+) -> MessageRead:
     return MessageRead(
         id=message.id,
         conversation_id=message.conversation_id,
@@ -78,10 +93,19 @@ def serialize_message(session: Session, message: Message, file: File | None, quo
     )
 
 
-async def get_user_message(session: Session, *, conversation_id: UUID, sequence_number: int) -> Message:
-    message = await session.scalar(select(Message).filter_by(conversation_id=conversation_id, sequence_number=sequence_number, kind=MessageKind.USER))
+async def get_user_message(
+    session: Session, *, conversation_id: UUID, sequence_number: int
+) -> Message:
+    message = await session.scalar(
+        select(Message).filter_by(
+            conversation_id=conversation_id, sequence_number=sequence_number, kind=MessageKind.USER
+        )
+    )
     if message is None:
-        raise NotFoundError(CoreErrorCode.NOT_FOUND, f"conversation {conversation_id} has no user message {sequence_number}")
+        raise NotFoundError(
+            CoreErrorCode.NOT_FOUND,
+            f"conversation {conversation_id} has no user message {sequence_number}",
+        )
     return message
 
 

@@ -19,7 +19,9 @@ MAX_SCANNED_COUNT = 30_000
 MAX_MATCH_COUNT = 30
 
 
-def select_batch(conversation_id: UUID, before_number: int) -> Select[UUID, int, bytes | None, bytes]:
+def select_batch(
+    conversation_id: UUID, before_number: int
+) -> Select[UUID, int, bytes | None, bytes]:
     return (
         select(Message.id, Message.sequence_number, Message.encrypted_body, File.encrypted_name)
         .outerjoin(File, File.id == Message.file_id)
@@ -32,7 +34,9 @@ def select_batch(conversation_id: UUID, before_number: int) -> Select[UUID, int,
     )
 
 
-async def search_messages(session: Session, *, conversation_id: UUID, search: MessageSearch) -> MessageSearchResult:
+async def search_messages(
+    session: Session, *, conversation_id: UUID, search: MessageSearch
+) -> MessageSearchResult:
     """Match bodies and file names, ignoring case and diacritics."""
     conversation = await get_record(session, Conversation, conversation_id)
     decrypt_text = session.context.cipher.decrypt_optional_text
@@ -53,7 +57,9 @@ async def search_messages(session: Session, *, conversation_id: UUID, search: Me
         matches = matches[:MAX_MATCH_COUNT]
         _, before_number = matches[-1]
     is_match = match_any_id(Message.id, (message_id for message_id, _ in matches))
-    found_rows = await session.execute(SELECT_MESSAGES.where(is_match).order_by(Message.sequence_number.desc()))
+    found_rows = await session.execute(
+        SELECT_MESSAGES.where(is_match).order_by(Message.sequence_number.desc())
+    )
     return MessageSearchResult(
         messages=[serialize_message(session, *row) for row in found_rows],
         before_sequence_number=before_number if before_number > 1 else None,

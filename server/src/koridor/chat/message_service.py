@@ -5,11 +5,9 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
-from koridor.chat.conversation_queries import list_member_ids, serialize_read_mark
-from koridor.chat.conversation_queries import load_mute_flags
-from koridor.chat.message_queries import get_user_message
+from koridor.chat.conversation_queries import list_member_ids, load_mute_flags, serialize_read_mark
 from koridor.chat.errors import ChatErrorCode
-from koridor.chat.message_queries import load_message_change, serialize_message
+from koridor.chat.message_queries import get_user_message, load_message_change, serialize_message
 from koridor.chat.models import (
     Conversation,
     ConversationKind,
@@ -51,7 +49,9 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
 
     quoted = None
     if payload.quoted_sequence_number is not None:
-        quoted = await get_user_message(session, conversation_id=conversation.id, sequence_number=payload.quoted_sequence_number)
+        quoted = await get_user_message(
+            session, conversation_id=conversation.id, sequence_number=payload.quoted_sequence_number
+        )
     attachment = None
     if payload.file_id is not None:
         attachment = await attach_file(
@@ -86,7 +86,9 @@ async def send_message(session: Session, *, actor: Actor, item: MessageSendItem)
         kind=ChatNotification.MESSAGE_RECEIVED,
         actor_id=actor.id,
         record_id=conversation.id,
-        recipient_ids=(staff_id for staff_id in member_ids - mentioned_ids if not mute_flags[staff_id]),
+        recipient_ids=(
+            staff_id for staff_id in member_ids - mentioned_ids if not mute_flags[staff_id]
+        ),
     )
     return EditResult(change)
 

@@ -24,12 +24,19 @@ def select_named_conversations() -> Executable:
 SUBJECT = Subject(Translation("Yeni mesaj", "New message"), select_named_conversations())
 # The chat list has its own unread counts.
 CONVERSATION = Target(NotificationCategory.CHAT, SUBJECT, "chat/{record_id}", is_stored=False)
+MESSAGE = Target(
+    NotificationCategory.CHAT, SUBJECT, "chat/{record_id}?sequenceNumber={sequence_number}"
+)
 
 
 class ChatNotification(NotificationKind):
-    """These are pushed but never stored in the inbox."""
-
     MESSAGE_RECEIVED = CONVERSATION, "{actor} bir mesaj gönderdi.", "{actor} sent a message."
+    MESSAGE_MENTIONED = MESSAGE, "{actor} bir mesajda sizden bahsetti.", "{actor} mentioned you."
+    MESSAGE_DELETED = (
+        MESSAGE,
+        "{actor} bir mesajınızı sildi.",
+        "{actor} deleted a message of yours.",
+    )
     GROUP_MEMBER_ADDED = (
         CONVERSATION,
         "{actor} sizi gruba ekledi.",

@@ -7,14 +7,14 @@ from koridor.chat import conversation_queries, conversation_service, message_que
 from koridor.chat.schemas import (
     ConversationMute,
     ConversationRead,
-    MessageSearch,
-    MessageSearchResult,
     DirectConversationCreate,
     GroupCreate,
     GroupMembersAdd,
     GroupUpdate,
     MessagePage,
     MessageQuery,
+    MessageSearch,
+    MessageSearchResult,
     MessageSyncRequest,
 )
 from koridor.core.pagination import Page, PageQuery
@@ -95,16 +95,28 @@ async def list_messages(
 
 
 @router.put("/{conversation_id}/owners/{staff_id}")
-async def add_group_owner(session: SessionDep, actor: ActorDep, conversation_id: UUID, staff_id: UUID) -> ConversationRead:
-    return await conversation_service.add_group_owner(session, actor=actor, conversation_id=conversation_id, staff_id=staff_id)
+async def add_group_owner(
+    session: SessionDep, actor: ActorDep, conversation_id: UUID, staff_id: UUID
+) -> ConversationRead:
+    return await conversation_service.add_group_owner(
+        session, actor=actor, conversation_id=conversation_id, staff_id=staff_id
+    )
 
 
 @router.put("/{conversation_id}/mute")
-async def set_conversation_muted(session: SessionDep, actor: ActorDep, conversation_id: UUID, body: ConversationMute) -> ConversationRead:
-    return await conversation_service.set_conversation_muted(session, actor=actor, conversation_id=conversation_id, is_muted=body.is_muted)
+async def set_conversation_muted(
+    session: SessionDep, actor: ActorDep, conversation_id: UUID, body: ConversationMute
+) -> ConversationRead:
+    return await conversation_service.set_conversation_muted(
+        session, actor=actor, conversation_id=conversation_id, is_muted=body.is_muted
+    )
 
 
 @router.post("/{conversation_id}/messages/search")
-async def search_messages(session: SessionDep, conversation_id: UUID, body: MessageSearch) -> MessageSearchResult:
+async def search_messages(
+    session: SessionDep, conversation_id: UUID, body: MessageSearch
+) -> MessageSearchResult:
     """A POST, so that the search text stays out of a proxy's access log."""
-    return await message_search.search_messages(session, conversation_id=conversation_id, search=body)
+    return await message_search.search_messages(
+        session, conversation_id=conversation_id, search=body
+    )

@@ -83,7 +83,9 @@ class ConversationRead(ApiModel):
     last_message: MessageRead | None
     unread_count: int
     is_muted: bool
-    deleted_sequence_numbers: list[int] = Field(description="The latest deleted messages, which a phone that was offline removes.")
+    deleted_sequence_numbers: list[int] = Field(
+        description="The latest deleted messages, which a phone that was offline removes."
+    )
 
 
 class MessageQuery(ApiModel):
@@ -117,7 +119,9 @@ class MessageSearchResult(ApiModel):
     """Matches from the newest."""
 
     messages: list[MessageRead]
-    before_sequence_number: int | None = Field(description="Continues the search. Null once it has reached the first message.")
+    before_sequence_number: int | None = Field(
+        description="Continues the search. Null once it has reached the first message."
+    )
 
 
 class ConversationMute(ApiModel):

@@ -71,6 +71,8 @@ class Domain:
     open_work: Mapping[str, OpenWorkSource] = field(default_factory=dict)
     department_dependents: Mapping[str, SelectDependents] = field(default_factory=dict)
     team_dependents: Mapping[str, SelectDependents] = field(default_factory=dict)
+    # Started with the facility's id after a change to its people or departments has committed.
+    directory_change_handlers: Sequence[Callable[[AppContext, UUID], Awaitable[None]]] = ()
     deactivation_handlers: Sequence[DeactivationHandler] = ()
     # Called with a person's new roles, before they are stored.
     role_change_handlers: Sequence[RoleChangeHandler] = ()

@@ -1,5 +1,7 @@
 """Text search over generated columns that hold the result of `normalize_search_text`."""
 
+import re
+import unicodedata
 from functools import cache
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
@@ -7,6 +9,14 @@ from sqlalchemy.orm import aliased
 
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.models import SearchableRecord
+
+COMBINING_MARK_PATTERN = re.compile("[\u0300-\u036f]")
+
+
+def normalize_search_text(text: str) -> str:
+    """The SQL function of this name, for text that is stored encrypted."""
+    decomposed_text = unicodedata.normalize("NFD", text)
+    return COMBINING_MARK_PATTERN.sub("", decomposed_text).lower().replace("ı", "i")
 
 
 @cache

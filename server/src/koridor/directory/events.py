@@ -23,6 +23,9 @@ async def publish_directory_change(
     session.run_after_commit(
         partial(emit_directory_update, session.context, facility_id, after_version)
     )
+    for domain in session.context.domains:
+        for handle_change in domain.directory_change_handlers:
+            session.start_after_commit(partial(handle_change, session.context, facility_id))
     disconnect_sockets(session, rooms=map(get_staff_room, access_changed_for))
 
 

@@ -9,6 +9,7 @@ from koridor.core.models import FacilityRecord
 
 
 class FileOwnerKind(StrEnum):
+    ANNOUNCEMENT = auto()
     CONVERSATION = auto()
     STAFF = auto()
     TICKET = auto()

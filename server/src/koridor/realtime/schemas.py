@@ -7,6 +7,7 @@ from koridor.core.schemas import ApiModel, Token
 class QueryTopic(StrEnum):
     """The first element of the app's query keys."""
 
+    ANNOUNCEMENTS = auto()
     APPROVALS = auto()
     CHAT = auto()
     COVER = auto()

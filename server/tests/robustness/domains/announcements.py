@@ -6,14 +6,21 @@ RULES = [
     Rule(
         "announcement: read",
         DEPARTMENT,
-        operations=["getAnnouncement", "announcement.confirm"],
+        operations=["getAnnouncement", "announcement.confirm", "replayOutbox"],
         statements=["SELECT 1 FROM announcements WHERE id = :announcementId"],
         lists={"listAnnouncements": "announcementId", "listActiveAnnouncements": "announcementId"},
     ),
     Rule(
         "announcement: write",
         MANAGERS,
-        operations=["publishAnnouncement", "updateAnnouncement", "withdrawAnnouncement", "remindAnnouncementRecipients", "listAnnouncementRecipients", "exportAnnouncementRecipients"],
+        operations=[
+            "publishAnnouncement",
+            "updateAnnouncement",
+            "withdrawAnnouncement",
+            "remindAnnouncementRecipients",
+            "listAnnouncementRecipients",
+            "exportAnnouncementRecipients",
+        ],
         statements=["UPDATE announcements SET title = 'New' WHERE id = :announcementId"],
     ),
     Rule(
@@ -45,5 +52,8 @@ async def add_records(dataset, hospital, *, manager, **_):
     department_id = hospital.department_id
     announcement_id = get_id(await post_announcement(manager, departmentIds=[department_id]))
     dataset.add_values(announcementId=announcement_id)
-    dataset.add_values("announcement", recordId=announcement_id)
-    dataset.add_values("announcements", departmentIds=department_id, fileIds=[], endDate=build_content()["endDate"])
+    # The example of an outbox batch holds the first kind of item, which is a confirmation.
+    dataset.add_values("announcement", "replayOutbox", recordId=announcement_id)
+    dataset.add_values(
+        "announcements", departmentIds=department_id, fileIds=[], endDate=build_content()["endDate"]
+    )

@@ -7,7 +7,13 @@ RULES = [
     Rule(
         "conversation: read",
         CHAT_MEMBERS,
-        operations=["getConversation", "listMessages", "downloadFile", "searchMessages", "setConversationMuted"],
+        operations=[
+            "getConversation",
+            "listMessages",
+            "downloadFile",
+            "searchMessages",
+            "setConversationMuted",
+        ],
         statements=[
             "SELECT 1 FROM conversations WHERE id = :conversationId",
             "SELECT 1 FROM messages WHERE conversation_id = :conversationId",
@@ -25,15 +31,19 @@ RULES = [
         "group: manage members",
         SELF,
         operations=["removeGroupMember", "addGroupOwner"],
-        statements=["DELETE FROM conversation_members WHERE conversation_id = :conversationId"
-" AND staff_id <> get_current_staff_id()"],
+        statements=[
+            "DELETE FROM conversation_members WHERE conversation_id = :conversationId"
+            " AND staff_id <> get_current_staff_id()"
+        ],
     ),
     Rule(
         "message: delete the nurse's",
         SELF,
         operations=["message.delete"],
-        statements=["UPDATE messages SET is_deleted = true, encrypted_body = NULL, file_id = NULL"
-" WHERE kind = 'user'"],
+        statements=[
+            "UPDATE messages SET is_deleted = true, encrypted_body = NULL, file_id = NULL"
+            " WHERE kind = 'user'"
+        ],
     ),
     Rule("conversation: start", EVERYONE, operations=["createGroup"]),
     Rule(
@@ -42,7 +52,7 @@ RULES = [
     Rule(
         "conversation: mark read",
         CHAT_MEMBERS,
-        operations=["conversation.mark_read", "replayOutbox"],
+        operations=["conversation.mark_read"],
     ),
     Rule("own conversations: catch up", ANY_USER, operations=["syncMessages"]),
 ]
@@ -53,6 +63,6 @@ async def add_records(dataset, _hospital, *, nurse, other_nurse, **_):
     file_id = await upload_file(nurse)
     await send_message(nurse, conversation_id, fileId=file_id)
     dataset.add_values(conversationId=conversation_id)
-    dataset.add_values("message", "conversation", "replayOutbox", recordId=conversation_id)
+    dataset.add_values("message", "conversation", recordId=conversation_id)
     dataset.add_values("message.delete", sequenceNumber=2)
     dataset.add_values("downloadFile", fileId=file_id)

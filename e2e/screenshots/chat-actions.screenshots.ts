@@ -1,0 +1,39 @@
+import { DEMO_USERS, test } from "./fixtures";
+import { createGroup, postMessages } from "../support/chat";
+
+test("chat reply, mention and deletion", async ({ hospital, openPhone, captureScreen, t }) => {
+  const { nurse, colleague, manager, departmentId } = hospital;
+  const groupId = await createGroup(nurse, "Gece ekibi", [colleague, manager]);
+  await postMessages(colleague, groupId, ["Pompa 12 kullanım dışı, yedeği kim alır?", "412"]);
+  await colleague.sendItem({
+    kind: "message.delete",
+    recordId: groupId,
+    payload: { sequenceNumber: 3 },
+  });
+  const phone = await openPhone(nurse, `/chat/${groupId}`);
+  await phone.pressRow("Pompa 12");
+  await captureScreen(phone, "chat/message-actions");
+  await phone.pressButton(t("chat.reply"));
+  await phone.fillField(t("chat.message"), "Ben alırım @");
+  await captureScreen(phone, "chat/reply-draft");
+  await phone.pressButton("@Elif Kaya");
+  await phone.pressButton(t("common.send"));
+  await captureScreen(phone, "chat/reply");
+  await phone.openLink(`/chat/${groupId}/details`);
+  await captureScreen(phone, "chat/group-owner");
+  await phone.openLink(`/chat/${groupId}/earlier?sequenceNumber=2`);
+  await captureScreen(phone, "chat/earlier");
+  await phone.openLink(`/chat/${departmentId}/search`);
+  await phone.goOffline();
+  await phone.page.getByPlaceholder(t("chat.search.title")).fill("pompa");
+  await captureScreen(phone, "chat/search-offline");
+});
+
+test("chat search results", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.nurse, "/chat");
+  await captureScreen(phone, "chat/list-with-announcements");
+  await phone.pressRow("Yoğun Bakım");
+  await phone.pressButton(t("chat.search.title"));
+  await phone.page.getByPlaceholder(t("chat.search.title")).fill("pompa");
+  await captureScreen(phone, "chat/search-results");
+});
