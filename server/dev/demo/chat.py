@@ -82,12 +82,18 @@ async def seed_messages(
             sender_id=hospital.staff[demo.sender_name].id,
             encrypted_body=session.context.cipher.encrypt_text(demo.body),
             file_id=await seed_attachment(session, hospital, conversation_id, demo),
+            mentioned_staff_ids=[
+                staff.id for name, staff in hospital.staff.items() if f"@{name}" in demo.body
+            ],
             sent_at=hospital.now - timedelta(minutes=demo.age_minutes),
         )
         for demo in demos
     ]
     session.add_all(messages)
     await session.flush()
+    for message, demo in zip(messages, demos, strict=True):
+        if demo.is_reply:
+            message.quoted_sequence_number = message.sequence_number - 1
     await seed_read_marks(session, hospital, conversation_id, messages)
 
 

@@ -24,6 +24,8 @@ class DemoMessage:
     sender_name: str
     body: str
     attachment: DemoAttachment | None = None
+    # A reply quotes the message before it.
+    is_reply: bool = False
 
 
 @dataclass(frozen=True)
@@ -55,12 +57,14 @@ CHANNEL_MESSAGES = {
         DemoMessage(1320, "Derya Uçar", "Dinlenme odasına börek bıraktım, afiyet olsun."),
         DemoMessage(1314, "İsmail Polat", "Harikasın Derya 👏"),
         DemoMessage(130, ZEYNEP, "12 numaralı pompa hata veriyor, kullanmayalım.", PUMP_PHOTO),
-        DemoMessage(128, ELIF, "Teşekkürler. Depodaki yedeği alabilirsiniz."),
+        DemoMessage(
+            128, ELIF, "Teşekkürler. @Zeynep Aydın depodaki yedeği alabilirsiniz.", is_reply=True
+        ),
         DemoMessage(121, ZEYNEP, "Aldım, sorunsuz çalışıyor."),
         DemoMessage(84, MERT, "", CHECKLIST),
         DemoMessage(83, MERT, "Listenin güncel hâli bu, eskisini kaldırdım."),
         DemoMessage(26, "Can Yılmaz", "Haftaya bir nöbetimi devralabilecek var mı?"),
-        DemoMessage(9, "Nazlı Güneş", "Hangi gün? Programıma bakıp yazayım."),
+        DemoMessage(9, "Nazlı Güneş", "Hangi gün? Programıma bakıp yazayım.", is_reply=True),
     ],
     "Acil Servis": [
         DemoMessage(1700, MURAT, "Ambulans girişinde çalışma var, araçlar yan kapıyı kullanacak."),

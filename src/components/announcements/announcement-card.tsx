@@ -21,21 +21,23 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
 
   return (
     <Card
-      className="flex-row gap-3"
+      className="gap-2.5"
       onPress={() => navigation.navigate("Announcement", { announcementId: id })}
     >
-      <IconTile icon="announcement" tone={isUrgent ? "danger" : "info"} />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption" color="content-secondary" numberOfLines={1}>
-          {joinDetails(getStaffName(authorId), formatRecentTime(createdAt, now))}
-        </Text>
-        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-          {isUrgent && <UrgentChip />}
-          <AnnouncementStatusChip announcement={announcement} />
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="announcement" tone={isUrgent ? "danger" : "info"} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="content-secondary" numberOfLines={1}>
+            {joinDetails(getStaffName(authorId), formatRecentTime(createdAt, now))}
+          </Text>
         </View>
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        {isUrgent && <UrgentChip />}
+        <AnnouncementStatusChip announcement={announcement} />
       </View>
     </Card>
   );
