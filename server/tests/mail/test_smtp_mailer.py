@@ -1,7 +1,10 @@
+import socket
+
 import pytest
 
 from koridor.core.errors import UnavailableError
 from koridor.core.mailer import Mail
+from koridor.mail import smtp_mailer
 from tests.support.mail import create_smtp_mailer
 from tests.support.smtp import run_smtp_server
 
@@ -33,4 +36,28 @@ async def test_line_break_in_a_subject_adds_no_header(mailer, received_messages)
 
 async def test_unreachable_smtp_server_raises_unavailable(mailer):
     with pytest.raises(UnavailableError):
+        await mailer.send_mail(Mail("elif@example.org", "Subject", "Body"))
+
+
+async def test_international_domain_is_sent_as_ascii(mailer, received_messages):
+    await mailer.send_mail(Mail("elif@örnek.com.tr", "Subject", "Body"))
+
+    assert received_messages[0]["To"] == "elif@xn--rnek-4qa.com.tr"
+
+
+async def test_server_that_never_greets_is_unavailable(mailer, smtp_port, monkeypatch):
+    monkeypatch.setattr(smtp_mailer, "CONNECT_TIMEOUT_SECONDS", 0.05)
+
+    with (
+        socket.create_server(("127.0.0.1", smtp_port)),
+        pytest.raises(UnavailableError, match="server_unavailable"),
+    ):
+        await mailer.send_mail(Mail("elif@example.org", "Subject", "Body"))
+
+
+async def test_unanswered_message_is_unconfirmed(mailer, smtp, monkeypatch):
+    monkeypatch.setattr(smtp_mailer, "TRANSFER_TIMEOUT_SECONDS", 0.05)
+    smtp.is_replying.clear()
+
+    with pytest.raises(UnavailableError, match="unconfirmed"):
         await mailer.send_mail(Mail("elif@example.org", "Subject", "Body"))

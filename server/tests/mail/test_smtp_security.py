@@ -6,6 +6,7 @@ from aiosmtpd.smtp import AuthResult
 
 from koridor.core.errors import UnavailableError
 from koridor.core.mailer import Mail
+from koridor.core.settings import SmtpSettings
 from tests.support.mail import create_smtp_mailer
 from tests.support.smtp import run_smtp_server
 
@@ -74,3 +75,10 @@ async def test_untrusted_certificate_is_refused(smtp_port):
         pytest.raises(UnavailableError),
     ):
         await send_test_mail(smtp_port)
+
+
+@pytest.mark.parametrize(("port", "expected_security"), [(465, "tls"), (587, "starttls")])
+def test_port_selects_the_default_security(port, expected_security):
+    settings = SmtpSettings(host="127.0.0.1", port=port, sender="koridor@example.org")
+
+    assert settings.get_security() == expected_security

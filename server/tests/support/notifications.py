@@ -14,3 +14,7 @@ async def register_device(user, token=None):
     body = {"token": token or uuid4().hex}
     (await user.put("/notifications/device", json=body)).raise_for_status()
     return body["token"]
+
+
+async def list_inbox_kinds(user):
+    return [entry["kind"] for entry in await list_inbox(user)]

@@ -12,6 +12,7 @@ from sqlalchemy import SelectBase, delete, func, select
 from koridor.administration.audit import record_structure_change
 from koridor.administration.department_service import remove_managers
 from koridor.administration.errors import AdministrationErrorCode
+from koridor.administration.team_service import list_team_member_ids
 from koridor.audit.models import AuditAction
 from koridor.core.actor import Actor
 from koridor.core.database import Session
@@ -21,6 +22,7 @@ from koridor.directory.events import publish_directory_change
 from koridor.directory.locks import lock_staff_administration
 from koridor.directory.models import Department, Team, TeamMember
 from koridor.directory.queries import list_manager_ids
+from koridor.staff.notifications import watch_staff_changes
 
 
 async def archive_department(session: Session, *, actor: Actor, department_id: UUID) -> None:
@@ -33,6 +35,7 @@ async def archive_department(session: Session, *, actor: Actor, department_id: U
     }
     await require_no_dependents(session, dependents)
     manager_ids = await list_manager_ids(session, department_id=department_id)
+    await watch_staff_changes(session, actor=actor, staff_ids=manager_ids)
     await remove_managers(session, actor, department, manager_ids)
     if not department.is_archived:
         record_structure_change(session, actor, AuditAction.DEPARTMENT_ARCHIVED, department)
@@ -51,6 +54,8 @@ async def archive_team(session: Session, *, actor: Actor, team_id: UUID) -> None
         for name, select_rows in domain.team_dependents.items()
     }
     await require_no_dependents(session, dependents)
+    member_ids = await list_team_member_ids(session, team_id=team_id)
+    await watch_staff_changes(session, actor=actor, staff_ids=member_ids)
     await session.execute(delete(TeamMember).where(TeamMember.team_id == team_id))
     if not team.is_archived:
         record_structure_change(session, actor, AuditAction.TEAM_ARCHIVED, team)

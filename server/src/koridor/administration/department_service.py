@@ -18,6 +18,7 @@ from koridor.directory.queries import list_departments, list_manager_ids
 from koridor.directory.schemas import DepartmentRead
 from koridor.directory.staff_models import StaffRole
 from koridor.directory.staff_queries import require_active_staff
+from koridor.staff.notifications import watch_staff_changes
 
 
 async def create_department(
@@ -48,6 +49,7 @@ async def save_department(
         record_structure_change(session, actor, AuditAction.DEPARTMENT_RENAMED, department)
     session.add(department)
     current_ids = await list_manager_ids(session, department_id=department.id)
+    await watch_staff_changes(session, actor=actor, staff_ids=values.manager_ids ^ current_ids)
     await remove_managers(session, actor, department, current_ids - values.manager_ids)
     await add_managers(session, actor, department, values.manager_ids - current_ids)
     await publish_directory_change(

@@ -16,6 +16,7 @@ from koridor.directory.models import Team, TeamMember
 from koridor.directory.queries import list_teams
 from koridor.directory.schemas import TeamRead
 from koridor.directory.staff_models import Staff
+from koridor.staff.notifications import watch_staff_changes
 
 
 async def create_team(session: Session, *, actor: Actor, values: TeamCreate) -> TeamRead:
@@ -49,6 +50,8 @@ async def save_team(session: Session, actor: Actor, team: Team, values: TeamUpda
         team.name = values.name
         record_structure_change(session, actor, AuditAction.TEAM_RENAMED, team)
     session.add(team)
+    current_ids = await list_team_member_ids(session, team_id=team.id)
+    await watch_staff_changes(session, actor=actor, staff_ids=values.member_ids ^ current_ids)
     await session.execute(delete(TeamMember).where(TeamMember.team_id == team.id))
     session.add_all(
         TeamMember(team_id=team.id, staff_id=staff_id, facility_id=team.facility_id)
@@ -62,6 +65,10 @@ async def save_team(session: Session, actor: Actor, team: Team, values: TeamUpda
         is_archived=team.is_archived,
         member_ids=sorted(values.member_ids),
     )
+
+
+async def list_team_member_ids(session: Session, *, team_id: UUID) -> set[UUID]:
+    return set(await session.scalars(select(TeamMember.staff_id).filter_by(team_id=team_id)))
 
 
 async def require_department_members(

@@ -49,5 +49,10 @@ def get_batch(session: Session) -> NotificationBatch:
     batch: NotificationBatch | None = session.info.get(SESSION_INFO_KEY)
     if batch is None:
         batch = session.info[SESSION_INFO_KEY] = NotificationBatch()
-        session.run_before_commit(partial(deliver_batch, session, batch))
+        session.run_before_commit(partial(close_batch, session))
     return batch
+
+
+async def close_batch(session: Session) -> None:
+    """A later before-commit callback that notifies starts a new batch."""
+    await deliver_batch(session, session.info.pop(SESSION_INFO_KEY))

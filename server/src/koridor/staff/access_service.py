@@ -18,6 +18,7 @@ from koridor.directory.models import DepartmentManager
 from koridor.directory.staff_errors import convert_last_admin_error
 from koridor.directory.staff_models import Staff, StaffRole
 from koridor.directory.staff_schemas import StaffRead
+from koridor.staff.notifications import notify_active_flag, watch_staff_changes
 from koridor.staff.schemas import StaffRolesUpdate
 
 
@@ -25,6 +26,7 @@ async def update_roles(
     session: Session, *, actor: Actor, staff_id: UUID, values: StaffRolesUpdate
 ) -> StaffRead:
     await lock_staff_administration(session, actor=actor)
+    await watch_staff_changes(session, actor=actor, staff_ids=[staff_id])
     # A ticket edit locks its ticket and then its actor's staff row, so the same order is used here.
     for domain in session.context.domains:
         for handle_role_change in domain.role_change_handlers:
@@ -97,6 +99,7 @@ async def set_active_flag(
         await publish_directory_change(
             session, facility_id=actor.facility_id, access_changed_for=[staff_id]
         )
+        await notify_active_flag(session, actor=actor, staff_id=staff_id, is_active=is_active)
         if not is_active:
             await run_deactivation_handlers(session, actor, staff_id)
         staff.is_active = is_active

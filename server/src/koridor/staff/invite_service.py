@@ -22,6 +22,7 @@ from koridor.mail.queue import DEFAULT_LIFETIME, start_dispatch_after_commit
 from koridor.staff.access_service import replace_managed_departments
 from koridor.staff.invite_queries import IS_INVITE, select_pending_invites
 from koridor.staff.mail import create_invite_mail
+from koridor.staff.notifications import watch_staff_changes
 from koridor.staff.schemas import StaffInvite
 
 
@@ -39,6 +40,7 @@ async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -
         details={"addedRoles": staff.roles},
     )
     await queue_invites(session, actor=actor, staff_ids=[staff.id])
+    await watch_staff_changes(session, actor=actor, staff_ids=[staff.id], are_new=True)
     await publish_directory_change(session, facility_id=actor.facility_id)
     return StaffRead.model_validate(staff)
 

@@ -17,6 +17,7 @@ from koridor.files.models import FileOwnerKind
 from koridor.files.service import attach_file, detach_file
 from koridor.staff.events import publish_profile_change
 from koridor.staff.invite_service import queue_invites
+from koridor.staff.notifications import watch_staff_changes
 from koridor.staff.queries import get_staff_profile
 from koridor.staff.schemas import StaffProfile, StaffUpdate
 
@@ -30,6 +31,7 @@ async def update_staff(
     if values.model_fields_set - {"phone"}:
         actor.require_admin()
     staff = await lock_profile(session, actor, staff_id)
+    await watch_staff_changes(session, actor=actor, staff_ids=[staff_id])
     previous_department_id = staff.department_id
     requested_values = {
         field: value
