@@ -1,4 +1,4 @@
-"""Follows the recipe of docs/deployment.md. The app's test reads the same data from the case file."""
+"""Follows the recipe of docs/deployment.md. The app's test opens the same case file."""
 
 import json
 from pathlib import Path

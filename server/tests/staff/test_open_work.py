@@ -70,3 +70,17 @@ async def test_open_work_stays_listed_after_deactivation(admin, nurse, task_id):
 
 async def test_manager_cannot_list_open_work(manager, nurse):
     assert (await manager.get(f"/staff/{nurse.id}/open-work")).status_code == 403
+
+
+@pytest.mark.parametrize(("has_peer", "expected_count"), [(False, 1), (True, 0)])
+async def test_team_task_is_listed_only_for_the_last_member(
+    hospital, admin, nurse, colleague, has_peer, expected_count
+):
+    team_id = await hospital.create_team(nurse, colleague)
+    await create_task(admin, hospital.department_id, teamId=team_id)
+    if not has_peer:
+        await hospital.deactivate_user(colleague)
+
+    open_work = await admin.get_json(f"/staff/{nurse.id}/open-work")
+
+    assert len(open_work["teamTasks"]) == expected_count

@@ -6,6 +6,7 @@ from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.personal_data import PERSONAL_DATA
 from koridor.tasks.queries import load_task_change
 from koridor.tasks.router import router, staff_router
+from koridor.tasks.team_work import list_sole_team_tasks
 
 TASK_OUTBOX_HANDLER = OutboxHandler(
     operations={
@@ -27,7 +28,10 @@ TASKS_DOMAIN = Domain(
     server_event_payloads=[schemas.TaskChange],
     notification_kinds=list(TaskNotification),
     personal_data=PERSONAL_DATA,
-    open_work={"tasks": OpenWorkSource(list[schemas.TaskRead], open_work.list_assigned_tasks)},
+    open_work={
+        "tasks": OpenWorkSource(list[schemas.TaskRead], open_work.list_assigned_tasks),
+        "team_tasks": OpenWorkSource(list[schemas.TaskRead], list_sole_team_tasks),
+    },
     department_dependents={"tasks": open_work.select_department_tasks},
     team_dependents={"tasks": open_work.select_team_tasks},
 )
