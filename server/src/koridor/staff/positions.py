@@ -1,6 +1,6 @@
 """A snapshot of where people work and on which terms, to compare before and after an edit."""
 
-from collections.abc import Collection, Set
+from collections.abc import Collection, Sequence, Set
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -25,7 +25,7 @@ class Position:
     profile_values: tuple[object, ...] = ()
 
 
-def collect_ids(statement: Select[UUID]) -> ColumnElement[object]:
+def collect_ids(statement: Select[UUID]) -> ColumnElement[Sequence[UUID]]:
     return func.array(statement.correlate(Staff).scalar_subquery(), type_=UUID_ARRAY)
 
 
