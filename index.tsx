@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { App } from "@/app";
 import { phoneAdapters } from "@/device/phone-adapters";
 import { parseApiUrl } from "@/lib/api-url";
+import { runBackgroundSync } from "@/offline/background-sync";
 
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
@@ -11,4 +12,5 @@ function ProductionApp(): ReactElement {
   return <App apiUrl={apiUrl} adapters={phoneAdapters} />;
 }
 
+phoneAdapters.registerBackgroundTask(() => runBackgroundSync(apiUrl, phoneAdapters));
 registerRootComponent(ProductionApp);

@@ -1,5 +1,6 @@
 import { App } from "@/app";
 import type { DeviceAdapters } from "@/device/adapters";
+import { runBackgroundSync } from "@/offline/background-sync";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
@@ -29,4 +30,5 @@ function DevApp(): ReactElement {
   );
 }
 
+adapters.registerBackgroundTask(() => runBackgroundSync(apiUrl, adapters));
 registerRootComponent(DevApp);

@@ -25,6 +25,8 @@ export const browserAdapters: DeviceAdapters = {
     isAvailable: async () => true,
     authenticateUser: async (prompt) => window.confirm(prompt),
   },
+  // An end-to-end test calls it on the window, in place of the system.
+  registerBackgroundTask: (runBackgroundTask) => Object.assign(window, { runBackgroundTask }),
   hideInAppSwitcher: () => () => undefined,
   setNativeColorScheme: () => undefined,
   openSystemSettings: async () => grantAllPermissions(),

@@ -9,6 +9,7 @@ export interface PushRecording {
   /** Every notification that was shown. */
   pushes: (Push & NotificationTarget & { isDismissed: boolean })[];
   reminders: Reminder[];
+  unsentNotice?: Omit<Reminder, "id"> | null;
   /** An end-to-end test sets this and dispatches "dev-push-tap" on the window. */
   unreportedTap?: NotificationTarget;
 }
@@ -35,6 +36,7 @@ export const recordingPushGateway: PushGateway = {
     });
   },
   replaceReminders: async (_staffId, reminders) => updateRecording({ reminders }),
+  replaceUnsentNotice: async (_staffId, unsentNotice) => updateRecording({ unsentNotice }),
   async dismissNotifications(isMatch) {
     const { pushes } = readRecording();
     updateRecording({

@@ -21,6 +21,10 @@ export function isTokenRejection(error: ConnectError): boolean {
   return error.data?.status === 401;
 }
 
+function canConnect(state: { isDeviceOnline: boolean; isSocketEnabled: boolean }): boolean {
+  return state.isDeviceOnline && state.isSocketEnabled;
+}
+
 export function createSocket(tokenManager: TokenManager): Socket {
   return io(apiStore.getState().baseUrl, {
     transports: ["websocket"],
@@ -43,7 +47,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
 
   function updateConnection(): void {
     clearTimeout(reconnectTimer);
-    if (isStopped || !useConnectionStore.getState().isDeviceOnline) {
+    if (isStopped || !canConnect(useConnectionStore.getState())) {
       socket.disconnect();
     } else if (!socket.connected) {
       reconnectTimer = setTimeout(handleConnectTimeout, CONNECT_TIMEOUT_MS);
@@ -94,7 +98,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     if (socket.connected) socket.emit("auth:refresh", { token: tokenManager.accessToken });
   });
   const unsubscribeFromNetwork = useConnectionStore.subscribe((state, previous) => {
-    if (state.isDeviceOnline !== previous.isDeviceOnline) updateConnection();
+    if (canConnect(state) !== canConnect(previous)) updateConnection();
   });
   // Timers stop while the phone sleeps, so the library's ping timeout would fire late.
   const appStateSubscription = AppState.addEventListener("change", (appState) => {

@@ -48,6 +48,10 @@ export class TokenManager {
     return this.pendingRefresh;
   }
 
+  async waitForRefresh(): Promise<void> {
+    await this.pendingRefresh?.catch(() => undefined);
+  }
+
   /** Switches to the tokens of a new sign-in and revokes the previous ones. */
   async replaceTokens(tokens: SessionTokens): Promise<void> {
     await this.callbacks.saveTokens(tokens);

@@ -90,6 +90,8 @@ export interface PushGateway {
   /** Shows `push` as a system notification. */
   send: (staffId: string, push: Push) => Promise<void>;
   replaceReminders: (staffId: string, reminders: Reminder[]) => Promise<void>;
+  /** Schedules the notice of an unsent fault report. Null cancels it, also after it is shown. */
+  replaceUnsentNotice: (staffId: string, notice: Omit<Reminder, "id"> | null) => Promise<void>;
   dismissNotifications: (isMatch: (target: NotificationTarget) => boolean) => Promise<void>;
   /** Also reports the last tap that no listener has received, such as one that started the app. */
   subscribeToTaps: (listener: (target: NotificationTarget) => void) => () => void;
@@ -127,6 +129,8 @@ export interface DeviceAdapters {
   fileSharing: FileSharing;
   pushGateway: PushGateway;
   deviceUnlock: DeviceUnlock;
+  /** Lets the system call `runTask` while the app is closed. Call it as the entry module loads. */
+  registerBackgroundTask: (runTask: () => Promise<void>) => void;
   /** Hides the app's content in the app switcher until the returned function is called. */
   hideInAppSwitcher: () => () => void;
   /** Themes the native dialogs and pickers. "unspecified" follows the phone's setting. */

@@ -18,3 +18,8 @@ export function watchNetwork(): () => void {
     subscription.remove();
   };
 }
+
+export async function refreshNetworkState(): Promise<void> {
+  const { isConnected } = await NetInfo.refresh();
+  useConnectionStore.setState({ isDeviceOnline: isConnected !== false });
+}

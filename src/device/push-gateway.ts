@@ -2,8 +2,10 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { registerPushDevice } from "@/api/generated/api";
-import { NotificationCategory, type Push } from "@/api/generated/api.schemas";
-import type { NotificationTarget, PushGateway } from "@/device/adapters";
+import type { NotificationCategory, Push } from "@/api/generated/api.schemas";
+import type { NotificationTarget, PushGateway, Reminder } from "@/device/adapters";
+
+const UNSENT_NOTICE_ID = "unsent-fault-report";
 
 // Without a handler, the system shows nothing while the app is in the foreground.
 Notifications.setNotificationHandler({
@@ -24,6 +26,18 @@ function buildContent(
   return { title, body, sound: true, data };
 }
 
+async function scheduleReminder(
+  staffId: string,
+  reminder: Reminder,
+  channelId: NotificationCategory,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: reminder.id,
+    content: buildContent(reminder, { staffId, path: reminder.path }),
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: reminder.fireAt, channelId },
+  });
+}
+
 function readTarget({ request }: Notifications.Notification): NotificationTarget | null {
   const { staffId, path, notificationId } = request.content.data ?? {};
   // Android's own group summary carries no data.
@@ -38,7 +52,7 @@ function readTarget({ request }: Notifications.Notification): NotificationTarget
 /** There is no push vendor: pushes arrive over the socket and become local notifications. */
 export const phonePushGateway: PushGateway = {
   async register(token) {
-    await registerPushDevice({ token });
+    await registerPushDevice({ token, platform: Platform.OS === "ios" ? "ios" : "android" });
   },
 
   async send(staffId, push) {
@@ -52,18 +66,18 @@ export const phonePushGateway: PushGateway = {
   },
 
   async replaceReminders(staffId, reminders) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const reminder of reminders) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: reminder.id,
-        content: buildContent(reminder, { staffId, path: reminder.path }),
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: reminder.fireAt,
-          channelId: NotificationCategory.shifts,
-        },
-      });
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (identifier !== UNSENT_NOTICE_ID) {
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
     }
+    for (const reminder of reminders) await scheduleReminder(staffId, reminder, "shifts");
+  },
+
+  async replaceUnsentNotice(staffId, notice) {
+    await Notifications.cancelScheduledNotificationAsync(UNSENT_NOTICE_ID);
+    await Notifications.dismissNotificationAsync(UNSENT_NOTICE_ID);
+    if (notice) await scheduleReminder(staffId, { ...notice, id: UNSENT_NOTICE_ID }, "maintenance");
   },
 
   async dismissNotifications(isMatch) {

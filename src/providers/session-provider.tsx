@@ -8,16 +8,20 @@ import {
 } from "react";
 import { type StoreApi, useStore } from "zustand";
 
-import { watchNetwork } from "@/device/network";
 import { useRequiredContext } from "@/hooks/use-required-context";
 import { useDevice } from "@/providers/device-provider";
-import { startApp } from "@/providers/start-app";
-import { createSessionStore, type SessionActions, type SessionState } from "@/stores/session-store";
+import { loadFonts } from "@/providers/load-fonts";
+import type { SessionActions, SessionState } from "@/stores/session-store";
+import { acquireSession } from "@/stores/shared-session";
 
 const SessionContext = createContext<StoreApi<SessionState> | null>(null);
 
+export function useSessionStore(): StoreApi<SessionState> {
+  return useRequiredContext(SessionContext, "SessionProvider");
+}
+
 export function useSessionState<T>(selector: (state: SessionState) => T): T {
-  return useStore(useRequiredContext(SessionContext, "SessionProvider"), selector);
+  return useStore(useSessionStore(), selector);
 }
 
 export function useSessionActions(): SessionActions {
@@ -29,18 +33,17 @@ export function SessionProvider({
   children,
 }: PropsWithChildren<{ apiUrl?: string }>): ReactElement | null {
   const adapters = useDevice();
-  const [store] = useState(() => createSessionStore(adapters));
-  const [startResult, setStartResult] = useState<{ error?: unknown } | null>(null);
+  const [start, setStart] = useState<{ store?: StoreApi<SessionState>; error?: unknown }>({});
 
-  useEffect(() => watchNetwork(), []);
   useEffect(() => {
-    startApp(apiUrl, store.getState().actions)
-      .then(() => setStartResult({}))
-      .catch((error: unknown) => setStartResult({ error }))
+    const lease = acquireSession(apiUrl, adapters, "screens");
+    Promise.all([lease.restoredStore, loadFonts()])
+      .then(([store]) => setStart({ store }))
+      .catch((error: unknown) => setStart({ error }))
       .finally(hideAsync);
-    return () => void store.getState().userSession?.close();
-  }, [apiUrl, store]);
+    return () => void lease.release();
+  }, [apiUrl, adapters]);
 
-  if (startResult?.error) throw startResult.error;
-  return startResult && <SessionContext value={store}>{children}</SessionContext>;
+  if (start.error) throw start.error;
+  return start.store ? <SessionContext value={start.store}>{children}</SessionContext> : null;
 }

@@ -3,6 +3,8 @@ import { create } from "zustand";
 interface ConnectionState {
   isDeviceOnline: boolean;
   isServerReachable: boolean;
+  /** False while only the background task is running. */
+  isSocketEnabled: boolean;
   /** Stays set until the server is reachable, since only a request can detect it. */
   isCertificateUntrusted: boolean;
 }
@@ -10,6 +12,7 @@ interface ConnectionState {
 export const useConnectionStore = create<ConnectionState>(() => ({
   isDeviceOnline: true,
   isServerReachable: true,
+  isSocketEnabled: true,
   isCertificateUntrusted: false,
 }));
 

@@ -1,9 +1,11 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import type { Push } from "@/api/generated/api.schemas";
 import { phonePushGateway } from "@/device/push-gateway";
 import { notifications as texts } from "@/locales/tr/notifications";
 
+import pushData from "../../test-cases/push-data.json";
 import { mockApi } from "../support/fake-api";
 import { describePlatform } from "../support/platform";
 
@@ -12,9 +14,10 @@ jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
@@ -56,13 +59,15 @@ test("a notification is shown while the app is in the foreground", async () => {
   });
 });
 
-test("register sends the token to the server", async () => {
+test("register sends the token and the platform to the server", async () => {
   const handleRequest = jest.fn();
   mockApi({ "PUT /notifications/device": handleRequest });
 
   await phonePushGateway.register("installation");
 
-  expect(handleRequest.mock.lastCall[0].data).toBe('{"token":"installation"}');
+  expect(handleRequest.mock.lastCall[0].data).toBe(
+    JSON.stringify({ token: "installation", platform: Platform.OS }),
+  );
 });
 
 test("a push is shown at once on its category's channel", async () => {
@@ -80,12 +85,15 @@ test("a push is shown at once on its category's channel", async () => {
   });
 });
 
-test("replaceReminders cancels the schedule and adds each reminder at its time", async () => {
+test("replaceReminders replaces every scheduled notification except the unsent notice", async () => {
   const reminder = { id: "shift", fireAt: 2e12, title: "Shift", body: "08:00", path: "shifts" };
+  library.getAllScheduledNotificationsAsync.mockResolvedValue(
+    ["old-shift", "unsent-fault-report"].map((id) => buildNotification(id).request),
+  );
 
   await phonePushGateway.replaceReminders("nurse", [reminder]);
 
-  expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([["old-shift"]]);
   expect(library.scheduleNotificationAsync.mock.lastCall).toMatchObject([
     { identifier: "shift", trigger: { type: "date", date: 2e12, channelId: "shifts" } },
   ]);
@@ -111,6 +119,16 @@ test("a tap is reported with its target", () => {
   emitTap(TAP);
 
   expect(listener.mock.calls).toEqual([[TARGET]]);
+});
+
+test("a tap on a vendor's push, with the server's data, is reported with its target", () => {
+  const listener = jest.fn();
+  const notification = buildNotification("vendor-message", pushData.data);
+  library.getLastNotificationResponse.mockReturnValue({ ...TAP, notification });
+
+  phonePushGateway.subscribeToTaps(listener);
+
+  expect(listener.mock.calls).toEqual([[pushData.data]]);
 });
 
 test("the tap that started the app is reported once", () => {

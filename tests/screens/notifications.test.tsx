@@ -7,22 +7,11 @@ import type { NotificationTarget, PushGateway } from "@/device/adapters";
 import { DIRECTORY_ROUTES } from "../support/directory";
 import { createFakeAdapters } from "../support/fake-adapters";
 import { mockApi } from "../support/fake-api";
+import { buildNotification } from "../support/notifications";
 import { layOutLists, renderApp } from "../support/render-app";
 import { buildTask } from "../support/tasks";
 
-const NOTIFICATION: NotificationRead = {
-  id: "entry",
-  kind: "task_assigned",
-  category: "tasks",
-  recordId: "task",
-  title: "Restock the crash cart",
-  body: "Elif Kaya assigned this task to you.",
-  path: "tasks/task",
-  actorId: "manager",
-  isRead: false,
-  isAvailable: true,
-  createdAt: "2027-01-04T08:00:00Z",
-};
+const NOTIFICATION = buildNotification();
 
 async function renderInbox(gatewayOverrides: Partial<PushGateway> = {}) {
   const adapters = createFakeAdapters();
@@ -59,6 +48,18 @@ test("the inbox shows its entries", async () => {
   layOutLists();
 
   expect(await screen.findByText("Restock the crash cart")).toBeOnTheScreen();
+});
+
+test("an entry whose record is gone says so and opens nothing", async () => {
+  mockInbox([{ ...NOTIFICATION, isAvailable: false }]);
+  await renderInbox();
+  await screen.findByText("1 unread");
+  layOutLists();
+
+  fireEvent.press(await screen.findByText(/This record was deleted/));
+
+  await waitFor(() => expect(screen.queryByText("1 unread")).toBeNull());
+  expect(screen.getByRole("heading", { name: "Notifications" })).toBeOnTheScreen();
 });
 
 test("opening a task from Home marks each of its inbox entries read", async () => {

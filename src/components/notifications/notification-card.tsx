@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { NotificationRead } from "@/api/generated/api.schemas";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { NOTIFICATION_APPEARANCES } from "@/constants/notifications";
@@ -19,7 +20,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const now = useNow();
-  const { category, title, body, isRead, createdAt } = notification;
+  const { category, title, body, isRead, isAvailable, createdAt } = notification;
   const { icon, tone } = NOTIFICATION_APPEARANCES[category];
 
   return (
@@ -32,6 +33,14 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         <Text variant="caption" color={isRead ? "content-secondary" : "content"}>
           {body}
         </Text>
+        {!isAvailable && (
+          <View className="mt-1 flex-row items-center gap-1.5">
+            <Icon name="info" color="content-secondary" size={14} />
+            <Text variant="small" weight="regular" color="content-secondary" className="flex-1">
+              {t("notifications.unavailable")}
+            </Text>
+          </View>
+        )}
         <View className="mt-1 min-h-5 flex-row items-center justify-between gap-2">
           <Text variant="small" weight="regular" color="content-secondary">
             {formatDateTime(createdAt, now)}

@@ -8,10 +8,10 @@ import { useMarkReadOnOpen } from "@/hooks/notifications/use-mark-read-on-open";
 import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
 import { useIsForeground } from "@/hooks/use-is-foreground";
 import { i18n } from "@/locales/i18n";
-import { isCategoryEnabled } from "@/offline/notifications/preferences";
+import { showAlert } from "@/offline/notifications/alerts";
 import { updateReminderSchedule } from "@/offline/notifications/reminders";
 import { useDevice } from "@/providers/device-provider";
-import { useSessionState } from "@/providers/session-provider";
+import { useSessionState, useSessionStore } from "@/providers/session-provider";
 import { useUserSession } from "@/providers/user-session-provider";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -39,14 +39,14 @@ function useSystemSetup(isForeground: boolean): void {
 function useIncomingPushes(visiblePath: string | null): void {
   const session = useUserSession();
   const { pushGateway } = useDevice();
+  const store = useSessionStore();
   const { socket, staffId } = session;
 
   const showPush = useEffectEvent((push: Push) => {
-    // The server checks the toggles too, but may not have received the latest one.
-    if (push.path !== visiblePath && isCategoryEnabled(session, push.category)) {
-      // iOS rejects if the permission is denied; the inbox still has the entry.
-      pushGateway.send(staffId, push).catch(() => undefined);
-    }
+    if (push.path === visiblePath) return;
+    // The idle time may have run out while the app was in the background.
+    store.getState().actions.lockIfIdle();
+    void showAlert(session, push, { isLocked: store.getState().lockReason !== null });
   });
 
   useEffect(() => {

@@ -15,6 +15,12 @@ export const notifications = {
     announcements: "Announcements",
     account: "My account",
   },
+  unavailable: "This record was deleted, or you no longer have access to it.",
+  anonymous: { title: "New notification", body: "Sign in to Koridor to see it." },
+  unsentFault: {
+    title: "Your fault report is not sent yet",
+    body: "Open Koridor with a connection to send it. If it is urgent, phone the technicians.",
+  },
   permission: {
     title: "Notifications are off",
     message: "Allow them on this phone to get alerts and shift reminders.",
@@ -39,6 +45,6 @@ export const notifications = {
     mailNote:
       "A critical fault, an urgent task, a cover request or a change to a shift in the next 48 hours is e-mailed if it stays unread for 2 minutes.",
     deliveryNote:
-      "Alerts arrive while Koridor is open. Shift reminders also appear while it is closed.",
+      "Alerts arrive at once while Koridor is open. While it is closed, your phone decides when to check, which can take hours. Shift reminders need no connection.",
   },
 };

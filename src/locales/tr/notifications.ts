@@ -17,6 +17,12 @@ export const notifications: typeof en.notifications = {
     announcements: "Duyurular",
     account: "Hesabım",
   },
+  unavailable: "Bu kayıt silinmiş ya da artık erişiminiz yok.",
+  anonymous: { title: "Yeni bildirim", body: "Görmek için Koridor'a giriş yapın." },
+  unsentFault: {
+    title: "Arıza bildiriminiz henüz gönderilmedi",
+    body: "Göndermek için bağlantı varken Koridor'u açın. Acilse teknik servisi arayın.",
+  },
   permission: {
     title: "Bildirim izni kapalı",
     message: "Uyarıları ve vardiya hatırlatmalarını almak için bu telefonda izin verin.",
@@ -41,6 +47,6 @@ export const notifications: typeof en.notifications = {
     mailNote:
       "Kritik arıza, acil görev, vardiya devri talebi ve 48 saat içindeki vardiya değişikliği 2 dakika içinde okunmazsa e-postayla da gönderilir.",
     deliveryNote:
-      "Uyarılar Koridor açıkken gelir. Vardiya hatırlatmaları uygulama kapalıyken de gösterilir.",
+      "Koridor açıkken uyarılar hemen gelir. Kapalıyken ne zaman denetleneceğine telefonunuz karar verir; bu saatler sürebilir. Vardiya hatırlatmaları için bağlantı gerekmez.",
   },
 };

@@ -1,6 +1,7 @@
 import { matchQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
+import { KNOWN_ENTRIES_KEY, recordVisibleEntries } from "@/offline/notifications/alerts";
 import {
   INBOX_KEY,
   prefetchInbox,
@@ -13,6 +14,7 @@ import {
   UNSENT_TOGGLES_KEY,
 } from "@/offline/notifications/preferences";
 import { eraseReminders, updateReminderSchedule } from "@/offline/notifications/reminders";
+import { maintainUnsentNotice, replaceUnsentNotice } from "@/offline/notifications/unsent-notice";
 import type { OfflineModule } from "@/offline/offline-module";
 import type { UserSession } from "@/offline/user-session";
 import { useSettingsStore } from "@/stores/settings-store";
@@ -31,7 +33,7 @@ async function registerDevice(session: UserSession): Promise<void> {
 }
 
 export const notificationsModule: OfflineModule = {
-  persistedKeys: [INBOX_KEY, PREFERENCES_KEY, unreadCountQuery.queryKey],
+  persistedKeys: [INBOX_KEY, KNOWN_ENTRIES_KEY, PREFERENCES_KEY, unreadCountQuery.queryKey],
   localDataKeys: [UNSENT_TOGGLES_KEY],
   prefetchQueries: (session) =>
     Promise.all([
@@ -40,17 +42,20 @@ export const notificationsModule: OfflineModule = {
       prefetchInbox(session),
     ]),
   subscribeToEvents(session) {
-    const unsubscribeFromSettings = useSettingsStore.subscribe(({ language }, previous) => {
+    const unsubscribeFromSettings = useSettingsStore.subscribe(({ language, deviceType }, previous) => {
+      if (deviceType !== previous.deviceType) void updateReminderSchedule(session);
       if (language !== previous.language) void synchronizePreferences(session);
     });
     const unsubscribeFromCache = session.queryClient
       .getQueryCache()
       .subscribe(({ type, query }) => {
-        if (type === "updated" && matchQuery({ queryKey: PREFERENCES_KEY }, query)) {
-          void updateReminderSchedule(session);
-        }
+        if (type !== "updated") return;
+        if (matchQuery({ queryKey: PREFERENCES_KEY }, query)) void updateReminderSchedule(session);
+        if (matchQuery({ queryKey: INBOX_KEY }, query)) recordVisibleEntries(session);
       });
+    const stopUnsentNotice = maintainUnsentNotice(session);
     return () => {
+      stopUnsentNotice();
       unsubscribeFromSettings();
       unsubscribeFromCache();
     };
@@ -60,6 +65,7 @@ export const notificationsModule: OfflineModule = {
   },
   async eraseDeviceData(session) {
     await eraseReminders(session);
+    await replaceUnsentNotice(session, null);
     await session.adapters.pushGateway.dismissNotifications(() => true);
   },
 };

@@ -1,7 +1,9 @@
 import type { Reminder } from "@/device/adapters";
 import { createSerialQueue } from "@/lib/serial-queue";
+import { i18n } from "@/locales/i18n";
 import { isCategoryEnabled } from "@/offline/notifications/preferences";
 import type { UserSession } from "@/offline/user-session";
+import { useSettingsStore } from "@/stores/settings-store";
 
 // iOS keeps at most 64 scheduled notifications.
 const MAX_REMINDER_COUNT = 60;
@@ -18,10 +20,16 @@ function selectUpcoming(reminders: Reminder[]): Reminder[] {
     .slice(0, MAX_REMINDER_COUNT);
 }
 
+/** A shared phone is locked by the time a reminder fires, so the reminder names no shift. */
+function hideDetailsIfShared(reminder: Reminder): Reminder {
+  if (useSettingsStore.getState().deviceType !== "shared") return reminder;
+  return { ...reminder, body: i18n.t("notifications.anonymous.body") };
+}
+
 async function writeSchedule(session: UserSession): Promise<void> {
   const requested = requestedReminders.get(session);
   if (!requested || !session.isOpen) return;
-  const reminders = isCategoryEnabled(session, "shifts") ? selectUpcoming(requested) : [];
+  const reminders = isCategoryEnabled(session, "shifts") ? selectUpcoming(requested).map(hideDetailsIfShared) : [];
   const signature = JSON.stringify(reminders);
   if (signature === scheduledSignatures.get(session)) return;
   scheduledSignatures.delete(session);

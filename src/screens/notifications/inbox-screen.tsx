@@ -10,10 +10,13 @@ import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
+import { showToast } from "@/components/ui/toast";
 import { useInbox } from "@/hooks/notifications/use-inbox";
 import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
 import { useQueueEdit } from "@/hooks/outbox/use-outbox";
+import { enqueueInboxReadMark } from "@/offline/notifications/inbox";
+import { useUserSession } from "@/providers/user-session-provider";
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,10 +25,13 @@ export function InboxScreen(): ReactElement {
   const permission = useNotificationPermission();
   const openNotification = useOpenNotification();
   const queueEdit = useQueueEdit();
+  const session = useUserSession();
   const newestId = inbox.data?.[0]?.id;
 
-  function openEntry({ id, path, isRead }: NotificationRead): void {
-    openNotification({ path, notificationId: isRead ? null : id });
+  function openEntry({ id, path, isRead, isAvailable }: NotificationRead): void {
+    if (isAvailable) return openNotification({ path, notificationId: isRead ? null : id });
+    if (!isRead) enqueueInboxReadMark(session, id);
+    showToast({ tone: "warning", message: t("notifications.unavailable") });
   }
 
   function markAllRead(recordId: string): void {
