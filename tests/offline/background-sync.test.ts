@@ -34,7 +34,7 @@ function buildRoutes(): Parameters<typeof mockApi>[0] {
     "GET /notifications": () => ({ items: server.inbox, nextCursor: null }),
     "GET /notifications/unread-count": () => ({ unreadCount: server.inbox.length }),
     "GET /notifications/preferences": () => ({ language: "en", disabledCategories: ["leave"] }),
-    "GET /shifts/own": () => ({ items: server.shifts, nextCursor: null }),
+    "GET /shifts/mine": () => ({ items: server.shifts, nextCursor: null }),
     "POST /sync/outbox": (request) => {
       server.receivedKinds.push(...parseItems(request).map(({ kind }) => kind));
       return { results: parseItems(request).map((item) => buildResult(item)) };
@@ -46,8 +46,7 @@ function buildRoutes(): Parameters<typeof mockApi>[0] {
 async function runWithScreens(action: (session: UserSession) => Promise<unknown>) {
   AppState.currentState = "active";
   const lease = acquireSession(API_URL, adapters, "screens");
-  await action((await lease.restoredStore).getState().userSession!);
-  await lease.release();
+  await action((await lease.restoredStore).getState().userSession!).finally(lease.release);
   AppState.currentState = "background";
 }
 

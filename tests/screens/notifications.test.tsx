@@ -58,7 +58,7 @@ test("an entry whose record is gone says so and opens nothing", async () => {
 
   fireEvent.press(await screen.findByText(/This record was deleted/));
 
-  await waitFor(() => expect(screen.queryByText("1 unread")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("1 unread")).not.toBeOnTheScreen());
   expect(screen.getByRole("heading", { name: "Notifications" })).toBeOnTheScreen();
 });
 

@@ -80,10 +80,10 @@ class StaffNotification(NotificationKind):
     )
     STAFF_DEACTIVATED = (
         PROFILE,
-        "Hesabı kapatıldı. Üzerinde kalan işleri gözden geçirin.",
+        "Hesabı devre dışı bırakıldı. Üzerinde kalan işleri gözden geçirin.",
         "The account was deactivated. Review the work that it still holds.",
     )
-    STAFF_REACTIVATED = PROFILE, "Hesabı yeniden açıldı.", "The account was reactivated."
+    STAFF_REACTIVATED = PROFILE, "Hesabı yeniden etkinleştirildi.", "The account was reactivated."
     DEPARTMENT_STAFF_CHANGED = (
         STAFF_LIST,
         "Sorumlusu olduğunuz birimlere {count} kişi katıldı veya bu birimlerden ayrıldı.",
