@@ -34,7 +34,11 @@ async function scheduleReminder(
   await Notifications.scheduleNotificationAsync({
     identifier: reminder.id,
     content: buildContent(reminder, { staffId, path: reminder.path }),
-    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: reminder.fireAt, channelId },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: reminder.fireAt,
+      channelId,
+    },
   });
 }
 

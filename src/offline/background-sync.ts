@@ -66,7 +66,10 @@ async function synchronizeSession(session: UserSession, isLocked: () => boolean)
   await session.persister.flushChanges();
 }
 
-export async function runBackgroundSync(apiUrl: string, adapters: DeviceAdapters): Promise<void> {
+export async function runBackgroundSync(
+  apiUrl: string | undefined,
+  adapters: DeviceAdapters,
+): Promise<void> {
   const lease = acquireSession(apiUrl, adapters, "background_task");
   try {
     const [store] = await Promise.all([lease.restoredStore, refreshNetworkState()]);

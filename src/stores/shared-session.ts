@@ -33,12 +33,14 @@ useSettingsStore.subscribe(({ language }) => {
   if (language !== i18n.language) void i18n.changeLanguage(language);
 });
 
-function openSharedSession(adapters: DeviceAdapters): SharedSession {
+function openSharedSession(apiUrl: string | undefined, adapters: DeviceAdapters): SharedSession {
   const store = createSessionStore(adapters);
 
   async function restoreSession(): Promise<void> {
     await Promise.all([closingsByAdapters.get(adapters), useSettingsStore.persist.rehydrate()]);
-    await store.getState().actions.restoreSession();
+    const baseUrl = apiUrl ?? useSettingsStore.getState().serverUrl ?? "";
+    apiStore.setState({ baseUrl, isBaseUrlFixed: apiUrl !== undefined });
+    if (baseUrl) await store.getState().actions.restoreSession();
   }
 
   return {
@@ -60,16 +62,15 @@ async function closeSharedSession(shared: SharedSession): Promise<void> {
 
 /** Without screens there is no socket, whose connect would fetch the whole offline set. */
 export function acquireSession(
-  apiUrl: string,
+  apiUrl: string | undefined,
   adapters: DeviceAdapters,
   holder: "screens" | "background_task",
 ): SessionLease {
   const existing = sessionsByAdapters.get(adapters);
   if (holder === "screens" || !existing) {
-    apiStore.setState({ baseUrl: apiUrl });
     useConnectionStore.setState({ isSocketEnabled: holder === "screens" });
   }
-  const shared = existing ?? openSharedSession(adapters);
+  const shared = existing ?? openSharedSession(apiUrl, adapters);
   sessionsByAdapters.set(adapters, shared);
   shared.holderCount++;
 

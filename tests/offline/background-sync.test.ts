@@ -51,7 +51,9 @@ async function runWithScreens(action: (session: UserSession) => Promise<unknown>
 }
 
 function listAlerts() {
-  return jest.mocked(adapters.pushGateway.send).mock.calls.map(([, { title, body }]) => [title, body]);
+  return jest
+    .mocked(adapters.pushGateway.send)
+    .mock.calls.map(([, { title, body }]) => [title, body]);
 }
 
 function setIdleHours(hours: number) {

@@ -42,10 +42,12 @@ export const notificationsModule: OfflineModule = {
       prefetchInbox(session),
     ]),
   subscribeToEvents(session) {
-    const unsubscribeFromSettings = useSettingsStore.subscribe(({ language, deviceType }, previous) => {
-      if (deviceType !== previous.deviceType) void updateReminderSchedule(session);
-      if (language !== previous.language) void synchronizePreferences(session);
-    });
+    const unsubscribeFromSettings = useSettingsStore.subscribe(
+      ({ language, deviceType }, previous) => {
+        if (deviceType !== previous.deviceType) void updateReminderSchedule(session);
+        if (language !== previous.language) void synchronizePreferences(session);
+      },
+    );
     const unsubscribeFromCache = session.queryClient
       .getQueryCache()
       .subscribe(({ type, query }) => {

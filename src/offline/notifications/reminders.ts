@@ -29,7 +29,9 @@ function hideDetailsIfShared(reminder: Reminder): Reminder {
 async function writeSchedule(session: UserSession): Promise<void> {
   const requested = requestedReminders.get(session);
   if (!requested || !session.isOpen) return;
-  const reminders = isCategoryEnabled(session, "shifts") ? selectUpcoming(requested).map(hideDetailsIfShared) : [];
+  const reminders = isCategoryEnabled(session, "shifts")
+    ? selectUpcoming(requested).map(hideDetailsIfShared)
+    : [];
   const signature = JSON.stringify(reminders);
   if (signature === scheduledSignatures.get(session)) return;
   scheduledSignatures.delete(session);

@@ -23,7 +23,14 @@ async function leaveAppWithUnsentFault() {
   await session.outbox.enqueueItem({
     kind: "ticket.create",
     recordId: "ticket",
-    payload: { departmentId: "ward", asset: "Ventilator", description: "Alarm", urgency: "critical", category: "other", photoFileIds: [] },
+    payload: {
+      departmentId: "ward",
+      asset: "Ventilator",
+      description: "Alarm",
+      urgency: "critical",
+      category: "other",
+      photoFileIds: [],
+    },
   });
   setAppState("background");
   await waitFor(() => expect(listNoticeTitles(session)).toContain(TITLE));
