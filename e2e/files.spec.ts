@@ -1,5 +1,6 @@
 import type { Locator } from "@playwright/test";
 
+import { createGroup } from "./support/chat";
 import { API_URL } from "./support/environment";
 import {
   attachFiles,
@@ -86,6 +87,37 @@ test("a rotated photo from the document picker becomes upright and loses its met
   await expectImageSize(getPhotos(phone), [200, 300]);
   const dataUri = (await getPhotos(phone).getAttribute("src"))!;
   expect(atob(dataUri.split(",")[1]!)).not.toContain("Exif");
+});
+
+test("a transparent image reaches a colleague on white", async ({ phone, colleaguePhone }) => {
+  const dataUri = await phone.page.evaluate(() => document.createElement("canvas").toDataURL());
+  const buffer = Buffer.from(dataUri.split(",")[1]!, "base64");
+
+  await sendFiles(phone, [{ name: "label.png", mimeType: "image/png", buffer }]);
+
+  const pixel = await getPhotos(colleaguePhone).evaluate(async (image: HTMLImageElement) => {
+    await image.decode();
+    const context = document.createElement("canvas").getContext("2d")!;
+    context.drawImage(image, 0, 0);
+    return [...context.getImageData(0, 0, 1, 1).data];
+  });
+  expect(pixel).toEqual([255, 255, 255, 255]);
+});
+
+test("a member who is removed from a group loses its open photo", async ({
+  hospital,
+  openPhone,
+}) => {
+  const groupId = await createGroup(hospital.manager, "Night team", [hospital.nurse]);
+  const phone = await openPhone(hospital.nurse, `/chat/${groupId}`);
+  await sendFiles(phone, [createTestPhoto()]);
+  await phone.getText(/· Sent$/).waitFor();
+  await getPhotos(phone).click();
+  await phone.getButton("Close").waitFor();
+
+  await hospital.manager.callApi("DELETE", `/conversations/${groupId}/members/${hospital.nurse.id}`);
+
+  await expect(phone.getText("You are not in this chat")).toBeVisible();
 });
 
 test("a damaged photo is refused", async ({ phone }) => {

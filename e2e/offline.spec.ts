@@ -104,6 +104,25 @@ test("a rejected comment keeps its text and can be retried", async ({
   await expect.poll(() => listEventKinds(hospital, taskId)).toContain("comment");
 });
 
+test("an edit from a phone whose clock is slow has the server's time", async ({
+  hospital,
+  openPhone,
+  taskId,
+}) => {
+  const phone = await openPhone(hospital.nurse, `/tasks/${taskId}`);
+  await phone.page.clock.setSystemTime(Date.now() - 20 * 60_000);
+  await Promise.all([phone.page.waitForResponse("**/home"), phone.restartApp()]);
+  // A clock that moves back locks the app.
+  phone.page.once("dialog", (dialog) => dialog.accept());
+  await phone.pressButton(/^Unlock/);
+  const request = phone.page.waitForRequest("**/sync/outbox");
+
+  await phone.pressButton("Start");
+
+  const [item] = (await request).postDataJSON().items;
+  expect(Math.abs(Date.parse(item.updatedAt) - Date.now())).toBeLessThan(5 * 60_000);
+});
+
 test("a discarded edit is undone on screen", async ({ offlinePhone }) => {
   await offlinePhone.pressButton("Start");
   await offlinePhone.pressRow("1 change waiting");

@@ -55,14 +55,17 @@ export async function sendMessage(phone: Phone, body: string) {
   await phone.pressButton("Send");
 }
 
-/** The phone stays online but cannot deliver anything, until the returned function is called. */
+/** The server stays reachable but fails every message, until the returned function is called. */
 export async function blockSending(phone: Phone) {
+  const failure = { status: 500, error: { code: "internal_error", message: "", params: {} } };
   let isBlocked = true;
   await phone.page.routeWebSocket(/socket\.io/, (socket) => {
     const server = socket.connectToServer();
-    socket.onMessage((frame) =>
-      isBlocked && frame.includes("message:send") ? socket.close() : server.send(frame),
-    );
+    socket.onMessage((frame) => {
+      const ackId = /^42(\d+)\["message:send"/.exec(String(frame))?.[1];
+      if (isBlocked && ackId) socket.send(`43${ackId}${JSON.stringify([failure])}`);
+      else server.send(frame);
+    });
   });
   await phone.page.route("**/sync/outbox", (route) =>
     isBlocked ? route.abort() : route.continue(),

@@ -44,7 +44,7 @@ export function SyncBanner(): ReactElement | null {
         icon="error"
         message={t("outbox.stalledChanges", { count: pendingCount })}
         onPress={openOutbox}
-        action={{ label: t("common.retry"), onPress: () => sender.replayOutbox() }}
+        action={{ label: t("common.retry"), onPress: () => sender.retryQueues() }}
       />
     );
   }

@@ -12,6 +12,7 @@ import { type PickerHost, PickerHostContext } from "@/hooks/files/use-picker-hos
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
 import {
+  deleteStoredPick,
   INTERRUPTED_PICK_KEY,
   type InterruptedPick,
   storePickDuring,
@@ -101,6 +102,7 @@ export function useFilePicker({
     const isUnclaimed = session.queryClient.getQueryData(INTERRUPTED_PICK_KEY) === pick;
     if (!isUnclaimed || pick.routeName !== route?.name) return;
     session.queryClient.setQueryData(INTERRUPTED_PICK_KEY, null);
+    void deleteStoredPick(session);
     if (pick.values !== undefined) host?.restoreValues(pick.values);
     receiveFiles(session.adapters.filePicker.getPendingFiles());
   });

@@ -2,8 +2,9 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { useUserSession } from "@/providers/user-session-provider";
 import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
-import { INTERRUPTED_PICK_KEY, type InterruptedPick } from "@/offline/files/interrupted-pick";
+import { deleteStoredPick, INTERRUPTED_PICK_KEY, type InterruptedPick } from "@/offline/files/interrupted-pick";
 
 export function useInterruptedPick(): InterruptedPick | null {
   const { data } = useQuery<InterruptedPick | null>({
@@ -18,8 +19,10 @@ export function useInterruptedScreen(): void {
   const navigation = useNavigation();
   const pick = useInterruptedPick();
   const isNavigationReady = useFocusedPath() !== null;
+  const session = useUserSession();
   useEffect(() => {
-    if (pick && isNavigationReady)
-      navigation.dispatch(CommonActions.navigate(pick.routeName, pick.routeParams));
-  }, [navigation, pick, isNavigationReady]);
+    if (!pick || !isNavigationReady) return;
+    void deleteStoredPick(session);
+    navigation.dispatch(CommonActions.navigate(pick.routeName, pick.routeParams));
+  }, [navigation, session, pick, isNavigationReady]);
 }

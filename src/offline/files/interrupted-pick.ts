@@ -11,21 +11,28 @@ export interface InterruptedPick {
 export const INTERRUPTED_PICK_KEY = ["files", "interrupted-pick"] as const;
 const STORAGE_KEY = "interrupted-pick";
 
+export function deleteStoredPick({ storage }: UserSession): Promise<void> {
+  return storage.deleteValues([STORAGE_KEY]).catch(() => undefined);
+}
+
 /** Keeps `pick` on disk while `openPicker` runs. A storage failure does not prevent picking. */
 export async function storePickDuring<T>(
-  { storage }: UserSession,
+  session: UserSession,
   pick: InterruptedPick,
   openPicker: () => Promise<T>,
 ): Promise<T> {
-  await storage.writeValue(STORAGE_KEY, pick).catch(() => undefined);
+  await session.storage.writeValue(STORAGE_KEY, pick).catch(() => undefined);
   try {
     return await openPicker();
   } finally {
-    await storage.deleteValues([STORAGE_KEY]).catch(() => undefined);
+    await deleteStoredPick(session);
   }
 }
 
-/** Moves the stored pick to the query cache, and returns whether there was one. */
+/**
+ * Copies the stored pick to the query cache, and returns whether there was one. It stays on disk
+ * until its screen opens, since a background task starts a session without screens.
+ */
 export async function restoreInterruptedPick({
   storage,
   queryClient,
@@ -35,6 +42,5 @@ export async function restoreInterruptedPick({
   // The lock screen or the privacy notice can delay the screens for any time.
   queryClient.setQueryDefaults(INTERRUPTED_PICK_KEY, { gcTime: Infinity });
   queryClient.setQueryData(INTERRUPTED_PICK_KEY, pick);
-  await storage.deleteValues([STORAGE_KEY]);
   return true;
 }

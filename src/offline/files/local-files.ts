@@ -59,14 +59,15 @@ export async function moveToCache(session: UserSession, fileIds: string[]): Prom
   );
 }
 
-/** Runs only at start-up, when no open form can hold a picked file that is not yet queued. */
-export async function deleteOrphanedFiles(session: UserSession): Promise<void> {
+/** `restoredFiles` were picked before this start, so no open form holds them. */
+export async function deleteOrphanedFiles(session: UserSession, restoredFiles: LocalFile[]): Promise<void> {
   // An unreadable entry may name any file, and may be readable at the next start.
   if (session.outbox.store.getState().unreadableKeys.length > 0) return;
   const queuedIds = new Set(session.outbox.entries.flatMap((entry) => entry.fileIds));
   const localFiles = listLocalFiles(session);
-  const queuedFiles = localFiles.filter(({ id }) => queuedIds.has(id));
-  if (queuedFiles.length < localFiles.length) setLocalFiles(session, queuedFiles);
+  const restoredIds = new Set(restoredFiles.map(({ id }) => id));
+  const usedFiles = localFiles.filter(({ id }) => queuedIds.has(id) || !restoredIds.has(id));
+  if (usedFiles.length < localFiles.length) setLocalFiles(session, usedFiles);
 
   const storedNames = await session.storage.listFiles(STORAGE_PREFIX);
   // Closing the session empties both indexes in memory.

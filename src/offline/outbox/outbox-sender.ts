@@ -23,7 +23,8 @@ interface SendQueue {
   transport: OutboxTransport;
   isSending: boolean;
   failureCount: number;
-  isRateLimited?: boolean;
+  /** The wait that the last response asked for. */
+  retryAfterMs: number;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
 
@@ -31,8 +32,13 @@ interface SendQueue {
 // still leave room for other requests.
 const MAX_CONCURRENT_UPLOADS = 2;
 
-// Fewer failures pass within two seconds, which is not worth a banner.
+// A shorter delay is not worth a banner. Three failures take about two seconds.
 const STALL_FAILURE_COUNT = 3;
+const STALL_WAIT_MS = 10_000;
+
+function isQueueStalled({ failureCount, retryAfterMs }: SendQueue): boolean {
+  return failureCount >= STALL_FAILURE_COUNT || retryAfterMs >= STALL_WAIT_MS;
+}
 
 function listPendingEntries(entries: OutboxEntry[]): OutboxEntry[] {
   return entries.filter((entry) => entry.state === "pending");
@@ -45,7 +51,7 @@ function cancelBackoff(queue: SendQueue): void {
 
 /** Sends each queue of pending entries in order, one batch at a time, and retries with backoff. */
 export class OutboxSender {
-  /** `isStalled` is true while a queue fails repeatedly, whatever the cause. */
+  /** `isStalled` is true while a queue fails repeatedly or has to wait long. */
   readonly store = createStore(() => ({ isStalled: false }));
   private isRunning = false;
   private readonly queuesById = new Map<string, SendQueue>();
@@ -78,8 +84,14 @@ export class OutboxSender {
   /** Sends the pending entries at once, without waiting for a backoff. A rate limit still applies. */
   replayOutbox(): void {
     for (const queue of this.queuesById.values()) {
-      if (!queue.isRateLimited) cancelBackoff(queue);
+      if (queue.retryAfterMs === 0) cancelBackoff(queue);
     }
+    this.startIdleQueues();
+  }
+
+  /** Sends the pending entries at once, at the user's request. */
+  retryQueues(): void {
+    this.queuesById.forEach(cancelBackoff);
     this.startIdleQueues();
   }
 
@@ -99,6 +111,7 @@ export class OutboxSender {
       transport: this.createTransport(),
       isSending: false,
       failureCount: 0,
+      retryAfterMs: 0,
     };
     this.queuesById.set(id, queue);
     return queue;
@@ -106,7 +119,7 @@ export class OutboxSender {
 
   private startIdleQueues(): void {
     const queueIds = [...this.groupSendableEntries().keys()];
-    const isStalled = queueIds.some((id) => this.getQueue(id).failureCount >= STALL_FAILURE_COUNT);
+    const isStalled = queueIds.some((id) => isQueueStalled(this.getQueue(id)));
     if (isStalled !== this.store.getState().isStalled) this.store.setState({ isStalled });
     for (const queueId of queueIds) {
       const queue = this.getQueue(queueId);
@@ -123,6 +136,7 @@ export class OutboxSender {
       while (listEntries().length > 0) {
         await this.deliverBatch(queue.transport, queue.transport.selectBatch(listEntries()));
         queue.failureCount = 0;
+        queue.retryAfterMs = 0;
       }
       this.queuesById.delete(queue.id);
     } catch (error) {
@@ -134,7 +148,7 @@ export class OutboxSender {
   }
 
   private scheduleRetry(queue: SendQueue, retryAfterMs: number): void {
-    queue.isRateLimited = retryAfterMs > 0;
+    queue.retryAfterMs = retryAfterMs;
     queue.retryTimer = setTimeout(
       () => {
         queue.retryTimer = undefined;

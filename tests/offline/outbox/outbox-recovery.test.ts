@@ -103,6 +103,12 @@ describe("after a 429 that asks for 30 seconds", () => {
     expect(replayOutbox).toHaveBeenCalledTimes(1);
   });
 
+  test("the user is told that sending has stalled", async () => {
+    const { session } = await sendRateLimitedMessage();
+
+    expect(session.sender.store.getState().isStalled).toBe(true);
+  });
+
   test("a message is repeated without using an attempt", async () => {
     const { session, replayOutbox } = await sendRateLimitedMessage();
 
