@@ -115,7 +115,10 @@ test("a member who is removed from a group loses its open photo", async ({
   await getPhotos(phone).click();
   await phone.getButton("Close").waitFor();
 
-  await hospital.manager.callApi("DELETE", `/conversations/${groupId}/members/${hospital.nurse.id}`);
+  await hospital.manager.callApi(
+    "DELETE",
+    `/conversations/${groupId}/members/${hospital.nurse.id}`,
+  );
 
   await expect(phone.getText("You are not in this chat")).toBeVisible();
 });

@@ -114,7 +114,7 @@ test("an edit from a phone whose clock is slow has the server's time", async ({
   await Promise.all([phone.page.waitForResponse("**/home"), phone.restartApp()]);
   // A clock that moves back locks the app.
   phone.page.once("dialog", (dialog) => dialog.accept());
-  await phone.pressButton(/^Unlock/);
+  await phone.pressButton("Unlock");
   const request = phone.page.waitForRequest("**/sync/outbox");
 
   await phone.pressButton("Start");

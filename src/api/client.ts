@@ -84,6 +84,9 @@ async function performRequest<T>(config: AxiosRequestConfig, accessToken?: strin
     const error = convertToAppError(cause);
     const isUnreachable = error.code === "offline" || error.code === "certificate_untrusted";
     if (isUnreachable && !axios.isCancel(cause)) setServerReachable(false, error.code);
+    // An error body comes from the server itself. A 503 is an outage, as it is for the socket.
+    if (error.status > 0 && error.status !== 503 && error.code !== "server_unavailable")
+      setServerReachable(true);
     throw error;
   }
 }

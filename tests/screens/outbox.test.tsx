@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import type { InternalAxiosRequestConfig } from "axios";
 
 import type { OutboxDraft } from "@/offline/outbox/outbox-entry";
 import { taskQueries } from "@/offline/tasks/task-queries";
@@ -24,12 +25,15 @@ const START: OutboxDraft = {
 const FINISH: OutboxDraft = { ...START, payload: { status: "done" } };
 const replayOutbox = jest.fn();
 
+function failRequest(request: InternalAxiosRequestConfig) {
+  return Promise.reject(createHttpError(request, 500, "internal_error"));
+}
+
 /** Opens Unsent changes with `drafts` queued, while the server answers every request with 500. */
 async function openStalledOutbox(drafts: OutboxDraft[]) {
-  replayOutbox.mockImplementation((request) =>
-    Promise.reject(createHttpError(request, 500, "internal_error")),
-  );
-  mockApi({ ...DIRECTORY_ROUTES, "POST /sync/outbox": replayOutbox });
+  replayOutbox.mockImplementation(failRequest);
+  const routes = { ...DIRECTORY_ROUTES, "POST /sync/outbox": replayOutbox };
+  mockApi(new Proxy(routes, { get: (_, route) => Reflect.get(routes, route) ?? failRequest }));
   useConnectionStore.setState({ isDeviceOnline: false });
   const session = await openTestSession();
   session.queryClient.setQueryData(taskQueries.offlineSet.queryKey, [

@@ -2,9 +2,13 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useUserSession } from "@/providers/user-session-provider";
 import { useFocusedPath } from "@/hooks/notifications/use-focused-path";
-import { deleteStoredPick, INTERRUPTED_PICK_KEY, type InterruptedPick } from "@/offline/files/interrupted-pick";
+import {
+  deleteStoredPick,
+  INTERRUPTED_PICK_KEY,
+  type InterruptedPick,
+} from "@/offline/files/interrupted-pick";
+import { useUserSession } from "@/providers/user-session-provider";
 
 export function useInterruptedPick(): InterruptedPick | null {
   const { data } = useQuery<InterruptedPick | null>({

@@ -60,7 +60,10 @@ export async function moveToCache(session: UserSession, fileIds: string[]): Prom
 }
 
 /** `restoredFiles` were picked before this start, so no open form holds them. */
-export async function deleteOrphanedFiles(session: UserSession, restoredFiles: LocalFile[]): Promise<void> {
+export async function deleteOrphanedFiles(
+  session: UserSession,
+  restoredFiles: LocalFile[],
+): Promise<void> {
   // An unreadable entry may name any file, and may be readable at the next start.
   if (session.outbox.store.getState().unreadableKeys.length > 0) return;
   const queuedIds = new Set(session.outbox.entries.flatMap((entry) => entry.fileIds));
