@@ -3,8 +3,10 @@ from random import Random
 
 import pytest
 from httpx import Request
+from limits import RateLimitItemPerHour
 
 from koridor.core.file_store import CHUNK_BYTES
+from koridor.core.request_limits import RateLimit
 from koridor.files import upload_form
 from koridor.http import downloads
 from tests.support.files import (
@@ -92,6 +94,14 @@ async def test_thirty_uploads_of_one_person_are_read_two_at_a_time(nurse, collea
     await requests
 
     assert (started_count, response.status_code) == (2, 200)
+
+
+async def test_upload_past_the_hourly_volume_is_refused(context, nurse, monkeypatch):
+    monkeypatch.setattr(context.limits, "upload_rate", RateLimit("bytes", RateLimitItemPerHour(10)))
+
+    responses = [await post_file(nurse, b"12345") for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [200, 200, 429]
 
 
 async def test_stalled_upload_times_out(nurse, monkeypatch):

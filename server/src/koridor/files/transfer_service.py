@@ -52,12 +52,12 @@ async def upload_file(
     is_small = max_size_bytes <= MAX_SMALL_UPLOAD_BYTES
     async with limits.uploads.hold_slot(claims.staff_id):
         await require_valid_session(context, claims)
-        await limits.upload_rate.spend_amount(claims.staff_id, max_size_bytes)
         async with (limits.small_uploads if is_small else limits.large_uploads).hold_slot():
             return await store_upload(context, claims, await read_upload())
 
 
 async def store_upload(context: AppContext, claims: AccessClaims, upload: Upload) -> FileRead:
+    await context.limits.upload_rate.spend_amount(claims.staff_id, len(upload.content))
     content = await prepare_content(
         context, upload.content, declared_mime_type=upload.declared_mime_type
     )
