@@ -62,11 +62,12 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
+    # Routers are tried in order, and every edit uses this one.
+    api.include_router(outbox_router)
     for domain in DOMAINS:
         for router in domain.routers:
             api.include_router(router)
     api.include_router(open_work_router)
-    api.include_router(outbox_router)
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(NoStoreMiddleware)
     api.add_middleware(RequestLogMiddleware)

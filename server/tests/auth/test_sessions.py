@@ -4,6 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from koridor.auth.jobs import delete_expired_credentials
+from koridor.core import tokens
 from koridor.core.tokens import ACCESS_TOKEN, TokenType, decode_access_token, encode_token
 
 
@@ -29,6 +30,14 @@ async def test_request_without_a_token_is_unauthorized(anonymous_client):
 
 async def test_expired_access_token_is_unauthorized(context, nurse):
     replace_access_token(context, nurse, timedelta(seconds=-5))
+
+    assert (await nurse.get("/organization")).status_code == 401
+
+
+async def test_access_token_expires_after_it_was_accepted(nurse, monkeypatch):
+    await nurse.get("/organization")
+    later = tokens.get_current_time() + ACCESS_TOKEN.lifetime
+    monkeypatch.setattr(tokens, "get_current_time", lambda: later)
 
     assert (await nurse.get("/organization")).status_code == 401
 

@@ -10,6 +10,7 @@ from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import (
+    ConflictError,
     CoreErrorCode,
     InvalidInputError,
     RateLimitError,
@@ -37,7 +38,13 @@ async def begin_actor_transaction(
         try:
             async with begin_transaction(context, engine) as session:
                 yield session, await set_actor(session, claims)
-        except (UnauthorizedError, InvalidInputError, RateLimitError, UnavailableError):
+        except (
+            UnauthorizedError,
+            ConflictError,
+            InvalidInputError,
+            RateLimitError,
+            UnavailableError,
+        ):
             raise
         except Exception:
             # A deactivation hides every row from the statements after it, which then fail in any

@@ -60,6 +60,8 @@ def describe_error(error: BaseException) -> dict[str, object]:
 
 
 def configure_logging() -> None:
+    # No line holds the name of a thread or a process, and every request logs one.
+    logging.logThreads = logging.logMultiprocessing = False
     dictConfig(
         {
             "version": 1,

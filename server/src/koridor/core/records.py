@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, bindparam, func, select, text
+from sqlalchemy import Select, bindparam, column, func, select, text
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, ForbiddenError, NotFoundError
@@ -15,9 +15,10 @@ from koridor.core.models import FacilityRecord, VersionedRecord
 
 RecordT = TypeVar("RecordT", bound=FacilityRecord)
 
+# SQLAlchemy caches the description of a textual result only if its columns are declared.
 ACQUIRE_LOCKS = text(
     "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
-)
+).columns(column("lock"))
 
 
 @cache

@@ -3,6 +3,7 @@
 import hmac
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -13,6 +14,7 @@ from koridor.core.errors import CoreErrorCode, UnauthorizedError
 from koridor.core.settings import Settings
 
 ALGORITHM = "HS256"
+ACCESS_TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -48,10 +50,14 @@ def encode_token(settings: Settings, token_type: TokenType, **claims: str) -> st
 
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> dict[str, Any]:
+    return verify_token(settings.secret_key.get_secret_value(), token_type, token)
+
+
+def verify_token(secret_key: str, token_type: TokenType, token: str) -> dict[str, Any]:
     try:
         return jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            secret_key,
             algorithms=[ALGORITHM],
             audience=token_type.audience,
             options={"require_exp": True, "require_aud": True, "require_sub": True},
@@ -62,7 +68,16 @@ def decode_token(settings: Settings, token_type: TokenType, token: str) -> dict[
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
-    payload = decode_token(settings, ACCESS_TOKEN, token)
+    claims = verify_access_token(settings.secret_key.get_secret_value(), token)
+    if claims.expires_at <= get_current_time():
+        raise create_invalid_token_error(f"access token expired at {claims.expires_at}")
+    return claims
+
+
+@lru_cache(maxsize=ACCESS_TOKEN_CACHE_SIZE)
+def verify_access_token(secret_key: str, token: str) -> AccessClaims:
+    """A phone repeats one token for 15 minutes. Revocation is read from the database, not here."""
+    payload = verify_token(secret_key, ACCESS_TOKEN, token)
     return AccessClaims(
         staff_id=UUID(payload["sub"]),
         auth_session_id=UUID(payload["sid"]),

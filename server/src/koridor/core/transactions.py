@@ -1,7 +1,7 @@
 """The only places where a transaction begins and commits."""
 
 from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager
 
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
@@ -15,13 +15,19 @@ from koridor.core.database_errors import convert_connection_errors, convert_stat
 async def begin_transaction(
     context: AppContext, engine: AsyncEngine | AsyncConnection
 ) -> AsyncIterator[Session]:
+    session = Session(engine, context)
     with convert_statement_errors():
-        async with Session(engine, context) as session, session.begin():
+        async with AsyncExitStack() as rollback_stack:
+            await rollback_stack.enter_async_context(session)
             with convert_connection_errors():
                 await session.connection()
             yield session
             for callback in session.before_commit_callbacks:
                 await callback()
+            await session.commit()
+            # The commit has released the connection, so closing needs no task of its own.
+            rollback_stack.pop_all()
+            session.sync_session.close()
     for callback in session.after_commit_callbacks:
         await run_side_effect(callback)
 

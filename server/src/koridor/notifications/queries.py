@@ -1,6 +1,6 @@
 """Inbox reads. Row security limits both the entries and the subjects that they name."""
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
@@ -13,6 +13,10 @@ from koridor.notifications.schemas import (
     UnreadNotificationCount,
 )
 from koridor.sync.schemas import OutboxItemBase
+
+COUNT_UNREAD = select(func.count()).where(
+    Notification.staff_id == bindparam("staff_id"), ~Notification.is_read
+)
 
 
 async def list_notifications(
@@ -42,8 +46,8 @@ async def list_notifications(
 
 
 async def count_unread_notifications(session: Session, *, actor: Actor) -> UnreadNotificationCount:
-    statement = select(func.count()).where(Notification.staff_id == actor.id, ~Notification.is_read)
-    return UnreadNotificationCount(unread_count=(await session.execute(statement)).scalar_one())
+    result = await session.execute(COUNT_UNREAD, {"staff_id": actor.id})
+    return UnreadNotificationCount(unread_count=result.scalar_one())
 
 
 async def load_unread_count(

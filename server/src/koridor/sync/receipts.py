@@ -2,19 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, text, update
+from sqlalchemy import bindparam, column, text, update
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.sync.models import OutboxReceipt
 from koridor.sync.schemas import OutboxResultBase
 
-INSERT_RECEIPT = text("""
+INSERT_RECEIPT = (
+    text("""
     INSERT INTO outbox_receipts (staff_id, item_id, status, error, superseded_fields, created_at)
     VALUES (:staff_id, :item_id, :status, :error, '{}', now())
     ON CONFLICT DO NOTHING
     RETURNING item_id
-""").bindparams(bindparam("error", type_=OutboxReceipt.error.type))
+""")
+    .bindparams(bindparam("error", type_=OutboxReceipt.error.type))
+    .columns(column("item_id"))
+)
 
 
 async def insert_receipt(session: Session, *, actor: Actor, result: OutboxResultBase) -> bool:
