@@ -17,6 +17,7 @@ export const STAFF_STATUS_TONES = {
 export const IMPORT_OUTCOME_STYLES = {
   created: { icon: "assignPerson", tone: "success" },
   updated: { icon: "edit", tone: "info" },
+  flagged: { icon: "error", tone: "warning" },
   refused: { icon: "cancel", tone: "danger" },
   unchanged: { icon: "check", tone: "neutral" },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;

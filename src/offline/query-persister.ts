@@ -54,6 +54,11 @@ export class QueryPersister {
     });
   }
 
+  /** Whether the query holds data that the server lacks, such as a draft. */
+  isLocalData(queryKey: QueryKey): boolean {
+    return this.localDataKeys.some((prefix) => partialMatchKey(queryKey, prefix));
+  }
+
   /** Resolves once every change made so far is on disk. */
   flushChanges(): Promise<void> {
     clearTimeout(this.writeTimer);
@@ -93,8 +98,8 @@ export class QueryPersister {
       .catch(() => this.storage.deleteFile(fileName));
     if (!bytes) return;
     const { version, queryKey, queryHash, data, updatedAt } = decodeJson<StoredQuery>(bytes);
-    const isLocalData = this.localDataKeys.some((prefix) => partialMatchKey(queryKey, prefix));
-    if (version !== STORE_VERSION && !isLocalData) return this.storage.deleteFile(fileName);
+    if (version !== STORE_VERSION && !this.isLocalData(queryKey))
+      return this.storage.deleteFile(fileName);
     this.fileNamesByHash.set(queryHash, fileName);
     this.queryClient.setQueryData(queryKey, data, { updatedAt });
   }

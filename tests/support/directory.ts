@@ -34,6 +34,8 @@ const DIRECTORY_RESPONSE: DirectoryRead = {
     leaveCounting: "calendar_days",
     minRestHours: 11,
     weeklyHours: 45,
+    employmentType: "worker",
+    erasureCount: 0,
   },
   departments: [
     { id: "department", name: "Intensive Care", isArchived: false, managerIds: ["manager"] },

@@ -9,6 +9,8 @@ export function buildLeaveRequest(overrides: Partial<LeaveRequestRead> = {}): Le
     endDate: "2027-02-12",
     startYearDays: 5,
     nextYearDays: 0,
+    startYearRefund: 0,
+    nextYearRefund: 0,
     status: "pending",
     note: "",
     createdBy: "nurse",
@@ -31,6 +33,8 @@ export function buildLeaveSet(
     balances: [2026, 2027, 2028].map((year) => ({
       year,
       entitledDays: 14,
+      carriedDays: 0,
+      adjustedDays: 0,
       approvedDays: 14 - remainingDays,
       pendingDays: 0,
       remainingDays,

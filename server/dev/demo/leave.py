@@ -1,15 +1,25 @@
 """Entitlements, leave around the current week, the past year's vacations, and absences."""
 
 from datetime import date, datetime, time, timedelta
+from uuid import uuid4
 
 from sqlalchemy import update
 
+from dev.demo.employment import get_employment_type, seed_employment
 from dev.demo.hospital import DemoHospital
 from dev.demo.leave_texts import DEMO_ABSENCES, DEMO_LEAVE, DemoLeave
 from koridor.core.database import Session
+from koridor.core.local_time import list_dates
 from koridor.directory.staff_models import Staff, StaffEntitlement
-from koridor.leave.charges import calculate_days_by_year
-from koridor.leave.models import Absence, LeaveRequest, LeaveStatus, LeaveType
+from koridor.leave.charges import calculate_days_by_year, choose_charge_rule
+from koridor.leave.models import (
+    Absence,
+    LeaveEvent,
+    LeaveEventKind,
+    LeaveRequest,
+    LeaveStatus,
+    LeaveType,
+)
 
 
 async def seed_leave(session: Session, hospital: DemoHospital) -> None:
@@ -23,12 +33,16 @@ async def seed_leave(session: Session, hospital: DemoHospital) -> None:
         for name, member in hospital.staff.items()
     ]
     await session.execute(update(StaffEntitlement), entitlements)
+    await seed_employment(session, hospital)
     past_vacations = [
         DemoLeave(name, -7 * random.randint(5, 40), random.randint(5, 10))
         for name in hospital.staff
         if name not in described_names
     ]
-    session.add_all(build_request(session, hospital, demo) for demo in DEMO_LEAVE + past_vacations)
+    requests = [build_request(session, hospital, demo) for demo in DEMO_LEAVE + past_vacations]
+    session.add_all(requests)
+    await session.flush()
+    session.add_all(build_decision(request) for request in requests if request.decided_by)
     session.add_all(build_absence(session, hospital, *values) for values in DEMO_ABSENCES)
 
 
@@ -46,8 +60,12 @@ def build_request(session: Session, hospital: DemoHospital, demo: DemoLeave) -> 
     member = hospital.staff[demo.member_name]
     start_date = get_date_from_monday(hospital, demo.day_offset)
     end_date = start_date + timedelta(days=demo.day_count - 1)
-    days_by_year = calculate_days_by_year(start_date, end_date, hospital.facility.leave_counting)
+    rule = choose_charge_rule(
+        demo.type, get_employment_type(member), hospital.facility.leave_counting
+    )
+    days_by_year = calculate_days_by_year(list_dates(start_date, end_date), rule)
     request = LeaveRequest(
+        id=uuid4(),
         facility_id=member.facility_id,
         staff_id=member.id,
         type=demo.type,
@@ -55,6 +73,7 @@ def build_request(session: Session, hospital: DemoHospital, demo: DemoLeave) -> 
         end_date=end_date,
         start_year_days=days_by_year[start_date.year],
         next_year_days=days_by_year.get(start_date.year + 1, 0),
+        charge_rule=rule,
         status=demo.status,
         encrypted_note=session.context.cipher.encrypt_optional_text(demo.note),
         created_by=member.id,
@@ -67,6 +86,18 @@ def build_request(session: Session, hospital: DemoHospital, demo: DemoLeave) -> 
             demo.decision_note
         )
     return request
+
+
+def build_decision(request: LeaveRequest) -> LeaveEvent:
+    return LeaveEvent(
+        facility_id=request.facility_id,
+        request_id=request.id,
+        staff_id=request.staff_id,
+        kind=LeaveEventKind(request.status),
+        actor_id=request.decided_by,
+        at=request.decided_at,
+        encrypted_note=request.encrypted_decision_note,
+    )
 
 
 def choose_creation_time(hospital: DemoHospital, demo: DemoLeave, start_date: date) -> datetime:

@@ -210,3 +210,285 @@ CREATE POLICY shift_manager_all ON worked_hours
         department_id = ANY ((SELECT get_managed_department_ids())::uuid[])
         AND recorded_by = (SELECT get_current_staff_id())
     );
+
+-- Leave. A stored charge never changes; refunds are subtracted from it.
+
+ALTER TABLE leave_requests
+    DROP CONSTRAINT leave_requests_type_check,
+    ADD CONSTRAINT leave_requests_type_check CHECK (type IN (
+        'annual', 'sick', 'unpaid', 'compassionate', 'parental', 'time_off_in_lieu', 'other'
+    )),
+    ADD COLUMN charge_rule text NOT NULL DEFAULT 'calendar_days'
+        CHECK (charge_rule IN ('calendar_days', 'working_days', 'civil_service')),
+    ADD COLUMN start_year_refund numeric(4, 1) NOT NULL DEFAULT 0,
+    ADD COLUMN next_year_refund numeric(4, 1) NOT NULL DEFAULT 0,
+    ADD CHECK (start_year_refund BETWEEN 0 AND start_year_days),
+    ADD CHECK (next_year_refund BETWEEN 0 AND next_year_days),
+    -- Sick leave may fall within annual leave.
+    DROP CONSTRAINT leave_requests_overlap,
+    ADD CONSTRAINT leave_requests_overlap EXCLUDE USING gist (
+        staff_id WITH =, daterange(start_date, end_date, '[]') WITH &&
+    ) WHERE (status IN ('pending', 'approved') AND type <> 'sick'),
+    ADD CONSTRAINT leave_requests_sick_overlap EXCLUDE USING gist (
+        staff_id WITH =, daterange(start_date, end_date, '[]') WITH &&
+    ) WHERE (status IN ('pending', 'approved') AND type <> 'annual');
+
+-- A charge below the number of dates can only come from working days.
+UPDATE leave_requests SET charge_rule = 'working_days'
+WHERE start_year_days + next_year_days < end_date - start_date + 1;
+
+GRANT UPDATE (end_date, start_year_refund, next_year_refund) ON leave_requests TO koridor_app;
+ALTER POLICY manager_update ON leave_requests WITH CHECK (
+    staff_id IN (SELECT list_supervised_staff_ids()) AND status <> 'withdrawn'
+);
+
+-- An update is either the caller's own decision, or a shortening or refund.
+CREATE FUNCTION limit_leave_update() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF NEW.status <> 'pending' AND NEW.decided_by = get_current_staff_id()
+        AND NEW.end_date = OLD.end_date
+    THEN
+        RETURN NEW;
+    END IF;
+    IF NEW.end_date > OLD.end_date THEN
+        RAISE insufficient_privilege USING MESSAGE = 'end_date may not increase';
+    END IF;
+    PERFORM require_only_changed(
+        OLD, NEW, ARRAY['end_date', 'start_year_refund', 'next_year_refund', 'version']
+    );
+    RETURN NEW;
+END $$;
+CREATE TRIGGER limit_manager_update BEFORE UPDATE ON leave_requests
+    FOR EACH ROW WHEN (current_user = 'koridor_app' AND NEW.status <> 'withdrawn')
+    EXECUTE FUNCTION limit_leave_update();
+
+CREATE TABLE leave_events (
+    id uuid PRIMARY KEY,
+    facility_id uuid NOT NULL,
+    request_id uuid NOT NULL REFERENCES leave_requests,
+    staff_id uuid NOT NULL,
+    kind text NOT NULL
+        CHECK (kind IN ('approved', 'rejected', 'cancelled', 'shortened', 'sickness_refund')),
+    actor_id uuid NOT NULL,
+    at timestamptz NOT NULL,
+    encrypted_note bytea,
+    -- Negative when sick leave is cancelled, so that its days are charged again.
+    refunded_days numeric(4, 1) NOT NULL DEFAULT 0,
+    previous_end_date date,
+    FOREIGN KEY (facility_id, staff_id) REFERENCES staff (facility_id, id),
+    FOREIGN KEY (facility_id, actor_id) REFERENCES staff (facility_id, id)
+);
+CREATE INDEX ON leave_events (request_id, at);
+CREATE INDEX ON leave_events (staff_id);
+CREATE INDEX ON leave_events (actor_id);
+
+INSERT INTO leave_events (id, facility_id, request_id, staff_id, kind, actor_id, at, encrypted_note)
+SELECT gen_random_uuid(), facility_id, id, staff_id, status, decided_by, decided_at,
+    encrypted_decision_note
+FROM leave_requests WHERE decided_by IS NOT NULL AND status IN ('approved', 'rejected', 'cancelled')
+UNION ALL
+-- A cancellation overwrote its approval, which the audit log still has, without its note.
+SELECT gen_random_uuid(), r.facility_id, r.id, r.staff_id, 'approved', a.actor_id, a.created_at, NULL
+FROM leave_requests r JOIN audit_events a ON a.details ->> 'requestId' = r.id::text
+WHERE r.status = 'cancelled' AND a.action = 'leave_approved';
+
+-- The rows of kind 'opening' add up to the first year's opening balance less its entitlement.
+CREATE TABLE leave_adjustments (
+    id uuid PRIMARY KEY,
+    facility_id uuid NOT NULL,
+    staff_id uuid NOT NULL,
+    year integer NOT NULL,
+    kind text NOT NULL CHECK (kind IN ('opening', 'manual')),
+    days numeric(6, 1) NOT NULL CHECK (days % 0.5 = 0),
+    encrypted_note bytea,
+    created_by uuid NOT NULL,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (facility_id, staff_id) REFERENCES staff (facility_id, id),
+    FOREIGN KEY (facility_id, created_by) REFERENCES staff (facility_id, id)
+);
+CREATE INDEX ON leave_adjustments (staff_id);
+
+DO $$
+DECLARE
+    table_name text;
+BEGIN
+    FOREACH table_name IN ARRAY ARRAY['leave_events', 'leave_adjustments'] LOOP
+        EXECUTE format('ALTER TABLE %I ENABLE ROW LEVEL SECURITY', table_name);
+        EXECUTE format('GRANT SELECT, INSERT ON %I TO koridor_app', table_name);
+        EXECUTE format(
+            'CREATE POLICY self_or_manager_select ON %I FOR SELECT USING (
+                staff_id = (SELECT get_current_staff_id())
+                OR facility_id = (SELECT get_administered_facility_id())
+                OR staff_id IN (SELECT list_managed_staff_ids())
+            )', table_name);
+    END LOOP;
+END $$;
+CREATE POLICY manager_insert ON leave_events FOR INSERT WITH CHECK (
+    staff_id IN (SELECT list_supervised_staff_ids())
+    AND actor_id = (SELECT get_current_staff_id())
+    AND staff_id = (SELECT r.staff_id FROM leave_requests r WHERE r.id = request_id)
+);
+CREATE POLICY admin_insert ON leave_adjustments FOR INSERT WITH CHECK (
+    facility_id = (SELECT get_administered_facility_id())
+    AND created_by = (SELECT get_current_staff_id())
+);
+
+-- A row decides what carries into from_year and each later year, until the next row.
+CREATE TABLE carry_over_rules (
+    facility_id uuid NOT NULL REFERENCES facilities,
+    employment_type text NOT NULL CHECK (employment_type IN ('civil_servant', 'worker')),
+    from_year integer NOT NULL,
+    policy text NOT NULL CHECK (policy IN ('none', 'one_year', 'no_expiry')),
+    PRIMARY KEY (facility_id, employment_type, from_year)
+);
+ALTER TABLE carry_over_rules ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, INSERT, DELETE ON carry_over_rules TO koridor_app;
+CREATE POLICY member_select ON carry_over_rules FOR SELECT
+    USING (facility_id = (SELECT get_current_facility_id()));
+CREATE POLICY admin_all ON carry_over_rules
+    USING (facility_id = (SELECT get_administered_facility_id()));
+
+-- Timesheets. A department's managers keep the months that a person spent in it, although row
+-- security hides that person's records from them after a move.
+
+DROP FUNCTION list_worked_shifts;
+
+CREATE FUNCTION list_timesheet_staff_ids(month_start date) RETURNS SETOF uuid
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN QUERY
+    SELECT get_current_staff_id()
+    UNION SELECT list_managed_staff_ids()
+    UNION SELECT p.staff_id FROM employment_periods p
+    WHERE p.department_id = ANY ((SELECT get_managed_department_ids())::uuid[])
+        AND p.valid_from < month_start + interval '1 month'
+        AND NOT EXISTS (
+            SELECT FROM employment_periods later
+            WHERE later.staff_id = p.staff_id
+                AND later.valid_from > p.valid_from AND later.valid_from <= month_start
+        );
+END $$;
+
+CREATE FUNCTION list_timesheet_periods(month_start date) RETURNS TABLE (
+    staff_id uuid, valid_from date, department_id uuid, title text, is_active boolean,
+    employment_type text, weekly_hours integer, start_date date, staff_number text
+)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT p.staff_id, p.valid_from, p.department_id, p.title, p.is_active, p.employment_type,
+        p.weekly_hours, p.start_date, e.staff_number
+    FROM employment_periods p JOIN staff_entitlements e USING (staff_id)
+    WHERE p.staff_id = ANY (ARRAY(SELECT list_timesheet_staff_ids(month_start)))
+        AND p.valid_from < month_start + interval '1 month'
+$$;
+
+-- Approved leave and absences within the month. An absence has no leave_type.
+CREATE FUNCTION list_timesheet_days_off(month_start date, staff_ids uuid[]) RETURNS TABLE (
+    staff_id uuid, start_date date, end_date date, leave_type text, charge_rule text
+)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    month_end CONSTANT date := month_start + interval '1 month - 1 day';
+    readable_ids CONSTANT uuid[] :=
+        ARRAY(SELECT unnest(staff_ids) INTERSECT SELECT list_timesheet_staff_ids(month_start));
+BEGIN
+    RETURN QUERY
+    SELECT l.staff_id, greatest(l.start_date, month_start), least(l.end_date, month_end), l.type,
+        l.charge_rule
+    FROM leave_requests l
+    WHERE l.staff_id = ANY (readable_ids) AND l.status = 'approved'
+        AND l.start_date <= month_end AND l.end_date >= month_start
+    UNION ALL
+    SELECT a.staff_id, a.date, a.date, NULL, NULL FROM absences a
+    WHERE a.staff_id = ANY (readable_ids) AND a.date BETWEEN month_start AND month_end;
+END $$;
+
+-- The shifts of staff_ids and of department_ids that start in the month or in the week before it.
+-- A published shift counts unless it starts on a day off; hours recorded as worked always count.
+CREATE FUNCTION list_timesheet_shifts(month_start date, staff_ids uuid[], department_ids uuid[])
+RETURNS TABLE (
+    staff_id uuid, shift_id uuid, department_id uuid, start_at timestamptz, end_at timestamptz,
+    is_corrected boolean, is_counted boolean, title text
+)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    zone CONSTANT text := (SELECT time_zone FROM facilities WHERE id = get_current_facility_id());
+    range_start CONSTANT timestamptz := (month_start - 6)::timestamp AT TIME ZONE zone;
+    range_end CONSTANT timestamptz := (month_start + interval '1 month') AT TIME ZONE zone;
+    readable_ids CONSTANT uuid[] :=
+        ARRAY(SELECT unnest(staff_ids) INTERSECT SELECT list_timesheet_staff_ids(month_start));
+    managed_ids CONSTANT uuid[] :=
+        ARRAY(SELECT unnest(department_ids) INTERSECT SELECT unnest(get_managed_department_ids()));
+BEGIN
+    RETURN QUERY
+    WITH shifts AS (
+        SELECT p.staff_id, p.shift_id, p.department_id, p.start_at, p.end_at, false AS is_corrected
+        FROM published_assignments p
+        WHERE (p.staff_id = ANY (readable_ids) OR p.department_id = ANY (managed_ids))
+            -- The conditions on start_at imply those on end_at, which bound an index scan.
+            AND p.start_at >= range_start AND p.start_at < range_end
+            AND p.end_at > range_start AND p.end_at < range_end + interval '24 hours'
+            AND NOT EXISTS (
+                SELECT FROM worked_hours w WHERE w.staff_id = p.staff_id AND w.shift_id = p.shift_id
+            )
+        UNION ALL
+        SELECT w.staff_id, w.shift_id, w.department_id, w.start_at, w.end_at, true
+        FROM worked_hours w
+        WHERE (w.staff_id = ANY (readable_ids) OR w.department_id = ANY (managed_ids))
+            AND w.start_at >= range_start AND w.start_at < range_end
+            AND NOT EXISTS (
+                SELECT FROM worked_hours later
+                WHERE later.staff_id = w.staff_id AND later.shift_id = w.shift_id
+                    AND (later.recorded_at, later.id) > (w.recorded_at, w.id)
+            )
+    )
+    SELECT s.*,
+        s.is_corrected OR NOT (
+            EXISTS (SELECT FROM absences a WHERE a.staff_id = s.staff_id AND a.date = start_day)
+            OR EXISTS (
+                SELECT FROM leave_requests l
+                WHERE l.staff_id = s.staff_id AND l.status = 'approved'
+                    AND l.start_date <= start_day AND l.end_date >= start_day
+            )
+        ),
+        (SELECT e.title FROM employment_periods e
+         WHERE e.staff_id = s.staff_id AND e.valid_from <= start_day
+         ORDER BY e.valid_from DESC LIMIT 1)
+    FROM shifts s, LATERAL (SELECT (s.start_at AT TIME ZONE zone)::date AS start_day) AS local_start;
+END $$;
+
+-- Keyed digests of addresses and staff numbers that are no longer in use, so that importing an old
+-- list does not create their people again. After a deletion, staff_id is null.
+CREATE TABLE former_identifiers (
+    facility_id uuid NOT NULL REFERENCES facilities,
+    digest text NOT NULL,
+    staff_id uuid,
+    PRIMARY KEY (facility_id, digest),
+    FOREIGN KEY (facility_id, staff_id) REFERENCES staff (facility_id, id)
+);
+ALTER TABLE former_identifiers ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, INSERT, UPDATE ON former_identifiers TO koridor_app;
+CREATE POLICY admin_all ON former_identifiers
+    USING (facility_id = (SELECT get_administered_facility_id()));
+
+-- Privacy. A deletion's identifiers stay, encrypted, only until its redaction job has finished.
+
+ALTER TABLE privacy_requests
+    ADD COLUMN encrypted_identifiers bytea,
+    ADD COLUMN redaction_cursor jsonb,
+    ADD COLUMN redacted_text_count integer,
+    ADD COLUMN kept_text_count integer;
+
+-- Phones drop what they have stored when this number changes.
+ALTER TABLE facilities ADD COLUMN erasure_count integer NOT NULL DEFAULT 0;
+
+-- An admin records and withdraws the request of someone who can no longer sign in.
+CREATE POLICY admin_insert ON privacy_requests FOR INSERT WITH CHECK (
+    facility_id = (SELECT get_administered_facility_id()) AND status = 'pending'
+    AND EXISTS (SELECT FROM staff WHERE id = staff_id AND NOT is_active AND NOT is_anonymized)
+);
+CREATE POLICY admin_withdraw ON privacy_requests FOR UPDATE
+    USING (
+        facility_id = (SELECT get_administered_facility_id()) AND status = 'pending'
+        AND EXISTS (SELECT FROM staff WHERE id = staff_id AND NOT is_active)
+    )
+    WITH CHECK (status = 'withdrawn');

@@ -28,7 +28,12 @@ async def test_everyone_reads_the_updated_settings(hospital, admin, nurse):
 
     await update_settings(admin, **settings)
 
-    assert (await nurse.get_json("/organization"))["facility"] == {"id": hospital.id, **settings}
+    assert (await nurse.get_json("/organization"))["facility"] == {
+        "id": hospital.id,
+        "employmentType": "worker",
+        "erasureCount": 0,
+        **settings,
+    }
 
 
 @pytest.mark.parametrize(

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy.exc import DBAPIError
 
@@ -106,3 +108,16 @@ async def test_comment_is_encrypted_at_rest(manager):
     [(stored_comment,)] = await manager.execute_sql("SELECT encrypted_comment FROM evaluations")
 
     assert b"Reliable" not in stored_comment
+
+
+async def test_repeated_evaluation_gives_the_first_result(manager, nurse):
+    values = {
+        "id": str(uuid4()),
+        "staffId": nurse.id,
+        "period": "2026-Q1",
+        "scores": build_scores(),
+    }
+
+    results = [(await manager.post("/evaluations", json=values)).json() for _ in range(2)]
+
+    assert [result["id"] for result in results] == [values["id"], values["id"]]

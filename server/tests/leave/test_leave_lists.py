@@ -23,6 +23,8 @@ async def test_pending_days_do_not_reduce_the_balance(nurse):
     assert balances[1] == {
         "year": 2027,
         "entitledDays": 14,
+        "carriedDays": 0,
+        "adjustedDays": 0,
         "approvedDays": 10,
         "pendingDays": 3,
         "remainingDays": 4,

@@ -264,9 +264,9 @@ async def test_shift_location_is_redacted(
     assert await find_name_before_and_after_deletion() == ({"shifts", "published_shifts"}, set())
 
 
-async def test_text_that_another_person_typed_is_kept(
+async def test_text_that_another_person_typed_is_redacted(
     hospital, nurse, find_name_before_and_after_deletion
 ):
     await create_ticket(nurse, hospital.department_id, description=NAME_TEXT)
 
-    assert await find_name_before_and_after_deletion() == ({"tickets"}, {"tickets"})
+    assert await find_name_before_and_after_deletion() == ({"tickets"}, set())

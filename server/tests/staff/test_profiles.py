@@ -4,6 +4,8 @@ import pytest
 
 from tests.support.staff import list_audit_details, list_mail_subjects, list_team_member_ids
 
+UNSET_TERMS = {"employmentType": None, "staffNumber": None, "startDate": None}
+
 
 @pytest.fixture
 def new_email():
@@ -17,7 +19,7 @@ async def test_permitted_viewer_reads_contact_and_entitlement(nurse, manager, ad
     profile = await viewer.get_json(f"/staff/{nurse.id}")
 
     assert profile["contact"] == {"email": nurse.email, "phone": None}
-    assert profile["entitlement"] == {"annualLeaveDays": 14, "weeklyHours": None}
+    assert profile["entitlement"] == UNSET_TERMS | {"annualLeaveDays": 14, "weeklyHours": None}
 
 
 async def test_colleague_reads_only_the_directory_entry(nurse, colleague):
@@ -58,7 +60,10 @@ async def test_absent_field_keeps_its_value(admin, nurse):
 
     response = await admin.patch(f"/staff/{nurse.id}", json={"annualLeaveDays": 20})
 
-    assert response.json()["entitlement"] == {"annualLeaveDays": 20, "weeklyHours": 30}
+    assert response.json()["entitlement"] == UNSET_TERMS | {
+        "annualLeaveDays": 20,
+        "weeklyHours": 30,
+    }
 
 
 async def test_audit_event_names_only_the_changed_fields(admin, nurse):

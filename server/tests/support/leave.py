@@ -61,3 +61,12 @@ async def get_remaining_days_by_year(user):
 
 async def record_absence(manager, user, day, reason="Did not arrive"):
     return await manager.post("/absences", json={"staffId": user.id, "date": day, "reason": reason})
+
+
+async def record_sick_leave(manager, user, start_date, end_date, **overrides):
+    values = {"staffId": user.id, "startDate": start_date, "endDate": end_date, **overrides}
+    return await manager.post("/leave/sick-leave", json=values)
+
+
+async def shorten_leave(manager, request_id, end_date):
+    return await manager.post(f"/leave/requests/{request_id}/shorten", json={"endDate": end_date})

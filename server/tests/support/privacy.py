@@ -4,7 +4,10 @@ async def create_request(user, kind):
 
 
 async def complete_request(admin, request_id):
-    return await admin.post(f"/privacy-requests/{request_id}/complete")
+    """Also wait for a deletion's redaction job."""
+    response = await admin.post(f"/privacy-requests/{request_id}/complete")
+    await admin.app.state.context.background_tasks.wait_until_idle()
+    return response
 
 
 async def create_completed_request(user, kind, *, admin):

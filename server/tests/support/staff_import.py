@@ -28,10 +28,10 @@ def save_workbook(workbook):
     return output.getvalue()
 
 
-async def upload_and_preview(admin, rows, *, create_departments=False):
+async def upload_and_preview(admin, rows, *, create_departments=False, **overrides):
     """Return the preview of `rows` and the request body that confirms it."""
     file_id = await upload_file(admin, build_csv(rows), name="staff.csv", mime_type="text/csv")
-    options = {"fileId": file_id, "createDepartments": create_departments}
+    options = {"fileId": file_id, "createDepartments": create_departments, **overrides}
     preview = (await admin.post("/staff-import/preview", json=options)).raise_for_status().json()
     return preview, options | {"digest": preview["digest"], "inviteLanguage": "tr"}
 

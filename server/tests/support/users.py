@@ -41,6 +41,7 @@ class User(AsyncClient):
             base_url=BASE_URL,
             headers={"Authorization": f"Bearer {tokens.access_token}"},
         )
+        self.app = app
         self.id = str(tokens.staff_id)
         self.email = email
         self.tokens = tokens

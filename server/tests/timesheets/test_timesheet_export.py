@@ -45,7 +45,7 @@ def get_row(sheet, name):
     return dict(zip(headers, values, strict=True))
 
 
-async def test_a_shift_across_months_is_split_at_midnight(export_sheet, week, admin, nurse):
+async def test_a_shift_across_months_counts_whole_in_the_first(export_sheet, week, admin, nurse):
     await week.create_shift("Sun 16:00-08:00", leader=nurse)
     await week.publish_shifts(admin)
 
@@ -53,8 +53,8 @@ async def test_a_shift_across_months_is_split_at_midnight(export_sheet, week, ad
     february = get_row(await export_sheet(month=2), "Ada Er")
 
     totals = ["Total hours", "Night hours", "Weekend hours"]
-    assert [january[header] for header in ["31", *totals]] == [8, 8, 4, 8]
-    assert [february[header] for header in ["1", *totals]] == [8, 8, 6, 0]
+    assert [january[header] for header in ["31", *totals]] == [16, 16, 10, 8]
+    assert [february[header] for header in ["1", *totals]] == [None, 0, 0, 0]
 
 
 async def test_draft_shifts_earn_no_hours(export_sheet, week, nurse):
@@ -135,8 +135,9 @@ async def test_worked_shifts_are_hidden_from_other_managers(
     await week.publish_shifts(admin)
 
     rows = await other_department_manager.execute_sql(
-        "SELECT * FROM list_worked_shifts(:id, '2027-01-01', '2027-02-01')",
-        id=hospital.department_id,
+        "SELECT * FROM list_timesheet_shifts('2027-01-01', :staff_ids, :department_ids)",
+        staff_ids=[nurse.id],
+        department_ids=[hospital.department_id],
     )
 
     assert rows == []
@@ -191,3 +192,65 @@ async def test_another_facilitys_admin_finds_no_department(request_export, other
 
 async def test_an_invalid_month_is_refused(request_export, manager):
     assert (await request_export(manager, month=13)).status_code == 422
+
+
+async def test_a_move_changes_neither_sheet_of_an_earlier_month(
+    request_export, hospital, admin, manager, other_department_manager, nurse
+):
+    async def export_both_sheets():
+        responses = [
+            await request_export(user, departmentId=department_id, year=2026, month=6)
+            for user, department_id in [
+                (manager, hospital.department_id),
+                (other_department_manager, hospital.other_department_id),
+            ]
+        ]
+        return [list(load_workbook(BytesIO(r.content)).active.values) for r in responses]
+
+    await insert_leave(hospital, nurse, date(2026, 6, 8), date(2026, 6, 12))
+    expected_sheets = await export_both_sheets()
+
+    changes = {"departmentId": hospital.other_department_id, "title": "Ebe", "weeklyHours": 30}
+    (await admin.patch(f"/staff/{nurse.id}", json=changes)).raise_for_status()
+
+    assert await export_both_sheets() == expected_sheets
+
+
+async def test_a_new_counting_setting_keeps_earlier_leave_days(
+    export_sheet, hospital, admin, nurse
+):
+    await insert_leave(hospital, nurse, date(2026, 6, 6), date(2026, 6, 7))
+
+    await admin.execute_sql("UPDATE facilities SET leave_counting = 'working_days'")
+
+    assert get_row(await export_sheet(year=2026, month=6), "Ada Er")["Leave days"] == 2
+
+
+async def test_excess_hours_show_only_in_the_persons_own_department(
+    request_export, hospital, admin, other_department_manager, nurse
+):
+    week = Week(other_department_manager, hospital.other_department_id, date(2027, 1, 25))
+    await week.create_shift("Mon 16:00-08:00", leader=nurse)
+    await week.publish_shifts(admin)
+
+    response = await admin.get("/timesheets/export?year=2027&month=1&language=en")
+
+    workbook = load_workbook(BytesIO(response.content))
+    rows = [get_row(workbook[name], "Ada Er") for name in ("Intensive Care", "Radiology")]
+    assert [(row["Total hours"], row["Excess hours"]) for row in rows] == [(0, 3.5), (16, None)]
+
+
+@pytest.mark.usefixtures("nurse", "other_department_nurse")
+async def test_an_admin_exports_a_sheet_for_each_department(admin):
+    await admin.execute_sql("UPDATE departments SET name = 'X/Ray [1]' WHERE name = 'Radiology'")
+
+    response = await admin.get("/timesheets/export?year=2027&month=1&language=en")
+
+    sheet_names = load_workbook(BytesIO(response.content)).sheetnames
+    assert sheet_names == ["Intensive Care", "X Ray  1", "No department"]
+
+
+async def test_a_manager_cannot_export_every_department(manager):
+    response = await manager.get("/timesheets/export?year=2027&month=1&language=en")
+
+    assert response.status_code == 403

@@ -13,7 +13,14 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-now";
 import { getYear } from "@/lib/dates/local-date";
 
-const BALANCE_FIELDS = ["entitledDays", "approvedDays", "pendingDays"] as const;
+const BALANCE_FIELDS = [
+  "entitledDays",
+  "carriedDays",
+  "adjustedDays",
+  "approvedDays",
+  "pendingDays",
+] as const;
+const OPTIONAL_FIELDS: readonly string[] = ["carriedDays", "adjustedDays"];
 
 function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -21,6 +28,7 @@ function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactEleme
   const [selectedYear, setSelectedYear] = useState(getYear(useToday()));
   const balance = balances.find(({ year }) => year === selectedYear) ?? balances.at(-1);
   if (!balance) return null;
+  const totalDays = balance.remainingDays + balance.approvedDays;
 
   return (
     <Card testID="leave-balance" className="gap-3">
@@ -41,11 +49,13 @@ function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactEleme
         />
       </View>
       <ProgressBar
-        ratio={balance.entitledDays > 0 ? balance.remainingDays / balance.entitledDays : 0}
+        ratio={totalDays > 0 ? balance.remainingDays / totalDays : 0}
         label={t("leave.balance.remainingDays")}
       />
       <View className="flex-row flex-wrap gap-3">
-        {BALANCE_FIELDS.map((field) => (
+        {BALANCE_FIELDS.filter(
+          (field) => balance[field] !== 0 || !OPTIONAL_FIELDS.includes(field),
+        ).map((field) => (
           <View key={field} accessible className="grow">
             <Text variant="section">{formatNumber(balance[field])}</Text>
             <Text variant="caption" color="content-secondary">

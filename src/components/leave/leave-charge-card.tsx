@@ -13,7 +13,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { LEAVE_TYPE_STYLES } from "@/constants/leave";
 import { useFormatters } from "@/hooks/use-formatters";
-import { calculateCharge, getTotalDays } from "@/lib/leave/leave-charge";
+import { calculateCharge, getCalendarOfType, getTotalDays } from "@/lib/leave/leave-charge";
 import { includesDate } from "@/lib/leave/leave-rules";
 import { joinDetails } from "@/lib/text";
 import { useSettingsStore } from "@/stores/settings-store";
@@ -43,7 +43,8 @@ interface LeaveChargeCardProps {
 /** What a request would cost, before it is sent. */
 export function LeaveChargeCard({ request, ownLeave }: LeaveChargeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { calendar, balances } = ownLeave;
+  const { balances } = ownLeave;
+  const calendar = getCalendarOfType(ownLeave.calendar, request.type);
   const charge = calculateCharge(request, calendar);
   const holidays = calendar.holidays.filter(({ date }) => includesDate(request, date));
 

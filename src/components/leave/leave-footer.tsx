@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LeaveRequestDetail } from "@/api/generated/api.schemas";
 import { LeaveDecisionSheet } from "@/components/leave/leave-decision-sheet";
+import { ShortenLeaveSheet } from "@/components/leave/shorten-leave-sheet";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { type LeaveDecisionKind, useWithdrawLeave } from "@/hooks/leave/use-leave-actions";
@@ -18,6 +19,7 @@ export function LeaveFooter({
   const withdrawLeave = useWithdrawLeave(request.id);
   const [decisionKind, setDecisionKind] = useState<LeaveDecisionKind>("approve");
   const sheet = useSheet();
+  const shorteningSheet = useSheet();
 
   function buildDecisionButton(kind: LeaveDecisionKind): ButtonProps {
     return {
@@ -30,7 +32,11 @@ export function LeaveFooter({
   }
 
   function listButtons(): ButtonProps[] {
-    if (request.status === "approved" && canDecide) return [buildDecisionButton("cancel")];
+    if (request.status === "approved" && canDecide) {
+      const shortenButton = { label: t("leave.shortening.action"), onPress: shorteningSheet.open };
+      const isOneDay = request.startDate === request.endDate;
+      return [buildDecisionButton("cancel"), ...(isOneDay ? [] : [shortenButton])];
+    }
     if (request.status !== "pending") return [];
     const withdrawButton = { label: t("leave.withdrawal.action"), onPress: withdrawLeave };
     if (!canDecide) return isOwn ? [withdrawButton] : [];
@@ -50,6 +56,7 @@ export function LeaveFooter({
           ))}
         </Footer>
       )}
+      <ShortenLeaveSheet {...shorteningSheet.props} request={request} />
       <LeaveDecisionSheet {...sheet.props} request={request} kind={decisionKind} />
     </>
   );

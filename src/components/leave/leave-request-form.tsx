@@ -7,8 +7,9 @@ import { type LeaveRequestCreate, LeaveType } from "@/api/generated/api.schemas"
 import { LeaveBalanceCard } from "@/components/leave/leave-balance-card";
 import { LeaveChargeCard } from "@/components/leave/leave-charge-card";
 import { LeavePeriodFields } from "@/components/leave/leave-period-fields";
-import { FormSegmentedField, FormTextField } from "@/components/ui/form-fields";
+import { FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
+import { LEAVE_TYPE_STYLES } from "@/constants/leave";
 import { createLeaveRequestSchema } from "@/lib/leave/leave-forms";
 import { findPeriodError } from "@/lib/leave/leave-rules";
 import type { OwnLeave } from "@/lib/leave/pending-leave-edits";
@@ -37,13 +38,14 @@ export function LeaveRequestForm({ ownLeave, onSubmit }: LeaveRequestFormProps):
       submitLabel={t("leave.send")}
       onSubmit={onSubmit}
     >
-      <FormSegmentedField
+      <FormSelectField
         control={control}
         name="type"
         label={t("leave.type")}
         options={Object.values(LeaveType).map((value) => ({
           value,
-          label: t(`leave.shortTypes.${value}`),
+          label: t(`leave.types.${value}`),
+          ...LEAVE_TYPE_STYLES[value],
         }))}
         // The balance error, which is shown at endDate, applies to annual leave only.
         onValueChange={() => hasValidPeriod && trigger("endDate")}

@@ -29,6 +29,11 @@ export function ProfileLeaveSection({ staffId }: { staffId: string }): ReactElem
           title={t("leave.history")}
           onPress={() => navigation.navigate("StaffLeave", { staffId })}
         />
+        <ListRow
+          icon="document"
+          title={t("leave.ledger.title")}
+          onPress={() => navigation.navigate("LeaveLedger", { staffId })}
+        />
         {staffId === directory.currentStaff.id && (
           <ListRow
             {...LEAVE_TYPE_STYLES.annual}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { PrivacyRequestRead } from "@/api/generated/api.schemas";
 import { DataFileDownload } from "@/components/privacy/data-file-download";
+import { RedactionStatus } from "@/components/privacy/redaction-status";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
@@ -69,6 +70,7 @@ export function PrivacyRequestCard({
           )}
         </Text>
       </View>
+      <RedactionStatus request={request} />
       {isPending ? pendingAction : <DataFileDownload request={request} />}
     </Card>
   );

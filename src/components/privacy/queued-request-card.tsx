@@ -6,7 +6,10 @@ import type { PrivacyRequestRead } from "@/api/generated/api.schemas";
 import { PrivacyRequestCard } from "@/components/privacy/privacy-request-card";
 import { Button } from "@/components/ui/button";
 import { PersonRow } from "@/components/ui/person-row";
-import { useCompletePrivacyRequest } from "@/hooks/privacy/use-privacy-actions";
+import {
+  useCompletePrivacyRequest,
+  useWithdrawPrivacyRequest,
+} from "@/hooks/privacy/use-privacy-actions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/lib/text";
@@ -19,7 +22,9 @@ export function QueuedRequestCard({ request }: { request: PrivacyRequestRead }):
   const now = useNow();
   const completeRequest = useCompletePrivacyRequest(request);
   const { kind, staffId, createdAt } = request;
-  const hasProfile = !useDirectory().getStaff(staffId)?.isAnonymized;
+  const withdrawRequest = useWithdrawPrivacyRequest(request.id);
+  const staff = useDirectory().getStaff(staffId);
+  const hasProfile = !staff?.isAnonymized;
 
   return (
     <PrivacyRequestCard
@@ -33,13 +38,24 @@ export function QueuedRequestCard({ request }: { request: PrivacyRequestRead }):
         />
       }
       pendingAction={
-        <Button
-          label={t(`privacy.complete.${kind}.action`)}
-          variant={kind === "deletion" ? "danger" : "primary"}
-          size="small"
-          isLoading={completeRequest.isRunning}
-          onPress={completeRequest.runAction}
-        />
+        <>
+          <Button
+            label={t(`privacy.complete.${kind}.action`)}
+            variant={kind === "deletion" ? "danger" : "primary"}
+            size="small"
+            isLoading={completeRequest.isRunning}
+            onPress={completeRequest.runAction}
+          />
+          {hasProfile && !staff?.isActive && (
+            <Button
+              label={t("privacy.withdraw.action")}
+              variant="secondary"
+              size="small"
+              isLoading={withdrawRequest.isRunning}
+              onPress={withdrawRequest.runAction}
+            />
+          )}
+        </>
       }
     />
   );

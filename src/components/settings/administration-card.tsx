@@ -12,6 +12,12 @@ const LINKS = [
     icon: "hospital",
     tone: "danger",
   },
+  {
+    routeName: "EmploymentRules",
+    titleKey: "staff.employment.rules",
+    icon: "badge",
+    tone: "warning",
+  },
   { routeName: "Departments", titleKey: "directory.title", icon: "building", tone: "info" },
   { routeName: "InviteStaff", titleKey: "directory.invite", icon: "assignPerson", tone: "lime" },
   { routeName: "StaffImport", titleKey: "staffImport.title", icon: "spreadsheet", tone: "success" },

@@ -13,7 +13,7 @@ import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 import type { ImportApproval } from "@/hooks/staff-import/use-import-preview";
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
-import { LISTED_OUTCOMES } from "@/lib/staff-import/import-rows";
+import { countOutcomes, LISTED_OUTCOMES } from "@/lib/staff-import/import-rows";
 import { useSettingsStore } from "@/stores/settings-store";
 
 interface ImportFooterProps {
@@ -35,6 +35,7 @@ export function ImportFooter({
     sheet.close();
     return onConfirm({ digest: preview.digest, inviteLanguage });
   });
+  const counts = countOutcomes(preview);
   const rowCount = preview.created.length + preview.updated.length;
 
   if (rowCount === 0) return null;
@@ -48,12 +49,12 @@ export function ImportFooter({
       />
       <Sheet {...sheet.props} title={t("staffImport.confirmTitle")}>
         <View>
-          {LISTED_OUTCOMES.filter((outcome) => preview[outcome].length > 0).map((outcome) => (
+          {LISTED_OUTCOMES.filter((outcome) => counts[`${outcome}Count`] > 0).map((outcome) => (
             <ListRow
               isPadded={false}
               key={outcome}
               {...IMPORT_OUTCOME_STYLES[outcome]}
-              title={t(`staffImport.effects.${outcome}`, { count: preview[outcome].length })}
+              title={t(`staffImport.effects.${outcome}`, { count: counts[`${outcome}Count`] })}
             />
           ))}
         </View>

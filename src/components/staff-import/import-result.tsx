@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffImportResult } from "@/api/generated/api.schemas";
-import { ImportCountsRow } from "@/components/staff-import/import-counts-row";
+import { ImportCountsRow } from "@/components/spreadsheets/import-counts-row";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -37,6 +37,12 @@ export function ImportResult({ result, onChooseFile }: ImportResultProps): React
             icon="building"
             message={t("staffImport.departmentsCreated", { count: createdDepartmentCount })}
             onPress={() => navigation.navigate("Departments")}
+          />
+        )}
+        {result.skippedCount > 0 && (
+          <Banner
+            tone="neutral"
+            message={t("staffImport.skipped", { count: result.skippedCount })}
           />
         )}
         {refusedCount > 0 && (

@@ -1,71 +1,58 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { convertToAppError } from "@/api/errors";
 import type { FileRead, StaffImportResult } from "@/api/generated/api.schemas";
+import { FilePlaceholder } from "@/components/spreadsheets/file-placeholder";
 import { ImportFooter } from "@/components/staff-import/import-footer";
 import { ImportRowList } from "@/components/staff-import/import-row-list";
 import { ImportSummary } from "@/components/staff-import/import-summary";
-import { Banner } from "@/components/ui/banner";
-import { EmptyState } from "@/components/ui/empty-state";
-import { getVisibleData, QueryPlaceholder, type QueryResult } from "@/components/ui/query-state";
-import { ScrollContent } from "@/components/ui/scroll-content";
-import { useFileErrorMessage } from "@/hooks/staff-import/use-file-error-message";
+import { getVisibleData } from "@/components/ui/query-state";
 import { useImportPreview } from "@/hooks/staff-import/use-import-preview";
+import { toggleValue } from "@/lib/collections";
+import type { ColumnMapping } from "@/lib/spreadsheets/column-mapping";
 
-interface FileProps {
+interface ImportReviewProps {
   file: FileRead;
+  mapping: ColumnMapping;
   onChooseFile: () => void;
-}
-
-function PreviewPlaceholder({
-  file,
-  query,
-  onChooseFile,
-}: FileProps & { query: QueryResult<unknown> }): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useFileErrorMessage();
-  const error = query.error ? convertToAppError(query.error) : null;
-  return (
-    <ScrollContent>
-      {!error && (
-        <Banner icon="spreadsheet" message={t("staffImport.reading", { name: file.name })} />
-      )}
-      {error?.isRejection ? (
-        <EmptyState
-          icon="error"
-          tone="danger"
-          title={t("staffImport.fileRejected", { name: file.name })}
-          message={getErrorMessage(error)}
-          action={{ label: t("staffImport.chooseAnotherFile"), onPress: onChooseFile }}
-        />
-      ) : (
-        <QueryPlaceholder query={query} />
-      )}
-    </ScrollContent>
-  );
+  onChangeColumns: () => void;
+  onImported: (result: StaffImportResult) => void;
 }
 
 export function ImportReview({
+  file,
+  mapping,
+  onChooseFile,
+  onChangeColumns,
   onImported,
-  ...fileProps
-}: FileProps & { onImported: (result: StaffImportResult) => void }): ReactElement {
+}: ImportReviewProps): ReactElement {
   const [createDepartments, setCreateDepartments] = useState(false);
-  const query = useImportPreview({ fileId: fileProps.file.id, createDepartments });
+  const [includedRowNumbers, setIncludedRowNumbers] = useState<number[]>([]);
+  const query = useImportPreview({
+    fileId: file.id,
+    mapping,
+    createDepartments,
+    includedRowNumbers,
+  });
   const preview = getVisibleData(query);
 
-  if (!preview) return <PreviewPlaceholder {...fileProps} query={query} />;
+  if (!preview) return <FilePlaceholder file={file} query={query} onChooseFile={onChooseFile} />;
   return (
     <>
       <ImportRowList
         preview={preview}
+        includedRowNumbers={includedRowNumbers}
+        onToggleRow={(rowNumber) =>
+          setIncludedRowNumbers(toggleValue(includedRowNumbers, rowNumber))
+        }
         onRefresh={query.refetch}
         summary={
           <ImportSummary
-            {...fileProps}
+            file={file}
             preview={preview}
             createDepartments={createDepartments}
             onCreateDepartmentsChange={setCreateDepartments}
+            onChooseFile={onChooseFile}
+            onChangeColumns={onChangeColumns}
           />
         }
       />

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffImportPreview } from "@/api/generated/api.schemas";
-import { ImportRowCard } from "@/components/staff-import/import-row-card";
+import { StaffRowCard } from "@/components/staff-import/staff-row-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -15,10 +15,18 @@ import {
 interface ImportRowListProps {
   preview: StaffImportPreview;
   summary: ReactElement;
+  includedRowNumbers: number[];
+  onToggleRow: (rowNumber: number) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function ImportRowList({ preview, summary, onRefresh }: ImportRowListProps): ReactElement {
+export function ImportRowList({
+  preview,
+  summary,
+  includedRowNumbers,
+  onToggleRow,
+  onRefresh,
+}: ImportRowListProps): ReactElement {
   const { t } = useTranslation();
   const [selectedOutcome, setSelectedOutcome] = useState<ListedOutcome>();
   const outcome = getVisibleOutcome(preview, selectedOutcome);
@@ -33,7 +41,14 @@ export function ImportRowList({ preview, summary, onRefresh }: ImportRowListProp
   return (
     <List
       query={{ data: items, error: null, refetch: onRefresh }}
-      renderItem={(item) => <ImportRowCard row={item.row} outcome={item.outcome} />}
+      renderItem={(item) => (
+        <StaffRowCard
+          row={item.row}
+          outcome={item.outcome}
+          isIncluded={includedRowNumbers.includes(item.row.rowNumber)}
+          onToggle={() => onToggleRow(item.row.rowNumber)}
+        />
+      )}
       estimatedItemSize={110}
       header={
         <>

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { FileRead, StaffImportPreview } from "@/api/generated/api.schemas";
-import { ImportCountsRow } from "@/components/staff-import/import-counts-row";
-import { Banner } from "@/components/ui/banner";
+import { ImportCountsRow } from "@/components/spreadsheets/import-counts-row";
 import { Card, Divider } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -15,6 +14,7 @@ interface ImportSummaryProps {
   createDepartments: boolean;
   onCreateDepartmentsChange: (createDepartments: boolean) => void;
   onChooseFile: () => void;
+  onChangeColumns: () => void;
 }
 
 const MAX_LISTED_NAMES = 40;
@@ -30,6 +30,7 @@ export function ImportSummary({
   createDepartments,
   onCreateDepartmentsChange,
   onChooseFile,
+  onChangeColumns,
 }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { unknownDepartments, ignoredHeaders } = preview;
@@ -42,6 +43,16 @@ export function ImportSummary({
           title={file.name}
           description={t("staffImport.chooseAnotherFile")}
           onPress={onChooseFile}
+        />
+        <ListRow
+          icon="edit"
+          title={t("staffImport.mapping.change")}
+          description={
+            ignoredHeaders.length > 0
+              ? t("staffImport.ignoredHeaders", { headers: listNames(ignoredHeaders) })
+              : undefined
+          }
+          onPress={onChangeColumns}
         />
         <Divider />
         <ImportCountsRow counts={countOutcomes(preview)} />
@@ -57,9 +68,6 @@ export function ImportSummary({
             onChange={onCreateDepartmentsChange}
           />
         </Card>
-      )}
-      {ignoredHeaders.length > 0 && (
-        <Banner message={t("staffImport.ignoredHeaders", { headers: listNames(ignoredHeaders) })} />
       )}
     </>
   );

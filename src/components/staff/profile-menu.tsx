@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
 import { ActionMenu } from "@/components/ui/action-menu";
+import { useRecordRequestActions } from "@/hooks/privacy/use-privacy-actions";
 
 export function ProfileMenu({ staff }: { staff: StaffRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const requestActions = useRecordRequestActions(staff);
   const params = { staffId: staff.id };
   const showOpenWork = (): void => navigation.navigate("StaffDeactivation", params);
 
@@ -36,6 +38,7 @@ export function ProfileMenu({ staff }: { staff: StaffRead }): ReactElement {
               onPress: showOpenWork,
             }
           : { title: t("staff.openWork.title"), icon: "tasks", onPress: showOpenWork },
+        ...(staff.isActive ? [] : requestActions),
       ]}
     />
   );

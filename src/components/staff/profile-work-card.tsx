@@ -1,13 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
+import { ProfileEmploymentRows } from "@/components/employment/profile-employment-rows";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ROLE_STYLES } from "@/constants/staff";
 import { listManagedDepartments } from "@/lib/staff/staff-rules";
-import { getProfileQuery } from "@/offline/staff/staff-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
 interface ProfileWorkCardProps {
@@ -22,7 +21,6 @@ function joinNames(records: { name: string }[]): string {
 export function ProfileWorkCard({ staff, canViewHours }: ProfileWorkCardProps): ReactElement {
   const { t } = useTranslation();
   const directory = useDirectory();
-  const { data: profile } = useQuery({ ...getProfileQuery(staff.id), enabled: canViewHours });
   const teams = directory.teams.filter(({ memberIds }) => memberIds.includes(staff.id));
   const managedDepartments = listManagedDepartments(staff.id, directory);
 
@@ -49,16 +47,7 @@ export function ProfileWorkCard({ staff, canViewHours }: ProfileWorkCardProps): 
           description={t("staff.managedDepartments")}
         />
       )}
-      {canViewHours && profile?.entitlement && (
-        <ListRow
-          icon="clock"
-          tone="lime"
-          title={t("staff.hours", {
-            count: profile.entitlement.weeklyHours ?? directory.facility.weeklyHours,
-          })}
-          description={t("staff.weeklyHours")}
-        />
-      )}
+      {canViewHours && <ProfileEmploymentRows staffId={staff.id} />}
     </Card>
   );
 }

@@ -1,14 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { StaffProfile, StaffUpdate } from "@/api/generated/api.schemas";
 import { IdentityFields } from "@/components/staff/identity-fields";
+import { ManagedDepartmentsSheet } from "@/components/staff/managed-departments-sheet";
+import { WorkingTermsFields } from "@/components/staff/working-terms-fields";
 import { FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
-import { SectionHeader } from "@/components/ui/section-header";
 import { useUpdateStaff } from "@/hooks/staff/use-staff-mutations";
 import { getStaffChanges, getStaffFormValues, staffFormSchema } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
@@ -17,7 +18,7 @@ import { useConfirmation } from "@/providers/sheet-provider";
 export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentStaff, facility } = useDirectory();
+  const { currentStaff } = useDirectory();
   const requestConfirmation = useConfirmation();
   const updateStaff = useUpdateStaff(profile.staff.id);
   // Changes are relative to the opened profile, so saving keeps another person's concurrent edit.
@@ -26,6 +27,7 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
     resolver: zodResolver(staffFormSchema),
     defaultValues: getStaffFormValues(initialProfile),
   });
+  const [move, setMove] = useState<Omit<ComponentProps<typeof ManagedDepartmentsSheet>, "staff">>();
   const isSelf = profile.staff.id === currentStaff.id;
 
   // A mistyped address locks its owner out, and nobody can correct that of the only admin.
@@ -37,9 +39,19 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
     });
   }
 
+  function askManagedDepartments(newDepartmentId: string | null): Promise<string[] | undefined> {
+    return new Promise<string[] | undefined>((onAnswer) =>
+      setMove({ newDepartmentId, onAnswer }),
+    ).finally(() => setMove(undefined));
+  }
+
   async function submitForm(values: StaffUpdate): Promise<false | void> {
     const changes = getStaffChanges(initialProfile, values);
     if (changes.email && !(await confirmEmailChange(changes.email))) return;
+    if (changes.departmentId !== undefined && profile.staff.roles.includes("manager")) {
+      changes.managedDepartmentIds = await askManagedDepartments(changes.departmentId);
+      if (!changes.managedDepartmentIds) return false;
+    }
     await updateStaff(changes);
     navigation.goBack();
   }
@@ -60,21 +72,10 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
         inputMode="tel"
         autoComplete="off"
       />
-      <SectionHeader title={t("staff.workingTerms")} />
-      <FormTextField
-        control={form.control}
-        name="annualLeaveDays"
-        label={t("staff.form.annualLeaveDays")}
-        inputMode="numeric"
-      />
-      <FormTextField
-        control={form.control}
-        name="weeklyHours"
-        label={t("staff.weeklyHours")}
-        hint={t("staff.form.weeklyHoursHint", { hours: facility.weeklyHours })}
-        placeholder={String(facility.weeklyHours)}
-        inputMode="numeric"
-      />
+      <FormProvider {...form}>
+        <WorkingTermsFields />
+      </FormProvider>
+      {move && <ManagedDepartmentsSheet staff={profile.staff} {...move} />}
     </FormScreen>
   );
 }

@@ -10,7 +10,15 @@ import { useDevice } from "@/providers/device-provider";
 import { useSessionActions } from "@/providers/session-provider";
 import { useSettingsStore } from "@/stores/settings-store";
 
-export type FacilityValues = Pick<FacilityCreate, "name" | "adminFullName" | "leaveCounting">;
+export type FacilityValues = Pick<
+  FacilityCreate,
+  | "name"
+  | "adminFullName"
+  | "leaveCounting"
+  | "employmentType"
+  | "civilServantCarryOver"
+  | "workerCarryOver"
+>;
 
 export type SignInStep =
   | { name: "email" }

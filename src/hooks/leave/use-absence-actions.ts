@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createAbsence, deleteAbsence, updateAbsence } from "@/api/generated/api";
@@ -10,9 +12,10 @@ import { useServerMutation } from "@/hooks/use-server-mutation";
 export function useSaveAbsence(
   absenceId?: string,
 ): (values: AbsenceCreate) => Promise<AbsenceRead> {
+  const [id] = useState(randomUUID);
   return useServerMutation(
     ({ staffId, ...values }: AbsenceCreate) =>
-      absenceId ? updateAbsence(absenceId, values) : createAbsence({ staffId, ...values }),
+      absenceId ? updateAbsence(absenceId, values) : createAbsence({ id, staffId, ...values }),
     ["leave"],
   );
 }

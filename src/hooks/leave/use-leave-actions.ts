@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { approveLeave, cancelLeave, recordSickLeave, rejectLeave } from "@/api/generated/api";
@@ -52,5 +53,9 @@ export function useDecideLeave(
 }
 
 export function useRecordSickLeave(): (values: SickLeaveCreate) => Promise<LeaveRequestRead> {
-  return useServerMutation(recordSickLeave, ["leave"]);
+  const [id] = useState(randomUUID);
+  return useServerMutation(
+    (values: SickLeaveCreate) => recordSickLeave({ ...values, id }),
+    ["leave"],
+  );
 }

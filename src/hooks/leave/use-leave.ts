@@ -6,6 +6,7 @@ import type { QueryResult } from "@/components/ui/query-state";
 import { usePendingItems } from "@/hooks/outbox/use-outbox";
 import { type PagedResult, usePagedQuery } from "@/hooks/use-paged-query";
 import { useRefresh } from "@/hooks/use-refresh";
+import { listLatestDecision } from "@/lib/leave/leave-rules";
 import {
   applyPendingLeaveItems,
   type LeaveRequest,
@@ -65,6 +66,7 @@ export function useLeaveDetail(requestId: string): QueryResult<LeaveDetail> {
 
   if (!ownLeave || !ownRequest) return { data, error, refetch };
   const context = data ?? {
+    events: listLatestDecision(ownRequest),
     canDecide: false,
     balances: ownLeave.balances,
     absences: [],

@@ -7,8 +7,14 @@ import {
   getStaffOpenWork,
   withdrawPrivacyRequest,
 } from "@/api/generated/api";
-import type { PrivacyRequestKind, PrivacyRequestRead } from "@/api/generated/api.schemas";
+import {
+  PrivacyRequestKind,
+  type PrivacyRequestRead,
+  type StaffRead,
+} from "@/api/generated/api.schemas";
+import type { MenuAction } from "@/components/ui/action-menu";
 import { showToast } from "@/components/ui/toast";
+import { PRIVACY_KIND_STYLES } from "@/constants/privacy";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
@@ -31,6 +37,31 @@ export function useCreatePrivacyRequest(kind: PrivacyRequestKind): Action<[]> {
     confirmLabel: t("privacy.create.send"),
     isDestructive: kind === "deletion",
   });
+}
+
+/** An admin's actions for a former employee, who cannot sign in to ask. */
+export function useRecordRequestActions({ id: staffId, fullName: name }: StaffRead): MenuAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sendRequest = useServerMutation(createPrivacyRequest, ["privacy"]);
+  const recordRequest = useConfirmedAction(
+    async (kind: PrivacyRequestKind) => {
+      await sendRequest({ kind, staffId });
+      navigation.navigate("PrivacyRequests", undefined, { pop: true });
+    },
+    (kind) => ({
+      title: t(`privacy.record.${kind}.question`, { name }),
+      message: t("privacy.record.message"),
+      confirmLabel: t("privacy.record.confirm"),
+    }),
+  );
+
+  return Object.values(PrivacyRequestKind).map((kind) => ({
+    ...PRIVACY_KIND_STYLES[kind],
+    title: t(`privacy.record.${kind}.action`),
+    description: t("privacy.record.hint"),
+    onPress: () => recordRequest.runAction(kind),
+  }));
 }
 
 export function useWithdrawPrivacyRequest(requestId: string): Action<[]> {

@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { convertToAppError } from "@/api/errors";
-import { confirmStaffImport, previewStaffImport } from "@/api/generated/api";
+import { confirmStaffImport, getStaffImportColumns, previewStaffImport } from "@/api/generated/api";
 import type {
+  SheetLayout,
   StaffImportConfirmation,
   StaffImportOptions,
   StaffImportPreview,
@@ -10,7 +11,7 @@ import type {
 } from "@/api/generated/api.schemas";
 import type { QueryResult } from "@/components/ui/query-state";
 import { useServerMutation } from "@/hooks/use-server-mutation";
-import { defineQuery } from "@/offline/queries";
+import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
 // A file of 10,000 rows can take longer than the default request timeout.
 const REQUEST_OPTIONS = { timeout: 60_000 };
@@ -21,6 +22,12 @@ interface ImportPreview extends QueryResult<StaffImportPreview> {
   /** True while `data` still belongs to the previous options. */
   isOutdated: boolean;
   confirmImport: (approval: ImportApproval) => Promise<StaffImportResult>;
+}
+
+export function getLayoutQuery(fileId: string): QueryDefinition<SheetLayout> {
+  return defineQuery(["files", "staff-import-columns", fileId], () =>
+    getStaffImportColumns({ fileId }, REQUEST_OPTIONS),
+  );
 }
 
 export function useImportPreview(options: StaffImportOptions): ImportPreview {

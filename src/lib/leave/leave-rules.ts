@@ -1,7 +1,9 @@
 import type {
   LeaveCalendar,
+  LeaveEventRead,
   LeaveOfflineSet,
   LeaveRequestCreate,
+  LeaveRequestRead,
   LeaveStatus,
 } from "@/api/generated/api.schemas";
 import { countDaysBetween } from "@/lib/dates/local-date";
@@ -37,6 +39,13 @@ export function hasApprovedLeave(leave: LeaveOfflineSet | undefined, date: strin
   );
 }
 
+/** The part of a request's history that the phone has offline. */
+export function listLatestDecision(request: LeaveRequestRead): LeaveEventRead[] {
+  const { id, status: kind, decidedBy: actorId, decidedAt: at, decisionNote: note } = request;
+  if (!actorId || !at || kind === "pending" || kind === "withdrawn") return [];
+  return [{ id, kind, actorId, at, note, refundedDays: 0, previousEndDate: null }];
+}
+
 export function findPeriodError(
   period: LeavePeriod,
   { minDate, maxDate, maxDayCount }: LeaveCalendar,
@@ -60,8 +69,10 @@ export function findRequestError(
   if (periodError) return periodError;
 
   const hasOverlap = requests.some(
-    ({ status, startDate, endDate }) =>
+    ({ type, status, startDate, endDate }) =>
       ACTIVE_LEAVE_STATUSES.includes(status) &&
+      // Only sickness may interrupt annual leave.
+      !(request.type === "sick" && type === "annual") &&
       startDate <= request.endDate &&
       request.startDate <= endDate,
   );

@@ -7,7 +7,7 @@ import type {
   OutboxItem,
 } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
-import { calculateCharge, getDaysInYear } from "@/lib/leave/leave-charge";
+import { calculateCharge, getCalendarOfType, getDaysInYear } from "@/lib/leave/leave-charge";
 
 /** `hasUnsentEdit` is about the outbox; the status `pending` is about the manager's decision. */
 export type LeaveRequest = LeaveRequestRead & { hasUnsentEdit?: boolean };
@@ -23,7 +23,7 @@ function buildNewRequest(
   staffId: string,
 ): LeaveRequest {
   return {
-    ...calculateCharge(payload, calendar),
+    ...calculateCharge(payload, getCalendarOfType(calendar, payload.type)),
     id: recordId,
     staffId,
     type: payload.type,

@@ -1,6 +1,11 @@
 import { z } from "zod";
 
-import { Role, type StaffProfile, type StaffUpdate } from "@/api/generated/api.schemas";
+import {
+  EmploymentType,
+  Role,
+  type StaffProfile,
+  type StaffUpdate,
+} from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { pickChangedFields } from "@/lib/collections";
 import { formatPhone, isPlausiblePhone } from "@/lib/staff/phone";
@@ -39,6 +44,12 @@ export const phoneFormSchema = z.object({
 export const staffFormSchema = identitySchema.extend({
   ...phoneFormSchema.shape,
   annualLeaveDays: createIntegerSchema(LIMITS.annualLeaveDays),
+  employmentType: z.enum(EmploymentType).nullable(),
+  staffNumber: createTextSchema({ maxLength: LIMITS.staffNumber.maxLength }).transform(
+    (text) => text || null,
+  ),
+  startDate: z.string().transform((date) => date || null),
+  effectiveDate: z.string().transform((date) => date || undefined),
   // Null applies the facility's weekly hours.
   weeklyHours: z
     .string()
@@ -46,11 +57,12 @@ export const staffFormSchema = identitySchema.extend({
     .pipe(createIntegerSchema(LIMITS.weeklyHours).nullable()),
 });
 
-export function getStaffFormValues({
-  staff,
-  contact,
-  entitlement,
-}: StaffProfile): z.input<typeof staffFormSchema> {
+export type StaffFormValues = z.input<typeof staffFormSchema>;
+
+/** The fields whose history is kept by date. */
+export const DATED_FIELDS = ["departmentId", "title", "employmentType", "weeklyHours"] as const;
+
+export function getStaffFormValues({ staff, contact, entitlement }: StaffProfile): StaffFormValues {
   return {
     fullName: staff.fullName,
     email: contact?.email ?? "",
@@ -58,6 +70,10 @@ export function getStaffFormValues({
     departmentId: staff.departmentId,
     phone: formatPhone(contact?.phone),
     annualLeaveDays: String(entitlement?.annualLeaveDays ?? ""),
+    employmentType: entitlement?.employmentType ?? null,
+    staffNumber: entitlement?.staffNumber ?? "",
+    startDate: entitlement?.startDate ?? "",
+    effectiveDate: "",
     weeklyHours: String(entitlement?.weeklyHours ?? ""),
   };
 }

@@ -50,3 +50,15 @@ export function listManagedDepartments(
 ): DepartmentRead[] {
   return departments.filter(({ managerIds }) => managerIds.includes(staffId));
 }
+
+/** After a move, the new department replaces the old one among those that `staff` manages. */
+export function proposeManagedDepartmentIds(
+  staff: StaffRead,
+  newDepartmentId: string | null,
+  directory: Directory,
+): string[] {
+  const keptIds = listManagedDepartments(staff.id, directory)
+    .map(({ id }) => id)
+    .filter((id) => id !== staff.departmentId && id !== newDepartmentId);
+  return newDepartmentId === null ? keptIds : [...keptIds, newDepartmentId];
+}

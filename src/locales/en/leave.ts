@@ -12,12 +12,23 @@ export const leave = {
   days_other: "{{count, number}}\u00a0days",
   type: "Type",
   types: {
+    compassionate: "Compassionate leave",
+    parental: "Parental leave",
+    time_off_in_lieu: "Time off in lieu",
     annual: "Annual leave",
     sick: "Sick leave",
     unpaid: "Unpaid leave",
     other: "Other leave",
   },
-  shortTypes: { annual: "Annual", sick: "Sick", unpaid: "Unpaid", other: "Other" },
+  shortTypes: {
+    compassionate: "Compassionate",
+    parental: "Parental",
+    time_off_in_lieu: "In lieu",
+    annual: "Annual",
+    sick: "Sick",
+    unpaid: "Unpaid",
+    other: "Other",
+  },
   statuses: {
     pending: "Pending",
     approved: "Approved",
@@ -36,6 +47,8 @@ export const leave = {
     year: "Year",
     remainingDays: "Annual leave left",
     entitledDays: "Entitlement",
+    carriedDays: "Carried over",
+    adjustedDays: "Adjusted",
     approvedDays: "Approved",
     pendingDays: "Pending",
   },
@@ -47,6 +60,7 @@ export const leave = {
     notAnnual: "This does not use your annual leave balance.",
     holidays: "Public holidays",
     counting: {
+      civil_service: "Weekends count; weekday public holidays do not",
       calendar_days: "Every calendar day counts",
       working_days: "Sundays and public holidays do not count",
     },
@@ -60,6 +74,11 @@ export const leave = {
     absences: "Absences on these days",
   },
   events: {
+    shortened: "{{name}} shortened it; the last day was {{date}}",
+    shortenedWithRefund:
+      "{{name}} shortened it; the last day was {{date}}. Returned to the balance: {{days}}",
+    sickness_refund: "Returned to the balance for sick leave: {{days}}",
+    recharged: "Charged again after the sick leave changed: {{days}}",
     requested: "{{name}} requested the leave",
     recorded: "{{name}} recorded the sick leave",
     approved: "{{name}} approved it",
@@ -71,6 +90,38 @@ export const leave = {
     approve: { action: "Approve", title: "Approve this leave?", confirm: "Approve leave" },
     reject: { action: "Reject", title: "Reject this request?", confirm: "Reject request" },
     cancel: { action: "Cancel leave", title: "Cancel this leave?", confirm: "Yes, cancel it" },
+  },
+  shortening: {
+    action: "Shorten",
+    title: "Shorten this leave?",
+    annual: "The unused days return to the balance. {{name}} is notified.",
+    other: "{{name}} is notified and can read your note.",
+    endDate: "New last day",
+    confirm: "Shorten leave",
+  },
+  ledger: {
+    title: "Leave ledger",
+    takenBefore: "Taken before Koridor",
+    used: "Used",
+    pending: "Not yet approved: {{days}}",
+    left: "Left",
+    dayCount: "Days",
+    dayCountInvalid: "Enter whole or half days, from {{minimum, number}} to {{maximum, number}}.",
+  },
+  opening: {
+    title: "Opening balance {{year}}",
+    unset: "Set it if leave was taken or carried over on paper",
+    blocking: "Nothing carries over from {{year}} until an admin confirms it",
+    message:
+      "The days left in {{year}} before any leave in Koridor: the entitlement, plus older days, less leave taken on paper.",
+    confirm: "Confirm balance",
+  },
+  adjustment: {
+    title: "Adjust balance",
+    direction: "Change",
+    add: "Add days",
+    subtract: "Deduct days",
+    noteHint: "The person is notified and can read this. The entry stays in the ledger.",
   },
   withdrawal: {
     name: "Withdrawal",
@@ -88,7 +139,7 @@ export const leave = {
   },
   sickLeave: {
     new: "Record sick leave",
-    description: "Approved at once, without using annual leave.",
+    description: "Approved at once. Annual leave on these days returns to the balance.",
   },
   absences: {
     title: "Absences",
@@ -116,6 +167,8 @@ export const leaveErrors = {
   leave_balance_exceeded:
     "The {{year}} leave balance is not enough. Days requested: {{requestedDays, number}}, days left: {{remainingDays, number}}.",
   leave_end_before_start: "The last day cannot be before the first day.",
+  leave_not_shorter: "Choose a day within the leave, before its last day.",
+  leave_year_out_of_range: "Choose a year from {{minYear}} to {{maxYear}}.",
   leave_out_of_range: "Choose days in last year, this year or next year.",
   leave_overlap: "These days overlap leave that is already pending or approved.",
   leave_self_decision: "Another manager or an admin must do this for you.",

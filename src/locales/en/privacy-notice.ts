@@ -7,7 +7,7 @@ export const notice = {
   sections: {
     data: {
       title: "What is held",
-      body: "Your name, title, photo, contact details and roles; your tasks, shifts, maintenance records, leave, absences and evaluations; your messages, files, notifications and sign-ins. You, your colleagues and your managers enter these in the app.",
+      body: "Your name, title, photo, contact details, roles, staff number and employment terms; your tasks, shifts, maintenance records, leave, absences and evaluations; your messages, files, notifications and sign-ins. You, your colleagues and your managers enter these in the app.",
     },
     purpose: {
       title: "Why, and on what basis",
@@ -19,7 +19,7 @@ export const notice = {
     },
     storage: {
       title: "Where it is kept",
-      body: "On the facility's server. This phone keeps an encrypted copy so that you can work offline, and erases it when you sign out.",
+      body: "On the facility's server. This phone keeps an encrypted copy so that you can work offline, and erases it when you sign out. After a deletion, the server keeps only a keyed digest of your e-mail address and staff number, so that an old staff list does not add you again.",
     },
     rights: {
       title: "Your rights",

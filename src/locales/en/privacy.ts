@@ -40,6 +40,24 @@ export const privacy = {
         "An admin completes it within 30 days. You are then signed out for good: your contact details and photo are erased, and your name is removed from past records. Until then you can withdraw the request. If you want a copy of your data, download it first.",
     },
   },
+  record: {
+    data: { action: "Record a data request", question: "Record a data request for {{name}}?" },
+    deletion: {
+      action: "Record a deletion request",
+      question: "Record a deletion request for {{name}}?",
+    },
+    hint: "For a request made outside the app",
+    message:
+      "Check who is asking first. The request joins the privacy requests, where you complete it.",
+    confirm: "Record request",
+  },
+  redaction: {
+    running: "Removing their details from messages and notes…",
+    redacted_one: "Their details were removed from {{count}} text.",
+    redacted_other: "Their details were removed from {{count, number}} texts.",
+    kept_one: "The name stays in {{count}} text, where it may mean someone else.",
+    kept_other: "The name stays in {{count, number}} texts, where it may mean someone else.",
+  },
   withdraw: {
     action: "Withdraw",
     question: "Withdraw this request?",
@@ -56,7 +74,8 @@ export const privacy = {
     data: {
       action: "Release the file",
       question: "Release the data file to {{name}}?",
-      message: "They get a notification and can download everything held on them for 30 days.",
+      message:
+        "The file can be downloaded for 30 days. They are notified; for a former employee, download it and hand it over.",
       confirm: "Release",
       done: "The file is ready to download.",
     },
@@ -64,7 +83,7 @@ export const privacy = {
       action: "Delete the account",
       question: "Delete the account of {{name}}?",
       message:
-        "Their name, contact details, photo, sign-in and leave notes are erased. Their past work stays, without a name. This cannot be undone, so let them download any data file first.",
+        "Their name, contact details, photo, sign-in and leave notes are erased. Their phone and e-mail are also removed from everyone’s messages and notes, and so is their full name unless someone else shares it. Their past work stays, without a name. This cannot be undone, so let them download any data file first.",
       confirm: "Delete for good",
       done: "The account is deleted.",
     },

@@ -6,8 +6,9 @@ export const staffImport = {
   templateFileName: "koridor-staff-template.xlsx",
   rulesTitle: "How it works",
   rules: {
-    columns: "Full name and e-mail are required. Headers may be Turkish or English, in any order.",
-    matching: "People are matched by e-mail. An empty cell keeps what is already saved.",
+    columns: "A name and an e-mail are required. You confirm what each column holds.",
+    matching:
+      "People are matched by staff number, or else by e-mail. An empty cell keeps what is saved.",
     roles:
       "Roles are only added, and never the admin role. A new manager manages their department.",
     invites: "Each new person gets one invite, however often you import the file.",
@@ -20,7 +21,13 @@ export const staffImport = {
   reading: "Reading {{name}}…",
   fileRejected: "{{name}} cannot be imported",
   uploadExpired: "The server keeps an upload for 24 hours. Choose the file again.",
-  outcomes: { created: "New", updated: "Updated", refused: "Refused", unchanged: "Unchanged" },
+  outcomes: {
+    flagged: "To check",
+    created: "New",
+    updated: "Updated",
+    refused: "Refused",
+    unchanged: "Unchanged",
+  },
   createDepartments_one: "Create this department",
   createDepartments_other: "Create these departments",
   ignoredHeaders: "Columns that are not imported: {{headers}}",
@@ -36,6 +43,8 @@ export const staffImport = {
   importPeople_other: "Import {{count}} people",
   confirmTitle: "Start the import?",
   effects: {
+    flagged_one: "{{count}} row to check will be skipped.",
+    flagged_other: "{{count}} rows to check will be skipped.",
     created_one: "{{count}} person will be added and invited.",
     created_other: "{{count}} people will be added and invited.",
     updated_one: "{{count}} profile will be updated.",
@@ -61,10 +70,57 @@ export const staffImport = {
     department: "Department",
     phone: "Phone",
     roles: "Role",
+    staff_number: "Staff number",
+    employment_type: "Employment type",
+    start_date: "Start date",
+    opening_leave_days: "Opening leave balance",
     annual_leave_days: "Annual leave",
     weekly_hours: "Weekly hours",
   },
+  skipped_one: "{{count}} row to check was skipped.",
+  skipped_other: "{{count}} rows to check were skipped.",
+  mapping: {
+    title: "What does each column hold?",
+    message: "These are guesses. Tap a column to change it.",
+    unnamed: "Column {{number}}",
+    skip: "Do not import",
+    skipped: "Not imported",
+    missing: "Choose the column that holds: {{field}}",
+    confirm: "Show preview",
+    change: "Change columns",
+  },
+  flags: {
+    address_differs: {
+      message: "This staff number belongs to {{name}}, who signs in with another address.",
+      action: "Change their address",
+    },
+    deleted: {
+      message: "This person’s account was deleted at their request.",
+      action: "Add and invite anyway",
+    },
+    former_address: {
+      message: "This was the address of {{name}}, who now has another.",
+      action: "Add as a new person",
+    },
+    manager_moved: {
+      message:
+        "{{name}} is a manager. After the move they manage the new department and keep their present ones.",
+      action: "Move them",
+    },
+    same_name: {
+      message:
+        "{{name}} is already here with another address. If it is the same person, change it in their profile.",
+      action: "Add as a new person",
+    },
+  },
   causes: {
+    ambiguous_date:
+      "“{{value}}” may start with the day or the month. Write it with dots: 31.12.2024.",
+    duplicate_person: "Row {{otherRowNumber}} is the same person.",
+    invalid_date: "“{{value}}” is not a date such as 31.12.2024.",
+    invalid_decimal: "“{{value}}” is not a number of whole or half days from {{min}} to {{max}}.",
+    staff_number_conflict: "This number belongs to {{name}}, and the address to someone else.",
+    unknown_employment_type: "“{{value}}” is not an employment type. Use Civil servant or Worker.",
     admin_role_not_allowed: "An import cannot grant the admin role. Grant it from the profile.",
     department_archived: "“{{value}}” is archived. Choose another, or restore it first.",
     duplicate_email: "Row {{otherRowNumber}} has the same address.",
@@ -86,15 +142,14 @@ export const staffImport = {
 };
 
 export const staffImportErrors = {
-  import_duplicate_column:
-    "The headers “{{firstHeader}}” and “{{secondHeader}}” mean the same. Remove one of the columns.",
-  import_header_not_found: "No header row was found. Add the headers Full name and E-mail.",
+  import_header_not_found: "No header row was found. Add a row that names the columns.",
   import_malformed_csv:
     "Row {{rowNumber}} cannot be read. Check it for an unclosed quotation mark.",
-  import_missing_column: "The file has no “{{column}}” column.",
-  import_multiple_sheets: "Several sheets hold a staff list: {{sheetNames}}. Keep only one.",
+  import_missing_column: "A required column is not chosen. Check the columns.",
+  import_multiple_sheets: "Several sheets hold a list: {{sheetNames}}. Keep only one.",
   import_no_rows: "There are no rows under the header.",
-  import_preview_outdated: "The staff list has changed. Check the new preview before importing.",
+  import_preview_outdated:
+    "The saved records have changed. Check the new preview before importing.",
   import_too_large_unpacked:
     "The workbook is larger than {{maxSize}} when unpacked. Copy the list into a new file.",
   import_too_many_rows:

@@ -1,4 +1,8 @@
+import { employment, employmentErrors } from "@/locales/en/employment";
+import { timesheetsErrors } from "@/locales/en/timesheets";
+
 export const staff = {
+  employment,
   title: "Staff",
   searchPlaceholder: "Search name, title or department",
   role: "Role",
@@ -32,8 +36,6 @@ export const staff = {
   noContactApp: "This device has no app that can open this.",
   workingTerms: "Working terms",
   weeklyHours: "Weekly hours",
-  hours_one: "{{count}} hour",
-  hours_other: "{{count}} hours",
   resendInvite: "Resend invite",
   inviteResent: "The invite was sent again.",
   reactivate: "Reactivate account",
@@ -45,6 +47,13 @@ export const staff = {
     removeTitle: "Remove the profile photo?",
   },
   form: {
+    annualLeaveDaysHint: "Applies from this year. Earlier years keep theirs.",
+    effectiveDate: "Applies from (optional)",
+    effectiveDateHint:
+      "Without a date, a department or title applies from today, and working terms from the start of this month.",
+    managerMoveTitle: "Which departments will they manage?",
+    managerMoveMessage: "{{name}} is a manager and is moving to another department.",
+    managerMoveConfirm: "Save the move",
     title: "Edit profile",
     description: "Name, department, contact details and working terms",
     emailHint: "Changing it signs them out and sends an invite to the new address.",
@@ -56,7 +65,8 @@ export const staff = {
     phoneHint: "Outside Türkiye, start with + and the country code.",
     phoneInvalid: "Enter a number such as 0500 555 01 00, or start with + and the country code.",
     annualLeaveDays: "Annual leave (days)",
-    weeklyHoursHint: "Leave empty to use the facility's {{hours}} hours.",
+    weeklyHoursHint:
+      "Leave empty for the default: {{hours}} hours for the facility’s usual type, otherwise 40 for civil servants and 45 for workers.",
   },
   roles: {
     title: "Change roles",
@@ -109,6 +119,8 @@ export const staff = {
 };
 
 export const staffErrors = {
+  ...employmentErrors,
+  ...timesheetsErrors,
   last_admin: "The facility needs at least one active admin. Make someone else an admin first.",
   staff_already_joined: "This person has already signed in, so they need no invite.",
   staff_anonymized: "This person's details were erased, so the account cannot be changed.",

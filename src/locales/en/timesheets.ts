@@ -1,18 +1,51 @@
 export const timesheets = {
   title: "Timesheet",
-  month: "Month",
   format: "Excel · landscape A4",
+  allDepartmentsFormat: "One workbook with a sheet for each",
   unfinishedMonth: "This month is not over, so published shifts that lie ahead are counted too.",
-  contentsTitle: "In the file",
-  contents: {
-    days: { title: "Hours per person and day", description: "From published shifts only" },
-    totals: {
-      title: "Night, weekend and holiday totals",
-      description: "Night is 20:00 – 06:00",
-    },
-    leave: { title: "Leave and absences", description: "As codes, without notes or reasons" },
-  },
-  auditNotice: "The file holds personal data. Each export is recorded in the audit log.",
-  needsConnection: "Exporting needs a connection.",
+  workedOfRequired: "{{worked}} of {{required}} h",
+  guestHours: "{{hours}} h · from another department",
+  excess: "+{{hours}} h excess",
+  emptyTitle: "Nobody worked here this month",
+  emptyMessage: "The department’s members and everyone on its published shifts appear here.",
+  auditNotice: "The exported file holds personal data. Each export is recorded in the audit log.",
+  needsConnection: "Export needs a connection",
   export: "Export timesheet",
+  hours: {
+    title: "Monthly hours",
+    hint: "Required, worked and excess",
+    required: "Required",
+    worked: "Worked",
+    excess: "Excess",
+    nightHours: "Night {{value}} h",
+    weekendHours: "Weekend {{value}} h",
+    holidayHours: "Holiday {{value}} h",
+    leaveDays: "Leave days {{value}}",
+    absentDays: "Absent days {{value}}",
+    rules: {
+      civil_servant: "Civil servant: hours above the month’s required hours are excess.",
+      worker:
+        "Worker: breaks are deducted. Hours above 45 a week or 11 a day are excess, in the month in which the week ends.",
+    },
+    guest: "You see only the shifts in your departments.",
+    shifts: "Shifts",
+    plannedIncluded: "Including those ahead",
+    noShifts: "No published shifts this month",
+    notCounted: "Day off, not counted",
+    notWorked: "Not worked",
+    corrected: "Corrected",
+  },
+  correction: {
+    title: "Correct the hours",
+    startAt: "Started",
+    endAt: "Finished",
+    unworked: "Did not work this shift",
+  },
+};
+
+export const timesheetsErrors = {
+  shift_not_started: "This shift has not started. Change it in the schedule.",
+  worked_hours_outside_shift: "The times must overlap the shift.",
+  worked_hours_overlap: "These times overlap another of this person’s shifts.",
+  worked_hours_self_correction: "Another manager or an admin must correct your hours.",
 };

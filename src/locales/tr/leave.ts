@@ -14,12 +14,23 @@ export const leave: typeof en.leave = {
   days_other: "{{count, number}}\u00a0gün",
   type: "İzin türü",
   types: {
+    compassionate: "Mazeret izni",
+    parental: "Doğum ve ebeveyn izni",
+    time_off_in_lieu: "Serbest zaman izni",
     annual: "Yıllık izin",
     sick: "Hastalık izni",
     unpaid: "Ücretsiz izin",
     other: "Diğer izin",
   },
-  shortTypes: { annual: "Yıllık", sick: "Hastalık", unpaid: "Ücretsiz", other: "Diğer" },
+  shortTypes: {
+    compassionate: "Mazeret",
+    parental: "Doğum",
+    time_off_in_lieu: "Serbest zaman",
+    annual: "Yıllık",
+    sick: "Hastalık",
+    unpaid: "Ücretsiz",
+    other: "Diğer",
+  },
   statuses: {
     pending: "Bekliyor",
     approved: "Onaylandı",
@@ -38,6 +49,8 @@ export const leave: typeof en.leave = {
     year: "Yıl",
     remainingDays: "Kalan yıllık izin",
     entitledDays: "İzin hakkı",
+    carriedDays: "Devreden",
+    adjustedDays: "Düzeltme",
     approvedDays: "Onaylanan",
     pendingDays: "Bekleyen",
   },
@@ -49,6 +62,7 @@ export const leave: typeof en.leave = {
     notAnnual: "Yıllık izin bakiyenizden düşülmez.",
     holidays: "Resmî tatiller",
     counting: {
+      civil_service: "Hafta sonları sayılır; hafta içi resmî tatiller sayılmaz",
       calendar_days: "Her takvim günü sayılır",
       working_days: "Pazar ve resmî tatiller sayılmaz",
     },
@@ -63,6 +77,10 @@ export const leave: typeof en.leave = {
     absences: "Bu günlerdeki devamsızlıklar",
   },
   events: {
+    shortened: "{{name}} izni kısalttı; son gün {{date}} idi",
+    shortenedWithRefund: "{{name}} izni kısalttı; son gün {{date}} idi. {{days}} bakiyeye döndü",
+    sickness_refund: "Hastalık izni nedeniyle {{days}} bakiyeye döndü",
+    recharged: "Hastalık izni değiştiği için {{days}} yeniden düşüldü",
     requested: "{{name}} izin talep etti",
     recorded: "{{name}} hastalık izni girdi",
     approved: "{{name}} onayladı",
@@ -74,6 +92,39 @@ export const leave: typeof en.leave = {
     approve: { action: "Onayla", title: "İzin onaylansın mı?", confirm: "İzni onayla" },
     reject: { action: "Reddet", title: "Talep reddedilsin mi?", confirm: "Talebi reddet" },
     cancel: { action: "İzni iptal et", title: "İzin iptal edilsin mi?", confirm: "Evet, iptal et" },
+  },
+  shortening: {
+    action: "Kısalt",
+    title: "İzin kısaltılsın mı?",
+    annual: "Kullanılmayan günler bakiyeye döner. {{name}} bildirim alır.",
+    other: "{{name}} bildirim alır ve notunuzu görür.",
+    endDate: "Yeni son gün",
+    confirm: "İzni kısalt",
+  },
+  ledger: {
+    title: "İzin dökümü",
+    takenBefore: "Koridor’dan önce kullanılan",
+    used: "Kullanılan",
+    pending: "{{days}} onay bekliyor",
+    left: "Kalan",
+    dayCount: "Gün sayısı",
+    dayCountInvalid:
+      "{{minimum, number}} ile {{maximum, number}} arasında tam veya yarım gün girin.",
+  },
+  opening: {
+    title: "{{year}} açılış bakiyesi",
+    unset: "Kâğıt üzerinde kullanılan veya devreden izin varsa girin",
+    blocking: "Yönetici onaylayana kadar {{year}} yılından izin devretmez",
+    message:
+      "Koridor’daki izinler düşülmeden önce {{year}} yılında kalan gün: izin hakkı, artı devreden günler, eksi kâğıt üzerinde kullanılanlar.",
+    confirm: "Bakiyeyi onayla",
+  },
+  adjustment: {
+    title: "Bakiyeyi düzelt",
+    direction: "İşlem",
+    add: "Gün ekle",
+    subtract: "Gün düş",
+    noteHint: "Personel bildirim alır ve bunu okur. Kayıt dökümde kalır.",
   },
   withdrawal: {
     name: "Geri çekme",
@@ -91,7 +142,7 @@ export const leave: typeof en.leave = {
   },
   sickLeave: {
     new: "Hastalık izni gir",
-    description: "Hemen onaylanır, yıllık izinden düşülmez.",
+    description: "Hemen onaylanır. Bu günlere denk gelen yıllık izin bakiyeye döner.",
   },
   absences: {
     title: "Devamsızlıklar",
@@ -119,6 +170,8 @@ export const leaveErrors: typeof en.leaveErrors = {
   leave_balance_exceeded:
     "{{year}} izin bakiyesi yetmiyor: {{requestedDays, number}} gün istendi, {{remainingDays, number}} gün kaldı.",
   leave_end_before_start: "Son gün, ilk günden önce olamaz.",
+  leave_not_shorter: "İznin içinden, son gününden önceki bir günü seçin.",
+  leave_year_out_of_range: "{{minYear}} ile {{maxYear}} arasında bir yıl seçin.",
   leave_out_of_range: "Geçen yıl, bu yıl veya gelecek yıl içinden gün seçin.",
   leave_overlap: "Bu günler, bekleyen veya onaylanmış bir izinle çakışıyor.",
   leave_self_decision: "Bunu sizin için başka bir birim sorumlusu veya yönetici yapmalı.",

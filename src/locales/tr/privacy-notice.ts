@@ -9,7 +9,7 @@ export const notice: typeof en.notice = {
   sections: {
     data: {
       title: "Hangi veriler işlenir?",
-      body: "Adınız, unvanınız, fotoğrafınız, iletişim bilgileriniz ve rolleriniz; görev, vardiya, bakım, izin, devamsızlık ve değerlendirme kayıtlarınız; mesajlarınız, dosyalarınız, bildirimleriniz ve oturumlarınız. Bunları uygulamaya siz, çalışma arkadaşlarınız ve yöneticileriniz girer.",
+      body: "Adınız, unvanınız, fotoğrafınız, iletişim bilgileriniz, rolleriniz, sicil numaranız ve çalışma koşullarınız; görev, vardiya, bakım, izin, devamsızlık ve değerlendirme kayıtlarınız; mesajlarınız, dosyalarınız, bildirimleriniz ve oturumlarınız. Bunları uygulamaya siz, çalışma arkadaşlarınız ve yöneticileriniz girer.",
     },
     purpose: {
       title: "Amaç ve hukuki sebep",
@@ -21,7 +21,7 @@ export const notice: typeof en.notice = {
     },
     storage: {
       title: "Nerede saklanır?",
-      body: "Kurumun sunucusunda. Çevrimdışı çalışabilmeniz için bu telefonda şifreli bir kopya tutulur ve çıkış yaptığınızda silinir.",
+      body: "Kurumun sunucusunda. Çevrimdışı çalışabilmeniz için bu telefonda şifreli bir kopya tutulur ve çıkış yaptığınızda silinir. Hesabınız silinirse, eski bir personel listesi sizi yeniden eklemesin diye sunucuda e-posta adresinizin ve sicil numaranızın yalnızca anahtarlı özeti saklanır.",
     },
     rights: {
       title: "Haklarınız",

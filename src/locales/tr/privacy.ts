@@ -41,6 +41,27 @@ export const privacy: typeof en.privacy = {
         "Bir yönetici başvuruyu 30 gün içinde sonuçlandırır. Ardından oturumunuz kalıcı olarak kapanır; iletişim bilgileriniz ve fotoğrafınız silinir, adınız geçmiş kayıtlardan kaldırılır. O zamana kadar başvuruyu geri çekebilirsiniz. Verilerinizin kopyasını istiyorsanız önce onu indirin.",
     },
   },
+  record: {
+    data: {
+      action: "Veri başvurusu kaydet",
+      question: "{{name}} için veri başvurusu kaydedilsin mi?",
+    },
+    deletion: {
+      action: "Silme başvurusu kaydet",
+      question: "{{name}} için silme başvurusu kaydedilsin mi?",
+    },
+    hint: "Uygulama dışından gelen başvuru için",
+    message:
+      "Önce başvuranın kimliğini doğrulayın. Başvuruyu KVKK başvuruları listesinden sonuçlandırırsınız.",
+    confirm: "Başvuruyu kaydet",
+  },
+  redaction: {
+    running: "Bilgileri mesajlardan ve notlardan kaldırılıyor…",
+    redacted_one: "Bilgileri {{count}} metinden kaldırıldı.",
+    redacted_other: "Bilgileri {{count, number}} metinden kaldırıldı.",
+    kept_one: "Adı başkasını da anlatabileceği için {{count}} metinde kaldı.",
+    kept_other: "Adı başkasını da anlatabileceği için {{count, number}} metinde kaldı.",
+  },
   withdraw: {
     action: "Geri çek",
     question: "Başvuru geri çekilsin mi?",
@@ -57,7 +78,8 @@ export const privacy: typeof en.privacy = {
     data: {
       action: "Dosyayı erişime aç",
       question: "{{name}} için veri dosyası açılsın mı?",
-      message: "Kişiye bildirim gider; hakkındaki tüm kayıtları 30 gün boyunca indirebilir.",
+      message:
+        "Dosya 30 gün boyunca indirilebilir. Kişiye bildirim gider; ayrılmış personelin dosyasını siz indirip iletirsiniz.",
       confirm: "Erişime aç",
       done: "Dosya indirilmeye hazır.",
     },
@@ -65,7 +87,7 @@ export const privacy: typeof en.privacy = {
       action: "Hesabı sil",
       question: "{{name}} adlı kişinin hesabı silinsin mi?",
       message:
-        "Adı, iletişim bilgileri, fotoğrafı, giriş bilgileri ve izin notları silinir. Geçmiş işleri isimsiz olarak kalır. Bu işlem geri alınamaz; veri dosyası varsa önce indirmesini bekleyin.",
+        "Adı, iletişim bilgileri, fotoğrafı, giriş bilgileri ve izin notları silinir. Telefonu ve e-postası, başkasıyla aynı değilse tam adı da, herkesin mesajlarından ve notlarından kaldırılır. Geçmiş işleri isimsiz olarak kalır. Bu işlem geri alınamaz; veri dosyası varsa önce indirmesini bekleyin.",
       confirm: "Kalıcı olarak sil",
       done: "Hesap silindi.",
     },

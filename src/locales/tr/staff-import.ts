@@ -9,9 +9,9 @@ export const staffImport: typeof en.staffImport = {
   templateFileName: "koridor-personel-sablonu.xlsx",
   rulesTitle: "Nasıl çalışır?",
   rules: {
-    columns:
-      "Ad soyad ve e-posta zorunludur. Başlıklar Türkçe veya İngilizce olabilir; sıraları fark etmez.",
-    matching: "Kişiler e-postayla eşleştirilir. Boş hücre kayıtlı bilgiyi değiştirmez.",
+    columns: "Ad soyad ve e-posta zorunludur. Her sütunun ne olduğunu siz onaylarsınız.",
+    matching:
+      "Kişiler sicil numarasıyla, yoksa e-postayla eşleştirilir. Boş hücre kayıtlı bilgiyi değiştirmez.",
     roles:
       "Roller yalnızca eklenir; yönetici rolü verilmez. Birim sorumlusu kendi birimine atanır.",
     invites: "Dosyayı kaç kez aktarırsanız aktarın, her yeni kişiye tek davet gider.",
@@ -24,7 +24,13 @@ export const staffImport: typeof en.staffImport = {
   reading: "{{name}} okunuyor…",
   fileRejected: "{{name}} aktarılamıyor",
   uploadExpired: "Yüklenen dosya sunucuda 24 saat saklanır. Dosyayı yeniden seçin.",
-  outcomes: { created: "Yeni", updated: "Değişen", refused: "Hatalı", unchanged: "Aynı" },
+  outcomes: {
+    flagged: "İncele",
+    created: "Yeni",
+    updated: "Değişen",
+    refused: "Hatalı",
+    unchanged: "Aynı",
+  },
   createDepartments_one: "Bu birimi oluştur",
   createDepartments_other: "Bu birimleri oluştur",
   ignoredHeaders: "Aktarılmayan sütunlar: {{headers}}",
@@ -40,6 +46,8 @@ export const staffImport: typeof en.staffImport = {
   importPeople_other: "{{count}} kişiyi aktar",
   confirmTitle: "Aktarım başlatılsın mı?",
   effects: {
+    flagged_one: "İncelenecek {{count}} satır atlanacak.",
+    flagged_other: "İncelenecek {{count}} satır atlanacak.",
     created_one: "{{count}} kişi eklenecek ve e-postayla davet edilecek.",
     created_other: "{{count}} kişi eklenecek ve e-postayla davet edilecek.",
     updated_one: "{{count}} profil güncellenecek.",
@@ -65,10 +73,56 @@ export const staffImport: typeof en.staffImport = {
     department: "Birim",
     phone: "Telefon",
     roles: "Rol",
+    staff_number: "Sicil no",
+    employment_type: "İstihdam türü",
+    start_date: "İşe başlama tarihi",
+    opening_leave_days: "Açılış izin bakiyesi",
     annual_leave_days: "Yıllık izin",
     weekly_hours: "Haftalık saat",
   },
+  skipped_one: "İncelenecek {{count}} satır atlandı.",
+  skipped_other: "İncelenecek {{count}} satır atlandı.",
+  mapping: {
+    title: "Hangi sütunda ne var?",
+    message: "Bunlar tahmindir. Değiştirmek için sütuna dokunun.",
+    unnamed: "{{number}}. sütun",
+    skip: "Aktarma",
+    skipped: "Aktarılmaz",
+    missing: "Şu bilginin sütununu seçin: {{field}}",
+    confirm: "Önizlemeyi göster",
+    change: "Sütunları değiştir",
+  },
+  flags: {
+    address_differs: {
+      message: "Bu sicil numarası, başka bir adresle giriş yapan {{name}} adlı kişiye ait.",
+      action: "Adresini değiştir",
+    },
+    deleted: {
+      message: "Bu kişinin hesabı kendi talebiyle silindi.",
+      action: "Yine de ekle ve davet et",
+    },
+    former_address: {
+      message: "Bu, {{name}} adlı kişinin eski adresi.",
+      action: "Yeni kişi olarak ekle",
+    },
+    manager_moved: {
+      message:
+        "{{name}} birim sorumlusu. Taşınınca yeni birimin de sorumlusu olur; mevcut sorumlulukları sürer.",
+      action: "Birimini değiştir",
+    },
+    same_name: {
+      message:
+        "{{name}} başka bir adresle zaten kayıtlı. Aynı kişiyse adresi profilinden değiştirin.",
+      action: "Yeni kişi olarak ekle",
+    },
+  },
   causes: {
+    ambiguous_date: "“{{value}}” günle de ayla da başlıyor olabilir. Noktayla yazın: 31.12.2024.",
+    duplicate_person: "Aynı kişi {{otherRowNumber}}. satırda da var.",
+    invalid_date: "“{{value}}” bir tarih değil. 31.12.2024 gibi yazın.",
+    invalid_decimal: "“{{value}}”, {{min}} ile {{max}} arasında tam veya yarım gün değil.",
+    staff_number_conflict: "Bu numara {{name}} adlı kişiye, adres ise başkasına ait.",
+    unknown_employment_type: "“{{value}}” bir istihdam türü değil. Memur veya İşçi yazın.",
     admin_role_not_allowed:
       "Yönetici rolü yalnızca profilden verilir. Birim yönetenler için “Birim sorumlusu” yazın.",
     department_archived: "“{{value}}” arşivde. Başka birim yazın veya önce birimi geri getirin.",
@@ -92,15 +146,12 @@ export const staffImport: typeof en.staffImport = {
 };
 
 export const staffImportErrors: typeof en.staffImportErrors = {
-  import_duplicate_column:
-    "“{{firstHeader}}” ve “{{secondHeader}}” başlıkları aynı anlama geliyor. Sütunlardan birini silin.",
-  import_header_not_found: "Başlık satırı bulunamadı. Ad Soyad ve E-posta başlıklarını ekleyin.",
+  import_header_not_found: "Başlık satırı bulunamadı. Sütunları adlandıran bir satır ekleyin.",
   import_malformed_csv: "{{rowNumber}}. satır okunamıyor. Kapanmamış bir tırnak işareti olabilir.",
-  import_missing_column: "Dosyada “{{column}}” sütunu yok.",
-  import_multiple_sheets:
-    "Birden çok sayfada personel listesi var: {{sheetNames}}. Birini bırakın.",
+  import_missing_column: "Zorunlu bir sütun seçilmedi. Sütunları kontrol edin.",
+  import_multiple_sheets: "Birden çok sayfada liste var: {{sheetNames}}. Birini bırakın.",
   import_no_rows: "Başlığın altında hiç satır yok.",
-  import_preview_outdated: "Personel listesi değişti. Aktarmadan önce yeni önizlemeyi inceleyin.",
+  import_preview_outdated: "Kayıtlar değişti. Aktarmadan önce yeni önizlemeyi inceleyin.",
   import_too_large_unpacked:
     "Çalışma kitabı açıldığında {{maxSize}} sınırını aşıyor. Listeyi yeni bir dosyaya kopyalayın.",
   import_too_many_rows: "Dosyada {{maxRows, number}} satırdan fazlası var. Birkaç dosyaya bölün.",

@@ -1,6 +1,9 @@
 import type * as en from "@/locales/en/staff";
+import { employment, employmentErrors } from "@/locales/tr/employment";
+import { timesheetsErrors } from "@/locales/tr/timesheets";
 
 export const staff: typeof en.staff = {
+  employment,
   title: "Personel",
   searchPlaceholder: "Ad, unvan veya birim",
   role: "Rol",
@@ -34,8 +37,6 @@ export const staff: typeof en.staff = {
   noContactApp: "Bu cihazda bunu açabilecek bir uygulama yok.",
   workingTerms: "Çalışma koşulları",
   weeklyHours: "Haftalık çalışma saati",
-  hours_one: "{{count}} saat",
-  hours_other: "{{count}} saat",
   resendInvite: "Daveti yeniden gönder",
   inviteResent: "Davet yeniden gönderildi.",
   reactivate: "Hesabı etkinleştir",
@@ -47,6 +48,13 @@ export const staff: typeof en.staff = {
     removeTitle: "Profil fotoğrafı kaldırılsın mı?",
   },
   form: {
+    annualLeaveDaysHint: "Bu yıldan itibaren geçerlidir. Önceki yıllar değişmez.",
+    effectiveDate: "Geçerlilik tarihi (isteğe bağlı)",
+    effectiveDateHint:
+      "Tarih seçmezseniz birim ve unvan bugünden, çalışma koşulları bu ayın başından geçerli olur.",
+    managerMoveTitle: "Hangi birimlerden sorumlu olacak?",
+    managerMoveMessage: "{{name}} birim sorumlusu ve birimi değişiyor.",
+    managerMoveConfirm: "Değişikliği kaydet",
     title: "Profili düzenle",
     description: "Ad, birim, iletişim ve çalışma koşulları",
     emailHint: "Değiştirirseniz oturumu kapanır ve yeni adrese davet gider.",
@@ -59,7 +67,8 @@ export const staff: typeof en.staff = {
     phoneHint: "Yurt dışı numaralarını + ve ülke koduyla yazın.",
     phoneInvalid: "0500 555 01 00 gibi bir numara girin veya + ve ülke koduyla başlayın.",
     annualLeaveDays: "Yıllık izin (gün)",
-    weeklyHoursHint: "Boş bırakırsanız kurumun süresi ({{hours}} saat) geçerli olur.",
+    weeklyHoursHint:
+      "Boşsa varsayılan türde {{hours}} saat; diğer türde memurda 40, işçide 45 saat geçerlidir.",
   },
   roles: {
     title: "Rolleri değiştir",
@@ -112,6 +121,8 @@ export const staff: typeof en.staff = {
 };
 
 export const staffErrors: typeof en.staffErrors = {
+  ...employmentErrors,
+  ...timesheetsErrors,
   last_admin: "Kurumda en az bir etkin yönetici olmalı. Önce başka birini yönetici yapın.",
   staff_already_joined: "Bu kişi zaten giriş yaptı; davete gerek yok.",
   staff_anonymized: "Bu kişinin bilgileri silindiği için hesabı değiştirilemez.",

@@ -5,6 +5,8 @@ import {
 } from "@/screens/evaluations/evaluation-form-screen";
 import { StaffEvaluationsScreen } from "@/screens/evaluations/staff-evaluations-screen";
 import { EditAbsenceScreen, NewAbsenceScreen } from "@/screens/leave/absence-form-screen";
+import { LeaveAdjustmentScreen } from "@/screens/leave/leave-adjustment-screen";
+import { LeaveLedgerScreen } from "@/screens/leave/leave-ledger-screen";
 import { LeaveRequestScreen } from "@/screens/leave/leave-request-screen";
 import { LeaveScreen } from "@/screens/leave/leave-screen";
 import { NewLeaveRequestScreen } from "@/screens/leave/new-leave-request-screen";
@@ -19,6 +21,8 @@ export const leaveRoutes = {
   NewSickLeave: { screen: NewSickLeaveScreen, linking: "leave/sick" },
   LeaveRequest: { screen: LeaveRequestScreen, linking: "leave/:requestId" },
   StaffLeave: { screen: StaffLeaveScreen, linking: "staff/:staffId/leave" },
+  LeaveLedger: { screen: LeaveLedgerScreen, linking: "staff/:staffId/leave/ledger" },
+  NewLeaveAdjustment: { screen: LeaveAdjustmentScreen, linking: "staff/:staffId/leave/adjust" },
   NewAbsence: { screen: NewAbsenceScreen, linking: "absences/new" },
   StaffAbsences: { screen: StaffAbsencesScreen, linking: "staff/:staffId/absences" },
   EditAbsence: { screen: EditAbsenceScreen, linking: "staff/:staffId/absences/:absenceId" },

@@ -57,10 +57,6 @@ function handleHistoryEvent(session: UserSession, { type, query }: QueryCacheNot
   }
 }
 
-function countAnonymizedStaff({ staff }: DirectoryData): number {
-  return staff.filter(({ isAnonymized }) => isAnonymized).length;
-}
-
 /** A deletion request redacts messages on the server, so the stored copies are fetched again. */
 function dropRedactedMessages(session: UserSession): void {
   for (const { id } of getCachedConversations(session)) {
@@ -75,7 +71,7 @@ function handleDirectoryChange(
   data: DirectoryData,
   previousData: DirectoryData,
 ): void {
-  if (countAnonymizedStaff(data) !== countAnonymizedStaff(previousData)) {
+  if (data.facility.erasureCount !== previousData.facility.erasureCount) {
     dropRedactedMessages(session);
   }
   const hasChangedChannel = getCachedConversations(session).some(

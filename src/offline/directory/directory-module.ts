@@ -3,7 +3,11 @@ import { matchQuery } from "@tanstack/react-query";
 import type { DirectoryUpdate, StaffRead } from "@/api/generated/api.schemas";
 import { applyDirectoryUpdate } from "@/lib/directory/directory-data";
 import { getFacilityJitterMs } from "@/lib/jitter";
-import { directoryQuery, getCachedDirectoryData } from "@/offline/directory/directory-query";
+import {
+  directoryQuery,
+  getCachedDirectoryData,
+  subscribeToDirectory,
+} from "@/offline/directory/directory-query";
 import type { OfflineModule } from "@/offline/offline-module";
 import { eraseStoredUser, listStoredUserIds } from "@/offline/stored-users";
 import type { UserSession } from "@/offline/user-session";
@@ -37,16 +41,38 @@ function subscribeToUpdates(session: UserSession): void {
   });
 }
 
+// The directory holds no free text, and chat drops its own messages together with their files.
+const KEPT_TOPICS: unknown[] = ["directory", "files", "chat"];
+
+/** After a deletion's redaction, drops what no screen shows and fetches the rest again. */
+function dropRedactedData(session: UserSession): void {
+  session.queryClient.removeQueries({
+    predicate: (query) =>
+      query.getObserversCount() === 0 &&
+      !KEPT_TOPICS.includes(query.queryKey[0]) &&
+      !session.persister.isLocalData(query.queryKey),
+  });
+  session.scheduleOfflineSetRefetch();
+}
+
 export const directoryModule: OfflineModule = {
   persistedKeys: [directoryQuery.queryKey],
   subscribeToEvents(session) {
     subscribeToUpdates(session);
-    return session.queryClient.getQueryCache().subscribe((event) => {
+    const unsubscribeFromErasures = subscribeToDirectory(session, (data, previousData) => {
+      if (data.facility.erasureCount !== previousData.facility.erasureCount)
+        dropRedactedData(session);
+    });
+    const unsubscribeFromResponses = session.queryClient.getQueryCache().subscribe((event) => {
       // Only a response counts: the stored directory may predate a reactivation.
       if (event.type !== "updated" || event.action.type !== "success" || event.action.manual)
         return;
       if (!matchQuery({ queryKey: directoryQuery.queryKey }, event.query)) return;
       void eraseDeactivatedUsers(session, getCachedDirectoryData(session)?.staff ?? []);
     });
+    return () => {
+      unsubscribeFromErasures();
+      unsubscribeFromResponses();
+    };
   },
 };

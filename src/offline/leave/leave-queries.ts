@@ -1,4 +1,5 @@
 import {
+  getLeaveLedger,
   getLeaveRequest,
   getOfflineLeave,
   listAbsences,
@@ -8,6 +9,7 @@ import {
 import type {
   AbsenceRead,
   LeaveBalance,
+  LeaveLedgerRead,
   LeaveOfflineSet,
   LeaveRequestDetail,
 } from "@/api/generated/api.schemas";
@@ -36,6 +38,10 @@ export function getLeaveDetailQuery(requestId: string): QueryDefinition<LeaveReq
 
 export function getLeaveBalancesQuery(staffId: string): QueryDefinition<LeaveBalance[]> {
   return defineQuery(["leave", "balances", staffId], () => listLeaveBalances({ staffId }));
+}
+
+export function getLeaveLedgerQuery(staffId: string): QueryDefinition<LeaveLedgerRead> {
+  return defineQuery(["leave", "ledger", staffId], () => getLeaveLedger({ staffId }));
 }
 
 /** From the latest date. */

@@ -27,7 +27,7 @@ export function LeaveRequestScreen({
           <ScrollContent onRefresh={query.refetch}>
             <LeaveSummaryCard request={detail.request} />
             <RequestBalanceCard request={detail.request} balances={detail.balances} />
-            <LeaveActivity request={detail.request} />
+            <LeaveActivity request={detail.request} events={detail.events} />
             {detail.canDecide && ACTIVE_LEAVE_STATUSES.includes(detail.request.status) && (
               <LeaveImpact detail={detail} />
             )}

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { FileRead, StaffImportResult } from "@/api/generated/api.schemas";
 import { ImportGuide } from "@/components/staff-import/import-guide";
+import { ImportMapping } from "@/components/staff-import/import-mapping";
 import { ImportResult } from "@/components/staff-import/import-result";
-import { ImportReview } from "@/components/staff-import/import-review";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { NoAccessScreen } from "@/components/ui/query-screen";
@@ -69,7 +69,7 @@ export function StaffImportScreen(): ReactElement {
         </>
       )}
       {step.name === "review" && (
-        <ImportReview
+        <ImportMapping
           key={step.file.id}
           file={step.file}
           onChooseFile={picker.open}

@@ -1,24 +1,28 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { TimesheetContents } from "@/components/timesheets/timesheet-contents";
+import { TimesheetExportFooter } from "@/components/timesheets/timesheet-export-footer";
+import { TimesheetRow } from "@/components/timesheets/timesheet-row";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { Field } from "@/components/ui/field";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SelectPill } from "@/components/ui/filter-pill";
+import { List } from "@/components/ui/list";
 import { MonthNavigator } from "@/components/ui/month-navigator";
 import { NoAccessScreen } from "@/components/ui/query-screen";
-import { Footer, Screen } from "@/components/ui/screen";
-import { ScrollContent } from "@/components/ui/scroll-content";
-import { SelectField } from "@/components/ui/select-field";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { buildNameOptions, useArchivedDepartmentOptions } from "@/hooks/directory/use-options";
-import { useTimesheetExport } from "@/hooks/timesheets/use-timesheet-export";
 import { useToday } from "@/hooks/use-now";
 import { getMonthEnd } from "@/lib/dates/local-date";
 import { getDefaultMonthStart } from "@/lib/timesheets/timesheet-month";
+import {
+  getTimesheetRowsQuery,
+  TIMESHEET_QUERY_OPTIONS,
+} from "@/offline/timesheets/timesheet-queries";
 import { useDirectory } from "@/providers/directory-provider";
-import { useIsOnline } from "@/stores/connection-store";
 
 export function TimesheetScreen({
   route,
@@ -27,41 +31,55 @@ export function TimesheetScreen({
   const { managedDepartments, getDepartment, isManagerOf } = useDirectory();
   const archivedOptions = useArchivedDepartmentOptions();
   const today = useToday();
-  const isOnline = useIsOnline();
-  const timesheetExport = useTimesheetExport();
   const [departmentId, setDepartmentId] = useState(route.params.departmentId);
   const [monthStart, setMonthStart] = useState(getDefaultMonthStart(today));
   const department = isManagerOf(departmentId) && getDepartment(departmentId);
+  const query = useQuery({
+    ...getTimesheetRowsQuery(departmentId, monthStart),
+    ...TIMESHEET_QUERY_OPTIONS,
+    enabled: !!department,
+  });
 
   if (!department) return <NoAccessScreen title={t("timesheets.title")} />;
   return (
-    <Screen title={t("timesheets.title")}>
-      <ScrollContent>
-        {!isOnline && <Banner message={t("timesheets.needsConnection")} />}
-        <SelectField
-          label={t("common.department")}
-          options={[...buildNameOptions(managedDepartments), ...archivedOptions]}
-          value={departmentId}
-          onChange={setDepartmentId}
-        />
-        <Field label={t("timesheets.month")}>
-          <Card isPadded={false}>
-            <MonthNavigator monthStart={monthStart} onChange={setMonthStart} />
-          </Card>
-        </Field>
-        {getMonthEnd(monthStart) >= today && <Banner message={t("timesheets.unfinishedMonth")} />}
-        <TimesheetContents />
-      </ScrollContent>
-      <Footer>
-        <Button
-          label={t("timesheets.export")}
-          icon="share"
-          className="flex-1"
-          isDisabled={!isOnline}
-          isLoading={timesheetExport.isRunning}
-          onPress={() => timesheetExport.runAction(department, monthStart)}
-        />
-      </Footer>
+    <Screen
+      title={t("timesheets.title")}
+      toolbar={
+        <View className="flex-row flex-wrap items-center justify-between">
+          <MonthNavigator monthStart={monthStart} onChange={setMonthStart} />
+          <SelectPill
+            title={t("common.department")}
+            options={[...buildNameOptions(managedDepartments), ...archivedOptions]}
+            value={departmentId}
+            onChange={setDepartmentId}
+          />
+        </View>
+      }
+    >
+      <List
+        query={query}
+        header={
+          getMonthEnd(monthStart) >= today ? (
+            <Banner message={t("timesheets.unfinishedMonth")} />
+          ) : undefined
+        }
+        footer={
+          <Text variant="caption" color="content-secondary">
+            {t("timesheets.auditNotice")}
+          </Text>
+        }
+        renderItem={(row) => <TimesheetRow row={row} monthStart={monthStart} />}
+        estimatedItemSize={64}
+        gap={8}
+        emptyState={
+          <EmptyState
+            icon="people"
+            title={t("timesheets.emptyTitle")}
+            message={t("timesheets.emptyMessage")}
+          />
+        }
+      />
+      <TimesheetExportFooter department={department} monthStart={monthStart} />
     </Screen>
   );
 }

@@ -11,7 +11,13 @@ import { buildStaff } from "../../support/directory";
 const profile: StaffProfile = {
   staff: buildStaff("nurse"),
   contact: { email: "nurse@example.org", phone: "+905005550100" },
-  entitlement: { annualLeaveDays: 14, weeklyHours: 40 },
+  entitlement: {
+    annualLeaveDays: 14,
+    weeklyHours: 40,
+    employmentType: null,
+    staffNumber: "0412",
+    startDate: null,
+  },
 };
 
 test("the form shows a Turkish number in the national format", () => {
@@ -22,6 +28,7 @@ test.each([
   [{}, {}],
   [{ annualLeaveDays: "20" }, { annualLeaveDays: 20 }],
   [{ weeklyHours: " " }, { weeklyHours: null }],
+  [{ staffNumber: "" }, { staffNumber: null }],
   [{ phone: "" }, { phone: null }],
   [{ email: "NURSE@example.org" }, {}],
 ])("editing %j sends %j", (edits, expectedChanges) => {

@@ -13,7 +13,7 @@ import {
   listStoredBodies,
   listStoredSequenceNumbers,
 } from "../../support/chat-server";
-import { buildDirectoryUpdate, buildStaff } from "../../support/directory";
+import { buildDirectoryUpdate, DIRECTORY_DATA } from "../../support/directory";
 import { openTestSession } from "../../support/user-session";
 
 let server: FakeChatServer;
@@ -131,12 +131,12 @@ test("a lost membership removes the messages and the draft from the disk", async
   expect(getDrafts(restartedSession)).toEqual({});
 });
 
-test("stored messages are fetched again after a person is anonymised", async () => {
+test("stored messages are fetched again after a redaction", async () => {
   const message = server.addMessage({ body: "Ask Mert Demir" });
   const session = await server.connectSession();
   server.messages[0] = { ...message, body: "Ask […]" };
-  const staff = [buildStaff("colleague", { isAnonymized: true })];
-  server.routes["GET /organization/changes"] = () => buildDirectoryUpdate({ staff });
+  const facility = { ...DIRECTORY_DATA.facility, erasureCount: 1 };
+  server.routes["GET /organization/changes"] = () => buildDirectoryUpdate({ facility });
 
   session.socket.receiveEvent("query:invalidate", { topics: ["directory"] });
 

@@ -10,13 +10,15 @@ from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import ForbiddenError
+from koridor.core.local_time import get_local_date
 from koridor.core.records import acquire_advisory_lock
 from koridor.core.tokens import FACILITY_CREATION_TOKEN, decode_token
 from koridor.core.transactions import begin_owner_transaction
 from koridor.directory.events import publish_directory_change
-from koridor.directory.models import Facility
+from koridor.directory.models import CarryOverRule, EmploymentType, Facility
 from koridor.directory.queries import get_facility
 from koridor.directory.schemas import FacilityRead
+from koridor.employment.hours import STATUTORY_WEEKLY_HOURS
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
 from koridor.realtime.schemas import QueryTopic
@@ -33,9 +35,25 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
                 AdministrationErrorCode.FACILITY_CREATION_CLOSED,
                 "address is not FIRST_ADMIN_EMAIL, or ALLOW_MULTIPLE_FACILITIES is false",
             )
-        facility = Facility(name=values.name, leave_counting=values.leave_counting)
+        facility = Facility(
+            name=values.name,
+            leave_counting=values.leave_counting,
+            employment_type=values.employment_type,
+            weekly_hours=STATUTORY_WEEKLY_HOURS[values.employment_type],
+        )
         session.add(facility)
         await session.flush()
+        policies = {
+            EmploymentType.CIVIL_SERVANT: values.civil_servant_carry_over,
+            EmploymentType.WORKER: values.worker_carry_over,
+        }
+        year = get_local_date(facility.zone_info).year
+        session.add_all(
+            CarryOverRule(
+                facility_id=facility.id, employment_type=kind, from_year=year, policy=policy
+            )
+            for kind, policy in policies.items()
+        )
         invite = StaffInvite(
             email=claims["sub"],
             full_name=values.admin_full_name,

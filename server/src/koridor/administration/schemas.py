@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field
 
 from koridor.auth.schemas import PhoneKey
 from koridor.core.schemas import ApiModel, Language, Name, Token
-from koridor.directory.models import LeaveCounting
+from koridor.directory.models import CarryOverPolicy, EmploymentType, LeaveCounting
 from koridor.directory.time_zones import validate_time_zone
 from koridor.staff.schemas import WeeklyHours
 
@@ -19,6 +19,9 @@ class FacilityCreate(ApiModel):
     name: Name
     admin_full_name: Name
     leave_counting: LeaveCounting
+    employment_type: EmploymentType = EmploymentType.WORKER
+    civil_servant_carry_over: CarryOverPolicy = CarryOverPolicy.NONE
+    worker_carry_over: CarryOverPolicy = CarryOverPolicy.NONE
     language: Language
     phone_key: PhoneKey = None
 

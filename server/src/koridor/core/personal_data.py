@@ -29,13 +29,12 @@ class Section:
 
 @dataclass(frozen=True)
 class TextSource:
-    """Free-text columns, in the rows in which the person may have typed them."""
+    """Free-text columns of one table. A deletion redacts them in every row of the facility."""
 
+    # The rows that the person may have typed, where even a name that others share is replaced.
     # In terms of STAFF_ID, or of FACILITY_ID where no author is recorded.
     condition: ColumnElement[bool]
     columns: Sequence[TextColumn]
-    # Set where many rows share a few values and an index on (facility_id, column) exists.
-    has_few_values: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -20,6 +20,12 @@ class EmploymentType(StrEnum):
     WORKER = auto()
 
 
+class CarryOverPolicy(StrEnum):
+    NONE = auto()
+    ONE_YEAR = auto()
+    NO_EXPIRY = auto()
+
+
 class Facility(Base):
     __tablename__ = "facilities"
 
@@ -31,11 +37,24 @@ class Facility(Base):
     min_rest_hours: Mapped[int] = mapped_column(default=11)
     weekly_hours: Mapped[int] = mapped_column(default=45)
     employment_type: Mapped[EmploymentType] = mapped_column(default=EmploymentType.WORKER)
+    # Phones drop what they have stored when this changes.
+    erasure_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property
     def zone_info(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+
+class CarryOverRule(Base):
+    """What unused leave carries into `from_year` and each later year, until the next rule."""
+
+    __tablename__ = "carry_over_rules"
+
+    facility_id: Mapped[UUID] = mapped_column(primary_key=True)
+    employment_type: Mapped[EmploymentType] = mapped_column(primary_key=True)
+    from_year: Mapped[int] = mapped_column(primary_key=True)
+    policy: Mapped[CarryOverPolicy]
 
 
 class Department(FacilityRecord):

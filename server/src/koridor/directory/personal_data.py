@@ -7,7 +7,13 @@ from koridor.core.personal_data import (
     TextSource,
 )
 from koridor.directory.models import Department, DepartmentManager, Facility, Team, TeamMember
-from koridor.directory.staff_models import Staff, StaffContact, StaffEntitlement, StaffRole
+from koridor.directory.staff_models import (
+    FormerIdentifier,
+    Staff,
+    StaffContact,
+    StaffEntitlement,
+    StaffRole,
+)
 
 PERSONAL_DATA = PersonalData(
     sections={
@@ -16,11 +22,13 @@ PERSONAL_DATA = PersonalData(
         "roles": Section(StaffRole.staff_id),
         "managedDepartments": Section(DepartmentManager.staff_id),
         "teams": Section(TeamMember.staff_id),
+        "formerAddresses": Section(FormerIdentifier.staff_id),
         "entitlements": Section(StaffEntitlement.staff_id),
     },
     erasures=[
         *map(delete, (DepartmentManager, StaffContact, StaffRole, TeamMember)),
         update(StaffEntitlement).values(staff_number=null()),
+        update(FormerIdentifier).values(staff_id=null()),
     ],
     text_sources=[
         TextSource(StaffEntitlement.staff_id == STAFF_ID, [StaffEntitlement.staff_number])
@@ -31,5 +39,6 @@ PERSONAL_DATA = PersonalData(
         Facility.currency,
         Department.name,
         Team.name,
+        FormerIdentifier.digest,
     ],
 )

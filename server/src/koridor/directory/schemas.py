@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from koridor.core.schemas import ApiModel
-from koridor.directory.models import LeaveCounting
+from koridor.directory.models import EmploymentType, LeaveCounting
 from koridor.directory.staff_schemas import StaffRead
 
 
@@ -15,6 +15,8 @@ class FacilityRead(ApiModel):
     leave_counting: LeaveCounting
     min_rest_hours: int
     weekly_hours: int
+    employment_type: EmploymentType
+    erasure_count: int = Field(description="When it changes, stored text may have been erased.")
 
 
 class DepartmentRead(ApiModel):

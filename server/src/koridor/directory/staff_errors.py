@@ -14,6 +14,7 @@ class StaffErrorCode(StrEnum):
     STAFF_ALREADY_JOINED = auto()
     STAFF_ANONYMIZED = auto()
     STAFF_INACTIVE = auto()
+    STAFF_NUMBER_TAKEN = auto()
 
 
 @contextmanager

@@ -66,3 +66,14 @@ class StaffEntitlement(Base):
     employment_type: Mapped[EmploymentType | None]
     staff_number: Mapped[str | None]
     start_date: Mapped[date | None]
+
+
+class FormerIdentifier(Base):
+    """The keyed digest of an address or staff number that is no longer in use."""
+
+    __tablename__ = "former_identifiers"
+
+    facility_id: Mapped[UUID] = mapped_column(primary_key=True)
+    digest: Mapped[str] = mapped_column(primary_key=True)
+    # Null after a deletion.
+    staff_id: Mapped[UUID | None]

@@ -2,9 +2,13 @@ from sqlalchemy import null, update
 
 from koridor.core.domain import Domain
 from koridor.core.personal_data import STAFF_ID, PersonalData, Section, TextSource
+from koridor.employment.errors import EmploymentErrorCode
 from koridor.employment.models import EmploymentPeriod, WorkedHours
+from koridor.employment.router import router
 
 EMPLOYMENT_DOMAIN = Domain(
+    routers=[router],
+    error_codes=list(EmploymentErrorCode),
     personal_data=PersonalData(
         sections={
             "employmentHistory": Section(EmploymentPeriod.staff_id),
@@ -19,5 +23,5 @@ EMPLOYMENT_DOMAIN = Domain(
             TextSource(EmploymentPeriod.staff_id == STAFF_ID, [EmploymentPeriod.title]),
             TextSource(WorkedHours.recorded_by == STAFF_ID, [WorkedHours.encrypted_reason]),
         ],
-    )
+    ),
 )

@@ -12,6 +12,7 @@ from koridor.core.public_holidays import find_public_holiday
 from koridor.directory.models import EmploymentType
 from koridor.employment.history import EmploymentHistory
 
+STATUTORY_WEEKLY_HOURS = {EmploymentType.CIVIL_SERVANT: 40, EmploymentType.WORKER: 45}
 WORKDAYS_PER_WEEK = 5
 # A half-day holiday leaves five of a day's eight hours.
 HALF_DAY_SHARE = 5 / 8

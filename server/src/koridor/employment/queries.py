@@ -6,11 +6,18 @@ from uuid import UUID
 
 from sqlalchemy import Row, func, select
 
+from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
+from koridor.core.errors import InvalidInputError
+from koridor.core.local_time import ONE_DAY, get_local_date, get_month_start
 from koridor.directory.models import EmploymentType
+from koridor.directory.queries import get_facility
+from koridor.directory.staff_readers import require_self_or_manager
+from koridor.employment.errors import EmploymentErrorCode
 from koridor.employment.history import EmploymentHistory, Terms
 from koridor.employment.models import EmploymentPeriod
+from koridor.employment.schemas import EmploymentPeriodRead
 
 
 async def load_employments(
@@ -44,6 +51,26 @@ def group_periods(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, Employmen
     return {staff_id: EmploymentHistory(terms) for staff_id, terms in periods.items()}
 
 
-async def set_effective_date(session: Session, day: date) -> None:
-    """Make the history triggers date this transaction's changes from `day`."""
+async def list_periods(
+    session: Session, *, actor: Actor, staff_id: UUID
+) -> list[EmploymentPeriodRead]:
+    """List from the latest, without the period before the person was added."""
+    await require_self_or_manager(session, actor=actor, staff_id=staff_id)
+    history = await load_employment(session, staff_id=staff_id)
+    return [EmploymentPeriodRead.model_validate(terms) for terms in history.periods[:0:-1]]
+
+
+async def set_effective_date(session: Session, *, actor: Actor, day: date) -> None:
+    """Make the history triggers date this transaction's changes from `day`.
+
+    A month's payroll is prepared in the next one, so anything earlier is closed.
+    """
+    today = get_local_date((await get_facility(session, actor=actor)).zone_info)
+    min_date = get_month_start(get_month_start(today) - ONE_DAY)
+    if not min_date <= day <= today:
+        raise InvalidInputError(
+            EmploymentErrorCode.EFFECTIVE_DATE_OUT_OF_RANGE,
+            f"effectiveDate ({day}) must be from {min_date} to {today}",
+            field="effectiveDate",
+        )
     await session.execute(select(func.set_config("app.effective_date", day.isoformat(), True)))

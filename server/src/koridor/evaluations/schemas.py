@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -51,5 +51,6 @@ class EvaluationUpdate(ApiModel):
 
 
 class EvaluationCreate(EvaluationUpdate):
+    id: UUID = Field(default_factory=uuid4, description="A repeat returns the first result.")
     staff_id: UUID
     period: Quarter

@@ -43,8 +43,12 @@ async def create_evaluation(
             f"period ({values.period}) must not be after {current_period}",
             field="period",
         )
+    await acquire_advisory_lock(session, f"evaluations:{staff.id}")
+    if stored_evaluation := await session.get(Evaluation, values.id):
+        return serialize_evaluation(session, stored_evaluation)
     await require_unevaluated_period(session, actor=actor, values=values)
     evaluation = Evaluation(
+        id=values.id,
         facility_id=actor.facility_id,
         staff_id=staff.id,
         evaluator_id=actor.id,
@@ -73,7 +77,6 @@ async def lock_own_evaluation(session: Session, evaluation_id: UUID) -> Evaluati
 async def require_unevaluated_period(
     session: Session, *, actor: Actor, values: EvaluationCreate
 ) -> None:
-    await acquire_advisory_lock(session, f"evaluations:{values.staff_id}")
     existing_id = await session.scalar(
         select(Evaluation.id).filter_by(
             staff_id=values.staff_id, period=values.period, evaluator_id=actor.id

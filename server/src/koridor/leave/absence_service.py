@@ -1,7 +1,7 @@
 """An absence is a day on which a person missed work without approved leave."""
 
 from datetime import date
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -25,7 +25,11 @@ from koridor.realtime.schemas import QueryTopic
 
 
 async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreate) -> AbsenceRead:
-    absence = Absence(id=uuid4(), facility_id=actor.facility_id, staff_id=values.staff_id)
+    await get_supervised_staff(session, actor=actor, staff_id=values.staff_id)
+    await acquire_leave_lock(session, staff_id=values.staff_id)
+    if stored_absence := await session.get(Absence, values.id):
+        return serialize_absence(session, stored_absence)
+    absence = Absence(id=values.id, facility_id=actor.facility_id, staff_id=values.staff_id)
     return await save_absence(session, absence, actor=actor, values=values)
 
 

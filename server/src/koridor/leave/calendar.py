@@ -6,9 +6,10 @@ from functools import cache
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import get_local_date, list_dates
 from koridor.core.public_holidays import get_public_holidays
-from koridor.directory.models import Facility, LeaveCounting
-from koridor.leave.charges import get_day_weight
+from koridor.directory.models import EmploymentType, Facility
+from koridor.leave.charges import choose_charge_rule, get_day_weight
 from koridor.leave.errors import LeaveErrorCode
+from koridor.leave.models import ChargeRule, LeaveType
 from koridor.leave.schemas import LeaveCalendar, LeaveDayWeight, LeaveHoliday, LeavePeriod
 
 MAX_DAY_COUNT = 366
@@ -19,12 +20,13 @@ def list_leave_years(facility: Facility) -> range:
     return range(current_year - 1, current_year + 2)
 
 
-def get_leave_calendar(facility: Facility) -> LeaveCalendar:
-    return build_leave_calendar(list_leave_years(facility), facility.leave_counting)
+def get_leave_calendar(facility: Facility, employment_type: EmploymentType) -> LeaveCalendar:
+    rule = choose_charge_rule(LeaveType.ANNUAL, employment_type, facility.leave_counting)
+    return build_leave_calendar(list_leave_years(facility), rule)
 
 
 @cache
-def build_leave_calendar(years: range, counting: LeaveCounting) -> LeaveCalendar:
+def build_leave_calendar(years: range, counting: ChargeRule) -> LeaveCalendar:
     min_date, max_date = date(years[0], 1, 1), date(years[-1], 12, 31)
     weights = {day: get_day_weight(day, counting) for day in list_dates(min_date, max_date)}
     return LeaveCalendar(
@@ -45,7 +47,8 @@ def build_leave_calendar(years: range, counting: LeaveCounting) -> LeaveCalendar
     )
 
 
-def validate_leave_period(period: LeavePeriod, calendar: LeaveCalendar) -> None:
+def validate_leave_period(period: LeavePeriod, years: range) -> None:
+    calendar = build_leave_calendar(years, ChargeRule.CALENDAR_DAYS)
     day_count = (period.end_date - period.start_date).days + 1
     if day_count < 1:
         raise InvalidInputError(

@@ -2,19 +2,30 @@
 
 from calendar import SUNDAY
 from collections import defaultdict
+from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 
-from koridor.core.local_time import list_dates
+from koridor.core.local_time import is_weekend
 from koridor.core.public_holidays import find_public_holiday
-from koridor.directory.models import LeaveCounting
+from koridor.directory.models import EmploymentType, LeaveCounting
+from koridor.leave.models import ChargeRule, LeaveType
 
 WEEKLY_REST_DAY = SUNDAY
 
 
-def get_day_weight(day: date, counting: LeaveCounting) -> Decimal:
-    """Return the charge for `day`. WORKING_DAYS follows Labour Law 4857, article 56."""
-    if counting == LeaveCounting.CALENDAR_DAYS:
+def choose_charge_rule(
+    leave_type: LeaveType, employment_type: EmploymentType, counting: LeaveCounting
+) -> ChargeRule:
+    if leave_type == LeaveType.SICK:
+        return ChargeRule.CALENDAR_DAYS
+    if employment_type == EmploymentType.CIVIL_SERVANT:
+        return ChargeRule.CIVIL_SERVICE
+    return ChargeRule(counting)
+
+
+def get_day_weight(day: date, rule: ChargeRule) -> Decimal:
+    if rule == ChargeRule.CALENDAR_DAYS or (rule == ChargeRule.CIVIL_SERVICE and is_weekend(day)):
         return Decimal(1)
     if day.weekday() == WEEKLY_REST_DAY:
         return Decimal(0)
@@ -24,10 +35,8 @@ def get_day_weight(day: date, counting: LeaveCounting) -> Decimal:
     return Decimal("0.5") if holiday.is_half_day else Decimal(0)
 
 
-def calculate_days_by_year(
-    start_date: date, end_date: date, counting: LeaveCounting
-) -> dict[int, Decimal]:
-    days_by_year: dict[int, Decimal] = defaultdict(Decimal)
-    for day in list_dates(start_date, end_date):
-        days_by_year[day.year] += get_day_weight(day, counting)
-    return dict(days_by_year)
+def calculate_days_by_year(dates: Iterable[date], rule: ChargeRule) -> defaultdict[int, Decimal]:
+    days_by_year: defaultdict[int, Decimal] = defaultdict(Decimal)
+    for day in dates:
+        days_by_year[day.year] += get_day_weight(day, rule)
+    return days_by_year

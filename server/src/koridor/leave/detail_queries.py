@@ -13,14 +13,19 @@ from koridor.directory.staff_models import Staff
 from koridor.leave.access import can_decide_leave
 from koridor.leave.balances import calculate_balances, get_days_by_year
 from koridor.leave.filters import build_active_overlap_condition, build_department_condition
-from koridor.leave.models import Absence, LeaveRequest
+from koridor.leave.models import Absence, LeaveEvent, LeaveRequest
 from koridor.leave.schemas import (
     AbsenceRead,
     LeaveAffectedShift,
+    LeaveEventRead,
     LeaveRequestDetail,
     LeaveRequestRead,
 )
-from koridor.leave.serializers import serialize_absence, serialize_leave_request
+from koridor.leave.serializers import (
+    serialize_absence,
+    serialize_leave_event,
+    serialize_leave_request,
+)
 from koridor.shifts.availability import load_availability
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
 from koridor.shifts.schemas import UnavailabilityKind
@@ -34,12 +39,18 @@ async def get_leave_request(
     years = list(get_days_by_year(request))
     return LeaveRequestDetail(
         request=serialize_leave_request(session, request),
+        events=await list_leave_events(session, request),
         can_decide=can_decide,
         balances=await calculate_balances(session, staff_id=request.staff_id, years=years),
         absences=await list_covered_absences(session, request),
         affected_shifts=await list_affected_shifts(session, actor, request) if can_decide else [],
         colleague_requests=await list_colleague_requests(session, request),
     )
+
+
+async def list_leave_events(session: Session, request: LeaveRequest) -> list[LeaveEventRead]:
+    statement = select(LeaveEvent).filter_by(request_id=request.id).order_by(LeaveEvent.at)
+    return [serialize_leave_event(session, event) for event in await session.scalars(statement)]
 
 
 async def list_covered_absences(session: Session, request: LeaveRequest) -> list[AbsenceRead]:

@@ -1,5 +1,8 @@
 """Live updates, notifications and audit events for leave."""
 
+from datetime import date
+from decimal import Decimal
+
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
@@ -7,18 +10,43 @@ from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationKind
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_readers import list_self_and_manager_rooms
-from koridor.leave.models import LeaveRequest, LeaveStatus
+from koridor.leave.models import LeaveEvent, LeaveEventKind, LeaveRequest, LeaveStatus
 from koridor.leave.schemas import LeaveChange, LeaveRequestRead
 from koridor.leave.serializers import serialize_leave_request
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 
-AUDIT_ACTIONS_BY_STATUS = {
-    LeaveStatus.APPROVED: AuditAction.LEAVE_APPROVED,
-    LeaveStatus.REJECTED: AuditAction.LEAVE_REJECTED,
-    LeaveStatus.CANCELLED: AuditAction.LEAVE_CANCELLED,
+AUDIT_ACTIONS = {
+    LeaveEventKind.APPROVED: AuditAction.LEAVE_APPROVED,
+    LeaveEventKind.REJECTED: AuditAction.LEAVE_REJECTED,
+    LeaveEventKind.CANCELLED: AuditAction.LEAVE_CANCELLED,
+    LeaveEventKind.SHORTENED: AuditAction.LEAVE_SHORTENED,
 }
+
+
+def append_leave_event(
+    session: Session,
+    request: LeaveRequest,
+    *,
+    actor: Actor,
+    kind: LeaveEventKind,
+    note: str = "",
+    refunded_days: Decimal = Decimal(0),
+    previous_end_date: date | None = None,
+) -> LeaveEvent:
+    event = LeaveEvent(
+        facility_id=request.facility_id,
+        request_id=request.id,
+        staff_id=request.staff_id,
+        kind=kind,
+        actor_id=actor.id,
+        encrypted_note=session.context.cipher.encrypt_optional_text(note),
+        refunded_days=refunded_days,
+        previous_end_date=previous_end_date,
+    )
+    session.add(event)
+    return event
 
 
 async def publish_leave_change(
@@ -40,6 +68,7 @@ async def publish_leave_change(
 async def publish_leave_decision(
     session: Session,
     request: LeaveRequest,
+    event: LeaveEvent,
     *,
     actor: Actor,
     requester: Staff,
@@ -54,7 +83,7 @@ async def publish_leave_decision(
     record_audit_event(
         session,
         actor=actor,
-        action=AUDIT_ACTIONS_BY_STATUS[request.status],
+        action=AUDIT_ACTIONS[event.kind],
         subject_staff_id=requester.id,
         department_id=requester.department_id,
         details=details,

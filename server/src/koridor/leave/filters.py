@@ -7,8 +7,8 @@ from sqlalchemy import ColumnElement, and_, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.directory.staff_models import Staff
 from koridor.directory.staff_readers import require_self_or_manager
+from koridor.employment.models import EmploymentPeriod
 from koridor.leave.models import ACTIVE_LEAVE_STATUSES, Absence, LeaveRequest
 from koridor.leave.schemas import StaffPeriodQuery
 
@@ -25,7 +25,20 @@ def build_active_overlap_condition(start_date: date, end_date: date) -> ColumnEl
 def build_department_condition(
     model: type[LeaveRequest | Absence], department_id: UUID
 ) -> ColumnElement[bool]:
-    return model.staff_id.in_(select(Staff.id).filter_by(department_id=department_id))
+    """Match the records that start on a day when their person was in the department."""
+    start_date = LeaveRequest.start_date if model is LeaveRequest else Absence.date
+    member_ids = select(EmploymentPeriod.staff_id).filter_by(department_id=department_id)
+    department_on_start_date = (
+        select(EmploymentPeriod.department_id)
+        .where(
+            EmploymentPeriod.staff_id == model.staff_id, EmploymentPeriod.valid_from <= start_date
+        )
+        .order_by(EmploymentPeriod.valid_from.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    # The second condition implies the first, which selects an index.
+    return model.staff_id.in_(member_ids) & (department_on_start_date == department_id)
 
 
 async def build_staff_conditions(

@@ -31,6 +31,8 @@ SUBJECT = Subject(
 LEAVE = Target(NotificationCategory.LEAVE, SUBJECT, "leave/{record_id}")
 LEAVE_APPROVAL = Target(NotificationCategory.APPROVALS, SUBJECT, "approvals")
 
+LEAVE_BALANCE = Target(NotificationCategory.LEAVE, Subject(TITLE), "staff/{record_id}/leave/ledger")
+
 
 class LeaveNotification(NotificationKind):
     LEAVE_REQUESTED = (
@@ -49,6 +51,12 @@ class LeaveNotification(NotificationKind):
         "{actor} rejected your leave request.",
     )
     LEAVE_CANCELLED = LEAVE, "{actor} izninizi iptal etti.", "{actor} cancelled your leave."
+    LEAVE_SHORTENED = LEAVE, "{actor} izninizi kısalttı.", "{actor} shortened your leave."
+    LEAVE_BALANCE_ADJUSTED = (
+        LEAVE_BALANCE,
+        "{actor} yıllık izin bakiyenizi düzeltti.",
+        "{actor} adjusted your annual leave balance.",
+    )
     LEAVE_RECORDED = (
         LEAVE,
         "{actor} sizin adınıza izin kaydı girdi.",

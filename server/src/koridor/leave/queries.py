@@ -11,6 +11,7 @@ from koridor.core.pagination import Page, fetch_page
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_readers import require_self_or_manager
+from koridor.employment.queries import load_employment
 from koridor.leave.access import build_supervised_condition
 from koridor.leave.balances import calculate_balances
 from koridor.leave.calendar import MAX_DAY_COUNT, get_leave_calendar, list_leave_years
@@ -33,7 +34,8 @@ MAX_OFFLINE_REQUEST_COUNT = 500
 
 async def get_offline_leave(session: Session, *, actor: Actor) -> LeaveOfflineSet:
     facility = await get_facility(session, actor=actor)
-    calendar = get_leave_calendar(facility)
+    history = await load_employment(session, staff_id=actor.id)
+    calendar = get_leave_calendar(facility, history.periods[-1].employment_type)
     requests = await session.scalars(
         select(LeaveRequest)
         .filter_by(staff_id=actor.id)

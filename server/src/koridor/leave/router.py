@@ -5,15 +5,19 @@ from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page
 from koridor.http.dependencies import ActorDep, SessionDep
-from koridor.leave import detail_queries, queries, service
+from koridor.leave import detail_queries, ledger_service, queries, service
 from koridor.leave.models import LeaveStatus
 from koridor.leave.schemas import (
+    LeaveAdjustmentCreate,
     LeaveBalance,
     LeaveDecision,
+    LeaveLedgerRead,
     LeaveOfflineSet,
     LeaveRequestDetail,
     LeaveRequestQuery,
     LeaveRequestRead,
+    LeaveShortening,
+    OpeningBalanceUpdate,
     SickLeaveCreate,
 )
 
@@ -82,3 +86,31 @@ async def record_sick_leave(
     session: SessionDep, actor: ActorDep, body: SickLeaveCreate
 ) -> LeaveRequestRead:
     return await service.record_sick_leave(session, actor=actor, values=body)
+
+
+@router.post("/requests/{request_id}/shorten")
+async def shorten_leave(
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: LeaveShortening
+) -> LeaveRequestRead:
+    return await service.shorten_leave(session, actor=actor, request_id=request_id, values=body)
+
+
+@router.get("/ledger")
+async def get_leave_ledger(
+    session: SessionDep, actor: ActorDep, staff_id: Annotated[UUID, Query(alias="staffId")]
+) -> LeaveLedgerRead:
+    return await ledger_service.get_ledger(session, actor=actor, staff_id=staff_id)
+
+
+@router.post("/adjustments", status_code=201)
+async def adjust_leave_balance(
+    session: SessionDep, actor: ActorDep, body: LeaveAdjustmentCreate
+) -> LeaveLedgerRead:
+    return await ledger_service.adjust_balance(session, actor=actor, values=body)
+
+
+@router.put("/opening-balance")
+async def set_opening_balance(
+    session: SessionDep, actor: ActorDep, body: OpeningBalanceUpdate
+) -> LeaveLedgerRead:
+    return await ledger_service.set_opening_balance(session, actor=actor, values=body)

@@ -8,10 +8,11 @@ from pydantic import Field
 
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, Date, Note
-from koridor.directory.models import LeaveCounting
-from koridor.leave.models import LeaveStatus, LeaveType
+from koridor.leave.models import AdjustmentKind, ChargeRule, LeaveEventKind, LeaveStatus, LeaveType
 from koridor.shifts.models import ShiftRole
 from koridor.sync.schemas import OutboxItemBase
+
+MAX_OPENING_DAYS = 999
 
 
 class LeaveRequestRead(ApiModel):
@@ -22,6 +23,8 @@ class LeaveRequestRead(ApiModel):
     end_date: datetime.date
     start_year_days: float = Field(description="Days charged to the year of startDate.")
     next_year_days: float = Field(description="Days charged to the year after that of startDate.")
+    start_year_refund: float = Field(description="The part of startYearDays that was returned.")
+    next_year_refund: float
     status: LeaveStatus
     note: str = ""
     created_by: UUID
@@ -44,9 +47,39 @@ class LeaveBalance(ApiModel):
 
     year: int
     entitled_days: int
+    carried_days: float
+    adjusted_days: float
     approved_days: float
     pending_days: float
     remaining_days: float
+
+
+class LeaveAdjustmentRead(ApiModel):
+    id: UUID
+    year: int
+    kind: AdjustmentKind
+    days: float
+    note: str = ""
+    created_by: UUID
+    created_at: datetime.datetime
+
+
+class LeaveLedgerRead(ApiModel):
+    first_year: int
+    opening_days: float | None = Field(description="Null until an admin confirms it.")
+    has_carry_over: bool
+    balances: list[LeaveBalance] = Field(description="From firstYear to next year.")
+    adjustments: list[LeaveAdjustmentRead]
+
+
+class LeaveEventRead(ApiModel):
+    id: UUID
+    kind: LeaveEventKind
+    actor_id: UUID
+    at: datetime.datetime
+    note: str = ""
+    refunded_days: float = Field(description="Negative if days were charged again.")
+    previous_end_date: datetime.date | None
 
 
 class LeaveDayWeight(ApiModel):
@@ -63,7 +96,7 @@ class LeaveHoliday(ApiModel):
 class LeaveCalendar(ApiModel):
     """The dates that a request may cover, and their charge."""
 
-    counting: LeaveCounting
+    counting: ChargeRule
     min_date: datetime.date
     max_date: datetime.date
     max_day_count: int
@@ -96,6 +129,7 @@ class LeaveAffectedShift(ApiModel):
 
 class LeaveRequestDetail(ApiModel):
     request: LeaveRequestRead
+    events: list[LeaveEventRead] = Field(description="From the oldest.")
     can_decide: bool = Field(description="Whether the actor may approve, reject and cancel.")
     balances: list[LeaveBalance] = Field(description="One for each year of the request.")
     absences: list[AbsenceRead] = Field(description="The requester's absences in the period.")
@@ -136,12 +170,35 @@ class LeaveDecision(ApiModel):
     note: Note = ""
 
 
+class LeaveShortening(LeaveDecision):
+    end_date: Date
+
+
+class LeaveAdjustmentCreate(ApiModel):
+    id: UUID = Field(description="A repeat returns the first result.")
+    staff_id: UUID
+    year: int = Field(ge=2000, le=2099)
+    days: float = Field(ge=-365, le=365, multiple_of=0.5)
+    note: Annotated[Note, Field(min_length=1)]
+
+
+class OpeningBalanceUpdate(ApiModel):
+    staff_id: UUID
+    days: float = Field(
+        ge=-MAX_OPENING_DAYS,
+        le=MAX_OPENING_DAYS,
+        multiple_of=0.5,
+        description="What the person had left when they entered Koridor, older days included.",
+    )
+
+
 class AbsenceUpdate(ApiModel):
     date: Date
     reason: Annotated[Note, Field(min_length=1)]
 
 
 class AbsenceCreate(AbsenceUpdate):
+    id: UUID = Field(default_factory=uuid4, description="A repeat returns the first result.")
     staff_id: UUID
 
 

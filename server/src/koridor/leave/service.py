@@ -1,14 +1,11 @@
 """Leave rules. A requester's edits arrive as outbox items; decisions need a connection."""
 
-from decimal import Decimal
 from uuid import UUID
-
-from sqlalchemy import select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
-from koridor.core.errors import ConflictError, require_permission
+from koridor.core.errors import ConflictError, InvalidInputError, require_permission
 from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
@@ -16,20 +13,21 @@ from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_manager_or_admin_ids, require_active_staff
 from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.balances import require_sufficient_balance
-from koridor.leave.calendar import get_leave_calendar, validate_leave_period
-from koridor.leave.charges import calculate_days_by_year
+from koridor.leave.calendar import list_leave_years
 from koridor.leave.errors import LeaveErrorCode
-from koridor.leave.events import publish_leave_change, publish_leave_decision
-from koridor.leave.filters import build_active_overlap_condition
-from koridor.leave.models import LeaveRequest, LeaveStatus, LeaveType
+from koridor.leave.events import append_leave_event, publish_leave_change, publish_leave_decision
+from koridor.leave.models import LeaveEventKind, LeaveRequest, LeaveStatus, LeaveType
 from koridor.leave.notification_kinds import LeaveNotification
+from koridor.leave.periods import set_leave_period
+from koridor.leave.refunds import refund_sick_days, update_refund
 from koridor.leave.schemas import (
-    LeavePeriod,
     LeaveRequestItem,
     LeaveRequestRead,
+    LeaveShortening,
     LeaveWithdrawItem,
     SickLeaveCreate,
 )
+from koridor.leave.serializers import serialize_leave_request
 from koridor.notifications.service import send_notification
 
 PREVIOUS_STATUSES = {
@@ -56,8 +54,9 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
         created_by=actor.id,
         created_at=item.updated_at,
     )
+    await acquire_leave_lock(session, staff_id=actor.id)
     await set_leave_period(session, request, actor=actor, period=item.payload)
-    await require_sufficient_balance(session, request)
+    await require_available_days(session, request, actor=actor)
     session.add(request)
     await publish_leave_change(session, request, requester=requester)
     send_notification(
@@ -91,15 +90,14 @@ async def decide_leave(
     """Approve or reject a pending request, or cancel an approved one, as `status` selects."""
     request = await lock_leave_request(session, request_id)
     requester = await get_supervised_staff(session, actor=actor, staff_id=request.staff_id)
+    if (request.status, request.decided_by) == (status, actor.id):
+        return serialize_leave_request(session, request)
     if request.status == LeaveStatus.PENDING and status == LeaveStatus.APPROVED:
-        await require_sufficient_balance(session, request)
+        await require_available_days(session, request, actor=actor)
     set_leave_status(request, status)
-    request.decided_by = actor.id
-    request.decided_at = get_current_time()
-    request.encrypted_decision_note = session.context.cipher.encrypt_optional_text(note)
     kind = NOTIFICATION_KINDS_BY_STATUS[status]
-    return await publish_leave_decision(
-        session, request, actor=actor, requester=requester, kind=kind
+    return await store_decision(
+        session, request, actor=actor, requester=requester, note=note, kind=kind
     )
 
 
@@ -107,6 +105,9 @@ async def record_sick_leave(
     session: Session, *, actor: Actor, values: SickLeaveCreate
 ) -> LeaveRequestRead:
     staff = await get_supervised_staff(session, actor=actor, staff_id=values.staff_id)
+    await acquire_leave_lock(session, staff_id=staff.id)
+    if stored_request := await session.get(LeaveRequest, values.id):
+        return serialize_leave_request(session, stored_request)
     await require_active_staff(session, staff_ids={staff.id}, field="staffId")
     request = LeaveRequest(
         id=values.id,
@@ -115,15 +116,92 @@ async def record_sick_leave(
         type=LeaveType.SICK,
         status=LeaveStatus.APPROVED,
         created_by=actor.id,
-        decided_by=actor.id,
-        decided_at=get_current_time(),
-        encrypted_decision_note=session.context.cipher.encrypt_optional_text(values.note),
     )
     await set_leave_period(session, request, actor=actor, period=values)
-    session.add(request)
-    return await publish_leave_decision(
-        session, request, actor=actor, requester=staff, kind=LeaveNotification.LEAVE_RECORDED
+    kind = LeaveNotification.LEAVE_RECORDED
+    return await store_decision(
+        session, request, actor=actor, requester=staff, note=values.note, kind=kind
     )
+
+
+async def shorten_leave(
+    session: Session, *, actor: Actor, request_id: UUID, values: LeaveShortening
+) -> LeaveRequestRead:
+    request = await lock_leave_request(session, request_id)
+    requester = await get_supervised_staff(session, actor=actor, staff_id=request.staff_id)
+    require_leave_status(request, LeaveStatus.APPROVED)
+    previous_end_date = request.end_date
+    if not request.start_date <= values.end_date <= previous_end_date:
+        raise InvalidInputError(
+            LeaveErrorCode.LEAVE_NOT_SHORTER,
+            f"endDate ({values.end_date}) must be from {request.start_date} to {previous_end_date}",
+            field="endDate",
+        )
+    if values.end_date == previous_end_date:
+        return serialize_leave_request(session, request)
+    request.end_date = values.end_date
+    request.version += 1
+    event = append_leave_event(
+        session,
+        request,
+        actor=actor,
+        kind=LeaveEventKind.SHORTENED,
+        note=values.note,
+        refunded_days=await update_refund(session, request),
+        previous_end_date=previous_end_date,
+    )
+    if request.type == LeaveType.SICK:
+        await refund_sick_days(
+            session,
+            actor=actor,
+            requester=requester,
+            start_date=values.end_date,
+            end_date=previous_end_date,
+        )
+    kind = LeaveNotification.LEAVE_SHORTENED
+    return await publish_leave_decision(
+        session, request, event, actor=actor, requester=requester, kind=kind
+    )
+
+
+async def store_decision(
+    session: Session,
+    request: LeaveRequest,
+    *,
+    actor: Actor,
+    requester: Staff,
+    note: str,
+    kind: LeaveNotification,
+) -> LeaveRequestRead:
+    """Store the new status of `request` with its history entry and its consequences."""
+    request.decided_by = actor.id
+    request.decided_at = get_current_time()
+    request.encrypted_decision_note = session.context.cipher.encrypt_optional_text(note)
+    session.add(request)
+    await session.flush()
+    event = append_leave_event(
+        session, request, actor=actor, kind=LeaveEventKind(request.status), note=note
+    )
+    if request.type == LeaveType.SICK:
+        await refund_sick_days(
+            session,
+            actor=actor,
+            requester=requester,
+            start_date=request.start_date,
+            end_date=request.end_date,
+        )
+    if request.status == LeaveStatus.APPROVED:
+        for domain in session.context.domains:
+            for handle_approval in domain.leave_approval_handlers:
+                await handle_approval(session, actor, request.id)
+    return await publish_leave_decision(
+        session, request, event, actor=actor, requester=requester, kind=kind
+    )
+
+
+async def require_available_days(session: Session, request: LeaveRequest, *, actor: Actor) -> None:
+    last_year = list_leave_years(await get_facility(session, actor=actor))[-1]
+    await require_sufficient_balance(session, request, last_year=last_year)
 
 
 async def lock_leave_request(session: Session, request_id: UUID) -> LeaveRequest:
@@ -134,46 +212,16 @@ async def lock_leave_request(session: Session, request_id: UUID) -> LeaveRequest
     return request
 
 
-def set_leave_status(request: LeaveRequest, status: LeaveStatus) -> None:
-    if request.status != PREVIOUS_STATUSES[status]:
+def require_leave_status(request: LeaveRequest, expected_status: LeaveStatus) -> None:
+    if request.status != expected_status:
         raise ConflictError(
             LeaveErrorCode.LEAVE_STATUS_CONFLICT,
-            f"leave status cannot change from '{request.status}' to '{status}'",
+            f"leave status is '{request.status}'; expected '{expected_status}'",
             status=request.status,
         )
+
+
+def set_leave_status(request: LeaveRequest, status: LeaveStatus) -> None:
+    require_leave_status(request, PREVIOUS_STATUSES[status])
     request.status = status
     request.version += 1
-
-
-async def set_leave_period(
-    session: Session, request: LeaveRequest, *, actor: Actor, period: LeavePeriod
-) -> None:
-    """Validate `period` under the leave lock, and set the dates and charge of a new `request`."""
-    facility = await get_facility(session, actor=actor)
-    validate_leave_period(period, get_leave_calendar(facility))
-    await acquire_leave_lock(session, staff_id=request.staff_id)
-    await require_no_overlap(session, staff_id=request.staff_id, period=period)
-    start_date, end_date = period.start_date, period.end_date
-    days_by_year = calculate_days_by_year(start_date, end_date, facility.leave_counting)
-    request.start_date, request.end_date = start_date, end_date
-    request.start_year_days = days_by_year[start_date.year]
-    request.next_year_days = days_by_year.get(start_date.year + 1, Decimal(0))
-
-
-async def require_no_overlap(session: Session, *, staff_id: UUID, period: LeavePeriod) -> None:
-    existing_request = await session.scalar(
-        select(LeaveRequest)
-        .filter_by(staff_id=staff_id)
-        .where(build_active_overlap_condition(period.start_date, period.end_date))
-        .order_by(LeaveRequest.start_date)
-        .limit(1)
-    )
-    if existing_request is not None:
-        raise ConflictError(
-            LeaveErrorCode.LEAVE_OVERLAP,
-            f"{period.start_date} to {period.end_date} overlaps request {existing_request.id}",
-            field="startDate",
-            requestId=existing_request.id,
-            startDate=existing_request.start_date,
-            endDate=existing_request.end_date,
-        )

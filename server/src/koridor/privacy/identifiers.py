@@ -1,6 +1,9 @@
 """Finds a person's name, e-mail address and phone number in text, in the ways people type them."""
 
 import re
+from collections.abc import Iterable
+
+from pydantic import BaseModel
 
 # Turkish names are often typed without their diacritics.
 EQUIVALENT_LETTERS = ("iıİIî", "sş", "gğ", "uüû", "oö", "cç", "aâ")
@@ -11,9 +14,26 @@ LETTER = r"[^\W\d_]"
 SUBSCRIBER_DIGIT_COUNT = 10
 
 
-def compile_identifier_pattern(full_name: str, email: str, phone: str | None) -> re.Pattern[str]:
+class Identifiers(BaseModel):
+    full_name: str
+    email: str
+    phone: str | None
+    is_name_shared: bool
+
+
+def is_name_ambiguous(full_name: str, other_names: Iterable[str]) -> bool:
+    """A single word, or a name within someone else's, does not identify the person."""
+    pattern = re.compile(build_name_pattern(full_name), re.IGNORECASE)
+    return len(full_name.split()) < 2 or any(map(pattern.search, other_names))
+
+
+def compile_identifier_pattern(
+    full_name: str | None, email: str, phone: str | None
+) -> re.Pattern[str]:
     # The address comes first because it often contains the name.
-    alternatives = [re.escape(email), build_name_pattern(full_name)]
+    alternatives = [rf"(?<![\w.+-]){re.escape(email)}(?![.-]?\w)"]
+    if full_name is not None:
+        alternatives.append(build_name_pattern(full_name))
     if phone is not None:
         alternatives.append(build_phone_pattern(phone))
     return re.compile("|".join(alternatives), re.IGNORECASE)
@@ -38,4 +58,4 @@ def build_phone_pattern(phone: str) -> str:
         digits[-SUBSCRIBER_DIGIT_COUNT:],
     )
     prefix = rf"(?:(?:\+|00)?{country_code}{PHONE_SEPARATOR})?\(?(?:0{PHONE_SEPARATOR})?"
-    return prefix + PHONE_SEPARATOR.join(subscriber_number)
+    return rf"(?<!\d){prefix}{PHONE_SEPARATOR.join(subscriber_number)}(?!\d)"

@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -32,6 +33,15 @@ class PrivacyRequest(FacilityRecord):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     completed_at: Mapped[datetime | None]
     completed_by: Mapped[UUID | None]
+    # A deleted person's name, address and phone, kept only until the redaction job has finished.
+    encrypted_identifiers: Mapped[bytes | None]
+    redaction_cursor: Mapped[dict[str, Any] | None]
+    redacted_text_count: Mapped[int | None]
+    kept_text_count: Mapped[int | None]
+
+    @property
+    def is_redacting(self) -> bool:
+        return self.encrypted_identifiers is not None
 
     @property
     def due_at(self) -> datetime:

@@ -25,7 +25,7 @@ async def list_privacy_requests(
 async def create_privacy_request(
     session: SessionDep, actor: ActorDep, body: PrivacyRequestCreate
 ) -> PrivacyRequestRead:
-    return await service.create_privacy_request(session, actor=actor, kind=body.kind)
+    return await service.create_privacy_request(session, actor=actor, values=body)
 
 
 @router.post("/{request_id}/withdraw")

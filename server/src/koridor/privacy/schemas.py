@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import JsonValue
+from pydantic import Field, JsonValue
 
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel
@@ -18,10 +18,14 @@ class PrivacyRequestRead(ApiModel):
     completed_at: datetime | None
     completed_by: UUID | None
     download_expires_at: datetime | None
+    is_redacting: bool
+    redacted_text_count: int | None
+    kept_text_count: int | None = Field(description="Texts whose name may mean someone else.")
 
 
 class PrivacyRequestCreate(ApiModel):
     kind: PrivacyRequestKind
+    staff_id: UUID | None = Field(default=None, description="A former employee, for an admin.")
 
 
 class PrivacyRequestQuery(PageQuery):

@@ -1,5 +1,6 @@
 """The life cycle of data and deletion requests."""
 
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,13 +14,16 @@ from koridor.core.errors import ConflictError, require_permission
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.directory.locks import lock_staff_administration
+from koridor.directory.staff_errors import StaffErrorCode
+from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_active_staff_ids
 from koridor.notifications.service import send_notification
 from koridor.privacy.anonymization import anonymize_staff
 from koridor.privacy.errors import PrivacyErrorCode
 from koridor.privacy.models import PrivacyRequest, PrivacyRequestKind, PrivacyRequestStatus
 from koridor.privacy.notification_kinds import PrivacyNotification
-from koridor.privacy.schemas import PrivacyRequestRead
+from koridor.privacy.redaction_job import run_redactions
+from koridor.privacy.schemas import PrivacyRequestCreate, PrivacyRequestRead
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
@@ -27,13 +31,15 @@ from koridor.staff.access_service import run_deactivation_handlers
 
 
 async def create_privacy_request(
-    session: Session, *, actor: Actor, kind: PrivacyRequestKind
+    session: Session, *, actor: Actor, values: PrivacyRequestCreate
 ) -> PrivacyRequestRead:
-    """Return the actor's pending request of `kind`, so that a retry keeps the first deadline."""
-    await lock_privacy_requests(session, staff_id=actor.id)
-    request = await find_pending_request(session, staff_id=actor.id, kind=kind)
+    """Return the person's pending request of that kind, so a retry keeps the first deadline."""
+    staff_id, kind = values.staff_id or actor.id, values.kind
+    await require_requester(session, actor=actor, staff_id=staff_id)
+    await lock_privacy_requests(session, staff_id=staff_id)
+    request = await find_pending_request(session, staff_id=staff_id, kind=kind)
     if request is None:
-        request = PrivacyRequest(facility_id=actor.facility_id, staff_id=actor.id, kind=kind)
+        request = PrivacyRequest(facility_id=actor.facility_id, staff_id=staff_id, kind=kind)
         session.add(request)
         await session.flush()
         publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_CREATED)
@@ -52,11 +58,10 @@ async def create_privacy_request(
 async def withdraw_privacy_request(
     session: Session, *, actor: Actor, request_id: UUID
 ) -> PrivacyRequestRead:
-    await lock_privacy_requests(session, staff_id=actor.id)
     request = await get_record(session, PrivacyRequest, request_id)
-    require_permission(
-        request.staff_id == actor.id, f"staff {actor.id} did not make privacy request {request_id}"
-    )
+    await require_requester(session, actor=actor, staff_id=request.staff_id)
+    await lock_privacy_requests(session, staff_id=request.staff_id)
+    await session.refresh(request)
     require_pending_request(request)
     request.status = PrivacyRequestStatus.WITHDRAWN
     publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_WITHDRAWN)
@@ -77,10 +82,25 @@ async def complete_privacy_request(
         require_pending_request(request)
         if request.kind == PrivacyRequestKind.DELETION:
             await require_no_pending_data_request(owner_session, staff_id=staff_id)
-            await anonymize_staff(owner_session, staff_id=staff_id)
+            identifiers = await anonymize_staff(owner_session, staff_id=staff_id)
+            request.encrypted_identifiers = session.context.cipher.encrypt_text(
+                identifiers.model_dump_json()
+            )
+            owner_session.start_after_commit(partial(run_redactions, session.context))
             await run_deactivation_handlers(owner_session, actor, staff_id)
         mark_request_completed(owner_session, actor, request)
     return PrivacyRequestRead.model_validate(request)
+
+
+async def require_requester(session: Session, *, actor: Actor, staff_id: UUID) -> None:
+    """Everyone speaks for themselves; an admin also for someone who can no longer sign in."""
+    if staff_id == actor.id:
+        return
+    actor.require_admin()
+    staff = await get_record(session, Staff, staff_id)
+    require_permission(not staff.is_active, f"staff {staff_id} is active and must ask in person")
+    if staff.is_anonymized:
+        raise ConflictError(StaffErrorCode.STAFF_ANONYMIZED, f"staff {staff_id} is anonymized")
 
 
 def mark_request_completed(session: Session, actor: Actor, request: PrivacyRequest) -> None:

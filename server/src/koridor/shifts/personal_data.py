@@ -47,11 +47,7 @@ PERSONAL_DATA = PersonalData(
         ),
         TextSource(Qualification.facility_id == FACILITY_ID, [Qualification.name]),
         TextSource(ShiftWeek.approver_id == STAFF_ID, [ShiftWeek.note]),
-        TextSource(Shift.facility_id == FACILITY_ID, [Shift.location], has_few_values=True),
-        TextSource(
-            PublishedShift.facility_id == FACILITY_ID,
-            [PublishedShift.location],
-            has_few_values=True,
-        ),
+        TextSource(Shift.facility_id == FACILITY_ID, [Shift.location]),
+        TextSource(PublishedShift.facility_id == FACILITY_ID, [PublishedShift.location]),
     ],
 )

@@ -35,9 +35,13 @@ DELIMITERS = ",;\t|"
 MERGED_RANGE_PATTERN = re.compile(rb"""mergeCell\s+ref=["']([A-Z]+\d+:[A-Z]+\d+)""")
 
 
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(ZIP_SIGNATURE)
+
+
 def read_sheet(content: bytes, guesser: HeaderGuesser) -> list[list[str]]:
     """Return every row, the empty ones too, so that an index gives the row number."""
-    if content.startswith(ZIP_SIGNATURE):
+    if is_workbook(content):
         return read_workbook(content, guesser)
     if content.startswith(OLE_SIGNATURE):
         raise create_format_error("the file is an OLE container")

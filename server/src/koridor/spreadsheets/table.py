@@ -19,7 +19,7 @@ from koridor.spreadsheets.headers import (
     Row,
     get_lookup_key,
 )
-from koridor.spreadsheets.reader import read_sheet
+from koridor.spreadsheets.reader import is_workbook, read_sheet
 from koridor.spreadsheets.schemas import SheetColumn, SheetLayout
 
 FieldT = TypeVar("FieldT", bound=StrEnum)
@@ -82,7 +82,7 @@ def read_table(
             TableRow(
                 row_number,
                 {field: texts[index] for field, texts in texts_by_field.items()},
-                has_extra_cells=any(row[header_count:]),
+                has_extra_cells=not is_workbook(content) and any(row[header_count:]),
             )
             for index, (row_number, row) in enumerate(rows_by_number.items())
         ],

@@ -1,16 +1,22 @@
-import re
-import unicodedata
+import phonenumbers
 
-SEPARATOR_PATTERN = re.compile(r"[\s().\-–]")
-TURKISH_NUMBER_PATTERN = re.compile(r"(?:\+90|0090|90)?0?([2-58][0-9]{9})")
-FOREIGN_NUMBER_PATTERN = re.compile(r"(?:\+|00)(?!90)([1-9][0-9]{6,14})")
+DEFAULT_REGION = "TR"
+TURKISH_DIGIT_COUNT = 10
 
 
 def normalize_phone(value: str) -> str:
     """Return `value` in E.164 format. A number without a country code is Turkish."""
-    compact_value = SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", value))
-    if match := TURKISH_NUMBER_PATTERN.fullmatch(compact_value):
-        return f"+90{match[1]}"
-    if match := FOREIGN_NUMBER_PATTERN.fullmatch(compact_value):
-        return f"+{match[1]}"
-    raise ValueError("must be a 10-digit Turkish number or start with + and a country code")
+    message = "must be a 10-digit Turkish number or start with + and a country code"
+    try:
+        number = phonenumbers.parse(value, DEFAULT_REGION)
+    except phonenumbers.NumberParseException as error:
+        raise ValueError(message) from error
+    # A number from a range that is newer than the library's metadata must still be accepted.
+    is_complete = phonenumbers.is_valid_number(number) or (
+        phonenumbers.is_possible_number(number)
+        and len(phonenumbers.national_significant_number(number)) == TURKISH_DIGIT_COUNT
+    )
+    # E.164 would drop an extension, and the parser reads letters as keypad digits.
+    if not is_complete or number.extension or phonenumbers.is_alpha_number(value):
+        raise ValueError(message)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
@@ -5,17 +6,21 @@ from pydantic import AfterValidator, Field
 from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.actor import Role
-from koridor.core.schemas import ApiModel, Email, Language, Name, Text
+from koridor.core.schemas import ApiModel, Date, Email, Language, Name, Text
+from koridor.directory.models import EmploymentType
 from koridor.directory.staff_schemas import StaffRead
 from koridor.staff.phone import normalize_phone
 
 MAX_ANNUAL_LEAVE_DAYS = 365
 MAX_WEEKLY_HOURS = 168
+MAX_STAFF_NUMBER_LENGTH = 32
 
 Title = Annotated[Text, Field(max_length=120)]
 Phone = Annotated[Text, Field(max_length=32), AfterValidator(normalize_phone)]
 Roles = Annotated[set[Role], Field(min_length=1, max_length=len(Role))]
 AnnualLeaveDays = Annotated[int, Field(ge=0, le=MAX_ANNUAL_LEAVE_DAYS)]
+StaffNumber = Annotated[Text, Field(min_length=1, max_length=MAX_STAFF_NUMBER_LENGTH)]
+StartDate = Annotated[date, Field(ge=date(1950, 1, 1), lt=date(2100, 1, 1))]
 WeeklyHours = Annotated[int, Field(ge=1, le=MAX_WEEKLY_HOURS)]
 
 
@@ -35,7 +40,10 @@ class StaffProfileContact(ApiModel):
 
 class StaffProfileEntitlement(ApiModel):
     annual_leave_days: int
-    weekly_hours: int | None = Field(description="Null means the facility's weekly hours.")
+    weekly_hours: int | None = Field(description="Null means the default.")
+    employment_type: EmploymentType | None = Field(description="Null means the facility's.")
+    staff_number: str | None
+    start_date: date | None
 
 
 class StaffProfile(ApiModel):
@@ -56,6 +64,16 @@ class StaffUpdate(ApiModel):
     phone: Phone | None = None
     annual_leave_days: AnnualLeaveDays | SkipJsonSchema[None] = None
     weekly_hours: WeeklyHours | None = None
+    employment_type: EmploymentType | None = None
+    staff_number: StaffNumber | None = None
+    start_date: StartDate | None = None
+    managed_department_ids: Annotated[set[UUID], Field(max_length=500)] | SkipJsonSchema[None] = (
+        None
+    )
+    effective_date: Date | SkipJsonSchema[None] = Field(
+        default=None,
+        description="By default a department applies from today, and terms from the month's start.",
+    )
 
 
 class StaffPhotoUpdate(ApiModel):

@@ -1,7 +1,6 @@
 """Converts one cell to the value of its column."""
 
 import re
-import unicodedata
 from collections.abc import Callable
 from functools import partial
 
@@ -9,49 +8,27 @@ from pydantic import TypeAdapter, ValidationError
 
 from koridor.core.actor import Role
 from koridor.core.schemas import Email
+from koridor.directory.models import EmploymentType
+from koridor.leave.schemas import MAX_OPENING_DAYS
+from koridor.spreadsheets.cells import (
+    SCIENTIFIC_NOTATION_PATTERN,
+    WHOLE_NUMBER_PATTERN,
+    CellError,
+    parse_date,
+    parse_decimal,
+    parse_text,
+    parse_whole_number,
+    reject_formula_error,
+)
+from koridor.spreadsheets.headers import get_lookup_key
 from koridor.staff.phone import normalize_phone
-from koridor.staff.schemas import MAX_ANNUAL_LEAVE_DAYS, MAX_WEEKLY_HOURS
+from koridor.staff.schemas import MAX_ANNUAL_LEAVE_DAYS, MAX_STAFF_NUMBER_LENGTH, MAX_WEEKLY_HOURS
 from koridor.staff_import.schemas import StaffImportCauseCode as CauseCode
 from koridor.staff_import.schemas import StaffImportColumn as Column
-from koridor.staff_import.vocabulary import ROLES_BY_KEY, get_lookup_key
-
-MAX_TEXT_LENGTH = 120
+from koridor.staff_import.vocabulary import EMPLOYMENT_TYPES_BY_KEY, ROLES_BY_KEY
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
-# Control characters, soft hyphens, zero-width spaces and direction marks from pasted text.
-INVISIBLE_PATTERN = re.compile(
-    r"[\x00-\x08\x0e-\x1f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
-)
-EMPTY_MARKERS = ("-", "–", "—")
-# Such as #N/A and #REF!, or #YOK and #BAŞV! in Turkish Excel.
-FORMULA_ERROR_PATTERN = re.compile(r"#[A-ZĞİŞ/0]+[!?]?")
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
-WHOLE_NUMBER_PATTERN = re.compile(r"(\d{1,15})(?:[.,]00?)?")
 ROLE_SEPARATOR_PATTERN = re.compile(r"[,;/+&|]| ve | and ", re.IGNORECASE)
-
-
-class CellError(Exception):
-    def __init__(self, code: CauseCode, **params: str | int) -> None:
-        super().__init__(code)
-        self.code = code
-        self.params = params
-
-
-def convert_cell_to_text(cell: object) -> str:
-    if cell is None:
-        return ""
-    visible_text = INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", str(cell)))
-    text = " ".join(visible_text.split())
-    return "" if text in EMPTY_MARKERS else text
-
-
-def parse_text(text: str) -> str:
-    if len(text) > MAX_TEXT_LENGTH:
-        raise CellError(CauseCode.TOO_LONG, maxLength=MAX_TEXT_LENGTH)
-    # Excel writes "?" for each letter that the chosen code page lacks.
-    if "?" in text or "\ufffd" in text:
-        raise CellError(CauseCode.UNREADABLE_CHARACTERS)
-    return text
 
 
 def parse_email(text: str) -> str:
@@ -66,7 +43,6 @@ def parse_email(text: str) -> str:
 
 
 def parse_phone(text: str) -> str:
-    # Excel saves a 12-digit number to CSV as it displays it: 9,05321E+11.
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise CellError(CauseCode.PHONE_TRUNCATED)
     number_match = WHOLE_NUMBER_PATTERN.fullmatch(text)
@@ -86,11 +62,28 @@ def parse_roles(text: str) -> list[Role]:
     return sorted(roles)
 
 
-def parse_whole_number(text: str, *, minimum: int, maximum: int) -> int:
-    match = WHOLE_NUMBER_PATTERN.fullmatch(text)
-    if match is None or not minimum <= int(match[1]) <= maximum:
-        raise CellError(CauseCode.INVALID_NUMBER, min=minimum, max=maximum)
-    return int(match[1])
+def parse_staff_number(text: str) -> str:
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        raise CellError(CauseCode.PHONE_TRUNCATED)
+    number_match = WHOLE_NUMBER_PATTERN.fullmatch(text)
+    staff_number = number_match[1] if number_match else text.removeprefix("'")
+    if not staff_number:
+        raise CellError(CauseCode.MISSING_VALUE)
+    return parse_text(staff_number, max_length=MAX_STAFF_NUMBER_LENGTH)
+
+
+def parse_employment_type(text: str) -> EmploymentType:
+    employment_type = EMPLOYMENT_TYPES_BY_KEY.get(get_lookup_key(text))
+    if employment_type is None:
+        raise CellError(CauseCode.UNKNOWN_EMPLOYMENT_TYPE)
+    return employment_type
+
+
+def parse_opening_days(text: str) -> float:
+    days = parse_decimal(text, minimum=-MAX_OPENING_DAYS, maximum=MAX_OPENING_DAYS)
+    if days * 2 % 1:
+        raise CellError(CauseCode.INVALID_DECIMAL, min=-MAX_OPENING_DAYS, max=MAX_OPENING_DAYS)
+    return float(days)
 
 
 PARSERS: dict[Column, Callable[[str], object]] = {
@@ -100,6 +93,10 @@ PARSERS: dict[Column, Callable[[str], object]] = {
     Column.DEPARTMENT: parse_text,
     Column.PHONE: parse_phone,
     Column.ROLES: parse_roles,
+    Column.STAFF_NUMBER: parse_staff_number,
+    Column.EMPLOYMENT_TYPE: parse_employment_type,
+    Column.START_DATE: parse_date,
+    Column.OPENING_LEAVE_DAYS: parse_opening_days,
     Column.ANNUAL_LEAVE_DAYS: partial(parse_whole_number, minimum=0, maximum=MAX_ANNUAL_LEAVE_DAYS),
     Column.WEEKLY_HOURS: partial(parse_whole_number, minimum=1, maximum=MAX_WEEKLY_HOURS),
 }
@@ -111,6 +108,5 @@ def parse_cell(column: Column, text: str) -> object:
         if column in (Column.FULL_NAME, Column.EMAIL):
             raise CellError(CauseCode.MISSING_VALUE)
         return None
-    if FORMULA_ERROR_PATTERN.fullmatch(text):
-        raise CellError(CauseCode.FORMULA_ERROR)
+    reject_formula_error(text)
     return PARSERS[column](text)

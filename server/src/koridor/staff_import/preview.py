@@ -7,59 +7,67 @@ from collections import Counter
 from hashlib import sha256
 
 from koridor.core.actor import Role
+from koridor.directory.former_identifiers import get_staff_number_key
+from koridor.spreadsheets.cells import fold_text
 from koridor.staff_import.cells import PARSERS
+from koridor.staff_import.matching import match_rows
 from koridor.staff_import.parser import ParsedFile, ParsedRow
-from koridor.staff_import.queries import DirectorySnapshot
+from koridor.staff_import.queries import DirectorySnapshot, ExistingStaff
 from koridor.staff_import.schemas import StaffImportCauseCode as CauseCode
 from koridor.staff_import.schemas import StaffImportColumn as Column
 from koridor.staff_import.schemas import (
     StaffImportCreatedRow,
+    StaffImportFlaggedRow,
     StaffImportInvalidRow,
+    StaffImportOptions,
     StaffImportPreview,
     StaffImportUnknownDepartment,
     StaffImportUpdatedRow,
     StaffImportValues,
 )
-from koridor.staff_import.vocabulary import fold_text
 
 VALUE_COLUMNS = tuple(PARSERS)
 
 
 def build_preview(
-    parsed_file: ParsedFile, snapshot: DirectorySnapshot, *, create_departments: bool
+    parsed_file: ParsedFile, snapshot: DirectorySnapshot, options: StaffImportOptions
 ) -> StaffImportPreview:
-    for row in parsed_file.rows:
-        add_account_causes(row, snapshot)
+    matches = match_rows(parsed_file.rows, snapshot)
     unknown_departments = resolve_departments(
-        parsed_file.rows, snapshot.department_names, create_departments=create_departments
+        parsed_file.rows, snapshot.department_names, create_departments=options.create_departments
     )
     preview = StaffImportPreview(
         created=[],
         updated=[],
         refused=[],
+        flagged=[],
         unchanged_count=0,
         unknown_departments=unknown_departments,
         ignored_headers=parsed_file.ignored_headers,
         digest="",
     )
-    for row in parsed_file.rows:
-        add_preview_row(preview, row, snapshot)
+    for row, match in zip(parsed_file.rows, matches, strict=True):
+        if row.department in snapshot.archived_department_names:
+            row.add_cause(CauseCode.DEPARTMENT_ARCHIVED, Column.DEPARTMENT, value=row.department)
+        if row.causes:
+            preview.refused.append(StaffImportInvalidRow.model_validate(row))
+            continue
+        is_included = row.row_number in options.included_row_numbers
+        if match.flag is not None:
+            preview.flagged.append(
+                StaffImportFlaggedRow(
+                    row_number=row.row_number,
+                    full_name=row.full_name,
+                    email=row.email,
+                    flag=match.flag,
+                    staff_id=match.flagged_staff_id,
+                    is_included=is_included,
+                )
+            )
+        if match.flag is None or is_included:
+            add_valid_row(preview, row, match.staff)
     preview.digest = sha256(preview.model_dump_json().encode()).hexdigest()
     return preview
-
-
-def add_account_causes(row: ParsedRow, snapshot: DirectorySnapshot) -> None:
-    if row.email is None:
-        return
-    staff = snapshot.staff_by_email.get(row.email)
-    if row.email in snapshot.other_facility_emails:
-        row.add_cause(CauseCode.EMAIL_TAKEN, Column.EMAIL, value=row.email)
-    if staff is not None and not staff.is_active:
-        row.add_cause(CauseCode.STAFF_DEACTIVATED, Column.EMAIL, value=row.email)
-    # One cell among thousands is too easy to overlook for a grant of full access.
-    is_admin = staff is not None and Role.ADMIN in staff.values.roles
-    if row.roles and Role.ADMIN in row.roles and not is_admin:
-        row.add_cause(CauseCode.ADMIN_ROLE_NOT_ALLOWED, Column.ROLES)
 
 
 def resolve_departments(
@@ -90,26 +98,21 @@ def resolve_departments(
     ]
 
 
-def add_preview_row(
-    preview: StaffImportPreview, row: ParsedRow, snapshot: DirectorySnapshot
-) -> None:
-    if row.department in snapshot.archived_department_names:
-        row.add_cause(CauseCode.DEPARTMENT_ARCHIVED, Column.DEPARTMENT, value=row.department)
-    if row.causes or row.email is None:
-        preview.refused.append(StaffImportInvalidRow.model_validate(row))
-        return
+def add_valid_row(preview: StaffImportPreview, row: ParsedRow, staff: ExistingStaff | None) -> None:
     cell_values = {
         column.value: value
         for column in VALUE_COLUMNS
         if (value := getattr(row, column)) is not None
     }
-    staff = snapshot.staff_by_email.get(row.email)
     if staff is None:
         values = StaffImportValues.model_validate(
             cell_values | {"roles": row.roles or [Role.STAFF]}
         )
         preview.created.append(StaffImportCreatedRow(row_number=row.row_number, values=values))
         return
+    stored_number = staff.values.staff_number
+    if stored_number and row.staff_number_key == get_staff_number_key(stored_number):
+        cell_values["staff_number"] = stored_number
     roles = sorted({*staff.values.roles, *(row.roles or [])})
     values = staff.values.model_copy(update=cell_values | {"roles": roles})
     changed_columns = [

@@ -1,10 +1,15 @@
+from datetime import date
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from koridor.core.actor import Role
 from koridor.core.schemas import ApiModel, Language, Token
+from koridor.directory.models import EmploymentType
+from koridor.spreadsheets.errors import MAX_ROW_COUNT
+from koridor.spreadsheets.schemas import ColumnIndex
 
 
 class StaffImportColumn(StrEnum):
@@ -16,27 +21,47 @@ class StaffImportColumn(StrEnum):
     DEPARTMENT = auto()
     PHONE = auto()
     ROLES = auto()
+    STAFF_NUMBER = auto()
+    EMPLOYMENT_TYPE = auto()
+    START_DATE = auto()
     ANNUAL_LEAVE_DAYS = auto()
+    OPENING_LEAVE_DAYS = auto()
     WEEKLY_HOURS = auto()
 
 
 class StaffImportCauseCode(StrEnum):
     ADMIN_ROLE_NOT_ALLOWED = auto()
+    AMBIGUOUS_DATE = auto()
     DEPARTMENT_ARCHIVED = auto()
     DUPLICATE_EMAIL = auto()
+    DUPLICATE_PERSON = auto()
     EMAIL_TAKEN = auto()
     EXTRA_CELLS = auto()
     FORMULA_ERROR = auto()
+    INVALID_DATE = auto()
+    INVALID_DECIMAL = auto()
     INVALID_EMAIL = auto()
     INVALID_NUMBER = auto()
     INVALID_PHONE = auto()
     MISSING_VALUE = auto()
     PHONE_TRUNCATED = auto()
     STAFF_DEACTIVATED = auto()
+    STAFF_NUMBER_CONFLICT = auto()
     TOO_LONG = auto()
     UNKNOWN_DEPARTMENT = auto()
+    UNKNOWN_EMPLOYMENT_TYPE = auto()
     UNKNOWN_ROLE = auto()
     UNREADABLE_CHARACTERS = auto()
+
+
+class StaffImportFlag(StrEnum):
+    """Why a valid row is skipped unless the admin includes it."""
+
+    ADDRESS_DIFFERS = auto()
+    DELETED = auto()
+    FORMER_ADDRESS = auto()
+    MANAGER_MOVED = auto()
+    SAME_NAME = auto()
 
 
 class StaffImportCause(ApiModel):
@@ -56,6 +81,10 @@ class StaffImportValues(ApiModel):
     roles: list[Role]
     annual_leave_days: int | None = Field(default=None, description="Null means the default.")
     weekly_hours: int | None = Field(default=None, description="Null means the facility's.")
+    staff_number: str | None = None
+    employment_type: EmploymentType | None = None
+    start_date: date | None = None
+    opening_leave_days: float | None = None
 
 
 class StaffImportCreatedRow(ApiModel):
@@ -78,6 +107,15 @@ class StaffImportInvalidRow(ApiModel):
     causes: list[StaffImportCause]
 
 
+class StaffImportFlaggedRow(ApiModel):
+    row_number: int
+    full_name: str
+    email: str
+    flag: StaffImportFlag
+    staff_id: UUID | None = Field(description="The existing person whom the flag concerns.")
+    is_included: bool = Field(description="If true, the row is also in `created` or `updated`.")
+
+
 class StaffImportUnknownDepartment(ApiModel):
     name: str
     row_count: int
@@ -87,6 +125,7 @@ class StaffImportPreview(ApiModel):
     created: list[StaffImportCreatedRow]
     updated: list[StaffImportUpdatedRow]
     refused: list[StaffImportInvalidRow]
+    flagged: list[StaffImportFlaggedRow]
     unchanged_count: int
     unknown_departments: list[StaffImportUnknownDepartment] = Field(
         description="Created if `createDepartments` is true; otherwise their rows are invalid."
@@ -95,9 +134,18 @@ class StaffImportPreview(ApiModel):
     digest: str
 
 
-class StaffImportOptions(ApiModel):
+class StaffImportFile(ApiModel):
     file_id: UUID
+
+
+class StaffImportOptions(StaffImportFile):
     create_departments: bool
+    mapping: dict[StaffImportColumn, ColumnIndex] | None = Field(
+        default=None, description="Null selects the guesses."
+    )
+    included_row_numbers: set[Annotated[int, Field(ge=1, le=2**21)]] = Field(
+        default=set(), max_length=MAX_ROW_COUNT, description="The flagged rows to import."
+    )
 
 
 class StaffImportConfirmation(StaffImportOptions):
@@ -109,5 +157,6 @@ class StaffImportResult(ApiModel):
     created_count: int
     updated_count: int
     refused_count: int
+    skipped_count: int
     unchanged_count: int
     created_department_count: int

@@ -14,7 +14,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.schemas import Language
 from koridor.directory.models import Department
-from koridor.staff_import.cells import convert_cell_to_text
+from koridor.spreadsheets.cells import convert_cell_to_text
 
 MIN_COLUMN_WIDTH = 26
 HEADER_FONT = Font(bold=True)
@@ -48,6 +48,10 @@ TEMPLATE_TEXTS = {
             ["Rol", "Personel", "Personel, Teknisyen veya Birim sorumlusu; virgülle ayırın."],
             ["Yıllık izin (gün)", "20", "0 ile 365 arasında tam sayı."],
             ["Haftalık saat", "40", "Tam sayı. Yalnızca kurumun süresinden farklıysa yazın."],
+            ["Sicil no", "1041", "Varsa kişiler önce bununla eşleştirilir."],
+            ["İstihdam türü", "Memur", "Memur veya İşçi. Boşsa kurumun varsayılanı geçerlidir."],
+            ["İşe başlama tarihi", "15.09.2021", "Gün.ay.yıl."],
+            ["Açılış izin bakiyesi", "12,5", "Koridor’a geçerken kalan izin; devredenler dahil."],
         ],
     ),
     Language.ENGLISH: TemplateTexts(
@@ -65,6 +69,14 @@ TEMPLATE_TEXTS = {
             ["Role", "Staff", "Staff, Technician or Manager; separate several with commas."],
             ["Annual leave (days)", "20", "A whole number from 0 to 365."],
             ["Weekly hours", "40", "A whole number, only if it differs from the facility’s."],
+            ["Staff number", "1041", "Where there is one, people are matched by it first."],
+            ["Employment type", "Civil servant", "Civil servant or Worker; empty for the default."],
+            ["Start date", "2021-09-15", "Year-month-day, or day.month.year."],
+            [
+                "Opening leave balance",
+                "12.5",
+                "Leave left on joining Koridor, with older days.",
+            ],
         ],
     ),
 }

@@ -5,18 +5,22 @@ from uuid import UUID, uuid4
 from pydantic_core import to_json
 from sqlalchemy import text
 
-from koridor.core.actor import Role
+from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.schemas import Language
+from koridor.directory.former_identifiers import store_former_identifiers
 from koridor.directory.staff_errors import convert_email_taken_error
 from koridor.staff_import.schemas import StaffImportPreview, StaffImportValues
 
 ROW_SOURCE = """
 WITH imported AS (
-    SELECT *, CAST(:facility_id AS uuid) AS facility_id, CAST(:language AS text) AS language
+    SELECT *, CAST(:facility_id AS uuid) AS facility_id, CAST(:language AS text) AS language,
+        CAST(:actor_id AS uuid) AS actor_id
     FROM json_to_recordset(CAST(CAST(:rows AS text) AS json)) AS imported_row (
         staff_id uuid, full_name text, email text, title text, department text, phone text,
-        added_roles text[], annual_leave_days integer, weekly_hours integer
+        added_roles text[], annual_leave_days integer, weekly_hours integer,
+        staff_number text, employment_type text, start_date date, opening_leave_days numeric,
+        begins_managing boolean
     )
 )
 """
@@ -36,25 +40,39 @@ SET department_id = excluded.department_id, full_name = excluded.full_name, titl
 UPSERT_CONTACTS = """
 INSERT INTO staff_contacts (staff_id, facility_id, email, phone)
 SELECT staff_id, facility_id, email, phone FROM imported
-ON CONFLICT (staff_id) DO UPDATE SET phone = excluded.phone
+ON CONFLICT (staff_id) DO UPDATE SET email = excluded.email, phone = excluded.phone
 """
 UPDATE_ENTITLEMENTS = """
 UPDATE staff_entitlements AS stored
 SET annual_leave_days = coalesce(imported.annual_leave_days, stored.annual_leave_days),
-    weekly_hours = imported.weekly_hours
+    weekly_hours = imported.weekly_hours, staff_number = imported.staff_number,
+    employment_type = imported.employment_type, start_date = imported.start_date
 FROM imported WHERE stored.staff_id = imported.staff_id
+"""
+INSERT_OPENING_BALANCES = """
+INSERT INTO leave_adjustments (id, facility_id, staff_id, year, kind, days, created_by, created_at)
+SELECT gen_random_uuid(), facility_id, staff_id, first_year.year, 'opening',
+    opening_leave_days - first_year.days - (
+        SELECT coalesce(sum(days), 0) FROM leave_adjustments stored
+        WHERE stored.staff_id = imported.staff_id AND kind = 'opening'
+    ),
+    actor_id, now()
+FROM imported, LATERAL (
+    SELECT year, days FROM leave_entitlements WHERE staff_id = imported.staff_id
+    ORDER BY year LIMIT 1
+) AS first_year
+WHERE opening_leave_days IS NOT NULL
 """
 INSERT_ROLES = """
 INSERT INTO staff_roles (staff_id, facility_id, role)
 SELECT staff_id, facility_id, unnest(added_roles) FROM imported
 ON CONFLICT DO NOTHING
 """
-# A person who gains the manager role manages their own department.
 INSERT_MANAGERS = """
 INSERT INTO department_managers (department_id, staff_id, facility_id)
 SELECT departments.id, staff_id, imported.facility_id
 FROM imported JOIN departments ON departments.name = imported.department
-WHERE 'manager' = ANY (added_roles)
+WHERE begins_managing
 ON CONFLICT DO NOTHING
 """
 STATEMENTS = (
@@ -62,27 +80,50 @@ STATEMENTS = (
     UPSERT_STAFF,
     UPSERT_CONTACTS,
     UPDATE_ENTITLEMENTS,
+    INSERT_OPENING_BALANCES,
     INSERT_ROLES,
     INSERT_MANAGERS,
 )
 
 
 async def apply_preview(
-    session: Session, preview: StaffImportPreview, *, facility_id: UUID, language: Language
-) -> None:
-    rows = [build_row(uuid4(), row.values, previous_roles=[]) for row in preview.created]
-    rows += [
-        build_row(row.staff_id, row.values, previous_roles=row.previous_values.roles)
-        for row in preview.updated
-    ]
-    parameters = {"rows": to_json(rows).decode(), "facility_id": facility_id, "language": language}
+    session: Session, preview: StaffImportPreview, *, actor: Actor, language: Language
+) -> list[UUID]:
+    """Return the ids of the created people, in the preview's order."""
+    created_rows = {uuid4(): row for row in preview.created}
+    rows = [build_row(staff_id, row.values, None) for staff_id, row in created_rows.items()]
+    rows += [build_row(row.staff_id, row.values, row.previous_values) for row in preview.updated]
+    parameters = {
+        "rows": to_json(rows).decode(),
+        "facility_id": actor.facility_id,
+        "actor_id": actor.id,
+        "language": language,
+    }
     with convert_email_taken_error():
         for statement in STATEMENTS:
             await session.execute(text(ROW_SOURCE + statement), parameters)
+    former_addresses = {
+        row.previous_values.email: row.staff_id
+        for row in preview.updated
+        if row.previous_values.email != row.values.email
+    }
+    await store_former_identifiers(
+        session, facility_id=actor.facility_id, staff_ids=former_addresses
+    )
+    return list(created_rows)
 
 
 def build_row(
-    staff_id: UUID, values: StaffImportValues, *, previous_roles: list[Role]
+    staff_id: UUID, values: StaffImportValues, previous: StaffImportValues | None
 ) -> dict[str, object]:
-    added_roles = [role for role in values.roles if role not in previous_roles]
-    return {"staff_id": staff_id, "added_roles": added_roles, **values.model_dump(by_alias=False)}
+    added_roles = [role for role in values.roles if not previous or role not in previous.roles]
+    has_moved = previous is not None and previous.department != values.department
+    row = values.model_dump(by_alias=False) | {
+        "staff_id": staff_id,
+        "added_roles": added_roles,
+        # A manager manages the department in which they get the role, or into which they move.
+        "begins_managing": Role.MANAGER in (values.roles if has_moved else added_roles),
+    }
+    if previous and previous.opening_leave_days == values.opening_leave_days:
+        row["opening_leave_days"] = None
+    return row

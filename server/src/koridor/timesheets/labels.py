@@ -1,10 +1,21 @@
 from koridor.core.translation import Translation
+from koridor.directory.models import EmploymentType
 from koridor.leave.models import LeaveType
 
 SHEET_TITLE = Translation("Puantaj", "Timesheet")
 NAME_HEADER = Translation("Adı soyadı", "Name")
 TITLE_HEADER = Translation("Unvanı", "Title")
 
+STAFF_NUMBER_HEADER = Translation("Sicil no", "Staff number")
+EMPLOYMENT_HEADER = Translation("İstihdam", "Employment")
+EMPLOYMENT_TYPES = {
+    EmploymentType.CIVIL_SERVANT: Translation("Memur", "Civil servant"),
+    EmploymentType.WORKER: Translation("İşçi", "Worker"),
+}
+NO_DEPARTMENT = Translation("Birimi olmayanlar", "No department")
+REQUIRED_HOURS = Translation("Zorunlu saat", "Required hours")
+WORKED_HOURS = Translation("Çalışılan saat", "Worked hours")
+EXCESS_HOURS = Translation("Fazla mesai", "Excess hours")
 TOTAL_HOURS = Translation("Toplam saat", "Total hours")
 NIGHT_HOURS = Translation("Gece saati", "Night hours")
 WEEKEND_HOURS = Translation("Hafta sonu saati", "Weekend hours")
@@ -16,22 +27,35 @@ LEAVE_CODES = {
     LeaveType.ANNUAL: Translation("Yİ", "AL"),
     LeaveType.SICK: Translation("R", "SL"),
     LeaveType.UNPAID: Translation("Üİ", "UL"),
+    LeaveType.COMPASSIONATE: Translation("Mİ", "CL"),
+    LeaveType.PARENTAL: Translation("DOİ", "PL"),
+    LeaveType.TIME_OFF_IN_LIEU: Translation("SZ", "TL"),
     LeaveType.OTHER: Translation("Dİ", "OL"),
 }
 ABSENCE_CODE = Translation("D", "AB")
 
 NOTES = (
     Translation(
-        "Yİ: yıllık izin · R: raporlu · Üİ: ücretsiz izin · Dİ: diğer izin · D: devamsız · "
+        "Yİ: yıllık izin · R: raporlu · Üİ: ücretsiz izin · Mİ: mazeret izni · DOİ: doğum izni · "
+        "SZ: serbest zaman · Dİ: diğer izin · D: devamsız",
+        "AL: annual leave · SL: sick leave · UL: unpaid leave · CL: compassionate leave · "
+        "PL: parental leave · TL: time off in lieu · OL: other leave · AB: absent",
+    ),
+    Translation(
         "Gri: hafta sonu · Sarı: resmî tatil (yarım günler 13:00’te başlar) · Gece: 20:00–06:00",
-        "AL: annual leave · SL: sick leave · UL: unpaid leave · OL: other leave · AB: absent · "
         "Grey: weekend · Yellow: public holiday (half days start at 13:00) · Night: 20:00–06:00",
     ),
     Translation(
-        "Saatler bu birimin yayınlanmış vardiyalarından alınır ve gece yarısında bölünür. "
-        "İzinli ya da devamsız bir günde başlayan vardiya sayılmaz.",
-        "Hours come from this department’s published shifts, split at midnight. "
-        "A shift that starts on a day of leave or absence is not counted.",
+        "Bu birimin her vardiyası başladığı güne bütün olarak yazılır. İzinli ya da devamsız bir "
+        "günde başlayan vardiya, saatleri düzeltilmedikçe sayılmaz.",
+        "Each of this department’s shifts shows whole on its start day. One that starts on a day "
+        "of leave or absence is not counted, unless its hours were corrected.",
+    ),
+    Translation(
+        "Zorunlu, çalışılan ve fazla mesai saatleri bütün birimleri kapsar ve yalnızca kişinin "
+        "kendi biriminde gösterilir. İşçilerde ara dinlenmesi düşülür; hafta, bittiği aya sayılır.",
+        "Required, worked and excess hours cover every department and show only in the person’s "
+        "own. A worker’s breaks are deducted, and a week counts in the month in which it ends.",
     ),
 )
 PREPARED_BY = Translation("Düzenleyen", "Prepared by")

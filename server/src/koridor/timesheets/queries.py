@@ -1,90 +1,104 @@
-from calendar import monthrange
-from collections import defaultdict
-from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, or_, select, text
+from sqlalchemy import select
 
+from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.core.local_time import get_dates_range, list_dates
-from koridor.core.periods import TimeRange
-from koridor.directory.models import Department, Facility
+from koridor.core.errors import require_permission
+from koridor.core.records import get_record
+from koridor.directory.models import Department
+from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
-from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
-from koridor.timesheets.calculation import Attendance, Timesheet, TimesheetRow, calculate_day
-
-SELECT_WORKED_SHIFTS = text(
-    "SELECT * FROM list_worked_shifts(:department_id, :range_start, :range_end)"
+from koridor.employment.hours import list_month_dates
+from koridor.employment.models import WorkedHours
+from koridor.timesheets.attendance import load_attendance
+from koridor.timesheets.calculation import (
+    build_rows,
+    calculate_days,
+    calculate_hours,
+    get_closing_terms,
 )
-TURKISH_ALPHABET = " abcçdefgğhıijklmnoöpqrsştuüvwxyz"
-TURKISH_CASE_FOLDING = str.maketrans("IİÂâÎîÛû", "ıiaaiiuu")
+from koridor.timesheets.schemas import (
+    StaffMonthQuery,
+    StaffMonthRead,
+    TimesheetQuery,
+    TimesheetRowRead,
+    WorkedHoursRead,
+)
 
 
-def get_name_sort_key(name: str) -> list[int]:
-    """Order by the Turkish alphabet without depending on the database's collations."""
+async def list_timesheet_rows(
+    session: Session, *, actor: Actor, query: TimesheetQuery
+) -> list[TimesheetRowRead]:
+    department = await get_record(session, Department, query.department_id)
+    actor.require_manager_of(department.id)
+    zone = (await get_facility(session, actor=actor)).zone_info
+    attendances = await load_attendance(session, query.month_start, department_ids=[department.id])
     return [
-        TURKISH_ALPHABET.index(character) if character in TURKISH_ALPHABET else ord(character)
-        for character in name.translate(TURKISH_CASE_FOLDING).lower()
+        TimesheetRowRead(
+            staff_id=row.staff_id,
+            hours=round(sum(day.hours for day in row.days), 2),
+            month_hours=row.month_hours,
+        )
+        for row in build_rows(attendances.values(), query.month_start, zone).get(department.id, [])
     ]
 
 
-async def load_timesheet(
-    session: Session, *, department: Department, year: int, month: int
-) -> Timesheet:
-    """Rows are the department's members and anyone else who worked its published shifts."""
-    facility = await session.get_one(Facility, department.facility_id)
-    time_zone = facility.zone_info
-    dates = list_dates(date(year, month, 1), date(year, month, monthrange(year, month)[1]))
-    attendance = await load_attendance(session, department.id, dates, time_zone)
-    staff_rows = await session.execute(
-        select(Staff.id, Staff.full_name, Staff.title).where(
-            or_(
-                and_(Staff.department_id == department.id, Staff.is_active),
-                Staff.id.in_(attendance),
-            )
+async def get_staff_month(
+    session: Session, *, actor: Actor, query: StaffMonthQuery
+) -> StaffMonthRead:
+    staff = await get_record(session, Staff, query.staff_id)
+    zone = (await get_facility(session, actor=actor)).zone_info
+    is_fully_readable = staff.id == actor.id or actor.is_manager_of(staff.department_id)
+    attendances = await load_attendance(
+        session,
+        query.month_start,
+        staff_ids=[staff.id],
+        department_ids=() if is_fully_readable else actor.managed_department_ids,
+    )
+    attendance = attendances[staff.id]
+    dates = list_month_dates(query.month_start)
+    shifts = [
+        shift for shift in attendance.shifts if shift.start_at.astimezone(zone).date() >= dates[0]
+    ]
+    history = attendance.history
+    require_permission(
+        history is not None or bool(shifts),
+        f"staff {actor.id} manages neither staff {staff.id} nor any of their shifts",
+    )
+    days = [
+        day
+        for department_days in calculate_days(attendance, dates, zone).values()
+        for day in department_days.values()
+    ]
+    return StaffMonthRead(
+        employment_type=get_closing_terms(history, dates).employment_type if history else None,
+        month_hours=calculate_hours(attendance, query.month_start, zone),
+        night_hours=round(sum(day.night_hours for day in days), 2),
+        weekend_hours=round(sum(day.weekend_hours for day in days), 2),
+        holiday_hours=round(sum(day.holiday_hours for day in days), 2),
+        leave_days=sum(day.leave_days for day in days),
+        absent_days=sum(day.is_absent for day in days),
+        shifts=shifts,
+        corrections=await list_corrections(
+            session, staff.id, [shift.shift_id for shift in shifts if shift.is_corrected]
+        ),
+    )
+
+
+async def list_corrections(
+    session: Session, staff_id: UUID, shift_ids: list[UUID]
+) -> list[WorkedHoursRead]:
+    rows = await session.scalars(
+        select(WorkedHours)
+        .where(WorkedHours.staff_id == staff_id, match_any_id(WorkedHours.shift_id, shift_ids))
+        .order_by(WorkedHours.recorded_at)
+    )
+    decrypt_text = session.context.cipher.decrypt_optional_text
+    return [
+        WorkedHoursRead.model_validate(row).model_copy(
+            update={"reason": decrypt_text(row.encrypted_reason)}
         )
-    )
-    rows = []
-    for staff_id, full_name, title in staff_rows:
-        days = [
-            calculate_day(attendance[staff_id], day, time_zone, facility.leave_counting)
-            for day in dates
-        ]
-        rows.append(TimesheetRow(full_name, title, days))
-    rows.sort(key=lambda row: get_name_sort_key(row.full_name))
-    return Timesheet(facility.name, department.name, dates, rows)
-
-
-async def load_attendance(
-    session: Session, department_id: UUID, dates: Sequence[date], time_zone: ZoneInfo
-) -> defaultdict[UUID, Attendance]:
-    """Hours belong to the shift's department; leave and absences belong to the person's own."""
-    attendance: defaultdict[UUID, Attendance] = defaultdict(Attendance)
-    month_range = get_dates_range(dates[0], dates[-1], time_zone)
-    parameters = {
-        "department_id": department_id,
-        "range_start": month_range.start_at,
-        "range_end": month_range.end_at,
-    }
-    for staff_id, start_at, end_at in await session.execute(SELECT_WORKED_SHIFTS, parameters):
-        attendance[staff_id].shifts.append(TimeRange(start_at, end_at))
-
-    first_date, last_date = dates[0], dates[-1]
-    member_ids = select(Staff.id).where(Staff.department_id == department_id)
-    leave_requests = select(LeaveRequest).where(
-        LeaveRequest.staff_id.in_(member_ids),
-        LeaveRequest.status == LeaveStatus.APPROVED,
-        LeaveRequest.start_date <= last_date,
-        LeaveRequest.end_date >= first_date,
-    )
-    for leave in await session.scalars(leave_requests):
-        leave_dates = list_dates(leave.start_date, leave.end_date)
-        attendance[leave.staff_id].leave_types |= dict.fromkeys(leave_dates, leave.type)
-    absences = select(Absence.staff_id, Absence.date).where(
-        Absence.staff_id.in_(member_ids), Absence.date.between(first_date, last_date)
-    )
-    for staff_id, day in await session.execute(absences):
-        attendance[staff_id].absence_dates.add(day)
-    return attendance
+        for row in rows
+    ]

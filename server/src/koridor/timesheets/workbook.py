@@ -18,6 +18,7 @@ from koridor.core.local_time import is_weekend
 from koridor.core.public_holidays import find_public_holiday
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
+from koridor.employment.hours import MonthHours
 from koridor.reports.export_labels import LABELS as REPORT_LABELS
 from koridor.timesheets import labels
 from koridor.timesheets.calculation import Timesheet, TimesheetDay, TimesheetRow
@@ -30,7 +31,13 @@ TOTAL_COLUMNS: dict[Translation, Callable[[TimesheetDay], float]] = {
     labels.LEAVE_DAYS: lambda day: day.leave_days,
     labels.ABSENT_DAYS: lambda day: day.is_absent,
 }
+MONTH_COLUMNS: dict[Translation, Callable[[MonthHours], float]] = {
+    labels.REQUIRED_HOURS: lambda hours: hours.required,
+    labels.WORKED_HOURS: lambda hours: hours.worked,
+    labels.EXCESS_HOURS: lambda hours: hours.excess,
+}
 HEADER_ROW = 3
+NON_TITLE_CHARACTERS = re.compile(r"[\x00-\x1f\ufffe\uffff\\/*?:\[\]']")
 NON_XML_CHARACTERS = re.compile("[\x00-\x1f\ufffe\uffff]")
 
 GRID_LINE = Side(style="thin", color="A1A1AA")
@@ -47,20 +54,28 @@ HEADER_ALIGNMENT = Alignment(horizontal="center", vertical="center", wrap_text=T
 NUMBER_ALIGNMENT = Alignment(horizontal="center", vertical="center", shrink_to_fit=True)
 
 
-def encode_workbook(timesheet: Timesheet, language: Language) -> bytes:
+def encode_workbook(timesheets: Sequence[Timesheet], language: Language) -> bytes:
     workbook = Workbook()
-    sheet = workbook.worksheets[0]
-    sheet.title = labels.SHEET_TITLE.get_text(language)
-    append_headings(sheet, timesheet, language)
-    for row in timesheet.rows:
-        append_person_row(sheet, row, language)
-    append_total_row(sheet, timesheet, language)
-    format_table(sheet, timesheet)
-    append_footer(sheet, language)
-    configure_printing(sheet)
+    workbook.remove(workbook.worksheets[0])
+    for timesheet in timesheets:
+        name = get_department_name(timesheet, language)
+        # openpyxl numbers a repeated title, which must still fit Excel's 31 characters.
+        title = NON_TITLE_CHARACTERS.sub(" ", name)[:28].strip() or "-"
+        sheet = workbook.create_sheet(title)
+        append_headings(sheet, timesheet, language)
+        for row in timesheet.rows:
+            append_person_row(sheet, row, language)
+        append_total_row(sheet, timesheet, language)
+        format_table(sheet, timesheet)
+        append_footer(sheet, language)
+        configure_printing(sheet)
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()
+
+
+def get_department_name(timesheet: Timesheet, language: Language) -> str:
+    return timesheet.department_name or labels.NO_DEPARTMENT.get_text(language)
 
 
 def create_text_cell(sheet: Worksheet, text: str) -> Cell:
@@ -77,7 +92,7 @@ def create_day_cell(sheet: Worksheet, day: TimesheetDay, language: Language) -> 
         return cell
     code = labels.LEAVE_CODES[day.leave_type] if day.leave_type else labels.ABSENCE_CODE
     if day.hours:
-        # The previous day's shift ended on this one. The format shows both and keeps a number.
+        # The person worked part of the day. The format shows both and keeps a number.
         cell.number_format = f'General" {code.get_text(language)}"'
     else:
         cell.value = code.get_text(language)
@@ -90,17 +105,20 @@ def list_totals(days: Sequence[TimesheetDay]) -> list[float]:
 
 def append_headings(sheet: Worksheet, timesheet: Timesheet, language: Language) -> None:
     first_day = timesheet.dates[0]
-    sheet.append([f"{sheet.title} · {MONTH_NAMES[language][first_day.month - 1]} {first_day.year}"])
+    title = labels.SHEET_TITLE.get_text(language)
+    sheet.append([f"{title} · {MONTH_NAMES[language][first_day.month - 1]} {first_day.year}"])
     sheet["A1"].font = TITLE_FONT
-    subtitle = f"{timesheet.facility_name} · {timesheet.department_name}"
+    subtitle = f"{timesheet.facility_name} · {get_department_name(timesheet, language)}"
     sheet.append([create_text_cell(sheet, subtitle)])
     weekdays = labels.WEEKDAYS.get_text(language).split()
     sheet.append(
         [
             labels.NAME_HEADER.get_text(language),
+            labels.STAFF_NUMBER_HEADER.get_text(language),
             labels.TITLE_HEADER.get_text(language),
+            labels.EMPLOYMENT_HEADER.get_text(language),
             *(f"{day.day}\n{weekdays[day.weekday()]}" for day in timesheet.dates),
-            *(header.get_text(language) for header in TOTAL_COLUMNS),
+            *(header.get_text(language) for header in (*TOTAL_COLUMNS, *MONTH_COLUMNS)),
         ]
     )
 
@@ -109,9 +127,15 @@ def append_person_row(sheet: Worksheet, row: TimesheetRow, language: Language) -
     sheet.append(
         [
             create_text_cell(sheet, row.full_name or REPORT_LABELS[language]["anonymized_staff"]),
+            create_text_cell(sheet, row.staff_number),
             create_text_cell(sheet, row.title),
+            row.employment_type and labels.EMPLOYMENT_TYPES[row.employment_type].get_text(language),
             *(create_day_cell(sheet, day, language) for day in row.days),
             *list_totals(row.days),
+            *(
+                row.month_hours and get_value(row.month_hours)
+                for get_value in MONTH_COLUMNS.values()
+            ),
         ]
     )
 
@@ -122,7 +146,9 @@ def append_total_row(sheet: Worksheet, timesheet: Timesheet, language: Language)
         for index in range(len(timesheet.dates))
     ]
     totals = list_totals([day for row in timesheet.rows for day in row.days])
-    sheet.append([REPORT_LABELS[language]["total"], None, *daily_hours, *totals])
+    month_hours = [row.month_hours for row in timesheet.rows if row.month_hours]
+    totals += (round(sum(map(get_value, month_hours)), 2) for get_value in MONTH_COLUMNS.values())
+    sheet.append([REPORT_LABELS[language]["total"], None, None, None, *daily_hours, *totals])
 
 
 def get_day_fill(day: date) -> PatternFill:
@@ -134,9 +160,11 @@ def get_day_fill(day: date) -> PatternFill:
 def format_table(sheet: Worksheet, timesheet: Timesheet) -> None:
     column_styles = [
         (22.0, NO_FILL, TEXT_ALIGNMENT),
+        (9.0, NO_FILL, TEXT_ALIGNMENT),
         (16.0, NO_FILL, TEXT_ALIGNMENT),
+        (11.5, NO_FILL, TEXT_ALIGNMENT),
         *((4.6, get_day_fill(day), NUMBER_ALIGNMENT) for day in timesheet.dates),
-        *((8.6, TOTAL_FILL, NUMBER_ALIGNMENT) for _ in TOTAL_COLUMNS),
+        *((8.6, TOTAL_FILL, NUMBER_ALIGNMENT) for _ in (*TOTAL_COLUMNS, *MONTH_COLUMNS)),
     ]
     total_row = sheet.max_row
     for column, (width, fill, alignment) in enumerate(column_styles, start=1):

@@ -106,6 +106,7 @@ RULES = [
             "resendStaffInvite",
             "reactivateStaff",
             "getStaffOpenWork",
+            "getStaffImportColumns",
             "previewStaffImport",
             "confirmStaffImport",
         ],

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import { type ErrorDetails, translateError } from "@/api/errors";
-import type { StaffImportColumn } from "@/api/generated/api.schemas";
 import { formatFileSize } from "@/lib/files/file-size";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -15,10 +14,6 @@ export function useFileErrorMessage(): (error: ErrorDetails) => string {
     switch (code) {
       case "not_found":
         return t("staffImport.uploadExpired");
-      case "import_missing_column":
-        return t(`errors.${code}`, {
-          column: t(`staffImport.columns.${params.column as StaffImportColumn}`),
-        });
       case "import_multiple_sheets":
         return t(`errors.${code}`, { sheetNames: (params.sheetNames as string[]).join(", ") });
       case "import_too_large_unpacked":

@@ -1,0 +1,85 @@
+"""Loads a month through database functions, which decide whose records the actor reads."""
+
+from collections.abc import Collection
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select, text
+
+from koridor.core.conditions import match_any_id
+from koridor.core.database import Session
+from koridor.core.local_time import list_dates
+from koridor.directory.staff_models import Staff
+from koridor.employment.queries import group_periods
+from koridor.leave.charges import get_day_weight
+from koridor.leave.models import ChargeRule, LeaveType
+from koridor.timesheets.calculation import Attendance, LeaveDay, WorkedShift
+
+SELECT_PERIODS = text("""
+    WITH periods AS (SELECT * FROM list_timesheet_periods(:month_start))
+    SELECT * FROM periods WHERE staff_id IN (
+        SELECT staff_id FROM periods
+        WHERE :includes_everyone OR staff_id = ANY (:staff_ids)
+            OR department_id = ANY (:department_ids)
+    )
+""")
+SELECT_SHIFTS = text(
+    "SELECT * FROM list_timesheet_shifts(:month_start, :staff_ids, :department_ids)"
+    " ORDER BY start_at"
+)
+# Sick leave comes last, so that it replaces the annual leave that it interrupts.
+SELECT_DAYS_OFF = text(
+    "SELECT * FROM list_timesheet_days_off(:month_start, :staff_ids) ORDER BY leave_type = 'sick'"
+)
+
+
+async def load_attendance(
+    session: Session,
+    month_start: date,
+    *,
+    department_ids: Collection[UUID] = (),
+    staff_ids: Collection[UUID] = (),
+    includes_everyone: bool = False,
+) -> dict[UUID, Attendance]:
+    """Load `staff_ids`, and everyone who belonged to or worked in one of `department_ids`."""
+    scope = {"month_start": month_start, "department_ids": list(department_ids)}
+    shift_rows = (await session.execute(SELECT_SHIFTS, scope | {"staff_ids": []})).all()
+    listed_ids = [*staff_ids, *{row.staff_id for row in shift_rows}]
+    period_rows = (
+        await session.execute(
+            SELECT_PERIODS,
+            scope | {"staff_ids": listed_ids, "includes_everyone": includes_everyone},
+        )
+    ).all()
+    histories = group_periods(period_rows)
+    staff_numbers = {row.staff_id: row.staff_number for row in period_rows}
+    names = await session.execute(
+        select(Staff.id, Staff.full_name).where(match_any_id(Staff.id, {*listed_ids, *histories}))
+    )
+    attendances = {
+        staff_id: Attendance(
+            staff_id,
+            full_name,
+            staff_number=staff_numbers.get(staff_id) or "",
+            history=histories.get(staff_id),
+        )
+        for staff_id, full_name in names
+    }
+
+    # A person's required and excess hours also need their shifts in other departments.
+    scope["staff_ids"] = list(histories)
+    if not includes_everyone:
+        shift_rows = (await session.execute(SELECT_SHIFTS, scope)).all()
+    for staff_id, *shift_values, title in shift_rows:
+        if attendance := attendances.get(staff_id):
+            attendance.shifts.append(WorkedShift(*shift_values))
+            attendance.title = title
+    for row in await session.execute(SELECT_DAYS_OFF, scope):
+        attendance = attendances[row.staff_id]
+        for day in list_dates(row.start_date, row.end_date):
+            if row.leave_type is None:
+                attendance.absence_dates.add(day)
+            else:
+                weight = float(get_day_weight(day, ChargeRule(row.charge_rule)))
+                attendance.leave_days[day] = LeaveDay(LeaveType(row.leave_type), weight)
+    return attendances

@@ -1,0 +1,48 @@
+import type * as en from "@/locales/en/employment";
+
+export const employment: typeof en.employment = {
+  rules: "İstihdam ve izin",
+  rulesSaved: "Kurallar kaydedildi.",
+  type: "İstihdam türü",
+  types: { civil_servant: "Memur", worker: "İşçi" },
+  typeDescriptions: {
+    civil_servant: "657 sayılı Kanun: fazla mesai aylık hesaplanır",
+    worker: "4857 sayılı Kanun: molalar düşülür, fazla mesai haftalıktır",
+  },
+  defaultType: "Varsayılan istihdam türü",
+  defaultTypeHint: "Profilinde başka tür seçilmemiş herkes için bu ayın başından geçerli olur.",
+  facilityDefault: "Kurumun varsayılanı ({{type}})",
+  staffNumber: "Sicil no",
+  numberValue: "Sicil {{staffNumber}}",
+  startDate: "İşe başlama tarihi",
+  startDateHint: "Zorunlu çalışma saati bu günden başlar.",
+  startValue: "Başlama {{date}}",
+  history: "Çalışma geçmişi",
+  historyHint: "Her puantajda, o tarihte geçerli olan birim ve koşullar kullanılır.",
+  since: "{{date}} tarihinden beri",
+  carryOver: {
+    title: "Yıllık izin devri",
+    civilServant: "Memurların kullanılmayan izni",
+    worker: "İşçilerin kullanılmayan izni",
+    openingHint:
+      "Kişinin Koridor’daki ilk yılından, açılış bakiyesini izin dökümünde onaylayana veya içe aktarana kadar izin devretmez.",
+  },
+  fromYear: { civilServant: "Memurlar için ilk devir", worker: "İşçiler için ilk devir" },
+  yearOption: "{{previousYear}} yılından {{year}} yılına",
+  policies: {
+    none: "Yıl sonunda düşer",
+    one_year: "Bir yıl devreder",
+    no_expiry: "Süresiz devreder",
+  },
+  policyDescriptions: {
+    none: "Her yıl kendi izin hakkıyla başlar",
+    one_year: "Memurlarda olağan uygulama",
+    no_expiry: "İşçilerde olağan uygulama",
+  },
+};
+
+export const employmentErrors: typeof en.employmentErrors = {
+  carry_over_year_out_of_range: "Devir kuralı bu yıl veya gelecek yıl başlayabilir.",
+  effective_date_out_of_range: "Geçen ayın başından bugüne kadar bir gün seçin.",
+  staff_number_taken: "Bu sicil numarası başka birine ait.",
+};
