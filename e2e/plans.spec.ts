@@ -21,7 +21,7 @@ test("a plan that is due today puts its ticket in the calendar", async ({
   await phone.fillField("Asset or location", "Backup generator");
   await phone.selectOption("Category", "Electrical");
   await phone.pressButton("Save");
-  await phone.getText("Every 30 days").waitFor();
+  await phone.getText("Every month").waitFor();
   await phone.pressButton("Back");
   await phone.pressButton(/Backup generator #1/);
 
@@ -47,8 +47,9 @@ test("a technician changes a plan's interval", async ({ hospital, openPhone }) =
   await phone.pressRow("Backup generator");
 
   await phone.pressButton("Edit plan");
-  await phone.pressButton("90 days");
+  await phone.pressTab("Months");
+  await phone.pressButton("3 months");
   await phone.pressButton("Save");
 
-  await expect(phone.getText("Every 90 days")).toBeVisible();
+  await expect(phone.getText("Every 3 months")).toBeVisible();
 });

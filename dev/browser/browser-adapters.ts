@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from "@/device/adapters";
 import { TextInput } from "react-native";
 
+import { browserCodeScanner } from "./code-scanner";
 import { BrowserDateTimePicker } from "./date-time-picker";
 import { browserFilePicker, browserFileSharing, browserTemporaryFiles } from "./file-exchange";
 import { browserFileStorage } from "./file-storage";
@@ -21,6 +22,7 @@ export const browserAdapters: DeviceAdapters = {
   filePicker: browserFilePicker,
   fileSharing: browserFileSharing,
   pushGateway: recordingPushGateway,
+  codeScanner: browserCodeScanner,
   deviceUnlock: {
     isAvailable: async () => true,
     authenticateUser: async (prompt) => window.confirm(prompt),

@@ -38,6 +38,7 @@ import roundError from "@iconify-icons/ic/round-error";
 import roundEventBusy from "@iconify-icons/ic/round-event-busy";
 import roundExpandMore from "@iconify-icons/ic/round-expand-more";
 import roundFingerprint from "@iconify-icons/ic/round-fingerprint";
+import roundFlashlightOn from "@iconify-icons/ic/round-flashlight-on";
 import roundFrontHand from "@iconify-icons/ic/round-front-hand";
 import roundGroup from "@iconify-icons/ic/round-group";
 import roundGroups from "@iconify-icons/ic/round-groups";
@@ -50,6 +51,7 @@ import roundKeyboardDoubleArrowUp from "@iconify-icons/ic/round-keyboard-double-
 import roundLanguage from "@iconify-icons/ic/round-language";
 import roundLeaderboard from "@iconify-icons/ic/round-leaderboard";
 import roundLightMode from "@iconify-icons/ic/round-light-mode";
+import roundLink from "@iconify-icons/ic/round-link";
 import roundLocalHospital from "@iconify-icons/ic/round-local-hospital";
 import roundLocationOn from "@iconify-icons/ic/round-location-on";
 import roundLock from "@iconify-icons/ic/round-lock";
@@ -69,6 +71,8 @@ import roundPhotoCamera from "@iconify-icons/ic/round-photo-camera";
 import roundPlayArrow from "@iconify-icons/ic/round-play-arrow";
 import roundPriorityHigh from "@iconify-icons/ic/round-priority-high";
 import roundPrivacyTip from "@iconify-icons/ic/round-privacy-tip";
+import roundQrCode2 from "@iconify-icons/ic/round-qr-code-2";
+import roundQrCodeScanner from "@iconify-icons/ic/round-qr-code-scanner";
 import roundRefresh from "@iconify-icons/ic/round-refresh";
 import roundRemove from "@iconify-icons/ic/round-remove";
 import roundRepeat from "@iconify-icons/ic/round-repeat";
@@ -139,6 +143,7 @@ export const ICONS = {
   info: { ios: "info.circle.fill", material: roundInfo },
   language: { ios: "globe", material: roundLanguage },
   leave: { ios: "beach.umbrella.fill", material: roundBeachAccess },
+  link: { ios: "link", material: roundLink },
   location: { ios: "mappin.and.ellipse", material: roundLocationOn },
   lock: { ios: "lock.fill", material: roundLock },
   mail: { ios: "envelope.fill", material: roundMail },
@@ -161,11 +166,13 @@ export const ICONS = {
   priorityUrgent: { ios: "exclamationmark", material: roundPriorityHigh },
   privacy: { ios: "lock.shield.fill", material: roundPrivacyTip },
   progress: { ios: "chart.line.uptrend.xyaxis", material: roundTrendingUp },
+  qrCode: { ios: "qrcode", material: roundQrCode2 },
   remove: { ios: "minus", material: roundRemove },
   repeat: { ios: "repeat", material: roundRepeat },
   reply: { ios: "arrowshape.turn.up.left.fill", material: roundReply },
   reports: { ios: "chart.bar.fill", material: roundLeaderboard },
   retry: { ios: "arrow.clockwise", material: roundRefresh },
+  scan: { ios: "qrcode.viewfinder", material: roundQrCodeScanner },
   search: { ios: "magnifyingglass", material: roundSearch },
   searchOff: { ios: "magnifyingglass", material: roundSearchOff },
   send: { ios: "paperplane.fill", material: roundSend },
@@ -182,6 +189,7 @@ export const ICONS = {
   tasks: { ios: "checkmark.circle", material: roundTaskAlt },
   team: { ios: "person.2.fill", material: roundGroup },
   theme: { ios: "circle.lefthalf.filled", material: roundContrast },
+  torch: { ios: "flashlight.on.fill", material: roundFlashlightOn },
   undo: { ios: "arrow.uturn.backward", material: roundUndo },
   upload: { ios: "arrow.up.doc.fill", material: roundUploadFile },
 } satisfies Record<string, { ios: SFSymbol; material: { body: string } }>;

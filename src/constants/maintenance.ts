@@ -1,4 +1,10 @@
-import type { MaintenanceCategory, TicketStatus, TicketUrgency } from "@/api/generated/api.schemas";
+import type {
+  AssetStatus,
+  CalibrationResult,
+  MaintenanceCategory,
+  TicketStatus,
+  TicketUrgency,
+} from "@/api/generated/api.schemas";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 import type { HistoryEntryType } from "@/lib/maintenance/ticket-history";
@@ -43,6 +49,7 @@ export const TICKET_EVENT_ICONS: Record<HistoryEntryType, IconName> = {
   assign: "assignPerson",
   unassign: "personOff",
   in_progress: "play",
+  resume: "play",
   on_hold: "pause",
   resolved: "check",
   closed: "lock",
@@ -59,4 +66,16 @@ export const OCCURRENCE_TONES: Record<OccurrenceState, Tone> = {
   planned: "neutral",
   open: "violet",
   done: "success",
+};
+
+export const ASSET_STATUS_TONES: Record<AssetStatus, Tone> = {
+  in_use: "success",
+  out_of_use: "danger",
+  retired: "neutral",
+};
+
+export const CALIBRATION_TONES: Record<CalibrationResult, Tone> = {
+  passed: "success",
+  restricted: "warning",
+  failed: "danger",
 };

@@ -107,6 +107,20 @@ export interface DeviceUnlock {
   authenticateUser: (prompt: string) => Promise<boolean>;
 }
 
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a code is in view. */
+  onScan: (text: string) => void;
+}
+
+/** Reads QR codes and barcodes. */
+export interface CodeScanner {
+  hasPermission: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
+  /** Fills its parent. The camera runs while it is mounted. */
+  CameraView: ComponentType<ScannerViewProps>;
+}
+
 /** A picker is open while it is mounted. */
 export interface DateTimePickerProps {
   mode: "date" | "time";
@@ -128,6 +142,7 @@ export interface DeviceAdapters {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   pushGateway: PushGateway;
+  codeScanner: CodeScanner;
   deviceUnlock: DeviceUnlock;
   /** Lets the system call `runTask` while the app is closed. Call it as the entry module loads. */
   registerBackgroundTask: (runTask: () => Promise<void>) => void;

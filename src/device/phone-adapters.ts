@@ -5,6 +5,7 @@ import { Appearance } from "react-native";
 import type { DeviceAdapters } from "@/device/adapters";
 import { hideInAppSwitcher } from "@/device/app-switcher";
 import { registerBackgroundTask } from "@/device/background-task";
+import { phoneCodeScanner } from "@/device/code-scanner";
 import { PhoneDateTimePicker } from "@/device/date-time-picker";
 import { phoneDeviceUnlock } from "@/device/device-unlock";
 import { phoneFilePicker } from "@/device/file-picker";
@@ -21,6 +22,7 @@ export const phoneAdapters: DeviceAdapters = {
   filePicker: phoneFilePicker,
   fileSharing: phoneFileSharing,
   pushGateway: phonePushGateway,
+  codeScanner: phoneCodeScanner,
   deviceUnlock: phoneDeviceUnlock,
   registerBackgroundTask,
   hideInAppSwitcher,

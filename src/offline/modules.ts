@@ -1,5 +1,6 @@
 import { announcementsModule } from "@/offline/announcements/announcements-module";
 import { approvalsModule } from "@/offline/approvals/approvals-module";
+import { assetsModule } from "@/offline/assets/assets-module";
 import { chatModule } from "@/offline/chat/chat-module";
 import { coverModule } from "@/offline/cover/cover-module";
 import { directoryModule } from "@/offline/directory/directory-module";
@@ -15,6 +16,7 @@ import { tasksModule } from "@/offline/tasks/tasks-module";
 export const OFFLINE_MODULES: OfflineModule[] = [
   announcementsModule,
   approvalsModule,
+  assetsModule,
   chatModule,
   coverModule,
   directoryModule,

@@ -38,8 +38,20 @@ const DIRECTORY_RESPONSE: DirectoryRead = {
     erasureCount: 0,
   },
   departments: [
-    { id: "department", name: "Intensive Care", isArchived: false, managerIds: ["manager"] },
-    { id: "other-department", name: "Radiology", isArchived: false, managerIds: [] },
+    {
+      id: "department",
+      name: "Intensive Care",
+      isArchived: false,
+      isMaintenance: false,
+      managerIds: ["manager"],
+    },
+    {
+      id: "other-department",
+      name: "Radiology",
+      isArchived: false,
+      isMaintenance: false,
+      managerIds: [],
+    },
   ],
   version: 1,
   teams: [{ id: "team", departmentId: "department", name: "Day team", isArchived: false }],

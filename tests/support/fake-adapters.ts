@@ -48,6 +48,11 @@ export function createFakeAdapters() {
     hideInAppSwitcher: () => () => undefined,
     setNativeColorScheme: jest.fn(),
     openSystemSettings: jest.fn(),
+    codeScanner: {
+      hasPermission: async () => false,
+      requestPermission: async () => false,
+      CameraView: () => null,
+    },
     deviceUnlock: { isAvailable: async () => true, authenticateUser: async () => true },
     DateTimePicker: () => null,
     SheetTextInput: TextInput,

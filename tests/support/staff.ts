@@ -9,9 +9,15 @@ const { facility } = buildTestDirectory("nurse");
 /** The directory as `viewer` sees it. The staff id "manager" manages Intensive Care. */
 export function buildStaffDirectory(viewer: StaffRead, ...otherStaff: StaffRead[]) {
   const departments = [
-    { id: "department", name: "Yoğun Bakım", isArchived: false, managerIds: ["manager"] },
-    { id: "paediatrics", name: "Çocuk", isArchived: false, managerIds: [] },
-    { id: "dialysis", name: "Diyaliz", isArchived: false, managerIds: [] },
+    {
+      id: "department",
+      name: "Yoğun Bakım",
+      isArchived: false,
+      isMaintenance: false,
+      managerIds: ["manager"],
+    },
+    { id: "paediatrics", name: "Çocuk", isArchived: false, isMaintenance: false, managerIds: [] },
+    { id: "dialysis", name: "Diyaliz", isArchived: false, isMaintenance: false, managerIds: [] },
   ];
   const staff = [viewer, ...otherStaff].map((person) => ({ ...person, teamIds: [] }));
   return buildDirectory(

@@ -12,11 +12,11 @@ from dev.demo.maintenance_history_texts import COMMON_FAULTS, DEPARTMENT_FAULTS,
 from dev.demo.maintenance_photos import DrawPhoto, render_photo
 from dev.demo.maintenance_texts import CURRENT_TICKETS, DemoTicket, DemoWork
 from dev.demo.tasks import HISTORY_DAY_COUNT
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.database import Session
 from koridor.files.models import FileOwnerKind
 from koridor.maintenance.jobs import build_planned_ticket
 from koridor.maintenance.models import (
-    MaintenanceCategory,
     MaintenancePlan,
     Ticket,
     TicketEvent,
@@ -148,6 +148,8 @@ def apply_work(
     ticket.technician_id = hospital.staff[hospital.random.choice(names)].id
     ticket.status, ticket.labour_cost = status, Decimal(work.labour_cost)
     ticket.updated_at = min(ticket.updated_at + duration, hospital.now - timedelta(minutes=25))
+    if status != TicketStatus.ASSIGNED:
+        ticket.responded_at = ticket.updated_at - timedelta(minutes=30)
     if status in (TicketStatus.RESOLVED, TicketStatus.CLOSED):
         ticket.resolution, ticket.resolved_at = work.note, ticket.updated_at
     if status == TicketStatus.CLOSED:

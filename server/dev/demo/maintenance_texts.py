@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from dev.demo import maintenance_photos as photos
-from koridor.maintenance.models import MaintenanceCategory, TicketStatus, TicketUrgency
+from koridor.assets.models import MaintenanceCategory
+from koridor.maintenance.models import TicketStatus, TicketUrgency
 
 MEDICAL_DEVICE, ELECTRICAL, PLUMBING, HVAC, IT, BUILDING, OTHER = MaintenanceCategory
 LOW, NORMAL, HIGH, CRITICAL = TicketUrgency

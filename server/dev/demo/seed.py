@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.demo.announcements import seed_announcements
+from dev.demo.assets import seed_assets
 from dev.demo.chat import seed_chat
 from dev.demo.cover import seed_cover
 from dev.demo.evaluations import seed_evaluations
@@ -22,6 +23,7 @@ DOMAIN_SEEDS = (
     seed_shifts,
     seed_cover,
     seed_maintenance,
+    seed_assets,
     seed_chat,
     seed_announcements,
     seed_privacy,

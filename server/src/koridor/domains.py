@@ -3,6 +3,7 @@
 from koridor.administration.domain import ADMINISTRATION_DOMAIN
 from koridor.announcements.domain import ANNOUNCEMENTS_DOMAIN
 from koridor.approvals.domain import APPROVALS_DOMAIN
+from koridor.assets.domain import ASSETS_DOMAIN
 from koridor.audit.domain import AUDIT_DOMAIN
 from koridor.auth.domain import AUTH_DOMAIN
 from koridor.autofill.domain import AUTOFILL_DOMAIN
@@ -42,6 +43,7 @@ DOMAINS = (
     ADMINISTRATION_DOMAIN,
     ANNOUNCEMENTS_DOMAIN,
     APPROVALS_DOMAIN,
+    ASSETS_DOMAIN,
     AUDIT_DOMAIN,
     AUTH_DOMAIN,
     AUTOFILL_DOMAIN,

@@ -73,7 +73,12 @@ class TestTicketWrites:
     async def test_closed_ticket_is_read_only(self, admin, ticket_id, statement):
         await close_ticket(admin, ticket_id)
 
-        assert await admin.execute_sql(statement) == 0
+        # The ticket's row passes its policy, so that it can be linked, and a trigger rejects it.
+        if statement.startswith("UPDATE tickets "):
+            with pytest.raises(DBAPIError, match="may change"):
+                await admin.execute_sql(statement)
+        else:
+            assert await admin.execute_sql(statement) == 0
 
 
 @pytest.mark.usefixtures("populated_tables")

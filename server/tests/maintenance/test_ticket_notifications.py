@@ -4,6 +4,7 @@ import pytest
 
 from koridor.maintenance.jobs import process_due_plans
 from tests.support.maintenance import assign_ticket, create_ticket, insert_plan, set_ticket_status
+from tests.support.notifications import list_inbox
 from tests.support.staff import set_roles
 
 
@@ -44,7 +45,7 @@ async def test_report_notifies_admins_when_there_is_no_technician(
 
 @pytest.mark.usefixtures("technician")
 @pytest.mark.parametrize(
-    ("urgency", "expected_kinds"), [("critical", ["ticket_reported"]), ("high", [])]
+    ("urgency", "expected_kinds"), [("critical", ["critical_ticket_reported"]), ("high", [])]
 )
 async def test_manager_is_notified_only_of_a_critical_report(
     hospital, nurse, manager, list_push_kinds, urgency, expected_kinds
@@ -60,7 +61,7 @@ async def test_critical_report_notifies_the_managers_of_the_tickets_department(
     await create_ticket(nurse, hospital.other_department_id, urgency="critical")
 
     kinds = [await list_push_kinds(user) for user in (manager, other_department_manager)]
-    assert kinds == [[], ["ticket_reported"]]
+    assert kinds == [[], ["critical_ticket_reported"]]
 
 
 async def test_escalation_notifies_the_tickets_technician_and_managers(
@@ -145,7 +146,7 @@ async def test_removing_the_technician_notifies_the_reporter(
     ("previous_status", "status", "expected_kinds"),
     [
         ("in_progress", "on_hold", ["ticket_put_on_hold"]),
-        ("on_hold", "in_progress", ["ticket_started"]),
+        ("on_hold", "in_progress", ["ticket_resumed"]),
         ("in_progress", "resolved", ["ticket_resolved"]),
         ("resolved", "in_progress", ["ticket_reopened"]),
         ("resolved", "closed", ["ticket_closed"]),
@@ -181,3 +182,37 @@ async def test_planned_ticket_notifies_technicians(context, hospital, technician
     await process_due_plans(context)
 
     assert await list_push_kinds(technician) == ["ticket_planned"]
+
+
+async def test_former_technician_is_told(manager, technician, other_technician, ticket_id):
+    await assign_ticket(manager, ticket_id, other_technician.id)
+
+    assert (await list_inbox(technician))[0]["kind"] == "ticket_unassigned"
+
+
+async def test_released_ticket_reaches_managers_and_technicians(
+    admin, manager, technician, other_technician, ticket_id, list_recipients
+):
+    await assign_ticket(admin, ticket_id, None)
+
+    recipients = await list_recipients("ticket_released", manager, technician, other_technician)
+    assert recipients == [manager, other_technician]
+
+
+@pytest.mark.parametrize(
+    ("has_successor", "expected_body"),
+    [(True, "assigned 3 tickets to you."), (False, "3 tickets need a new technician.")],
+)
+async def test_bulk_reassignment_sends_one_entry(
+    hospital, admin, nurse, technician, has_successor, expected_body
+):
+    for urgency in ("low", "normal", "critical"):
+        ticket_id = await create_ticket(nurse, hospital.department_id, urgency=urgency)
+        await technician.send_item("ticket.claim", ticket_id)
+    successor = await hospital.create_user(department_id=None, roles=["technician"])
+
+    body = {"technicianId": successor.id if has_successor else None}
+    await admin.post(f"/staff/{technician.id}/reassign-tickets", json=body)
+
+    (entry,) = await list_inbox(successor)
+    assert entry["body"].endswith(expected_body)

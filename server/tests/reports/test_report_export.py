@@ -1,5 +1,5 @@
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.schemas import Language
-from koridor.maintenance.models import MaintenanceCategory
 from koridor.reports.export_labels import LABELS
 from tests.support.reports import MARCH, insert_task, insert_ticket
 

@@ -5,6 +5,7 @@ from collections import defaultdict
 from koridor.core.clock import get_current_time
 from tests.robustness.domains import (
     announcements,
+    assets,
     auth,
     chat,
     cover,
@@ -26,6 +27,7 @@ POPULATED_DOMAINS = (
     tasks,
     shifts,
     cover,
+    assets,
     maintenance,
     chat,
     announcements,

@@ -12,6 +12,7 @@ const DEPENDENTS = [
   { kind: "tasks", icon: "tasks", tone: "info" },
   { kind: "tickets", icon: "maintenance", tone: "warning" },
   { kind: "plans", icon: "repeat", tone: "warning" },
+  { kind: "assets", icon: "medicalDevice", tone: "violet" },
   { kind: "shifts", icon: "calendar", tone: "violet" },
 ] as const;
 

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useTicketFormActions } from "@/hooks/maintenance/use-ticket-actions";
 import { useFormSubmit } from "@/hooks/use-form-submit";
+import { useSheetForm } from "@/hooks/use-sheet-form";
 import { formatAmountInput } from "@/lib/maintenance/amount-input";
 import { labourFormSchema } from "@/lib/maintenance/ticket-forms";
 import type { Ticket } from "@/lib/maintenance/ticket-rules";
@@ -21,9 +21,9 @@ export function LabourSheet({
   const { currency } = useDirectory().facility;
   const { setLabourCost } = useTicketFormActions(ticket);
   const hasLabourCost = Number(ticket.labourCost) > 0;
-  const form = useForm({
+  const form = useSheetForm(visibility.isOpen, {
     resolver: zodResolver(labourFormSchema),
-    values: { labourCost: hasLabourCost ? formatAmountInput(ticket.labourCost) : "" },
+    defaultValues: { labourCost: hasLabourCost ? formatAmountInput(ticket.labourCost) : "" },
   });
   const submit = useFormSubmit(form, ({ labourCost }) =>
     setLabourCost(labourCost).then(visibility.onClose),

@@ -13,9 +13,11 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { getCostTime } from "@/lib/maintenance/ticket-filter";
 import { isTicketOpen, type Ticket } from "@/lib/maintenance/ticket-rules";
+import { isTicketLate } from "@/lib/maintenance/ticket-times";
 
 function TicketCardChips({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   if (ticket.number === null) {
     return <Chip label={t("maintenance.unsent.chip")} tone="warning" icon="clock" />;
   }
@@ -25,8 +27,15 @@ function TicketCardChips({ ticket }: { ticket: Ticket }): ReactElement {
         <UrgencyChip urgency={ticket.urgency} />
       )}
       <TicketStatusChip status={ticket.status} />
+      {isTicketLate(ticket, now) && (
+        <Chip label={t("maintenance.times.late")} tone="danger" icon="clock" />
+      )}
       {ticket.planId !== null && (
-        <Chip label={t("maintenance.planned")} tone="lime" icon="repeat" />
+        <Chip
+          label={t(ticket.isCalibration ? "assets.calibration.title" : "maintenance.planned")}
+          tone="lime"
+          icon="repeat"
+        />
       )}
       {ticket.isPending && <PendingChip />}
     </>

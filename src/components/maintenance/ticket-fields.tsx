@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import type { Control } from "react-hook-form";
+import type { ReactElement, ReactNode } from "react";
+import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { type DepartmentRead, type TicketCreate, TicketUrgency } from "@/api/generated/api.schemas";
@@ -13,11 +13,15 @@ export type TicketFormControl = Control<TicketFormValues, unknown, TicketCreate>
 interface TicketFieldsProps {
   control: TicketFormControl;
   departments: DepartmentRead[];
+  /** Shown after the description. */
+  children?: ReactNode;
 }
 
 /** The fields after the asset, which a new report and an edit share. */
-export function TicketFields({ control, departments }: TicketFieldsProps): ReactElement {
+export function TicketFields({ control, departments, children }: TicketFieldsProps): ReactElement {
   const { t } = useTranslation();
+  // A registered asset gives the ticket its category.
+  const hasAsset = useWatch({ control, name: "assetId" }) !== null;
   const categoryOptions = useCategoryOptions();
   const urgencyOptions = Object.values(TicketUrgency).map((urgency) => ({
     value: urgency,
@@ -26,23 +30,19 @@ export function TicketFields({ control, departments }: TicketFieldsProps): React
 
   return (
     <>
-      <FormSelectField
-        control={control}
-        name="category"
-        label={t("maintenance.category")}
-        options={categoryOptions}
-      />
+      {!hasAsset && (
+        <FormSelectField
+          control={control}
+          name="category"
+          label={t("maintenance.category")}
+          options={categoryOptions}
+        />
+      )}
       <FormSegmentedField
         control={control}
         name="urgency"
         label={t("maintenance.urgency")}
         options={urgencyOptions}
-      />
-      <FormSelectField
-        control={control}
-        name="departmentId"
-        label={t("common.department")}
-        options={buildNameOptions(departments)}
       />
       <FormTextField
         control={control}
@@ -50,6 +50,13 @@ export function TicketFields({ control, departments }: TicketFieldsProps): React
         label={t("common.description")}
         placeholder={t("maintenance.descriptionPlaceholder")}
         multiline
+      />
+      {children}
+      <FormSelectField
+        control={control}
+        name="departmentId"
+        label={t("common.department")}
+        options={buildNameOptions(departments)}
       />
     </>
   );

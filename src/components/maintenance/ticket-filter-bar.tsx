@@ -20,6 +20,11 @@ export function TicketFilterBar({ filter, onChange }: TicketFilterBarProps): Rea
         isSelected={!!filter.isMine}
         onPress={() => onChange({ ...filter, isMine: !filter.isMine })}
       />
+      <FilterPill
+        label={t("maintenance.times.lateTickets")}
+        isSelected={!!filter.isLate}
+        onPress={() => onChange({ ...filter, isLate: !filter.isLate })}
+      />
       <DepartmentPill
         value={filter.departmentId}
         onChange={(departmentId) => onChange({ ...filter, departmentId })}

@@ -1,11 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ResolveAssetSheet } from "@/components/maintenance/resolve-asset-sheet";
 import { StatusNoteSheet } from "@/components/maintenance/status-note-sheet";
 import { TechnicianSheet } from "@/components/maintenance/technician-sheet";
 import type { ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { StepButton } from "@/components/ui/step-button";
+import { useAssetLabel } from "@/hooks/assets/use-asset-labels";
 import { useTicketActions } from "@/hooks/maintenance/use-ticket-actions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSheet } from "@/hooks/use-sheet";
@@ -22,6 +25,10 @@ export function TicketFooter({ ticket, steps }: TicketFooterProps): ReactElement
   const { formatMoney } = useFormatters();
   const requestConfirmation = useConfirmation();
   const { claimTicket, setStatus } = useTicketActions(ticket);
+  const navigation = useNavigation();
+  const assetStatus = useAssetLabel(ticket.assetId).data?.status;
+  const needsCalibration = ticket.isCalibration && assetStatus !== "retired";
+  const openCalibration = (): void => navigation.navigate("Calibration", { ticketId: ticket.id });
   const technicianSheet = useSheet();
   const holdSheet = useSheet();
   const resolveSheet = useSheet();
@@ -42,7 +49,7 @@ export function TicketFooter({ ticket, steps }: TicketFooterProps): ReactElement
     start: { icon: "play", onPress: () => setStatus("in_progress") },
     resume: { icon: "play", onPress: () => setStatus("in_progress") },
     hold: { onPress: holdSheet.open },
-    resolve: { icon: "check", onPress: resolveSheet.open },
+    resolve: { icon: "check", onPress: needsCalibration ? openCalibration : resolveSheet.open },
     reopen: { onPress: reopenSheet.open },
     close: { icon: "lock", onPress: closeTicket },
   };
@@ -64,7 +71,11 @@ export function TicketFooter({ ticket, steps }: TicketFooterProps): ReactElement
       />
       <TechnicianSheet {...technicianSheet.props} ticket={ticket} />
       <StatusNoteSheet {...holdSheet.props} ticket={ticket} step="hold" />
-      <StatusNoteSheet {...resolveSheet.props} ticket={ticket} step="resolve" />
+      {assetStatus === "out_of_use" ? (
+        <ResolveAssetSheet {...resolveSheet.props} ticket={ticket} />
+      ) : (
+        <StatusNoteSheet {...resolveSheet.props} ticket={ticket} step="resolve" />
+      )}
       <StatusNoteSheet {...reopenSheet.props} ticket={ticket} step="reopen" />
     </Footer>
   );

@@ -42,8 +42,9 @@ export function TicketsSegment({
   const search = useHeaderSearch(t("maintenance.searchPlaceholder"));
   const tickets = useTicketList(filter, search.text);
   const subtitle = useSubtitle(tickets, filter);
-  const { status, isMine, departmentId, costFrom, costTo } = filter;
-  const isFiltered = status !== "open" || !!(search.text || isMine || departmentId || costFrom);
+  const { status, isMine, isLate, departmentId, costFrom, costTo } = filter;
+  const isFiltered =
+    status !== "open" || !!(search.text || isMine || isLate || departmentId || costFrom);
   const reportAction = {
     label: t("maintenance.report"),
     icon: "add",

@@ -1,78 +1,155 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm, type UseFormReturn, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { MaintenancePlanCreate } from "@/api/generated/api.schemas";
+import { AssetPickerField } from "@/components/assets/asset-picker-field";
 import { FilterBar, FilterPill } from "@/components/ui/filter-pill";
-import { FormDateTimeField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
+import {
+  FormDateTimeField,
+  FormSegmentedField,
+  FormSelectField,
+  FormTextField,
+} from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { buildNameOptions } from "@/hooks/directory/use-options";
 import { useCategoryOptions } from "@/hooks/maintenance/use-category-options";
-import { planFormSchema, type PlanFormValues } from "@/lib/plans/plan-form";
-import { listPlanDepartments } from "@/lib/plans/plan-rules";
+import { type AssetLabel, listEditableDepartments } from "@/lib/assets/asset-rules";
+import { planFormSchema, type PlanFormValues, type PlanValues } from "@/lib/plans/plan-form";
 import { useDirectory } from "@/providers/directory-provider";
 
-const COMMON_INTERVAL_DAYS = [7, 30, 90, 180, 365];
+const COMMON_INTERVALS = { months: [1, 3, 6, 12, 24], days: [7, 14, 30, 90] };
+const AS_EDIT = { shouldDirty: true, shouldValidate: true };
+
+interface FieldsProps {
+  form: UseFormReturn<PlanFormValues, unknown, PlanValues>;
+}
+
+/** A plan is for a registered asset, which gives it its name and department, or for free text. */
+function SubjectFields({ form }: FieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const directory = useDirectory();
+  const hasRegister = useHasAssets() || directory.isAdmin;
+  const categoryOptions = useCategoryOptions();
+  const { control, setValue } = form;
+  const { errors } = useFormState({ control });
+  const [assetId, departmentId, isCalibration] = useWatch({
+    control,
+    name: ["assetId", "departmentId", "isCalibration"],
+  });
+
+  function selectAsset(asset: AssetLabel | null): void {
+    setValue("assetId", asset?.id ?? null, AS_EDIT);
+    if (!asset) return setValue("isCalibration", false, AS_EDIT);
+    setValue("asset", asset.name, AS_EDIT);
+    setValue("category", asset.category, AS_EDIT);
+    setValue("departmentId", asset.departmentId, AS_EDIT);
+  }
+
+  return (
+    <>
+      {(hasRegister || assetId) && (
+        <AssetPickerField
+          label={t("assets.optionalAsset")}
+          value={assetId}
+          departmentId={departmentId}
+          error={errors.assetId?.message}
+          onChange={selectAsset}
+        />
+      )}
+      {assetId ? (
+        <SwitchRow
+          isPadded={false}
+          title={t("assets.calibration.title")}
+          description={t("plans.calibrationHint")}
+          value={isCalibration}
+          onChange={(value) => setValue("isCalibration", value, AS_EDIT)}
+        />
+      ) : (
+        <>
+          <FormTextField control={control} name="asset" label={t("maintenance.asset")} />
+          <FormSelectField
+            control={control}
+            name="category"
+            label={t("maintenance.category")}
+            options={categoryOptions}
+          />
+          <FormSelectField
+            control={control}
+            name="departmentId"
+            label={t("common.department")}
+            options={buildNameOptions(listEditableDepartments(directory))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function IntervalFields({ form: { control, setValue } }: FieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [unit, intervalCount] = useWatch({ control, name: ["intervalUnit", "intervalCount"] });
+
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="intervalCount"
+          label={t("plans.interval")}
+          inputMode="numeric"
+          className="flex-1"
+        />
+        <FormSegmentedField
+          control={control}
+          name="intervalUnit"
+          label={t("plans.unit")}
+          className="flex-1"
+          options={[
+            { value: "months", label: t("plans.units.months") },
+            { value: "days", label: t("plans.units.days") },
+          ]}
+        />
+      </View>
+      <FilterBar>
+        {COMMON_INTERVALS[unit].map((count) => (
+          <FilterPill
+            key={count}
+            label={t(unit === "days" ? "common.days" : "plans.months", { count })}
+            isSelected={Number(intervalCount) === count}
+            onPress={() => setValue("intervalCount", String(count), AS_EDIT)}
+          />
+        ))}
+      </FilterBar>
+    </View>
+  );
+}
 
 interface PlanFormProps {
   title: string;
   defaultValues: PlanFormValues;
-  onSubmit: (plan: MaintenancePlanCreate) => Promise<unknown>;
+  onSubmit: (plan: PlanValues) => Promise<unknown>;
 }
 
 export function PlanForm({ defaultValues, ...screenProps }: PlanFormProps): ReactElement {
   const { t } = useTranslation();
-  const categoryOptions = useCategoryOptions();
-  const departmentOptions = buildNameOptions(listPlanDepartments(useDirectory()));
   const form = useForm({ resolver: zodResolver(planFormSchema), defaultValues });
   const { control } = form;
-  const intervalDays = useWatch({ control, name: "intervalDays" });
-
-  function setIntervalDays(dayCount: number): void {
-    form.setValue("intervalDays", String(dayCount), { shouldDirty: true, shouldValidate: true });
-  }
 
   return (
     <FormScreen {...screenProps} form={form} needsConnection>
-      <FormTextField control={control} name="asset" label={t("maintenance.asset")} />
-      <FormSelectField
+      <SubjectFields form={form} />
+      <IntervalFields form={form} />
+      <FormDateTimeField control={control} name="nextDue" mode="date" label={t("plans.nextDue")} />
+      <FormTextField
         control={control}
-        name="category"
-        label={t("maintenance.category")}
-        options={categoryOptions}
-      />
-      <FormSelectField
-        control={control}
-        name="departmentId"
-        label={t("common.department")}
-        options={departmentOptions}
-      />
-      <View className="gap-2.5">
-        <FormTextField
-          control={control}
-          name="intervalDays"
-          label={t("plans.interval")}
-          inputMode="numeric"
-        />
-        <FilterBar>
-          {COMMON_INTERVAL_DAYS.map((dayCount) => (
-            <FilterPill
-              key={dayCount}
-              label={t("common.days", { count: dayCount })}
-              isSelected={Number(intervalDays) === dayCount}
-              onPress={() => setIntervalDays(dayCount)}
-            />
-          ))}
-        </FilterBar>
-      </View>
-      <FormDateTimeField
-        control={control}
-        name="nextDue"
-        mode="date"
-        label={t("plans.nextDue")}
-        hint={t("plans.nextDueHint")}
+        name="leadDays"
+        label={t("plans.leadDays")}
+        hint={t("plans.leadDaysHint")}
+        inputMode="numeric"
       />
       <FormTextField
         control={control}

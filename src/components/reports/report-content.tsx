@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { MaintenanceReportLink } from "@/components/maintenance/performance-cards";
 import { CostCard } from "@/components/reports/cost-card";
 import { EfficiencyCard } from "@/components/reports/efficiency-card";
 import { FormulasButton } from "@/components/reports/formulas-button";
@@ -41,7 +42,11 @@ export function ReportContent({ report, scope, chartedRate }: ReportContentProps
     // A selected column or grouping may not exist in another scope.
     <Fragment key={JSON.stringify(scope)}>
       <RateChartCard name={chartedRate} series={getRateSeries(report, chartedRate)} />
-      <CostCard report={report.maintenance} isSingleDepartment={isSingleDepartment} />
+      <CostCard
+        report={report.maintenance}
+        isSingleDepartment={isSingleDepartment && report.maintenance.departments.length < 2}
+      />
+      <MaintenanceReportLink scope={scope} />
       <PerformanceCard scope={scope} isSingleDepartment={isSingleDepartment} />
       <EfficiencyCard report={report.efficiency} />
       {!isSingleDepartment && <ShiftFillCard report={report.shifts} />}

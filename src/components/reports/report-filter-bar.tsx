@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { DepartmentRead } from "@/api/generated/api.schemas";
 import { DateRangeSheet } from "@/components/reports/date-range-sheet";
 import { FilterBar, FilterPill, SelectPill } from "@/components/ui/filter-pill";
 import { SelectSheet } from "@/components/ui/select-sheet";
@@ -16,15 +17,22 @@ import { useDirectory } from "@/providers/directory-provider";
 
 interface ReportFilterBarProps {
   filter: ReportFilter;
+  /** The managed departments by default. */
+  departments?: DepartmentRead[];
   onChange: (changes: Partial<ReportFilter>) => void;
 }
 
-export function ReportFilterBar({ filter, onChange }: ReportFilterBarProps): ReactElement {
+export function ReportFilterBar({
+  filter,
+  departments,
+  onChange,
+}: ReportFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRangeWithYear } = useFormatters();
   const presetSheet = useSheet();
   const dateSheet = useSheet();
-  const { managedDepartments } = useDirectory();
+  const directory = useDirectory();
+  const managedDepartments = departments ?? directory.managedDepartments;
   const archivedOptions = useArchivedDepartmentOptions();
   const departmentOptions = [...useDepartmentFilterOptions(managedDepartments), ...archivedOptions];
   const onlyDepartment =

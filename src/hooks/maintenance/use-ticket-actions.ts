@@ -1,7 +1,12 @@
 import { randomUUID } from "expo-crypto";
 
-import type { TicketCreate, TicketStatus, TicketUpdate } from "@/api/generated/api.schemas";
-import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
+import type {
+  TicketCreate,
+  TicketStatus,
+  TicketStatusUpdate,
+  TicketUpdate,
+} from "@/api/generated/api.schemas";
+import { useOutboxItem, useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import type { MaterialFormValues } from "@/lib/maintenance/ticket-forms";
 import type { Ticket } from "@/lib/maintenance/ticket-rules";
 
@@ -10,12 +15,17 @@ interface TicketActions {
   claimTicket: () => Promise<boolean>;
   setTechnician: (technicianId: string | null) => Promise<boolean>;
   setStatus: (status: TicketStatus, note?: string) => Promise<boolean>;
+  linkAsset: (assetId: string | null) => Promise<boolean>;
   removeMaterial: (materialId: string) => Promise<boolean>;
   addPhoto: (fileId: string) => Promise<boolean>;
   removePhoto: (fileId: string) => Promise<boolean>;
 }
 
-export function useTicketActions({ id: recordId, updatedAt }: Ticket): TicketActions {
+export function useTicketActions({
+  id: recordId,
+  updatedAt,
+  status: seenStatus,
+}: Ticket): TicketActions {
   const queueEdit = useQueueEdit();
   const options = { seenUpdatedAt: updatedAt };
   return {
@@ -23,7 +33,12 @@ export function useTicketActions({ id: recordId, updatedAt }: Ticket): TicketAct
     setTechnician: (technicianId) =>
       queueEdit({ kind: "ticket.assign", recordId, payload: { technicianId } }, options),
     setStatus: (status, note) =>
-      queueEdit({ kind: "ticket.set_status", recordId, payload: { status, note } }, options),
+      queueEdit(
+        { kind: "ticket.set_status", recordId, payload: { status, note, seenStatus } },
+        options,
+      ),
+    linkAsset: (assetId) =>
+      queueEdit({ kind: "ticket.update", recordId, payload: { assetId } }, options),
     removeMaterial: (materialId) =>
       queueEdit({ kind: "ticket.remove_material", recordId, payload: { materialId } }, options),
     addPhoto: (fileId) =>
@@ -38,7 +53,8 @@ export function useTicketActions({ id: recordId, updatedAt }: Ticket): TicketAct
 
 /** For forms. Each rejects if the server promptly refuses the edit. Empty changes send nothing. */
 interface TicketFormActions {
-  updateTicket: (changes: TicketUpdate) => Promise<void>;
+  updateTicket: (changes: TicketUpdate, seenVersion: number) => Promise<void>;
+  resolveTicket: (resolution: Omit<TicketStatusUpdate, "status">) => Promise<void>;
   setLabourCost: (labourCost: string) => Promise<void>;
   addMaterial: (material: MaterialFormValues) => Promise<void>;
   updateMaterial: (materialId: string, changes: Partial<MaterialFormValues>) => Promise<void>;
@@ -48,9 +64,16 @@ export function useTicketFormActions({ id: recordId, updatedAt }: Ticket): Ticke
   const submitEdit = useSubmitEdit();
   const options = { seenUpdatedAt: updatedAt };
   return {
-    async updateTicket(changes) {
+    async updateTicket(changes, seenVersion) {
       if (Object.keys(changes).length === 0) return;
-      await submitEdit({ kind: "ticket.update", recordId, payload: changes }, options);
+      await submitEdit({ kind: "ticket.update", recordId, seenVersion, payload: changes }, options);
+    },
+    resolveTicket(resolution) {
+      const fileId = resolution.calibration?.certificateFileId;
+      return submitEdit(
+        { kind: "ticket.set_status", recordId, payload: { ...resolution, status: "resolved" } },
+        { ...options, fileIds: fileId ? [fileId] : [] },
+      );
     },
     setLabourCost: (labourCost) =>
       submitEdit({ kind: "ticket.set_labour_cost", recordId, payload: { labourCost } }, options),
@@ -66,14 +89,18 @@ export function useTicketFormActions({ id: recordId, updatedAt }: Ticket): Ticke
   };
 }
 
-/** The returned function resolves with the id of the new ticket. */
-export function useReportFault(): (payload: TicketCreate) => Promise<string> {
+/**
+ * The returned function resolves with the id of the new ticket. With `entrySequence` it replaces
+ * that rejected report in the outbox.
+ */
+export function useReportFault(entrySequence?: number): (payload: TicketCreate) => Promise<string> {
   const submitEdit = useSubmitEdit();
+  const rejectedItem = useOutboxItem(entrySequence, "ticket.create");
   return async (payload) => {
-    const recordId = randomUUID();
+    const recordId = rejectedItem?.recordId ?? randomUUID();
     await submitEdit(
       { kind: "ticket.create", recordId, payload },
-      { fileIds: payload.photoFileIds },
+      { fileIds: payload.photoFileIds, replacedSequence: entrySequence },
     );
     return recordId;
   };

@@ -1,6 +1,7 @@
 import { listTickets } from "@/api/generated/api";
 import type { ListTicketsParams, TicketRead } from "@/api/generated/api.schemas";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useNow } from "@/hooks/use-now";
 import { type PagedResult, usePagedQuery } from "@/hooks/use-paged-query";
 import { type RecordList, useRecordList } from "@/hooks/use-records";
 import { applyPendingTicketItems } from "@/lib/maintenance/pending-ticket-edits";
@@ -12,6 +13,7 @@ import {
   type TicketFilter,
 } from "@/lib/maintenance/ticket-filter";
 import type { Ticket } from "@/lib/maintenance/ticket-rules";
+import { isTicketLate } from "@/lib/maintenance/ticket-times";
 import { ticketQueries } from "@/offline/maintenance/ticket-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -27,14 +29,17 @@ export function useTicketPages(params: ListTicketsParams | null): PagedResult<Ti
 
 export function useTicketList(filter: TicketFilter, search: string): TicketList {
   const directory = useDirectory();
+  const now = useNow();
   const params = buildTicketParams(filter, useDebouncedValue(search), directory);
   const pages = useTicketPages(params);
   const isMatch = (ticket: Ticket): boolean =>
-    matchesTicketFilter(ticket, filter, directory) && matchesTicketSearch(ticket, search);
+    matchesTicketFilter(ticket, filter, directory) &&
+    matchesTicketSearch(ticket, search) &&
+    (!filter.isLate || isTicketLate(ticket, now));
 
   return useRecordList(ticketQueries, {
     pages: params && pages,
-    isSearchLocal: search !== "" && !params?.search,
+    isSearchLocal: false,
     applyItems: applyPendingTicketItems,
     selectRecords: (tickets) => sortTickets(tickets.filter(isMatch), filter),
   });

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { IconName } from "@/constants/icons";
-import { canCreatePlans } from "@/lib/plans/plan-rules";
+import { canCreateAssets } from "@/lib/assets/asset-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
-export type NewPlanParams = { departmentId?: string; nextDue?: string };
+export type NewPlanParams = { departmentId?: string; nextDue?: string; assetId?: string };
 
 /** The props of a button that opens the plan form; undefined if the user cannot create plans. */
 export function useNewPlanAction(
@@ -13,7 +13,7 @@ export function useNewPlanAction(
 ): { label: string; icon: IconName; onPress: () => void } | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!canCreatePlans(useDirectory())) return undefined;
+  if (!canCreateAssets(useDirectory())) return undefined;
   return {
     label: t("plans.new"),
     icon: "add",

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import {
   createMaintenancePlan,
+  deleteMaintenancePlan,
   listMaintenancePlans,
   updateMaintenancePlan,
 } from "@/api/generated/api";
@@ -39,7 +40,7 @@ export function usePlan(planId: string): QueryResult<MaintenancePlanRead> {
 }
 
 export function useCreatePlan(): (plan: MaintenancePlanCreate) => Promise<MaintenancePlanRead> {
-  return useServerMutation(createMaintenancePlan, ["plans"]);
+  return useServerMutation(createMaintenancePlan, ["plans", "assets"]);
 }
 
 export function useUpdatePlan(
@@ -47,6 +48,10 @@ export function useUpdatePlan(
 ): (changes: MaintenancePlanUpdate) => Promise<MaintenancePlanRead> {
   return useServerMutation(
     (changes: MaintenancePlanUpdate) => updateMaintenancePlan(planId, changes),
-    ["plans"],
+    ["plans", "assets"],
   );
+}
+
+export function useDeletePlan(planId: string): () => Promise<unknown> {
+  return useServerMutation(() => deleteMaintenancePlan(planId), ["plans", "assets"]);
 }

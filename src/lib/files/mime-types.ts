@@ -6,6 +6,7 @@ export const JPEG_MIME_TYPE = "image/jpeg";
 const EXPORT_MIME_TYPES: Record<string, string> = {
   csv: "text/csv",
   json: "application/json",
+  pdf: "application/pdf",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 };
 

@@ -5,6 +5,7 @@
 import type { OutboxItem, TicketCreateItem, TicketStatusItem } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
 import { calculateTotalCost } from "@/lib/maintenance/ticket-cost";
+import { pickTicketDetails } from "@/lib/maintenance/ticket-forms";
 import { isTicketOpen, MAX_PHOTO_COUNT, type Ticket } from "@/lib/maintenance/ticket-rules";
 
 export type TicketItem = Extract<OutboxItem, { kind: `ticket.${string}` }>;
@@ -19,9 +20,15 @@ function buildNewTicket(
   { recordId, payload, updatedAt }: TicketCreateItem,
   staffId: string,
 ): Ticket {
-  const { photoFileIds, ...details } = payload;
+  const { photoFileIds, assetId = null } = payload;
   return {
-    ...details,
+    ...pickTicketDetails(payload),
+    assetId,
+    isCalibration: false,
+    respondedAt: null,
+    responseDueAt: null,
+    repairDueAt: null,
+    escalatedAt: null,
     id: recordId,
     number: null,
     status: "reported",
@@ -47,11 +54,17 @@ function getAssignmentChanges(ticket: Ticket, technicianId: string | null): Part
   return { technicianId, status: ticket.status === "reported" ? "assigned" : ticket.status };
 }
 
-function getStatusChanges({ payload, updatedAt }: TicketStatusItem): Partial<Ticket> {
+function getStatusChanges(
+  ticket: Ticket,
+  { payload, updatedAt }: TicketStatusItem,
+): Partial<Ticket> {
   const { status, note = null } = payload;
   if (status === "closed") return { status };
-  if (status === "resolved") return { status, resolution: note, resolvedAt: updatedAt };
-  const changes = { status, resolution: null, resolvedAt: null };
+  const isWork = status === "in_progress" || status === "resolved";
+  const respondedAt = ticket.respondedAt ?? (isWork ? updatedAt : null);
+  if (status === "resolved")
+    return { status, respondedAt, resolution: note, resolvedAt: updatedAt };
+  const changes = { status, respondedAt, resolution: null, resolvedAt: null };
   return status === "reported" ? { ...changes, technicianId: null } : changes;
 }
 
@@ -87,7 +100,7 @@ function getChanges(ticket: Ticket, item: TicketItem, staffId: string): Partial<
     case "ticket.assign":
       return getAssignmentChanges(ticket, item.payload.technicianId);
     case "ticket.set_status":
-      return getStatusChanges(item);
+      return getStatusChanges(ticket, item);
     case "ticket.add_material":
     case "ticket.update_material":
     case "ticket.remove_material":
@@ -99,7 +112,8 @@ function getChanges(ticket: Ticket, item: TicketItem, staffId: string): Partial<
 }
 
 function applyItem(ticket: Ticket, item: TicketItem, staffId: string): Ticket {
-  if (ticket.status === "closed") return ticket;
+  const isLink = item.kind === "ticket.update" && "assetId" in item.payload;
+  if (ticket.status === "closed" && !isLink) return ticket;
   const edited = { ...ticket, ...getChanges(ticket, item, staffId), updatedAt: item.updatedAt };
   return { ...edited, totalCost: calculateTotalCost(edited.labourCost, edited.materials) };
 }

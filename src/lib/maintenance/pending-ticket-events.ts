@@ -42,8 +42,12 @@ function buildEventPayload(
     case "ticket.assign":
     case "ticket.set_labour_cost":
       return item.payload;
-    case "ticket.set_status":
-      return { status: item.payload.status, text: item.payload.note };
+    case "ticket.create":
+      return item.payload.isAssetOutOfUse ? { isAssetInUse: false } : {};
+    case "ticket.set_status": {
+      const { status, note, isAssetInUse, calibration } = item.payload;
+      return { status, text: note, isAssetInUse, calibrationResult: calibration?.result };
+    }
     case "ticket.add_material":
     case "ticket.update_material":
     case "ticket.remove_material": {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { type ListTicketsParams, TicketStatusFilter } from "@/api/generated/api.schemas";
+import { isFacilityMaintainer } from "@/lib/assets/asset-rules";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import type { Directory } from "@/lib/directory/directory";
 import { isTicketOpen, type Ticket } from "@/lib/maintenance/ticket-rules";
@@ -11,13 +12,16 @@ export type TicketFilter = {
   departmentId?: string;
   /** Reported by or assigned to the user. */
   isMine?: boolean;
+  /** Open and past a deadline. The phone decides this, since it changes with the time. */
+  isLate?: boolean;
+  assetId?: string;
   /** With `costTo`, selects the tickets whose cost counts between the two local dates. */
   costFrom?: string;
   costTo?: string;
 };
 
-// The total of a cost period is shown only when all of its tickets are loaded.
-const COST_PERIOD_PAGE_SIZE = 500;
+// A cost period's total and the late tickets are known only when all of the tickets are loaded.
+const LARGE_PAGE_SIZE = 500;
 
 const costPeriodSchema = z
   .object({ costFrom: z.iso.date(), costTo: z.iso.date() })
@@ -32,6 +36,7 @@ export function parseTicketFilter(
     status: Object.values(TicketStatusFilter).find((status) => status === params?.status) ?? "open",
     departmentId: directory.getDepartment(params?.departmentId)?.id,
     isMine: String(params?.isMine) === "true",
+    isLate: String(params?.isLate) === "true",
     ...costPeriodSchema.safeParse(params).data,
   };
 }
@@ -69,6 +74,7 @@ export function matchesTicketFilter(
   return (
     (!filter.departmentId || ticket.departmentId === filter.departmentId) &&
     (!filter.isMine || isTicketParticipant(ticket, currentStaff.id)) &&
+    (!filter.assetId || ticket.assetId === filter.assetId) &&
     matchesStatus(ticket, filter) &&
     matchesCostPeriod(ticket, filter, facility.timeZone)
   );
@@ -85,8 +91,8 @@ function isScopeInOfflineSet(
   { isMine, departmentId }: TicketFilter,
   directory: Directory,
 ): boolean {
-  // Only an admin who is not a technician reads open tickets that the phone does not keep.
-  if (isMine || directory.isTechnician || !directory.isAdmin) return true;
+  // Only an admin who has no maintenance role reads open tickets that the phone does not keep.
+  if (isMine || isFacilityMaintainer(directory) || !directory.isAdmin) return true;
   return departmentId !== undefined && directory.offlineDepartmentIds.includes(departmentId);
 }
 
@@ -97,11 +103,10 @@ export function buildTicketParams(
   directory: Directory,
 ): ListTicketsParams | null {
   if (!isHistoryFilter(filter) && isScopeInOfflineSet(filter, directory)) return null;
-  // The server searches finished tickets for one department or one person at a time.
-  const canSearch = !isHistoryFilter(filter) || filter.isMine || filter.departmentId !== undefined;
+  const { isLate, ...serverFilter } = filter;
   return {
-    ...filter,
-    search: (canSearch && search.trim()) || undefined,
-    limit: filter.costFrom ? COST_PERIOD_PAGE_SIZE : undefined,
+    ...serverFilter,
+    search: search.trim() || undefined,
+    limit: filter.costFrom || isLate ? LARGE_PAGE_SIZE : undefined,
   };
 }

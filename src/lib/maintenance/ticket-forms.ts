@@ -15,12 +15,16 @@ export const ticketFormSchema = z.object({
   urgency: z.enum(TicketUrgency),
   description: createTextSchema(API_LIMITS.TicketCreate.description),
   photoFileIds: z.array(z.string()),
+  assetId: z.string().nullable(),
+  isAssetOutOfUse: z.boolean(),
 });
 
 export type TicketFormValues = z.input<typeof ticketFormSchema>;
 
-/** The fields that an edit can change. */
-export function pickTicketDetails(ticket: Required<TicketUpdate>): Required<TicketUpdate> {
+export type TicketDetails = Required<Omit<TicketUpdate, "assetId">>;
+
+/** The fields that the edit form changes. */
+export function pickTicketDetails(ticket: TicketDetails): TicketDetails {
   const { asset, departmentId, category, urgency, description } = ticket;
   return { asset, departmentId, category, urgency, description };
 }
@@ -39,4 +43,11 @@ export type MaterialFormValues = z.infer<typeof materialFormSchema>;
 
 export const labourFormSchema = z.object({
   labourCost: createAmountSchema(AMOUNT_PRECISIONS.labourCost),
+});
+
+export const resolutionFormSchema = z.object({
+  assetStatus: selectionSchema,
+  note: createTextSchema(API_LIMITS.TicketStatusUpdate.note).min(1, {
+    error: () => i18n.t("errors.resolution_required"),
+  }),
 });

@@ -8,6 +8,7 @@ export type HistoryEntryType =
   | "planned"
   | "claim"
   | "unassign"
+  | "resume"
   | "reopen";
 
 export function findLastStatusEvent(events: readonly TicketEvent[]): TicketEvent | undefined {
@@ -21,6 +22,7 @@ function classifyStatusEvent(
   const { status } = event.payload;
   if (status === "on_hold" || status === "resolved" || status === "closed") return status;
   const previousEvent = findLastStatusEvent(history.slice(0, history.indexOf(event)));
+  if (previousEvent?.payload.status === "on_hold") return "resume";
   return previousEvent?.payload.status === "resolved" ? "reopen" : "in_progress";
 }
 

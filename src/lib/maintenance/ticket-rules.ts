@@ -5,6 +5,7 @@ import type {
   TicketStatus,
 } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
+import { isFacilityMaintainer, isMaintenanceManager } from "@/lib/assets/asset-rules";
 import type { Directory } from "@/lib/directory/directory";
 
 export const MAX_PHOTO_COUNT = API_LIMITS.TicketCreate.photoFileIds.maxItems;
@@ -47,7 +48,23 @@ export function isTicketOpen({ status }: { status: string }): boolean {
 
 export function isTicketEditor(ticket: Ticket, directory: Directory): boolean {
   const isAssignee = directory.isTechnician && ticket.technicianId === directory.currentStaff.id;
-  return isAssignee || directory.isManagerOf(ticket.departmentId);
+  return (
+    isAssignee || directory.isManagerOf(ticket.departmentId) || isMaintenanceManager(directory)
+  );
+}
+
+/** A closed ticket can still be linked. A calibration stays with its asset. */
+export function canLinkAsset(ticket: Ticket, directory: Directory): boolean {
+  return !ticket.isCalibration && isTicketEditor(ticket, directory);
+}
+
+export function canSetTargets(directory: Directory): boolean {
+  return directory.isAdmin || isMaintenanceManager(directory);
+}
+
+/** The departments whose tickets the user assigns, edits and reports on. */
+export function listManagedTicketDepartments(directory: Directory): DepartmentRead[] {
+  return isMaintenanceManager(directory) ? directory.departments : directory.managedDepartments;
 }
 
 export function listActiveTechnicians({ activeStaff }: Directory): StaffRead[] {
@@ -84,5 +101,5 @@ export function getNextSteps(
 
 /** The departments whose tickets and plans the user reads. */
 export function listReadableDepartments(directory: Directory): DepartmentRead[] {
-  return directory.isTechnician ? directory.departments : directory.visibleDepartments;
+  return isFacilityMaintainer(directory) ? directory.departments : directory.visibleDepartments;
 }

@@ -52,6 +52,11 @@ export const directory = {
       count_other: "{{count}} open tickets",
       hint: "Resolve or move",
     },
+    assets: {
+      count_one: "{{count}} device",
+      count_other: "{{count}} devices",
+      hint: "Move or retire them",
+    },
     plans: {
       count_one: "{{count}} maintenance plan",
       count_other: "{{count}} maintenance plans",

@@ -1,6 +1,7 @@
 import type { AppErrorCode } from "@/api/errors";
 import { announcements, announcementsErrors } from "@/locales/en/announcements";
 import { approvals } from "@/locales/en/approvals";
+import { assets, assetsErrors } from "@/locales/en/assets";
 import { auth, authErrors } from "@/locales/en/auth";
 import { autofill, autofillErrors } from "@/locales/en/autofill";
 import { chat, chatErrors } from "@/locales/en/chat";
@@ -13,6 +14,7 @@ import { history } from "@/locales/en/history";
 import { home } from "@/locales/en/home";
 import { leave, leaveErrors } from "@/locales/en/leave";
 import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
+import { maintenanceReport } from "@/locales/en/maintenance-report";
 import { notifications } from "@/locales/en/notifications";
 import { outbox } from "@/locales/en/outbox";
 import { plans } from "@/locales/en/plans";
@@ -28,6 +30,7 @@ import { timesheets } from "@/locales/en/timesheets";
 export const en = {
   announcements,
   approvals,
+  assets,
   auth,
   autofill,
   chat,
@@ -39,6 +42,7 @@ export const en = {
   home,
   leave,
   maintenance,
+  maintenanceReport,
   notifications,
   directory,
   outbox,
@@ -53,6 +57,7 @@ export const en = {
   timesheets,
   errors: {
     ...announcementsErrors,
+    ...assetsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,

@@ -26,6 +26,7 @@ export const outbox = {
   lostAccessReason: "It was reassigned, moved or removed before your change arrived.",
   fields: {
     asset: "asset or location",
+    assetId: "device",
     assigneeId: "assignee",
     assignments: "assigned staff",
     category: "category",

@@ -54,6 +54,11 @@ export const directory: typeof en.directory = {
       count_other: "{{count}} açık iş emri",
       hint: "Çözün veya taşıyın",
     },
+    assets: {
+      count_one: "{{count}} cihaz",
+      count_other: "{{count}} cihaz",
+      hint: "Taşıyın veya hurdaya ayırın",
+    },
     plans: {
       count_one: "{{count}} bakım planı",
       count_other: "{{count}} bakım planı",

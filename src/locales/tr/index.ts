@@ -1,5 +1,6 @@
 import { announcements, announcementsErrors } from "@/locales/tr/announcements";
 import { approvals } from "@/locales/tr/approvals";
+import { assets, assetsErrors } from "@/locales/tr/assets";
 import { auth, authErrors } from "@/locales/tr/auth";
 import { autofill, autofillErrors } from "@/locales/tr/autofill";
 import { chat, chatErrors } from "@/locales/tr/chat";
@@ -12,6 +13,7 @@ import { history } from "@/locales/tr/history";
 import { home } from "@/locales/tr/home";
 import { leave, leaveErrors } from "@/locales/tr/leave";
 import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
+import { maintenanceReport } from "@/locales/tr/maintenance-report";
 import { notifications } from "@/locales/tr/notifications";
 import { outbox } from "@/locales/tr/outbox";
 import { plans } from "@/locales/tr/plans";
@@ -27,6 +29,7 @@ import { timesheets } from "@/locales/tr/timesheets";
 export const tr = {
   announcements,
   approvals,
+  assets,
   auth,
   autofill,
   chat,
@@ -38,6 +41,7 @@ export const tr = {
   home,
   leave,
   maintenance,
+  maintenanceReport,
   notifications,
   directory,
   outbox,
@@ -52,6 +56,7 @@ export const tr = {
   timesheets,
   errors: {
     ...announcementsErrors,
+    ...assetsErrors,
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,

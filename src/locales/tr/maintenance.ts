@@ -1,7 +1,7 @@
 import type * as en from "@/locales/en/maintenance";
 
 export const maintenance: typeof en.maintenance = {
-  segments: { tickets: "İş emirleri", calendar: "Takvim" },
+  segments: { tickets: "İş emirleri", calendar: "Takvim", assets: "Cihazlar" },
   ticket: "İş emri",
   ticketNumber: "İş emri {{number}}",
   report: "Arıza bildir",
@@ -54,6 +54,29 @@ export const maintenance: typeof en.maintenance = {
   plannedJob: "Planlı bakım",
   dueOn: "Bakım günü: {{day}}",
   reportedAt: "Bildiren · {{time}}",
+  markOutOfUse: "Kullanım dışı bırak",
+  markOutOfUseHint: "Cihazı okutan herkes uyarılır.",
+  assetBack: {
+    question: "Cihaz yeniden kullanımda mı?",
+    yes: "Kullanıma açıldı",
+    no: "Hâlâ kullanım dışı",
+  },
+  unclaimed:
+    "Bu kritik arızayı 15 dakikadır kimse üstlenmedi. Birim sorumlularına haber verildi. Teknik servisi telefonla arayın.",
+  times: {
+    title: "Süreler",
+    response: "Müdahale",
+    repair: "Onarım",
+    planned: "Bakım günü",
+    openFor: "{{duration}} önce açıldı",
+    dueAt: "Son süre: {{time}}",
+    took: "{{duration}}, hedef {{target}}",
+    left: "{{duration}} kaldı",
+    lateBy: "{{duration}} gecikti",
+    onTime: "Zamanında",
+    late: "Gecikti",
+    lateTickets: "Geciken",
+  },
   technician: "Teknisyen",
   noTechnician: "Teknisyen atanmadı",
   awaitingTechnician: "Bu işi henüz kimse üstlenmedi",
@@ -155,6 +178,7 @@ export const maintenance: typeof en.maintenance = {
     assign: "{{name}} teknisyen atadı: {{technician}}",
     unassign: "{{name}} atamayı kaldırdı",
     in_progress: "{{name}} çalışmaya başladı",
+    resume: "{{name}} çalışmaya devam etti",
     on_hold: "{{name}} işi beklemeye aldı",
     resolved: "{{name}} çözüldü olarak işaretledi",
     closed: "{{name}} iş emrini kapattı",
@@ -169,6 +193,14 @@ export const maintenance: typeof en.maintenance = {
 };
 
 export const maintenanceErrors: typeof en.maintenanceErrors = {
+  asset_required: "Kalibrasyon için kayıtlı bir cihaz seçin.",
+  calibration_in_future: "Kalibrasyon tarihi ileri bir tarih olamaz.",
+  calibration_required: "İş emrini sonuçlandırmak için kalibrasyon sonucunu girin.",
+  lead_time_too_long: "Bu aralıkta iş emri en fazla {{maxDays}} gün önce açılabilir.",
+  repair_target_too_short: "Müdahale süresinden kısa olamaz.",
+  ticket_on_hold: "Siz başlatmadan önce iş emri beklemeye alınmış.",
+  ticket_reassigned: "İş emri artık sizde olmadığı için değişikliğiniz kaydedilmedi.",
+  validity_too_early: "Kalibrasyon tarihinden sonraki bir gün seçin.",
   material_limit_reached: "Bir iş emrinde en fazla {{maxCount}} malzeme satırı olabilir.",
   material_removed: "Bu malzeme bu arada kaldırıldığı için değişikliğiniz kaydedilmedi.",
   photo_limit_reached: "İş emrinde zaten {{maxCount}} fotoğraf olduğu için sizinki eklenmedi.",

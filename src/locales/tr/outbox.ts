@@ -28,6 +28,7 @@ export const outbox: typeof en.outbox = {
   lostAccessReason: "Değişikliğiniz ulaşmadan önce başkasına atandı, taşındı ya da kaldırıldı.",
   fields: {
     asset: "cihaz veya konum",
+    assetId: "cihaz",
     assigneeId: "atanan kişi",
     assignments: "atanan personel",
     category: "kategori",

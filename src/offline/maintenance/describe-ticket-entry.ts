@@ -1,6 +1,7 @@
 import { formatAmountInput } from "@/lib/maintenance/amount-input";
 import { isTicketItem, type TicketItem } from "@/lib/maintenance/pending-ticket-edits";
 import { getEventKind } from "@/lib/maintenance/pending-ticket-events";
+import { findLastStatusEvent } from "@/lib/maintenance/ticket-history";
 import { joinDetails } from "@/lib/text";
 import { i18n } from "@/locales/i18n";
 import { ticketQueries } from "@/offline/maintenance/ticket-queries";
@@ -29,7 +30,7 @@ function getTypedText(item: TicketItem): string | undefined {
     case "ticket.update":
       return joinDetails(item.payload.asset, item.payload.description);
     case "ticket.set_status":
-      return item.payload.note;
+      return joinDetails(item.payload.note, item.payload.calibration?.reportNumber);
     case "ticket.set_labour_cost":
       return formatAmountInput(item.payload.labourCost);
     case "ticket.add_material":
@@ -42,9 +43,16 @@ function getTypedText(item: TicketItem): string | undefined {
   }
 }
 
+function describeHold({ queryClient }: UserSession, ticketId: string): string {
+  const events = queryClient.getQueryData(ticketQueries.getHistory(ticketId).queryKey) ?? [];
+  const note = findLastStatusEvent(events.filter(({ payload }) => payload.status === "on_hold"))
+    ?.payload.text;
+  return joinDetails(i18n.t("errors.ticket_on_hold"), note);
+}
+
 export function describeTicketEntry(
   session: UserSession,
-  { item }: OutboxEntry,
+  { item, sequence, error }: OutboxEntry,
 ): EntryDescription | undefined {
   if (!isTicketItem(item)) return undefined;
   return {
@@ -52,5 +60,10 @@ export function describeTicketEntry(
     action: describeAction(item),
     subject: findTicketAsset(session, item.recordId),
     text: getTypedText(item),
+    reason: error?.code === "ticket_on_hold" ? describeHold(session, item.recordId) : undefined,
+    editRoute:
+      item.kind === "ticket.create"
+        ? { name: "FaultReport", params: { entrySequence: sequence } }
+        : undefined,
   };
 }

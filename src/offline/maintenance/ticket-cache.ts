@@ -1,4 +1,5 @@
 import type { TicketChange, TicketRead } from "@/api/generated/api.schemas";
+import { isFacilityMaintainer } from "@/lib/assets/asset-rules";
 import { isTicketParticipant } from "@/lib/maintenance/ticket-filter";
 import { getCachedDirectory } from "@/offline/directory/directory-query";
 import { prefetchThumbnails } from "@/offline/files/file-access";
@@ -9,8 +10,11 @@ import type { UserSession } from "@/offline/user-session";
 
 function isInOfflineSet(session: UserSession, ticket: TicketRead): boolean {
   const directory = getCachedDirectory(session);
-  if (isTicketParticipant(ticket, session.staffId) || directory?.isTechnician) return true;
-  return directory?.offlineDepartmentIds.includes(ticket.departmentId) ?? false;
+  if (isTicketParticipant(ticket, session.staffId)) return true;
+  if (!directory) return false;
+  return (
+    isFacilityMaintainer(directory) || directory.offlineDepartmentIds.includes(ticket.departmentId)
+  );
 }
 
 /** History and photos are kept for the user's own tickets, and for those that they may claim. */

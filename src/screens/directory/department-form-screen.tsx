@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -10,6 +10,7 @@ import { API_LIMITS } from "@/api/generated/limits";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useSaveDepartment } from "@/hooks/directory/use-directory-mutations";
 import { useStaffOptions } from "@/hooks/directory/use-options";
 import { createTextSchema } from "@/lib/validation";
@@ -18,6 +19,7 @@ import { useDirectory } from "@/providers/directory-provider";
 const schema = z.object({
   name: createTextSchema(API_LIMITS.DepartmentWrite.name),
   managerIds: z.array(z.string()),
+  isMaintenance: z.boolean(),
 });
 
 export function DepartmentFormScreen({
@@ -31,7 +33,11 @@ export function DepartmentFormScreen({
   const saveDepartment = useSaveDepartment(department?.id);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: department?.name ?? "", managerIds: department?.managerIds ?? [] },
+    defaultValues: {
+      name: department?.name ?? "",
+      managerIds: department?.managerIds ?? [],
+      isMaintenance: department?.isMaintenance ?? false,
+    },
   });
   const title = t(department ? "directory.editDepartment" : "directory.newDepartment");
 
@@ -57,6 +63,19 @@ export function DepartmentFormScreen({
         label={t("directory.managers")}
         hint={t("directory.managersHint")}
         options={staffOptions}
+      />
+      <Controller
+        control={form.control}
+        name="isMaintenance"
+        render={({ field: { value, onChange } }) => (
+          <SwitchRow
+            isPadded={false}
+            title={t("assets.maintenanceDepartment")}
+            description={t("assets.maintenanceDepartmentHint")}
+            value={value}
+            onChange={onChange}
+          />
+        )}
       />
     </FormScreen>
   );

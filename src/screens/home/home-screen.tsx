@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { UnconfirmedAnnouncements } from "@/components/announcements/unconfirmed-announcements";
 import { ApprovalsCard } from "@/components/approvals/approvals-card";
+import { ScanButton } from "@/components/assets/scan-button";
 import { CountsCard, CountsSkeleton } from "@/components/home/counts-card";
 import { DepartmentsSection } from "@/components/home/departments-section";
 import { Greeting } from "@/components/home/greeting";
 import { HomeHeader } from "@/components/home/home-header";
+import { MaintenanceCostCard } from "@/components/home/maintenance-cost-card";
 import { NextTasksSection } from "@/components/home/next-tasks-section";
 import { NextTicketsSection } from "@/components/home/next-tickets-section";
 import { SetupCard } from "@/components/home/setup-card";
@@ -14,10 +17,12 @@ import { NextShiftCard } from "@/components/shifts/next-shift-card";
 import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionQueryState } from "@/components/ui/section-query-state";
+import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useHomeSummary } from "@/hooks/home/use-home-summary";
 import { useRefresh } from "@/hooks/use-refresh";
 
 export function HomeScreen(): ReactElement {
+  const hasAssets = useHasAssets();
   const summary = useHomeSummary();
   const refreshHome = useRefresh(
     "home",
@@ -32,9 +37,16 @@ export function HomeScreen(): ReactElement {
   return (
     <ScreenFrame header={<HomeHeader />}>
       <ScrollContent onRefresh={refreshHome}>
-        <Greeting />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Greeting />
+          </View>
+          {hasAssets && <ScanButton variant="primary" />}
+        </View>
         <UnconfirmedAnnouncements />
         {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
+        <NextTicketsSection />
+        <MaintenanceCostCard />
         <NextShiftCard />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}
@@ -42,7 +54,6 @@ export function HomeScreen(): ReactElement {
         <ApprovalsCard />
         <Shortcuts />
         {summary.data && <DepartmentsSection summary={summary.data} />}
-        <NextTicketsSection />
         <NextTasksSection />
       </ScrollContent>
     </ScreenFrame>

@@ -3,11 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TicketActivity } from "@/components/maintenance/ticket-activity";
+import { TicketAssetCard } from "@/components/maintenance/ticket-asset-card";
 import { TicketCosts } from "@/components/maintenance/ticket-costs";
 import { TicketFooter } from "@/components/maintenance/ticket-footer";
 import { TicketMenu } from "@/components/maintenance/ticket-menu";
 import { TicketPhotos } from "@/components/maintenance/ticket-photos";
 import { TicketSummaryCard } from "@/components/maintenance/ticket-summary-card";
+import { TicketTimesCard } from "@/components/maintenance/ticket-times-card";
 import { Banner } from "@/components/ui/banner";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
@@ -40,15 +42,18 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
       title={
         number === null ? t("maintenance.unsent.title") : t("maintenance.ticketNumber", { number })
       }
-      actions={
-        permissions.canEdit && <TicketMenu ticket={ticket} canAssign={permissions.canAssign} />
-      }
+      actions={<TicketMenu ticket={ticket} permissions={permissions} />}
     >
       <ScrollContent onRefresh={refreshTickets}>
         {number === null && <UnsentReportBanner />}
+        {!!ticket.escalatedAt && ticket.status === "reported" && (
+          <Banner tone="danger" icon="error" message={t("maintenance.unclaimed")} />
+        )}
         <TicketSummaryCard ticket={ticket} events={events.data} />
+        <TicketAssetCard ticket={ticket} />
         <TicketPhotos ticket={ticket} permissions={permissions} />
         <TicketCosts ticket={ticket} canEdit={permissions.canEdit} />
+        <TicketTimesCard ticket={ticket} />
         <TicketActivity events={events} />
       </ScrollContent>
       {steps && <TicketFooter ticket={ticket} steps={steps} />}

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,22 +8,37 @@ import { PlanSummaryCard } from "@/components/plans/plan-card";
 import { PlanFooter } from "@/components/plans/plan-footer";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useTicketPages } from "@/hooks/maintenance/use-ticket-list";
-import { usePlan } from "@/hooks/plans/use-plans";
-import { canEditPlan } from "@/lib/plans/plan-rules";
+import { useDeletePlan, usePlan } from "@/hooks/plans/use-plans";
+import { useConfirmedAction } from "@/hooks/use-confirmed-action";
+import { canEditAsset } from "@/lib/assets/asset-rules";
 import { useDirectory } from "@/providers/directory-provider";
+
+function DeletePlanButton({ planId }: { planId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletePlan = useDeletePlan(planId);
+  const deletion = useConfirmedAction(() => deletePlan().then(navigation.goBack), {
+    title: t("plans.deleteTitle"),
+    message: t("plans.deleteMessage"),
+    confirmLabel: t("plans.deleteConfirm"),
+    isDestructive: true,
+  });
+  return <IconButton icon="delete" label={t("plans.delete")} onPress={deletion.runAction} />;
+}
 
 function PlanDetail({ plan }: { plan: MaintenancePlanRead }): ReactElement {
   const { t } = useTranslation();
-  const canEdit = canEditPlan(plan, useDirectory());
+  const canEdit = canEditAsset(plan, useDirectory());
   const tickets = useTicketPages({ planId: plan.id, status: "all" });
 
   return (
-    <Screen title={t("plans.plan")}>
+    <Screen title={t("plans.plan")} actions={canEdit && <DeletePlanButton planId={plan.id} />}>
       <List
         query={tickets}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}

@@ -1,17 +1,20 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import type { MaintenancePlanCreate, MaintenancePlanRead } from "@/api/generated/api.schemas";
+import type { MaintenancePlanRead } from "@/api/generated/api.schemas";
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { PlanForm } from "@/components/plans/plan-form";
 import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
+import { useAssetLabel } from "@/hooks/assets/use-asset-labels";
 import type { NewPlanParams } from "@/hooks/plans/use-new-plan-action";
 import { useCreatePlan, usePlan, useUpdatePlan } from "@/hooks/plans/use-plans";
+import { canCreateAssets, canEditAsset, listEditableDepartments } from "@/lib/assets/asset-rules";
 import { pickChangedFields } from "@/lib/collections";
-import { canCreatePlans, canEditPlan, listPlanDepartments } from "@/lib/plans/plan-rules";
+import { buildPlanFormValues, type PlanValues } from "@/lib/plans/plan-form";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function NewPlanScreen({
@@ -21,17 +24,19 @@ export function NewPlanScreen({
   const navigation = useNavigation();
   const directory = useDirectory();
   const createPlan = useCreatePlan();
-  const departments = listPlanDepartments(directory);
+  const [planId] = useState(randomUUID);
+  const asset = useAssetLabel(route.params?.assetId).data;
+  const departments = listEditableDepartments(directory);
   const department = departments.find(
     ({ id }) => id === route.params?.departmentId || departments.length === 1,
   );
 
-  async function submitForm(values: MaintenancePlanCreate): Promise<void> {
-    const plan = await createPlan(values);
+  async function submitForm(values: PlanValues): Promise<void> {
+    const plan = await createPlan({ ...values, id: planId });
     navigation.dispatch(StackActions.replace("PlanDetail", { planId: plan.id }));
   }
 
-  if (!canCreatePlans(directory)) return <NoAccessScreen title={t("plans.new")} />;
+  if (!canCreateAssets(directory)) return <NoAccessScreen title={t("plans.new")} />;
   if (departments.length === 0) {
     return (
       <Screen title={t("plans.new")}>
@@ -42,12 +47,17 @@ export function NewPlanScreen({
   return (
     <PlanForm
       title={t("plans.new")}
+      key={asset?.id}
       defaultValues={{
-        asset: "",
-        category: "",
+        assetId: asset?.id ?? null,
+        isCalibration: false,
+        asset: asset?.name ?? "",
+        category: asset?.category ?? "",
         description: "",
-        departmentId: department?.id ?? "",
-        intervalDays: "30",
+        departmentId: asset?.departmentId ?? department?.id ?? "",
+        intervalUnit: "months",
+        intervalCount: "1",
+        leadDays: "0",
         nextDue: z.iso.date().safeParse(route.params?.nextDue).data ?? "",
       }}
       onSubmit={submitForm}
@@ -60,12 +70,12 @@ function EditPlanForm({ plan }: { plan: MaintenancePlanRead }): ReactElement {
   const navigation = useNavigation();
   const updatePlan = useUpdatePlan(plan.id);
   // Only the user's changes are sent, so that an open form cannot undo an advance of nextDue.
-  const [initialPlan] = useState<MaintenancePlanCreate>(plan);
+  const [initialPlan] = useState<PlanValues>(plan);
 
   return (
     <PlanForm
       title={t("plans.edit")}
-      defaultValues={{ ...initialPlan, intervalDays: String(initialPlan.intervalDays) }}
+      defaultValues={buildPlanFormValues(initialPlan)}
       onSubmit={(edited) =>
         updatePlan(pickChangedFields(initialPlan, edited)).then(navigation.goBack)
       }
@@ -81,7 +91,7 @@ export function EditPlanScreen({ route }: StaticScreenProps<{ planId: string }>)
   return (
     <QueryScreen title={title} query={query}>
       {(plan) =>
-        canEditPlan(plan, directory) ? (
+        canEditAsset(plan, directory) ? (
           <EditPlanForm plan={plan} />
         ) : (
           <NoAccessScreen title={title} />

@@ -5,7 +5,13 @@ import { i18n } from "@/locales/i18n";
 const context: AuditTextContext = {
   t: i18n.getFixedT("en"),
   formatters: createFormatters("en", { timeZone: "Europe/Istanbul", currency: "TRY" }),
-  getDepartment: () => ({ id: "department", name: "Radiology", isArchived: false, managerIds: [] }),
+  getDepartment: () => ({
+    id: "department",
+    name: "Radiology",
+    isArchived: false,
+    isMaintenance: false,
+    managerIds: [],
+  }),
 };
 
 test.each([

@@ -47,18 +47,25 @@ async def save_department(
     if department.name != values.name:
         department.name = values.name
         record_structure_change(session, actor, AuditAction.DEPARTMENT_RENAMED, department)
+    was_maintenance = bool(department.is_maintenance)
+    is_maintenance = was_maintenance if values.is_maintenance is None else values.is_maintenance
+    department.is_maintenance = is_maintenance
     session.add(department)
     current_ids = await list_manager_ids(session, department_id=department.id)
     await watch_staff_changes(session, actor=actor, staff_ids=values.manager_ids ^ current_ids)
     await remove_managers(session, actor, department, current_ids - values.manager_ids)
     await add_managers(session, actor, department, values.manager_ids - current_ids)
+    changed_ids = values.manager_ids ^ current_ids
+    if is_maintenance != was_maintenance:
+        changed_ids |= current_ids
     await publish_directory_change(
-        session, facility_id=actor.facility_id, access_changed_for=values.manager_ids ^ current_ids
+        session, facility_id=actor.facility_id, access_changed_for=changed_ids
     )
     return DepartmentRead(
         id=department.id,
         name=department.name,
         is_archived=department.is_archived,
+        is_maintenance=is_maintenance,
         manager_ids=sorted(values.manager_ids),
     )
 

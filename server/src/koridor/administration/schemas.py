@@ -41,6 +41,7 @@ class FacilityUpdate(ApiModel):
 class DepartmentWrite(ApiModel):
     name: Name
     manager_ids: set[UUID] = Field(max_length=50)
+    is_maintenance: bool | None = Field(default=None, description="Null leaves it as it is.")
 
 
 class DepartmentCreate(DepartmentWrite):

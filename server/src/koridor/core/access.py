@@ -20,7 +20,10 @@ from koridor.core.errors import (
 from koridor.core.tokens import AccessClaims, create_invalid_token_error
 from koridor.core.transactions import begin_transaction
 
-SET_ACTOR = text("SELECT * FROM set_actor(:staff_id, :auth_session_id)")
+SET_ACTOR = text(
+    "SELECT *, CASE WHEN managed_department_ids = '{}' THEN false ELSE is_maintenance_manager() END"
+    " AS is_maintenance_manager FROM set_actor(:staff_id, :auth_session_id)"
+)
 
 
 def create_deactivated_error(staff_id: UUID) -> UnauthorizedError:
@@ -69,4 +72,5 @@ async def set_actor(session: Session, claims: AccessClaims) -> Actor:
         roles=frozenset(map(Role, row.roles)),
         team_ids=frozenset(row.team_ids),
         managed_department_ids=frozenset(row.managed_department_ids),
+        is_maintenance_manager=row.is_maintenance_manager,
     )

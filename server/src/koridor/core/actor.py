@@ -24,6 +24,8 @@ class Actor:
     team_ids: frozenset[UUID]
     # Every department of the facility for an admin.
     managed_department_ids: frozenset[UUID]
+    # Manages a maintenance department, and so every department's tickets, plans and assets.
+    is_maintenance_manager: bool = False
 
     @property
     def is_admin(self) -> bool:

@@ -7,7 +7,6 @@ from functools import cache
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
 from sqlalchemy.orm import aliased
 
-from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.models import SearchableRecord
 
 COMBINING_MARK_PATTERN = re.compile("[\u0300-\u036f]")
@@ -35,13 +34,3 @@ def build_search_condition(column: SQLColumnExpression[str], search: str) -> Col
 def build_search_term(search: str) -> ColumnElement[str]:
     # Without the subquery, a cached plan normalises `search` again for every row.
     return select(func.normalize_search_text(search)).scalar_subquery()
-
-
-def require_search_scope(**scope_filters: object) -> None:
-    """A search reads every row in its scope, so one of `scope_filters` must bound them."""
-    if not any(scope_filters.values()):
-        raise InvalidInputError(
-            CoreErrorCode.INVALID_INPUT,
-            f"search of this list requires one of {', '.join(scope_filters)}",
-            field="search",
-        )

@@ -62,6 +62,7 @@ class Department(FacilityRecord):
 
     name: Mapped[str]
     is_archived: Mapped[bool] = mapped_column(default=False)
+    is_maintenance: Mapped[bool] = mapped_column(default=False)
 
 
 class DepartmentManager(Base):

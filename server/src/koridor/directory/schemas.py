@@ -23,6 +23,7 @@ class DepartmentRead(ApiModel):
     id: UUID
     name: str
     is_archived: bool
+    is_maintenance: bool
     manager_ids: list[UUID]
 
 

@@ -10,6 +10,7 @@ from koridor.core.models import FacilityRecord
 
 class FileOwnerKind(StrEnum):
     ANNOUNCEMENT = auto()
+    ASSET = auto()
     CONVERSATION = auto()
     STAFF = auto()
     TICKET = auto()

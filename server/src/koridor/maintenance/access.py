@@ -4,7 +4,7 @@ from uuid import UUID
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
-from koridor.core.errors import ConflictError, require_permission
+from koridor.core.errors import ConflictError, CoreErrorCode, ForbiddenError
 from koridor.core.records import lock_record
 from koridor.maintenance.errors import MaintenanceErrorCode
 from koridor.maintenance.models import Ticket, TicketStatus
@@ -27,8 +27,16 @@ def is_ticket_technician(actor: Actor, ticket: Ticket) -> bool:
     return ticket.technician_id == actor.id and Role.TECHNICIAN in actor.roles
 
 
+def is_ticket_manager(actor: Actor, department_id: UUID) -> bool:
+    return actor.is_maintenance_manager or actor.is_manager_of(department_id)
+
+
 def require_ticket_editor(actor: Actor, ticket: Ticket) -> None:
-    require_permission(
-        is_ticket_technician(actor, ticket) or actor.is_manager_of(ticket.department_id),
+    if is_ticket_technician(actor, ticket) or is_ticket_manager(actor, ticket.department_id):
+        return
+    # The app offers a technician edits only of their own tickets.
+    is_technician = Role.TECHNICIAN in actor.roles
+    raise ForbiddenError(
+        MaintenanceErrorCode.TICKET_REASSIGNED if is_technician else CoreErrorCode.FORBIDDEN,
         f"staff {actor.id} is neither the technician nor a manager of ticket {ticket.id}",
     )

@@ -3,6 +3,7 @@ from datetime import timedelta
 from koridor.core.domain import Domain, OpenWorkSource, ScheduledJob
 from koridor.core.outbox_handlers import OutboxHandler
 from koridor.maintenance import (
+    asset_router,
     cost_service,
     open_work,
     outbox_schemas,
@@ -13,6 +14,7 @@ from koridor.maintenance import (
     ticket_service,
 )
 from koridor.maintenance.errors import MaintenanceErrorCode
+from koridor.maintenance.escalation import escalate_unclaimed_tickets
 from koridor.maintenance.jobs import process_due_plans
 from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.personal_data import PERSONAL_DATA
@@ -39,11 +41,14 @@ TICKET_OUTBOX_HANDLER = OutboxHandler(
 )
 
 MAINTENANCE_DOMAIN = Domain(
-    routers=[router.router, router.staff_router, plan_router.router],
+    routers=[router.router, router.staff_router, plan_router.router, asset_router.router],
     error_codes=list(MaintenanceErrorCode),
     outbox_handlers=[TICKET_OUTBOX_HANDLER],
     server_event_payloads=[TicketChange],
-    jobs=[ScheduledJob(run=process_due_plans, interval=timedelta(minutes=5))],
+    jobs=[
+        ScheduledJob(run=process_due_plans, interval=timedelta(minutes=5)),
+        ScheduledJob(run=escalate_unclaimed_tickets, interval=timedelta(minutes=1)),
+    ],
     notification_kinds=list(TicketNotification),
     personal_data=PERSONAL_DATA,
     open_work={"tickets": OpenWorkSource(list[StaffOpenTicket], open_work.list_assigned_tickets)},

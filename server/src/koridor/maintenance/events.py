@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
+from koridor.assets.access import list_department_reader_rooms
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.records import apply_field_changes
@@ -14,21 +15,12 @@ from koridor.maintenance.models import (
 )
 from koridor.maintenance.schemas import TicketChange, TicketEventPayload
 from koridor.realtime.events import emit_event
-from koridor.realtime.rooms import (
-    get_admins_room,
-    get_department_room,
-    get_staff_room,
-    get_technicians_room,
-)
+from koridor.realtime.rooms import get_staff_room
 from koridor.sync.schemas import OutboxItemBase
 
 
 def list_reader_rooms(record: Ticket | MaintenancePlan) -> set[str]:
-    rooms = {
-        get_department_room(record.department_id),
-        get_technicians_room(record.facility_id),
-        get_admins_room(record.facility_id),
-    }
+    rooms = list_department_reader_rooms(record.facility_id, record.department_id)
     if isinstance(record, Ticket) and record.reporter_id is not None:
         rooms.add(get_staff_room(record.reporter_id))
     return rooms
@@ -49,6 +41,7 @@ async def publish_ticket_edit(
     item: OutboxItemBase,
 ) -> TicketChange:
     """Append the history event of `item`, and send the ticket to its readers."""
+    values = payload.model_dump(mode="json", exclude_none=True) if payload else {}
     event = TicketEvent(
         id=uuid4(),
         facility_id=ticket.facility_id,
@@ -56,7 +49,7 @@ async def publish_ticket_edit(
         actor_id=actor.id,
         outbox_item_id=item.id,
         kind=kind,
-        payload=payload.model_dump(mode="json", exclude_none=True) if payload else {},
+        payload=values | {"version": ticket.version},
         at=item.updated_at,
     )
     return await publish_ticket(session, ticket, events=[event])

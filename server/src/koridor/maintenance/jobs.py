@@ -20,12 +20,13 @@ from koridor.realtime.schemas import QueryTopic
 
 
 def select_due_plans(now: datetime) -> Select[MaintenancePlan, date]:
-    """Select each due plan with the current date in its facility's time zone."""
+    """Select each plan whose ticket is to open, with its facility's local date."""
     today = func.timezone(Facility.time_zone, now).cast(Date)
     return (
         select(MaintenancePlan, today)
         .join(Facility, Facility.id == MaintenancePlan.facility_id)
-        .where(MaintenancePlan.is_active, MaintenancePlan.next_due <= today)
+        .where(MaintenancePlan.is_active)
+        .where(MaintenancePlan.next_due - MaintenancePlan.lead_days <= today)
     )
 
 
@@ -51,7 +52,7 @@ async def process_plan(context: AppContext, *, plan_id: UUID, now: datetime) -> 
         has_ticket = exists().where(Ticket.plan_id == plan.id, Ticket.due_date == plan.next_due)
         if not await session.scalar(select(has_ticket)):
             await create_planned_ticket(session, plan, now)
-        plan.next_due = get_first_due_date(plan, today + timedelta(days=1))
+        plan.next_due = get_first_due_date(plan, max(today, plan.next_due) + timedelta(days=1))
         invalidate_queries(session, QueryTopic.PLANS, rooms=list_reader_rooms(plan))
 
 
@@ -76,6 +77,8 @@ def build_planned_ticket(plan: MaintenancePlan, *, due_date: date, created_at: d
         facility_id=plan.facility_id,
         department_id=plan.department_id,
         asset=plan.asset,
+        asset_id=plan.asset_id,
+        is_calibration=plan.is_calibration,
         category=plan.category,
         description=plan.description,
         plan_id=plan.id,

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import FetchedValue, Select, Text
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.json_columns import build_json_array, select_json_object
 from koridor.core.models import (
     Base,
@@ -17,14 +18,10 @@ from koridor.core.models import (
 )
 
 
-class MaintenanceCategory(StrEnum):
-    MEDICAL_DEVICE = auto()
-    ELECTRICAL = auto()
-    PLUMBING = auto()
-    HVAC = auto()
-    IT = auto()
-    BUILDING = auto()
-    OTHER = auto()
+class CalibrationResult(StrEnum):
+    PASSED = auto()
+    RESTRICTED = auto()
+    FAILED = auto()
 
 
 class TicketUrgency(StrEnum):
@@ -63,9 +60,38 @@ class MaintenancePlan(FacilityRecord):
     asset: Mapped[str]
     category: Mapped[MaintenanceCategory]
     description: Mapped[str] = mapped_column(default="")
-    interval_days: Mapped[int]
+    asset_id: Mapped[UUID | None]
+    is_calibration: Mapped[bool] = mapped_column(default=False)
+    # A plan has either interval_days, or interval_months and day_of_month.
+    interval_days: Mapped[int | None]
+    interval_months: Mapped[int | None]
+    day_of_month: Mapped[int | None]
+    lead_days: Mapped[int] = mapped_column(default=0)
     next_due: Mapped[date]
     is_active: Mapped[bool] = mapped_column(default=True)
+    is_deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class Calibration(FacilityRecord):
+    __tablename__ = "calibrations"
+
+    asset_id: Mapped[UUID]
+    ticket_id: Mapped[UUID]
+    result: Mapped[CalibrationResult]
+    report_number: Mapped[str]
+    calibration_date: Mapped[date]
+    valid_until: Mapped[date | None]
+    certificate_file_id: Mapped[UUID | None]
+    recorded_at: Mapped[datetime]
+
+
+class TicketTarget(Base):
+    __tablename__ = "ticket_targets"
+
+    facility_id: Mapped[UUID] = mapped_column(primary_key=True)
+    urgency: Mapped[TicketUrgency] = mapped_column(primary_key=True)
+    response_minutes: Mapped[int]
+    repair_minutes: Mapped[int]
 
 
 class TicketMaterial(VersionedRecord):
@@ -112,9 +138,16 @@ class Ticket(SearchableRecord):
     resolution: Mapped[str | None]
     labour_cost: Mapped[Decimal] = mapped_column(default=Decimal(0))
     reported_at: Mapped[datetime]
+    responded_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
+    asset_id: Mapped[UUID | None]
+    is_calibration: Mapped[bool] = mapped_column(default=False)
+    escalated_at: Mapped[datetime | None]
 
     # Columns that the database computes.
+    response_due_at: Mapped[datetime | None] = mapped_column(server_default=FetchedValue())
+    repair_due_at: Mapped[datetime | None] = mapped_column(server_default=FetchedValue())
+    critical_since: Mapped[datetime | None] = mapped_column(server_default=FetchedValue())
     number: Mapped[int] = mapped_column(server_default=FetchedValue())
     total_cost: Mapped[Decimal] = mapped_column(server_default=FetchedValue())
     cost_at: Mapped[datetime] = mapped_column(server_default=FetchedValue())

@@ -23,6 +23,12 @@ SUBJECT = Subject(
     format_ticket,
 )
 TICKET = Target(NotificationCategory.MAINTENANCE, SUBJECT, "tickets/{record_id}")
+LIST_SUBJECT = Subject(Translation("İş emirleri", "Maintenance tickets"))
+OWN_TICKETS = Target(NotificationCategory.MAINTENANCE, LIST_SUBJECT, "maintenance?isMine=true")
+OPEN_TICKETS = Target(NotificationCategory.MAINTENANCE, LIST_SUBJECT, "maintenance?status=open")
+UNCLAIMED_TICKETS = Target(
+    NotificationCategory.MAINTENANCE, LIST_SUBJECT, "maintenance?status=reported"
+)
 
 
 class TicketNotification(NotificationKind):
@@ -59,3 +65,60 @@ class TicketNotification(NotificationKind):
         "{actor} resolved the ticket.",
     )
     TICKET_REOPENED = TICKET, "{actor} iş emrini yeniden açtı.", "{actor} reopened the ticket."
+    TICKET_RESUMED = TICKET, "{actor} çalışmaya devam ediyor.", "{actor} resumed work."
+    TICKET_EDIT_REPLACED = (
+        TICKET,
+        "{actor} değişikliğinizin üzerine yazdı. Yazdıklarınız geçmişte duruyor.",
+        "{actor} overwrote your change. What you wrote is in the history.",
+    )
+    TICKET_UNASSIGNED = (
+        TICKET,
+        "{actor} bu iş emrini sizden aldı.",
+        "{actor} took this ticket off your list.",
+    )
+    TICKET_RELEASED = TICKET, "İş emri teknisyensiz kaldı.", "The ticket needs a new technician."
+    TICKET_UNCLAIMED = (
+        TICKET,
+        "Bu kritik arızayı 15 dakikadır kimse üstlenmedi.",
+        "Nobody has taken this critical fault for 15 minutes.",
+    )
+    OWN_TICKET_UNCLAIMED = (
+        TICKET,
+        "Bildirdiğiniz kritik arızayı henüz kimse üstlenmedi. Teknik servisi telefonla arayın.",
+        "Nobody has taken your critical fault yet. Phone the technicians.",
+    )
+    CRITICAL_TICKET_REPORTED = (
+        TICKET,
+        "{actor} kritik bir arıza bildirdi.",
+        "{actor} reported a critical fault.",
+    )
+    CRITICAL_TICKET_ASSIGNED = (
+        TICKET,
+        "{actor} bu kritik arızayı size atadı.",
+        "{actor} assigned this critical fault to you.",
+    )
+    CRITICAL_TICKET_RELEASED = (
+        TICKET,
+        "Kritik arıza teknisyensiz kaldı.",
+        "This critical fault needs a new technician.",
+    )
+    CRITICAL_TICKET_REOPENED = (
+        TICKET,
+        "{actor} kritik arızayı yeniden açtı.",
+        "{actor} reopened this critical fault.",
+    )
+    TICKETS_ASSIGNED = (
+        OWN_TICKETS,
+        "{actor} size {count} iş emri atadı.",
+        "{actor} assigned {count} tickets to you.",
+    )
+    TICKETS_UNASSIGNED = (
+        OPEN_TICKETS,
+        "{actor} {count} iş emrini sizden aldı.",
+        "{actor} took {count} tickets off your list.",
+    )
+    TICKETS_RELEASED = (
+        UNCLAIMED_TICKETS,
+        "{count} iş emri teknisyensiz kaldı.",
+        "{count} tickets need a new technician.",
+    )

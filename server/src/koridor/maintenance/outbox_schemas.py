@@ -6,9 +6,11 @@ from uuid import UUID
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
-from koridor.core.schemas import ApiModel, LongText, Name, Note, Text
+from koridor.assets.models import MaintenanceCategory
+from koridor.core.schemas import ApiModel, Date, LongText, Name, Note, Text
 from koridor.maintenance.amounts import Cost, Quantity, UnitCost
-from koridor.maintenance.models import MaintenanceCategory, TicketStatus, TicketUrgency
+from koridor.maintenance.models import CalibrationResult, TicketStatus, TicketUrgency
+from koridor.sync.field_edits import VersionedItem
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_PHOTO_COUNT = 5
@@ -23,6 +25,8 @@ class TicketCreate(ApiModel):
     description: LongText
     urgency: TicketUrgency
     photo_file_ids: list[UUID] = Field(max_length=MAX_PHOTO_COUNT)
+    asset_id: UUID | None = None
+    is_asset_out_of_use: bool = False
 
 
 class TicketUpdate(ApiModel):
@@ -33,15 +37,31 @@ class TicketUpdate(ApiModel):
     category: MaintenanceCategory | SkipJsonSchema[None] = None
     description: LongText | SkipJsonSchema[None] = None
     urgency: TicketUrgency | SkipJsonSchema[None] = None
+    asset_id: UUID | None = Field(default=None, description="A closed ticket takes only this.")
 
 
 class TicketAssignment(ApiModel):
     technician_id: UUID | None
 
 
+class CalibrationCreate(ApiModel):
+    result: CalibrationResult
+    report_number: Annotated[Text, Field(min_length=1, max_length=60)]
+    calibration_date: Date
+    valid_until: Date | None = Field(default=None, description="Required unless it failed.")
+    certificate_file_id: UUID | None = None
+
+    @property
+    def has_failed(self) -> bool:
+        return self.result == CalibrationResult.FAILED
+
+
 class TicketStatusUpdate(ApiModel):
     status: TicketStatus
     note: Note = ""
+    seen_status: TicketStatus | None = Field(default=None, description="What the author saw.")
+    is_asset_in_use: bool | None = Field(default=None, description="Applies when resolving.")
+    calibration: CalibrationCreate | None = None
 
 
 class TicketLabourCostUpdate(ApiModel):
@@ -77,7 +97,7 @@ class TicketCreateItem(OutboxItemBase):
     payload: TicketCreate
 
 
-class TicketUpdateItem(OutboxItemBase):
+class TicketUpdateItem(VersionedItem):
     kind: Literal["ticket.update"]
     payload: TicketUpdate
 

@@ -9,6 +9,7 @@ from koridor.core.personal_data import (
     match_author_or_ids,
 )
 from koridor.maintenance.models import (
+    Calibration,
     MaintenancePlan,
     Ticket,
     TicketEvent,
@@ -61,4 +62,5 @@ PERSONAL_DATA = PersonalData(
             [Ticket.asset, Ticket.description],
         ),
     ],
+    impersonal_columns=[Calibration.report_number],
 )

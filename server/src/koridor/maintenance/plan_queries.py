@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
-from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.errors import CoreErrorCode, InvalidInputError, NotFoundError
 from koridor.core.pagination import Page, fetch_page
 from koridor.core.records import get_record
 from koridor.maintenance.models import MaintenancePlan, Ticket
@@ -24,8 +24,10 @@ from koridor.maintenance.schemas import TicketSummary
 MAX_CALENDAR_DAY_COUNT = 42
 
 
-async def list_plans(session: Session, *, query: MaintenancePlanQuery) -> Page[MaintenancePlanRead]:
-    statement = select(MaintenancePlan)
+async def list_plans(
+    session: Session, *, actor: Actor, query: MaintenancePlanQuery
+) -> Page[MaintenancePlanRead]:
+    statement = select(MaintenancePlan).filter_by(facility_id=actor.facility_id, is_deleted=False)
     if query.department_id is not None:
         statement = statement.filter_by(department_id=query.department_id)
     rows, cursor = await fetch_page(
@@ -35,7 +37,16 @@ async def list_plans(session: Session, *, query: MaintenancePlanQuery) -> Page[M
 
 
 async def get_plan(session: Session, *, plan_id: UUID) -> MaintenancePlanRead:
-    return MaintenancePlanRead.model_validate(await get_record(session, MaintenancePlan, plan_id))
+    return MaintenancePlanRead.model_validate(await get_undeleted_plan(session, plan_id))
+
+
+async def get_undeleted_plan(
+    session: Session, plan_id: UUID, *, for_update: bool = False
+) -> MaintenancePlan:
+    plan = await get_record(session, MaintenancePlan, plan_id, for_update=for_update)
+    if plan.is_deleted:
+        raise NotFoundError(CoreErrorCode.NOT_FOUND, f"plan {plan_id} is deleted")
+    return plan
 
 
 async def list_occurrences(

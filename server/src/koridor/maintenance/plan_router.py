@@ -20,9 +20,9 @@ router = APIRouter(prefix="/maintenance-plans", tags=["maintenance"])
 
 @router.get("")
 async def list_maintenance_plans(
-    session: SessionDep, query: Annotated[MaintenancePlanQuery, Query()]
+    session: SessionDep, actor: ActorDep, query: Annotated[MaintenancePlanQuery, Query()]
 ) -> Page[MaintenancePlanRead]:
-    return await plan_queries.list_plans(session, query=query)
+    return await plan_queries.list_plans(session, actor=actor, query=query)
 
 
 @router.post("", status_code=201)
@@ -49,3 +49,8 @@ async def update_maintenance_plan(
     session: SessionDep, actor: ActorDep, plan_id: UUID, body: MaintenancePlanUpdate
 ) -> MaintenancePlanRead:
     return await plan_service.update_plan(session, actor=actor, plan_id=plan_id, values=body)
+
+
+@router.delete("/{plan_id}", status_code=204)
+async def delete_maintenance_plan(session: SessionDep, plan_id: UUID) -> None:
+    await plan_service.delete_plan(session, plan_id=plan_id)

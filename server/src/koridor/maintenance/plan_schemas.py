@@ -1,24 +1,33 @@
 from datetime import date
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, Date, LongText, Name
-from koridor.maintenance.models import MaintenanceCategory
 from koridor.maintenance.schemas import TicketSummary
 
 IntervalDays = Annotated[int, Field(ge=1, le=365)]
+IntervalMonths = Annotated[int, Field(ge=1, le=60)]
+LeadDays = Annotated[int, Field(ge=0, le=90)]
 
 
 class MaintenancePlanCreate(ApiModel):
+    """Has either `intervalDays` or `intervalMonths`. With `assetId` it is in that department."""
+
+    id: UUID = Field(default_factory=uuid4, description="Repeating it returns the first plan.")
     department_id: UUID
     asset: Name
+    asset_id: UUID | None = None
+    is_calibration: bool = False
     category: MaintenanceCategory
     description: LongText
-    interval_days: IntervalDays
+    interval_days: IntervalDays | None
+    interval_months: IntervalMonths | None = None
+    lead_days: LeadDays = Field(default=0, description="The ticket opens this long before.")
     next_due: Date
 
 
@@ -34,7 +43,11 @@ class MaintenancePlanUpdate(ApiModel):
     asset: Name | SkipJsonSchema[None] = None
     category: MaintenanceCategory | SkipJsonSchema[None] = None
     description: LongText | SkipJsonSchema[None] = None
-    interval_days: IntervalDays | SkipJsonSchema[None] = None
+    asset_id: UUID | None = None
+    is_calibration: bool | SkipJsonSchema[None] = None
+    interval_days: IntervalDays | None = None
+    interval_months: IntervalMonths | None = None
+    lead_days: LeadDays | SkipJsonSchema[None] = None
     next_due: Date | SkipJsonSchema[None] = None
     is_active: bool | SkipJsonSchema[None] = None
 

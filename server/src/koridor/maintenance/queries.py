@@ -7,7 +7,8 @@ from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import defer
 
-from koridor.core.actor import Actor, Role
+from koridor.assets.access import is_facility_maintainer
+from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
@@ -24,7 +25,6 @@ from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
 from koridor.core.search import (
     build_search_condition,
     build_search_term,
-    require_search_scope,
 )
 from koridor.directory.queries import get_facility, list_offline_department_ids
 from koridor.maintenance.models import Ticket, TicketEvent, TicketStatus
@@ -46,7 +46,9 @@ MAX_SUGGESTION_COUNT = 8
 # A worker serves nobody else while it builds a page, and a ticket costs as much as three tasks.
 MAX_OFFLINE_PAGE_SIZE = 100
 HISTORY_FILTERS = (TicketStatusFilter.RESOLVED, TicketStatusFilter.CLOSED, TicketStatusFilter.ALL)
-EQUALITY_FILTER_FIELDS = {"department_id", "technician_id", "plan_id", "category"}
+EQUALITY_FILTER_FIELDS = {"department_id", "technician_id", "plan_id", "asset_id", "category"}
+# The filters that have an index of their own.
+SCOPE_FILTER_FIELDS = ("department_id", "technician_id", "plan_id", "asset_id", "is_mine")
 URGENCY_ORDER: SortColumns = (Ticket.urgency_rank, Ticket.reported_at, Ticket.id)
 RECENCY_ORDER: SortColumns = (Ticket.cost_at, Ticket.id)
 SELECT_TICKETS = select_fields(Ticket, TicketRead).add_columns(Ticket.urgency_rank, Ticket.cost_at)
@@ -55,8 +57,6 @@ SELECT_TICKETS = select_fields(Ticket, TicketRead).add_columns(Ticket.urgency_ra
 async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) -> Page[TicketRead]:
     """List open tickets by urgency and age, or HISTORY_FILTERS from the most recent."""
     is_history = query.status in HISTORY_FILTERS
-    if is_history and query.search is not None:
-        require_search_scope(**get_scope_filters(query))
     conditions = await build_filter_conditions(session, actor, query)
     rows, cursor = await fetch_scoped_page(
         session,
@@ -69,20 +69,10 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
     return Page[TicketRead](items=rows, next_cursor=cursor)
 
 
-def get_scope_filters(query: TicketQuery) -> dict[str, object]:
-    """Return the filters that have an index of their own, by parameter name."""
-    return {
-        "departmentId": query.department_id,
-        "technicianId": query.technician_id,
-        "planId": query.plan_id,
-        "isMine": query.is_mine,
-    }
-
-
 def list_scopes(actor: Actor, query: TicketQuery) -> list[ColumnElement[bool]]:
     """Split the read policy by index, for HISTORY_FILTERS without a scope filter."""
-    is_facility_reader = actor.is_admin or Role.TECHNICIAN in actor.roles
-    has_scope_filter = any(get_scope_filters(query).values())
+    is_facility_reader = actor.is_admin or is_facility_maintainer(actor)
+    has_scope_filter = any(getattr(query, field) for field in SCOPE_FILTER_FIELDS)
     if is_facility_reader or has_scope_filter or query.status not in HISTORY_FILTERS:
         return [Ticket.facility_id == actor.facility_id]
     return [
@@ -141,7 +131,7 @@ async def list_offline_tickets(
 ) -> Page[TicketRead]:
     """List the open and recently finished tickets of the actor and of their departments.
 
-    A technician also gets every other open ticket of the facility.
+    A technician or a maintenance manager also gets every other open ticket of the facility.
     """
     department_ids = await list_offline_department_ids(session, actor=actor)
     is_own = or_(Ticket.department_id.in_(department_ids), build_participant_condition(actor))
@@ -149,7 +139,7 @@ async def list_offline_tickets(
     statement = SELECT_TICKETS.where(
         Ticket.facility_id == actor.facility_id,
         or_(Ticket.is_open, is_recently_finished),
-        or_(is_own, Ticket.is_open) if Role.TECHNICIAN in actor.roles else is_own,
+        or_(is_own, Ticket.is_open) if is_facility_maintainer(actor) else is_own,
     )
     query = query.model_copy(update={"limit": min(query.limit, MAX_OFFLINE_PAGE_SIZE)})
     rows, cursor = await fetch_row_page(session, statement, query=query, sort_columns=URGENCY_ORDER)

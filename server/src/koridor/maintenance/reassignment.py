@@ -10,15 +10,32 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.records import lock_record
 from koridor.maintenance.models import Ticket
+from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.technicians import require_active_technician
 from koridor.maintenance.ticket_service import set_technician
+from koridor.notifications.service import merge_notifications
 from koridor.sync.schemas import OutboxItemBase
+
+MERGED_KINDS = {
+    TicketNotification.TICKETS_ASSIGNED: [
+        TicketNotification.TICKET_ASSIGNED,
+        TicketNotification.CRITICAL_TICKET_ASSIGNED,
+    ],
+    TicketNotification.TICKETS_UNASSIGNED: [TicketNotification.TICKET_UNASSIGNED],
+    TicketNotification.TICKETS_RELEASED: [
+        TicketNotification.TICKET_RELEASED,
+        TicketNotification.CRITICAL_TICKET_RELEASED,
+        TicketNotification.TICKET_TECHNICIAN_REMOVED,
+    ],
+}
 
 
 async def reassign_open_tickets(
     session: Session, *, actor: Actor, from_staff_id: UUID, to_staff_id: UUID | None
 ) -> None:
-    """Each ticket gets the history event and the notification of a manual assignment."""
+    """Each ticket gets the history event of a manual assignment, and each person one entry."""
+    for merged_kind, kinds in MERGED_KINDS.items():
+        merge_notifications(session, kinds=kinds, into=merged_kind)
     await require_active_technician(session, technician_id=to_staff_id)
     statement = select(Ticket.id).where(Ticket.technician_id == from_staff_id, Ticket.is_open)
     for ticket_id in await session.scalars(statement.order_by(Ticket.id)):

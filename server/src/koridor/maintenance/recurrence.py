@@ -1,18 +1,33 @@
 """The due dates of a plan: `next_due` and every whole interval after it."""
 
+from collections.abc import Iterator
 from datetime import date, timedelta
-from math import ceil
+from itertools import count, takewhile
+
+from dateutil.relativedelta import relativedelta
 
 from koridor.maintenance.models import MaintenancePlan
 
 
+def get_due_date(plan: MaintenancePlan, index: int) -> date:
+    """A month that lacks `day_of_month` uses its last day."""
+    if plan.interval_months is not None:
+        offset = relativedelta(months=index * plan.interval_months, day=plan.day_of_month)
+        return plan.next_due + offset
+    return plan.next_due + timedelta(days=index * (plan.interval_days or 0))
+
+
+def iterate_due_dates(plan: MaintenancePlan, from_date: date) -> Iterator[date]:
+    max_interval_days = plan.interval_days or 31 * (plan.interval_months or 1)
+    first_index = max(0, (from_date - plan.next_due).days // max_interval_days)
+    due_dates = (get_due_date(plan, index) for index in count(first_index))
+    return (due_date for due_date in due_dates if due_date >= from_date)
+
+
 def get_first_due_date(plan: MaintenancePlan, from_date: date) -> date:
     """Return the plan's first due date on or after `from_date`."""
-    interval_count = max(0, ceil((from_date - plan.next_due).days / plan.interval_days))
-    return plan.next_due + timedelta(days=interval_count * plan.interval_days)
+    return next(iterate_due_dates(plan, from_date))
 
 
 def list_due_dates(plan: MaintenancePlan, from_date: date, to_date: date) -> list[date]:
-    first_date = get_first_due_date(plan, from_date)
-    day_offsets = range(0, (to_date - first_date).days + 1, plan.interval_days)
-    return [first_date + timedelta(days=day_offset) for day_offset in day_offsets]
+    return list(takewhile(lambda day: day <= to_date, iterate_due_dates(plan, from_date)))

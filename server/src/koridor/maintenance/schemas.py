@@ -7,15 +7,17 @@ from uuid import UUID
 
 from pydantic import Field
 
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, Date, Name, Text
 from koridor.maintenance.amounts import DecimalString
 from koridor.maintenance.models import (
-    MaintenanceCategory,
+    CalibrationResult,
     TicketEventKind,
     TicketStatus,
     TicketUrgency,
 )
+from koridor.sync.field_edits import VersionedEventPayload
 
 
 class TicketMaterialRead(ApiModel):
@@ -52,7 +54,13 @@ class TicketRead(TicketSummary):
     plan_id: UUID | None
     due_date: date | None
     resolution: str | None
+    asset_id: UUID | None
+    is_calibration: bool
+    responded_at: datetime | None
     resolved_at: datetime | None
+    response_due_at: datetime | None
+    repair_due_at: datetime | None
+    escalated_at: datetime | None = Field(description="Nobody has taken this critical fault.")
     labour_cost: DecimalString
     total_cost: DecimalString
     materials: list[TicketMaterialRead]
@@ -61,7 +69,7 @@ class TicketRead(TicketSummary):
     version: int
 
 
-class TicketEventPayload(ApiModel):
+class TicketEventPayload(VersionedEventPayload):
     """The event's `kind` decides which fields are set."""
 
     status: TicketStatus | None = None
@@ -69,6 +77,8 @@ class TicketEventPayload(ApiModel):
     technician_id: UUID | None = None
     labour_cost: DecimalString | None = None
     material: TicketMaterialRead | None = None
+    is_asset_in_use: bool | None = None
+    calibration_result: CalibrationResult | None = None
 
 
 class TicketEventRead(ApiModel):
@@ -109,6 +119,7 @@ class TicketQuery(PageQuery):
     department_id: UUID | None = None
     technician_id: UUID | None = None
     plan_id: UUID | None = None
+    asset_id: UUID | None = None
     category: MaintenanceCategory | None = None
     is_mine: bool = Field(default=False, description="Reported by or assigned to the caller.")
     cost_from: Date | None = Field(default=None, description="First day of the cost period.")

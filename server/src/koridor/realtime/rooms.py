@@ -22,6 +22,7 @@ def get_admins_room(facility_id: UUID) -> str:
 
 
 def get_technicians_room(facility_id: UUID) -> str:
+    """Technicians and maintenance managers."""
     return f"technicians:{facility_id}"
 
 
@@ -39,7 +40,7 @@ def list_membership_rooms(actor: Actor) -> list[str]:
     rooms = [get_facility_room(actor.facility_id)]
     if actor.department_id is not None:
         rooms.append(get_department_room(actor.department_id))
-    if Role.TECHNICIAN in actor.roles:
+    if Role.TECHNICIAN in actor.roles or actor.is_maintenance_manager:
         rooms.append(get_technicians_room(actor.facility_id))
     if actor.is_admin:
         return [*rooms, get_admins_room(actor.facility_id)]

@@ -9,6 +9,7 @@ class QueryTopic(StrEnum):
 
     ANNOUNCEMENTS = auto()
     APPROVALS = auto()
+    ASSETS = auto()
     CHAT = auto()
     COVER = auto()
     DIRECTORY = auto()

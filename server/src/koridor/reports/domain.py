@@ -1,5 +1,8 @@
 from koridor.core.domain import Domain
+from koridor.reports import maintenance_router
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.router import router
 
-REPORTS_DOMAIN = Domain(routers=[router], error_codes=list(ReportErrorCode))
+REPORTS_DOMAIN = Domain(
+    routers=[router, maintenance_router.router], error_codes=list(ReportErrorCode)
+)

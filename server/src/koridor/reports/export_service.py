@@ -17,7 +17,7 @@ from koridor.reports.efficiency_queries import get_efficiency_report
 from koridor.reports.export_labels import LABELS
 from koridor.reports.export_sheet import ReportSheet
 from koridor.reports.schemas import ReportExportQuery, TaskGrouping
-from koridor.reports.scope import ReportScope, resolve_report_scope
+from koridor.reports.scope import ReportScope, resolve_maintenance_scope, resolve_report_scope
 from koridor.reports.shift_queries import get_shift_fill_report
 from koridor.reports.task_queries import get_task_report, list_task_performance
 
@@ -25,6 +25,7 @@ from koridor.reports.task_queries import get_task_report, list_task_performance
 async def export_report(session: Session, *, actor: Actor, query: ReportExportQuery) -> bytes:
     """Return every report of the range as one CSV file."""
     scope = await resolve_report_scope(session, actor=actor, query=query)
+    cost_scope = await resolve_maintenance_scope(session, actor=actor, query=query)
     facility = await get_facility(session, actor=actor)
     labels = LABELS[query.language]
     names = await load_display_names(session, query.language)
@@ -37,7 +38,7 @@ async def export_report(session: Session, *, actor: Actor, query: ReportExportQu
         [labels["start_date"], scope.start_date],
         [labels["end_date"], scope.end_date],
         [labels["currency"], facility.currency],
-        *await build_report_tables(session, scope, query.language, names),
+        *await build_report_tables(session, scope, cost_scope, query.language, names),
     ]
     record_audit_event(
         session,
@@ -50,11 +51,15 @@ async def export_report(session: Session, *, actor: Actor, query: ReportExportQu
 
 
 async def build_report_tables(
-    session: Session, scope: ReportScope, language: Language, names: Mapping[UUID, str]
+    session: Session,
+    scope: ReportScope,
+    cost_scope: ReportScope,
+    language: Language,
+    names: Mapping[UUID, str],
 ) -> list[CsvRow]:
     sheet = ReportSheet(language, names)
     sheet.add_tasks(await get_task_report(session, scope=scope))
-    sheet.add_maintenance_cost(await get_maintenance_cost_report(session, scope=scope))
+    sheet.add_maintenance_cost(await get_maintenance_cost_report(session, scope=cost_scope))
     sheet.add_shift_fill(await get_shift_fill_report(session, scope=scope))
     sheet.add_efficiency(await get_efficiency_report(session, scope=scope))
     for grouping in TaskGrouping:

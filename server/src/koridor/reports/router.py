@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query, Response
 from koridor.http.dependencies import ActorDep, SessionDep
 from koridor.http.downloads import create_download_response, describe_download
 from koridor.reports import (
-    cost_queries,
     efficiency_queries,
     export_service,
     shift_queries,
@@ -13,7 +12,6 @@ from koridor.reports import (
 )
 from koridor.reports.schemas import (
     EfficiencyReport,
-    MaintenanceCostReport,
     ReportExportQuery,
     ReportQuery,
     ShiftFillReport,
@@ -43,14 +41,6 @@ async def list_task_performance(
 ) -> list[TaskPerformance]:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await task_queries.list_task_performance(session, scope=scope, grouping=query.group_by)
-
-
-@router.get("/maintenance-cost")
-async def get_maintenance_cost_report(
-    session: SessionDep, actor: ActorDep, query: ReportQueryDep
-) -> MaintenanceCostReport:
-    scope = await resolve_report_scope(session, actor=actor, query=query)
-    return await cost_queries.get_maintenance_cost_report(session, scope=scope)
 
 
 @router.get("/shift-fill")

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from koridor.assets.models import MaintenanceCategory
 from koridor.core.schemas import ApiModel, Date, Language
-from koridor.maintenance.models import MaintenanceCategory
 
 
 class ReportQuery(ApiModel):

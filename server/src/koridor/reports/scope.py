@@ -1,6 +1,6 @@
 """The departments and the time range that a report covers."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -20,6 +20,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError, require_permission
 from koridor.core.local_time import get_dates_range, get_day_start
+from koridor.directory.models import Department
 from koridor.directory.queries import get_facility
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.periods import list_periods, select_interval
@@ -89,6 +90,16 @@ async def resolve_report_scope(
     return ReportScope(
         facility.id, department_ids, query.start_date, query.end_date, facility.zone_info
     )
+
+
+async def resolve_maintenance_scope(
+    session: Session, *, actor: Actor, query: ReportQuery
+) -> ReportScope:
+    """A maintenance manager reports on the tickets and assets of every department."""
+    if actor.is_maintenance_manager:
+        department_ids = await session.scalars(select(Department.id))
+        actor = replace(actor, managed_department_ids=frozenset(department_ids))
+    return await resolve_report_scope(session, actor=actor, query=query)
 
 
 def validate_date_range(start_date: date, end_date: date) -> None:

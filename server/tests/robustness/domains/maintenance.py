@@ -60,7 +60,7 @@ RULES = [
     Rule(
         "plan: write",
         MANAGERS | TECHNICIANS,
-        operations=["createMaintenancePlan", "updateMaintenancePlan"],
+        operations=["createMaintenancePlan", "updateMaintenancePlan", "deleteMaintenancePlan"],
         statements=["UPDATE maintenance_plans SET interval_days = 30 WHERE id = :planId"],
     ),
     Rule("ticket: attach the reporter upload", REPORTER, operations=["ticket.add_photo"]),
@@ -92,3 +92,4 @@ async def add_records(dataset, hospital, *, manager, nurse, technician, other_nu
     dataset.add_values("ticket.add_photo", fileId=await upload_image(other_nurse))
     dataset.add_values("ticket.remove_photo", fileId=photo_id)
     dataset.add_values("ticket.update_material", "ticket.remove_material", materialId=material_id)
+    dataset.add_values("createMaintenancePlan", id=str(uuid4()), intervalDays=30)

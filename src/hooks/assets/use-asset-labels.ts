@@ -1,0 +1,55 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { lookUpAssets } from "@/api/generated/api";
+import type { AssetMatch, AssetSummary } from "@/api/generated/api.schemas";
+import type { QueryResult } from "@/components/ui/query-state";
+import { usePendingItems } from "@/hooks/outbox/use-outbox";
+import { type AssetReference, findAssets } from "@/lib/assets/asset-codes";
+import { type AssetLabel, applyPendingReports } from "@/lib/assets/asset-rules";
+import {
+  getAssetLabelQuery,
+  listKeptAssets,
+  offlineAssetsQuery,
+} from "@/offline/assets/asset-queries";
+
+const MAX_CODE_LENGTH = 120;
+
+/** An asset on the phone has the fields of AssetSummary; any other those of AssetMatch. */
+export type KnownAssetLabel = AssetLabel & Partial<AssetSummary & AssetMatch>;
+
+export function useOfflineAssets(): AssetSummary[] {
+  return useQuery({ ...offlineAssetsQuery, select: listKeptAssets }).data ?? [];
+}
+
+/** False in a facility, or a department, that keeps no register. */
+export function useHasAssets(): boolean {
+  return useQuery({ ...offlineAssetsQuery, select: (sets) => sets.length > 0 }).data ?? false;
+}
+
+/** Reads the label from the phone, and otherwise from the server. */
+export function useAssetLabel(assetId: string | null | undefined): QueryResult<KnownAssetLabel> {
+  const pendingItems = usePendingItems();
+  const keptAsset = useOfflineAssets().find(({ id }) => id === assetId);
+  const { data, error, refetch } = useQuery({
+    ...getAssetLabelQuery(assetId ?? ""),
+    enabled: !!assetId && !keptAsset,
+    staleTime: 0,
+  });
+  const label = keptAsset ?? data;
+  return {
+    data: label && applyPendingReports(label, pendingItems),
+    error: keptAsset ? null : error,
+    refetch,
+  };
+}
+
+/** The returned function asks the server only if the phone has no match. */
+export function useFindAssets(): (reference: AssetReference) => Promise<AssetLabel[]> {
+  const assets = useOfflineAssets();
+  return async (reference) => {
+    const isInvalid =
+      "code" in reference && (reference.code === "" || reference.code.length > MAX_CODE_LENGTH);
+    const keptAssets = findAssets(assets, reference);
+    return keptAssets.length > 0 || isInvalid ? keptAssets : lookUpAssets(reference);
+  };
+}
