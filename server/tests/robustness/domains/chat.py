@@ -64,5 +64,6 @@ async def add_records(dataset, _hospital, *, nurse, other_nurse, **_):
     await send_message(nurse, conversation_id, fileId=file_id)
     dataset.add_values(conversationId=conversation_id)
     dataset.add_values("message", "conversation", recordId=conversation_id)
-    dataset.add_values("message.delete", sequenceNumber=2)
+    await send_message(nurse, conversation_id)
+    dataset.add_values("message.delete", sequenceNumber=3)
     dataset.add_values("downloadFile", fileId=file_id)
