@@ -134,6 +134,17 @@ test("a discarded edit is undone on screen", async ({ offlinePhone }) => {
   await expect(offlinePhone.getButton("Start")).toBeVisible();
 });
 
+test("discarding a start also discards the completion after it", async ({ offlinePhone }) => {
+  await offlinePhone.pressButton("Start");
+  await offlinePhone.pressButton("Mark done");
+  await offlinePhone.pressRow("2 changes waiting");
+
+  await offlinePhone.getButton("Discard").first().click();
+  await offlinePhone.pressButton("Discard 2 changes");
+
+  await expect(offlinePhone.getText("Everything is sent")).toBeVisible();
+});
+
 test("device storage holds no readable title, comment or token", async ({ offlinePhone }) => {
   await addComment(offlinePhone, "Confidential comment");
   await offlinePhone.restartApp();

@@ -23,8 +23,12 @@ export function AddMembersButton({ group }: { group: ConversationRead }): ReactE
   const addSelected = useAction(async () => {
     await addGroupMembers(selectedIds);
     sheet.close();
-    setSelectedIds([]);
   });
+
+  function openSheet(): void {
+    setSelectedIds([]);
+    sheet.open();
+  }
 
   return (
     <>
@@ -33,7 +37,7 @@ export function AddMembersButton({ group }: { group: ConversationRead }): ReactE
         icon="assignPerson"
         className="flex-1"
         isDisabled={options.length === 0}
-        onPress={sheet.open}
+        onPress={openSheet}
       />
       <OptionSheet
         {...sheet.props}

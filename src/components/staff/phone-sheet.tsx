@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useUpdateStaff } from "@/hooks/staff/use-staff-mutations";
 import { useFormSubmit } from "@/hooks/use-form-submit";
+import { useSheetForm } from "@/hooks/use-sheet-form";
 import { formatPhone } from "@/lib/staff/phone";
 import { phoneFormSchema } from "@/lib/staff/staff-form";
 
@@ -19,9 +19,9 @@ interface PhoneSheetProps extends SheetVisibility {
 export function PhoneSheet({ staffId, phone, ...visibility }: PhoneSheetProps): ReactElement {
   const { t } = useTranslation();
   const updateStaff = useUpdateStaff(staffId);
-  const form = useForm({
+  const form = useSheetForm(visibility.isOpen, {
     resolver: zodResolver(phoneFormSchema),
-    values: { phone: formatPhone(phone) },
+    defaultValues: { phone: formatPhone(phone) },
   });
   const submit = useFormSubmit(form, (values) => updateStaff(values).then(visibility.onClose));
 

@@ -1,4 +1,5 @@
 import type { Reminder } from "@/device/adapters";
+import { clockStore } from "@/lib/clock";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { i18n } from "@/locales/i18n";
 import { isCategoryEnabled } from "@/offline/notifications/preferences";
@@ -13,8 +14,11 @@ const scheduledSignatures = new WeakMap<UserSession, string>();
 // One queue for all sessions, since the phone has one schedule.
 const runSerially = createSerialQueue();
 
+/** The system fires a reminder by the device's clock, so its time is converted to that clock. */
 function selectUpcoming(reminders: Reminder[]): Reminder[] {
+  const { offsetMs } = clockStore.getState();
   return reminders
+    .map((reminder) => ({ ...reminder, fireAt: reminder.fireAt - offsetMs }))
     .filter(({ fireAt }) => fireAt > Date.now())
     .sort((first, second) => first.fireAt - second.fireAt)
     .slice(0, MAX_REMINDER_COUNT);

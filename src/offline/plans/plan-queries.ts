@@ -1,5 +1,6 @@
 import { getMaintenancePlan, listMaintenanceOccurrences } from "@/api/generated/api";
 import type { MaintenanceOccurrence, MaintenancePlanRead } from "@/api/generated/api.schemas";
+import { getServerTime } from "@/lib/clock";
 import { getMonthStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import { getMonthGridRange } from "@/lib/plans/month-grid";
@@ -24,7 +25,7 @@ export function getPlanQuery(planId: string): QueryDefinition<MaintenancePlanRea
 export async function prefetchCalendar(session: UserSession): Promise<void> {
   const directory = getCachedDirectory(session);
   if (!directory) return;
-  const today = getLocalDate(Date.now(), directory.facility.timeZone);
+  const today = getLocalDate(getServerTime(), directory.facility.timeZone);
   session.queryClient.removeQueries({
     queryKey: CALENDAR_KEY,
     type: "inactive",

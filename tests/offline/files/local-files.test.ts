@@ -45,5 +45,5 @@ test("plaintext copies that a crash left are deleted at the next start", async (
 
   await openTestSession(adapters);
 
-  expect(adapters.temporaryFilesByUri.size).toBe(0);
+  await waitFor(() => expect(adapters.temporaryFilesByUri.size).toBe(0));
 });
