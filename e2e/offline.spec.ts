@@ -187,3 +187,22 @@ test("an unreadable queued edit is reported until it is acknowledged", async ({
 
   await expect(phone.getText("Everything is sent")).toBeVisible();
 });
+
+test("a task that was refused can be edited and sent again", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.manager, "/tasks/new");
+  await phone.fillField("Title", "Count linen");
+  await phone.selectOption("Assignee", "Mert Demir");
+  await phone.goOffline();
+  await phone.pressButton("Save");
+  await hospital.admin.callApi("POST", `/staff/${hospital.colleague.id}/deactivate`);
+  await phone.goOnline();
+  await phone.pressButton("Review");
+
+  await phone.pressButton("Edit");
+  await phone.selectOption("Assignee", "Zeynep Aydın");
+  await phone.pressButton("Save");
+
+  await expect
+    .poll(() => hospital.nurse.callApi("GET", "/tasks"))
+    .toMatchObject({ items: [{ title: "Count linen", assigneeId: hospital.nurse.id }] });
+});

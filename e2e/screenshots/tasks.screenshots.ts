@@ -77,3 +77,26 @@ test("no access", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.getText(t("common.states.noAccess")).waitFor();
   await captureScreen(phone, "tasks/no-access");
 });
+
+test("concurrent task edits", async ({ hospital, openPhone, captureScreen, t }) => {
+  const recordId = await createTask(hospital, { title: "Narkotik dolabı sayımı" });
+  const phone = await openPhone(hospital.manager, `/tasks/${recordId}`);
+  await phone.pressButton(t("common.moreActions"));
+  await phone.pressButton(t("tasks.edit"));
+  await phone.fillField(t("common.description"), "Tüm rafları sayın.");
+  await hospital.admin.sendItem({
+    kind: "task.update",
+    recordId,
+    payload: { description: "Yalnızca üst raf sayılacak." },
+  });
+  await phone.page
+    .getByText(t("history.changedMeanwhile", { fields: t("common.description") }))
+    .waitFor();
+  await phone.pressButton(t("common.save"));
+  await captureScreen(phone, "tasks/conflict-sheet");
+  await phone.pressButton(t("history.conflictConfirm"));
+  await phone
+    .getText(t("history.previousValue", { value: "Yalnızca üst raf sayılacak." }))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(phone, "tasks/edit-history");
+});

@@ -1,6 +1,7 @@
 import type { TaskPriority, TaskStatus } from "@/api/generated/api.schemas";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
+import type { OccurrencePhase } from "@/lib/tasks/occurrences";
 
 export const TASK_PRIORITY_STYLES: Record<TaskPriority, { icon: IconName; tone: Tone }> = {
   urgent: { icon: "priorityUrgent", tone: "danger" },
@@ -15,4 +16,12 @@ export const TASK_STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone
   blocked: { icon: "block", tone: "danger" },
   done: { icon: "check", tone: "success" },
   cancelled: { icon: "close", tone: "neutral" },
+};
+
+export const OCCURRENCE_PHASE_TONES: Record<OccurrencePhase, Tone> = {
+  upcoming: "neutral",
+  open: "neutral",
+  missed: "danger",
+  done: "success",
+  cancelled: "neutral",
 };

@@ -82,6 +82,7 @@ export async function startDemoServer(server: ApiServer) {
     ":weekId": week.id,
     ":shiftId": week.shifts[0].id,
     ":taskId": (await getFirstItem("/tasks")).id,
+    ":templateId": (await getJson(`/task-templates?departmentId=${departmentId}`))[0].id,
     ":ticketId": (await getFirstItem("/tickets")).id,
     ":planId": (await getFirstItem("/maintenance-plans")).id,
   };

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from dev.demo.announcements import seed_announcements
 from dev.demo.assets import seed_assets
 from dev.demo.chat import seed_chat
+from dev.demo.checks import seed_checks
 from dev.demo.cover import seed_cover
 from dev.demo.evaluations import seed_evaluations
 from dev.demo.hospital import seed_directory
@@ -24,6 +25,7 @@ DOMAIN_SEEDS = (
     seed_cover,
     seed_maintenance,
     seed_assets,
+    seed_checks,
     seed_chat,
     seed_announcements,
     seed_privacy,

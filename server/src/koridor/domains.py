@@ -8,6 +8,7 @@ from koridor.audit.domain import AUDIT_DOMAIN
 from koridor.auth.domain import AUTH_DOMAIN
 from koridor.autofill.domain import AUTOFILL_DOMAIN
 from koridor.chat.domain import CHAT_DOMAIN
+from koridor.checks.domain import CHECKS_DOMAIN
 from koridor.core.domain import Domain
 from koridor.core.errors import CoreErrorCode
 from koridor.cover.domain import COVER_DOMAIN
@@ -48,6 +49,7 @@ DOMAINS = (
     AUTH_DOMAIN,
     AUTOFILL_DOMAIN,
     CHAT_DOMAIN,
+    CHECKS_DOMAIN,
     COVER_DOMAIN,
     DIRECTORY_DOMAIN,
     EMPLOYMENT_DOMAIN,

@@ -5,6 +5,12 @@ import pytest
 from koridor.maintenance.jobs import process_due_plans
 from tests.support.auth import request_code, verify_code
 from tests.support.chat import list_messages, post_group
+from tests.support.checks import (
+    build_checklist_item,
+    create_template,
+    list_occurrences,
+    send_answer,
+)
 from tests.support.files import list_stored_paths, upload_file
 from tests.support.maintenance import build_material_payload, create_ticket, insert_plan
 from tests.support.privacy import complete_request, create_completed_request, create_request
@@ -234,6 +240,26 @@ async def test_edit_of_another_persons_task_is_redacted(
     await editor.send_item("task.update", task_id, {"title": NAME_TEXT, "description": NAME_TEXT})
 
     assert await find_name_before_and_after_deletion() == ({"tasks", "task_events"}, set())
+
+
+async def test_text_that_another_persons_edit_replaced_is_redacted(
+    hospital, editor, admin, find_name_before_and_after_deletion
+):
+    task_id = await create_task(editor, hospital.department_id, description=NAME_TEXT)
+    await admin.send_item("task.update", task_id, {"description": "Top drawer"})
+
+    assert await find_name_before_and_after_deletion() == ({"task_events"}, set())
+
+
+async def test_template_and_its_answers_are_redacted(
+    hospital, editor, find_name_before_and_after_deletion
+):
+    item = build_checklist_item("text", label=NAME_TEXT)
+    await create_template(editor, hospital.department_id, checklist=[item])
+    await send_answer(editor, (await list_occurrences(editor))[0]["id"], item, NAME_TEXT)
+
+    expected_tables = {"task_templates", "tasks", "task_events"}
+    assert await find_name_before_and_after_deletion() == (expected_tables, set())
 
 
 async def test_rename_of_another_persons_group_is_redacted(

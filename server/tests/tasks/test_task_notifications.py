@@ -135,3 +135,12 @@ async def test_bulk_reassignment_sends_one_entry(hospital, admin, nurse, colleag
     assert [push.body for push in await list_pushes(colleague)] == [
         "Deniz Ak assigned you 3 tasks."
     ]
+
+
+@pytest.mark.parametrize(("priority", "is_mailed"), [("urgent", True), ("high", False)])
+async def test_only_an_urgent_task_awaits_a_mail(hospital, manager, nurse, priority, is_mailed):
+    await create_task(manager, hospital.department_id, assigneeId=nurse.id, priority=priority)
+
+    rows = await nurse.execute_sql("SELECT mail_priority IS NOT NULL FROM notifications")
+
+    assert rows == [(is_mailed,)]

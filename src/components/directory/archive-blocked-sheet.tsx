@@ -10,6 +10,7 @@ import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 const DEPENDENTS = [
   { kind: "staff", icon: "people", tone: "success" },
   { kind: "tasks", icon: "tasks", tone: "info" },
+  { kind: "templates", icon: "repeat", tone: "info" },
   { kind: "tickets", icon: "maintenance", tone: "warning" },
   { kind: "plans", icon: "repeat", tone: "warning" },
   { kind: "assets", icon: "medicalDevice", tone: "violet" },

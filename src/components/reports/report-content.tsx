@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MaintenanceReportLink } from "@/components/maintenance/performance-cards";
+import { CheckRateCard } from "@/components/reports/check-rate-card";
 import { CostCard } from "@/components/reports/cost-card";
 import { EfficiencyCard } from "@/components/reports/efficiency-card";
 import { FormulasButton } from "@/components/reports/formulas-button";
@@ -48,6 +49,7 @@ export function ReportContent({ report, scope, chartedRate }: ReportContentProps
       />
       <MaintenanceReportLink scope={scope} />
       <PerformanceCard scope={scope} isSingleDepartment={isSingleDepartment} />
+      {report.tasks.checks.length > 0 && <CheckRateCard rates={report.tasks.checks} />}
       <EfficiencyCard report={report.efficiency} />
       {!isSingleDepartment && <ShiftFillCard report={report.shifts} />}
       <FormulasButton />

@@ -56,6 +56,8 @@ function TaskEventRow({
         icon: "progress",
         summary: t("tasks.events.progress", { name, progress: payload.progress ?? 0 }),
       };
+    if (kind === "photo_add" || kind === "photo_remove")
+      return { icon: "image", summary: t(`tasks.events.${kind}`, { name }) };
     if (kind === "assign") return { icon: "person", summary: describeAssignment() };
     if (kind === "create") return { icon: "add", summary: t("tasks.events.open", { name }) };
     return { icon: "edit", summary: t("tasks.events.edit", { name }) };
@@ -75,8 +77,11 @@ function TaskEventRow({
   );
 }
 
-export function TaskActivity({ task }: { task: Task }): ReactElement {
-  const events = useTaskEvents(task);
+export function TaskActivity({ task }: { task: Task }): ReactElement | null {
+  const query = useTaskEvents(task);
+  // Each answer is shown at its checklist item.
+  const events = { ...query, data: query.data?.filter(({ kind }) => kind !== "answer") };
+  if (task.templateId !== null && !events.data?.length) return null;
   return (
     <ActivitySection
       query={events}

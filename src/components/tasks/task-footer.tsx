@@ -9,6 +9,7 @@ import { Footer } from "@/components/ui/screen";
 import { StepButton } from "@/components/ui/step-button";
 import { useTaskActions } from "@/hooks/tasks/use-task-actions";
 import { useSheet } from "@/hooks/use-sheet";
+import { countAnsweredItems } from "@/lib/tasks/checklist";
 import type { Task } from "@/lib/tasks/pending-task-edits";
 import type { TaskPermissions } from "@/lib/tasks/task-rules";
 
@@ -21,14 +22,22 @@ export function TaskFooter({
 }): ReactElement {
   const { t } = useTranslation();
   const { setStatus, claimTask, addComment } = useTaskActions(task);
+  const isOccurrence = task.templateId !== null;
   const commentSheet = useSheet();
   const blockSheet = useSheet();
 
   function getNextStep(): ButtonProps | undefined {
     if (permissions.canClaim)
       return { label: t("tasks.claim"), icon: "assignPerson", onPress: claimTask };
-    if (!permissions.canWork) return undefined;
-    if (task.status === "in_progress")
+    if (!permissions.canWork || task.status === "done") return undefined;
+    const remainingCount = task.checklist.length - countAnsweredItems(task);
+    if (remainingCount > 0 && task.status !== "blocked")
+      return {
+        label: t("checks.itemsLeft", { count: remainingCount }),
+        isDisabled: true,
+        onPress: () => setStatus("done"),
+      };
+    if (task.status === "in_progress" || isOccurrence)
       return { label: t("tasks.markDone"), icon: "check", onPress: () => setStatus("done") };
     return {
       label: t(task.status === "blocked" ? "tasks.resume" : "tasks.start"),
@@ -50,7 +59,7 @@ export function TaskFooter({
       ) : (
         <Button variant="secondary" className="flex-1" {...commentAction} />
       )}
-      {permissions.canWork && task.status !== "blocked" && (
+      {permissions.canWork && !isOccurrence && task.status !== "blocked" && (
         <Button
           label={t("tasks.block")}
           variant="secondary"
@@ -58,7 +67,8 @@ export function TaskFooter({
           onPress={blockSheet.open}
         />
       )}
-      {nextStep && <StepButton className="grow-[9]" {...nextStep} />}
+      {nextStep?.isDisabled && <Button className="grow-[9]" {...nextStep} />}
+      {nextStep && !nextStep.isDisabled && <StepButton className="grow-[9]" {...nextStep} />}
       <NoteSheet
         {...commentSheet.props}
         title={t("tasks.addComment")}

@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type TaskCreate, TaskPriority } from "@/api/generated/api.schemas";
+import { ChecklistField } from "@/components/checklists/checklist-field";
 import { Banner } from "@/components/ui/banner";
 import {
   FormDateTimeField,
@@ -126,6 +127,18 @@ export function TaskForm({ title, task, warning, onSubmit }: TaskFormProps): Rea
           options={[{ value: null, label: t("tasks.noTeam") }, ...teamOptions]}
         />
       )}
+      <Controller
+        control={control}
+        name="checklist"
+        render={({ field, fieldState }) => (
+          <ChecklistField
+            value={field.value}
+            onChange={field.onChange}
+            departmentId={departmentId}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
     </FormScreen>
   );
 }

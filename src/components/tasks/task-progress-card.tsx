@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { TaskStatus } from "@/api/generated/api.schemas";
+import { ChecklistProgress } from "@/components/tasks/checklist-progress";
 import { ProgressSlider } from "@/components/tasks/progress-slider";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -17,23 +18,17 @@ const EXCEPTION_COLORS: Partial<Record<TaskStatus, "danger" | "neutral">> = {
   cancelled: "neutral",
 };
 
-export function TaskProgressCard({
-  task,
-  canWork,
-}: {
+interface TaskProgressProps {
   task: Task;
   canWork: boolean;
-}): ReactElement {
+}
+
+function ManualProgress({ task, canWork }: TaskProgressProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { setProgress, setStatus } = useTaskActions(task);
   const [draggedProgress, setDraggedProgress] = useState<number | null>(null);
   const progress = draggedProgress ?? task.progress;
-  const steps: TaskStatus[] = [
-    "open",
-    task.status === "blocked" ? "blocked" : "in_progress",
-    task.status === "cancelled" ? "cancelled" : "done",
-  ];
 
   async function commitProgress(value: number): Promise<void> {
     if (value !== task.progress) {
@@ -44,12 +39,7 @@ export function TaskProgressCard({
   }
 
   return (
-    <Card className="gap-3.5">
-      <StatusStepper
-        labels={steps.map((status) => t(`tasks.statuses.${status}`))}
-        currentIndex={steps.indexOf(task.status)}
-        currentColor={EXCEPTION_COLORS[task.status]}
-      />
+    <>
       <View className="flex-row items-center justify-between">
         <Text variant="strong">{t("tasks.progress")}</Text>
         <Text variant="section">{formatPercent(progress / 100)}</Text>
@@ -63,6 +53,30 @@ export function TaskProgressCard({
         />
       ) : (
         <ProgressBar ratio={progress / 100} label={t("tasks.progress")} />
+      )}
+    </>
+  );
+}
+
+export function TaskProgressCard({ task, canWork }: TaskProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const steps: TaskStatus[] = [
+    "open",
+    task.status === "blocked" ? "blocked" : "in_progress",
+    task.status === "cancelled" ? "cancelled" : "done",
+  ];
+
+  return (
+    <Card className="gap-3.5">
+      <StatusStepper
+        labels={steps.map((status) => t(`tasks.statuses.${status}`))}
+        currentIndex={steps.indexOf(task.status)}
+        currentColor={EXCEPTION_COLORS[task.status]}
+      />
+      {task.checklist.length > 0 ? (
+        <ChecklistProgress task={task} />
+      ) : (
+        <ManualProgress task={task} canWork={canWork} />
       )}
     </Card>
   );

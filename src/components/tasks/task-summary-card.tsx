@@ -5,8 +5,10 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider } from "@/components/ui/card";
 import { Chip, PendingChip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TASK_PRIORITY_STYLES } from "@/constants/tasks";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useOverdueLabel } from "@/hooks/tasks/use-overdue-label";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
@@ -17,7 +19,9 @@ import { useDirectory } from "@/providers/directory-provider";
 
 export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const { getTeam, getDepartment } = useDirectory();
+  const { currentStaff, getStaff, getTeam, getDepartment } = useDirectory();
+  const openDirectChat = useOpenDirectChat();
+  const assignee = getStaff(task.assigneeId);
   const { formatDateTime } = useFormatters();
   const getStaffName = useStaffName();
   const now = useNow();
@@ -53,6 +57,13 @@ export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
               {joinDetails(getTeam(task.teamId)?.name, getDepartment(task.departmentId)?.name)}
             </Text>
           </View>
+          {assignee?.isActive && assignee.id !== currentStaff.id && (
+            <IconButton
+              icon="chat"
+              label={t("maintenance.sendMessage", { name: assignee.fullName })}
+              onPress={() => openDirectChat.runAction(assignee.id)}
+            />
+          )}
         </View>
         {task.dueAt !== null && (
           <View>

@@ -1,8 +1,7 @@
-import { randomUUID } from "expo-crypto";
-
 import type { TaskCreate, TaskRead, TaskStatus } from "@/api/generated/api.schemas";
 import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import { pickChangedFields } from "@/lib/collections";
+import type { AnswerValue } from "@/lib/tasks/checklist";
 
 /** Each resolves with whether the edit was stored. */
 interface TaskActions {
@@ -11,6 +10,9 @@ interface TaskActions {
   setAssignee: (assigneeId: string | null) => Promise<boolean>;
   claimTask: () => Promise<boolean>;
   addComment: (text: string) => Promise<boolean>;
+  answerItem: (itemId: string, value: AnswerValue) => Promise<boolean>;
+  addPhoto: (fileId: string) => Promise<boolean>;
+  removePhoto: (fileId: string) => Promise<boolean>;
 }
 
 export function useTaskActions({
@@ -32,16 +34,15 @@ export function useTaskActions({
       queueEdit({ kind: "task.update", recordId, seenVersion, payload: { assigneeId } }, options),
     claimTask: () => queueEdit({ kind: "task.claim", recordId }, options),
     addComment: (text) => queueEdit({ kind: "task.comment", recordId, payload: { text } }, options),
-  };
-}
-
-/** The returned function resolves with the id of the new task. */
-export function useCreateTask(): (payload: TaskCreate) => Promise<string> {
-  const submitEdit = useSubmitEdit();
-  return async (payload) => {
-    const recordId = randomUUID();
-    await submitEdit({ kind: "task.create", recordId, payload });
-    return recordId;
+    answerItem: (itemId, value) =>
+      queueEdit({ kind: "task.answer", recordId, payload: { itemId, value } }, options),
+    addPhoto: (fileId) =>
+      queueEdit(
+        { kind: "task.add_photo", recordId, payload: { fileId } },
+        { ...options, fileIds: [fileId] },
+      ),
+    removePhoto: (fileId) =>
+      queueEdit({ kind: "task.remove_photo", recordId, payload: { fileId } }, options),
   };
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import type { TaskPriority } from "@/api/generated/api.schemas";
+import type { ChecklistItem, TaskPriority } from "@/api/generated/api.schemas";
 import type { FieldTexts } from "@/hooks/use-edit-conflict";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
@@ -21,6 +21,7 @@ export function useTaskFieldTexts(): FieldTexts {
     departmentId: t("common.department"),
     teamId: t("tasks.team"),
     assigneeId: t("tasks.assignee"),
+    checklist: t("checks.checklist"),
   };
   const formatters: Record<string, (value: string) => string | undefined> = {
     priority: (value) => t(`tasks.priorities.${value as TaskPriority}`),
@@ -32,8 +33,12 @@ export function useTaskFieldTexts(): FieldTexts {
 
   return {
     getLabel: (field) => labels[field] ?? field,
-    formatValue: (field, value) =>
-      (typeof value === "string" && value !== "" && (formatters[field] ?? String)(value)) ||
-      t("history.emptyValue"),
+    formatValue(field, value) {
+      // The form holds a checklist's items; the history holds their labels.
+      const text = Array.isArray(value)
+        ? value.map(({ label }: ChecklistItem) => label).join("\n")
+        : String(value ?? "");
+      return (text && (formatters[field] ?? String)(text)) || t("history.emptyValue");
+    },
   };
 }

@@ -30,7 +30,8 @@ export function useTaskList(filter: TaskFilter, search: string): TaskList {
     [...taskQueries.pagesKey, params],
     params && ((cursor) => listTasks({ ...params, cursor })),
   );
-  const isInScope = (task: Task): boolean => matchesTaskScope(task, filter, directory);
+  const isInScope = (task: Task): boolean =>
+    task.templateId === null && matchesTaskScope(task, filter, directory);
   const isMatch = (task: Task): boolean =>
     isInScope(task) &&
     matchesTaskStatus(task, filter, now) &&

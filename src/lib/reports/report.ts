@@ -48,6 +48,7 @@ export function getRateSeries({ tasks, shifts }: Report, name: RateName): RateSe
 export function isReportEmpty(report: Report): boolean {
   return (
     RATE_NAMES.every((name) => getRateSeries(report, name).overall.total === 0) &&
+    report.tasks.checks.length === 0 &&
     report.maintenance.cost.ticketCount === 0 &&
     report.efficiency.taskCompletion.recordCount === 0
   );

@@ -1,11 +1,13 @@
 /** Shows unsent edits on top of what the server confirmed. */
 import type {
   OutboxItem,
+  TaskAnswerItem,
   TaskCreateItem,
   TaskEventRead,
   TaskRead,
 } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
+import { calculateProgress } from "@/lib/tasks/checklist";
 import { isTaskClosed } from "@/lib/tasks/task-rules";
 
 export type TaskItem = Extract<OutboxItem, { kind: `task.${string}` }>;
@@ -30,11 +32,40 @@ function buildNewTask({ recordId, payload, updatedAt }: TaskCreateItem, staffId:
     completedAt: null,
     updatedAt,
     version: 0,
+    checklist: payload.checklist ?? [],
+    answers: [],
+    templateId: null,
+    opensAt: null,
+    isRostered: false,
   };
 }
 
-function getChanges(item: TaskItem, staffId: string): Partial<TaskRead> {
+/** The last answer finishes an occurrence, as it does on the server. */
+function getAnswerChanges(
+  task: TaskRead,
+  item: TaskAnswerItem,
+  staffId: string,
+): Partial<TaskRead> {
+  const answers = [
+    ...task.answers.filter(({ id }) => id !== item.id),
+    { ...item.payload, id: item.id, answeredBy: staffId, answeredAt: item.updatedAt },
+  ];
+  const progress = calculateProgress({ checklist: task.checklist, answers });
+  if (task.templateId !== null && progress === 100)
+    return { answers, progress, status: "done", completedAt: task.completedAt ?? item.updatedAt };
+  const status = task.status === "blocked" ? "blocked" : "in_progress";
+  return { answers, progress, status, completedAt: null };
+}
+
+function acceptsItem(task: TaskRead, item: TaskItem): boolean {
+  const isCorrection = item.kind === "task.answer" && task.templateId !== null;
+  return isCorrection ? task.status !== "cancelled" : !isTaskClosed(task);
+}
+
+function getChanges(task: TaskRead, item: TaskItem, staffId: string): Partial<TaskRead> {
   switch (item.kind) {
+    case "task.answer":
+      return getAnswerChanges(task, item, staffId);
     case "task.update":
     case "task.set_progress":
       return item.payload;
@@ -46,6 +77,8 @@ function getChanges(item: TaskItem, staffId: string): Partial<TaskRead> {
       return { assigneeId: staffId };
     case "task.create":
     case "task.comment":
+    case "task.add_photo":
+    case "task.remove_photo":
       return {};
   }
 }
@@ -62,9 +95,9 @@ export function applyPendingTaskItems(
       tasksById.get(item.recordId) ??
       (item.kind === "task.create" ? buildNewTask(item, staffId) : undefined);
     if (!task) continue;
-    const changes = isTaskClosed(task)
-      ? {}
-      : { ...getChanges(item, staffId), updatedAt: item.updatedAt };
+    const changes = acceptsItem(task, item)
+      ? { ...getChanges(task, item, staffId), updatedAt: item.updatedAt }
+      : {};
     tasksById.set(task.id, { ...task, ...changes, isPending: true });
   }
   return [...tasksById.values()];
@@ -84,6 +117,12 @@ function getEventContent(item: TaskItem, staffId: string): Pick<TaskEvent, "kind
       return { kind: "assign", payload: { assigneeId: staffId } };
     case "task.comment":
       return { kind: "comment", payload: item.payload };
+    case "task.answer":
+      return { kind: "answer", payload: {} };
+    case "task.add_photo":
+      return { kind: "photo_add", payload: item.payload };
+    case "task.remove_photo":
+      return { kind: "photo_remove", payload: item.payload };
   }
 }
 

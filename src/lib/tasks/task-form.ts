@@ -3,6 +3,7 @@ import { z } from "zod";
 import { type TaskCreate, TaskPriority } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { convertToInstant, getLocalDate, getLocalTime } from "@/lib/dates/time-zone";
+import { checklistSchema } from "@/lib/tasks/checklist-form";
 import { createTextSchema, selectionSchema } from "@/lib/validation";
 
 export const DEFAULT_DUE_TIME = "23:59";
@@ -16,6 +17,7 @@ export const taskFormSchema = z.object({
   departmentId: selectionSchema,
   teamId: z.string().nullable(),
   assigneeId: z.string().nullable(),
+  checklist: checklistSchema,
 });
 
 type TaskFormValues = z.infer<typeof taskFormSchema>;
@@ -30,6 +32,7 @@ export function buildTaskFormValues(task: Partial<TaskCreate>, timeZone: string)
     departmentId: task.departmentId ?? "",
     teamId: task.teamId ?? null,
     assigneeId: task.assigneeId ?? null,
+    checklist: task.checklist ?? [],
   };
 }
 

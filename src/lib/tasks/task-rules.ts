@@ -1,10 +1,11 @@
 import type { TaskRead } from "@/api/generated/api.schemas";
 import type { Directory } from "@/lib/directory/directory";
+import { isOwnOccurrence, isWithinWindow, type ShiftPeriod } from "@/lib/tasks/occurrences";
 
 export interface TaskPermissions {
   /** Edit, reassign and cancel. */
   canManage: boolean;
-  /** Change the status and the progress. */
+  /** Change the status and the progress, answer the checklist and add photos. */
   canWork: boolean;
   canClaim: boolean;
 }
@@ -14,7 +15,12 @@ export function isTaskClosed({ status }: { status: string }): boolean {
 }
 
 export function isTaskOverdue(task: TaskRead, now: number): boolean {
-  return task.dueAt !== null && !isTaskClosed(task) && Date.parse(task.dueAt) < now;
+  return (
+    task.templateId === null &&
+    task.dueAt !== null &&
+    !isTaskClosed(task) &&
+    Date.parse(task.dueAt) < now
+  );
 }
 
 /** Decides which controls to show. The server and the database enforce the same rules. */
@@ -29,5 +35,21 @@ export function getTaskPermissions(task: TaskRead, directory: Directory): TaskPe
       task.assigneeId === null &&
       task.teamId !== null &&
       directory.ownTeamIds.includes(task.teamId),
+  };
+}
+
+/** Here `canManage` means cancelling, since an occurrence is edited through its template. */
+export function getOccurrencePermissions(
+  task: TaskRead,
+  directory: Directory,
+  ownShifts: readonly ShiftPeriod[],
+  now: number,
+): TaskPermissions {
+  const isManager = directory.isManagerOf(task.departmentId);
+  const isWorker = isManager || isOwnOccurrence(task, directory, ownShifts);
+  return {
+    canManage: isManager && !isTaskClosed(task) && now < Date.parse(task.dueAt ?? ""),
+    canWork: isWorker && task.status !== "cancelled" && isWithinWindow(task, now),
+    canClaim: false,
   };
 }

@@ -47,6 +47,11 @@ export const directory = {
       count_other: "{{count}} open tasks",
       hint: "Finish, cancel or move",
     },
+    templates: {
+      count_one: "{{count}} repeating task",
+      count_other: "{{count}} repeating tasks",
+      hint: "Pause or delete",
+    },
     tickets: {
       count_one: "{{count}} open ticket",
       count_other: "{{count}} open tickets",

@@ -5,6 +5,7 @@ import { assets, assetsErrors } from "@/locales/en/assets";
 import { auth, authErrors } from "@/locales/en/auth";
 import { autofill, autofillErrors } from "@/locales/en/autofill";
 import { chat, chatErrors } from "@/locales/en/chat";
+import { checks, checksErrors } from "@/locales/en/checks";
 import { common, commonErrors } from "@/locales/en/common";
 import { cover, coverErrors } from "@/locales/en/cover";
 import { directory, directoryErrors } from "@/locales/en/directory";
@@ -34,6 +35,7 @@ export const en = {
   auth,
   autofill,
   chat,
+  checks,
   common,
   cover,
   evaluations,
@@ -61,6 +63,7 @@ export const en = {
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,
+    ...checksErrors,
     ...commonErrors,
     ...coverErrors,
     ...evaluationsErrors,

@@ -49,6 +49,11 @@ export const directory: typeof en.directory = {
       count_other: "{{count}} açık görev",
       hint: "Tamamlayın, iptal edin veya taşıyın",
     },
+    templates: {
+      count_one: "{{count}} tekrarlanan görev",
+      count_other: "{{count}} tekrarlanan görev",
+      hint: "Duraklatın veya silin",
+    },
     tickets: {
       count_one: "{{count}} açık iş emri",
       count_other: "{{count}} açık iş emri",

@@ -4,6 +4,7 @@ import { assets, assetsErrors } from "@/locales/tr/assets";
 import { auth, authErrors } from "@/locales/tr/auth";
 import { autofill, autofillErrors } from "@/locales/tr/autofill";
 import { chat, chatErrors } from "@/locales/tr/chat";
+import { checks, checksErrors } from "@/locales/tr/checks";
 import { common, commonErrors } from "@/locales/tr/common";
 import { cover, coverErrors } from "@/locales/tr/cover";
 import { directory, directoryErrors } from "@/locales/tr/directory";
@@ -33,6 +34,7 @@ export const tr = {
   auth,
   autofill,
   chat,
+  checks,
   common,
   cover,
   evaluations,
@@ -60,6 +62,7 @@ export const tr = {
     ...authErrors,
     ...autofillErrors,
     ...chatErrors,
+    ...checksErrors,
     ...commonErrors,
     ...coverErrors,
     ...evaluationsErrors,

@@ -12,6 +12,7 @@ function listCreatedIds(item: OutboxItem): string[] {
       return item.payload.shifts.map(({ id }) => id);
     case "ticket.add_material":
       return [item.payload.materialId];
+    case "task.add_photo":
     case "ticket.add_photo":
       return [item.payload.fileId];
     default:

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { UnconfirmedAnnouncements } from "@/components/announcements/unconfirmed-announcements";
 import { ApprovalsCard } from "@/components/approvals/approvals-card";
 import { ScanButton } from "@/components/assets/scan-button";
+import { OwnChecksSection } from "@/components/checks/own-checks-section";
 import { CountsCard, CountsSkeleton } from "@/components/home/counts-card";
 import { DepartmentsSection } from "@/components/home/departments-section";
 import { Greeting } from "@/components/home/greeting";
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactElement {
         <NextTicketsSection />
         <MaintenanceCostCard />
         <NextShiftCard />
+        <OwnChecksSection />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}
         </SectionQueryState>

@@ -1,5 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TaskCreate } from "@/api/generated/api.schemas";
@@ -7,35 +8,55 @@ import { NoDepartmentsState } from "@/components/directory/no-departments-state"
 import { TaskForm } from "@/components/tasks/task-form";
 import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
+import { useOutboxItem, useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import { useTask } from "@/hooks/tasks/use-task";
-import { useCreateTask, useUpdateTask } from "@/hooks/tasks/use-task-actions";
+import { useUpdateTask } from "@/hooks/tasks/use-task-actions";
 import { useTaskFieldTexts } from "@/hooks/tasks/use-task-field-texts";
 import { useEditConflict } from "@/hooks/use-edit-conflict";
 import type { Task } from "@/lib/tasks/pending-task-edits";
 import { buildTaskFormValues, buildTaskPayload } from "@/lib/tasks/task-form";
 import { useDirectory } from "@/providers/directory-provider";
 
-export function NewTaskScreen({
-  route,
-}: StaticScreenProps<{ departmentId?: string } | undefined>): ReactElement {
+type NewTaskParams = {
+  departmentId?: string;
+  /** The task to duplicate. */
+  sourceTaskId?: string;
+  /** The rejected outbox entry to edit and send again. */
+  entrySequence?: number;
+};
+
+function NewTaskForm({
+  task,
+  entrySequence,
+}: {
+  task: Partial<TaskCreate>;
+  entrySequence?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { managedDepartments, currentStaff, isAdmin } = useDirectory();
-  const createTask = useCreateTask();
-  const preferredId = route.params?.departmentId ?? currentStaff.departmentId;
+  const rejectedItem = useOutboxItem(entrySequence, "task.create");
+  const submitEdit = useSubmitEdit();
+  const [recordId] = useState(() => rejectedItem?.recordId ?? randomUUID());
+  const values = rejectedItem?.payload ?? task;
+  const preferredId = values.departmentId ?? currentStaff.departmentId;
   const department = managedDepartments.find(
     ({ id }) => id === preferredId || managedDepartments.length === 1,
   );
 
   async function submitForm(payload: TaskCreate): Promise<void> {
-    navigation.dispatch(StackActions.replace("TaskDetail", { taskId: await createTask(payload) }));
+    await submitEdit(
+      { kind: "task.create", recordId, payload },
+      { replacedSequence: entrySequence },
+    );
+    navigation.dispatch(StackActions.replace("TaskDetail", { taskId: recordId }));
   }
 
   if (managedDepartments.length > 0)
     return (
       <TaskForm
         title={t("tasks.new")}
-        task={{ departmentId: department?.id }}
+        task={{ ...values, departmentId: department?.id }}
         onSubmit={submitForm}
       />
     );
@@ -45,6 +66,23 @@ export function NewTaskScreen({
       <NoDepartmentsState />
     </Screen>
   );
+}
+
+function DuplicateTaskForm({ taskId }: { taskId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t("tasks.new")} query={useTask(taskId)}>
+      {(task) => <NewTaskForm task={{ ...task, dueAt: null }} />}
+    </QueryScreen>
+  );
+}
+
+export function NewTaskScreen({
+  route,
+}: StaticScreenProps<NewTaskParams | undefined>): ReactElement {
+  const { departmentId, sourceTaskId, entrySequence } = route.params ?? {};
+  if (sourceTaskId) return <DuplicateTaskForm taskId={sourceTaskId} />;
+  return <NewTaskForm task={{ departmentId }} entrySequence={entrySequence} />;
 }
 
 function EditTaskForm({ task }: { task: Task }): ReactElement {
@@ -62,7 +100,8 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
     return true;
   }
 
-  if (!isManagerOf(task.departmentId)) return <NoAccessScreen title={t("tasks.edit")} />;
+  if (!isManagerOf(task.departmentId) || task.templateId !== null)
+    return <NoAccessScreen title={t("tasks.edit")} />;
   return (
     <TaskForm
       title={t("tasks.edit")}

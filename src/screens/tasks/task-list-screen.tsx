@@ -2,6 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from "@react-nav
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OccurrenceList } from "@/components/tasks/occurrence-list";
 import { TaskCard } from "@/components/tasks/task-card";
 import { TaskFilterBar } from "@/components/tasks/task-filter-bar";
 import { Banner } from "@/components/ui/banner";
@@ -9,9 +10,11 @@ import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { TabScreen } from "@/components/ui/screen";
+import { useCurrentOccurrences } from "@/hooks/tasks/use-occurrences";
 import { useTaskList } from "@/hooks/tasks/use-task-list";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { parseTaskFilter, type TaskFilter } from "@/lib/tasks/task-filter";
+import { matchesSearch } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function TaskListScreen({
@@ -23,14 +26,14 @@ export function TaskListScreen({
   const search = useHeaderSearch(t("tasks.searchPlaceholder"));
   const filter = parseTaskFilter(route.params, directory);
   const tasks = useTaskList(filter, search.text);
+  const occurrences = useCurrentOccurrences(filter).filter(
+    ({ title }) => filter.status === "active" && matchesSearch(search.text, title),
+  );
 
   const changeFilter = (changes: Partial<TaskFilter>): void =>
     navigation.dispatch(CommonActions.setParams(changes));
-  const openForm = (): void =>
-    navigation.navigate(
-      "NewTask",
-      filter.departmentId ? { departmentId: filter.departmentId } : undefined,
-    );
+  const departmentParams = filter.departmentId ? { departmentId: filter.departmentId } : undefined;
+  const openForm = (): void => navigation.navigate("NewTask", departmentParams);
 
   function clearFilters(): void {
     search.clear();
@@ -61,7 +64,14 @@ export function TaskListScreen({
         <>
           {search.button}
           {directory.isManagerOrAdmin && (
-            <IconButton icon="add" variant="primary" label={t("tasks.new")} onPress={openForm} />
+            <>
+              <IconButton
+                icon="repeat"
+                label={t("checks.title")}
+                onPress={() => navigation.navigate("TaskTemplates", departmentParams)}
+              />
+              <IconButton icon="add" variant="primary" label={t("tasks.new")} onPress={openForm} />
+            </>
           )}
         </>
       }
@@ -76,9 +86,14 @@ export function TaskListScreen({
         query={tasks}
         renderItem={(task) => <TaskCard task={task} />}
         estimatedItemSize={110}
-        emptyState={emptyState}
+        emptyState={occurrences.length > 0 ? <></> : emptyState}
         header={
-          tasks.limitation && <Banner message={t(`common.limitations.${tasks.limitation}`)} />
+          tasks.limitation || occurrences.length > 0 ? (
+            <>
+              {tasks.limitation && <Banner message={t(`common.limitations.${tasks.limitation}`)} />}
+              {occurrences.length > 0 && <OccurrenceList tasks={occurrences} />}
+            </>
+          ) : undefined
         }
       />
     </TabScreen>

@@ -13,6 +13,7 @@ class FileOwnerKind(StrEnum):
     ASSET = auto()
     CONVERSATION = auto()
     STAFF = auto()
+    TASK = auto()
     TICKET = auto()
 
 

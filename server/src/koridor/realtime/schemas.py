@@ -11,6 +11,7 @@ class QueryTopic(StrEnum):
     APPROVALS = auto()
     ASSETS = auto()
     CHAT = auto()
+    CHECKS = auto()
     COVER = auto()
     DIRECTORY = auto()
     EVALUATIONS = auto()

@@ -30,6 +30,7 @@ TASK_COLUMNS = (
     "on_time_rate",
 )
 COST_COLUMNS = ("ticket_count", "labour_cost", "materials_cost", "total")
+CHECK_COLUMNS = ("check_count", "done_check_count", "check_rate")
 FILL_COLUMNS = ("headcount", "assignment_count", "fill_rate")
 SECONDS_PER_HOUR = 3600
 
@@ -46,6 +47,12 @@ class ReportSheet:
         rows = [[row.start_date, row.end_date, *format_rates(row.rates)] for row in report.periods]
         rows.append([self._labels["total"], None, *format_rates(report.rates)])
         self._add_table("tasks", PERIOD_COLUMNS + TASK_COLUMNS, rows)
+        if report.checks:
+            check_rows = [
+                [self._names[row.department_id], *format_ratio(row.on_time)]
+                for row in report.checks
+            ]
+            self._add_table("checks_by_department", ["department", *CHECK_COLUMNS], check_rows)
 
     def add_task_performance(
         self, grouping: TaskGrouping, groups: Sequence[TaskPerformance]

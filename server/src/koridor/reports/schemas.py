@@ -64,7 +64,13 @@ class TaskReportPeriod(ReportPeriod):
     rates: TaskRates
 
 
+class DepartmentCheckRate(ApiModel):
+    department_id: UUID
+    on_time: Ratio
+
+
 class TaskReport(ApiModel):
+    checks: list[DepartmentCheckRate]
     rates: TaskRates
     interval: ReportInterval
     periods: list[TaskReportPeriod]

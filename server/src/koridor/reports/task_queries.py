@@ -1,7 +1,8 @@
 """Completion rate and on-time rate.
 
 A task counts in the period in which it is due. An undated task counts only toward the on-time
-rate, as on time, in the period in which it was completed.
+rate, as on time, in the period in which it was completed. Occurrences of templates count only
+toward the check rate.
 """
 
 from collections import defaultdict
@@ -10,9 +11,11 @@ from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
 
+from koridor.core.clock import get_current_time
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.reports.schemas import (
+    DepartmentCheckRate,
     Ratio,
     TaskGrouping,
     TaskPerformance,
@@ -21,7 +24,7 @@ from koridor.reports.schemas import (
     TaskReportPeriod,
 )
 from koridor.reports.scope import ReportScope
-from koridor.tasks.models import Task, TaskStatus
+from koridor.tasks.models import IS_OCCURRENCE, IS_ONE_OFF, Task, TaskStatus
 
 KeyT = TypeVar("KeyT")
 
@@ -40,6 +43,7 @@ async def get_task_report(session: Session, *, scope: ReportScope) -> TaskReport
         undated_key=scope.build_period_index(Task.completed_at),
     )
     return TaskReport(
+        checks=await list_check_rates(session, scope=scope),
         rates=TaskRates(
             completion=sum((rate.completion for rate in rates.values()), Ratio()),
             on_time=sum((rate.on_time for rate in rates.values()), Ratio()),
@@ -60,6 +64,25 @@ async def list_task_performance(
     rates = await aggregate_rates(session, scope, dated_key=column, undated_key=column)
     groups = [TaskPerformance(group_id=group_id, rates=rates[group_id]) for group_id in rates]
     return sorted(groups, key=lambda group: (-group.rates.completion.total, str(group.group_id)))
+
+
+async def list_check_rates(session: Session, *, scope: ReportScope) -> list[DepartmentCheckRate]:
+    """Done ÷ (done + missed) occurrences, by the day on which they opened."""
+    is_done = Task.status == TaskStatus.DONE
+    statement = select(Task.department_id, func.count().filter(is_done), func.count()).where(
+        IS_OCCURRENCE,
+        match_any_id(Task.department_id, scope.department_ids),
+        scope.build_range_condition(Task.opens_at),
+        Task.status != TaskStatus.CANCELLED,
+        is_done | (Task.due_at <= get_current_time()),
+    )
+    rows = await session.execute(
+        statement.group_by(Task.department_id).order_by(Task.department_id)
+    )
+    return [
+        DepartmentCheckRate(department_id=department_id, on_time=Ratio(count=count, total=total))
+        for department_id, count, total in rows
+    ]
 
 
 async def aggregate_rates(
@@ -94,6 +117,7 @@ async def aggregate_dated_rates(
         match_any_id(Task.department_id, scope.department_ids),
         scope.build_range_condition(Task.due_at),
         Task.status != TaskStatus.CANCELLED,
+        IS_ONE_OFF,
     )
     rates: defaultdict[KeyT, TaskRates] = defaultdict(TaskRates)
     dated_rows = await session.execute(dated_counts.group_by("group_key"))

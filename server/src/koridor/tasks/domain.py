@@ -1,6 +1,6 @@
 from koridor.core.domain import Domain, OpenWorkSource
 from koridor.core.outbox_handlers import OutboxHandler
-from koridor.tasks import open_work, schemas, service
+from koridor.tasks import checklist_service, open_work, photo_service, schemas, service
 from koridor.tasks.errors import TaskErrorCode
 from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.personal_data import PERSONAL_DATA
@@ -16,6 +16,9 @@ TASK_OUTBOX_HANDLER = OutboxHandler(
         schemas.TaskProgressItem: service.set_task_progress,
         schemas.TaskClaimItem: service.claim_task,
         schemas.TaskCommentItem: service.add_task_comment,
+        schemas.TaskAnswerItem: checklist_service.answer_item,
+        schemas.TaskPhotoAddItem: photo_service.add_photo,
+        schemas.TaskPhotoRemoveItem: photo_service.remove_photo,
     },
     record_type=schemas.TaskChange,
     load_record=load_task_change,

@@ -3,6 +3,8 @@
 from collections.abc import Mapping
 from uuid import uuid4
 
+from sqlalchemy import func, select
+
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.realtime.events import emit_event
@@ -44,10 +46,14 @@ async def publish_task_change(
     ]
     session.add_all(events)
     change = TaskChange.model_validate({"task": task, "events": events})
+    rooms = list_reader_rooms(task)
+    if task.is_rostered:
+        visitor_ids = await session.scalars(select(func.list_visiting_staff_ids(task.id)))
+        rooms.update(get_staff_room(staff_id) for staff_id in visitor_ids)
     emit_event(
         session,
         "task:progress" if TaskEventKind.PROGRESS in payloads else "task:update",
         change,
-        rooms=list_reader_rooms(task),
+        rooms=rooms,
     )
     return change

@@ -1,11 +1,13 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import FetchedValue
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koridor.core.models import HistoryEvent, SearchableRecord
+from koridor.core.models import Base, HistoryEvent, SearchableRecord
 
 
 class TaskPriority(StrEnum):
@@ -33,6 +35,9 @@ class TaskEventKind(StrEnum):
     ASSIGN = auto()
     COMMENT = auto()
     PROGRESS = auto()
+    ANSWER = auto()
+    PHOTO_ADD = auto()
+    PHOTO_REMOVE = auto()
 
 
 class Task(SearchableRecord):
@@ -50,11 +55,33 @@ class Task(SearchableRecord):
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
     completed_at: Mapped[datetime | None]
+    # ChecklistItems, and every ChecklistAnswer in the order of arrival, as JSON.
+    checklist: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    answers: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+
+    # Set for an occurrence of a template, which is answered from `opens_at` until `due_at`.
+    template_id: Mapped[UUID | None]
+    opens_at: Mapped[datetime | None]
+    is_rostered: Mapped[bool] = mapped_column(default=False)
 
     # Generated columns, for filtering and keyset pagination.
     is_closed: Mapped[bool] = mapped_column(server_default=FetchedValue(), deferred=True)
     priority_rank: Mapped[int] = mapped_column(server_default=FetchedValue())
     due_order: Mapped[datetime] = mapped_column(server_default=FetchedValue())
+
+
+IS_OCCURRENCE = Task.template_id.is_not(None)
+IS_ONE_OFF = Task.template_id.is_(None)
+
+
+class TaskPhoto(Base):
+    __tablename__ = "task_photos"
+
+    file_id: Mapped[UUID] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    task_id: Mapped[UUID]
+    slot_index: Mapped[int]
+    added_by: Mapped[UUID]
 
 
 class TaskEvent(HistoryEvent):

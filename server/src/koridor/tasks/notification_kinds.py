@@ -72,3 +72,13 @@ class TaskNotification(NotificationKind):
         "{actor} atamaları değiştirdi; {count} görev artık sizde değil.",
         "{actor} reassigned {count} of your tasks.",
     )
+    CHECK_FAILED = (
+        TASK,
+        "{actor} bir kontrol maddesini uygunsuz buldu.",
+        "{actor} marked an item as failed.",
+    )
+    CHECK_OUT_OF_RANGE = (
+        TASK,
+        "{actor} beklenen aralığın dışında bir değer girdi.",
+        "{actor} recorded a value outside its expected range.",
+    )

@@ -15,6 +15,7 @@ from koridor.core.notification_kinds import NotificationKind
 from koridor.directory.models import DepartmentManager, TeamMember
 from koridor.directory.staff_models import Staff, StaffRole
 from koridor.notifications.service import send_notification
+from koridor.tasks.checklist import ChecklistItem, ChecklistItemKind
 from koridor.tasks.models import Task, TaskPriority, TaskStatus
 from koridor.tasks.notification_kinds import TaskNotification
 
@@ -80,6 +81,19 @@ async def notify_status_change(
         await notify_participants(session, task, actor=actor, kind=KINDS_BY_STATUS[task.status])
     elif previous_status == TaskStatus.BLOCKED:
         await notify_participants(session, task, actor=actor, kind=TaskNotification.TASK_RESUMED)
+
+
+async def notify_failed_answer(
+    session: Session, task: Task, item: ChecklistItem, *, actor: Actor
+) -> None:
+    is_number = item.kind == ChecklistItemKind.NUMBER
+    send_notification(
+        session,
+        kind=TaskNotification.CHECK_OUT_OF_RANGE if is_number else TaskNotification.CHECK_FAILED,
+        actor_id=actor.id,
+        record_id=task.id,
+        recipient_ids=await list_manager_and_creator_ids(session, task),
+    )
 
 
 async def notify_participants(

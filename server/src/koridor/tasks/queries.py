@@ -1,9 +1,9 @@
 """Reads. Row security limits every statement to the tasks that the actor may see."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
@@ -21,7 +21,7 @@ from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
 from koridor.directory.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
-from koridor.tasks.models import Task, TaskEvent, TaskStatus
+from koridor.tasks.models import IS_OCCURRENCE, IS_ONE_OFF, Task, TaskEvent, TaskStatus
 from koridor.tasks.schemas import (
     TaskChange,
     TaskEventQuery,
@@ -31,6 +31,7 @@ from koridor.tasks.schemas import (
     TaskStatusFilter,
 )
 
+OCCURRENCE_RETENTION = timedelta(days=1)
 CLOSED_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
 PRIORITY_ORDER: SortColumns = (Task.priority_rank, Task.due_order, Task.id)
 RECENCY_ORDER: SortColumns = (Task.updated_at, Task.id)
@@ -38,14 +39,14 @@ SELECT_TASKS = select_fields(Task, TaskRead).add_columns(Task.priority_rank, Tas
 
 
 def build_status_condition(status: TaskStatusFilter) -> ColumnElement[bool]:
-    """Every condition names `is_closed`, which selects the matching partial index."""
+    """Every condition names `is_closed` and `template_id`, which select a partial index."""
     if status == TaskStatusFilter.ACTIVE:
-        return ~Task.is_closed
+        return and_(IS_ONE_OFF, ~Task.is_closed)
     if status == TaskStatusFilter.OVERDUE:
-        return and_(~Task.is_closed, Task.due_at < get_current_time())
+        return and_(IS_ONE_OFF, ~Task.is_closed, Task.due_at < get_current_time())
     if status in CLOSED_FILTERS:
-        return and_(Task.is_closed, Task.status == TaskStatus(status))
-    return and_(~Task.is_closed, Task.status == TaskStatus(status))
+        return and_(IS_ONE_OFF, Task.is_closed, Task.status == TaskStatus(status))
+    return and_(IS_ONE_OFF, ~Task.is_closed, Task.status == TaskStatus(status))
 
 
 def build_reader_condition(actor: Actor) -> ColumnElement[bool]:
@@ -105,7 +106,9 @@ def build_filter_conditions(actor: Actor, query: TaskQuery) -> list[ColumnElemen
 
 async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery) -> Page[TaskRead]:
     department_ids = await list_offline_department_ids(session, actor=actor)
-    is_recently_closed = and_(Task.is_closed, Task.updated_at >= get_retention_start())
+    is_recently_closed = and_(IS_ONE_OFF, Task.is_closed, Task.updated_at >= get_retention_start())
+    is_active = build_status_condition(TaskStatusFilter.ACTIVE)
+    is_current = and_(IS_OCCURRENCE, Task.due_at >= get_current_time() - OCCURRENCE_RETENTION)
     # Each conjunction matches one partial index.
     conditions = [
         and_(owner_condition, status_condition)
@@ -113,9 +116,10 @@ async def list_offline_tasks(session: Session, *, actor: Actor, query: PageQuery
             Task.department_id.in_(department_ids),
             Task.assignee_id == actor.id,
         )
-        for status_condition in (~Task.is_closed, is_recently_closed)
+        for status_condition in (is_active, is_recently_closed, is_current)
     ]
-    statement = SELECT_TASKS.where(or_(*conditions))
+    shift_task_ids = func.array(select(func.list_own_shift_task_ids()).scalar_subquery())
+    statement = SELECT_TASKS.where(or_(*conditions, (Task.id == any_(shift_task_ids)) & is_current))
     rows, cursor = await fetch_row_page(
         session, statement, query=query, sort_columns=PRIORITY_ORDER
     )

@@ -9,7 +9,7 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.records import lock_record
 from koridor.notifications.service import merge_notifications
-from koridor.tasks.models import ACTIVE_STATUSES, Task
+from koridor.tasks.models import ACTIVE_STATUSES, IS_ONE_OFF, Task
 from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.schemas import TaskUpdate, TaskUpdateItem
 from koridor.tasks.service import update_task
@@ -27,7 +27,9 @@ async def reassign_open_tasks(
     """Each task gets the history event of a manual reassignment; each person gets one entry."""
     for kind, summary_kind in SUMMARY_KINDS.items():
         merge_notifications(session, kinds=[kind], into=summary_kind)
-    statement = select(Task.id).where(Task.assignee_id == from_staff_id, ~Task.is_closed)
+    statement = select(Task.id).where(
+        Task.assignee_id == from_staff_id, ~Task.is_closed, IS_ONE_OFF
+    )
     for task_id in await session.scalars(statement.order_by(Task.id)):
         task = await lock_record(session, Task, task_id)
         # A concurrent edit may have closed or reassigned the task before the lock was granted.

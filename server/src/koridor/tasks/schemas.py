@@ -10,6 +10,7 @@ from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, LongText, Name, Note, Timestamp
 from koridor.sync.field_edits import VersionedEventPayload, VersionedItem
 from koridor.sync.schemas import OutboxItemBase
+from koridor.tasks.checklist import AnswerValue, Checklist, ChecklistAnswer, ChecklistItem
 from koridor.tasks.models import TaskEventKind, TaskPriority, TaskStatus
 
 
@@ -29,6 +30,11 @@ class TaskRead(ApiModel):
     completed_at: datetime | None
     updated_at: datetime
     version: int
+    checklist: list[ChecklistItem]
+    answers: list[ChecklistAnswer]
+    template_id: UUID | None
+    opens_at: datetime | None
+    is_rostered: bool = Field(description="The occurrence goes to the people on a published shift.")
 
 
 class TaskEventPayload(VersionedEventPayload):
@@ -39,6 +45,8 @@ class TaskEventPayload(VersionedEventPayload):
     text: str | None = None
     assignee_id: UUID | None = None
     team_id: UUID | None = None
+    answer: ChecklistAnswer | None = None
+    file_id: UUID | None = None
 
 
 class TaskEventRead(ApiModel):
@@ -90,6 +98,7 @@ class TaskCreate(ApiModel):
     description: LongText
     priority: TaskPriority
     due_at: Timestamp | None
+    checklist: Checklist = Field(default_factory=list)
 
 
 class TaskUpdate(ApiModel):
@@ -102,6 +111,7 @@ class TaskUpdate(ApiModel):
     description: LongText | SkipJsonSchema[None] = None
     priority: TaskPriority | SkipJsonSchema[None] = None
     due_at: Timestamp | None = None
+    checklist: Checklist = Field(default_factory=list)
 
 
 class TaskStatusUpdate(ApiModel):
@@ -115,6 +125,15 @@ class TaskProgressUpdate(ApiModel):
 
 class TaskCommentCreate(ApiModel):
     text: Annotated[LongText, Field(min_length=1)]
+
+
+class TaskAnswerCreate(ApiModel):
+    item_id: UUID
+    value: AnswerValue
+
+
+class TaskPhotoReference(ApiModel):
+    file_id: UUID
 
 
 class TaskCreateItem(OutboxItemBase):
@@ -144,6 +163,21 @@ class TaskClaimItem(OutboxItemBase):
 class TaskCommentItem(OutboxItemBase):
     kind: Literal["task.comment"]
     payload: TaskCommentCreate
+
+
+class TaskAnswerItem(OutboxItemBase):
+    kind: Literal["task.answer"]
+    payload: TaskAnswerCreate
+
+
+class TaskPhotoAddItem(OutboxItemBase):
+    kind: Literal["task.add_photo"]
+    payload: TaskPhotoReference
+
+
+class TaskPhotoRemoveItem(OutboxItemBase):
+    kind: Literal["task.remove_photo"]
+    payload: TaskPhotoReference
 
 
 class TaskReassignment(ApiModel):

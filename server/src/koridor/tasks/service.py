@@ -1,5 +1,6 @@
 """Task edits. Each arrives as an outbox item, also when the phone is online."""
 
+from datetime import datetime
 from uuid import UUID
 
 from koridor.core.actor import Actor
@@ -10,6 +11,7 @@ from koridor.core.records import (
     apply_field_changes,
     get_record,
     is_superseded,
+    lock_record,
 )
 from koridor.directory.staff_queries import require_active_staff
 from koridor.realtime.events import invalidate_queries
@@ -24,9 +26,14 @@ from koridor.tasks import notifications
 from koridor.tasks.access import (
     list_unseen_task_events,
     lock_active_task,
+    require_active_task,
     require_assignee_or_manager,
     require_block_seen,
+    require_open_at,
+    require_worker,
 )
+from koridor.tasks.checklist import dump_models
+from koridor.tasks.checklist_service import require_answered_items_kept, update_progress
 from koridor.tasks.errors import TaskErrorCode
 from koridor.tasks.events import list_reader_rooms, publish_task_change
 from koridor.tasks.models import Task, TaskEventKind, TaskStatus
@@ -46,6 +53,7 @@ NEXT_STATUSES = {
     TaskStatus.IN_PROGRESS: {TaskStatus.DONE, TaskStatus.BLOCKED, TaskStatus.CANCELLED},
     TaskStatus.BLOCKED: {TaskStatus.IN_PROGRESS, TaskStatus.CANCELLED},
 }
+OCCURRENCE_STATUSES = {TaskStatus.DONE, TaskStatus.CANCELLED}
 ASSIGNMENT_FIELDS = {"assigneeId", "teamId"}
 
 
@@ -58,7 +66,8 @@ async def create_task(session: Session, *, actor: Actor, item: TaskCreateItem) -
         created_by=actor.id,
         created_at=item.updated_at,
         updated_at=item.updated_at,
-        **item.payload.model_dump(by_alias=False),
+        checklist=dump_models(item.payload.checklist),
+        **item.payload.model_dump(by_alias=False, exclude={"checklist"}),
     )
     session.add(task)
     payloads = {TaskEventKind.CREATE: describe_assignment(task)}
@@ -77,7 +86,12 @@ async def update_task(session: Session, *, actor: Actor, item: TaskUpdateItem) -
     previous_rooms = list_reader_rooms(task)
     previous_holder_ids = await notifications.list_holder_ids(session, task)
     values = item.payload.model_dump(by_alias=False, exclude_unset=True)
+    if "checklist" in values:
+        require_answered_items_kept(task, item.payload.checklist)
+        values["checklist"] = dump_models(item.payload.checklist)
     edit = apply_field_edit(task, values, item=item)
+    if "checklist" in edit.changed_fields:
+        update_progress(task)
 
     payloads = describe_edit(task, edit)
     change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
@@ -111,8 +125,9 @@ def describe_edit(task: Task, edit: FieldEdit) -> dict[TaskEventKind, TaskEventP
 
 async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusItem) -> EditResult:
     status, note = item.payload.status, item.payload.note
-    task = await lock_active_task(session, item.record_id)
-    await require_assignee_or_manager(session, actor, task)
+    task = await lock_record(session, Task, item.record_id)
+    require_active_task(task)
+    await require_worker(session, actor, task)
     if status == TaskStatus.CANCELLED:
         actor.require_manager_of(task.department_id)
     if status == TaskStatus.BLOCKED and not note:
@@ -125,11 +140,8 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
     is_transition = status != previous_status
     if is_transition and is_superseded(task, "status", item.updated_at):
         return EditResult(superseded_fields=["status"])
-    if is_transition and status not in NEXT_STATUSES[task.status]:
-        raise ConflictError(
-            CoreErrorCode.INVALID_TRANSITION,
-            f"task status cannot change from '{task.status}' to '{status}'",
-        )
+    if is_transition:
+        validate_transition(task, status, edited_at=item.updated_at)
 
     apply_field_changes(task, {"status": status}, item.updated_at)
     if status == TaskStatus.DONE:
@@ -137,11 +149,28 @@ async def set_task_status(session: Session, *, actor: Actor, item: TaskStatusIte
         task.completed_at = max(item.updated_at, task.created_at)
     payloads = {TaskEventKind.STATUS: TaskEventPayload(status=status, text=note or None)}
     change = await publish_task_change(session, task, actor=actor, item=item, payloads=payloads)
-    if is_transition:
+    is_routine = task.template_id is not None and status == TaskStatus.DONE
+    if is_transition and not is_routine:
         await notifications.notify_status_change(
             session, task, actor=actor, previous_status=previous_status
         )
     return EditResult(change)
+
+
+def validate_transition(task: Task, status: TaskStatus, *, edited_at: datetime) -> None:
+    next_statuses = NEXT_STATUSES[task.status] if task.template_id is None else OCCURRENCE_STATUSES
+    if status not in next_statuses:
+        raise ConflictError(
+            CoreErrorCode.INVALID_TRANSITION,
+            f"task status cannot change from '{task.status}' to '{status}'",
+        )
+    if status == TaskStatus.DONE and task.checklist and task.progress < 100:
+        raise ConflictError(
+            TaskErrorCode.CHECKLIST_INCOMPLETE, f"task {task.id} has unanswered checklist items"
+        )
+    # An occurrence can be cancelled ahead of time, but not once it was missed.
+    is_cancelled = status == TaskStatus.CANCELLED
+    require_open_at(task, max(edited_at, task.opens_at or edited_at) if is_cancelled else edited_at)
 
 
 async def set_task_progress(
@@ -149,6 +178,10 @@ async def set_task_progress(
 ) -> EditResult:
     task = await lock_active_task(session, item.record_id)
     await require_assignee_or_manager(session, actor, task)
+    if task.checklist:
+        raise ConflictError(
+            TaskErrorCode.CHECKLIST_INCOMPLETE, f"the checklist of task {task.id} sets its progress"
+        )
     if is_superseded(task, "progress", item.updated_at):
         return EditResult(superseded_fields=["progress"])
     apply_field_changes(task, {"progress": item.payload.progress}, item.updated_at)

@@ -1,0 +1,53 @@
+import { DEMO_USERS, test } from "./fixtures";
+
+test("doing a check", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.nurse);
+  await phone.getText("Günlük servis kontrolü").waitFor();
+  await captureScreen(phone, "checks/home");
+  await phone.goOffline();
+  await phone.pressRow("Günlük servis kontrolü");
+  await phone.page.getByRole("checkbox", { name: "Narkotik ilaçlar sayıldı" }).click();
+  await phone.page
+    .getByRole("radio", { name: /Çağrı zilleri/ })
+    .first()
+    .click();
+  await phone.pressRow("Kan dolabı");
+  await phone.fillField(t("checks.valueIn", { unit: "°C" }), "9,4");
+  await captureScreen(phone, "checks/number-sheet");
+  await phone.pressButton(t("common.save"));
+  await phone.waitForSheetsToClose();
+  await captureScreen(phone, "checks/check");
+  await phone.getText(t("maintenance.photos.title")).scrollIntoViewIfNeeded();
+  await captureScreen(phone, "checks/trend");
+});
+
+test("repeating tasks", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.manager, "/tasks");
+  await phone.getText("Acil arabasını tamamla").waitFor();
+  await captureScreen(phone, "checks/task-list");
+  await phone.pressButton(t("checks.title"));
+  await phone.getText(t("checks.presetsTitle")).waitFor();
+  await captureScreen(phone, "checks/templates");
+  await phone.pressRow(t("checks.presets.medicineFridge.summary"));
+  await captureScreen(phone, "checks/form");
+  await phone.pressRow(`${t("checks.kindNames.number")} ·`);
+  await captureScreen(phone, "checks/item-sheet");
+  await phone.pressButton(t("common.done"));
+  await phone.waitForSheetsToClose();
+  await phone.getButton(t("checks.addItem")).scrollIntoViewIfNeeded();
+  await captureScreen(phone, "checks/form-items");
+});
+
+test("monthly check log", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.manager, "/task-templates");
+  await phone
+    .getButton(/^İlaç buzdolabı/)
+    .first()
+    .click();
+  await phone.getButton(/°C,/).first().waitFor();
+  await captureScreen(phone, "checks/log");
+  await phone.pressButton(t("common.moreActions"));
+  await captureScreen(phone, "checks/menu");
+  await phone.pressRow(t("checks.copy"));
+  await captureScreen(phone, "checks/copy-sheet");
+});

@@ -1,0 +1,136 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TaskTemplateRead } from "@/api/generated/api.schemas";
+import { NoDepartmentsState } from "@/components/directory/no-departments-state";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { FilterBar, SelectPill } from "@/components/ui/filter-pill";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { NoAccessScreen } from "@/components/ui/query-screen";
+import { QueryState } from "@/components/ui/query-state";
+import { Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
+import { useTemplateTexts } from "@/hooks/checks/use-template-texts";
+import { buildNameOptions } from "@/hooks/directory/use-options";
+import { PRESET_NAMES } from "@/lib/checks/presets";
+import { compareNames, joinDetails } from "@/lib/text";
+import { getTemplatesQuery } from "@/offline/checks/check-queries";
+import { useDirectory } from "@/providers/directory-provider";
+
+const PRESET_STYLES = {
+  crashCart: { icon: "medicalDevice", tone: "danger" },
+  medicineFridge: { icon: "hvac", tone: "info" },
+  startOfShift: { icon: "sun", tone: "warning" },
+} as const;
+
+function TemplateRow({ template }: { template: TaskTemplateRead }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { schedule, audience } = useTemplateTexts(template);
+  return (
+    <ListRow
+      icon={template.isPaused ? "pause" : "repeat"}
+      tone={template.isPaused ? "neutral" : "lime"}
+      title={template.title}
+      description={joinDetails(schedule, audience)}
+      chips={template.isPaused ? <Chip label={t("checks.paused")} tone="warning" /> : undefined}
+      onPress={() => navigation.navigate("TaskTemplate", { templateId: template.id })}
+    />
+  );
+}
+
+function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useQuery({ ...getTemplatesQuery(departmentId), staleTime: 0 });
+  const sortTemplates = (templates: TaskTemplateRead[]): TaskTemplateRead[] =>
+    [...templates].sort(
+      (first, second) =>
+        Number(first.isPaused) - Number(second.isPaused) || compareNames(first.title, second.title),
+    );
+
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(templates) => (
+          <>
+            {templates.length === 0 ? (
+              <Text color="content-secondary">{t("checks.emptyMessage")}</Text>
+            ) : (
+              <Card isPadded={false}>
+                {sortTemplates(templates).map((template) => (
+                  <TemplateRow key={template.id} template={template} />
+                ))}
+              </Card>
+            )}
+            <SectionHeader title={t("checks.presetsTitle")} />
+            <Card isPadded={false}>
+              {PRESET_NAMES.map((preset) => (
+                <ListRow
+                  key={preset}
+                  {...PRESET_STYLES[preset]}
+                  title={t(`checks.presets.${preset}.title`)}
+                  description={t(`checks.presets.${preset}.summary`)}
+                  onPress={() => navigation.navigate("NewTaskTemplate", { departmentId, preset })}
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </QueryState>
+    </ScrollContent>
+  );
+}
+
+export function TemplateListScreen({
+  route,
+}: StaticScreenProps<{ departmentId?: string } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { managedDepartments, currentStaff, isAdmin } = useDirectory();
+  const preferredId = route.params?.departmentId ?? currentStaff.departmentId;
+  const departmentId = (
+    managedDepartments.find(({ id }) => id === preferredId) ?? managedDepartments[0]
+  )?.id;
+
+  if (!departmentId && !isAdmin) return <NoAccessScreen title={t("checks.title")} />;
+  if (!departmentId)
+    return (
+      <Screen title={t("checks.title")}>
+        <NoDepartmentsState />
+      </Screen>
+    );
+  return (
+    <Screen
+      title={t("checks.title")}
+      actions={
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t("checks.new")}
+          onPress={() => navigation.navigate("NewTaskTemplate", { departmentId })}
+        />
+      }
+      toolbar={
+        managedDepartments.length > 1 && (
+          <FilterBar>
+            <SelectPill
+              title={t("common.department")}
+              options={buildNameOptions(managedDepartments)}
+              value={departmentId}
+              onChange={(id) => navigation.dispatch(CommonActions.setParams({ departmentId: id }))}
+            />
+          </FilterBar>
+        )
+      }
+    >
+      <DepartmentTemplates departmentId={departmentId} />
+    </Screen>
+  );
+}
