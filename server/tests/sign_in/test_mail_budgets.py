@@ -4,10 +4,45 @@ import pytest
 
 from koridor.core.attempt_replay import AttemptReplay
 from koridor.core.errors import CoreErrorCode, UnavailableError
+from koridor.core.mailer import MailPriority
+from koridor.sign_in import code_service
 
 
 def create_unknown_email():
     return f"{uuid4().hex}@example.org"
+
+
+@pytest.fixture
+def priorities(set_limit, monkeypatch):
+    """The priority of each queued code, while an IP address may have one unused priority mail."""
+    set_limit("PRIORITY_MAILS", 1)
+    recorded_priorities = []
+    queue_mail = code_service.queue_mail
+
+    async def record_priority(session, mail, **options):
+        recorded_priorities.append(options["priority"])
+        return await queue_mail(session, mail, **options)
+
+    monkeypatch.setattr(code_service, "queue_mail", record_priority)
+    return recorded_priorities
+
+
+async def test_unused_codes_of_one_ip_address_queue_behind_those_of_a_trusted_phone(
+    priorities, stranger_phone, trusted_phone, nurse
+):
+    for phone in (stranger_phone, stranger_phone, trusted_phone):
+        await phone.request_code(nurse.email)
+
+    assert priorities == [MailPriority.CODE, MailPriority.INVITE, MailPriority.CODE]
+
+
+async def test_people_who_join_from_one_ip_address_keep_their_priority(
+    priorities, create_phone, nurse, colleague
+):
+    for user in (nurse, colleague):
+        await create_phone().sign_in(user.email)
+
+    assert priorities == [MailPriority.CODE, MailPriority.CODE]
 
 
 @pytest.mark.usefixtures("hospital")

@@ -8,7 +8,7 @@ from datetime import timedelta
 from math import ceil
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
@@ -38,6 +38,8 @@ PHONE_GUESSES = Budget("phone_guesses", 50, DAY)
 OUTSIDER_MAILS = Budget("outsider_mails", 20, HOUR)
 # For all addresses that could create a facility under ALLOW_MULTIPLE_FACILITIES.
 FOUNDER_MAILS = Budget("founder_mails", 200, HOUR)
+# For the untrusted phones behind one IP address. Signing in with a mail refunds it.
+PRIORITY_MAILS = Budget("priority_mails", 50, timedelta(minutes=15))
 ADMIN_ALERTS = Budget("admin_alerts", 1, DAY)
 
 
@@ -64,9 +66,13 @@ async def lock_balance(session: Session, budget: Budget, *owner_keys: object) ->
     return Balance(budget, digest, max(0, budget.limit - use_count), retry_after_seconds)
 
 
-def spend_balance(session: Session, balance: Balance) -> UUID:
+def spend_balance(session: Session, balance: Balance, *, use_id: UUID | None = None) -> UUID:
     """Record one use and return its id."""
     expires_at = get_current_time() + balance.budget.window
-    use = BudgetUse(id=uuid4(), budget_digest=balance.digest, expires_at=expires_at)
+    use = BudgetUse(id=use_id or uuid4(), budget_digest=balance.digest, expires_at=expires_at)
     session.add(use)
     return use.id
+
+
+async def refund_uses(session: Session, *use_ids: UUID) -> None:
+    await session.execute(delete(BudgetUse).where(BudgetUse.id.in_(use_ids)))

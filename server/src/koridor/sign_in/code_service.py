@@ -1,7 +1,7 @@
 """Issues a one-time code and link. The answer does not depend on whether an address is known."""
 
 import secrets
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from passlib.context import CryptContext
 from sqlalchemy import delete
@@ -15,10 +15,10 @@ from koridor.core.mailer import MailPriority
 from koridor.core.tokens import compute_digest
 from koridor.mail.queue import confirm_mail_attempt, queue_mail
 from koridor.sign_in import budgets
-from koridor.sign_in.budgets import Balance, lock_balance, spend_balance
+from koridor.sign_in.budgets import Balance, lock_balance, refund_uses, spend_balance
 from koridor.sign_in.callers import Caller, begin_sign_in_transaction, identify_caller
 from koridor.sign_in.mail import create_code_mail
-from koridor.sign_in.models import LINK_LIFETIME, BudgetUse, LoginCode
+from koridor.sign_in.models import LINK_LIFETIME, LoginCode
 from koridor.sign_in.schemas import CodeRequest
 
 # The input is an HMAC under secret_key. Anyone who holds that key can sign tokens without a code,
@@ -38,9 +38,8 @@ async def send_code(context: AppContext, *, request: CodeRequest, client_host: s
         if mail_balance is None or mail_balance.remaining_count:
             mail = create_code_mail(context.settings, request, code=code, link_token=link_token)
             expires_at = login_code.created_at + LINK_LIFETIME
-            mail_id = await queue_mail(
-                session, mail, priority=MailPriority.CODE, expires_at=expires_at
-            )
+            priority = await choose_priority(session, caller, login_code, client_host)
+            mail_id = await queue_mail(session, mail, priority=priority, expires_at=expires_at)
             use_ids += [spend_balance(session, mail_balance)] if mail_balance else []
     try:
         if mail_id is None:
@@ -51,7 +50,7 @@ async def send_code(context: AppContext, *, request: CodeRequest, client_host: s
         # An SMTP outage must not use up the budgets. Guesses that were made stay counted.
         async with begin_sign_in_transaction(context, client_host) as session:
             await session.execute(delete(LoginCode).filter_by(id=login_code.id))
-            await session.execute(delete(BudgetUse).where(BudgetUse.id.in_(use_ids)))
+            await refund_uses(session, login_code.id, *use_ids)
         raise
 
 
@@ -69,6 +68,7 @@ async def spend_code_request(session: Session, caller: Caller) -> UUID:
 def add_login_code(session: Session, caller: Caller, *, code: str, link_token: str) -> LoginCode:
     settings = session.context.settings
     login_code = LoginCode(
+        id=uuid4(),
         email_digest=caller.email_digest,
         phone_digest=caller.phone_digest,
         code_hash=CODE_HASHER.hash(compute_digest(settings, code)),
@@ -88,3 +88,16 @@ async def lock_mail_balance(session: Session, caller: Caller, email: str) -> Bal
     if email == session.context.settings.first_admin_email:
         return None
     return await lock_balance(session, budgets.FOUNDER_MAILS)
+
+
+async def choose_priority(
+    session: Session, caller: Caller, login_code: LoginCode, client_host: str
+) -> MailPriority:
+    """SMTP has a rate, so codes that nobody uses must not queue ahead of other codes and alerts."""
+    if caller.is_trusted or caller.member is None:
+        return MailPriority.CODE
+    balance = await lock_balance(session, budgets.PRIORITY_MAILS, client_host)
+    if not balance.remaining_count:
+        return MailPriority.INVITE
+    spend_balance(session, balance, use_id=login_code.id)
+    return MailPriority.CODE

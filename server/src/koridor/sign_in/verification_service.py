@@ -9,6 +9,7 @@ from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError, RateLimitError
 from koridor.core.tokens import compute_digest
+from koridor.sign_in.budgets import refund_uses
 from koridor.sign_in.callers import Caller, begin_sign_in_transaction, identify_caller
 from koridor.sign_in.code_service import CODE_HASHER
 from koridor.sign_in.errors import SignInErrorCode
@@ -83,6 +84,7 @@ async def redeem_login_code(
     session: Session, login_code: LoginCode, request: CodeRequest
 ) -> SignInResult:
     login_code.is_used = True
+    await refund_uses(session, login_code.id)
     return await sign_in_address(
         session, email=request.email, language=request.language, phone_key=request.phone_key
     )
