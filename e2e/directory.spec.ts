@@ -163,7 +163,7 @@ test("a person invited as a manager manages their department", async ({ hospital
   await phone.fillField("E-mail", email);
   await phone.toggleOptions("Roles", "Manager");
   await phone.pressButton("Send invite");
-  await phone.getText("İsmail Polat is invited.").waitFor();
+  await phone.getText("İsmail Polat is added. The invite was sent.").waitFor();
 
   const managerPhone = await openPhone({ email }, "/tasks/new");
   await expect(managerPhone.getField("Title")).toBeVisible();

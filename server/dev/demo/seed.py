@@ -7,6 +7,7 @@ from dev.demo.checks import seed_checks
 from dev.demo.cover import seed_cover
 from dev.demo.evaluations import seed_evaluations
 from dev.demo.hospital import seed_directory
+from dev.demo.invites import seed_invites
 from dev.demo.leave import seed_leave
 from dev.demo.maintenance import seed_maintenance
 from dev.demo.notifications import seed_notifications
@@ -30,6 +31,7 @@ DOMAIN_SEEDS = (
     seed_announcements,
     seed_privacy,
     seed_notifications,
+    seed_invites,
 )
 
 

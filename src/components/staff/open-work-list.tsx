@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
 import { ReassignAllButton } from "@/components/staff/reassign-all-button";
+import { VacancyWarnings } from "@/components/staff/vacancy-warnings";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
@@ -13,6 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useOpenWork } from "@/hooks/staff/use-open-work";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { isLastAdmin } from "@/lib/staff/staff-rules";
+import { listSoleDepartments, listSoleTeams } from "@/lib/staff/vacancies";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -37,6 +39,10 @@ export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
           {t(staff.isActive ? "staff.deactivation.message" : "staff.notices.deactivated")}
         </Text>
       </Card>
+      <VacancyWarnings
+        teams={listSoleTeams(staff.id, directory)}
+        departments={listSoleDepartments(staff.id, directory)}
+      />
       <SectionHeader title={t("staff.openWork.title")} />
       {!!openWork.data?.length && (
         <Banner
@@ -45,7 +51,7 @@ export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
         />
       )}
       {openWork.hasTasks && <ReassignAllButton staff={staff} work="tasks" />}
-      {openWork.hasTickets && <ReassignAllButton staff={staff} work="tickets" />}
+      {openWork.tickets.length > 0 && <ReassignAllButton staff={staff} work="tickets" />}
     </>
   );
 
@@ -53,7 +59,7 @@ export function OpenWorkList({ staff }: { staff: StaffRead }): ReactElement {
     <List
       query={openWork}
       header={header}
-      renderItem={({ id: _id, ...row }) => (
+      renderItem={({ id: _id, kind: _kind, ...row }) => (
         <Card isPadded={false}>
           <ListRow {...row} />
         </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { StaffRead } from "@/api/generated/api.schemas";
+import { InviteStateBanner } from "@/components/invites/invite-banners";
 import { ProfilePhoto } from "@/components/staff/profile-photo";
 import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
@@ -16,6 +17,7 @@ function StatusBanner({ staff }: { staff: StaffRead }): ReactElement | null {
   const status = getStaffStatus(staff);
   if (staff.isAnonymized) return <Banner icon="privacy" message={t("staff.notices.anonymized")} />;
   if (status === "active") return null;
+  if (status === "invited") return <InviteStateBanner staffId={staff.id} />;
   return <Banner tone={STAFF_STATUS_TONES[status]} message={t(`staff.notices.${status}`)} />;
 }
 

@@ -5,7 +5,10 @@ import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { getStaffOpenWork } from "@/api/generated/api";
 import type { Role, StaffRead, StaffRolesUpdate } from "@/api/generated/api.schemas";
+import { describeHeldTickets, HeldTicketsWarning } from "@/components/staff/held-tickets-warning";
+import { VacancyWarnings } from "@/components/staff/vacancy-warnings";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { FieldError } from "@/components/ui/field";
@@ -18,6 +21,7 @@ import { useUpdateRoles } from "@/hooks/staff/use-staff-mutations";
 import { toggleValue } from "@/lib/collections";
 import { rolesFormSchema } from "@/lib/staff/staff-form";
 import { isLastAdmin, listManagedDepartments } from "@/lib/staff/staff-rules";
+import { listSoleDepartments } from "@/lib/staff/vacancies";
 import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 
@@ -42,6 +46,22 @@ export function RolesForm({ staff }: { staff: StaffRead }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: "roles" });
   const managedDepartmentIds = useWatch({ control: form.control, name: "managedDepartmentIds" });
 
+  const losesTechnicianRole = staff.roles.includes("technician") && !field.value.includes("technician");
+  const keptDepartmentIds = field.value.includes("manager") ? managedDepartmentIds : [];
+
+  async function confirmTicketRelease(): Promise<boolean> {
+    if (!losesTechnicianRole) return true;
+    // Read again, since a ticket may have been assigned while the form was open.
+    const { tickets } = await getStaffOpenWork(staff.id);
+    if (tickets.length === 0) return true;
+    return requestConfirmation({
+      title: t("vacancies.releaseTitle"),
+      message: `${describeHeldTickets(tickets)} ${t("vacancies.releaseMessage")}`,
+      confirmLabel: t("vacancies.releaseConfirm"),
+      isDestructive: true,
+    });
+  }
+
   async function confirmSelfDemotion(roles: Role[]): Promise<boolean> {
     if (staff.id !== directory.currentStaff.id || roles.includes("admin")) return true;
     return requestConfirmation({
@@ -56,7 +76,7 @@ export function RolesForm({ staff }: { staff: StaffRead }): ReactElement {
     if (!values.roles.includes("admin") && isLastAdmin(staff.id, directory)) {
       return form.setError("roles", { message: t("errors.last_admin") });
     }
-    if (!(await confirmSelfDemotion(values.roles))) return false;
+    if (!(await confirmTicketRelease()) || !(await confirmSelfDemotion(values.roles))) return false;
     await updateRoles(values);
     navigation.goBack();
   }
@@ -86,6 +106,12 @@ export function RolesForm({ staff }: { staff: StaffRead }): ReactElement {
       {field.value.includes("manager") && managedDepartmentIds.length === 0 && (
         <Banner tone="warning" message={t("staff.roles.noManagedDepartment")} />
       )}
+      <VacancyWarnings
+        departments={listSoleDepartments(staff.id, directory).filter(
+          ({ id }) => !keptDepartmentIds.includes(id),
+        )}
+      />
+      {losesTechnicianRole && <HeldTicketsWarning staff={staff} />}
     </FormScreen>
   );
 }

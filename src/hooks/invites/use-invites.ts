@@ -65,7 +65,7 @@ export function useShowInviteResult(): (staffId: string, prefix?: string) => Pro
     const state = invite ? describeInvite(invite) : i18n.t("invites.states.queued");
     showToast({
       message: prefix ? `${prefix} ${state}` : state,
-      tone: invite?.status === "sent" ? "success" : "warning",
+      tone: invite?.status === "sent" ? undefined : "warning",
     });
   };
 }

@@ -15,6 +15,7 @@ import type {
   StaffUpdate,
 } from "@/api/generated/api.schemas";
 import { showToast } from "@/components/ui/toast";
+import { useShowInviteResult } from "@/hooks/invites/use-invites";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 
@@ -40,10 +41,10 @@ export function useUpdatePhoto(staffId: string): (fileId: string | null) => Prom
 }
 
 export function useResendInvite(staffId: string): Action<[]> {
-  const { t } = useTranslation();
+  const showInviteResult = useShowInviteResult();
   return useAction(async () => {
     await resendStaffInvite(staffId);
-    showToast({ message: t("staff.inviteResent") });
+    await showInviteResult(staffId);
   });
 }
 

@@ -13,6 +13,7 @@ import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
 import { files, filesErrors } from "@/locales/en/files";
 import { history } from "@/locales/en/history";
 import { home } from "@/locales/en/home";
+import { invites } from "@/locales/en/invites";
 import { leave, leaveErrors } from "@/locales/en/leave";
 import { maintenance, maintenanceErrors } from "@/locales/en/maintenance";
 import { maintenanceReport } from "@/locales/en/maintenance-report";
@@ -27,6 +28,7 @@ import { staff, staffErrors } from "@/locales/en/staff";
 import { staffImport, staffImportErrors } from "@/locales/en/staff-import";
 import { tasks, tasksErrors } from "@/locales/en/tasks";
 import { timesheets } from "@/locales/en/timesheets";
+import { vacancies } from "@/locales/en/vacancies";
 
 export const en = {
   announcements,
@@ -42,6 +44,7 @@ export const en = {
   files,
   history,
   home,
+  invites,
   leave,
   maintenance,
   maintenanceReport,
@@ -57,6 +60,7 @@ export const en = {
   staffImport,
   tasks,
   timesheets,
+  vacancies,
   errors: {
     ...announcementsErrors,
     ...assetsErrors,

@@ -12,6 +12,7 @@ import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
 import { files, filesErrors } from "@/locales/tr/files";
 import { history } from "@/locales/tr/history";
 import { home } from "@/locales/tr/home";
+import { invites } from "@/locales/tr/invites";
 import { leave, leaveErrors } from "@/locales/tr/leave";
 import { maintenance, maintenanceErrors } from "@/locales/tr/maintenance";
 import { maintenanceReport } from "@/locales/tr/maintenance-report";
@@ -26,6 +27,7 @@ import { staff, staffErrors } from "@/locales/tr/staff";
 import { staffImport, staffImportErrors } from "@/locales/tr/staff-import";
 import { tasks, tasksErrors } from "@/locales/tr/tasks";
 import { timesheets } from "@/locales/tr/timesheets";
+import { vacancies } from "@/locales/tr/vacancies";
 
 export const tr = {
   announcements,
@@ -41,6 +43,7 @@ export const tr = {
   files,
   history,
   home,
+  invites,
   leave,
   maintenance,
   maintenanceReport,
@@ -56,6 +59,7 @@ export const tr = {
   staffImport,
   tasks,
   timesheets,
+  vacancies,
   errors: {
     ...announcementsErrors,
     ...assetsErrors,

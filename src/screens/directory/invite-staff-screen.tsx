@@ -10,9 +10,9 @@ import { Banner } from "@/components/ui/banner";
 import { FormMultiSelectField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
-import { showToast } from "@/components/ui/toast";
 import { type InviteValues, useInviteStaff } from "@/hooks/directory/use-directory-mutations";
 import { useRoleOptions } from "@/hooks/directory/use-options";
+import { useShowInviteResult } from "@/hooks/invites/use-invites";
 import { inviteFormSchema } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -24,6 +24,7 @@ export function InviteStaffScreen({
   const { getDepartment, isAdmin } = useDirectory();
   const roleOptions = useRoleOptions();
   const inviteStaff = useInviteStaff();
+  const showInviteResult = useShowInviteResult();
   const form = useForm<z.infer<typeof inviteFormSchema>>({
     resolver: zodResolver(inviteFormSchema),
     defaultValues: {
@@ -41,8 +42,8 @@ export function InviteStaffScreen({
   const department = getDepartment(departmentId);
 
   async function submitForm(values: InviteValues): Promise<void> {
-    const { fullName } = await inviteStaff(values);
-    showToast({ message: t("directory.inviteSent", { name: fullName }) });
+    const { id, fullName } = await inviteStaff(values);
+    void showInviteResult(id, t("invites.added", { name: fullName }));
     navigation.goBack();
   }
 

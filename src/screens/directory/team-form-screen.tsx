@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { API_LIMITS } from "@/api/generated/limits";
 import { RemovalMenu } from "@/components/directory/removal-menu";
+import { Banner } from "@/components/ui/banner";
 import { FormMultiSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen, NotFoundScreen } from "@/components/ui/query-screen";
@@ -36,6 +37,7 @@ export function TeamFormScreen({
     resolver: zodResolver(schema),
     defaultValues: { name: team?.name ?? "", memberIds: team?.memberIds ?? [] },
   });
+  const memberIds = useWatch({ control: form.control, name: "memberIds" });
   const title = t(team ? "directory.editTeam" : "directory.newTeam");
 
   if (!isAdmin) return <NoAccessScreen title={title} />;
@@ -70,6 +72,9 @@ export function TeamFormScreen({
         hint={t(staffOptions.length > 0 ? "directory.membersHint" : "directory.noStaffMessage")}
         options={staffOptions}
       />
+      {!!team?.memberIds.length && memberIds.length === 0 && (
+        <Banner tone="warning" icon="team" message={t("vacancies.emptyTeam")} />
+      )}
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UnsentInvitesBanner } from "@/components/invites/invite-banners";
 import { AddStaffButton } from "@/components/staff/add-staff-button";
 import { DirectoryListItem } from "@/components/staff/directory-list-item";
 import { NoColleaguesState } from "@/components/staff/no-colleagues-state";
@@ -47,6 +48,7 @@ export function StaffDirectoryScreen({
             placeholder={t("staff.searchPlaceholder")}
           />
           <StaffFilterBar filter={filter} onChange={setFilter} />
+          <UnsentInvitesBanner />
         </>
       }
     >

@@ -157,6 +157,7 @@ async def remove_group_member(
     await session.execute(
         delete(ConversationMember).filter_by(conversation_id=group.id, staff_id=staff_id)
     )
+    notify_members(session, actor, group, ChatNotification.GROUP_MEMBER_REMOVED, {staff_id})
     invalidate_chat_lists(session, member_ids)
 
 
@@ -170,6 +171,7 @@ async def add_group_owner(
         raise NotFoundError(CoreErrorCode.NOT_FOUND, f"staff {staff_id} is not in group {group.id}")
     if not member.is_owner:
         await session.execute(select(func.add_group_owner(group.id, staff_id)))
+        notify_members(session, actor, group, ChatNotification.GROUP_OWNER_ADDED, {staff_id})
         await publish_message(
             session,
             group,
@@ -220,12 +222,14 @@ async def insert_members(
         for staff_id in staff_ids
     ]
     await session.execute(insert(ConversationMember), rows)
+    notify_members(session, actor, group, ChatNotification.GROUP_MEMBER_ADDED, staff_ids)
+
+
+def notify_members(
+    session: Session, actor: Actor, group: Conversation, kind: ChatNotification, staff_ids: Set[UUID]
+) -> None:
     send_notification(
-        session,
-        kind=ChatNotification.GROUP_MEMBER_ADDED,
-        actor_id=actor.id,
-        record_id=group.id,
-        recipient_ids=staff_ids,
+        session, kind=kind, actor_id=actor.id, record_id=group.id, recipient_ids=staff_ids
     )
 
 

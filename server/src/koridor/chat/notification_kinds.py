@@ -27,6 +27,11 @@ CONVERSATION = Target(NotificationCategory.CHAT, SUBJECT, "chat/{record_id}", is
 MESSAGE = Target(
     NotificationCategory.CHAT, SUBJECT, "chat/{record_id}?sequenceNumber={sequence_number}"
 )
+GROUP = Target(
+    NotificationCategory.CHAT,
+    Subject(Translation("Grup sohbeti", "Group chat"), select_named_conversations()),
+    "chat/{record_id}",
+)
 
 
 class ChatNotification(NotificationKind):
@@ -38,7 +43,17 @@ class ChatNotification(NotificationKind):
         "{actor} deleted a message of yours.",
     )
     GROUP_MEMBER_ADDED = (
-        CONVERSATION,
+        GROUP,
         "{actor} sizi gruba ekledi.",
         "{actor} added you to the group.",
+    )
+    GROUP_MEMBER_REMOVED = (
+        GROUP,
+        "{actor} sizi gruptan çıkardı.",
+        "{actor} removed you from the group.",
+    )
+    GROUP_OWNER_ADDED = (
+        GROUP,
+        "{actor} sizi grubun yöneticisi yaptı.",
+        "{actor} made you an owner of the group.",
     )
