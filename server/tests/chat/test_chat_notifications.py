@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.chat import send_message
+from tests.support.notifications import list_inbox
 
 
 async def test_recipient_gets_a_push_that_opens_the_chat(
@@ -38,3 +39,17 @@ async def test_new_group_member_gets_a_push(colleague, group_id, list_pushes):
     [push] = await list_pushes(colleague)
 
     assert (push.kind, push.path) == ("group_member_added", f"chat/{group_id}")
+
+
+async def test_removed_member_is_told_in_the_inbox(nurse, colleague, group_id):
+    await nurse.delete(f"/conversations/{group_id}/members/{colleague.id}")
+
+    entry = (await list_inbox(colleague))[0]
+
+    assert (entry["kind"], entry["isAvailable"]) == ("group_member_removed", False)
+
+
+async def test_new_owner_is_told_in_the_inbox(nurse, colleague, group_id):
+    await nurse.put(f"/conversations/{group_id}/owners/{colleague.id}")
+
+    assert (await list_inbox(colleague))[0]["kind"] == "group_owner_added"

@@ -1,6 +1,5 @@
 import re
 
-
 from koridor.mail import queue
 from tests.support.auth import post_code_request, verify_code
 from tests.support.mail import advance_mail_queue

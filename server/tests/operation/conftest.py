@@ -18,6 +18,7 @@ def run_worker(context, tmp_path_factory):
                 SMTP_HOST="127.0.0.1",
                 SMTP_PORT=str(smtp_port),
                 SMTP_SECURITY="none",
+                PUBLIC_URL="https://koridor.example.org",
                 SMTP_SENDER="koridor@example.org",
                 SMTP_MAX_MAILS_PER_MINUTE="100000",
             )

@@ -10,6 +10,7 @@ from httpx import TransportError
 from tests.support.hospital import create_test_hospital
 from tests.support.processes import wait_until
 from tests.support.smtp import run_faulty_smtp_server
+from tests.support.tasks import build_task_payload
 from tests.support.users import build_item
 
 TASK_COUNT = 40
@@ -36,13 +37,7 @@ async def smtp(smtp_port):
 
 
 async def test_each_task_has_one_entry_after_a_kill_and_a_resend(hospital, worker, manager, nurse):
-    payload = {
-        "departmentId": hospital.department_id,
-        "title": "Restock",
-        "description": "",
-        "priority": "normal",
-        "assigneeId": nurse.id,
-    }
+    payload = build_task_payload(hospital.department_id, assigneeId=nurse.id)
     items = [build_item("task.create", uuid4(), payload) for _ in range(TASK_COUNT)]
 
     async def count_tasks_and_entries():

@@ -3,6 +3,7 @@ from unittest.mock import ANY
 
 from sqlalchemy import event
 
+from tests.support.notifications import list_inbox
 from tests.support.staff import (
     get_manager_ids_by_department,
     list_audit_details,
@@ -251,3 +252,13 @@ async def test_latest_imported_opening_balance_applies(admin, nurse):
         await import_rows(admin, [["Name", "Email", "Kalan izin"], ["Deniz Ak", nurse.email, days]])
 
     assert (await nurse.get_json("/leave/ledger", staffId=nurse.id))["openingDays"] == 9
+
+
+async def test_import_gives_a_manager_one_entry(admin, manager, other_department_nurse, emails):
+    rows = build_rows(other_department_nurse.email, *emails[:2], department="Intensive Care")
+
+    await import_rows(admin, rows)
+
+    assert [entry["body"] for entry in await list_inbox(manager)] == [
+        "3 people joined or left the departments that you manage."
+    ]

@@ -21,7 +21,10 @@ export function InviteSummaryCard({ overview }: { overview: InviteOverview }): R
           const count = overview[`${status}Count`];
           return (
             <View key={status} accessible className="flex-1 items-center">
-              <Text variant="heading" color={count > 0 ? INVITE_TONES[status] : "content-secondary"}>
+              <Text
+                variant="heading"
+                color={count > 0 ? INVITE_TONES[status] : "content-secondary"}
+              >
                 {count}
               </Text>
               <Text variant="caption" color="content-secondary">

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffImportResult } from "@/api/generated/api.schemas";
+import { UnsentInvitesBanner } from "@/components/invites/invite-banners";
 import { ImportCountsRow } from "@/components/spreadsheets/import-counts-row";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -23,15 +24,11 @@ export function ImportResult({ result, onChooseFile }: ImportResultProps): React
   return (
     <>
       <ScrollContent>
-        <EmptyState
-          icon="checkCircle"
-          tone="success"
-          title={t("staffImport.done")}
-          message={createdCount > 0 ? t("staffImport.invitesSending") : undefined}
-        />
+        <EmptyState icon="checkCircle" tone="success" title={t("staffImport.done")} />
         <Card isPadded={false}>
           <ImportCountsRow counts={result} />
         </Card>
+        {createdCount > 0 && <UnsentInvitesBanner showsCompletion />}
         {createdDepartmentCount > 0 && (
           <Banner
             icon="building"

@@ -46,7 +46,8 @@ export function RolesForm({ staff }: { staff: StaffRead }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: "roles" });
   const managedDepartmentIds = useWatch({ control: form.control, name: "managedDepartmentIds" });
 
-  const losesTechnicianRole = staff.roles.includes("technician") && !field.value.includes("technician");
+  const losesTechnicianRole =
+    staff.roles.includes("technician") && !field.value.includes("technician");
   const keptDepartmentIds = field.value.includes("manager") ? managedDepartmentIds : [];
 
   async function confirmTicketRelease(): Promise<boolean> {

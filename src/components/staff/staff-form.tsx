@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { type ComponentProps, type ReactElement, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { StaffProfile, StaffUpdate } from "@/api/generated/api.schemas";
 import { IdentityFields } from "@/components/staff/identity-fields";
 import { ManagedDepartmentsSheet } from "@/components/staff/managed-departments-sheet";
+import { MoveWarnings } from "@/components/staff/move-warnings";
 import { WorkingTermsFields } from "@/components/staff/working-terms-fields";
 import { FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
@@ -28,6 +29,7 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
     defaultValues: getStaffFormValues(initialProfile),
   });
   const [move, setMove] = useState<Omit<ComponentProps<typeof ManagedDepartmentsSheet>, "staff">>();
+  const departmentId = useWatch({ control: form.control, name: "departmentId" });
   const isSelf = profile.staff.id === currentStaff.id;
 
   // A mistyped address locks its owner out, and nobody can correct that of the only admin.
@@ -64,6 +66,7 @@ export function StaffForm({ profile }: { profile: StaffProfile }): ReactElement 
           departmentHint={t("staff.form.departmentHint")}
         />
       </FormProvider>
+      {departmentId !== profile.staff.departmentId && <MoveWarnings staff={profile.staff} />}
       <FormTextField
         control={form.control}
         name="phone"

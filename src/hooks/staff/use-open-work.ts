@@ -62,7 +62,10 @@ export function useOpenWork(staffId: string): OpenWork {
         icon: "maintenance",
         tone: "danger",
         title: ticket.asset,
-        description: joinDetails(ticket.urgency === "critical" ? t("maintenance.urgencies.critical") : undefined, describeRecord("ticket", ticket.departmentId)),
+        description: joinDetails(
+          ticket.urgency === "critical" ? t("maintenance.urgencies.critical") : undefined,
+          describeRecord("ticket", ticket.departmentId),
+        ),
         onPress: () => navigation.navigate("TicketDetail", { ticketId: ticket.id }),
       })),
       ...shifts.map<OpenWorkRow>((shift) => ({

@@ -11,7 +11,9 @@ export const INVITE_TONES = {
 export function describeInviteCause({ failureCause, replyCode }: InviteRead): string | undefined {
   if (failureCause === null) return undefined;
   const cause = i18n.t(`invites.causes.${failureCause}`);
-  return replyCode === null ? cause : `${cause} ${i18n.t("invites.replyCode", { code: replyCode })}`;
+  return replyCode === null
+    ? cause
+    : `${cause} ${i18n.t("invites.replyCode", { code: replyCode })}`;
 }
 
 export function describeInvite(invite: InviteRead): string {

@@ -89,7 +89,6 @@ export const directory = {
   noStaffMessage: "Nobody is in this department yet. Invite someone first.",
   invite: "Invite a person",
   sendInvite: "Send invite",
-  inviteSent: "{{name}} is invited.",
   willManage: "This person will manage {{name}}.",
   showAllStaff: "Show everyone",
   fullName: "Full name",

@@ -24,7 +24,8 @@ export const invites = {
   queuedCount_one: "{{count}} invite is waiting to be sent.",
   queuedCount_other: "{{count}} invites are waiting to be sent.",
   allSent: "Every invite has been sent.",
-  summaryNote: "People who have not signed in yet. Invites go out gradually, within the mail server's limit.",
+  summaryNote:
+    "People who have not signed in yet. Invites go out gradually, within the mail server's limit.",
   unsent: "Not sent",
   remainder: "And {{count}} more.",
   resendFailed: "Resend failed invites",

@@ -56,7 +56,6 @@ export const staffImport = {
   languages: { tr: "Turkish", en: "English" },
   confirm: "Start import",
   done: "Import complete",
-  invitesSending: "The invites are being sent. If one does not arrive, resend it from the profile.",
   departmentsCreated_one: "{{count}} department was created.",
   departmentsCreated_other: "{{count}} departments were created.",
   correctRows: "Correct the refused rows, then import the file again.",

@@ -19,7 +19,7 @@ export const staff = {
   teams_other: "Teams",
   managedDepartments: "Managed departments",
   notices: {
-    invited: "Invited, but has not signed in yet.",
+    invited: "Has not signed in yet.",
     deactivated: "This account is deactivated and cannot sign in.",
     anonymized: "This person's details were erased at their request.",
   },
@@ -37,7 +37,6 @@ export const staff = {
   workingTerms: "Working terms",
   weeklyHours: "Weekly hours",
   resendInvite: "Resend invite",
-  inviteResent: "The invite was sent again.",
   reactivate: "Reactivate account",
   reactivated: "{{name}} can sign in again.",
   photo: {

@@ -1,6 +1,7 @@
 export const vacancies = {
   lastMember: "They are the only member of the team {{name}}. It will be left empty.",
-  onlyManager: "They are the only manager of {{name}}. Without one, its approvals go to the admins.",
+  onlyManager:
+    "They are the only manager of {{name}}. Without one, its approvals go to the admins.",
   emptyTeam: "Nobody will be left to take this team's tasks.",
   teamTask: "Team task",
   remainder: "And {{count}} more.",

@@ -91,7 +91,6 @@ export const directory: typeof en.directory = {
   noStaffMessage: "Bu birimde henüz kimse yok. Önce birini davet edin.",
   invite: "Personel davet et",
   sendInvite: "Daveti gönder",
-  inviteSent: "{{name}} davet edildi.",
   willManage: "Bu kişi {{name}} biriminin sorumlusu olacak.",
   showAllStaff: "Tümünü göster",
   fullName: "Ad soyad",

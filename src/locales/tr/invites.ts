@@ -26,7 +26,8 @@ export const invites: typeof en.invites = {
   queuedCount_one: "{{count}} davet gönderilmeyi bekliyor.",
   queuedCount_other: "{{count}} davet gönderilmeyi bekliyor.",
   allSent: "Tüm davetler gönderildi.",
-  summaryNote: "Henüz giriş yapmamış kişiler. Davetler, e-posta sunucusunun sınırına uyarak sırayla gider.",
+  summaryNote:
+    "Henüz giriş yapmamış kişiler. Davetler, e-posta sunucusunun sınırına uyarak sırayla gider.",
   unsent: "Gönderilmeyenler",
   remainder: "Ve {{count}} kişi daha.",
   resendFailed: "Başarısızları yeniden gönder",

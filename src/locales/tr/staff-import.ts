@@ -59,7 +59,6 @@ export const staffImport: typeof en.staffImport = {
   languages: { tr: "Türkçe", en: "İngilizce" },
   confirm: "Aktarımı başlat",
   done: "Aktarım tamamlandı",
-  invitesSending: "Davetler gönderiliyor. Ulaşmayan daveti kişinin profilinden yeniden gönderin.",
   departmentsCreated_one: "{{count}} birim oluşturuldu.",
   departmentsCreated_other: "{{count}} birim oluşturuldu.",
   correctRows: "Hatalı satırları düzeltip dosyayı yeniden aktarın.",

@@ -20,7 +20,7 @@ export const staff: typeof en.staff = {
   teams_other: "Ekipler",
   managedDepartments: "Sorumlu olduğu birimler",
   notices: {
-    invited: "Davet edildi, henüz giriş yapmadı.",
+    invited: "Henüz giriş yapmadı.",
     deactivated: "Bu hesap devre dışı; giriş yapamaz.",
     anonymized: "Bu kişinin bilgileri kendi talebiyle silindi.",
   },
@@ -38,7 +38,6 @@ export const staff: typeof en.staff = {
   workingTerms: "Çalışma koşulları",
   weeklyHours: "Haftalık çalışma saati",
   resendInvite: "Daveti yeniden gönder",
-  inviteResent: "Davet yeniden gönderildi.",
   reactivate: "Hesabı etkinleştir",
   reactivated: "{{name}} yeniden giriş yapabilir.",
   photo: {

@@ -2,7 +2,8 @@ import type * as en from "@/locales/en/vacancies";
 
 export const vacancies: typeof en.vacancies = {
   lastMember: "{{name}} ekibinin tek üyesi. Ekipte kimse kalmayacak.",
-  onlyManager: "{{name}} biriminin tek sorumlusu. Sorumlusu olmayan birimin onayları yöneticilere gelir.",
+  onlyManager:
+    "{{name}} biriminin tek sorumlusu. Sorumlusu olmayan birimin onayları yöneticilere gelir.",
   emptyTeam: "Bu ekibin görevlerini üstlenecek kimse kalmayacak.",
   teamTask: "Ekip görevi",
   remainder: "Ve {{count}} iş daha.",

@@ -226,7 +226,11 @@ async def insert_members(
 
 
 def notify_members(
-    session: Session, actor: Actor, group: Conversation, kind: ChatNotification, staff_ids: Set[UUID]
+    session: Session,
+    actor: Actor,
+    group: Conversation,
+    kind: ChatNotification,
+    staff_ids: Set[UUID],
 ) -> None:
     send_notification(
         session, kind=kind, actor_id=actor.id, record_id=group.id, recipient_ids=staff_ids

@@ -15,8 +15,10 @@ from koridor.directory.staff_queries import require_active_staff
 from koridor.directory.staff_readers import list_self_and_manager_rooms
 from koridor.evaluations.errors import EvaluationErrorCode
 from koridor.evaluations.models import Evaluation
+from koridor.evaluations.notification_kinds import EvaluationNotification
 from koridor.evaluations.queries import serialize_evaluation
 from koridor.evaluations.schemas import EvaluationCreate, EvaluationRead, EvaluationUpdate
+from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 
@@ -54,19 +56,39 @@ async def create_evaluation(
         evaluator_id=actor.id,
         period=values.period,
     )
+    notify_evaluated_staff(session, evaluation, EvaluationNotification.EVALUATION_CREATED)
     return await save_evaluation(session, evaluation, values)
 
 
 async def update_evaluation(
     session: Session, *, evaluation_id: UUID, values: EvaluationUpdate
 ) -> EvaluationRead:
-    return await save_evaluation(session, await lock_own_evaluation(session, evaluation_id), values)
+    evaluation = await lock_own_evaluation(session, evaluation_id)
+    stored = serialize_evaluation(session, evaluation)
+    if (stored.scores, stored.comment) != (values.scores, values.comment):
+        notify_evaluated_staff(session, evaluation, EvaluationNotification.EVALUATION_UPDATED)
+    return await save_evaluation(session, evaluation, values)
 
 
 async def delete_evaluation(session: Session, *, evaluation_id: UUID) -> None:
     evaluation = await lock_own_evaluation(session, evaluation_id)
     await session.delete(evaluation)
+    notify_evaluated_staff(session, evaluation, EvaluationNotification.EVALUATION_DELETED)
     await invalidate_evaluations(session, staff_id=evaluation.staff_id)
+
+
+def notify_evaluated_staff(
+    session: Session, evaluation: Evaluation, kind: EvaluationNotification
+) -> None:
+    year, _, quarter = evaluation.period.partition("-Q")
+    send_notification(
+        session,
+        kind=kind,
+        actor_id=evaluation.evaluator_id,
+        record_id=evaluation.staff_id,
+        recipient_ids=[evaluation.staff_id],
+        details={"year": year, "quarter": quarter},
+    )
 
 
 async def lock_own_evaluation(session: Session, evaluation_id: UUID) -> Evaluation:

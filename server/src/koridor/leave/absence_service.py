@@ -18,8 +18,10 @@ from koridor.leave.access import acquire_leave_lock, get_supervised_staff
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
+from koridor.leave.notification_kinds import LeaveNotification
 from koridor.leave.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
 from koridor.leave.serializers import serialize_absence
+from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
 
@@ -30,6 +32,7 @@ async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreat
     if stored_absence := await session.get(Absence, values.id):
         return serialize_absence(session, stored_absence)
     absence = Absence(id=values.id, facility_id=actor.facility_id, staff_id=values.staff_id)
+    notify_absentee(session, absence, actor=actor, kind=LeaveNotification.ABSENCE_RECORDED)
     return await save_absence(session, absence, actor=actor, values=values)
 
 
@@ -37,6 +40,9 @@ async def update_absence(
     session: Session, *, actor: Actor, absence_id: UUID, values: AbsenceUpdate
 ) -> AbsenceRead:
     absence = await get_record(session, Absence, absence_id)
+    stored = serialize_absence(session, absence)
+    if (stored.date, stored.reason) != (values.date, values.reason):
+        notify_absentee(session, absence, actor=actor, kind=LeaveNotification.ABSENCE_UPDATED)
     return await save_absence(session, absence, actor=actor, values=values)
 
 
@@ -44,7 +50,17 @@ async def delete_absence(session: Session, *, actor: Actor, absence_id: UUID) ->
     absence = await get_record(session, Absence, absence_id)
     staff = await get_supervised_staff(session, actor=actor, staff_id=absence.staff_id)
     await session.delete(absence)
+    notify_absentee(session, absence, actor=actor, kind=LeaveNotification.ABSENCE_DELETED)
     invalidate_queries(session, QueryTopic.LEAVE, rooms=list_self_and_manager_rooms(staff))
+
+
+def notify_absentee(
+    session: Session, absence: Absence, *, actor: Actor, kind: LeaveNotification
+) -> None:
+    staff_id = absence.staff_id
+    send_notification(
+        session, kind=kind, actor_id=actor.id, record_id=staff_id, recipient_ids=[staff_id]
+    )
 
 
 async def save_absence(

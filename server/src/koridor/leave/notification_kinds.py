@@ -29,9 +29,14 @@ SUBJECT = Subject(
     format_leave_request,
 )
 LEAVE = Target(NotificationCategory.LEAVE, SUBJECT, "leave/{record_id}")
-LEAVE_APPROVAL = Target(NotificationCategory.APPROVALS, SUBJECT, "approvals")
+LEAVE_APPROVAL = Target(NotificationCategory.APPROVALS, SUBJECT, "leave/{record_id}")
 
 LEAVE_BALANCE = Target(NotificationCategory.LEAVE, Subject(TITLE), "staff/{record_id}/leave/ledger")
+OWN_ABSENCES = Target(
+    NotificationCategory.LEAVE,
+    Subject(Translation("Devamsızlık", "Absence")),
+    "staff/{record_id}/absences",
+)
 
 
 class LeaveNotification(NotificationKind):
@@ -39,6 +44,11 @@ class LeaveNotification(NotificationKind):
         LEAVE_APPROVAL,
         "{actor} izin talebi için onayınızı bekliyor.",
         "{actor} requested leave and needs your approval.",
+    )
+    LEAVE_WITHDRAWN = (
+        LEAVE_APPROVAL,
+        "{actor} izin talebini geri çekti.",
+        "{actor} withdrew the leave request.",
     )
     LEAVE_APPROVED = (
         LEAVE,
@@ -61,4 +71,19 @@ class LeaveNotification(NotificationKind):
         LEAVE,
         "{actor} sizin adınıza izin kaydı girdi.",
         "{actor} recorded leave for you.",
+    )
+    ABSENCE_RECORDED = (
+        OWN_ABSENCES,
+        "{actor} sizin için devamsızlık kaydı girdi.",
+        "{actor} recorded an absence for you.",
+    )
+    ABSENCE_UPDATED = (
+        OWN_ABSENCES,
+        "{actor} bir devamsızlık kaydınızı değiştirdi.",
+        "{actor} changed one of your absences.",
+    )
+    ABSENCE_DELETED = (
+        OWN_ABSENCES,
+        "{actor} bir devamsızlık kaydınızı sildi.",
+        "{actor} deleted one of your absences.",
     )

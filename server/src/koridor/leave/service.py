@@ -59,18 +59,7 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
     await require_available_days(session, request, actor=actor)
     session.add(request)
     await publish_leave_change(session, request, requester=requester)
-    send_notification(
-        session,
-        kind=LeaveNotification.LEAVE_REQUESTED,
-        actor_id=actor.id,
-        record_id=request.id,
-        recipient_ids=await list_manager_or_admin_ids(
-            session,
-            facility_id=actor.facility_id,
-            department_id=actor.department_id,
-            requester_id=actor.id,
-        ),
-    )
+    await notify_approvers(session, request, actor=actor, kind=LeaveNotification.LEAVE_REQUESTED)
     return EditResult()
 
 
@@ -81,7 +70,22 @@ async def withdraw_leave(session: Session, *, actor: Actor, item: LeaveWithdrawI
     )
     set_leave_status(request, LeaveStatus.WITHDRAWN)
     await publish_leave_change(session, request, requester=await session.get_one(Staff, actor.id))
+    await notify_approvers(session, request, actor=actor, kind=LeaveNotification.LEAVE_WITHDRAWN)
     return EditResult()
+
+
+async def notify_approvers(
+    session: Session, request: LeaveRequest, *, actor: Actor, kind: LeaveNotification
+) -> None:
+    approver_ids = await list_manager_or_admin_ids(
+        session,
+        facility_id=actor.facility_id,
+        department_id=actor.department_id,
+        requester_id=actor.id,
+    )
+    send_notification(
+        session, kind=kind, actor_id=actor.id, record_id=request.id, recipient_ids=approver_ids
+    )
 
 
 async def decide_leave(

@@ -17,6 +17,11 @@ class PrivacyNotification(NotificationKind):
         "Yeni bir başvuru geldi. 30 gün içinde yanıtlanması gerekiyor.",
         "A new request has arrived. It must be answered within 30 days.",
     )
+    PRIVACY_REQUEST_WITHDRAWN = (
+        PRIVACY_QUEUE,
+        "Bir başvuru geri çekildi. Yanıtlanması gerekmiyor.",
+        "A request was withdrawn. It no longer needs an answer.",
+    )
     PRIVACY_REQUEST_COMPLETED = (
         OWN_PRIVACY,
         "Başvurunuz sonuçlandı.",

@@ -28,6 +28,7 @@ from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.staff.access_service import run_deactivation_handlers
+from koridor.staff.notifications import notify_active_flag
 
 
 async def create_privacy_request(
@@ -43,15 +44,7 @@ async def create_privacy_request(
         session.add(request)
         await session.flush()
         publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_CREATED)
-        send_notification(
-            session,
-            kind=PrivacyNotification.PRIVACY_REQUEST_CREATED,
-            actor_id=actor.id,
-            record_id=request.id,
-            recipient_ids=await list_active_staff_ids(
-                session, facility_id=actor.facility_id, role=Role.ADMIN
-            ),
-        )
+        await notify_admins(session, actor, request, PrivacyNotification.PRIVACY_REQUEST_CREATED)
     return PrivacyRequestRead.model_validate(request)
 
 
@@ -65,6 +58,7 @@ async def withdraw_privacy_request(
     require_pending_request(request)
     request.status = PrivacyRequestStatus.WITHDRAWN
     publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_WITHDRAWN)
+    await notify_admins(session, actor, request, PrivacyNotification.PRIVACY_REQUEST_WITHDRAWN)
     return PrivacyRequestRead.model_validate(request)
 
 
@@ -82,6 +76,7 @@ async def complete_privacy_request(
         require_pending_request(request)
         if request.kind == PrivacyRequestKind.DELETION:
             await require_no_pending_data_request(owner_session, staff_id=staff_id)
+            await notify_active_flag(owner_session, actor=actor, staff_id=staff_id, is_active=False)
             identifiers = await anonymize_staff(owner_session, staff_id=staff_id)
             request.encrypted_identifiers = session.context.cipher.encrypt_text(
                 identifiers.model_dump_json()
@@ -101,6 +96,15 @@ async def require_requester(session: Session, *, actor: Actor, staff_id: UUID) -
     require_permission(not staff.is_active, f"staff {staff_id} is active and must ask in person")
     if staff.is_anonymized:
         raise ConflictError(StaffErrorCode.STAFF_ANONYMIZED, f"staff {staff_id} is anonymized")
+
+
+async def notify_admins(
+    session: Session, actor: Actor, request: PrivacyRequest, kind: PrivacyNotification
+) -> None:
+    admin_ids = await list_active_staff_ids(session, facility_id=actor.facility_id, role=Role.ADMIN)
+    send_notification(
+        session, kind=kind, actor_id=actor.id, record_id=request.id, recipient_ids=admin_ids
+    )
 
 
 def mark_request_completed(session: Session, actor: Actor, request: PrivacyRequest) -> None:

@@ -21,6 +21,13 @@ from koridor.staff.positions import Position, load_positions
 # A person's position before and after the edit.
 Change = tuple[Position, Position]
 
+MANAGER_KINDS = (
+    StaffNotification.STAFF_JOINED_DEPARTMENT,
+    StaffNotification.STAFF_LEFT_DEPARTMENT,
+    StaffNotification.STAFF_DEACTIVATED,
+    StaffNotification.STAFF_REACTIVATED,
+)
+
 
 async def watch_staff_changes(
     session: Session, *, actor: Actor, staff_ids: Collection[UUID], are_new: bool = False
@@ -29,6 +36,8 @@ async def watch_staff_changes(
 
     With `are_new`, the transaction has created them, so they had no position before it.
     """
+    if not staff_ids:
+        return
     previous_positions = {} if are_new else await load_positions(session, staff_ids)
 
     async def notify_of_changes() -> None:
@@ -65,7 +74,7 @@ async def notify_changes(session: Session, actor: Actor, changes: Sequence[Chang
                 recipient_ids=[new.staff_id],
                 details={"staff_id": str(new.staff_id)},
             )
-    manager_ids = await load_manager_ids(session, changes)
+    manager_ids = await load_manager_ids(session, actor, changes)
     notify_managers(session, actor, changes, manager_ids)
     await notify_vacancies(session, actor, changes, manager_ids)
 
@@ -90,12 +99,13 @@ def choose_own_notification(old: Position, new: Position) -> tuple[StaffNotifica
 
 
 async def load_manager_ids(
-    session: Session, changes: Sequence[Change]
+    session: Session, actor: Actor, changes: Sequence[Change]
 ) -> defaultdict[UUID | None, set[UUID]]:
     """Return the managers of each department who are active after `changes`."""
     rows = await session.execute(
         select(DepartmentManager.department_id, Staff.id)
         .join(Staff, Staff.id == DepartmentManager.staff_id)
+        .where(DepartmentManager.facility_id == actor.facility_id)
         .where(Staff.is_active, ~match_any_id(Staff.id, list_deactivated_ids(changes)))
     )
     manager_ids: defaultdict[UUID | None, set[UUID]] = defaultdict(set)
@@ -114,18 +124,16 @@ def notify_managers(
     changes: Sequence[Change],
     manager_ids: defaultdict[UUID | None, set[UUID]],
 ) -> None:
-    joined_kind = StaffNotification.STAFF_JOINED_DEPARTMENT
-    left_kind = StaffNotification.STAFF_LEFT_DEPARTMENT
     merge_notifications(
-        session, kinds=[joined_kind, left_kind], into=StaffNotification.DEPARTMENT_STAFF_CHANGED
+        session, kinds=MANAGER_KINDS, into=StaffNotification.DEPARTMENT_STAFF_CHANGED
     )
     for old, new in changes:
         notify = partial(send_notification, session, actor_id=actor.id, record_id=new.staff_id)
         old_ids = manager_ids[old.department_id] - {new.staff_id}
         new_ids = manager_ids[new.department_id] - {new.staff_id}
         if new.is_active and old.is_active:
-            notify(kind=joined_kind, recipient_ids=new_ids - old_ids)
-            notify(kind=left_kind, recipient_ids=old_ids - new_ids)
+            notify(kind=StaffNotification.STAFF_JOINED_DEPARTMENT, recipient_ids=new_ids - old_ids)
+            notify(kind=StaffNotification.STAFF_LEFT_DEPARTMENT, recipient_ids=old_ids - new_ids)
         elif new.is_active:
             notify(kind=StaffNotification.STAFF_REACTIVATED, recipient_ids=new_ids)
         elif old.is_active:

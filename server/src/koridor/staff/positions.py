@@ -40,6 +40,7 @@ SELECT_POSITIONS = (
         collect_ids(select(TeamMember.team_id).filter_by(staff_id=Staff.id)),
         Staff.full_name,
         Staff.title,
+        StaffEntitlement.employment_type,
         StaffEntitlement.annual_leave_days,
         StaffEntitlement.weekly_hours,
     )

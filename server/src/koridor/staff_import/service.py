@@ -27,6 +27,7 @@ from koridor.spreadsheets.errors import SpreadsheetErrorCode
 from koridor.spreadsheets.schemas import SheetLayout
 from koridor.staff.events import PERSONNEL_TOPICS
 from koridor.staff.invite_service import queue_invites
+from koridor.staff.notifications import watch_staff_changes
 from koridor.staff_import.parser import ParsedFile, guess_layout, parse_staff_file
 from koridor.staff_import.preview import build_preview
 from koridor.staff_import.queries import load_directory_snapshot
@@ -72,7 +73,10 @@ async def confirm_import(
         result = summarize_preview(preview)
         if preview.created or preview.updated:
             language = confirmation.invite_language
+            updated_ids = [row.staff_id for row in preview.updated]
+            await watch_staff_changes(session, actor=actor, staff_ids=updated_ids)
             created_ids = await apply_preview(session, preview, actor=actor, language=language)
+            await watch_staff_changes(session, actor=actor, staff_ids=created_ids, are_new=True)
             details = result.model_dump() | {"confirmation": confirmation_key}
             record_audit_event(
                 session, actor=actor, action=AuditAction.STAFF_IMPORTED, details=details
