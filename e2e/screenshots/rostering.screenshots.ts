@@ -33,7 +33,6 @@ test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressButton(t("autofill.propose"));
   await phone.getText(t("autofill.notSaved")).waitFor();
   await captureScreen(phone, "autofill/shifts");
-  await phone.pressTab(t("autofill.views.people"));
   await captureScreen(phone, "autofill/people");
   await phone.page.getByRole("tab").last().click();
   await createWeek(hospital, [{ start: "10:00", end: "18:00" }]);

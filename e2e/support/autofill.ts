@@ -1,5 +1,6 @@
+import { getMonthStart } from "@/lib/dates/local-date";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 
 export function getAutofillPath({ departmentId, weekStart }: ShiftWeekKey) {
-  return `/autofill/${departmentId}/${weekStart}`;
+  return `/autofill/${departmentId}/${getMonthStart(weekStart)}?weekStart=${weekStart}`;
 }

@@ -8,6 +8,7 @@ import roundApproval from "@iconify-icons/ic/round-approval";
 import roundArchive from "@iconify-icons/ic/round-archive";
 import roundArrowUpward from "@iconify-icons/ic/round-arrow-upward";
 import roundAutoAwesome from "@iconify-icons/ic/round-auto-awesome";
+import roundBackspace from "@iconify-icons/ic/round-backspace";
 import roundBadge from "@iconify-icons/ic/round-badge";
 import roundBeachAccess from "@iconify-icons/ic/round-beach-access";
 import roundBolt from "@iconify-icons/ic/round-bolt";
@@ -37,6 +38,7 @@ import roundEdit from "@iconify-icons/ic/round-edit";
 import roundError from "@iconify-icons/ic/round-error";
 import roundEventBusy from "@iconify-icons/ic/round-event-busy";
 import roundExpandMore from "@iconify-icons/ic/round-expand-more";
+import roundFavorite from "@iconify-icons/ic/round-favorite";
 import roundFingerprint from "@iconify-icons/ic/round-fingerprint";
 import roundFlashlightOn from "@iconify-icons/ic/round-flashlight-on";
 import roundFrontHand from "@iconify-icons/ic/round-front-hand";
@@ -69,6 +71,7 @@ import roundPersonAddAlt1 from "@iconify-icons/ic/round-person-add-alt-1";
 import roundPersonOff from "@iconify-icons/ic/round-person-off";
 import roundPhotoCamera from "@iconify-icons/ic/round-photo-camera";
 import roundPlayArrow from "@iconify-icons/ic/round-play-arrow";
+import roundPrint from "@iconify-icons/ic/round-print";
 import roundPriorityHigh from "@iconify-icons/ic/round-priority-high";
 import roundPrivacyTip from "@iconify-icons/ic/round-privacy-tip";
 import roundQrCode2 from "@iconify-icons/ic/round-qr-code-2";
@@ -132,9 +135,11 @@ export const ICONS = {
   download: { ios: "arrow.down.to.line", material: roundDownload },
   edit: { ios: "pencil", material: roundEdit },
   electrical: { ios: "bolt.fill", material: roundBolt },
+  eraser: { ios: "eraser.fill", material: roundBackspace },
   error: { ios: "exclamationmark.circle.fill", material: roundError },
   fault: { ios: "exclamationmark.octagon.fill", material: roundReport },
   fingerprint: { ios: "faceid", material: roundFingerprint },
+  heart: { ios: "heart.fill", material: roundFavorite },
   history: { ios: "clock.arrow.circlepath", material: roundHistory },
   home: { ios: "house.fill", material: roundHome },
   hospital: { ios: "cross.fill", material: roundLocalHospital },
@@ -161,6 +166,7 @@ export const ICONS = {
   phone: { ios: "phone.fill", material: roundCall },
   play: { ios: "play.fill", material: roundPlayArrow },
   plumbing: { ios: "drop.fill", material: roundWaterDrop },
+  print: { ios: "printer.fill", material: roundPrint },
   priorityHigh: { ios: "arrow.up", material: roundKeyboardDoubleArrowUp },
   priorityNormal: { ios: "equal", material: roundDragHandle },
   priorityUrgent: { ios: "exclamationmark", material: roundPriorityHigh },

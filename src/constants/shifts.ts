@@ -3,7 +3,7 @@ import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import type { ChangeLine } from "@/lib/shifts/describe-change";
-import type { ShiftMark, ShiftType } from "@/lib/shifts/week-grid";
+import type { ShiftMark } from "@/lib/shifts/week-grid";
 
 export const SHIFT_ROLE_STYLES: Record<ShiftRole, { icon: IconName; tone: Tone }> = {
   leader: { icon: "star", tone: "lime" },
@@ -24,23 +24,21 @@ export const WEEK_STATUS_TONES: Record<ShiftWeekStatus, Tone> = {
   returned: "danger",
 };
 
-export const SHIFT_TYPE_TONES: Record<ShiftType, Tone> = {
-  day: "lime",
-  evening: "info",
-  night: "violet",
-  fullDay: "success",
-};
-
 export const SHIFT_MARK_TONES: Record<ShiftMark["kind"], Tone> = {
   noLeader: "danger",
   deactivated: "danger",
   onLeave: "violet",
+  warnings: "danger",
   needs: "warning",
 };
 
 export const CONFLICT_TONES: Record<Conflict["kind"], Tone> = {
   overlap: "danger",
   leave: "warning",
+  absence: "warning",
+  unavailable: "warning",
+  restriction: "warning",
+  day_off_request: "neutral",
   rest: "warning",
   weekly_hours: "warning",
 };

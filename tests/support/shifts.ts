@@ -9,12 +9,12 @@ import { buildPeriod } from "@/lib/shifts/periods";
 
 const WEEK_START = "2027-01-11";
 
-export const SCHEDULE_SETTINGS = { timeZone: "Europe/Istanbul", weeklyHours: 45 };
+export const TIME_ZONE = "Europe/Istanbul";
 
 /** `day` 0 is Monday 11 January 2027, and `hours` is a range such as "08-16". */
 export function buildTestPeriod(day: number, hours: string): ShiftPeriod {
   const times = { startTime: `${hours.slice(0, 2)}:00`, endTime: `${hours.slice(3)}:00` };
-  return buildPeriod(addLocalDays(WEEK_START, day), times, SCHEDULE_SETTINGS.timeZone);
+  return buildPeriod(addLocalDays(WEEK_START, day), times, TIME_ZONE);
 }
 
 /** The first of `staffIds` is the leader. */
@@ -53,9 +53,9 @@ export function buildWeek(
     recentTimes: [],
     minRestHours: 11,
     availability: [
-      { staffId: "nurse", weeklyHours: 40, unavailableRanges: nurseRanges },
-      { staffId: "colleague", weeklyHours: 45, unavailableRanges: [] },
-      { staffId: "manager", weeklyHours: 45, unavailableRanges: [] },
+      { staffId: "nurse", maxHoursIn7Days: 40, unavailableRanges: nurseRanges },
+      { staffId: "colleague", maxHoursIn7Days: 72, unavailableRanges: [] },
+      { staffId: "manager", maxHoursIn7Days: 72, unavailableRanges: [] },
     ],
   };
 }

@@ -10,12 +10,11 @@ from sqlalchemy import select
 
 from dev.demo.hospital import DemoHospital
 from koridor.core.database import Session
-from koridor.core.periods import Period, TimeRange
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.shifts.assignment_service import AssignmentKey, insert_assignments
 from koridor.shifts.models import Shift, ShiftRole, ShiftType, ShiftWeek, ShiftWeekStatus
-from koridor.shifts.periods import get_week_range
-from koridor.shifts.rules import StaffSchedule
+from koridor.shifts.rules import ScheduledShift, StaffSchedule, find_conflict
+from koridor.shifts.schemas import UnavailabilityKind, UnavailableRange
 from koridor.shifts.weeks import get_week_id
 
 
@@ -50,6 +49,7 @@ PATTERNS = {
 # The current week is planned first, so that its neighbours leave rest around today's shifts.
 PUBLISHED_WEEK_OFFSETS = range(0, -9, -1)
 VACANCY_RATE = 0.04
+MAX_DURATION_IN_7_DAYS = timedelta(hours=56)
 # Weekday and start hour of the gaps in Yoğun Bakım's draft.
 DRAFT_UNDERSTAFFED_STARTS = ((2, 0), (5, 16))
 DRAFT_LEADERLESS_START = (4, 8)
@@ -60,12 +60,14 @@ class DemoPlanner:
     """Assigns each vacancy to the member with the fewest shifts who gets no warning."""
 
     hospital: DemoHospital
-    leave_by_staff: dict[UUID, list[Period]]
+    leave_by_staff: dict[UUID, list[UnavailableRange]]
     # People who must hold the shift of their department that starts at the given time.
     required_staff: dict[datetime, list[UUID]]
     # The staff ids on each shift, the leader first.
     rosters: dict[Shift, list[UUID]] = field(default_factory=dict)
-    shifts_by_staff: dict[UUID, list[Period]] = field(default_factory=lambda: defaultdict(list))
+    shifts_by_staff: dict[UUID, list[ScheduledShift]] = field(
+        default_factory=lambda: defaultdict(list)
+    )
 
     def plan_week(self, department_name: str, week_offset: int) -> ShiftWeek:
         week = build_week(self.hospital, department_name, week_offset)
@@ -75,7 +77,7 @@ class DemoPlanner:
             for weekday in pattern.weekdays
         ]
         members = self.hospital.list_members(department_name)
-        schedules = [self.build_schedule(week, member.id) for member in members]
+        schedules = [self.build_schedule(member.id) for member in members]
         for shift in shifts:
             self.rosters[shift] = []
             for schedule in schedules:
@@ -90,37 +92,35 @@ class DemoPlanner:
                     self.fill_vacancy(shift, schedules)
         return week
 
-    def build_schedule(self, week: ShiftWeek, staff_id: UUID) -> StaffSchedule:
+    def build_schedule(self, staff_id: UUID) -> StaffSchedule:
         facility = self.hospital.facility
         return StaffSchedule(
             staff_id=staff_id,
-            week_range=get_week_range(week.week_start, facility.zone_info),
+            time_zone=facility.zone_info,
             min_rest=timedelta(hours=facility.min_rest_hours),
-            weekly_limit=timedelta(hours=facility.weekly_hours),
-            leave_periods=self.leave_by_staff[staff_id],
-            external_shifts=list(self.shifts_by_staff[staff_id]),
-            week_shifts={},
+            max_duration_in_7_days=MAX_DURATION_IN_7_DAYS,
+            ranges=self.leave_by_staff[staff_id],
+            shifts=self.shifts_by_staff[staff_id],
         )
 
     def fill_vacancy(self, shift: Shift, schedules: list[StaffSchedule]) -> None:
         # The manager, who is first, works only shifts that start in the morning.
         candidates = schedules if shift.start_at.hour == 8 else schedules[1:]
-        random = self.hospital.random
-        for schedule in sorted(candidates, key=lambda s: len(s.week_shifts) + random.random()):
-            duration = schedule.get_weekly_duration() + (shift.end_at - shift.start_at)
-            if not (
-                shift.id in schedule.week_shifts
-                or duration > schedule.weekly_limit
-                or schedule.is_on_leave(shift)
-                or schedule.has_short_rest(shift.id, shift)
-            ):
+
+        def get_rank(schedule: StaffSchedule) -> float:
+            shift_count = sum(other.week_id == shift.week_id for other in schedule.shifts)
+            return shift_count + self.hospital.random.random()
+
+        for schedule in sorted(candidates, key=get_rank):
+            if schedule.staff_id not in self.rosters[shift] and not find_conflict(schedule, shift):
                 self.add_assignment(shift, schedule)
                 return
 
     def add_assignment(self, shift: Shift, schedule: StaffSchedule) -> None:
         self.rosters[shift].append(schedule.staff_id)
-        self.shifts_by_staff[schedule.staff_id].append(shift)
-        schedule.week_shifts[shift.id] = shift
+        schedule.shifts.append(
+            ScheduledShift(shift.id, shift.start_at, shift.end_at, shift.week_id)
+        )
 
 
 async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
@@ -169,12 +169,16 @@ def choose_roles(
     return roles
 
 
-async def load_leave(session: Session, hospital: DemoHospital) -> dict[UUID, list[Period]]:
-    leave_by_staff: dict[UUID, list[Period]] = defaultdict(list)
+async def load_leave(
+    session: Session, hospital: DemoHospital
+) -> dict[UUID, list[UnavailableRange]]:
+    leave_by_staff = defaultdict(list)
     for leave in await session.scalars(select(LeaveRequest).filter_by(status=LeaveStatus.APPROVED)):
         start_at = combine_local_time(hospital, leave.start_date, 0)
         end_at = combine_local_time(hospital, leave.end_date + timedelta(days=1), 0)
-        leave_by_staff[leave.staff_id].append(TimeRange(start_at, end_at))
+        leave_by_staff[leave.staff_id].append(
+            UnavailableRange(start_at=start_at, end_at=end_at, kind=UnavailabilityKind.LEAVE)
+        )
     return leave_by_staff
 
 

@@ -34,14 +34,14 @@ ALTER TABLE shifts ADD shift_type_id uuid,
 ALTER TABLE published_shifts ADD shift_type_id uuid,
     ADD FOREIGN KEY (shift_type_id, department_id) REFERENCES shift_types (id, department_id);
 
--- A department without a row has these defaults.
+-- A department without a row has the server's defaults.
 CREATE TABLE roster_settings (
     department_id uuid PRIMARY KEY,
     facility_id uuid NOT NULL,
-    max_hours_in_7_days integer NOT NULL DEFAULT 72 CHECK (max_hours_in_7_days BETWEEN 24 AND 168),
-    day_off_request_limit integer NOT NULL DEFAULT 0 CHECK (day_off_request_limit BETWEEN 0 AND 15),
+    max_hours_in_7_days integer NOT NULL CHECK (max_hours_in_7_days BETWEEN 24 AND 168),
+    day_off_request_limit integer NOT NULL CHECK (day_off_request_limit BETWEEN 0 AND 15),
     -- The day of the previous month on which requests close.
-    day_off_deadline_day integer NOT NULL DEFAULT 20 CHECK (day_off_deadline_day BETWEEN 1 AND 28),
+    day_off_deadline_day integer NOT NULL CHECK (day_off_deadline_day BETWEEN 1 AND 28),
     FOREIGN KEY (facility_id, department_id) REFERENCES departments (facility_id, id)
 );
 
@@ -108,6 +108,8 @@ END $$;
 
 ALTER TABLE day_off_requests ENABLE ROW LEVEL SECURITY;
 CREATE POLICY self_all ON day_off_requests USING (staff_id = (SELECT get_current_staff_id()));
+
+DROP FUNCTION get_unavailable_time_ranges, get_weekly_hour_limits;
 
 -- Everything that the scheduling rules read about people, as far as row security shows it.
 CREATE FUNCTION list_commitments(

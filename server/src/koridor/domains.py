@@ -26,6 +26,8 @@ from koridor.notifications.domain import NOTIFICATIONS_DOMAIN
 from koridor.privacy.domain import PRIVACY_DOMAIN
 from koridor.realtime.schemas import QueryInvalidation, SocketCredentials, SocketFailure
 from koridor.reports.domain import REPORTS_DOMAIN
+from koridor.roster_export.domain import ROSTER_EXPORT_DOMAIN
+from koridor.rosters.domain import ROSTERS_DOMAIN
 from koridor.shifts.domain import SHIFTS_DOMAIN
 from koridor.sign_in.domain import SIGN_IN_DOMAIN
 from koridor.staff.domain import STAFF_DOMAIN
@@ -64,6 +66,8 @@ DOMAINS = (
     NOTIFICATIONS_DOMAIN,
     PRIVACY_DOMAIN,
     REPORTS_DOMAIN,
+    ROSTER_EXPORT_DOMAIN,
+    ROSTERS_DOMAIN,
     SHIFTS_DOMAIN,
     SIGN_IN_DOMAIN,
     STAFF_DOMAIN,

@@ -127,7 +127,7 @@ async def test_the_department_refetches_after_a_request(nurse, colleague, shift_
     [
         (["Wed 12:00-20:00"], "overlap"),
         (["Tue 16:00-00:00"], "rest"),
-        (["Mon 08:00-08:00", "Sat 16:00-08:00"], "weekly_hours"),
+        (["Mon 08:00-08:00", "Fri 08:00-08:00", "Sun 08:00-08:00"], "weekly_hours"),
     ],
 )
 async def test_an_offer_that_breaks_a_rule_is_refused(

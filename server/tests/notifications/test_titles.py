@@ -53,9 +53,11 @@ async def test_week_is_named_for_its_manager(get_latest_entry, published_week, m
     )
 
 
-@pytest.mark.usefixtures("published_week")
-async def test_week_is_named_for_assigned_staff(get_latest_entry, nurse):
-    assert await get_latest_entry(nurse) == ("Intensive Care · 1–7 Ocak", "shifts")
+async def test_week_is_named_for_assigned_staff(get_latest_entry, published_week, nurse):
+    assert await get_latest_entry(nurse) == (
+        "Intensive Care · 1–7 Ocak",
+        f"my-shifts/{published_week.id}",
+    )
 
 
 async def test_cover_request_is_named_by_its_local_times(

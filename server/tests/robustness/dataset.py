@@ -16,6 +16,7 @@ from tests.robustness.domains import (
     notifications,
     privacy,
     reports,
+    rosters,
     shifts,
     tasks,
 )
@@ -28,6 +29,7 @@ POPULATED_DOMAINS = (
     tasks,
     checks,
     shifts,
+    rosters,
     cover,
     assets,
     maintenance,

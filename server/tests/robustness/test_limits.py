@@ -10,7 +10,7 @@ from tests.support.files import upload_file
 from tests.support.staff_import import build_csv
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-BOUNDED_FORMATS = {"uuid", "date", "date-time", "binary"}
+BOUNDED_FORMATS = {"uuid", "date", "date-time", "time", "binary"}
 
 
 def list_field_schemas(schema, path):

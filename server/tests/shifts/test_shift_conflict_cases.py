@@ -4,11 +4,13 @@ import json
 from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 import pytest
 
 from koridor.core.periods import TimeRange
-from koridor.shifts.rules import StaffSchedule, find_overlaps, find_warnings
+from koridor.shifts.rules import ScheduledShift, StaffSchedule, list_conflicts
+from koridor.shifts.schemas import UnavailableRange
 
 CASES = json.loads((Path(__file__).parents[3] / "test-cases/shift-conflicts.json").read_text())
 
@@ -17,20 +19,24 @@ def parse_period(text):
     return TimeRange(*(datetime.fromisoformat(f"2027-{part}+03:00") for part in text.split("/")))
 
 
+def build_shift(period):
+    return ScheduledShift(uuid4(), period.start_at, period.end_at)
+
+
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
 def test_shift_conflicts(case):
-    shift_id = uuid4()
+    ranges = [
+        UnavailableRange(kind=kind, **vars(parse_period(text)))
+        for kind, texts in case["ranges"].items()
+        for text in texts
+    ]
     schedule = StaffSchedule(
         staff_id=uuid4(),
-        week_range=parse_period("01-11 00:00/01-18 00:00"),
+        time_zone=ZoneInfo("Europe/Istanbul"),
         min_rest=timedelta(hours=11),
-        weekly_limit=timedelta(hours=40),
-        leave_periods=[*map(parse_period, case["ranges"].get("leave", []))],
-        external_shifts=[*map(parse_period, case["ranges"].get("shift", []))],
-        week_shifts={shift_id: parse_period(case["shift"])},
+        max_duration_in_7_days=timedelta(hours=40),
+        shifts=[build_shift(entry) for entry in ranges if entry.kind == "shift"],
+        ranges=[entry for entry in ranges if entry.kind != "shift"],
     )
 
-    overlaps = ["overlap" for _ in find_overlaps(schedule, [shift_id])]
-    warnings = [warning.kind for warning in find_warnings(schedule, [shift_id])]
-
-    assert (overlaps or warnings) == case["expected"]
+    assert list_conflicts(schedule, build_shift(parse_period(case["shift"]))) == case["expected"]

@@ -32,6 +32,7 @@ async def test_own_shift_has_its_location_roles_and_colleagues(
             "endAt": "2080-01-01T13:00:00Z",
             "location": "Ward A",
             "headcount": 3,
+            "shiftTypeId": None,
             "isBeingRevised": False,
             "assignments": [
                 {"staffId": nurse.id, "role": "leader"},

@@ -13,8 +13,7 @@ PUBLISH_WEEK = (
     "UPDATE shift_weeks SET status = 'published', published_at = now(), approver_id = :approver_id"
 )
 DEFINER_QUERIES = [
-    "SELECT * FROM get_unavailable_time_ranges(:staff_ids, '2080-01-01', '2080-02-01', NULL)",
-    "SELECT * FROM get_weekly_hour_limits(:staff_ids)",
+    "SELECT * FROM list_commitments_as_manager(:staff_ids, '2080-01-01', '2080-02-01', 'UTC')",
 ]
 
 

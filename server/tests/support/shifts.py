@@ -3,6 +3,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
+from koridor.shifts.schemas import ScheduleConflict
 from koridor.shifts.weeks import get_week_id
 from tests.support.users import User, build_item
 
@@ -97,9 +98,7 @@ class Week:
         await self.apply_item(
             "shift.assign",
             assignments=[build_assignment(shift_id, user, role)],
-            confirmedWarnings=[
-                {"staffId": user.id, "kind": kind} for kind in ("leave", "rest", "weekly_hours")
-            ],
+            confirmedWarnings=[{"staffId": user.id, "kind": kind} for kind in ScheduleConflict],
         )
 
     async def get_record(self):
@@ -114,5 +113,10 @@ class Week:
         return await approver.post(f"/shift-weeks/{self.id}/{action}", json=body)
 
     async def publish_shifts(self, approver):
+        """Submit and approve the week, confirming every warning."""
         (await self.post_submission()).raise_for_status()
-        (await self.post_decision(approver, "approve")).raise_for_status()
+        response = await self.post_decision(approver, "approve")
+        if response.status_code == 409:
+            warnings = response.json()["params"].get("warnings", [])
+            response = await self.post_decision(approver, "approve", confirmedWarnings=warnings)
+        response.raise_for_status()

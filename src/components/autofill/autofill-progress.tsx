@@ -1,28 +1,18 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { RosterGridSkeleton } from "@/components/rosters/roster-grid";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 
 const SOLVER_TIMEOUT_SECONDS = 10;
-const TICK_INTERVAL_MS = 100;
 
-/** The solver reports no progress, so the bar shows how much of its timeout has elapsed. */
-export function AutofillProgress(): ReactElement {
+export function AutofillProgress({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation();
-  const [elapsedMs, setElapsedMs] = useState(0);
-
-  useEffect(() => {
-    const startedAt = Date.now();
-    const timer = setInterval(() => setElapsedMs(Date.now() - startedAt), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
   return (
     <ScrollContent>
       <Card className="gap-3">
@@ -32,15 +22,12 @@ export function AutofillProgress(): ReactElement {
             {t("autofill.solvingTitle")}
           </Text>
         </View>
-        <ProgressBar
-          ratio={elapsedMs / (SOLVER_TIMEOUT_SECONDS * 1000)}
-          label={t("autofill.solvingTitle")}
-        />
+        <ProgressBar ratio={fraction} label={t("autofill.solvingTitle")} />
         <Text variant="caption" color="content-secondary">
           {t("autofill.solvingMessage", { seconds: SOLVER_TIMEOUT_SECONDS })}
         </Text>
       </Card>
-      <ListSkeleton />
+      <RosterGridSkeleton />
     </ScrollContent>
   );
 }

@@ -1,33 +1,35 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { CoverageCard } from "@/components/autofill/coverage-card";
-import {
-  ProposedWeek,
-  ProposedWorkloads,
-  UnfilledShifts,
-} from "@/components/autofill/proposal-views";
+import type { AutofillProposal } from "@/api/generated/api.schemas";
+import { ProposalExplanations } from "@/components/autofill/proposal-explanations";
+import { RosterBoard } from "@/components/rosters/roster-board";
 import { Banner } from "@/components/ui/banner";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
-import { ScrollContent } from "@/components/ui/scroll-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import type { Autofill, Proposal } from "@/hooks/autofill/use-autofill";
+import { Text } from "@/components/ui/text";
+import type { Autofill } from "@/hooks/autofill/use-autofill";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
+import type { RosterMonth } from "@/lib/rosters/month";
+import { applyShiftEdit } from "@/lib/shifts/pending-shift-edits";
+import { joinDetails } from "@/lib/text";
 
-const VIEWS = ["shifts", "people", "unfilled"] as const;
+const VIEWS = ["grid", "explanations"] as const;
 
-interface ProposalReviewProps {
-  proposal: Proposal;
+interface ProposalProps {
+  proposal: AutofillProposal;
   autofill: Autofill;
 }
 
-function ProposalFooter({ proposal, autofill }: ProposalReviewProps): ReactElement {
+function ProposalFooter({ proposal, autofill }: ProposalProps): ReactElement {
   const { t } = useTranslation();
   const { isOutdated, requestProposal, applyProposal, discardProposal } = autofill;
 
   function getMainAction(): ButtonProps | undefined {
     if (isOutdated)
-      return { label: t("autofill.proposeAgain"), onPress: requestProposal.runAction };
+      return { label: t("autofill.proposeAgain"), onPress: () => requestProposal.runAction() };
     if (proposal.assignments.length === 0) return undefined;
     return {
       label: t("autofill.apply"),
@@ -52,36 +54,83 @@ function ProposalFooter({ proposal, autofill }: ProposalReviewProps): ReactEleme
   );
 }
 
-export function ProposalReview({ proposal, autofill }: ProposalReviewProps): ReactElement {
+function countAssignments({ shifts }: RosterMonth): number {
+  return shifts.reduce((sum, { assignments }) => sum + assignments.length, 0);
+}
+
+export function ProposalReview({
+  month,
+  weekStart,
+  ...props
+}: ProposalProps & { month: RosterMonth; weekStart?: string }): ReactElement {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("shifts");
-  const addedCount = proposal.shifts.reduce((sum, shift) => sum + shift.addedCount, 0);
+  const { formatHours } = useShiftFormatters();
+  const { proposal, autofill } = props;
+  const { overtimeAllowanceHours, suggestedAllowanceHours, shortages, deniedDaysOff } = proposal;
+  const [view, setView] = useState<(typeof VIEWS)[number]>("grid");
+  const filledMonth = {
+    ...month,
+    shifts: applyShiftEdit(month.shifts, { kind: "shift.assign", payload: proposal }),
+  };
+  const openCount = shortages.reduce((sum, { unfilledCount }) => sum + unfilledCount, 0);
 
   return (
     <>
-      {/* The key scrolls back to the top, where the outdated notice appears. */}
-      <ScrollContent key={String(autofill.isOutdated)}>
+      <View className="w-full max-w-content gap-2 self-center px-5 pb-2">
         {autofill.isOutdated && (
           <Banner tone="warning" icon="error" message={t("errors.autofill_outdated")} />
         )}
-        <CoverageCard
-          week={proposal.filledWeek}
-          title={t("autofill.added", { count: addedCount })}
-          detail={t("autofill.notSaved")}
-        />
-        <SegmentedControl
-          options={VIEWS.map((value) => ({
-            value,
-            label: t(`autofill.views.${value}`, { shortageCount: proposal.shortages.length }),
-          }))}
-          value={view}
-          onChange={setView}
-        />
-        {view === "shifts" && <ProposedWeek proposal={proposal} />}
-        {view === "people" && <ProposedWorkloads workloads={proposal.workloads} />}
-        {view === "unfilled" && <UnfilledShifts shifts={proposal.shifts} />}
-      </ScrollContent>
-      <ProposalFooter proposal={proposal} autofill={autofill} />
+        <View>
+          <Text role="heading" variant="section">
+            {joinDetails(
+              t("autofill.added", {
+                count: countAssignments(filledMonth) - countAssignments(month),
+              }),
+              t("autofill.vacancies", { count: openCount }),
+            )}
+          </Text>
+          <Text variant="caption" color="content-secondary">
+            {joinDetails(
+              t("autofill.notSaved"),
+              t("autofill.allowance.used", { count: overtimeAllowanceHours }),
+            )}
+          </Text>
+        </View>
+        {suggestedAllowanceHours > overtimeAllowanceHours && (
+          <Banner
+            tone="warning"
+            icon="clock"
+            message={t("autofill.allowance.suggestion", {
+              hours: formatHours(suggestedAllowanceHours),
+            })}
+            onPress={() =>
+              autofill.requestProposal.runAction({
+                overtimeAllowanceHours: suggestedAllowanceHours,
+              })
+            }
+          />
+        )}
+        {shortages.length + deniedDaysOff.length > 0 && (
+          <SegmentedControl
+            options={VIEWS.map((value) => ({
+              value,
+              label: t(`autofill.views.${value}`, {
+                total: shortages.length + deniedDaysOff.length,
+              }),
+            }))}
+            value={view}
+            onChange={setView}
+          />
+        )}
+      </View>
+      <View className="flex-1 pb-2">
+        {view === "grid" ? (
+          <RosterBoard month={filledMonth} weekStart={weekStart} />
+        ) : (
+          <ProposalExplanations proposal={proposal} shifts={month.shifts} />
+        )}
+      </View>
+      <ProposalFooter {...props} />
     </>
   );
 }

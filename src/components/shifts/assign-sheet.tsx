@@ -23,7 +23,7 @@ interface AssignSheetProps extends SheetVisibility {
   /** The current week, which the assignment is checked against. */
   week: ShiftWeek;
   target: AssignTarget;
-  onAssigned: () => void;
+  onAssigned?: () => void;
 }
 
 export function AssignSheet({
@@ -50,7 +50,7 @@ export function AssignSheet({
     );
     if (!isSaved) return;
     visibility.onClose();
-    onAssigned();
+    onAssigned?.();
   }
 
   return (

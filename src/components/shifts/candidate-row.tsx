@@ -37,7 +37,8 @@ export function CandidateRow({
   const { getDepartment } = useDirectory();
   const { formatNumber } = useFormatters();
   const { formatHours } = useShiftFormatters();
-  const conflictDetail = useConflictDetail(conflict);
+  const describeConflict = useConflictDetail();
+  const conflictDetail = describeConflict(conflict);
   const isExternal = staff.departmentId !== departmentId;
   const origin = (isExternal && getDepartment(staff.departmentId)?.name) || staff.title;
   const conflictChip = conflict ? <ConflictChip kind={conflict.kind} /> : null;

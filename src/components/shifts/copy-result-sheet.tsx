@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ShiftWeekCopyResult } from "@/api/generated/api.schemas";
-import { WarningsBanner } from "@/components/shifts/warnings-banner";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { PersonRow } from "@/components/ui/person-row";
@@ -13,7 +12,7 @@ import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { joinDetails } from "@/lib/text";
 
 export function CopyResultSheet({
-  result: { week, createdShiftCount, createdAssignmentCount, skippedAssignments, warnings },
+  result: { week, createdShiftCount, createdAssignmentCount, skippedAssignments },
   ...visibility
 }: SheetVisibility & { result: ShiftWeekCopyResult }): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +45,6 @@ export function CopyResultSheet({
           })}
         </View>
       )}
-      <WarningsBanner warnings={warnings} />
       <Button label={t("common.done")} onPress={visibility.onClose} />
     </Sheet>
   );

@@ -26,7 +26,7 @@ export function CopyWeekSheet({
   const { t } = useTranslation();
   const { formatWeek } = useShiftFormatters();
   const isOnline = useIsOnline();
-  const confirmRevision = useConfirmRevision(week);
+  const confirmRevision = useConfirmRevision();
   const { copyWeek } = useWeekMutations(week);
   const resultSheet = useValueSheet<ShiftWeekCopyResult>();
   const [weekOffset, setWeekOffset] = useState(1);
@@ -34,7 +34,7 @@ export function CopyWeekSheet({
   const getSourceStart = (offset: number): string => addLocalDays(week.weekStart, -7 * offset);
 
   const copy = useAction(async () => {
-    if (!(await confirmRevision())) return false;
+    if (!(await confirmRevision(week))) return false;
     const result = await copyWeek({ sourceWeekStart: getSourceStart(weekOffset), includeStaff });
     visibility.onClose();
     resultSheet.open(result);

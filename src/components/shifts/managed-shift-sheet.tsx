@@ -15,7 +15,7 @@ import { useShiftActions } from "@/hooks/shifts/use-shift-actions";
 import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { useValueSheet } from "@/hooks/use-value-sheet";
-import { findWeekConflicts } from "@/lib/shifts/conflicts";
+import { findPlanConflicts } from "@/lib/shifts/conflicts";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { canRequestCover, getLeaderId } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -86,7 +86,7 @@ export function ManagedShiftSheet({
       <ShiftSheet
         {...visibility}
         shift={shift}
-        conflicts={findWeekConflicts(week, facility)}
+        conflicts={findPlanConflicts(week, facility.timeZone)}
         onPressMember={memberSheet.open}
       >
         <View className="flex-row gap-2.5">

@@ -27,7 +27,8 @@ export function MemberRow({
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const staff = useDirectory().getStaff(staffId);
-  const conflictDetail = useConflictDetail(conflict);
+  const describeConflict = useConflictDetail();
+  const conflictDetail = describeConflict(conflict);
 
   return (
     <PersonRow

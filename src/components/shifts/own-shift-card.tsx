@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { ShiftChangeKind } from "@/api/generated/api.schemas";
 import { CoverStatusChip } from "@/components/cover/cover-status-chip";
 import { DayLabel } from "@/components/shifts/day-label";
-import { ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
+import { ChangeChip, ConflictChip, RoleChip } from "@/components/shifts/shift-chips";
 import { AvatarStack } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -18,9 +19,11 @@ import { useDirectory } from "@/providers/directory-provider";
 
 export function OwnShiftCard({
   shift,
+  changeKind,
   onPress,
 }: {
   shift: OwnShift;
+  changeKind?: ShiftChangeKind;
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +50,7 @@ export function OwnShiftCard({
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap gap-2">
           <RoleChip role={shift.role} />
+          {changeKind && <ChangeChip kind={changeKind} />}
           {shift.isInProgress && <Chip tone="success" label={t("shifts.own.inProgress")} />}
           {shift.isBeingRevised && <Chip tone="info" label={t("shifts.own.beingRevised")} />}
           {shift.isOnLeave && <ConflictChip kind="leave" />}

@@ -4,14 +4,10 @@ import { View } from "react-native";
 
 import { CoverRequestsSection } from "@/components/cover/cover-requests-section";
 import { OwnShiftCard } from "@/components/shifts/own-shift-card";
-import { ShiftSheet } from "@/components/shifts/shift-sheet";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+import { OwnShiftSheet } from "@/components/shifts/own-shift-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SectionHeader } from "@/components/ui/section-header";
-import type { SheetVisibility } from "@/components/ui/sheet";
-import { useRequestCover } from "@/hooks/cover/use-request-cover";
 import { type OwnShift, useOwnShifts } from "@/hooks/shifts/use-own-shifts";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
@@ -50,26 +46,7 @@ function OwnWeek({ weekStart, shifts, onPressShift }: OwnWeekProps): ReactElemen
   );
 }
 
-function OwnShiftSheet(props: SheetVisibility & { shift: OwnShift }): ReactElement {
-  const { t } = useTranslation();
-  const { currentStaff } = useDirectory();
-  const requestCover = useRequestCover();
-  return (
-    <ShiftSheet {...props}>
-      {props.shift.isBeingRevised && <Banner message={t("shifts.own.beingRevisedMessage")} />}
-      <Button
-        label={t("shifts.own.askForCover")}
-        icon="swap"
-        onPress={() => {
-          props.onClose();
-          void requestCover.runAction({ shiftId: props.shift.id, staffId: currentStaff.id });
-        }}
-      />
-    </ShiftSheet>
-  );
-}
-
-export function OwnShiftList(): ReactElement {
+export function OwnShiftList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useDirectory().facility;
   const { data, error } = useOwnShifts();
@@ -84,7 +61,12 @@ export function OwnShiftList(): ReactElement {
     <>
       <List
         query={{ data: data && weeks, error, refetch }}
-        header={<CoverRequestsSection />}
+        header={
+          <>
+            {header}
+            <CoverRequestsSection />
+          </>
+        }
         renderItem={({ id, shifts }) => (
           <OwnWeek weekStart={id} shifts={shifts} onPressShift={sheet.openShift} />
         )}

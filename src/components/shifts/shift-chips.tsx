@@ -1,9 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ShiftRole, ShiftWeekStatus } from "@/api/generated/api.schemas";
+import type { ShiftChangeKind, ShiftRole, ShiftWeekStatus } from "@/api/generated/api.schemas";
 import { Chip } from "@/components/ui/chip";
-import { CONFLICT_TONES, SHIFT_ROLE_STYLES, WEEK_STATUS_TONES } from "@/constants/shifts";
+import {
+  CONFLICT_TONES,
+  SHIFT_CHANGE_STYLES,
+  SHIFT_ROLE_STYLES,
+  WEEK_STATUS_TONES,
+} from "@/constants/shifts";
 import type { Conflict } from "@/lib/shifts/conflicts";
 
 export function RoleChip({ role }: { role: ShiftRole }): ReactElement {
@@ -26,4 +31,9 @@ export function WeekStatusChip({ status }: { status: ShiftWeekStatus }): ReactEl
 export function ConflictChip({ kind }: { kind: Conflict["kind"] }): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`shifts.conflicts.${kind}`)} tone={CONFLICT_TONES[kind]} />;
+}
+
+export function ChangeChip({ kind }: { kind: ShiftChangeKind }): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t(`shifts.own.changes.${kind}`)} {...SHIFT_CHANGE_STYLES[kind]} />;
 }

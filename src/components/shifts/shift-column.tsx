@@ -87,7 +87,7 @@ export function ShiftColumn({
         style={{ height: layout.headerHeight }}
       >
         <Text variant="label" numberOfLines={1}>
-          {t(`shifts.types.${column.type}`)}
+          {t(`shifts.categories.${column.category}`)}
         </Text>
         <Text variant="small" weight="regular" color="content-secondary" numberOfLines={1}>
           {times}

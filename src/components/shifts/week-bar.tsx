@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { WeekStatusChip } from "@/components/shifts/shift-chips";
-import { SubmitWeekButton } from "@/components/shifts/submit-week-button";
+import { SubmitButton } from "@/components/shifts/submit-button";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
+import { useWeekMutations } from "@/hooks/shifts/use-week-mutations";
 import { addLocalDays } from "@/lib/dates/local-date";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { canDecideWeek, canSubmitWeek } from "@/lib/shifts/week-rules";
@@ -20,6 +21,23 @@ interface WeekBarProps {
   week: ShiftWeek | undefined;
   onChangeWeek: (weekStart: string) => void;
   onAssign: (shiftIds: string[]) => void;
+}
+
+function SubmitWeekButton({
+  week,
+  onAssign,
+}: Pick<WeekBarProps, "onAssign"> & { week: ShiftWeek }): ReactElement {
+  const { formatWeek } = useShiftFormatters();
+  const { submitWeek } = useWeekMutations(week);
+  return (
+    <SubmitButton
+      weeks={[week]}
+      plan={week}
+      periodLabel={formatWeek(week.weekStart)}
+      onSubmit={submitWeek}
+      onAssign={(shift) => onAssign([shift.id])}
+    />
+  );
 }
 
 /** The week's dates, its status and its next step. */

@@ -47,18 +47,20 @@ function ChangeCard({ change, shift }: { change: ShiftChange; shift: ShiftRead }
   );
 }
 
-export function WeekChanges({ week }: { week: ShiftWeek }): ReactElement {
+export function WeekChanges({ weeks }: { weeks: ShiftWeek[] }): ReactElement {
   const { t } = useTranslation();
+  const changes = weeks.flatMap((week) => week.changes);
+  const isPending = weeks.some((week) => week.isPending);
   return (
     <>
       <SectionHeader title={t("shifts.changes.title")} />
-      {(week.isPending || week.changes.length === 0) && (
+      {(isPending || changes.length === 0) && (
         <Banner
           tone="neutral"
-          message={t(week.isPending ? "shifts.changes.pending" : "shifts.changes.none")}
+          message={t(isPending ? "shifts.changes.pending" : "shifts.changes.none")}
         />
       )}
-      {week.changes.map((change) => {
+      {changes.map((change) => {
         const shift = change.after ?? change.before;
         return shift && <ChangeCard key={shift.id} change={change} shift={shift} />;
       })}

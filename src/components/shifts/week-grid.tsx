@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/constants/theme";
-import { findWeekConflicts } from "@/lib/shifts/conflicts";
+import { findPlanConflicts } from "@/lib/shifts/conflicts";
 import { getGridLayout, GRID_GAP } from "@/lib/shifts/grid-layout";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { buildWeekGrid } from "@/lib/shifts/week-grid";
@@ -21,7 +21,7 @@ export function WeekGrid({ week, ...controls }: GridControls & { week: ShiftWeek
   const { facility } = useDirectory();
   const { width, fontScale } = useWindowDimensions();
   const { columns, rows } = buildWeekGrid(week, facility.timeZone);
-  const conflicts = findWeekConflicts(week, facility);
+  const conflicts = findPlanConflicts(week, facility.timeZone);
   const fill = countFilledSlots(week.shifts);
   const layout = getGridLayout({
     availableWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * GUTTER,

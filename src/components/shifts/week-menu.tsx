@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
+import { useDiscardRevisionAction } from "@/hooks/rosters/use-discard-revision-action";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useToday } from "@/hooks/use-now";
-import { getWeekStart } from "@/lib/dates/local-date";
+import { getMonthStart, getWeekStart } from "@/lib/dates/local-date";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
@@ -21,6 +22,7 @@ export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactEl
   const { formatWeek } = useShiftFormatters();
   const currentWeekStart = getWeekStart(useToday());
   const { departmentId, weekStart } = week;
+  const discardAction = useDiscardRevisionAction([week]);
   const canAutofill = isDraftOrReturned(week) && week.shifts.length > 0;
 
   const actions: (MenuAction | false)[] = [
@@ -29,7 +31,12 @@ export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactEl
       description: t("shifts.week.autofillDescription"),
       icon: "autoFill",
       tone: "lime",
-      onPress: () => navigation.navigate("Autofill", { departmentId, weekStart }),
+      onPress: () =>
+        navigation.navigate("Autofill", {
+          departmentId,
+          monthStart: getMonthStart(weekStart),
+          weekStart,
+        }),
     },
     {
       title: t("shifts.copy.title"),
@@ -37,6 +44,7 @@ export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactEl
       icon: "copy",
       onPress: onCopy,
     },
+    discardAction,
     {
       title: t("timesheets.title"),
       description: t("shifts.week.timesheetDescription"),

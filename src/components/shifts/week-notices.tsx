@@ -32,9 +32,14 @@ export function ReturnNoteBanner({ week }: { week: ShiftWeek }): ReactElement | 
   );
 }
 
-export function WeekNotices({ week }: { week: ShiftWeek }): ReactElement | null {
+export function UnconfirmedEditsBanner({
+  week,
+  className,
+}: {
+  week: ShiftWeek;
+  className?: string;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { outbox } = useUserSession();
   const saveEdit = useSaveShiftEdit(week);
   const unconfirmedEntries = useOutboxEntries().filter(
@@ -47,17 +52,25 @@ export function WeekNotices({ week }: { week: ShiftWeek }): ReactElement | null 
       await outbox.removeEntries([entry]);
   });
 
-  if (!firstEntry && !week.note && !isRevision(week)) return null;
+  if (!firstEntry) return null;
   return (
-    <View className="-mb-2 gap-2 pt-1">
-      {firstEntry && (
-        <Banner
-          tone="warning"
-          icon="error"
-          message={t("shifts.week.unconfirmed", { count: unconfirmedEntries.length })}
-          onPress={() => confirmation.runAction(firstEntry)}
-        />
-      )}
+    <View className={className}>
+      <Banner
+        tone="warning"
+        icon="error"
+        message={t("shifts.week.unconfirmed", { count: unconfirmedEntries.length })}
+        onPress={() => confirmation.runAction(firstEntry)}
+      />
+    </View>
+  );
+}
+
+export function WeekNotices({ week }: { week: ShiftWeek }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <UnconfirmedEditsBanner week={week} />
       <ReturnNoteBanner week={week} />
       {isRevision(week) && (
         <Banner
@@ -66,6 +79,6 @@ export function WeekNotices({ week }: { week: ShiftWeek }): ReactElement | null 
           onPress={() => navigation.navigate("ShiftWeek", { weekId: week.id })}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -11,7 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useSchedules } from "@/hooks/shifts/use-schedules";
 import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
-import { findWeekConflicts, groupWarnings } from "@/lib/shifts/conflicts";
+import { findPlanConflicts, groupWarnings } from "@/lib/shifts/conflicts";
 import { getWorkload } from "@/lib/shifts/schedule";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -21,7 +21,7 @@ export function WeekOverview({ week }: { week: ShiftWeekRead }): ReactElement {
   const { facility } = useDirectory();
   const sheet = useShiftSheet(week.shifts);
   const schedules = useSchedules(week);
-  const conflicts = findWeekConflicts(week, facility);
+  const conflicts = findPlanConflicts(week, facility.timeZone);
 
   if (week.shifts.length === 0)
     return <EmptyState icon="calendarBusy" tone="neutral" title={t("shifts.week.emptyTitle")} />;
@@ -29,10 +29,10 @@ export function WeekOverview({ week }: { week: ShiftWeekRead }): ReactElement {
     <>
       <WarningsBanner warnings={groupWarnings(conflicts)} />
       <WeekGrid week={week} onPressShift={sheet.openShift} />
-      <SectionHeader title={t("shifts.views.people")} />
+      <SectionHeader title={t("shifts.workload.title")} />
       <Card isPadded={false}>
         {schedules.map((schedule) => (
-          <WorkloadRow key={schedule.staffId} workload={getWorkload(schedule)} />
+          <WorkloadRow key={schedule.staffId} workload={getWorkload(schedule, week.weekStart)} />
         ))}
       </Card>
       {sheet.props && <ShiftSheet {...sheet.props} conflicts={conflicts} />}

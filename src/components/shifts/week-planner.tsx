@@ -14,7 +14,6 @@ import { WeekBar } from "@/components/shifts/week-bar";
 import { WeekBoard } from "@/components/shifts/week-board";
 import { WeekGridSkeleton } from "@/components/shifts/week-grid";
 import { WeekMenu } from "@/components/shifts/week-menu";
-import { WorkloadList } from "@/components/shifts/workload-list";
 import { IconButton } from "@/components/ui/icon-button";
 import { getVisibleData, QueryPlaceholder } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
@@ -24,14 +23,14 @@ import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
 import { useSheet } from "@/hooks/use-sheet";
 import { useValueSheet } from "@/hooks/use-value-sheet";
 
-/** A manager's side of the Shifts tab: one department's week, by shift or by person. */
+/** A manager's side of the Shifts tab: one department's week. */
 export function WeekPlanner({
   departmentId,
   ...viewProps
 }: ShiftViewProps & { departmentId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { view, weekStart } = viewProps.params;
+  const { weekStart } = viewProps.params;
   const query = useShiftWeek({ departmentId, weekStart });
   const week = getVisibleData(query);
   const selection = useShiftSelection(week);
@@ -64,7 +63,7 @@ export function WeekPlanner({
       toolbar={
         <>
           <ViewSwitch {...viewProps} />
-          {week && view === "week" && selection.isActive ? (
+          {week && selection.isActive ? (
             <SelectionBar week={week} selection={selection} onAssign={openAssignSheet} />
           ) : (
             <WeekBar
@@ -77,22 +76,19 @@ export function WeekPlanner({
         </>
       }
     >
-      {view === "people" && <WorkloadList query={query} />}
-      {view === "week" && (
-        <ScrollContent onRefresh={query.refetch}>
-          {week ? (
-            <WeekBoard
-              key={week.id}
-              week={week}
-              selection={selection}
-              onAssign={openAssignSheet}
-              onCopy={copySheet.open}
-            />
-          ) : (
-            <QueryPlaceholder query={query} skeleton={<WeekGridSkeleton />} />
-          )}
-        </ScrollContent>
-      )}
+      <ScrollContent onRefresh={query.refetch}>
+        {week ? (
+          <WeekBoard
+            key={week.id}
+            week={week}
+            selection={selection}
+            onAssign={openAssignSheet}
+            onCopy={copySheet.open}
+          />
+        ) : (
+          <QueryPlaceholder query={query} skeleton={<WeekGridSkeleton />} />
+        )}
+      </ScrollContent>
       {week && <CopyWeekSheet {...copySheet.props} week={week} />}
       {week && assignSheet.value && (
         <AssignSheet

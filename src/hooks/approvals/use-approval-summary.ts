@@ -20,7 +20,7 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getDepartment } = useDirectory();
-  const { formatTimeRange, formatWeek } = useShiftFormatters();
+  const { formatTimeRange, formatWeek, formatMonth } = useShiftFormatters();
   const { formatPeriod, formatTypeAndDays } = useLeaveFormatters();
   const getStaffName = useStaffName();
 
@@ -35,16 +35,19 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
       };
     }
     case "shift_week": {
-      const { departmentId, weekStart, assignmentCount, totalHeadcount, submittedBy } =
+      const { departmentId, weekStart, monthStart, assignmentCount, totalHeadcount, submittedBy } =
         approval.shiftWeek;
       return {
         title: getDepartment(departmentId)?.name ?? t("common.department"),
         description: joinDetails(
-          formatWeek(weekStart),
+          monthStart ? formatMonth(monthStart) : formatWeek(weekStart),
           t("approvals.filled", { assignmentCount, totalHeadcount }),
         ),
         requesterId: submittedBy,
-        openDetail: () => navigation.navigate("ShiftWeek", { weekId: approval.id }),
+        openDetail: () =>
+          monthStart
+            ? navigation.navigate("MonthReview", { departmentId, monthStart })
+            : navigation.navigate("ShiftWeek", { weekId: approval.id }),
       };
     }
     case "cover_request": {

@@ -31,19 +31,29 @@ export function useCandidates(
   const externalStaff = otherStaff.filter(
     (staff) => matches.includes(staff) || selectedIds.includes(staff.id),
   );
-  const externalIds = externalStaff.slice(0, MAX_STAFF_IDS_PER_REQUEST).map(({ id }) => id);
+  // The week says whether borrowed people are available only for the shifts that they hold.
+  const borrowedStaff = activeStaff.filter(
+    ({ id, departmentId }) => knownIds.has(id) && departmentId !== week.departmentId,
+  );
+  const externalIds = [...borrowedStaff, ...externalStaff]
+    .slice(0, MAX_STAFF_IDS_PER_REQUEST)
+    .map(({ id }) => id);
   const { data: externalAvailability = [] } = useQuery({
-    ...getAvailabilityQuery(week, externalIds),
+    ...getAvailabilityQuery(
+      week,
+      externalIds,
+      shifts.map(({ id }) => id),
+    ),
     enabled: externalIds.length > 0,
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
 
-  const extendedWeek = { ...week, availability: [...week.availability, ...externalAvailability] };
+  const extendedWeek = { ...week, availability: [...externalAvailability, ...week.availability] };
   const buildCandidates = (staffList: StaffRead[]): Candidate[] =>
     staffList
       .filter(({ fullName }) => matchesSearch(search, fullName))
-      .map((staff) => buildCandidate(extendedWeek, shifts, staff, facility));
+      .map((staff) => buildCandidate(extendedWeek, shifts, staff, facility.timeZone));
   const needsLeader = listLeaderlessShifts(shifts).length > 0;
   return [
     ...sortCandidates(buildCandidates(activeStaff.filter(isInternal)), needsLeader),

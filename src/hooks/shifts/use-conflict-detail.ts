@@ -6,26 +6,33 @@ import { getLocalDate } from "@/lib/dates/time-zone";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import { useDirectory } from "@/providers/directory-provider";
 
-/** The fact behind a conflict, such as "Away 11 – 13 Jan". */
-export function useConflictDetail(conflict: Conflict | undefined): string | undefined {
+/** The returned function gives the fact behind a conflict, such as "Away 11 – 13 Jan". */
+export function useConflictDetail(): (conflict: Conflict | undefined) => string | undefined {
   const { t } = useTranslation();
   const { timeZone } = useDirectory().facility;
   const { formatDateRange } = useFormatters();
   const { formatWeekday, formatTimeRange, formatHours } = useShiftFormatters();
 
-  switch (conflict?.kind) {
-    case "overlap":
-      return `${formatWeekday(conflict.period)} ${formatTimeRange(conflict.period)}`;
-    case "leave": {
-      const firstDate = getLocalDate(conflict.period.startAt, timeZone);
-      const lastDate = getLocalDate(Date.parse(conflict.period.endAt) - 1, timeZone);
-      return t("shifts.assign.away", { dates: formatDateRange(firstDate, lastDate) });
+  return (conflict) => {
+    switch (conflict?.kind) {
+      case "overlap":
+        return `${formatWeekday(conflict.period)} ${formatTimeRange(conflict.period)}`;
+      case "leave": {
+        const firstDate = getLocalDate(conflict.period.startAt, timeZone);
+        const lastDate = getLocalDate(Date.parse(conflict.period.endAt) - 1, timeZone);
+        return t("shifts.assign.away", { dates: formatDateRange(firstDate, lastDate) });
+      }
+      case "restriction":
+        return t(`rosters.restrictions.kinds.${conflict.restrictionKind}`);
+      case "rest":
+        return t("shifts.assign.rest", { hours: formatHours(conflict.restHours) });
+      case "weekly_hours":
+        return t("shifts.assign.limit", {
+          hours: formatHours(conflict.hours),
+          limit: formatHours(conflict.maxHours),
+        });
+      default:
+        return undefined;
     }
-    case "rest":
-      return t("shifts.assign.rest", { hours: formatHours(conflict.restHours) });
-    case "weekly_hours":
-      return t("shifts.assign.limit", { hours: formatHours(conflict.weeklyHours) });
-    case undefined:
-      return undefined;
-  }
+  };
 }

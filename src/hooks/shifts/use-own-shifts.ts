@@ -18,23 +18,26 @@ export interface OwnShift extends PublishedShiftRead {
   isOnLeave: boolean;
 }
 
-/** The user's published shifts that have not ended, earliest first. */
-export function useOwnShifts(): QueryResult<OwnShift[]> {
+/** The returned function adds the user's own view to one of their published shifts. */
+export function useDescribeOwnShift(): (shift: PublishedShiftRead) => OwnShift {
   const { staffId } = useUserSession();
   const { timeZone } = useDirectory().facility;
   const now = useNow();
   const leave = useQuery(offlineLeaveQuery).data;
+  return (shift) => ({
+    ...shift,
+    role: shift.assignments.find((member) => member.staffId === staffId)?.role ?? "participant",
+    colleagueIds: shift.assignments.map((member) => member.staffId).filter((id) => id !== staffId),
+    isInProgress: Date.parse(shift.startAt) <= now && now < Date.parse(shift.endAt),
+    isOnLeave: hasApprovedLeave(leave, getLocalDate(shift.startAt, timeZone)),
+  });
+}
+
+/** The user's published shifts that have not ended, earliest first. */
+export function useOwnShifts(): QueryResult<OwnShift[]> {
+  const now = useNow();
+  const describeShift = useDescribeOwnShift();
   const { data, error, refetch } = useQuery(ownShiftsQuery);
-  const shifts = data
-    ?.filter(({ endAt }) => Date.parse(endAt) > now)
-    .map((shift) => ({
-      ...shift,
-      role: shift.assignments.find((member) => member.staffId === staffId)?.role ?? "participant",
-      colleagueIds: shift.assignments
-        .map((member) => member.staffId)
-        .filter((id) => id !== staffId),
-      isInProgress: Date.parse(shift.startAt) <= now,
-      isOnLeave: hasApprovedLeave(leave, getLocalDate(shift.startAt, timeZone)),
-    }));
+  const shifts = data?.filter(({ endAt }) => Date.parse(endAt) > now).map(describeShift);
   return { data: shifts, error, refetch };
 }

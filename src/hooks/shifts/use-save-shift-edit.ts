@@ -4,7 +4,7 @@ import { AppError, convertToAppError } from "@/api/errors";
 import type { ShiftWarning } from "@/api/generated/api.schemas";
 import { useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import { useConflictMessages } from "@/hooks/shifts/use-conflict-messages";
-import { checkShiftEdit } from "@/lib/shifts/conflicts";
+import { checkShiftEdits } from "@/lib/shifts/conflicts";
 import { getErrorWarnings } from "@/lib/shifts/describe-conflicts";
 import type { ShiftEdit, ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import type { OutboxDraft } from "@/offline/outbox/outbox-entry";
@@ -12,10 +12,10 @@ import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 
 /** The returned function resolves with whether the week may return to draft. */
-export function useConfirmRevision({ status }: ShiftWeek): () => Promise<boolean> {
+export function useConfirmRevision(): (week: ShiftWeek) => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  return async () =>
+  return async ({ status }) =>
     status === "draft" ||
     status === "returned" ||
     requestConfirmation({
@@ -25,7 +25,11 @@ export function useConfirmRevision({ status }: ShiftWeek): () => Promise<boolean
     });
 }
 
-function buildDraft(week: ShiftWeek, edit: ShiftEdit, warnings: ShiftWarning[]): OutboxDraft {
+export function buildShiftDraft(
+  week: ShiftWeek,
+  edit: ShiftEdit,
+  warnings: ShiftWarning[],
+): OutboxDraft {
   const confirmedWarnings = warnings.map(({ staffId, kind }) => ({ staffId, kind }));
   const payload = {
     ...edit.payload,
@@ -45,19 +49,23 @@ function buildDraft(week: ShiftWeek, edit: ShiftEdit, warnings: ShiftWarning[]):
 export function useSaveShiftEdit(week: ShiftWeek): (edit: ShiftEdit) => Promise<boolean> {
   const { facility } = useDirectory();
   const submitEdit = useSubmitEdit();
-  const confirmRevision = useConfirmRevision(week);
+  const confirmRevision = useConfirmRevision();
   const { confirmWarnings } = useConflictMessages();
 
   return async (edit) => {
-    const { overlaps, warnings, hasSecondLeader } = checkShiftEdit(week, edit, facility);
+    const { overlaps, warnings, hasSecondLeader } = checkShiftEdits(
+      week,
+      [edit],
+      facility.timeZone,
+    );
     if (hasSecondLeader) throw new AppError(409, { code: "shift_second_leader" });
     if (overlaps.length > 0)
       throw new AppError(409, { code: "shift_clash", params: { clashes: overlaps } });
-    if (!(await confirmRevision())) return false;
+    if (!(await confirmRevision(week))) return false;
 
     async function confirmAndSubmit(currentWarnings: ShiftWarning[]): Promise<boolean> {
       if (!(await confirmWarnings(currentWarnings))) return false;
-      await submitEdit(buildDraft(week, edit, currentWarnings));
+      await submitEdit(buildShiftDraft(week, edit, currentWarnings));
       return true;
     }
 

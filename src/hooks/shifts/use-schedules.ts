@@ -9,7 +9,7 @@ export function useSchedules(week: ShiftWeekRead | undefined): Schedule[] {
   const { facility } = useDirectory();
   const getStaffName = useStaffName();
   if (!week) return [];
-  return listSchedules(week, facility).sort((first, second) =>
+  return listSchedules(week, facility.timeZone).sort((first, second) =>
     compareNames(getStaffName(first.staffId), getStaffName(second.staffId)),
   );
 }

@@ -1,11 +1,6 @@
 import type { ShiftRead, ShiftWeekRead, StaffRead } from "@/api/generated/api.schemas";
-import { type Conflict, findConflicts } from "@/lib/shifts/conflicts";
-import {
-  buildSchedule,
-  getScheduledHours,
-  isAssigned,
-  type ScheduleSettings,
-} from "@/lib/shifts/schedule";
+import { type Conflict, CONFLICT_KINDS, findConflicts } from "@/lib/shifts/conflicts";
+import { buildSchedule, getScheduledHours, isAssigned } from "@/lib/shifts/schedule";
 
 /** A person as the assign sheet offers them for the selected shifts. */
 export interface Candidate {
@@ -21,16 +16,16 @@ export function buildCandidate(
   week: ShiftWeekRead,
   shifts: ShiftRead[],
   staff: StaffRead,
-  settings: ScheduleSettings,
+  timeZone: string,
 ): Candidate {
-  const schedule = buildSchedule(week, staff.id, settings);
+  const schedule = buildSchedule(week, staff.id, timeZone);
   const newShifts = shifts.filter((shift) => !isAssigned(shift, staff.id));
   const hours = {
-    current: getScheduledHours(schedule),
-    projected: getScheduledHours({
-      ...schedule,
-      weekShifts: [...schedule.weekShifts, ...newShifts],
-    }),
+    current: getScheduledHours(schedule, week.weekStart),
+    projected: getScheduledHours(
+      { ...schedule, planShifts: [...schedule.planShifts, ...newShifts] },
+      week.weekStart,
+    ),
   };
   return {
     staff,
@@ -40,11 +35,9 @@ export function buildCandidate(
   };
 }
 
-const CONFLICT_RANKS = { weekly_hours: 2, rest: 3, leave: 4, overlap: 5 };
-
 function getRank({ conflict, isOnEveryShift }: Candidate, needsLeader: boolean): number {
-  if (isOnEveryShift) return needsLeader ? 0 : 6;
-  return conflict ? CONFLICT_RANKS[conflict.kind] : 1;
+  if (isOnEveryShift) return needsLeader ? 0 : CONFLICT_KINDS.length + 2;
+  return conflict ? 1 + CONFLICT_KINDS.length - CONFLICT_KINDS.indexOf(conflict.kind) : 1;
 }
 
 /**

@@ -1,76 +1,148 @@
-/** An overlap rejects an edit. Every other conflict is a warning that the manager confirms. */
-import type {
-  ShiftOverlap,
-  ShiftPeriod,
-  ShiftRead,
-  ShiftWarning,
-  ShiftWeekRead,
+/** The server's rules about people. An overlap rejects an edit; a manager confirms the others. */
+import {
+  type RestrictionKind,
+  ScheduleConflict,
+  type ShiftOverlap,
+  type ShiftPeriod,
+  type ShiftRead,
+  type ShiftWarning,
+  type UnavailableRange,
 } from "@/api/generated/api.schemas";
 import { indexById } from "@/lib/collections";
+import { getLocalDate } from "@/lib/dates/time-zone";
 import { applyShiftEdit, type ShiftEdit } from "@/lib/shifts/pending-shift-edits";
-import { getGapHours, hasOverlap } from "@/lib/shifts/periods";
 import {
-  getScheduledHours,
+  getDurationHours,
+  getGapHours,
+  hasOverlap,
+  hasStartWithin,
+  isNightShift,
+  isSamePeriod,
+  isWeekend,
+  mergePeriods,
+} from "@/lib/shifts/periods";
+import {
+  buildSchedule,
   isAssigned,
   listSchedules,
   type Schedule,
-  type ScheduleSettings,
+  type ShiftPlan,
 } from "@/lib/shifts/schedule";
 
 type ConflictCause =
   | { kind: "overlap" | "leave"; period: ShiftPeriod }
+  | { kind: "absence" | "unavailable" | "day_off_request" }
+  | { kind: "restriction"; restrictionKind: RestrictionKind }
   | { kind: "rest"; restHours: number }
-  | { kind: "weekly_hours"; weeklyHours: number };
+  | { kind: "weekly_hours"; hours: number; maxHours: number };
 
 export type Conflict = ConflictCause & { staffId: string; shiftId: string };
 
-interface EditCheck {
+export interface EditCheck {
   overlaps: ShiftOverlap[];
   warnings: ShiftWarning[];
   hasSecondLeader: boolean;
 }
 
-const SEVERITY_RANKS = { overlap: 0, leave: 1, rest: 2, weekly_hours: 3 };
+/** From the most severe. */
+export const CONFLICT_KINDS = Object.values(ScheduleConflict);
+
+const DAY_MS = 86_400_000;
+
+/** The person will not be there, so their slot is open and they cannot lead. */
+export function isAbsenceConflict({ kind }: Pick<Conflict, "kind">): boolean {
+  return kind === "leave" || kind === "absence" || kind === "unavailable";
+}
+
+function findRangeCause(
+  shift: ShiftPeriod,
+  { kind, ...period }: UnavailableRange,
+  timeZone: string,
+): ConflictCause | false {
+  switch (kind) {
+    case "leave":
+      return { kind, period };
+    case "absence":
+    case "day_off_request":
+      return hasStartWithin(shift, period) && { kind };
+    case "unavailable":
+      return isSamePeriod(shift, period) && { kind };
+    case "not_rostered":
+      return { kind: "restriction", restrictionKind: kind };
+    case "no_nights":
+      return isNightShift(shift, timeZone) && { kind: "restriction", restrictionKind: kind };
+    case "no_weekends":
+      return (
+        hasStartWithin(shift, period) &&
+        isWeekend(getLocalDate(shift.startAt, timeZone)) && {
+          kind: "restriction",
+          restrictionKind: kind,
+        }
+      );
+    case "shift":
+      return false;
+  }
+}
+
+export function findRangeCauses(
+  { ranges, timeZone }: Pick<Schedule, "ranges" | "timeZone">,
+  shift: ShiftPeriod,
+): ConflictCause[] {
+  return ranges
+    .filter((range) => hasOverlap(shift, range))
+    .flatMap((range) => findRangeCause(shift, range, timeZone) || []);
+}
+
+/** Totals the shifts that start in each seven consecutive dates around `shift`, with it. */
+function getMaxHoursIn7Days(shift: ShiftPeriod, others: ShiftPeriod[], timeZone: string): number {
+  const getDayNumber = ({ startAt }: ShiftPeriod): number =>
+    Date.parse(getLocalDate(startAt, timeZone)) / DAY_MS;
+  const day = getDayNumber(shift);
+  const entries = [shift, ...others].map((period) => ({ period, day: getDayNumber(period) }));
+  // The fullest window can be moved until it begins on a date with a shift.
+  const totals = entries
+    .filter((first) => day - 7 < first.day && first.day <= day)
+    .map((first) => entries.filter((entry) => first.day <= entry.day && entry.day < first.day + 7))
+    .map((window) => getDurationHours(...mergePeriods(window.map(({ period }) => period))));
+  return Math.max(...totals);
+}
 
 function findCauses(schedule: Schedule, shift: ShiftRead): ConflictCause[] {
-  const otherShifts = [
+  const nearShifts = [
     ...schedule.externalShifts,
-    ...schedule.weekShifts.filter(({ id }) => id !== shift.id),
-  ];
-  const listOverlaps = (kind: "overlap" | "leave", periods: ShiftPeriod[]): ConflictCause[] =>
-    periods
-      .filter((period) => hasOverlap(shift, period))
-      .map(({ startAt, endAt }) => ({ kind, period: { startAt, endAt } }));
-  const causes = [
-    ...listOverlaps("overlap", otherShifts),
-    ...listOverlaps("leave", schedule.leavePeriods),
-  ];
-  const restHours = Math.min(...otherShifts.map((other) => getGapHours(shift, other)));
+    ...schedule.planShifts.filter(({ id }) => id !== shift.id),
+  ].filter((other) => getGapHours(shift, other) < 7 * 24);
+  const causes = findRangeCauses(schedule, shift);
+  for (const { startAt, endAt } of nearShifts.filter((other) => hasOverlap(shift, other))) {
+    causes.push({ kind: "overlap", period: { startAt, endAt } });
+  }
+  const restHours = Math.min(...nearShifts.map((other) => getGapHours(shift, other)));
   if (restHours >= 0 && restHours < schedule.minRestHours) causes.push({ kind: "rest", restHours });
+  const hours = getMaxHoursIn7Days(shift, nearShifts, schedule.timeZone);
+  const maxHours = schedule.maxHoursIn7Days;
+  if (hours > maxHours) causes.push({ kind: "weekly_hours", hours, maxHours });
   return causes;
 }
 
 /** The conflicts of `shifts` if the person holds all of them, the most severe first. */
 export function findConflicts(schedule: Schedule, shifts: ShiftRead[]): Conflict[] {
-  const { staffId, weeklyHours } = schedule;
-  const weekShifts = [...indexById([...schedule.weekShifts, ...shifts]).values()];
-  const fullSchedule = { ...schedule, weekShifts };
-  const hourCauses: ConflictCause[] =
-    getScheduledHours(fullSchedule) > weeklyHours ? [{ kind: "weekly_hours", weeklyHours }] : [];
+  const planShifts = [...indexById([...schedule.planShifts, ...shifts]).values()];
   return shifts
     .flatMap((shift) =>
-      [...findCauses(fullSchedule, shift), ...hourCauses].map((cause) => ({
+      findCauses({ ...schedule, planShifts }, shift).map((cause) => ({
         ...cause,
-        staffId,
+        staffId: schedule.staffId,
         shiftId: shift.id,
       })),
     )
-    .sort((first, second) => SEVERITY_RANKS[first.kind] - SEVERITY_RANKS[second.kind]);
+    .sort(
+      (first, second) => CONFLICT_KINDS.indexOf(first.kind) - CONFLICT_KINDS.indexOf(second.kind),
+    );
 }
 
-export function findWeekConflicts(week: ShiftWeekRead, settings: ScheduleSettings): Conflict[] {
-  return listSchedules(week, settings).flatMap((schedule) =>
-    findConflicts(schedule, schedule.weekShifts),
+export function findPlanConflicts(plan: ShiftPlan, timeZone: string): Conflict[] {
+  return listSchedules(plan, timeZone).flatMap((schedule) =>
+    findConflicts(schedule, schedule.planShifts),
   );
 }
 
@@ -86,25 +158,23 @@ export function groupWarnings(conflicts: Conflict[]): ShiftWarning[] {
   return warnings;
 }
 
-/** Checks only the assignments that `edit` adds or moves; the others were confirmed earlier. */
-export function checkShiftEdit(
-  week: ShiftWeekRead,
-  edit: ShiftEdit,
-  settings: ScheduleSettings,
-): EditCheck {
-  const previousShifts = indexById(week.shifts);
-  const shifts = applyShiftEdit(week.shifts, edit);
-  const movedId = edit.kind === "shift.update" && edit.payload.period && edit.payload.shiftId;
+/** Checks only the assignments that `edits` add or move; the others were confirmed earlier. */
+export function checkShiftEdits(plan: ShiftPlan, edits: ShiftEdit[], timeZone: string): EditCheck {
+  const previousShifts = indexById(plan.shifts);
+  const shifts = edits.reduce(applyShiftEdit, plan.shifts);
+  const editedShifts = shifts.filter((shift) => shift !== previousShifts.get(shift.id));
 
-  function isNewOrMoved({ id }: ShiftRead, staffId: string): boolean {
-    const previous = previousShifts.get(id);
-    return id === movedId || !previous || !isAssigned(previous, staffId);
+  function isNewOrMoved(shift: ShiftRead, staffId: string): boolean {
+    const previous = previousShifts.get(shift.id);
+    const isUnchanged = previous && isSamePeriod(previous, shift) && isAssigned(previous, staffId);
+    return isAssigned(shift, staffId) && !isUnchanged;
   }
 
-  const conflicts = listSchedules({ ...week, shifts }, settings).flatMap((schedule) =>
+  const members = editedShifts.flatMap(({ assignments }) => assignments);
+  const conflicts = [...new Set(members.map(({ staffId }) => staffId))].flatMap((staffId) =>
     findConflicts(
-      schedule,
-      schedule.weekShifts.filter((shift) => isNewOrMoved(shift, schedule.staffId)),
+      buildSchedule({ ...plan, shifts }, staffId, timeZone),
+      editedShifts.filter((shift) => isNewOrMoved(shift, staffId)),
     ),
   );
   return {
@@ -112,7 +182,7 @@ export function checkShiftEdit(
       cause.kind === "overlap" ? { staffId, shiftId, ...cause.period } : [],
     ),
     warnings: groupWarnings(conflicts),
-    hasSecondLeader: shifts.some(
+    hasSecondLeader: editedShifts.some(
       ({ assignments }) => assignments.filter(({ role }) => role === "leader").length > 1,
     ),
   };

@@ -2,7 +2,7 @@
 import { isMatch } from "date-fns";
 
 import type { ShiftPeriod } from "@/api/generated/api.schemas";
-import { addLocalDays, getWeekStart, listLocalDates } from "@/lib/dates/local-date";
+import { addLocalDays, getMonthStart, getWeekStart, listLocalDates } from "@/lib/dates/local-date";
 import { convertToInstant, getLocalDate, getLocalTime } from "@/lib/dates/time-zone";
 
 /** "HH:mm" on the facility's wall clock. */
@@ -15,10 +15,17 @@ const HOUR_MS = 3_600_000;
 const NIGHT_TIMES = { startTime: "20:00", endTime: "06:00" };
 const NIGHT_SHIFT_THRESHOLD_HOURS = 4;
 
+function isLocalDate(value: string | undefined): value is string {
+  return value?.length === 10 && isMatch(value, "yyyy-MM-dd");
+}
+
 /** Returns the Monday of a route parameter's week, or undefined if it is not a date. */
 export function parseWeekStart(value: string | undefined): string | undefined {
-  const isDate = value?.length === 10 && isMatch(value, "yyyy-MM-dd");
-  return isDate ? getWeekStart(value) : undefined;
+  return isLocalDate(value) ? getWeekStart(value) : undefined;
+}
+
+export function parseMonthStart(value: string | undefined): string | undefined {
+  return isLocalDate(value) ? getMonthStart(value) : undefined;
 }
 
 export function listWeekDates(weekStart: string): string[] {
@@ -91,4 +98,13 @@ export function isNightShift(period: ShiftPeriod, timeZone: string): boolean {
     .map((dayOffset) => buildPeriod(addLocalDays(startDate, dayOffset), NIGHT_TIMES, timeZone))
     .reduce((sum, night) => sum + Math.max(0, -getGapHours(period, night)), 0);
   return nightHours > NIGHT_SHIFT_THRESHOLD_HOURS;
+}
+
+export function isWeekend(localDate: string): boolean {
+  return [0, 6].includes(new Date(localDate).getUTCDay());
+}
+
+export function hasStartWithin({ startAt }: ShiftPeriod, container: ShiftPeriod): boolean {
+  const start = Date.parse(startAt);
+  return Date.parse(container.startAt) <= start && start < Date.parse(container.endAt);
 }

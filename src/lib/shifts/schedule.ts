@@ -1,106 +1,91 @@
-/** One person's commitments in and around a week. The server applies the same rules on saving. */
+/** One person's commitments in and around a week or a month. */
 import type {
   ShiftPeriod,
   ShiftRead,
   ShiftWeekRead,
   UnavailableRange,
 } from "@/api/generated/api.schemas";
-import { countDaysBetween, getWeekStart } from "@/lib/dates/local-date";
+import { getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
-import {
-  buildPeriod,
-  getDurationHours,
-  hasOverlap,
-  isNightShift,
-  mergePeriods,
-} from "@/lib/shifts/periods";
+import { getDurationHours, isNightShift, isWeekend, mergePeriods } from "@/lib/shifts/periods";
 
-export interface ScheduleSettings {
-  timeZone: string;
-  /** The limit of a person whose own is not known. */
-  weeklyHours: number;
-}
+/** A week or a month: the shifts being edited, and everything else that their people have. */
+export type ShiftPlan = Pick<ShiftWeekRead, "shifts" | "availability" | "minRestHours">;
 
-export interface Schedule extends ScheduleSettings {
+export interface Schedule {
   staffId: string;
-  weekStart: string;
+  timeZone: string;
   minRestHours: number;
-  weekShifts: ShiftRead[];
+  /** Infinite while the schedule of a person from another department is not known. */
+  maxHoursIn7Days: number;
+  planShifts: ShiftRead[];
   /** Shifts of other weeks and departments. A draft and its published copy may overlap. */
   externalShifts: UnavailableRange[];
-  leavePeriods: UnavailableRange[];
+  /** Leave, absences, restrictions and day-off requests. */
+  ranges: UnavailableRange[];
 }
 
 export interface Workload {
   staffId: string;
   hours: number;
-  weeklyHours: number;
   nightCount: number;
   weekendCount: number;
 }
-
-const SATURDAY_INDEX = 5;
 
 export function isAssigned(shift: ShiftRead, staffId: string): boolean {
   return shift.assignments.some((member) => member.staffId === staffId);
 }
 
-export function buildSchedule(
-  week: ShiftWeekRead,
-  staffId: string,
-  settings: ScheduleSettings,
-): Schedule {
-  const availability = week.availability.find((entry) => entry.staffId === staffId);
+export function buildSchedule(plan: ShiftPlan, staffId: string, timeZone: string): Schedule {
+  const availability = plan.availability.find((entry) => entry.staffId === staffId);
   const ranges = availability?.unavailableRanges ?? [];
   return {
     staffId,
-    weekStart: week.weekStart,
-    timeZone: settings.timeZone,
-    weeklyHours: availability?.weeklyHours ?? settings.weeklyHours,
-    minRestHours: week.minRestHours,
-    weekShifts: week.shifts.filter((shift) => isAssigned(shift, staffId)),
+    timeZone,
+    minRestHours: plan.minRestHours,
+    maxHoursIn7Days: availability?.maxHoursIn7Days ?? Infinity,
+    planShifts: plan.shifts.filter((shift) => isAssigned(shift, staffId)),
     externalShifts: ranges.filter(({ kind }) => kind === "shift"),
-    leavePeriods: ranges.filter(({ kind }) => kind === "leave"),
+    ranges: ranges.filter(({ kind }) => kind !== "shift"),
   };
 }
 
 /** The schedules of the department's members and of everyone else who is assigned. */
-export function listSchedules(week: ShiftWeekRead, settings: ScheduleSettings): Schedule[] {
-  const people = [...week.availability, ...week.shifts.flatMap((shift) => shift.assignments)];
+export function listSchedules(plan: ShiftPlan, timeZone: string): Schedule[] {
+  const people = [...plan.availability, ...plan.shifts.flatMap((shift) => shift.assignments)];
   const staffIds = new Set(people.map(({ staffId }) => staffId));
-  return Array.from(staffIds, (staffId) => buildSchedule(week, staffId, settings));
-}
-
-export function isOnLeave({ leavePeriods, timeZone }: Schedule, localDate: string): boolean {
-  const day = buildPeriod(localDate, { startTime: "00:00", endTime: "00:00" }, timeZone);
-  return leavePeriods.some((period) => hasOverlap(day, period));
+  return Array.from(staffIds, (staffId) => buildSchedule(plan, staffId, timeZone));
 }
 
 /** A shift counts in the week in which it starts, whichever department it is in. */
-export function listWorkedPeriods(schedule: Schedule): ShiftPeriod[] {
+function listWeekPeriods(schedule: Schedule, weekStart: string): ShiftPeriod[] {
   return mergePeriods(
-    [...schedule.weekShifts, ...schedule.externalShifts].filter(
-      ({ startAt }) =>
-        getWeekStart(getLocalDate(startAt, schedule.timeZone)) === schedule.weekStart,
+    [...schedule.planShifts, ...schedule.externalShifts].filter(
+      ({ startAt }) => getWeekStart(getLocalDate(startAt, schedule.timeZone)) === weekStart,
     ),
   );
 }
 
-export function getScheduledHours(schedule: Schedule): number {
-  return getDurationHours(...listWorkedPeriods(schedule));
+export function getScheduledHours(schedule: Schedule, weekStart: string): number {
+  return getDurationHours(...listWeekPeriods(schedule, weekStart));
 }
 
-export function getWorkload(schedule: Schedule): Workload {
-  const { staffId, weeklyHours, weekStart, timeZone } = schedule;
-  const periods = listWorkedPeriods(schedule);
+export function countDuties(
+  periods: ShiftPeriod[],
+  timeZone: string,
+): Pick<Workload, "nightCount" | "weekendCount"> {
   return {
-    staffId,
-    weeklyHours,
-    hours: getDurationHours(...periods),
     nightCount: periods.filter((period) => isNightShift(period, timeZone)).length,
-    weekendCount: periods.filter(
-      ({ startAt }) =>
-        countDaysBetween(weekStart, getLocalDate(startAt, timeZone)) >= SATURDAY_INDEX,
-    ).length,
+    weekendCount: periods.filter(({ startAt }) => isWeekend(getLocalDate(startAt, timeZone)))
+      .length,
+  };
+}
+
+export function getWorkload(schedule: Schedule, weekStart: string): Workload {
+  const periods = listWeekPeriods(schedule, weekStart);
+  return {
+    staffId: schedule.staffId,
+    hours: getDurationHours(...periods),
+    ...countDuties(periods, schedule.timeZone),
   };
 }

@@ -19,7 +19,13 @@ export interface ShiftFormatters {
   formatHours: (hours: number) => string;
   /** "11 – 17 Jan". */
   formatWeek: (weekStart: string) => string;
+  /** "March 2027". */
+  formatMonth: (monthStart: string) => string;
+  /** "+8 h", "0 h" or "−7.5 h". */
+  formatBalance: (hours: number) => string;
 }
+
+const SIGNS: Record<number, string> = { 1: "+", [-1]: "−" };
 
 /** Rosters write a midnight end as 24:00 of the same day. */
 function normalizeMidnightEnd({ startTime, endTime }: ShiftTimes): ShiftTimes {
@@ -60,6 +66,9 @@ export function createShiftFormatters(
     formatShiftDay,
     formatShift: (period) => joinDetails(formatShiftDay(period), formatTimeRange(period)),
     formatHours: (hours) => t("shifts.hours", { hours: formatNumber(hours) }),
+    formatMonth: (monthStart) => formatDate(monthStart, "LLLL yyyy"),
+    formatBalance: (hours) =>
+      `${SIGNS[Math.sign(hours)] ?? ""}${t("shifts.hours", { hours: formatNumber(Math.abs(hours)) })}`,
     formatWeek: (weekStart) => formatDateRange(weekStart, addLocalDays(weekStart, 6)),
   };
 }

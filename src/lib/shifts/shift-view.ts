@@ -1,14 +1,15 @@
-import { getWeekStart } from "@/lib/dates/local-date";
+import { getMonthStart, getWeekStart } from "@/lib/dates/local-date";
 import type { Directory } from "@/lib/directory/directory";
-import { parseWeekStart } from "@/lib/shifts/periods";
+import { parseMonthStart, parseWeekStart } from "@/lib/shifts/periods";
 
-export const SHIFT_VIEWS = ["mine", "week", "people"] as const;
+export const SHIFT_VIEWS = ["mine", "week", "month"] as const;
 
 export type ShiftViewParams = {
   view: (typeof SHIFT_VIEWS)[number];
   /** Undefined only if the user manages no department. */
   departmentId?: string;
   weekStart: string;
+  monthStart: string;
 };
 
 /** Completes route parameters, which a deep link can set to any string. */
@@ -27,5 +28,6 @@ export function parseShiftViewParams(
     view: isManagerOrAdmin ? requestedView : "mine",
     departmentId: requestedId ?? defaultDepartment?.id,
     weekStart: parseWeekStart(params?.weekStart) ?? getWeekStart(today),
+    monthStart: parseMonthStart(params?.monthStart) ?? getMonthStart(today),
   };
 }

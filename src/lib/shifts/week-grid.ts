@@ -2,7 +2,7 @@ import type { ShiftPeriod, ShiftRead, ShiftWeekRead } from "@/api/generated/api.
 import { groupBy } from "@/lib/collections";
 import { getLocalDate, getLocalTime } from "@/lib/dates/time-zone";
 import type { Directory } from "@/lib/directory/directory";
-import type { Conflict } from "@/lib/shifts/conflicts";
+import { type Conflict, isAbsenceConflict } from "@/lib/shifts/conflicts";
 import {
   getDurationHours,
   getShiftTimes,
@@ -13,12 +13,12 @@ import {
 import { getLeaderId } from "@/lib/shifts/week-rules";
 import { compareNames } from "@/lib/text";
 
-export type ShiftType = "day" | "evening" | "night" | "fullDay";
+export type ShiftCategory = "day" | "evening" | "night" | "fullDay";
 
 export interface GridColumn {
   key: string;
   times: ShiftTimes;
-  type: ShiftType;
+  category: ShiftCategory;
   shifts: ShiftRead[];
 }
 
@@ -30,14 +30,14 @@ export interface GridRow {
 }
 
 export interface ShiftMark {
-  kind: "noLeader" | "deactivated" | "onLeave" | "needs";
+  kind: "noLeader" | "deactivated" | "onLeave" | "warnings" | "needs";
   count: number;
 }
 
 const FULL_DAY_MIN_HOURS = 20;
 const EVENING_START_TIME = "14:00";
 
-export function getShiftType(period: ShiftPeriod, timeZone: string): ShiftType {
+export function getShiftCategory(period: ShiftPeriod, timeZone: string): ShiftCategory {
   if (getDurationHours(period) >= FULL_DAY_MIN_HOURS) return "fullDay";
   if (isNightShift(period, timeZone)) return "night";
   return getLocalTime(period.startAt, timeZone) >= EVENING_START_TIME ? "evening" : "day";
@@ -58,7 +58,12 @@ export function buildWeekGrid(
     const column = columnsByKey.get(key);
     if (column) column.shifts.push(shift);
     else
-      columnsByKey.set(key, { key, times, type: getShiftType(shift, timeZone), shifts: [shift] });
+      columnsByKey.set(key, {
+        key,
+        times,
+        category: getShiftCategory(shift, timeZone),
+        shifts: [shift],
+      });
   }
   const columns = [...columnsByKey.values()].sort((first, second) =>
     first.key < second.key ? -1 : 1,
@@ -85,9 +90,8 @@ export function listShiftMarks(
   now: number,
 ): ShiftMark[] {
   const assignedCount = shift.assignments.length;
-  const absentIds = conflicts
-    .filter(({ kind, shiftId }) => kind === "leave" && shiftId === shift.id)
-    .map(({ staffId }) => staffId);
+  const ownConflicts = conflicts.filter(({ shiftId }) => shiftId === shift.id);
+  const absentIds = ownConflicts.filter(isAbsenceConflict).map(({ staffId }) => staffId);
   const deactivatedCount = shift.assignments.filter(
     ({ staffId }) => getStaff(staffId)?.isActive === false,
   ).length;
@@ -95,6 +99,7 @@ export function listShiftMarks(
     { kind: "noLeader", count: assignedCount > 0 && !getLeaderId(shift) ? 1 : 0 },
     { kind: "deactivated", count: Date.parse(shift.startAt) > now ? deactivatedCount : 0 },
     { kind: "onLeave", count: new Set(absentIds).size },
+    { kind: "warnings", count: ownConflicts.filter((entry) => !isAbsenceConflict(entry)).length },
     { kind: "needs", count: shift.headcount - assignedCount },
   ];
   return marks.filter(({ count }) => count > 0);

@@ -1,4 +1,4 @@
-import type { ShiftRead, ShiftWeekRead } from "@/api/generated/api.schemas";
+import type { ShiftRead, ShiftWeekRead, WeekVersion } from "@/api/generated/api.schemas";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import { isAssigned } from "@/lib/shifts/schedule";
 
@@ -49,4 +49,8 @@ export function canRequestCover(
   const change = week.changes.find(({ after }) => after?.id === shift.id);
   const published = change ? change.before : shift;
   return published !== null && isAssigned(published, staffId) && Date.parse(published.endAt) > now;
+}
+
+export function listWeekVersions(weeks: ShiftWeekRead[]): WeekVersion[] {
+  return weeks.map(({ id, version }) => ({ weekId: id, version }));
 }

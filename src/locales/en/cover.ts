@@ -47,6 +47,10 @@ export const cover = {
   offer: "Offer to cover",
   withdraw: "Withdraw my offer",
   ownConflicts: {
+    absence: "You are recorded as absent that day.",
+    unavailable: "You are unavailable then.",
+    restriction: "A work restriction rules this shift out.",
+    day_off_request: "You asked for that day off.",
     overlap: "You cannot take this shift: you already work at that time.",
     leave: "You cannot take this shift: you are on leave.",
     rest: "You cannot take this shift: it leaves too little rest between your shifts.",

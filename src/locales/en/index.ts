@@ -22,6 +22,7 @@ import { outbox } from "@/locales/en/outbox";
 import { plans } from "@/locales/en/plans";
 import { privacy, privacyErrors } from "@/locales/en/privacy";
 import { reports, reportsErrors } from "@/locales/en/reports";
+import { rosters, rostersErrors } from "@/locales/en/rosters";
 import { settings } from "@/locales/en/settings";
 import { shifts, shiftsErrors } from "@/locales/en/shifts";
 import { staff, staffErrors } from "@/locales/en/staff";
@@ -54,6 +55,7 @@ export const en = {
   plans,
   privacy,
   reports,
+  rosters,
   settings,
   shifts,
   staff,
@@ -77,6 +79,7 @@ export const en = {
     ...directoryErrors,
     ...privacyErrors,
     ...reportsErrors,
+    ...rostersErrors,
     ...shiftsErrors,
     ...staffErrors,
     ...staffImportErrors,

@@ -48,6 +48,10 @@ export const cover: typeof en.cover = {
   offer: "Devralmayı teklif et",
   withdraw: "Teklifimi geri çek",
   ownConflicts: {
+    absence: "O gün için devamsızlık kaydınız var.",
+    unavailable: "O saatte uygun değilsiniz.",
+    restriction: "Çalışma kısıtınız bu vardiyaya uymuyor.",
+    day_off_request: "O günü boş istediniz.",
     overlap: "O saatlerde vardiyanız olduğu için devralamazsınız.",
     leave: "İzinli olduğunuz için devralamazsınız.",
     rest: "Vardiyalarınız arasında yeterli dinlenme kalmayacağı için devralamazsınız.",

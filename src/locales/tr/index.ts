@@ -21,6 +21,7 @@ import { outbox } from "@/locales/tr/outbox";
 import { plans } from "@/locales/tr/plans";
 import { privacy, privacyErrors } from "@/locales/tr/privacy";
 import { reports, reportsErrors } from "@/locales/tr/reports";
+import { rosters, rostersErrors } from "@/locales/tr/rosters";
 import { settings } from "@/locales/tr/settings";
 import { shifts, shiftsErrors } from "@/locales/tr/shifts";
 import { staff, staffErrors } from "@/locales/tr/staff";
@@ -53,6 +54,7 @@ export const tr = {
   plans,
   privacy,
   reports,
+  rosters,
   settings,
   shifts,
   staff,
@@ -76,6 +78,7 @@ export const tr = {
     ...directoryErrors,
     ...privacyErrors,
     ...reportsErrors,
+    ...rostersErrors,
     ...shiftsErrors,
     ...staffErrors,
     ...staffImportErrors,

@@ -2,13 +2,19 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { convertToAppError } from "@/api/errors";
 import {
+  getOwnWeek,
   getShiftWeek,
   getShiftWeekById,
   listOwnShifts,
   listShiftTypes,
   listStaffAvailability,
 } from "@/api/generated/api";
-import type { ShiftTypeRead, ShiftWeekRead, StaffAvailability } from "@/api/generated/api.schemas";
+import type {
+  OwnWeek,
+  ShiftTypeRead,
+  ShiftWeekRead,
+  StaffAvailability,
+} from "@/api/generated/api.schemas";
 import { fetchAllPages } from "@/api/pagination";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { defineQuery, type QueryDefinition } from "@/offline/queries";
@@ -17,6 +23,10 @@ export const SHIFT_WEEKS_KEY = ["shifts", "weeks"] as const;
 export const SHIFT_TYPES_KEY = ["shifts", "types"] as const;
 
 export const ownShiftsQuery = defineQuery(["shifts", "own"], () => fetchAllPages(listOwnShifts));
+
+export function getOwnWeekQuery(weekId: string): QueryDefinition<OwnWeek> {
+  return defineQuery(["shifts", "own-week", weekId], () => getOwnWeek(weekId));
+}
 
 export function getShiftTypesQuery(departmentId: string): QueryDefinition<ShiftTypeRead[]> {
   return defineQuery([...SHIFT_TYPES_KEY, departmentId], () => listShiftTypes({ departmentId }));
@@ -72,7 +82,8 @@ export function getShiftWeekKeyQuery(weekId: string): QueryDefinition<ShiftWeekK
 export function getAvailabilityQuery(
   { departmentId, weekStart }: ShiftWeekKey,
   staffIds: string[],
+  shiftIds: string[],
 ): QueryDefinition<StaffAvailability[]> {
-  const params = { departmentId, weekStart, staffIds };
+  const params = { departmentId, weekStart, staffIds, shiftIds };
   return defineQuery(["shifts", "availability", params], () => listStaffAvailability(params));
 }

@@ -10,49 +10,83 @@ import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { showToast } from "@/components/ui/toast";
 import { useAutofill } from "@/hooks/autofill/use-autofill";
-import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
+import { useRosterKey, useRosterMonth } from "@/hooks/rosters/use-roster-month";
+import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import type { ShiftWeek, ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+import { useNow } from "@/hooks/use-now";
+import type { RosterMonth, RosterParams } from "@/lib/rosters/month";
+import { parseWeekStart } from "@/lib/shifts/periods";
 import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
-function AutofillSteps({ week }: { week: ShiftWeek }): ReactElement {
+function AutofillSteps({
+  month,
+  weekStart,
+}: {
+  month: RosterMonth;
+  weekStart?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const autofill = useAutofill(week, () => {
+  const now = useNow();
+  const { formatMonth, formatWeek } = useShiftFormatters();
+  const autofill = useAutofill(month, weekStart, () => {
     showToast({ message: t("autofill.applied") });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
   // Apply replaces Propose, so an instant proposal would receive the second tap of a double tap.
   const isProposalSettled = useDebouncedValue(autofill.proposal) === autofill.proposal;
-  const isEditable = isDraftOrReturned(week);
+  const weeks = month.weeks.filter((week) => !weekStart || week.weekStart === weekStart);
+  const shifts = weeks
+    .filter(isDraftOrReturned)
+    .flatMap((week) => week.shifts)
+    .filter(({ startAt }) => Date.parse(startAt) > now);
 
-  if (!isEditable || week.shifts.length === 0) {
-    const reason = isEditable ? "noShifts" : "notDraft";
+  if (shifts.length === 0) {
+    const isEmpty = weeks.some((week) => isDraftOrReturned(week) && week.shifts.length === 0);
+    const reason = isEmpty ? "noShifts" : "notDraft";
     return (
       <EmptyState
         icon="autoFill"
         title={t(`autofill.${reason}.title`)}
         message={t(`autofill.${reason}.message`)}
-        action={{ label: t("autofill.backToWeek"), onPress: navigation.goBack }}
+        action={{ label: t("autofill.backToSchedule"), onPress: navigation.goBack }}
       />
     );
   }
   if (autofill.requestProposal.isRunning || (autofill.proposal && !isProposalSettled)) {
-    return <AutofillProgress />;
+    return <AutofillProgress fraction={autofill.progress} />;
   }
-  if (!autofill.proposal) return <AutofillSetup week={week} autofill={autofill} />;
-  return <ProposalReview proposal={autofill.proposal} autofill={autofill} />;
+  if (!autofill.proposal) {
+    const periodLabel = weekStart ? formatWeek(weekStart) : formatMonth(month.monthStart);
+    return (
+      <AutofillSetup month={month} shifts={shifts} periodLabel={periodLabel} autofill={autofill} />
+    );
+  }
+  return (
+    <ProposalReview
+      month={month}
+      weekStart={weekStart}
+      proposal={autofill.proposal}
+      autofill={autofill}
+    />
+  );
 }
 
-export function AutofillScreen({ route }: StaticScreenProps<ShiftWeekKey>): ReactElement {
+export function AutofillScreen({
+  route: { params },
+}: StaticScreenProps<RosterParams & { weekStart?: string }>): ReactElement {
   const { t } = useTranslation();
-  const query = useShiftWeek(route.params);
+  const query = useRosterMonth(useRosterKey(params));
   const title = t("autofill.title");
   return (
     <QueryScreen title={title} query={query}>
-      {(week) => (
+      {(month) => (
         <Screen title={title}>
-          <AutofillSteps key={week.id} week={week} />
+          <AutofillSteps
+            key={month.departmentId + month.monthStart}
+            month={month}
+            weekStart={parseWeekStart(params.weekStart)}
+          />
         </Screen>
       )}
     </QueryScreen>

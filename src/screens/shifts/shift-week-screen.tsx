@@ -2,17 +2,30 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ReviewFooter } from "@/components/shifts/review-footer";
 import { WeekChanges } from "@/components/shifts/week-changes";
 import { ReturnNoteBanner } from "@/components/shifts/week-notices";
 import { WeekOverview } from "@/components/shifts/week-overview";
-import { WeekReviewFooter } from "@/components/shifts/week-review-footer";
 import { WeekSummaryCard } from "@/components/shifts/week-summary-card";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useShiftWeek, useShiftWeekKey } from "@/hooks/shifts/use-shift-week";
-import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
+import { useWeekMutations } from "@/hooks/shifts/use-week-mutations";
+import type { ShiftWeek, ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
 import { isRevision } from "@/lib/shifts/week-rules";
+
+function WeekReviewFooter({ week }: { week: ShiftWeek }): ReactElement {
+  const { approveWeek, returnWeek } = useWeekMutations(week);
+  return (
+    <ReviewFooter
+      weeks={[week]}
+      plannerParams={{ view: "week", departmentId: week.departmentId, weekStart: week.weekStart }}
+      onApprove={(warnings) => approveWeek(week.version, warnings)}
+      onReturn={(note) => returnWeek(week.version, note)}
+    />
+  );
+}
 
 function WeekReview({ weekKey }: { weekKey: ShiftWeekKey }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +37,7 @@ function WeekReview({ weekKey }: { weekKey: ShiftWeekKey }): ReactElement {
           <ScrollContent onRefresh={query.refetch}>
             <WeekSummaryCard week={week} />
             <ReturnNoteBanner week={week} />
-            {isRevision(week) && <WeekChanges week={week} />}
+            {isRevision(week) && <WeekChanges weeks={[week]} />}
             <WeekOverview week={week} />
           </ScrollContent>
           <WeekReviewFooter key={week.id} week={week} />

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
+import { MonthPlanner } from "@/components/rosters/month-planner";
+import { OwnMonth } from "@/components/rosters/own-month";
 import { OwnShiftList } from "@/components/shifts/own-shift-list";
 import { ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { WeekPlanner } from "@/components/shifts/week-planner";
@@ -22,6 +24,10 @@ export function ShiftsScreen({
   const changeParams = (changes: Partial<ShiftViewParams>): void =>
     navigation.dispatch(CommonActions.setParams(changes));
 
+  if (params.view === "month" && params.departmentId)
+    return (
+      <MonthPlanner departmentId={params.departmentId} params={params} onChange={changeParams} />
+    );
   if (!isOwnView && params.departmentId)
     return (
       <WeekPlanner departmentId={params.departmentId} params={params} onChange={changeParams} />
@@ -32,7 +38,18 @@ export function ShiftsScreen({
       subtitle={isOwnView ? t("shifts.own.subtitle") : directory.facility.name}
       toolbar={directory.isManagerOrAdmin && <ViewSwitch params={params} onChange={changeParams} />}
     >
-      {isOwnView ? <OwnShiftList /> : <NoDepartmentsState />}
+      {isOwnView ? (
+        <OwnShiftList
+          header={
+            <OwnMonth
+              monthStart={params.monthStart}
+              onChangeMonth={(monthStart) => changeParams({ monthStart })}
+            />
+          }
+        />
+      ) : (
+        <NoDepartmentsState />
+      )}
     </TabScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ProfileEvaluationsSection } from "@/components/evaluations/profile-evaluations-section";
 import { ProfileLeaveSection } from "@/components/leave/profile-leave-section";
+import { ProfileRulesCard } from "@/components/rosters/profile-rules-card";
 import { ProfileContactSection } from "@/components/staff/profile-contact-section";
 import { ProfileFooter } from "@/components/staff/profile-footer";
 import { ProfileHeader } from "@/components/staff/profile-header";
@@ -54,6 +55,7 @@ export function StaffProfileScreen({
           <>
             <ProfileContactSection staffId={staff.id} />
             <ProfileLeaveSection staffId={staff.id} />
+            <ProfileRulesCard staffId={staff.id} />
             <ProfileEvaluationsSection staffId={staff.id} />
           </>
         )}

@@ -4,7 +4,7 @@ import { findConflicts } from "@/lib/shifts/conflicts";
 import { buildSchedule } from "@/lib/shifts/schedule";
 
 import cases from "../../../test-cases/shift-conflicts.json";
-import { buildShift, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
+import { buildShift, buildWeek, TIME_ZONE } from "../../support/shifts";
 
 function parsePeriod(text: string) {
   const [startAt = "", endAt = ""] = text
@@ -17,7 +17,7 @@ test.each(cases)("$name", ({ shift, ranges, expected }) => {
   const unavailableRanges = Object.entries(ranges).flatMap(([kind, periods]) =>
     periods.map((text: string) => ({ kind, ...parsePeriod(text) }) as UnavailableRange),
   );
-  const schedule = buildSchedule(buildWeek([], unavailableRanges), "nurse", SCHEDULE_SETTINGS);
+  const schedule = buildSchedule(buildWeek([], unavailableRanges), "nurse", TIME_ZONE);
 
   const conflicts = findConflicts(schedule, [{ ...buildShift(0, "08-16"), ...parsePeriod(shift) }]);
 

@@ -1,16 +1,12 @@
 import type { ShiftRead, UnavailableRange } from "@/api/generated/api.schemas";
-import { checkShiftEdit } from "@/lib/shifts/conflicts";
+import { checkShiftEdits } from "@/lib/shifts/conflicts";
 
-import { buildShift, buildTestPeriod, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
+import { buildShift, buildTestPeriod, buildWeek, TIME_ZONE } from "../../support/shifts";
 
 function checkAssignment(shift: ShiftRead, others: ShiftRead[], ranges: UnavailableRange[] = []) {
   const assignments = [{ shiftId: shift.id, staffId: "nurse", role: "leader" as const }];
   const week = buildWeek([shift, ...others], ranges);
-  return checkShiftEdit(
-    week,
-    { kind: "shift.assign", payload: { assignments } },
-    SCHEDULE_SETTINGS,
-  );
+  return checkShiftEdits(week, [{ kind: "shift.assign", payload: { assignments } }], TIME_ZONE);
 }
 
 test("an overlap has the other shift's times", () => {
@@ -48,10 +44,10 @@ test("two shifts of one bulk assignment overlap each other", () => {
     role: "leader" as const,
   }));
 
-  const { overlaps } = checkShiftEdit(
+  const { overlaps } = checkShiftEdits(
     buildWeek(shifts),
-    { kind: "shift.assign", payload: { assignments } },
-    SCHEDULE_SETTINGS,
+    [{ kind: "shift.assign", payload: { assignments } }],
+    TIME_ZONE,
   );
 
   expect(overlaps.map(({ shiftId }) => shiftId)).toEqual(["0/08-16", "0/12-20"]);

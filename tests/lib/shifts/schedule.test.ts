@@ -2,10 +2,10 @@ import { buildCandidate, sortCandidates } from "@/lib/shifts/candidates";
 import { buildSchedule, getWorkload } from "@/lib/shifts/schedule";
 
 import { buildTestDirectory } from "../../support/directory";
-import { buildShift, buildTestPeriod, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
+import { buildShift, buildTestPeriod, buildWeek, TIME_ZONE } from "../../support/shifts";
 
 function getNurseWorkload(...weekArguments: Parameters<typeof buildWeek>) {
-  return getWorkload(buildSchedule(buildWeek(...weekArguments), "nurse", SCHEDULE_SETTINGS));
+  return getWorkload(buildSchedule(buildWeek(...weekArguments), "nurse", TIME_ZONE), "2027-01-11");
 }
 
 test.each([
@@ -45,9 +45,7 @@ test("free candidates with the fewest hours come first, and an overlap last", ()
   ]);
   const members = buildTestDirectory("manager").activeStaff.filter((staff) => staff.departmentId);
 
-  const candidates = members.map((staff) =>
-    buildCandidate(week, [shift], staff, SCHEDULE_SETTINGS),
-  );
+  const candidates = members.map((staff) => buildCandidate(week, [shift], staff, TIME_ZONE));
 
   expect(sortCandidates(candidates, true).map(({ staff }) => staff.id)).toEqual([
     "nurse",

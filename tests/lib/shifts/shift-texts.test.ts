@@ -1,10 +1,10 @@
 import { describeChange } from "@/lib/shifts/describe-change";
 import { createShiftFormatters } from "@/lib/shifts/shift-formatters";
 
-import { buildShift, buildTestPeriod, SCHEDULE_SETTINGS } from "../../support/shifts";
+import { buildShift, buildTestPeriod, TIME_ZONE } from "../../support/shifts";
 
 const { formatTimeRange, formatShift } = createShiftFormatters("en", {
-  ...SCHEDULE_SETTINGS,
+  timeZone: TIME_ZONE,
   currency: "TRY",
 });
 

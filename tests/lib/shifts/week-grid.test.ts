@@ -3,10 +3,10 @@ import { buildWeekGrid, listShiftMarks } from "@/lib/shifts/week-grid";
 import { countFilledSlots } from "@/lib/shifts/week-rules";
 
 import { buildTestDirectory } from "../../support/directory";
-import { buildShift, buildWeek, SCHEDULE_SETTINGS } from "../../support/shifts";
+import { buildShift, buildWeek, TIME_ZONE } from "../../support/shifts";
 
 function buildGrid(shifts: ShiftRead[]) {
-  return buildWeekGrid(buildWeek(shifts), SCHEDULE_SETTINGS.timeZone);
+  return buildWeekGrid(buildWeek(shifts), TIME_ZONE);
 }
 
 test("columns are named and ordered by their times", () => {
@@ -14,7 +14,7 @@ test("columns are named and ordered by their times", () => {
     ["16-08", "08-08", "16-00", "08-16"].map((hours) => buildShift(0, hours)),
   );
 
-  expect(columns.map(({ type }) => type)).toEqual(["fullDay", "day", "evening", "night"]);
+  expect(columns.map(({ category }) => category)).toEqual(["fullDay", "day", "evening", "night"]);
 });
 
 test("a shift after midnight is in the row of its local date", () => {

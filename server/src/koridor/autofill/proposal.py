@@ -1,80 +1,122 @@
-"""Describes a solution for the manager who decides whether to apply it."""
+"""Runs the solver, and describes its result for the manager who decides whether to apply it."""
 
-from collections import Counter
-from collections.abc import Mapping, Sequence
-from datetime import timedelta, tzinfo
+from collections import defaultdict
+from collections.abc import Callable, Mapping, Sequence
+from itertools import groupby
 from uuid import UUID
 
-from koridor.autofill.eligibility import ScheduleConflict
-from koridor.autofill.problem import RosterProblem, RosterSolution, ShiftShortage
+from koridor.autofill.problem import ExclusionReason, RosterSolution
+from koridor.autofill.problem_builder import build_problem, get_start_date
+from koridor.autofill.queries import AutofillInput
 from koridor.autofill.schemas import (
-    AutofillConflictCount,
+    AutofillDeniedDayOff,
+    AutofillExclusion,
     AutofillProposal,
     AutofillShortage,
-    AutofillWorkload,
 )
-from koridor.core.local_time import ONE_HOUR, get_night_duration, is_weekend
-from koridor.core.periods import Period, get_total_duration, has_start_within
-from koridor.shifts.rules import StaffSchedule
-from koridor.shifts.schemas import ShiftAssignmentWrite
-
-# An evening shift of 16:00–24:00 has exactly this much night time and is not a night shift.
-NIGHT_SHIFT_THRESHOLD = timedelta(hours=4)
+from koridor.autofill.solver import TIMEOUT_SECONDS, solve_roster
+from koridor.shifts.models import ShiftRole
+from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftRead
+from koridor.shifts.type_schemas import QualificationRequirement
 
 
-def is_night_shift(period: Period, time_zone: tzinfo) -> bool:
-    return get_night_duration(period, time_zone) > NIGHT_SHIFT_THRESHOLD
-
-
-def build_proposal(
-    problem: RosterProblem,
-    schedules: Mapping[UUID, StaffSchedule],
-    solution: RosterSolution,
-    *,
-    week_version: int,
+def compute_proposal(
+    data: AutofillInput, report_progress: Callable[[float], None]
 ) -> AutofillProposal:
-    shifts = {shift.id: shift for shift in problem.shifts}
-    workloads = []
-    for schedule in schedules.values():
-        added_periods = [
-            shifts[entry.shift_id].period
-            for entry in solution.assignments
-            if entry.staff_id == schedule.staff_id and entry.shift_id not in schedule.week_shifts
-        ]
-        workloads.append(describe_workload(schedule, added_periods, problem.time_zone))
+    """Solve each calendar month in turn, so that the month's own totals come out even."""
+    solutions = []
+    solved_fraction = 0.0
+    for _, group in groupby(data.shifts, key=lambda shift: get_start_date(data, shift).month):
+        shifts = list(group)
+        share = len(shifts) / len(data.shifts)
+        solution = solve_roster(
+            build_problem(data, shifts),
+            scale_progress(report_progress, solved_fraction, share),
+            timeout=TIMEOUT_SECONDS * share,
+        )
+        add_to_schedules(data, shifts, solution)
+        solutions.append(solution)
+        solved_fraction += share
+    return describe_solutions(data, solutions)
+
+
+def scale_progress(
+    report_progress: Callable[[float], None], start: float, share: float
+) -> Callable[[float], None]:
+    return lambda fraction: report_progress(start + share * fraction)
+
+
+def add_to_schedules(
+    data: AutofillInput, shifts: Sequence[ShiftRead], solution: RosterSolution
+) -> None:
+    shifts_by_id = {shift.id: shift for shift in shifts}
+    for entry in solution.assignments:
+        schedule = data.schedules[entry.staff_id]
+        data.schedules[entry.staff_id] = schedule.replace_shifts(
+            added=[shifts_by_id[entry.shift_id]]
+        )
+
+
+def describe_solutions(
+    data: AutofillInput, solutions: Sequence[RosterSolution]
+) -> AutofillProposal:
+    assignments = [
+        ShiftAssignmentWrite.model_validate(entry)
+        for solution in solutions
+        for entry in solution.assignments
+    ]
     return AutofillProposal(
-        week_version=week_version,
-        assignments=[ShiftAssignmentWrite(**vars(entry)) for entry in solution.assignments],
-        workloads=workloads,
-        shortages=[describe_shortage(shortage) for shortage in solution.shortages],
-    )
-
-
-def describe_workload(
-    schedule: StaffSchedule, added_periods: Sequence[Period], time_zone: tzinfo
-) -> AutofillWorkload:
-    all_periods = [*schedule.external_shifts, *schedule.week_shifts.values(), *added_periods]
-    periods = [period for period in all_periods if has_start_within(period, schedule.week_range)]
-    return AutofillWorkload(
-        staff_id=schedule.staff_id,
-        added_shift_count=len(added_periods),
-        hours=get_total_duration(periods) / ONE_HOUR,
-        weekly_hours=schedule.weekly_limit / ONE_HOUR,
-        night_count=sum(is_night_shift(period, time_zone) for period in periods),
-        weekend_count=sum(is_weekend(period.start_at.astimezone(time_zone)) for period in periods),
-    )
-
-
-def describe_shortage(shortage: ShiftShortage) -> AutofillShortage:
-    conflicts = Counter(
-        ScheduleConflict.__members__.get(reason.name, ScheduleConflict.WEEKLY_HOURS)
-        for reason in shortage.exclusions.values()
-    )
-    return AutofillShortage(
-        shift_id=shortage.shift_id,
-        unfilled_count=shortage.open_slot_count,
-        reasons=[
-            AutofillConflictCount(conflict=conflict, staff_count=staff_count)
-            for conflict, staff_count in conflicts.most_common()
+        weeks=data.weeks,
+        assignments=assignments + list_demotions(data.shifts, assignments),
+        shortages=[
+            AutofillShortage(
+                shift_id=shortage.shift_id,
+                unfilled_count=shortage.open_slot_count,
+                missing_qualifications=[
+                    QualificationRequirement(name=name, count=count)
+                    for name, count in shortage.missing_qualifications.items()
+                ],
+                exclusions=group_exclusions(shortage.exclusions),
+            )
+            for solution in solutions
+            for shortage in solution.shortages
         ],
+        denied_days_off=[
+            AutofillDeniedDayOff(
+                staff_id=denial.staff_id,
+                date=denial.day,
+                shift_id=denial.shift_id,
+                is_existing_assignment=denial.is_existing_assignment,
+                exclusions=group_exclusions(denial.exclusions),
+            )
+            for solution in solutions
+            for denial in solution.denied_days_off
+        ],
+        overtime_allowance_hours=max((s.overtime_allowance_hours for s in solutions), default=0),
+        suggested_allowance_hours=max((s.suggestion.hours for s in solutions), default=0),
     )
+
+
+def list_demotions(
+    shifts: Sequence[ShiftRead], assignments: Sequence[ShiftAssignmentWrite]
+) -> list[ShiftAssignmentWrite]:
+    """The solver names a new leader only where the present one will not be there."""
+    led_shift_ids = {entry.shift_id for entry in assignments if entry.role == ShiftRole.LEADER}
+    return [
+        ShiftAssignmentWrite(
+            shift_id=shift.id, staff_id=member.staff_id, role=ShiftRole.PARTICIPANT
+        )
+        for shift in shifts
+        if shift.id in led_shift_ids
+        for member in shift.assignments
+        if member.role == ShiftRole.LEADER
+    ]
+
+
+def group_exclusions(exclusions: Mapping[UUID, ExclusionReason]) -> list[AutofillExclusion]:
+    """Group people by reason, from the most common."""
+    staff_ids_by_reason = defaultdict(list)
+    for staff_id, reason in exclusions.items():
+        staff_ids_by_reason[reason].append(staff_id)
+    groups = sorted(staff_ids_by_reason.items(), key=lambda group: -len(group[1]))
+    return [AutofillExclusion(reason=reason, staff_ids=staff_ids) for reason, staff_ids in groups]

@@ -1,89 +1,137 @@
-from collections.abc import Collection
-from datetime import timedelta
+"""Loads what auto-fill needs as plain data, which can be sent to the solver's process."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from koridor.autofill.problem import (
-    ExclusionReason,
-    HoursLimit,
-    RosterProblem,
-    RosterShift,
-    RosterStaff,
-)
-from koridor.autofill.proposal import describe_workload, is_night_shift
+from koridor.autofill.schemas import AutofillOptions
 from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
-from koridor.core.local_time import is_weekend
-from koridor.core.periods import TimeRange
-from koridor.directory.queries import get_facility
+from koridor.core.errors import CoreErrorCode, InvalidInputError
+from koridor.core.local_time import ONE_DAY, get_day_start, get_month_start, list_dates
 from koridor.directory.staff_models import Staff
-from koridor.directory.staff_queries import list_active_member_ids
-from koridor.shifts.availability import load_schedules
-from koridor.shifts.models import ShiftAssignment, ShiftRole, ShiftWeek
+from koridor.directory.staff_queries import filter_inactive_staff_ids
+from koridor.rosters.months import get_planning_end, get_week_start, list_week_starts
+from koridor.rosters.people import PersonRecords
+from koridor.rosters.queries import load_roster_people
+from koridor.rosters.schemas import WeekVersion
+from koridor.rosters.settings_service import get_roster_settings
+from koridor.shifts.approval_service import EDITABLE_STATUSES
+from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
 from koridor.shifts.queries import list_working_shifts
-from koridor.shifts.rules import StaffSchedule, has_leader
+from koridor.shifts.rules import StaffSchedule
+from koridor.shifts.schemas import ShiftRead
+from koridor.shifts.type_schemas import QualificationRequirement
+from koridor.shifts.type_service import list_shift_types
+
+HISTORY_MONTH_COUNT = 2
 
 
-async def list_past_leader_ids(session: Session, *, staff_ids: Collection[UUID]) -> set[UUID]:
-    has_led = select(ShiftAssignment).filter_by(staff_id=Staff.id, role=ShiftRole.LEADER).exists()
-    return set(await session.scalars(select(Staff.id).where(Staff.id.in_(staff_ids), has_led)))
+@dataclass(frozen=True, kw_only=True)
+class AutofillInput:
+    department_id: UUID
+    time_zone: ZoneInfo
+    min_rest: timedelta
+    max_hours_in_7_days: int
+    overtime_allowance_hours: int | None
+    weeks: list[WeekVersion]
+    # The shifts of `weeks` that have not started.
+    shifts: list[ShiftRead]
+    requirements: dict[UUID | None, list[QualificationRequirement]]
+    # The people who may be assigned, and those who have left.
+    candidate_ids: list[UUID]
+    inactive_ids: set[UUID]
+    past_leader_ids: set[UUID]
+    schedules: dict[UUID, StaffSchedule]
+    records: dict[UUID, PersonRecords]
+    # The dates over which work is evened out: those of the planned and the previous months on which
+    # the department has shifts. An earlier paper roster thus counts against nobody.
+    rostered_dates: list[date]
 
 
-async def load_roster_problem(
-    session: Session, *, actor: Actor, week: ShiftWeek, excluded_ids: Collection[UUID]
-) -> tuple[RosterProblem, dict[UUID, StaffSchedule]]:
-    facility = await get_facility(session, actor=actor)
-    zone = facility.zone_info
-    shifts = [
-        RosterShift(
-            id=shift.id,
-            period=TimeRange(shift.start_at, shift.end_at),
-            headcount=shift.headcount,
-            # Participants come first, so that a tie for the leader role skips a supervisor.
-            assigned_ids=[
-                member.staff_id
-                for member in sorted(
-                    shift.assignments, key=lambda member: member.role != ShiftRole.PARTICIPANT
-                )
-            ],
-            has_leader=has_leader(shift),
-            is_night=is_night_shift(shift, zone),
-            is_weekend=is_weekend(shift.start_at.astimezone(zone)),
-        )
-        for shift in await list_working_shifts(session, week_id=week.id)
-    ]
-    member_ids = await list_active_member_ids(session, department_id=week.department_id)
-    staff_ids = member_ids.difference(excluded_ids)
-    schedules = await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    past_leader_ids = await list_past_leader_ids(session, staff_ids=staff_ids)
-    staff = []
-    for schedule in schedules.values():
-        workload = describe_workload(schedule, [], zone)
-        remaining_hours = workload.weekly_hours - workload.hours
-        staff.append(
-            RosterStaff(
-                id=schedule.staff_id,
-                held_shifts=[*schedule.external_shifts, *schedule.week_shifts.values()],
-                excluded_shifts={
-                    shift.id: ExclusionReason.LEAVE
-                    for shift in shifts
-                    if schedule.is_on_leave(shift.period)
-                },
-                hours_limits=[HoursLimit(schedule.week_range, remaining_hours)],
-                has_led=schedule.staff_id in past_leader_ids,
-                hour_balance=-remaining_hours,
-                night_count=workload.night_count,
-                weekend_count=workload.weekend_count,
-                duty_share=workload.weekly_hours,
-            )
-        )
-    problem = RosterProblem(
-        shifts=shifts,
-        staff=staff,
-        time_zone=zone,
-        min_rest=timedelta(hours=facility.min_rest_hours),
-        max_hours_in_seven_days=8 * 24,
-        overtime_allowance_hours=0,
+async def load_autofill_input(
+    session: Session, *, actor: Actor, options: AutofillOptions
+) -> AutofillInput:
+    history_start = options.month_start
+    for _ in range(HISTORY_MONTH_COUNT):
+        history_start = get_month_start(history_start - ONE_DAY)
+    people = await load_roster_people(
+        session, actor=actor, key=options, history_start=history_start
     )
-    return problem, schedules
+    time_zone = people.facility.zone_info
+    weeks = await list_fillable_weeks(session, options)
+    # The first week of a month is filled from the month's first day.
+    first_day = options.week_start or options.month_start
+    earliest_start = max(get_day_start(first_day, time_zone), get_current_time())
+    shifts = [
+        shift
+        for week in weeks
+        for shift in await list_working_shifts(session, week_id=week.id)
+        if shift.start_at >= earliest_start
+    ]
+    shift_types = await list_shift_types(session, department_id=options.department_id)
+    settings = await get_roster_settings(session, department_id=options.department_id)
+    return AutofillInput(
+        department_id=options.department_id,
+        time_zone=time_zone,
+        min_rest=timedelta(hours=people.facility.min_rest_hours),
+        max_hours_in_7_days=settings.max_hours_in_7_days,
+        overtime_allowance_hours=options.overtime_allowance_hours,
+        weeks=[WeekVersion(week_id=week.id, version=week.version) for week in weeks],
+        shifts=shifts,
+        requirements={entry.id: entry.required_qualifications for entry in shift_types},
+        candidate_ids=sorted(people.member_ids.difference(options.excluded_staff_ids)),
+        inactive_ids=await filter_inactive_staff_ids(session, staff_ids=people.schedules.keys()),
+        past_leader_ids=await list_past_leader_ids(session, set(people.schedules)),
+        schedules=people.schedules,
+        records=people.records,
+        rostered_dates=await list_rostered_dates(session, options, history_start, time_zone),
+    )
+
+
+async def list_fillable_weeks(session: Session, options: AutofillOptions) -> list[ShiftWeek]:
+    week_starts = list_week_starts(options.month_start, get_planning_end(options.month_start))
+    if options.week_start is not None:
+        if options.week_start not in week_starts:
+            raise InvalidInputError(
+                CoreErrorCode.INVALID_INPUT,
+                f"weekStart ({options.week_start}) is not a week of {options.month_start}",
+                field="weekStart",
+            )
+        week_starts = [options.week_start]
+    weeks = await session.scalars(
+        select(ShiftWeek)
+        .filter_by(department_id=options.department_id)
+        .where(ShiftWeek.week_start.in_(week_starts), ShiftWeek.status.in_(EDITABLE_STATUSES))
+        .order_by(ShiftWeek.week_start)
+    )
+    return list(weeks)
+
+
+async def list_past_leader_ids(session: Session, staff_ids: set[UUID]) -> set[UUID]:
+    has_led = select(ShiftAssignment).filter_by(staff_id=Staff.id, role=ShiftRole.LEADER).exists()
+    statement = select(Staff.id).where(match_any_id(Staff.id, staff_ids), has_led)
+    return set(await session.scalars(statement))
+
+
+async def list_rostered_dates(
+    session: Session, options: AutofillOptions, history_start: date, time_zone: ZoneInfo
+) -> list[date]:
+    end_date = get_planning_end(options.month_start)
+    start_times = await session.scalars(
+        select(Shift.start_at)
+        .filter_by(department_id=options.department_id)
+        .where(
+            Shift.start_at >= get_day_start(history_start, time_zone),
+            Shift.start_at < get_day_start(end_date + ONE_DAY, time_zone),
+        )
+    )
+    shift_dates = {start_at.astimezone(time_zone).date() for start_at in start_times}
+    week_starts = set(map(get_week_start, shift_dates))
+    dates = list_dates(min(shift_dates, default=end_date), end_date)
+    return [day for day in dates if get_week_start(day) in week_starts]

@@ -1,52 +1,65 @@
+from datetime import date
 from uuid import UUID
 
 from pydantic import Field
 
-from koridor.autofill.eligibility import ScheduleConflict
+from koridor.autofill.problem import ExclusionReason
 from koridor.core.schemas import ApiModel
-from koridor.shifts.outbox_schemas import MAX_BULK_ASSIGNMENTS
-from koridor.shifts.schemas import ShiftAssignmentWrite
+from koridor.rosters.schemas import RosterKey, WeekVersion, WeekVersions
+from koridor.shifts.schemas import Monday, ShiftAssignmentWrite
+from koridor.shifts.type_schemas import QualificationRequirement
+
+MAX_ASSIGNMENTS = 6000
 
 
-class AutofillOptions(ApiModel):
+class AutofillOptions(RosterKey):
+    week_start: Monday | None = Field(
+        default=None, description="Fills only this week of the month."
+    )
     excluded_staff_ids: list[UUID] = Field(
         default=[], max_length=2000, description="Members who get no further shift."
     )
+    overtime_allowance_hours: int | None = Field(
+        default=None, ge=0, le=300, description="Per person and month. Null selects the suggestion."
+    )
 
 
-class AutofillWorkload(ApiModel):
-    """A person's week with the proposal applied, shifts in other departments included."""
+class AutofillProgress(RosterKey):
+    """The `autofill:progress` event."""
 
-    staff_id: UUID
-    added_shift_count: int
-    hours: float
-    weekly_hours: float
-    night_count: int
-    weekend_count: int
+    fraction: float
 
 
-class AutofillConflictCount(ApiModel):
-    conflict: ScheduleConflict
-    staff_count: int
+class AutofillExclusion(ApiModel):
+    reason: ExclusionReason
+    staff_ids: list[UUID]
 
 
 class AutofillShortage(ApiModel):
     shift_id: UUID
     unfilled_count: int
-    reasons: list[AutofillConflictCount] = Field(
-        description="Why the other members cannot take the shift, from the most common."
-    )
+    missing_qualifications: list[QualificationRequirement]
+    exclusions: list[AutofillExclusion] = Field(description="Why nobody else can be added.")
+
+
+class AutofillDeniedDayOff(ApiModel):
+    staff_id: UUID
+    date: date
+    shift_id: UUID
+    is_existing_assignment: bool
+    exclusions: list[AutofillExclusion] = Field(description="Why nobody else can take the slot.")
 
 
 class AutofillProposal(ApiModel):
-    week_version: int
+    weeks: list[WeekVersion]
     assignments: list[ShiftAssignmentWrite] = Field(
-        description="New assignments, and existing ones whose person becomes the leader."
+        description="New assignments, and existing ones whose role changes."
     )
-    workloads: list[AutofillWorkload]
     shortages: list[AutofillShortage]
+    denied_days_off: list[AutofillDeniedDayOff]
+    overtime_allowance_hours: int
+    suggested_allowance_hours: int = Field(description="The smallest that fills the most slots.")
 
 
-class AutofillApplication(ApiModel):
-    week_version: int = Field(ge=0, lt=2**31)
-    assignments: list[ShiftAssignmentWrite] = Field(min_length=1, max_length=MAX_BULK_ASSIGNMENTS)
+class AutofillApplication(WeekVersions):
+    assignments: list[ShiftAssignmentWrite] = Field(min_length=1, max_length=MAX_ASSIGNMENTS)

@@ -4,21 +4,21 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, or_, select
 
-from koridor.autofill.eligibility import find_conflict
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_HOUR
 from koridor.core.pagination import Page, PageQuery, fetch_page
-from koridor.core.periods import get_gap
+from koridor.core.periods import get_gap, get_total_duration, has_start_within
 from koridor.core.records import get_record
-from koridor.cover.eligibility import find_cover_conflicts
+from koridor.cover.eligibility import find_cover_conflict, find_cover_conflicts
 from koridor.cover.models import CoverRequest, CoverStatus
 from koridor.cover.schemas import CoverCandidate, CoverRequestDetail, CoverRequestRead
 from koridor.directory.staff_queries import list_active_member_ids
-from koridor.shifts.availability import load_schedules
+from koridor.shifts.availability import load_week_schedules
 from koridor.shifts.models import ShiftWeek
+from koridor.shifts.periods import get_week_range
 from koridor.shifts.rules import StaffSchedule
 
 # Schedules are loaded at least this far on both sides of any shift of the week.
@@ -102,24 +102,28 @@ async def list_cover_candidates(
     week = await get_record(session, ShiftWeek, request.week_id)
     member_ids = await list_active_member_ids(session, department_id=request.department_id)
     staff_ids = member_ids.union(request.offer_staff_ids) - {request.staff_id}
-    schedules = await load_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    candidates = [describe_candidate(request, schedule) for schedule in schedules.values()]
+    schedules = await load_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+    candidates = [describe_candidate(request, week, schedule) for schedule in schedules.values()]
     return sorted(
         (candidate for candidate in candidates if candidate.has_offered or not candidate.conflict),
         key=get_candidate_rank,
     )
 
 
-def describe_candidate(request: CoverRequest, schedule: StaffSchedule) -> CoverCandidate:
+def describe_candidate(
+    request: CoverRequest, week: ShiftWeek, schedule: StaffSchedule
+) -> CoverCandidate:
     gaps = (get_gap(request, other) for other in schedule.list_other_shifts(request.shift_id))
     rest = max(min(gaps, default=REST_HORIZON), timedelta(0))
+    week_range = get_week_range(week.week_start, schedule.time_zone)
     return CoverCandidate(
         staff_id=schedule.staff_id,
         has_offered=schedule.staff_id in request.offer_staff_ids,
-        conflict=find_conflict(schedule, request.shift_id, request),
+        conflict=find_cover_conflict(schedule, request),
         rest_hours=rest / ONE_HOUR if rest < REST_HORIZON else None,
-        hours=schedule.get_weekly_duration() / ONE_HOUR,
-        weekly_hours=schedule.weekly_limit / ONE_HOUR,
+        hours=get_total_duration(s for s in schedule.shifts if has_start_within(s, week_range))
+        / ONE_HOUR,
+        weekly_hours=schedule.max_duration_in_7_days / ONE_HOUR,
     )
 
 

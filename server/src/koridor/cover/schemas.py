@@ -3,11 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
-from koridor.autofill.eligibility import ScheduleConflict
 from koridor.core.schemas import ApiModel
 from koridor.cover.models import CoverStatus
 from koridor.shifts.models import ShiftRole
-from koridor.shifts.schemas import ShiftWarningConfirmation
+from koridor.shifts.schemas import ScheduleConflict, ShiftWarningConfirmation
 
 
 class CoverRequestRead(ApiModel):

@@ -23,7 +23,7 @@ from koridor.cover.models import CoverOffer, CoverRequest, CoverStatus
 from koridor.cover.notification_kinds import CoverNotification
 from koridor.cover.queries import describe_request
 from koridor.cover.schemas import CoverAcceptance, CoverRequestDetail, CoverRequestRead
-from koridor.shifts.approval_service import submit_locked_week
+from koridor.shifts.approval_service import submit_weeks
 from koridor.shifts.assignment_service import AssignmentKey, change_assignments, load_selection
 from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftWeek
 from koridor.shifts.rules import require_confirmed_warnings
@@ -114,7 +114,7 @@ async def accept_cover_offer(
             f"staff {acceptance.staff_id} has no offer for cover request {request.id}",
         )
     await replace_assignment(session, actor, week, request, acceptance)
-    await submit_locked_week(session, actor=actor, week=week)
+    await submit_weeks(session, actor=actor, weeks=[week])
 
     request.status = CoverStatus.ACCEPTED
     request.replacement_id = acceptance.staff_id

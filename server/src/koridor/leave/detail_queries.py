@@ -7,6 +7,7 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
+from koridor.core.periods import has_overlap
 from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
@@ -26,9 +27,8 @@ from koridor.leave.serializers import (
     serialize_leave_event,
     serialize_leave_request,
 )
-from koridor.shifts.availability import load_availability
+from koridor.shifts.availability import load_schedules
 from koridor.shifts.models import PublishedAssignment, ShiftAssignment
-from koridor.shifts.schemas import UnavailabilityKind
 
 
 async def get_leave_request(
@@ -69,13 +69,15 @@ async def list_affected_shifts(
     """List the requester's draft and published shifts, in any department, during the leave."""
     facility = await get_facility(session, actor=actor)
     leave_range = get_dates_range(request.start_date, request.end_date, facility.zone_info)
-    [availability] = await load_availability(
-        session, staff_ids=[request.staff_id], period=leave_range, excluded_week_id=None
+    schedules = await load_schedules(
+        session, facility=facility, staff_ids=[request.staff_id], period=leave_range
     )
     shifts_by_period = {
-        (entry.start_at, entry.end_at): LeaveAffectedShift.model_validate(entry)
-        for entry in availability.unavailable_ranges
-        if entry.kind == UnavailabilityKind.SHIFT
+        (shift.start_at, shift.end_at): LeaveAffectedShift(
+            start_at=shift.start_at, end_at=shift.end_at
+        )
+        for shift in schedules[request.staff_id].shifts
+        if has_overlap(shift, leave_range)
     }
     # Row security shows the assignments of managed departments only. The published one prevails.
     for model in (ShiftAssignment, PublishedAssignment):

@@ -1,9 +1,12 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
+from koridor.core.local_time import get_month_start
 from koridor.core.rows import parse_rows
 from koridor.directory.staff_queries import list_active_manager_ids, list_active_staff_ids
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek, ShiftWeekStatus
@@ -11,7 +14,7 @@ from koridor.shifts.schemas import ShiftWeekSummary
 
 
 async def list_approvable_weeks(session: Session, *, actor: Actor) -> list[ShiftWeekSummary]:
-    """List the weeks that others submitted in the actor's departments, earliest first."""
+    """List what others submitted in the actor's departments, earliest first."""
     shift_count = select(func.count()).where(Shift.week_id == ShiftWeek.id)
     assignment_count = select(func.count()).where(ShiftAssignment.week_id == ShiftWeek.id)
     total_headcount = select(func.sum(Shift.headcount)).where(Shift.week_id == ShiftWeek.id)
@@ -29,7 +32,23 @@ async def list_approvable_weeks(session: Session, *, actor: Actor) -> list[Shift
         )
         .order_by(ShiftWeek.week_start, ShiftWeek.submitted_at)
     )
-    return parse_rows(ShiftWeekSummary, rows)
+    submissions = defaultdict(list)
+    for week in parse_rows(ShiftWeekSummary, rows):
+        submissions[week.department_id, week.submitted_at].append(week)
+    return [merge_summaries(weeks) for weeks in submissions.values()]
+
+
+def merge_summaries(weeks: Sequence[ShiftWeekSummary]) -> ShiftWeekSummary:
+    if len(weeks) == 1:
+        return weeks[0]
+    return weeks[0].model_copy(
+        update={
+            "month_start": get_month_start(weeks[-1].week_start),
+            "shift_count": sum(week.shift_count for week in weeks),
+            "assignment_count": sum(week.assignment_count for week in weeks),
+            "total_headcount": sum(week.total_headcount for week in weeks),
+        }
+    )
 
 
 async def list_approver_ids(

@@ -13,7 +13,7 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.directory.staff_queries import require_active_staff
-from koridor.shifts.availability import lock_schedules
+from koridor.shifts.availability import lock_week_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import invalidate_external_availability
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
@@ -131,17 +131,13 @@ async def check_new_assignments(
         return []
     staff_ids = {key.staff_id for key in keys}
     await require_active_staff(session, staff_ids=staff_ids, field="assignments")
-    schedules = await lock_schedules(session, actor=actor, week=selection.week, staff_ids=staff_ids)
+    schedules = await lock_week_schedules(
+        session, actor=actor, week=selection.week, staff_ids=staff_ids
+    )
+    shifts_by_staff = defaultdict(list)
     for shift_id, staff_id in keys:
-        schedules[staff_id].week_shifts[shift_id] = selection.shifts[shift_id]
-    return check_schedules(schedules, group_shift_ids_by_staff(keys))
-
-
-def group_shift_ids_by_staff(keys: Collection[AssignmentKey]) -> dict[UUID, list[UUID]]:
-    shift_ids_by_staff = defaultdict(list)
-    for shift_id, staff_id in keys:
-        shift_ids_by_staff[staff_id].append(shift_id)
-    return shift_ids_by_staff
+        shifts_by_staff[staff_id].append(selection.shifts[shift_id])
+    return check_schedules(schedules, shifts_by_staff)
 
 
 def require_assignment(selection: ShiftSelection, key: AssignmentKey) -> None:

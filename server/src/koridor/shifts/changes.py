@@ -5,7 +5,11 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from koridor.shifts.models import ShiftRole
+from sqlalchemy import delete
+
+from koridor.core.conditions import match_any_id
+from koridor.core.database import Session
+from koridor.shifts.models import PublishedChange, ShiftChangeKind, ShiftRole, ShiftWeek
 from koridor.shifts.schemas import ShiftChange, ShiftRead
 
 
@@ -31,20 +35,49 @@ def list_shift_changes(
     ]
 
 
-def list_affected_staff_ids(
-    published_shifts: Iterable[ShiftRead], working_shifts: Iterable[ShiftRead]
-) -> set[UUID]:
-    difference = collect_assignment_details(published_shifts) ^ collect_assignment_details(
-        working_shifts
+def list_staff_changes(
+    week: ShiftWeek, published_shifts: Iterable[ShiftRead], working_shifts: Iterable[ShiftRead]
+) -> list[PublishedChange]:
+    """A shift that was deleted and created again with the same details has not changed."""
+    before = collect_assignment_details(published_shifts)
+    after = collect_assignment_details(working_shifts)
+    old = {(key.staff_id, shift_id): key for key, shift_id in before.items() if key not in after}
+    new = {(key.staff_id, shift_id): key for key, shift_id in after.items() if key not in before}
+    kinds = (
+        dict.fromkeys(old, ShiftChangeKind.DELETED)
+        | dict.fromkeys(new, ShiftChangeKind.ADDED)
+        | dict.fromkeys(old.keys() & new.keys(), ShiftChangeKind.EDITED)
     )
-    return {details.staff_id for details in difference}
+    return [
+        PublishedChange(
+            facility_id=week.facility_id,
+            department_id=week.department_id,
+            week_id=week.id,
+            staff_id=staff_id,
+            shift_id=shift_id,
+            kind=kinds[staff_id, shift_id],
+            start_at=details.start_at,
+            end_at=details.end_at,
+        )
+        for (staff_id, shift_id), details in (old | new).items()
+    ]
 
 
-def collect_assignment_details(shifts: Iterable[ShiftRead]) -> set[AssignmentDetails]:
+def collect_assignment_details(shifts: Iterable[ShiftRead]) -> dict[AssignmentDetails, UUID]:
+    """Map each assignment to the id of its shift."""
     return {
         AssignmentDetails(
             member.staff_id, member.role, shift.start_at, shift.end_at, shift.location
-        )
+        ): shift.id
         for shift in shifts
         for member in shift.assignments
     }
+
+
+async def save_staff_changes(
+    session: Session, week: ShiftWeek, changes: Sequence[PublishedChange]
+) -> None:
+    """Replace what earlier revisions of `week` changed for the same people."""
+    is_affected = match_any_id(PublishedChange.staff_id, {change.staff_id for change in changes})
+    await session.execute(delete(PublishedChange).filter_by(week_id=week.id).where(is_affected))
+    session.add_all(changes)

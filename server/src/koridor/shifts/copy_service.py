@@ -13,21 +13,19 @@ from koridor.directory.queries import get_facility
 from koridor.directory.staff_queries import filter_inactive_staff_ids
 from koridor.shifts.assignment_service import (
     AssignmentKey,
-    group_shift_ids_by_staff,
     insert_assignments,
 )
-from koridor.shifts.availability import lock_schedules
+from koridor.shifts.availability import lock_week_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import ShiftRole, ShiftWeek
 from koridor.shifts.periods import move_shift_period
 from koridor.shifts.queries import list_working_shifts
-from koridor.shifts.rules import StaffSchedule, find_warnings, has_leader
+from koridor.shifts.rules import StaffSchedule, has_leader, list_conflicts
 from koridor.shifts.schemas import (
     ShiftMember,
     ShiftRead,
     ShiftSkipReason,
-    ShiftWarning,
     ShiftWeekCopy,
     ShiftWeekCopyResult,
     SkippedShiftAssignment,
@@ -40,7 +38,6 @@ from koridor.shifts.weeks import get_week_id, lock_week_for_edit, mark_week_edit
 class AssignmentPlan:
     roles: dict[AssignmentKey, ShiftRole] = field(default_factory=dict)
     skipped_assignments: list[SkippedShiftAssignment] = field(default_factory=list)
-    warnings: list[ShiftWarning] = field(default_factory=list)
 
 
 async def copy_shift_week(
@@ -71,7 +68,6 @@ async def copy_shift_week(
         created_shift_count=len(new_shifts),
         created_assignment_count=len(plan.roles),
         skipped_assignments=plan.skipped_assignments,
-        warnings=plan.warnings,
     )
 
 
@@ -122,36 +118,44 @@ async def plan_assignments(
 ) -> AssignmentPlan:
     """Add the members of each source to its target, except those who cannot take it."""
     staff_ids = {member.staff_id for source in sources for member in source.assignments}
-    schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+    schedules = await lock_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
     inactive_ids = await filter_inactive_staff_ids(session, staff_ids=staff_ids)
     plan = AssignmentPlan()
     for source, target in zip(sources, targets, strict=True):
+        # People who are already on the target stand in for those of the source.
+        capacity = len(source.assignments)
+        if target.assignments:
+            capacity = min(capacity, target.headcount)
+        present_ids = {member.staff_id for member in target.assignments}
         for member in source.assignments:
-            schedule = schedules[member.staff_id]
-            if target.id in schedule.week_shifts:
+            if member.staff_id in present_ids:
                 continue
-            if reason := find_skip_reason(member, target, schedule, inactive_ids):
+            schedule = schedules[member.staff_id]
+            if reason := find_skip_reason(member, target, capacity, schedule, inactive_ids):
                 plan.skipped_assignments.append(
                     SkippedShiftAssignment(shift_id=target.id, reason=reason, **dict(member))
                 )
             else:
                 plan.roles[AssignmentKey(target.id, member.staff_id)] = member.role
-                schedule.week_shifts[target.id] = target
+                schedules[member.staff_id] = schedule.replace_shifts(added=[target])
                 target.assignments.append(member)
-    for staff_id, shift_ids in group_shift_ids_by_staff(plan.roles).items():
-        plan.warnings += find_warnings(schedules[staff_id], shift_ids)
     return plan
 
 
 def find_skip_reason(
-    member: ShiftMember, target: ShiftRead, schedule: StaffSchedule, inactive_ids: set[UUID]
+    member: ShiftMember,
+    target: ShiftRead,
+    capacity: int,
+    schedule: StaffSchedule,
+    inactive_ids: set[UUID],
 ) -> ShiftSkipReason | None:
+    if target.start_at <= get_current_time():
+        return ShiftSkipReason.STARTED
     if member.staff_id in inactive_ids:
         return ShiftSkipReason.INACTIVE
-    if schedule.is_on_leave(target):
-        return ShiftSkipReason.LEAVE
-    if schedule.list_overlapping_shifts(target.id, target):
-        return ShiftSkipReason.OVERLAP
     if member.role == ShiftRole.LEADER and has_leader(target):
         return ShiftSkipReason.SECOND_LEADER
-    return None
+    if len(target.assignments) >= capacity:
+        return ShiftSkipReason.FULL
+    conflicts = list_conflicts(schedule, target)
+    return ShiftSkipReason[conflicts[0].name] if conflicts else None

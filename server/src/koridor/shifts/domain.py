@@ -6,7 +6,7 @@ from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.shifts.personal_data import PERSONAL_DATA
 from koridor.shifts.queries import load_week_record
 from koridor.shifts.router import router
-from koridor.shifts.schemas import ShiftOverlap, ShiftWeekRead, StaffFutureShift
+from koridor.shifts.schemas import ShiftOverlap, ShiftWarning, ShiftWeekRead, StaffFutureShift
 from koridor.shifts.vacancies import notify_vacated_weeks
 
 SHIFT_OUTBOX_HANDLER = OutboxHandler(
@@ -26,8 +26,8 @@ SHIFTS_DOMAIN = Domain(
     routers=[router],
     error_codes=list(ShiftErrorCode),
     outbox_handlers=[SHIFT_OUTBOX_HANDLER],
-    # ShiftOverlap appears only in error params, which are untyped in the OpenAPI file.
-    server_event_payloads=[ShiftWeekRead, ShiftOverlap],
+    # The last two appear only in error params, which are untyped in the OpenAPI file.
+    server_event_payloads=[ShiftWeekRead, ShiftOverlap, ShiftWarning],
     notification_kinds=list(ShiftNotification),
     personal_data=PERSONAL_DATA,
     open_work={"shifts": OpenWorkSource(list[StaffFutureShift], open_work.list_future_shifts)},

@@ -7,7 +7,7 @@ from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.schemas import ApiModel, Timestamp
-from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarningConfirmation, ShiftWeekEdit
+from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWeekEdit, WarningConfirmations
 from koridor.shifts.type_schemas import MAX_HEADCOUNT, Location
 from koridor.sync.schemas import OutboxItemBase
 
@@ -35,10 +35,8 @@ class ShiftCreate(ShiftWeekEdit):
     shifts: list[ShiftWrite] = Field(min_length=1, max_length=MAX_SHIFTS_PER_WEEK)
 
 
-class ScheduleEdit(ShiftWeekEdit):
-    confirmed_warnings: list[ShiftWarningConfirmation] = Field(
-        default=[], max_length=3 * MAX_BULK_ASSIGNMENTS
-    )
+class ScheduleEdit(ShiftWeekEdit, WarningConfirmations):
+    pass
 
 
 class ShiftUpdate(ScheduleEdit):

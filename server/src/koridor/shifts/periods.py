@@ -1,6 +1,6 @@
 """The periods of weeks and shifts."""
 
-from datetime import UTC, date, timedelta
+from datetime import UTC, date, timedelta, tzinfo
 from zoneinfo import ZoneInfo
 
 from koridor.core.local_time import get_dates_range
@@ -9,7 +9,7 @@ from koridor.core.periods import Period, TimeRange
 MAX_SHIFT_DURATION = timedelta(hours=24)
 
 
-def get_week_range(week_start: date, time_zone: ZoneInfo) -> TimeRange:
+def get_week_range(week_start: date, time_zone: tzinfo) -> TimeRange:
     return get_dates_range(week_start, week_start + timedelta(days=6), time_zone)
 
 

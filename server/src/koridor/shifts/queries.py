@@ -15,12 +15,11 @@ from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.core.json_columns import build_json_array, select_json_object
-from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.core.rows import parse_rows
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_queries import list_active_member_ids
-from koridor.shifts.availability import list_staff_availability
+from koridor.shifts.availability import list_availability, load_week_schedules
 from koridor.shifts.changes import list_shift_changes
 from koridor.shifts.models import (
     PublishedAssignment,
@@ -34,8 +33,6 @@ from koridor.shifts.models import (
 from koridor.shifts.outbox_schemas import ShiftWeekItem
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.schemas import (
-    OwnShiftQuery,
-    PublishedShiftRead,
     RecentShiftTime,
     ShiftRead,
     ShiftWeekHeader,
@@ -98,14 +95,15 @@ async def build_week_record(
         changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
     member_ids = await list_active_member_ids(session, department_id=week.department_id)
     assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
+    schedules = await load_week_schedules(
+        session, actor=actor, week=week, staff_ids=member_ids | assigned_ids
+    )
     return ShiftWeekRead(
         **dict(ShiftWeekHeader.model_validate(week)),
         shifts=shifts,
         changes=changes,
         min_rest_hours=facility.min_rest_hours,
-        availability=await list_staff_availability(
-            session, actor=actor, week=week, staff_ids={*member_ids, *assigned_ids}
-        ),
+        availability=list_availability(schedules, {week.id}),
         recent_times=await list_recent_times(session, week=week, time_zone=facility.zone_info),
     )
 
@@ -131,7 +129,11 @@ async def list_availability_by_key(
     week = await get_shift_week(
         session, actor=actor, department_id=query.department_id, week_start=query.week_start
     )
-    return await list_staff_availability(session, actor=actor, week=week, staff_ids=query.staff_ids)
+    schedules = await load_week_schedules(
+        session, actor=actor, week=week, staff_ids=query.staff_ids
+    )
+    shifts = await find_shifts(session, week=week, shift_ids=set(query.shift_ids))
+    return list_availability(schedules, {week.id}, shifts.values())
 
 
 async def list_working_shifts(session: Session, *, week_id: UUID) -> list[ShiftRead]:
@@ -171,25 +173,6 @@ def build_members_column(model: ShiftModel, assignment_model: AssignmentModel) -
         .correlate(model)
     )
     return build_json_array(members).label("assignments")
-
-
-async def list_own_shifts(
-    session: Session, *, actor: Actor, query: OwnShiftQuery
-) -> Page[PublishedShiftRead]:
-    statement = (
-        select(PublishedShift.__table__, build_members_column(PublishedShift, PublishedAssignment))
-        .join_from(
-            PublishedShift, PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id
-        )
-        .where(
-            PublishedAssignment.staff_id == actor.id,
-            PublishedAssignment.end_at > (query.ends_after or get_current_time()),
-        )
-    )
-    rows, cursor = await fetch_row_page(
-        session, statement, query=query, sort_columns=[PublishedShift.start_at, PublishedShift.id]
-    )
-    return Page[PublishedShiftRead](items=rows, next_cursor=cursor)
 
 
 async def find_shifts(

@@ -5,9 +5,10 @@ from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page
 from koridor.http.dependencies import ActorDep, SessionDep
-from koridor.shifts import approval_service, copy_service, queries, type_service
+from koridor.shifts import approval_service, copy_service, own_queries, queries, type_service
 from koridor.shifts.schemas import (
     OwnShiftQuery,
+    OwnWeek,
     PublishedShiftRead,
     ShiftWeekApproval,
     ShiftWeekCopy,
@@ -27,7 +28,12 @@ router = APIRouter(tags=["shifts"])
 async def list_own_shifts(
     session: SessionDep, actor: ActorDep, query: Annotated[OwnShiftQuery, Query()]
 ) -> Page[PublishedShiftRead]:
-    return await queries.list_own_shifts(session, actor=actor, query=query)
+    return await own_queries.list_own_shifts(session, actor=actor, query=query)
+
+
+@router.get("/shifts/mine/weeks/{week_id}")
+async def get_own_week(session: SessionDep, actor: ActorDep, week_id: UUID) -> OwnWeek:
+    return await own_queries.get_own_week(session, actor=actor, week_id=week_id)
 
 
 @router.get("/shift-types")
@@ -76,22 +82,29 @@ async def get_shift_week_by_id(
 
 @router.post("/shift-weeks/{week_id}/submit")
 async def submit_shift_week(session: SessionDep, actor: ActorDep, week_id: UUID) -> ShiftWeekRead:
-    return await approval_service.submit_shift_week(session, actor=actor, week_id=week_id)
+    week = await approval_service.lock_week(session, week_id)
+    return (await approval_service.submit_weeks(session, actor=actor, weeks=[week]))[0]
 
 
 @router.post("/shift-weeks/{week_id}/approve")
 async def approve_shift_week(
     session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekApproval
 ) -> ShiftWeekRead:
-    return await approval_service.approve_shift_week(
-        session, actor=actor, week_id=week_id, reviewed_version=body.version
+    week = await approval_service.lock_week(session, week_id)
+    approval_service.require_decidable(week, actor=actor, reviewed_version=body.version)
+    [record] = await approval_service.approve_weeks(
+        session, actor=actor, weeks=[week], confirmations=body.confirmed_warnings
     )
+    return record
 
 
 @router.post("/shift-weeks/{week_id}/return")
 async def return_shift_week(
     session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekReturn
 ) -> ShiftWeekRead:
-    return await approval_service.return_shift_week(
-        session, actor=actor, week_id=week_id, reviewed_version=body.version, note=body.note
+    week = await approval_service.lock_week(session, week_id)
+    approval_service.require_decidable(week, actor=actor, reviewed_version=body.version)
+    [record] = await approval_service.return_weeks(
+        session, actor=actor, weeks=[week], note=body.note
     )
+    return record

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 
 from koridor.core.pagination import PageQuery
 from koridor.core.schemas import ApiModel, Date, Note, Timestamp
-from koridor.shifts.models import ShiftRole, ShiftWeekStatus
+from koridor.shifts.models import ShiftChangeKind, ShiftRole, ShiftWeekStatus
 
 
 def require_monday(value: date) -> date:
@@ -55,6 +55,21 @@ class OwnShiftQuery(PageQuery):
     ends_after: Timestamp | None = Field(default=None, description="Defaults to now.")
 
 
+class OwnShiftChange(ApiModel):
+    shift_id: UUID
+    department_id: UUID
+    kind: ShiftChangeKind
+    start_at: datetime
+    end_at: datetime
+
+
+class OwnWeek(ApiModel):
+    department_id: UUID
+    week_start: date
+    shifts: list[PublishedShiftRead]
+    changes: list[OwnShiftChange] = Field(description="Empty unless a revision affected them.")
+
+
 class ShiftChange(ApiModel):
     """A shift that differs from its published copy: added, deleted or edited."""
 
@@ -65,6 +80,13 @@ class ShiftChange(ApiModel):
 class UnavailabilityKind(StrEnum):
     SHIFT = auto()
     LEAVE = auto()
+    ABSENCE = auto()
+    NO_NIGHTS = auto()
+    NO_WEEKENDS = auto()
+    NOT_ROSTERED = auto()
+    DAY_OFF_REQUEST = auto()
+    # The period of one shift that a person of another department cannot take, without the reason.
+    UNAVAILABLE = auto()
 
 
 class UnavailableRange(ApiModel):
@@ -75,14 +97,17 @@ class UnavailableRange(ApiModel):
 
 class StaffAvailability(ApiModel):
     staff_id: UUID
-    weekly_hours: int
+    max_hours_in_7_days: int
     unavailable_ranges: list[UnavailableRange] = Field(
-        description="Approved leave, and shifts of other weeks and departments, around the week."
+        description="Includes the shifts of other weeks and departments."
     )
 
 
 class StaffAvailabilityQuery(ShiftWeekKey):
     staff_ids: list[UUID] = Field(min_length=1, max_length=100)
+    shift_ids: list[UUID] = Field(
+        default=[], max_length=200, description="The shifts that they would be assigned to."
+    )
 
 
 class RecentShiftTime(ApiModel):
@@ -121,6 +146,9 @@ class ShiftWeekRead(ShiftWeekHeader):
 
 
 class ShiftWeekSummary(ShiftWeekHeader):
+    month_start: date | None = Field(
+        default=None, description="Set if the counts cover several weeks, submitted together."
+    )
     shift_count: int
     assignment_count: int
     total_headcount: int
@@ -135,26 +163,42 @@ class ShiftOverlap(ApiModel):
     end_at: datetime
 
 
-class ShiftWarningKind(StrEnum):
+class ScheduleConflict(StrEnum):
+    """From the most severe."""
+
+    OVERLAP = auto()
     LEAVE = auto()
+    ABSENCE = auto()
+    UNAVAILABLE = auto()
+    RESTRICTION = auto()
     REST = auto()
+    # More hours in seven consecutive dates than the department's limit.
     WEEKLY_HOURS = auto()
+    DAY_OFF_REQUEST = auto()
 
 
 class ShiftWarningConfirmation(ApiModel):
     staff_id: UUID
-    kind: ShiftWarningKind
+    kind: ScheduleConflict
 
 
 class ShiftWarning(ShiftWarningConfirmation):
     shift_ids: list[UUID]
 
 
-class ShiftWeekApproval(ApiModel):
-    version: int = Field(ge=0, lt=2**31, description="The version that the approver reviewed.")
+class WarningConfirmations(ApiModel):
+    confirmed_warnings: list[ShiftWarningConfirmation] = Field(default=[], max_length=6000)
 
 
-class ShiftWeekReturn(ShiftWeekApproval):
+class ShiftWeekReview(ApiModel):
+    version: int = Field(ge=0, lt=2**31, description="The version that the user saw.")
+
+
+class ShiftWeekApproval(ShiftWeekReview, WarningConfirmations):
+    pass
+
+
+class ShiftWeekReturn(ShiftWeekReview):
     note: Annotated[Note, Field(min_length=1)]
 
 
@@ -173,7 +217,15 @@ class ShiftSkipReason(StrEnum):
     INACTIVE = auto()
     OVERLAP = "clash"
     LEAVE = auto()
+    ABSENCE = auto()
+    UNAVAILABLE = auto()
+    RESTRICTION = auto()
+    REST = auto()
+    WEEKLY_HOURS = auto()
+    DAY_OFF_REQUEST = auto()
     SECOND_LEADER = auto()
+    FULL = auto()
+    STARTED = auto()
 
 
 class SkippedShiftAssignment(ShiftAssignmentWrite):
@@ -185,7 +237,6 @@ class ShiftWeekCopyResult(ApiModel):
     created_shift_count: int
     created_assignment_count: int
     skipped_assignments: list[SkippedShiftAssignment]
-    warnings: list[ShiftWarning] = Field(description="Rest and hours of those who were copied.")
 
 
 class StaffFutureShift(ApiModel):

@@ -15,7 +15,7 @@ from koridor.core.outbox_handlers import EditResult
 from koridor.core.periods import Period, has_start_within
 from koridor.core.records import apply_field_changes, is_superseded
 from koridor.directory.queries import get_facility
-from koridor.shifts.availability import lock_schedules
+from koridor.shifts.availability import lock_week_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import emit_week_update, invalidate_external_availability
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftWeek
@@ -28,7 +28,7 @@ from koridor.shifts.outbox_schemas import (
 )
 from koridor.shifts.periods import get_week_range, has_valid_shift_duration
 from koridor.shifts.queries import find_shifts, get_shift
-from koridor.shifts.rules import check_schedules, require_confirmed_warnings
+from koridor.shifts.rules import ScheduledShift, check_schedules, require_confirmed_warnings
 from koridor.shifts.schemas import ShiftRead, ShiftWarning
 from koridor.shifts.weeks import lock_week_for_edit, mark_week_edited
 
@@ -155,10 +155,9 @@ async def check_moved_shift(
     period: Period,
     staff_ids: Collection[UUID],
 ) -> list[ShiftWarning]:
-    schedules = await lock_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    for schedule in schedules.values():
-        schedule.week_shifts[shift_id] = period
-    return check_schedules(schedules, {staff_id: [shift_id] for staff_id in schedules})
+    schedules = await lock_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
+    moved_shift = ScheduledShift(shift_id, period.start_at, period.end_at)
+    return check_schedules(schedules, {staff_id: [moved_shift] for staff_id in schedules})
 
 
 async def list_assigned_staff_ids(session: Session, shift_ids: Collection[UUID]) -> set[UUID]:

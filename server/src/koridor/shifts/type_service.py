@@ -13,6 +13,7 @@ from koridor.directory.models import Department
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import invalidate_department_rosters
 from koridor.shifts.models import ShiftType
+from koridor.shifts.qualifications import match_qualification_name
 from koridor.shifts.type_schemas import ShiftTypeRead, ShiftTypeWrite
 
 MAX_TYPES_PER_DEPARTMENT = 20
@@ -39,6 +40,10 @@ async def save_shift_type(
     if not values.is_archived:
         require_unique_type(
             values, [s for s in siblings if s.id != shift_type_id and not s.is_archived]
+        )
+    for requirement in values.required_qualifications:
+        requirement.name = await match_qualification_name(
+            session, actor=actor, name=requirement.name
         )
     shift_type = await find_record(session, ShiftType, shift_type_id)
     if shift_type is None:

@@ -13,7 +13,6 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.records import find_record, get_record
 from koridor.directory.models import Department
-from koridor.directory.staff_queries import list_active_member_ids
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
@@ -80,13 +79,6 @@ async def lock_week_for_edit(session: Session, *, actor: Actor, edit: ShiftWeekE
             f"week {week.id} is published; editing it requires isRevisionConfirmed",
         )
     return week
-
-
-async def exclude_members(
-    session: Session, week: ShiftWeek, staff_ids: Iterable[UUID]
-) -> set[UUID]:
-    """Return the `staff_ids` that are not active members of the week's department."""
-    return set(staff_ids) - await list_active_member_ids(session, department_id=week.department_id)
 
 
 async def set_week_status(session: Session, week: ShiftWeek, status: ShiftWeekStatus) -> None:

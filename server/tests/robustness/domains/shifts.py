@@ -12,7 +12,7 @@ RULES = [
     Rule(
         "shift week: read",
         MANAGERS,
-        operations=["getShiftWeek", "getShiftWeekById", "listStaffAvailability", "proposeAutofill"],
+        operations=["getShiftWeek", "getShiftWeekById", "listStaffAvailability"],
         statements=[
             "SELECT 1 FROM shift_weeks WHERE id = :weekId",
             "SELECT 1 FROM shifts WHERE week_id = :weekId",
@@ -31,7 +31,6 @@ RULES = [
             "shift.assign",
             "shift.set_role",
             "shift.unassign",
-            "applyAutofill",
         ],
         statements=[
             "UPDATE shifts SET headcount = 9 WHERE week_id = :weekId",
@@ -66,6 +65,7 @@ RULES = [
         operations=["saveShiftType"],
         statements=["UPDATE shift_types SET holiday_headcount = 9 WHERE id = :shiftTypeId"],
     ),
+    Rule("own week: read", SELF, operations=["getOwnWeek"]),
     Rule("own shifts: read", SELF, lists={"listOwnShifts": "staffId"}),
 ]
 
@@ -80,14 +80,13 @@ async def add_records(dataset, hospital, *, manager, nurse, colleague, **_):
         **draft.key | draft.build_period("Wed 08:00-16:00"),
         weekId=draft.id,
         shiftTypeId=await draft.create_shift_type(),
-        weekVersion=(await draft.get_record())["version"],
         shiftId=shift_id,
         shiftIds=shift_id,
         role="participant",
         sourceWeekStart=submitted.key["weekStart"],
     )
     dataset.add_values("saveShiftType", startTime="09:00", endTime="17:00")
-    dataset.add_values("applyAutofill", "shift.assign", staffId=colleague.id)
+    dataset.add_values("shift.assign", staffId=colleague.id)
     dataset.add_values(
         "approveShiftWeek",
         "returnShiftWeek",
