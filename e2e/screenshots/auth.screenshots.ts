@@ -64,3 +64,19 @@ test("sign-in link", async ({ openPhone, captureScreen, t }) => {
   await phone.getText(t("auth.link.expiredTitle")).waitFor();
   await captureScreen(phone, "auth/link-expired");
 });
+
+test("admin's view of paused codes and of changes to departments", async ({
+  hospital,
+  openPhone,
+  captureLink,
+}) => {
+  const { admin, departmentId, nurse } = hospital;
+  await spendGuesses(nurse.email);
+  const id = crypto.randomUUID();
+  await admin.callApi("POST", "/teams", { id, departmentId, name: "Gece ekibi", memberIds: [] });
+  await admin.callApi("POST", `/teams/${id}/archive`);
+  await admin.callApi("DELETE", `/teams/${id}`);
+  const phone = await openPhone(admin);
+  await captureLink(phone, "auth/admin-alert", "/notifications");
+  await captureLink(phone, "auth/structure-audit", "/audit-log");
+});

@@ -120,7 +120,17 @@ def build_administration_events(hospital: DemoHospital) -> list[AuditEvent]:
             (manager, hospital.get_local_time(day_offset=-4, hour=8, minute=50)),
         ]
     ]
-    return [*invitations, role_change, *exports]
+    creations = [
+        build_event(
+            AuditAction.DEPARTMENT_CREATED,
+            admin.id,
+            min(event.created_at for event in invitations) - timedelta(minutes=index),
+            recordId=department.id,
+            recordName=department.name,
+        )
+        for index, department in enumerate(hospital.departments.values(), start=1)
+    ]
+    return [*creations, *invitations, role_change, *exports]
 
 
 async def build_leave_events(session: Session) -> list[AuditEvent]:

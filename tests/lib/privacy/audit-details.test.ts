@@ -24,6 +24,7 @@ test.each([
   [{ requestId: "leave", startDate: "2027-03-01", endDate: "2027-03-05" }, ["1 – 5 Mar 2027"]],
   [{ weekId: "week", weekStart: "2026-12-28" }, ["28 Dec 2026 – 3 Jan 2027"]],
   [{ year: 2027, month: 2 }, ["February 2027"]],
+  [{ recordName: "Night team", teamDepartmentId: "department" }, ["Night team · Radiology"]],
   [{ kind: "deletion" }, ["Account deletion"]],
   [{ addedRoles: "manager" }, []],
 ])("details %j read as %j", (details, expectedLines) => {

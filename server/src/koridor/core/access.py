@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import column, text
 
 from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
@@ -20,10 +20,20 @@ from koridor.core.errors import (
 from koridor.core.tokens import AccessClaims, create_invalid_token_error
 from koridor.core.transactions import begin_transaction
 
-SET_ACTOR = text(
-    "SELECT *, CASE WHEN managed_department_ids = '{}' THEN false ELSE is_maintenance_manager() END"
-    " AS is_maintenance_manager FROM set_actor(:staff_id, :auth_session_id)"
+ACTOR_COLUMN_NAMES = (
+    "facility_id",
+    "department_id",
+    "is_active",
+    "has_valid_session",
+    "roles",
+    "team_ids",
+    "managed_department_ids",
 )
+SET_ACTOR = text(
+    f"SELECT {', '.join(ACTOR_COLUMN_NAMES)},"
+    " CASE WHEN managed_department_ids = '{}' THEN false ELSE is_maintenance_manager() END"
+    " FROM set_actor(:staff_id, :auth_session_id)"
+).columns(*map(column, ACTOR_COLUMN_NAMES), column("is_maintenance_manager"))
 
 
 def create_deactivated_error(staff_id: UUID) -> UnauthorizedError:

@@ -1,6 +1,5 @@
 """The workbook that an admin fills in: an empty staff sheet and a guide."""
 
-import asyncio
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -89,7 +88,9 @@ async def create_template(session: Session, *, actor: Actor, language: Language)
         .where(~Department.is_archived)
         .order_by(func.normalize_search_text(Department.name))
     )
-    return await asyncio.to_thread(build_workbook, TEMPLATE_TEXTS[language], list(department_names))
+    return await session.context.executors.exports.run_job(
+        build_workbook, TEMPLATE_TEXTS[language], list(department_names)
+    )
 
 
 def build_workbook(texts: TemplateTexts, department_names: list[str]) -> bytes:
