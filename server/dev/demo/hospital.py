@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from datetime import datetime, time, timedelta
 from random import Random
+from uuid import uuid4
 
 from dev.demo.roster import DEPARTMENTS, DemoDepartment
 from koridor.core.actor import Role
@@ -88,6 +89,7 @@ async def seed_staff(
     department: Department | None,
 ) -> Staff:
     invite = StaffInvite(
+        id=uuid4(),
         email=f"{full_name.translate(EMAIL_CHARACTERS)}@example.org",
         full_name=full_name,
         title=title,

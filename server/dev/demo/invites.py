@@ -1,5 +1,7 @@
 """New starters who have not signed in yet. The mail server refused one invite."""
 
+from uuid import uuid4
+
 from dev.demo.hospital import EMAIL_CHARACTERS, DemoHospital
 from koridor.core.actor import Role
 from koridor.core.database import Session
@@ -21,6 +23,7 @@ INVITES = {"Yağmur Özbek": SENT, "Tuna Erkoç": SENT, "Nazlı Gündoğdu": REF
 async def seed_invites(session: Session, hospital: DemoHospital) -> None:
     for full_name, state in INVITES.items():
         invite = StaffInvite(
+            id=uuid4(),
             email=f"{full_name.translate(EMAIL_CHARACTERS)}@example.org",
             full_name=full_name,
             title="Stajyer hemşire",

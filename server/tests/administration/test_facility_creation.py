@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 from dev.context import FIRST_ADMIN_EMAIL
 from koridor.core.tokens import FACILITY_CREATION_TOKEN, encode_token
@@ -38,6 +39,28 @@ async def test_two_simultaneous_requests_create_one_facility(empty_app):
     responses = await asyncio.gather(*(client.post("/facilities", json=body) for body in bodies))
 
     assert sorted(response.status_code for response in responses) == [201, 403]
+
+
+async def test_repeated_request_signs_in_to_the_same_facility(empty_app):
+    client = create_client(empty_app)
+    body = await build_facility_body(empty_app, FIRST_ADMIN_EMAIL) | {"id": str(uuid4())}
+    first_tokens = (await client.post("/facilities", json=body)).json()
+
+    tokens = (await client.post("/facilities", json=body)).json()
+
+    assert tokens["staffId"] == first_tokens["staffId"]
+
+
+async def test_known_facility_id_does_not_admit_a_stranger(empty_app):
+    client = create_client(empty_app)
+    body = await build_facility_body(empty_app, FIRST_ADMIN_EMAIL) | {"id": str(uuid4())}
+    await client.post("/facilities", json=body)
+    settings = empty_app.state.context.settings
+    token = encode_token(settings, FACILITY_CREATION_TOKEN, sub="stranger@example.org")
+
+    response = await client.post("/facilities", json=body | {"facilityCreationToken": token})
+
+    assert response.json()["code"] == "facility_creation_closed"
 
 
 async def test_stranger_on_a_new_server_gets_no_creation_token(empty_app):

@@ -106,6 +106,15 @@ async def invited_id(context, admin, invite):
     return response.json()["id"]
 
 
+async def test_repeated_invite_returns_the_first_person(admin, invite):
+    body = invite | {"id": str(uuid4())}
+    first_response = await admin.post("/staff", json=body)
+
+    response = await admin.post("/staff", json=body)
+
+    assert response.json() == first_response.json()
+
+
 async def test_resending_sends_a_second_mail(context, admin, invite, invited_id):
     await admin.post(f"/staff/{invited_id}/resend-invite")
 

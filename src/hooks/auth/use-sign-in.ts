@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { ANONYMOUS } from "@/api/client";
@@ -48,6 +49,7 @@ export function useSignIn(initialStep: SignInStep): SignInFlow {
   const { secureStore } = useDevice();
   const { startSession } = useSessionActions();
   const [step, setStep] = useState(initialStep);
+  const [facilityId] = useState(randomUUID);
 
   async function sendForAddress(
     email: string,
@@ -85,7 +87,7 @@ export function useSignIn(initialStep: SignInStep): SignInFlow {
       ),
     async submitFacility(email, facilityCreationToken, values) {
       const phoneKey = await loadPhoneKey(secureStore);
-      const body = { ...values, facilityCreationToken, language, phoneKey };
+      const body = { ...values, id: facilityId, facilityCreationToken, language, phoneKey };
       await startSession(email, await createFacility(body, ANONYMOUS));
     },
   };

@@ -69,8 +69,9 @@ export type InviteValues = Omit<StaffInvite, "language">;
 /** The invite is written in the admin's language; the person chooses their own at sign-in. */
 export function useInviteStaff(): (values: InviteValues) => Promise<StaffRead> {
   const language = useSettingsStore((state) => state.language);
+  const [id] = useState(randomUUID);
   return useServerMutation(
-    (values: InviteValues) => inviteStaff({ ...values, language }),
+    (values: InviteValues) => inviteStaff({ ...values, id, language }),
     ["directory"],
   );
 }

@@ -1,4 +1,7 @@
+from uuid import UUID, uuid4
+
 from pydantic.alias_generators import to_camel
+from sqlalchemy import select
 
 from koridor.administration.errors import AdministrationErrorCode
 from koridor.administration.schemas import FacilityCreate, FacilityUpdate
@@ -18,6 +21,7 @@ from koridor.directory.events import publish_directory_change
 from koridor.directory.models import CarryOverRule, EmploymentType, Facility
 from koridor.directory.queries import get_facility
 from koridor.directory.schemas import FacilityRead
+from koridor.directory.staff_models import Staff, StaffContact
 from koridor.employment.hours import STATUTORY_WEEKLY_HOURS
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
@@ -30,12 +34,16 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
     claims = decode_token(context.settings, FACILITY_CREATION_TOKEN, values.facility_creation_token)
     async with begin_owner_transaction(context) as session:
         await acquire_advisory_lock(session, "facility-creation")
+        # A request that is repeated after a lost response signs in to the first one's facility.
+        if admin := await find_active_member(session, facility_id=values.id, email=claims["sub"]):
+            return await start_auth_session(session, staff=admin, phone_key=values.phone_key)
         if not await can_create_facility(session, email=claims["sub"]):
             raise ForbiddenError(
                 AdministrationErrorCode.FACILITY_CREATION_CLOSED,
                 "address is not FIRST_ADMIN_EMAIL, or ALLOW_MULTIPLE_FACILITIES is false",
             )
         facility = Facility(
+            id=values.id,
             name=values.name,
             leave_counting=values.leave_counting,
             employment_type=values.employment_type,
@@ -55,6 +63,7 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
             for kind, policy in policies.items()
         )
         invite = StaffInvite(
+            id=uuid4(),
             email=claims["sub"],
             full_name=values.admin_full_name,
             roles={Role.ADMIN},
@@ -62,6 +71,14 @@ async def create_facility(context: AppContext, *, values: FacilityCreate) -> Ses
         )
         admin = await insert_staff(session, facility_id=facility.id, invite=invite)
         return await start_auth_session(session, staff=admin, phone_key=values.phone_key)
+
+
+async def find_active_member(session: Session, *, facility_id: UUID, email: str) -> Staff | None:
+    return await session.scalar(
+        select(Staff)
+        .join(StaffContact, StaffContact.staff_id == Staff.id)
+        .where(Staff.facility_id == facility_id, Staff.is_active, StaffContact.email == email)
+    )
 
 
 async def update_facility(

@@ -1,20 +1,17 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
 from koridor.auth.schemas import PhoneKey
-from koridor.core.schemas import ApiModel, Language, Name, Token
+from koridor.core.schemas import ApiModel, ClientId, Language, Name, Token
 from koridor.directory.models import CarryOverPolicy, EmploymentType, LeaveCounting
 from koridor.directory.time_zones import validate_time_zone
 from koridor.staff.schemas import WeeklyHours
 
-ClientId = Annotated[
-    UUID, Field(default_factory=uuid4, description="Repeating it returns the first result.")
-]
-
 
 class FacilityCreate(ApiModel):
+    id: ClientId
     facility_creation_token: Token
     name: Name
     admin_full_name: Name

@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime
 from enum import StrEnum
 from typing import Annotated
+from uuid import UUID, uuid4
 
 from pydantic import (
     AfterValidator,
@@ -46,6 +47,9 @@ def require_ascii_local_part(email: str) -> str:
 
 # PostgreSQL text cannot hold NUL. Every use adds its own max_length.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+ClientId = Annotated[
+    UUID, Field(default_factory=uuid4, description="Repeating it returns the first result.")
+]
 Name = Annotated[Text, Field(min_length=1, max_length=120)]
 LongText = Annotated[Text, Field(max_length=4000)]
 Note = Annotated[Text, Field(max_length=1000)]

@@ -28,7 +28,9 @@ from koridor.staff.schemas import StaffInvite
 
 async def invite_staff(session: Session, *, actor: Actor, invite: StaffInvite) -> StaffRead:
     """A person invited with the manager role manages the department that they join."""
-    actor.require_admin()
+    await lock_staff_administration(session, actor=actor)
+    if invited_staff := await session.get(Staff, invite.id):
+        return StaffRead.model_validate(invited_staff)
     staff = await insert_staff(session, facility_id=actor.facility_id, invite=invite)
     if Role.MANAGER in invite.roles and invite.department_id is not None:
         await replace_managed_departments(session, staff, {invite.department_id})
@@ -100,6 +102,7 @@ async def compose_invite_mail(session: Session, staff_id: UUID) -> ComposedMail 
 
 async def insert_staff(session: Session, *, facility_id: UUID, invite: StaffInvite) -> Staff:
     staff = Staff(
+        id=invite.id,
         facility_id=facility_id,
         department_id=invite.department_id,
         full_name=invite.full_name,

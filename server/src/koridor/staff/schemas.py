@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 from pydantic.json_schema import SkipJsonSchema
 
 from koridor.core.actor import Role
-from koridor.core.schemas import ApiModel, Date, Email, Language, Name, Text
+from koridor.core.schemas import ApiModel, ClientId, Date, Email, Language, Name, Text
 from koridor.directory.models import EmploymentType
 from koridor.directory.staff_schemas import StaffRead
 from koridor.staff.phone import normalize_phone
@@ -25,6 +25,7 @@ WeeklyHours = Annotated[int, Field(ge=1, le=MAX_WEEKLY_HOURS)]
 
 
 class StaffInvite(ApiModel):
+    id: ClientId
     email: Email
     full_name: Name
     title: Title = ""
