@@ -162,6 +162,14 @@ CREATE POLICY reader_select ON asset_outages FOR SELECT
 CREATE POLICY asset_reader_select ON files FOR SELECT
     USING (owner_kind = 'asset' AND (SELECT true FROM assets WHERE assets.id = owner_id));
 
+-- An import must know which of its numbers belong to assets that row security hides.
+CREATE FUNCTION list_taken_asset_numbers(numbers text[]) RETURNS SETOF text
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT asset_number FROM assets
+    WHERE facility_id = (SELECT get_current_facility_id())
+        AND normalized_number IN (SELECT normalize_search_text(unnest(numbers)))
+$$;
+
 -- Plans.
 
 ALTER TABLE maintenance_plans

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
+import { useShareRegister } from "@/hooks/assets/use-asset-import";
 import type { AssetFilter } from "@/lib/assets/asset-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -11,6 +12,7 @@ export function RegisterMenu({ filter }: { filter: AssetFilter }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManagerOrAdmin } = useDirectory();
+  const shareRegister = useShareRegister();
   const departmentId = filter.departmentId ?? undefined;
   const actions: MenuAction[] = [
     {
@@ -23,6 +25,21 @@ export function RegisterMenu({ filter }: { filter: AssetFilter }): ReactElement 
       title: t("assets.labels.title"),
       icon: "qrCode",
       onPress: () => navigation.navigate("AssetLabels", { departmentId }),
+    },
+    {
+      title: t("assets.calibration.dueTitle"),
+      icon: "approval",
+      onPress: () => navigation.navigate("DueCalibrations", { departmentId }),
+    },
+    {
+      title: t("assetImport.title"),
+      icon: "upload",
+      onPress: () => navigation.navigate("AssetImport"),
+    },
+    {
+      title: t("assetImport.export"),
+      icon: "download",
+      onPress: () => shareRegister.runAction(filter),
     },
   ];
   const reportAction: MenuAction = {

@@ -3,6 +3,14 @@ import { splitFileName } from "@/lib/files/file-name";
 export const DEFAULT_MIME_TYPE = "application/octet-stream";
 export const JPEG_MIME_TYPE = "image/jpeg";
 
+// File providers disagree on the type of a CSV file. The server checks the content.
+export const SPREADSHEET_MIME_TYPES = [
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "application/vnd.ms-excel",
+  "application/csv",
+  "text/*",
+];
+
 const EXPORT_MIME_TYPES: Record<string, string> = {
   csv: "text/csv",
   json: "application/json",

@@ -1,6 +1,7 @@
 import type { AppErrorCode } from "@/api/errors";
 import { announcements, announcementsErrors } from "@/locales/en/announcements";
 import { approvals } from "@/locales/en/approvals";
+import { assetImport } from "@/locales/en/asset-import";
 import { assets, assetsErrors } from "@/locales/en/assets";
 import { auth, authErrors } from "@/locales/en/auth";
 import { autofill, autofillErrors } from "@/locales/en/autofill";
@@ -34,6 +35,7 @@ import { vacancies } from "@/locales/en/vacancies";
 export const en = {
   announcements,
   approvals,
+  assetImport,
   assets,
   auth,
   autofill,

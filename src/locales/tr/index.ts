@@ -1,5 +1,6 @@
 import { announcements, announcementsErrors } from "@/locales/tr/announcements";
 import { approvals } from "@/locales/tr/approvals";
+import { assetImport } from "@/locales/tr/asset-import";
 import { assets, assetsErrors } from "@/locales/tr/assets";
 import { auth, authErrors } from "@/locales/tr/auth";
 import { autofill, autofillErrors } from "@/locales/tr/autofill";
@@ -33,6 +34,7 @@ import { vacancies } from "@/locales/tr/vacancies";
 export const tr = {
   announcements,
   approvals,
+  assetImport,
   assets,
   auth,
   autofill,

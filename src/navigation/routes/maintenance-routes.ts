@@ -1,5 +1,6 @@
 import { AssetDetailScreen } from "@/screens/assets/asset-detail-screen";
 import { EditAssetScreen, NewAssetScreen } from "@/screens/assets/asset-form-screen";
+import { AssetImportScreen } from "@/screens/assets/asset-import-screen";
 import { AssetLabelsScreen } from "@/screens/assets/asset-labels-screen";
 import { DueCalibrationsScreen } from "@/screens/assets/due-calibrations-screen";
 import { LinkTicketsScreen } from "@/screens/assets/link-tickets-screen";
@@ -30,6 +31,7 @@ export const maintenanceRoutes = {
   MaintenanceReport: { screen: MaintenanceReportScreen, linking: "maintenance-report" },
   ScanAsset: { screen: ScanAssetScreen, linking: "assets/scan" },
   NewAsset: { screen: NewAssetScreen, linking: "assets/new" },
+  AssetImport: { screen: AssetImportScreen, linking: "assets/import" },
   AssetLabels: { screen: AssetLabelsScreen, linking: "assets/labels" },
   AssetDetail: { screen: AssetDetailScreen, linking: "assets/:assetId" },
   EditAsset: { screen: EditAssetScreen, linking: "assets/:assetId/edit" },

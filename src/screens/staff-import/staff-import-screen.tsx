@@ -12,6 +12,7 @@ import { Footer, Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
 import { useUploadFile } from "@/hooks/files/use-local-file";
+import { SPREADSHEET_MIME_TYPES } from "@/lib/files/mime-types";
 import { useDirectory } from "@/providers/directory-provider";
 import { useIsOnline } from "@/stores/connection-store";
 
@@ -19,14 +20,6 @@ type ImportStep =
   | { name: "guide" }
   | { name: "review"; file: FileRead }
   | { name: "result"; result: StaffImportResult };
-
-// File providers disagree on the type of a CSV file. The server checks the content.
-const MIME_TYPES = [
-  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-  "application/vnd.ms-excel",
-  "application/csv",
-  "text/*",
-];
 
 export function StaffImportScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +29,7 @@ export function StaffImportScreen(): ReactElement {
   const [step, setStep] = useState<ImportStep>({ name: "guide" });
   const picker = useFilePicker({
     sources: ["documents"],
-    mimeTypes: MIME_TYPES,
+    mimeTypes: SPREADSHEET_MIME_TYPES,
     onPick: async ([file]) => {
       if (file) setStep({ name: "review", file: await uploadFile(file.id) });
     },

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import SelectBase, select
 
-from koridor.assets import router
+from koridor.assets import import_router, router
 from koridor.assets.errors import AssetErrorCode
 from koridor.assets.models import Asset, AssetStatus
 from koridor.assets.notification_kinds import AssetNotification
@@ -27,7 +27,7 @@ def select_department_assets(department_id: UUID) -> SelectBase:
 
 
 ASSETS_DOMAIN = Domain(
-    routers=[router.router],
+    routers=[router.router, import_router.router],
     error_codes=list(AssetErrorCode),
     notification_kinds=list(AssetNotification),
     personal_data=PERSONAL_DATA,

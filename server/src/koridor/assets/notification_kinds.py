@@ -14,6 +14,8 @@ SUBJECT = Subject(
     Translation("Cihaz", "Device"), select(Asset.id, Asset.name).where(Asset.id == ANY_RECORD_ID)
 )
 ASSET = Target(NotificationCategory.MAINTENANCE, SUBJECT, "assets/{record_id}")
+LIST_SUBJECT = Subject(Translation("Cihazlar", "Devices"))
+ASSETS = Target(NotificationCategory.MAINTENANCE, LIST_SUBJECT, "maintenance?segment=assets")
 
 
 class AssetNotification(NotificationKind):
@@ -33,4 +35,9 @@ class AssetNotification(NotificationKind):
         ASSET,
         "Kalibrasyon sonucu: cihaz kısıtlı kullanılabilir.",
         "Calibration allows only restricted use of the device.",
+    )
+    ASSET_STATUSES_CHANGED = (
+        ASSETS,
+        "{actor} {count} cihazın durumunu değiştirdi.",
+        "{actor} changed the status of {count} devices.",
     )

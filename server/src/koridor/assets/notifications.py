@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
-from koridor.assets.models import AssetStatus
+from koridor.assets.models import Asset, AssetStatus
 from koridor.assets.notification_kinds import AssetNotification
 from koridor.assets.schemas import AssetLabel
 from koridor.core.actor import Actor
@@ -10,7 +10,8 @@ from koridor.core.database import Session
 from koridor.directory.models import Department, DepartmentManager
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_active_manager_ids
-from koridor.notifications.service import send_notification
+from koridor.notifications.service import merge_notifications, send_notification
+from koridor.core.conditions import match_any_id
 
 KINDS_BY_STATUS = {
     AssetStatus.IN_USE: AssetNotification.ASSET_IN_USE,
@@ -28,6 +29,26 @@ async def notify_status_change(session: Session, asset: AssetLabel, *, actor: Ac
         record_id=asset.id,
         recipient_ids=await list_active_manager_ids(session, department_id=asset.department_id),
     )
+
+
+async def notify_status_changes(session: Session, asset_ids: list[UUID], *, actor: Actor) -> None:
+    """Like `notify_status_change`, with one entry for each manager."""
+    kinds = list(KINDS_BY_STATUS.values())
+    merge_notifications(session, kinds=kinds, into=AssetNotification.ASSET_STATUSES_CHANGED)
+    statement = (
+        select(Asset.id, Asset.status, func.array_agg(DepartmentManager.staff_id))
+        .join(DepartmentManager, DepartmentManager.department_id == Asset.department_id)
+        .where(match_any_id(Asset.id, asset_ids))
+        .group_by(Asset.id)
+    )
+    for asset_id, status, manager_ids in await session.execute(statement):
+        send_notification(
+            session,
+            kind=KINDS_BY_STATUS[status],
+            actor_id=actor.id,
+            record_id=asset_id,
+            recipient_ids=manager_ids,
+        )
 
 
 async def list_responsible_manager_ids(

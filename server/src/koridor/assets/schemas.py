@@ -7,12 +7,15 @@ from pydantic.json_schema import SkipJsonSchema
 
 from koridor.assets.models import AssetStatus, MaintenanceCategory
 from koridor.core.pagination import PageQuery
-from koridor.core.schemas import ApiModel, Date, Language, Name, Text
+from koridor.core.schemas import ApiModel, Language, Name, Text
 from koridor.files.schemas import FileRead
+from koridor.spreadsheets.cells import MAX_DATE, MIN_DATE
 
 MAX_LABEL_COUNT = 1200
 
 AssetNumber = Annotated[Text, Field(min_length=1, max_length=60)]
+# As wide as the dates that an import reads.
+WarrantyDate = Annotated[date, Field(ge=MIN_DATE, le=MAX_DATE)]
 Detail = Annotated[Text, Field(max_length=120)]
 
 
@@ -61,7 +64,7 @@ class AssetFields(ApiModel):
     model: Detail = ""
     serial_number: Detail = ""
     supplier: Detail = ""
-    warranty_end_date: Date | None = None
+    warranty_end_date: WarrantyDate | None = None
     status: AssetStatus = AssetStatus.IN_USE
 
 
@@ -83,7 +86,7 @@ class AssetUpdate(ApiModel):
     serial_number: Detail | SkipJsonSchema[None] = None
     supplier: Detail | SkipJsonSchema[None] = None
     status: AssetStatus | SkipJsonSchema[None] = None
-    warranty_end_date: Date | None = None
+    warranty_end_date: WarrantyDate | None = None
     photo_file_id: UUID | None = None
 
 

@@ -11,6 +11,7 @@ from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
 from openpyxl import Workbook
+from openpyxl.cell import Cell, MergedCell
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.worksheet.cell_range import CellRange
 
@@ -139,7 +140,14 @@ def iterate_sheet_rows(workbook: Workbook, sheet_name: str) -> Iterator[Sequence
     sheet = workbook[sheet_name]
     # Some exporters declare wrong dimensions, which would truncate the sheet.
     sheet.reset_dimensions()
-    return (cells[:MAX_COLUMN_COUNT] for cells in sheet.iter_rows(values_only=True))
+    return (list(map(get_shown_value, cells[:MAX_COLUMN_COUNT])) for cells in sheet.iter_rows())
+
+
+def get_shown_value(cell: Cell | MergedCell) -> object:
+    """Excel shows the number 412 as 00412 under the format 00000."""
+    if type(cell.value) is int and set(cell.number_format) == {"0"}:
+        return str(cell.value).zfill(len(cell.number_format))
+    return cell.value
 
 
 def choose_sheet_name(workbook: Workbook, guesser: HeaderGuesser) -> str:

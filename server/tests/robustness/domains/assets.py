@@ -8,6 +8,8 @@ from tests.support.maintenance import insert_plan
 
 EDITORS = MANAGERS | TECHNICIANS
 
+IMPORT_CONTENT = b"Asset number,Device name\nBM-1,Monitor"
+
 RULES = [
     Rule(
         "asset: read",
@@ -29,6 +31,11 @@ RULES = [
             "UPDATE assets SET location = 'Bed 4' WHERE id = :assetId",
             "DELETE FROM asset_documents WHERE asset_id = :assetId",
         ],
+    ),
+    Rule(
+        "asset import: read the manager's upload",
+        {"manager"},
+        operations=["getAssetImportColumns", "previewAssetImport", "confirmAssetImport"],
     ),
     Rule(
         "visible assets: list",
@@ -59,3 +66,6 @@ async def add_records(dataset, hospital, *, manager, **_):
     dataset.add_values(assetId=asset_id, assetIds=[asset_id], responseMinutes=30, repairMinutes=60)
     dataset.add_values("createAsset", id=str(uuid4()))
     dataset.add_values("addAssetDocument", "removeAssetDocument", fileId=file_id)
+    options = {"fileId": await upload_file(manager, IMPORT_CONTENT, name="assets.csv")}
+    preview = (await manager.post("/asset-import/preview", json=options)).raise_for_status().json()
+    dataset.add_values("asset-import", digest=preview["digest"], **options)
