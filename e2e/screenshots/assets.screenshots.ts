@@ -51,7 +51,12 @@ test("device tickets", async ({ hospital, openPhone, captureScreen, captureLink,
   const report = { assetId, asset: details.name, description: "Oksijen alarmı veriyor." };
   await createStartedTicket(hospital, report);
   const ticketId = await createStartedTicket(hospital, { ...report, isAssetOutOfUse: true });
-  await createPlan(hospital, { assetId, asset: "Vent", isCalibration: true, nextDue: "2026-01-05" });
+  await createPlan(hospital, {
+    assetId,
+    asset: "Vent",
+    isCalibration: true,
+    nextDue: "2026-01-05",
+  });
   const phone = await openPhone(hospital.manager, `/tickets/${ticketId}`);
   await phone.getText(t("assets.earlierFaults")).scrollIntoViewIfNeeded();
   await captureScreen(phone, "assets/ticket");

@@ -62,14 +62,18 @@ async def test_export_imports_without_a_change(hospital, admin, language):
     await create_asset(admin, hospital.other_department_id, category="it", **details)
     params = {"language": language, "includesRetired": True}
 
-    preview, _ = await preview_file(admin, (await admin.get("/assets/export", params=params)).content)
+    preview, _ = await preview_file(
+        admin, (await admin.get("/assets/export", params=params)).content
+    )
 
     assert (preview["unchangedCount"], preview["rows"]) == (2, [])
 
 
 @pytest.mark.usefixtures("asset_id")
 async def test_empty_cell_keeps_the_saved_value(manager):
-    await import_file(manager, build_csv([["Asset number", "Location", "Brand"], ["00412", "", "Vela"]]))
+    await import_file(
+        manager, build_csv([["Asset number", "Location", "Brand"], ["00412", "", "Vela"]])
+    )
 
     asset = await get_only_asset(manager)
     assert (asset["location"], asset["brand"]) == ("Bed 4", "Vela")
@@ -121,6 +125,8 @@ async def test_manager_gets_one_entry_for_many_status_changes(hospital, admin, m
     for number in ("A", "B"):
         await create_asset(admin, hospital.department_id, assetNumber=number)
 
-    await import_file(admin, build_csv([["Demirbaş no", "Durum"], ["A", "Hurda"], ["B", "Arızalı"]]))
+    await import_file(
+        admin, build_csv([["Demirbaş no", "Durum"], ["A", "Hurda"], ["B", "Arızalı"]])
+    )
 
     assert [entry["kind"] for entry in await list_inbox(manager)] == ["asset_statuses_changed"]

@@ -115,7 +115,10 @@ export function AssetImportReview({
               <ImportCountsRow counts={preview} />
             </Card>
             {unlistedCount > 0 && (
-              <Banner tone="neutral" message={t("assetImport.unlisted", { count: unlistedCount })} />
+              <Banner
+                tone="neutral"
+                message={t("assetImport.unlisted", { count: unlistedCount })}
+              />
             )}
           </>
         }

@@ -165,7 +165,9 @@ export function AssetImportScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      toolbar={picker.isBusy && file && <Banner icon="upload" message={t("staffImport.uploading")} />}
+      toolbar={
+        picker.isBusy && file && <Banner icon="upload" message={t("staffImport.uploading")} />
+      }
     >
       {file ? (
         <FileSteps key={file.id} file={file} onChooseFile={picker.open} />

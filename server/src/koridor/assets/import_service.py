@@ -114,7 +114,9 @@ async def load_register(session: Session, actor: Actor, table: Table[AssetColumn
         if is_asset_editor(actor, row.department_id)
     ]
     numbers = [row.texts[AssetColumn.ASSET_NUMBER] for row in table.rows]
-    taken_numbers = await session.scalars(select(func.list_taken_asset_numbers(literal(numbers, ARRAY(Text)))))
+    taken_numbers = await session.scalars(
+        select(func.list_taken_asset_numbers(literal(numbers, ARRAY(Text))))
+    )
     editable_numbers = {asset.values[AssetColumn.ASSET_NUMBER] for asset in assets}
     return Register(assets, list(set(taken_numbers) - editable_numbers), departments)
 

@@ -6,12 +6,12 @@ from koridor.assets.models import Asset, AssetStatus
 from koridor.assets.notification_kinds import AssetNotification
 from koridor.assets.schemas import AssetLabel
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.directory.models import Department, DepartmentManager
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_active_manager_ids
 from koridor.notifications.service import merge_notifications, send_notification
-from koridor.core.conditions import match_any_id
 
 KINDS_BY_STATUS = {
     AssetStatus.IN_USE: AssetNotification.ASSET_IN_USE,
