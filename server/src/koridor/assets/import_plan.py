@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from hashlib import sha256
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from koridor.assets.import_schemas import (
@@ -33,6 +33,8 @@ from koridor.spreadsheets.cells import (
 )
 from koridor.spreadsheets.headers import get_lookup_key
 from koridor.spreadsheets.table import TableRow
+
+MemberT = TypeVar("MemberT", bound=StrEnum)
 
 MAX_LISTED_ROW_COUNT = 300
 MAX_NUMBER_LENGTH = 60
@@ -72,7 +74,7 @@ class ImportPlan:
 
 
 def index_names(
-    names: Mapping[StrEnum, Translation], other_names: Mapping[StrEnum, list[str]]
+    names: Mapping[MemberT, Translation], other_names: Mapping[MemberT, list[str]]
 ) -> dict[str, str]:
     return {
         get_lookup_key(text): member.value
@@ -81,8 +83,8 @@ def index_names(
     }
 
 
-CATEGORIES_BY_KEY = index_names({**CATEGORY_NAMES}, {**OTHER_CATEGORY_NAMES})
-STATUSES_BY_KEY = index_names({**STATUS_NAMES}, {**OTHER_STATUS_NAMES})
+CATEGORIES_BY_KEY = index_names(CATEGORY_NAMES, OTHER_CATEGORY_NAMES)
+STATUSES_BY_KEY = index_names(STATUS_NAMES, OTHER_STATUS_NAMES)
 
 
 class RowComparer:

@@ -1,6 +1,6 @@
 """Preview and confirmation. Assets are matched by number, and an empty cell changes nothing."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import date
 from uuid import UUID, uuid4
 
@@ -42,7 +42,7 @@ from koridor.spreadsheets.table import Table, read_table
 ATTRIBUTES = {column: column.value for column in AssetColumn} | {
     AssetColumn.DEPARTMENT: "department_id"
 }
-PARSERS = {
+PARSERS: dict[AssetColumn, Callable[[str], object]] = {
     AssetColumn.DEPARTMENT: UUID,
     AssetColumn.CATEGORY: MaintenanceCategory,
     AssetColumn.STATUS: AssetStatus,
