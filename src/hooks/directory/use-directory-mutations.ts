@@ -40,7 +40,9 @@ export function useSaveDepartment(
       if (departmentId) return updateDepartment(departmentId, values);
       const created = await createDepartment({ ...values, id });
       const isCurrent =
-        created.name === values.name && hasSameIds(created.managerIds, values.managerIds);
+        created.name === values.name &&
+        created.isMaintenance === Boolean(values.isMaintenance) &&
+        hasSameIds(created.managerIds, values.managerIds);
       return isCurrent ? created : updateDepartment(id, values);
     },
     ["directory"],
