@@ -51,3 +51,27 @@ test("monthly check log", async ({ openPhone, captureScreen, t }) => {
   await phone.pressRow(t("checks.copy"));
   await captureScreen(phone, "checks/copy-sheet");
 });
+
+test("a failed device check", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.manager, "/tasks");
+  await phone.pressRow(t("checks.showMore", { count: 3 }));
+  await phone.getButton(/^Acil arabası kontrolü.*Acil Servis/).waitFor();
+  await phone.goOffline();
+  await phone.getButton(/^Acil arabası kontrolü.*Acil Servis/).click();
+  await phone.page
+    .getByRole("radio", { name: /Defibrilatör/ })
+    .last()
+    .click();
+  await captureScreen(phone, "checks/failed");
+  await phone.pressRow(t("checks.reportFault"));
+  await phone.getText("Defibrilatör 1").waitFor();
+  await captureScreen(phone, "checks/fault-report");
+});
+
+test("check rate", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.admin, "/reports");
+  await phone
+    .getText(t("checks.reportDescription"))
+    .evaluate((text) => text.scrollIntoView({ block: "center" }));
+  await captureScreen(phone, "checks/report");
+});

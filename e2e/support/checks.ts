@@ -11,9 +11,9 @@ function buildItem(overrides: Pick<ChecklistItem, "kind" | "label"> & Partial<Ch
   return { id: randomUUID(), unit: "", minimum: null, maximum: null, assetId: null, ...overrides };
 }
 
-/** Creates a daily fridge check that opened an hour ago, and returns the template's id. */
+/** Creates a daily fridge check that has just opened, and returns the template's id. */
 export async function createFridgeCheck(hospital: Hospital) {
-  const startTime = getLocalTime(Date.now() - 60 * 60_000, TIME_ZONE);
+  const startTime = getLocalTime(Date.now(), TIME_ZONE);
   const template: TaskTemplateCreate = {
     id: randomUUID(),
     departmentId: hospital.departmentId,

@@ -59,15 +59,13 @@ export function useRecordHistory<Data, Event, Merged>(
 export interface RecordList<Merged> extends PagedResult<Merged> {
   /** True if `data` holds every matching record, so that it can be counted and summed. */
   isComplete: boolean;
-  /** Why the list may lack records: the server did not answer, or cannot search all departments. */
-  limitation: "offline" | "searchScope" | undefined;
+  /** Why the list may lack records: the server did not answer. */
+  limitation: "offline" | undefined;
 }
 
 interface RecordListOptions<Data, Merged> {
   /** The server's list, or null if the offline set answers the filter. */
   pages: PagedResult<Data> | null;
-  /** True if the user searches and the request for `pages` has no `search`. */
-  isSearchLocal: boolean;
   applyItems: ApplyItems<Data, Merged>;
   /** Filters and sorts the loaded records. */
   selectRecords: (records: Merged[]) => Merged[];
@@ -76,7 +74,7 @@ interface RecordListOptions<Data, Merged> {
 /** Lists the offline set together with the loaded pages. */
 export function useRecordList<Data extends VersionedRecord, Event, Merged>(
   queries: RecordQueries<Data, Event>,
-  { pages, isSearchLocal, applyItems, selectRecords }: RecordListOptions<Data, Merged>,
+  { pages, applyItems, selectRecords }: RecordListOptions<Data, Merged>,
 ): RecordList<Merged> & { loadedRecords: Merged[]; hasOfflineSet: boolean } {
   const { staffId } = useUserSession();
   const items = usePendingItems();
@@ -89,11 +87,6 @@ export function useRecordList<Data extends VersionedRecord, Event, Merged>(
   const loadedRecords = applyItems(confirmedRecords, items, staffId);
   const records = selectRecords(loadedRecords);
 
-  function getLimitation(): RecordList<Merged>["limitation"] {
-    if (pages?.error) return records.length > 0 ? "offline" : undefined;
-    return isSearchLocal && hasNextPage ? "searchScope" : undefined;
-  }
-
   return {
     data: source.data || records.length > 0 ? records : undefined,
     error: source.error,
@@ -101,7 +94,7 @@ export function useRecordList<Data extends VersionedRecord, Event, Merged>(
     hasNextPage,
     loadNextPage: () => pages?.loadNextPage(),
     isComplete: source.data !== undefined && !hasNextPage,
-    limitation: getLimitation(),
+    limitation: pages?.error && records.length > 0 ? "offline" : undefined,
     loadedRecords,
     hasOfflineSet: offlineSet.data !== undefined,
   };

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from dev.demo.hospital import DemoHospital
+from koridor.assets.models import Asset
 from koridor.checks.models import TaskTemplate
 from koridor.checks.occurrences import lock_calendar, sync_occurrences
 from koridor.core.database import Session
@@ -57,6 +58,7 @@ async def seed_checks(session: Session, hospital: DemoHospital) -> None:
                 "kind": "shifts",
                 "shiftTypeIds": [str(entry.id) for entry in shift_types],
             }
+            await link_defibrillator(session, template)
             templates.append(template)
     session.add_all(templates)
     await sync_occurrences(session, templates, calendar, now=hospital.now)
@@ -68,6 +70,16 @@ async def seed_checks(session: Session, hospital: DemoHospital) -> None:
             answered_at = opens_at + timedelta(minutes=hospital.random.randint(5, 50))
             staff_id = choose_author(hospital, task, assignments, answered_at)
             answer_checklist(hospital, task, staff_id, answered_at)
+
+
+async def link_defibrillator(session: Session, template: TaskTemplate) -> None:
+    statement = select(Asset.id).filter_by(
+        department_id=template.department_id, name="Defibrilatör 1"
+    )
+    if (asset_id := await session.scalar(statement)) is not None:
+        for item in template.checklist:
+            if item["label"].startswith("Defibrilatör"):
+                item["assetId"] = str(asset_id)
 
 
 def build_template(

@@ -199,7 +199,11 @@ def find_name_before_and_after_deletion(hospital, delete_requester):
 @pytest.mark.parametrize(
     ("kind", "payload", "expected_tables"),
     [
-        ("ticket.update", {"asset": NAME_TEXT, "description": NAME_TEXT}, {"tickets"}),
+        (
+            "ticket.update",
+            {"asset": NAME_TEXT, "description": NAME_TEXT},
+            {"tickets", "ticket_events"},
+        ),
         (
             "ticket.set_status",
             {"status": "resolved", "note": NAME_TEXT},

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,6 +23,7 @@ export function TaskFooter({
 }): ReactElement {
   const { t } = useTranslation();
   const { setStatus, claimTask, addComment } = useTaskActions(task);
+  const navigation = useNavigation();
   const isOccurrence = task.templateId !== null;
   const commentSheet = useSheet();
   const blockSheet = useSheet();
@@ -29,7 +31,10 @@ export function TaskFooter({
   function getNextStep(): ButtonProps | undefined {
     if (permissions.canClaim)
       return { label: t("tasks.claim"), icon: "assignPerson", onPress: claimTask };
-    if (!permissions.canWork || task.status === "done") return undefined;
+    if (!permissions.canWork) return undefined;
+    // The last answer finishes an occurrence, often while its header is scrolled out of view.
+    if (task.status === "done")
+      return { label: t("checks.finished"), icon: "checkAll", onPress: navigation.goBack };
     const remainingCount = task.checklist.length - countAnsweredItems(task);
     if (remainingCount > 0 && task.status !== "blocked")
       return {

@@ -39,7 +39,6 @@ export function useTicketList(filter: TicketFilter, search: string): TicketList 
 
   return useRecordList(ticketQueries, {
     pages: params && pages,
-    isSearchLocal: false,
     applyItems: applyPendingTicketItems,
     selectRecords: (tickets) => sortTickets(tickets.filter(isMatch), filter),
   });

@@ -39,7 +39,6 @@ export function useTaskList(filter: TaskFilter, search: string): TaskList {
 
   const list = useRecordList(taskQueries, {
     pages: params && pages,
-    isSearchLocal: search !== "" && !params?.search,
     applyItems: applyPendingTaskItems,
     selectRecords: (tasks) => sortTasks(tasks.filter(isMatch)),
   });

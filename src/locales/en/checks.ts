@@ -3,6 +3,7 @@ export const checks = {
   new: "New repeating task",
   editTitle: "Edit repeating task",
   makeRepeating: "Make it repeat",
+  finished: "All done",
   showMore: "{{count}} more checks",
   ownChecks: "Your checks",
   emptyMessage:

@@ -53,7 +53,6 @@ export const common = {
   },
   limitations: {
     offline: "Showing what is on this phone. The rest needs a connection.",
-    searchScope: "Choose a department to search all of its records.",
   },
   states: {
     noMatches: "No matches",

@@ -5,6 +5,7 @@ export const checks: typeof en.checks = {
   new: "Yeni tekrarlanan görev",
   editTitle: "Tekrarı düzenle",
   makeRepeating: "Tekrarlanan görev yap",
+  finished: "Kontrol tamam",
   showMore: "{{count}} kontrol daha",
   ownChecks: "Kontrolleriniz",
   emptyMessage:

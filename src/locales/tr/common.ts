@@ -60,7 +60,6 @@ export const common: typeof en.common = {
   },
   limitations: {
     offline: "Bu telefondaki kayıtlar gösteriliyor. Kalanı için bağlantı gerekir.",
-    searchScope: "Bir birim seçerseniz o birimin tüm kayıtlarında aranır.",
   },
   states: {
     noMatches: "Sonuç bulunamadı",
