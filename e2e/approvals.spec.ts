@@ -45,7 +45,7 @@ test("a cover request opens its offers", async ({ hospital, openPhone }) => {
   await createCoverRequest(hospital, { volunteers: [hospital.colleague] });
   const phone = await openPhone(hospital.manager, "/approvals");
 
-  await phone.pressRow("08:00 – 16:00 · 1 offer");
+  await phone.pressRow("08:00 – 16:00 · Ward A");
 
   await expect(phone.getText("Mert Demir")).toBeVisible();
 });

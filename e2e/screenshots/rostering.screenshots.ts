@@ -1,6 +1,5 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { getAutofillPath } from "../support/autofill";
-import { createCoverRequest } from "../support/cover";
 import type { Hospital } from "../support/hospital";
 import { createWeek, fetchWeek } from "../support/shifts";
 
@@ -41,39 +40,6 @@ test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressButton(t("autofill.discard"));
   await phone.goOffline();
   await captureScreen(phone, "autofill/offline");
-});
-
-test("cover as a colleague", async ({ hospital, openPhone, captureScreen, t }) => {
-  const phone = await openPhone(hospital.colleague, "/cover");
-  await phone.getText(t("cover.emptyTitle")).waitFor();
-  await captureScreen(phone, "cover/empty");
-  const requestId = await createCoverRequest(hospital);
-  await phone.getText(t("cover.youCanOffer")).waitFor();
-  await captureScreen(phone, "cover/list");
-  await phone.pressRow(t("cover.youCanOffer"));
-  await captureScreen(phone, "cover/open");
-  await phone.pressButton(t("cover.offer"));
-  await phone.getText(t("cover.offerSent")).waitFor();
-  await captureScreen(phone, "cover/offered");
-  await hospital.nurse.callApi("POST", `/cover-requests/${requestId}/cancel`);
-  await phone.getText(t("cover.states.cancelled")).waitFor();
-  await captureScreen(phone, "cover/cancelled");
-});
-
-test("cover as the manager", async ({ hospital, openPhone, captureScreen, t }) => {
-  const volunteers = [hospital.colleague, ...(await inviteNurses(hospital)).slice(1, 3)];
-  const otherShifts = [{ day: 1, leader: hospital.colleague }];
-  const requestId = await createCoverRequest(hospital, { volunteers, otherShifts });
-  await createWeek(hospital, [{ start: "20:00", end: "08:00", leader: volunteers[2] }]);
-  const phone = await openPhone(hospital.manager, `/cover/${requestId}`);
-  await phone.getButton(t("cover.accept")).waitFor();
-  await captureScreen(phone, "cover/offers");
-  await phone.pressButton(t("cover.accept"));
-  await phone.getButton(t("cover.acceptConfirm")).waitFor();
-  await captureScreen(phone, "cover/accept-sheet");
-  await phone.pressButton(t("cover.acceptConfirm"));
-  await phone.getText(t("cover.states.accepted")).waitFor();
-  await captureScreen(phone, "cover/accepted");
 });
 
 test("cover in the demo hospital", async ({ openPhone, captureScreen, t }) => {

@@ -39,6 +39,7 @@ export const AUDIT_ACTIONS: Record<
   leave_shortened: { category: "approvals", icon: "leave", tone: "warning" },
   leave_balance_adjusted: { category: "administration", icon: "leave", tone: "info" },
   worked_hours_corrected: { category: "approvals", icon: "edit", tone: "warning" },
+  cover_approved: { category: "approvals", icon: "swap", tone: "success" },
   shift_week_approved: { category: "approvals", icon: "calendar", tone: "success" },
   shift_week_returned: { category: "approvals", icon: "calendar", tone: "warning" },
   announcement_published: { category: "messages", icon: "announcement", tone: "info" },

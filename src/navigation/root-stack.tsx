@@ -5,6 +5,7 @@ import { NotFoundScreen } from "@/components/ui/query-screen";
 import { RootLayout } from "@/navigation/root-layout";
 import { announcementRoutes } from "@/navigation/routes/announcement-routes";
 import { chatRoutes, chatTab } from "@/navigation/routes/chat-routes";
+import { coverRoutes } from "@/navigation/routes/cover-routes";
 import { directoryRoutes } from "@/navigation/routes/directory-routes";
 import { fileRoutes } from "@/navigation/routes/file-routes";
 import { homeTab } from "@/navigation/routes/home-routes";
@@ -44,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
     ...privacyRoutes,
     ...reportRoutes,
     ...rosteringRoutes,
+    ...coverRoutes,
     ...shiftRoutes,
     ...staffRoutes,
     ...taskRoutes,

@@ -4,6 +4,7 @@ import { assetsModule } from "@/offline/assets/assets-module";
 import { chatModule } from "@/offline/chat/chat-module";
 import { coverModule } from "@/offline/cover/cover-module";
 import { directoryModule } from "@/offline/directory/directory-module";
+import { dutyModule } from "@/offline/duty/duty-module";
 import { filesModule } from "@/offline/files/files-module";
 import { homeModule } from "@/offline/home/home-module";
 import { leaveModule } from "@/offline/leave/leave-module";
@@ -20,6 +21,7 @@ export const OFFLINE_MODULES: OfflineModule[] = [
   chatModule,
   coverModule,
   directoryModule,
+  dutyModule,
   filesModule,
   homeModule,
   leaveModule,

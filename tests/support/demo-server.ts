@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { Agent } from "node:http";
 
 import { Platform } from "react-native";
@@ -65,11 +66,13 @@ export async function startDemoServer(server: ApiServer) {
   const { shifts } = (await client.post(`/shift-weeks/${submittedWeek.id}/approve`, submittedWeek))
     .data;
   const coverRequest = await client.post("/cover-requests", {
+    id: randomUUID(),
     shiftId: shifts[0].id,
     staffId: shifts[0].assignments[0].staffId,
   });
 
   const pathParams: Record<string, string> = {
+    "cover/new/:shiftId/:staffId": `cover/new/${coverRequest.data.shiftId}/${coverRequest.data.staffId}`,
     "cover/:requestId": `cover/${coverRequest.data.id}`,
     ":requestId": (await getFirstItem("/leave/requests?statuses=pending")).id,
     ":departmentId": departmentId,

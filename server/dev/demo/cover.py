@@ -1,48 +1,42 @@
-"""One open cover request with two offers, which the demo nurse could also take if possible."""
+"""A shared roster, and one open cover request with two offers that the demo nurse could take."""
 
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from dev.demo.hospital import DemoHospital
 from koridor.core.database import Session
-from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverOffer, CoverRequest
+from koridor.cover.schedules import load_published_schedules
+from koridor.duty.models import DepartmentPhone, DutySettings
 from koridor.shifts.models import PublishedAssignment, PublishedShift
 
 OFFER_AGES = (timedelta(minutes=95), timedelta(minutes=40))
 
 
 async def seed_cover(session: Session, hospital: DemoHospital) -> None:
+    seed_duty_settings(session, hospital)
     nurse_id = hospital.staff["Zeynep Aydın"].id
     member_ids = [member.id for member in hospital.list_members("Yoğun Bakım")[1:]]
-    rows = await session.execute(
-        select(PublishedShift, PublishedAssignment.staff_id, PublishedAssignment.role)
-        .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
-        .where(
-            PublishedShift.department_id == hospital.departments["Yoğun Bakım"].id,
-            # On a Sunday evening, the last published shift has already started.
-            PublishedShift.end_at > hospital.now,
-            PublishedAssignment.staff_id != nurse_id,
-        )
-        .order_by(PublishedShift.start_at.desc())
-    )
-    requests = [
-        CoverRequest.from_shift(shift, staff_id=staff_id, role=role, created_by=staff_id)
-        for shift, staff_id, role in rows
-    ]
+    requests = await list_possible_requests(session, hospital, excluded_id=nurse_id)
     if not requests:
         return
-    conflicts = await find_cover_conflicts(session, requests=requests, staff_ids=member_ids)
+    schedules = await load_published_schedules(session, requests, member_ids)
     offer_ids = {
-        request: [key for key in member_ids if key != nurse_id and not conflicts[request.id, key]]
+        request: [
+            key
+            for key in member_ids
+            if key != nurse_id and schedules.is_feasible(request, key, None)
+        ]
         for request in requests
     }
     request = max(
         requests,
         key=lambda request: (
             len(offer_ids[request]) >= len(OFFER_AGES),
-            conflicts[request.id, nurse_id] is None,
+            schedules.is_feasible(request, nurse_id, None),
+            bool(schedules.list_return_shifts(request, nurse_id)),
         ),
     )
     request.created_at = hospital.now - timedelta(hours=3)
@@ -57,3 +51,37 @@ async def seed_cover(session: Session, hospital: DemoHospital) -> None:
         )
         for staff_id, age in zip(offer_ids[request], OFFER_AGES, strict=False)
     )
+
+
+def seed_duty_settings(session: Session, hospital: DemoHospital) -> None:
+    departments = list(hospital.departments.values())
+    facility_id = departments[0].facility_id
+    session.add(DutySettings(facility_id=facility_id, is_roster_shared=True))
+    session.add_all(
+        DepartmentPhone(
+            department_id=department.id, facility_id=facility_id, phone=f"0312 555 01 {10 + index}"
+        )
+        for index, department in enumerate(departments)
+    )
+
+
+async def list_possible_requests(
+    session: Session, hospital: DemoHospital, *, excluded_id: UUID
+) -> list[CoverRequest]:
+    rows = await session.execute(
+        select(PublishedShift, PublishedAssignment.staff_id, PublishedAssignment.role)
+        .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
+        .where(
+            PublishedShift.department_id == hospital.departments["Yoğun Bakım"].id,
+            # On a Sunday evening, the last published shift has already started.
+            PublishedShift.end_at > hospital.now,
+            PublishedAssignment.staff_id != excluded_id,
+        )
+        .order_by(PublishedShift.start_at.desc())
+    )
+    return [
+        CoverRequest.from_shift(
+            shift, role=role, id=uuid4(), staff_id=staff_id, created_by=staff_id
+        )
+        for shift, staff_id, role in rows
+    ]

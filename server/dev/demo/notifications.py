@@ -11,9 +11,9 @@ from dev.demo.hospital import DemoHospital
 from koridor.core.actor import Role
 from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationKind
-from koridor.cover.eligibility import find_cover_conflicts
 from koridor.cover.models import CoverOffer, CoverRequest
 from koridor.cover.notification_kinds import CoverNotification
+from koridor.cover.schedules import load_published_schedules
 from koridor.directory.models import DepartmentManager
 from koridor.directory.staff_models import Staff, StaffRole
 from koridor.leave.models import LeaveRequest, LeaveStatus
@@ -137,8 +137,8 @@ async def seed_cover_request_entries(seeder: InboxSeeder) -> None:
     for request in await session.scalars(select(CoverRequest)):
         members = select(Staff.id).filter_by(department_id=request.department_id)
         member_ids = list(await session.scalars(members.where(Staff.id != request.staff_id)))
-        conflicts = await find_cover_conflicts(session, requests=[request], staff_ids=member_ids)
-        eligible_ids = [staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]]
+        schedules = await load_published_schedules(session, [request], member_ids)
+        eligible_ids = [colleague.staff_id for colleague in schedules.list_colleagues(request)]
         kind = CoverNotification.COVER_REQUESTED
         seeder.add_entries(kind, request.id, request.created_by, request.created_at, eligible_ids)
 
@@ -149,7 +149,7 @@ async def seed_cover_offer_entries(seeder: InboxSeeder) -> None:
         .join(CoverRequest, CoverRequest.id == CoverOffer.request_id)
         .join(DepartmentManager, DepartmentManager.department_id == CoverRequest.department_id)
     )
-    kind = CoverNotification.COVER_OFFERED
+    kind = CoverNotification.COVER_AWAITS_APPROVAL
     for offer, manager_id in rows:
         seeder.add_entries(kind, offer.request_id, offer.staff_id, offer.created_at, [manager_id])
 

@@ -13,6 +13,7 @@ from koridor.core.domain import Domain
 from koridor.core.errors import CoreErrorCode
 from koridor.cover.domain import COVER_DOMAIN
 from koridor.directory.domain import DIRECTORY_DOMAIN
+from koridor.duty.domain import DUTY_DOMAIN
 from koridor.employment.domain import EMPLOYMENT_DOMAIN
 from koridor.evaluations.domain import EVALUATIONS_DOMAIN
 from koridor.files.domain import FILES_DOMAIN
@@ -54,6 +55,7 @@ DOMAINS = (
     CHECKS_DOMAIN,
     COVER_DOMAIN,
     DIRECTORY_DOMAIN,
+    DUTY_DOMAIN,
     EMPLOYMENT_DOMAIN,
     EVALUATIONS_DOMAIN,
     FILES_DOMAIN,

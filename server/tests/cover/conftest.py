@@ -1,7 +1,14 @@
 import pytest
 
-from tests.support.cover import create_request, offer_cover
+from tests.support.cover import agree_on_swap, create_request, offer_cover
+from tests.support.leave import set_leave_clock
 from tests.support.shifts import Week
+
+
+@pytest.fixture
+def leave_clock(monkeypatch):
+    """Leave cannot be recorded as far ahead as the tests' shifts."""
+    set_leave_clock(monkeypatch, "2080-01-01T07:00+03:00")
 
 
 @pytest.fixture
@@ -23,6 +30,15 @@ async def shift_id(week, admin, nurse):
 
 
 @pytest.fixture
+async def return_shift_id(week, admin, colleague):
+    """A published shift that the colleague leads, in the following week."""
+    next_week = week.get_next_week()
+    shift_id = await next_week.create_shift("Fri 08:00-16:00", leader=colleague)
+    await next_week.publish_shifts(admin)
+    return shift_id
+
+
+@pytest.fixture
 async def request_path(nurse, shift_id):
     """The nurse's open request."""
     return await create_request(nurse, shift_id)
@@ -30,14 +46,27 @@ async def request_path(nurse, shift_id):
 
 @pytest.fixture
 async def offered_path(request_path, colleague):
-    """The nurse's open request, with the colleague's offer."""
+    """The nurse's open request, with the colleague's offer to take the shift."""
     await offer_cover(request_path, colleague)
     return request_path
 
 
 @pytest.fixture
-def list_cover_pushes(list_pushes):
+async def swap_path(request_path, nurse, colleague, return_shift_id):
+    """The nurse's open request, with a swap that both have agreed on."""
+    await agree_on_swap(request_path, nurse, colleague, return_shift_id)
+    return request_path
+
+
+@pytest.fixture
+def list_cover_kinds(hospital):
     async def list_kinds(user):
-        return sorted(push.kind for push in await list_pushes(user) if "cover" in push.kind)
+        """List the user's inbox entries about cover, from the oldest, without their prefix."""
+        rows = await hospital.execute_owner_sql(
+            "SELECT kind FROM notifications WHERE staff_id = :id AND kind LIKE 'cover%'"
+            " ORDER BY created_at",
+            id=user.id,
+        )
+        return [kind.removeprefix("cover_") for (kind,) in rows]
 
     return list_kinds

@@ -1,207 +1,198 @@
-from dataclasses import replace
-from datetime import date
+from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
-from tests.support.cover import accept_offer, create_request, offer_cover, post_request
+from tests.support.cover import (
+    answer_offer,
+    create_request,
+    offer_cover,
+    post_request,
+    put_offer,
+)
 from tests.support.leave import insert_leave
+from tests.support.shifts import MONDAY
 
-WEDNESDAY = date(2080, 1, 3)
-
-
-async def test_a_colleague_lists_the_request_with_the_shift_times(request_path, colleague):
-    [request] = (await colleague.get_json("/cover-requests"))["items"]
-
-    assert (request["startAt"], request["endAt"], request["location"], request["canOffer"]) == (
-        "2080-01-03T05:00:00Z",
-        "2080-01-03T13:00:00Z",
-        "Ward A",
-        True,
-    )
+WEDNESDAY = MONDAY + timedelta(days=2)
 
 
-async def test_a_sick_call_shows_colleagues_no_reason(
-    hospital, manager, nurse, colleague, shift_id
+async def list_colleagues(user, shift_id):
+    options = await user.get_json("/cover-requests/options", shiftId=shift_id, staffId=user.id)
+    return {e["staffId"]: (e["canTake"], e["canSwap"]) for e in options["colleagues"]}
+
+
+async def test_asking_everyone_notifies_only_those_who_could_help(
+    hospital, nurse, colleague, second_colleague, shift_id, list_cover_kinds
 ):
-    await insert_leave(hospital, nurse, WEDNESDAY, WEDNESDAY, type="sick")
-
-    response = await colleague.get(await create_request(manager, shift_id, nurse))
-
-    assert response.json()["staffId"] == nurse.id
-    assert "sick" not in response.text
-    assert "leave" not in response.text
-
-
-async def test_staff_cannot_ask_for_someone_else_on_their_shift(week, admin, nurse, colleague):
-    shift_id = await week.create_shift(leader=nurse)
-    await week.assign_staff(shift_id, colleague)
-    await week.publish_shifts(admin)
-
-    assert (await post_request(colleague, shift_id, nurse)).status_code == 403
-
-
-async def test_an_unpublished_shift_has_no_cover(week, manager, nurse):
-    shift_id = await week.create_shift(leader=nurse)
-
-    assert (await post_request(manager, shift_id, nurse)).status_code == 404
-
-
-async def test_an_unassigned_person_has_no_cover(manager, colleague, shift_id):
-    assert (await post_request(manager, shift_id, colleague)).status_code == 404
-
-
-async def test_an_ended_shift_has_no_cover(week, admin, nurse):
-    past_week = replace(week, week_start=date(2024, 1, 1))
-    shift_id = await past_week.create_shift(leader=nurse)
-    await past_week.publish_shifts(admin)
-
-    assert (await post_request(nurse, shift_id)).json()["code"] == "cover_shift_ended"
-
-
-async def test_a_second_request_names_the_first(request_path, nurse, shift_id):
-    error = (await post_request(nurse, shift_id)).json()
-
-    assert error["code"] == "cover_already_requested"
-    assert request_path.endswith(error["params"]["requestId"])
-
-
-async def test_a_person_from_another_department_asks_for_their_shift(
-    week, admin, other_department_nurse
-):
-    shift_id = await week.create_shift(leader=other_department_nurse)
-    await week.publish_shifts(admin)
-
-    await create_request(other_department_nurse, shift_id)
-
-    assert len((await other_department_nurse.get_json("/cover-requests"))["items"]) == 1
-
-
-async def test_only_managers_and_eligible_colleagues_are_notified(
-    hospital, manager, nurse, colleague, second_colleague, shift_id, list_cover_pushes
-):
-    await insert_leave(hospital, manager, WEDNESDAY, WEDNESDAY)
     await insert_leave(hospital, second_colleague, WEDNESDAY, WEDNESDAY)
 
     await create_request(nurse, shift_id)
 
-    assert await list_cover_pushes(colleague) == ["cover_requested"]
-    assert await list_cover_pushes(manager) == ["cover_requested"]
-    assert await list_cover_pushes(second_colleague) == []
+    assert await list_cover_kinds(colleague) == ["requested"]
+    assert await list_cover_kinds(second_colleague) == []
 
 
-async def test_admins_are_notified_when_the_department_has_no_active_manager(
-    hospital, admin, manager, nurse, colleague, shift_id, list_cover_pushes
-):
-    await hospital.deactivate_user(manager)
-
-    await offer_cover(await create_request(nurse, shift_id), colleague)
-
-    assert await list_cover_pushes(admin) == ["cover_offered", "cover_requested"]
-
-
-async def test_a_requester_from_another_department_refetches_after_publishing(
-    week, admin, colleague, other_department_nurse, connect_socket
-):
-    shift_id = await week.create_shift(leader=other_department_nurse)
+@pytest.mark.usefixtures("request_path")
+async def test_an_unread_request_is_mailed(hospital, colleague, week, admin, nurse):
+    shift_id = await week.create_shift("Fri 08:00-16:00", leader=nurse)
     await week.publish_shifts(admin)
-    request_path = await create_request(other_department_nurse, shift_id)
-    await offer_cover(request_path, colleague)
-    await accept_offer(week.manager, request_path, colleague)
-    socket = await connect_socket(other_department_nurse)
-
-    await week.post_decision(admin, "approve")
-
-    assert {"topics": ["cover"]} in await socket.list_events("query:invalidate")
-
-
-async def test_the_department_refetches_after_a_request(nurse, colleague, shift_id, connect_socket):
-    socket = await connect_socket(colleague)
 
     await create_request(nurse, shift_id)
 
-    assert {"topics": ["cover"]} in await socket.list_events("query:invalidate")
+    assert await hospital.execute_owner_sql(
+        "SELECT DISTINCT mail_priority IS NOT NULL FROM notifications WHERE staff_id = :id",
+        id=colleague.id,
+    ) == [(True,)]
 
 
-@pytest.mark.parametrize(
-    ("held_times", "expected_conflict"),
-    [
-        (["Wed 12:00-20:00"], "overlap"),
-        (["Tue 16:00-00:00"], "rest"),
-        (["Mon 08:00-08:00", "Fri 08:00-08:00", "Sun 08:00-08:00"], "weekly_hours"),
-    ],
-)
-async def test_an_offer_that_breaks_a_rule_is_refused(
-    request_path, week, admin, colleague, held_times, expected_conflict
+async def test_a_request_to_one_colleague_is_hidden_from_the_others(
+    nurse, colleague, second_colleague, shift_id, list_cover_kinds
 ):
-    for times in held_times:
-        await week.create_shift(times, leader=colleague)
-    await week.publish_shifts(admin)
+    path = await create_request(nurse, shift_id, inviteeId=colleague.id)
 
-    error = (await colleague.put(f"{request_path}/offer")).json()
-
-    assert (error["code"], error["params"]["conflict"]) == ("cover_not_eligible", expected_conflict)
+    assert await list_cover_kinds(colleague) == ["invited"]
+    assert (await second_colleague.get(path)).status_code == 403
 
 
-async def test_a_colleague_on_leave_sees_why_they_cannot_offer(hospital, request_path, colleague):
+async def test_a_colleague_who_cannot_help_cannot_be_asked(hospital, nurse, colleague, shift_id):
     await insert_leave(hospital, colleague, WEDNESDAY, WEDNESDAY)
 
-    request = await colleague.get_json(request_path)
+    response = await post_request(nurse, shift_id, inviteeId=colleague.id)
 
-    assert (request["canOffer"], request["ownConflict"]) == (False, "leave")
-
-
-async def test_the_requester_cannot_offer(request_path, nurse):
-    assert (await nurse.put(f"{request_path}/offer")).json()["code"] == "cover_not_eligible"
+    assert response.json()["code"] == "cover_not_eligible"
 
 
-async def test_a_repeated_offer_notifies_once(offered_path, nurse, colleague, list_cover_pushes):
-    await offer_cover(offered_path, colleague)
-
-    assert await list_cover_pushes(nurse) == ["cover_offered"]
-
-
-async def test_an_offer_can_be_withdrawn(offered_path, colleague):
-    response = await colleague.delete(f"{offered_path}/offer")
-
-    assert response.json()["offerStaffIds"] == []
-
-
-async def test_a_transfer_withdraws_the_persons_offer(hospital, offered_path, admin, colleague):
-    await admin.patch(f"/staff/{colleague.id}", json={"departmentId": hospital.other_department_id})
-
-    assert (await admin.get_json(offered_path))["offerStaffIds"] == []
-
-
-async def test_a_deactivated_persons_offer_is_hidden(hospital, offered_path, manager, colleague):
-    await hospital.deactivate_user(colleague)
-
-    assert (await manager.get_json(offered_path))["offerStaffIds"] == []
-
-
-async def test_cancelling_notifies_those_who_offered(
-    offered_path, nurse, colleague, list_cover_pushes
+async def test_the_manager_is_told_when_nobody_can_take_the_shift(
+    hospital, manager, nurse, shift_id, list_cover_kinds
 ):
-    await nurse.post(f"{offered_path}/cancel")
+    await insert_leave(hospital, manager, WEDNESDAY, WEDNESDAY)
 
-    assert "cover_cancelled" in await list_cover_pushes(colleague)
+    await create_request(nurse, shift_id)
 
-
-async def test_a_cancelled_request_takes_no_offers(request_path, nurse, colleague):
-    await nurse.post(f"{request_path}/cancel")
-
-    assert (await colleague.put(f"{request_path}/offer")).json()["code"] == "cover_request_closed"
+    assert await list_colleagues(nurse, shift_id) == {}
+    assert await list_cover_kinds(manager) == ["no_candidates"]
 
 
-async def test_a_colleague_cannot_cancel(request_path, colleague):
-    assert (await colleague.post(f"{request_path}/cancel")).status_code == 403
-
-
-async def test_publishing_without_the_assignment_cancels_its_request(
-    request_path, week, admin, nurse, colleague, shift_id
+async def test_a_person_is_told_of_a_request_on_their_behalf(
+    manager, nurse, shift_id, list_cover_kinds
 ):
-    await week.apply_item("shift.unassign", shiftId=shift_id, staffId=nurse.id)
-    await week.assign_staff(shift_id, colleague, "leader")
+    await create_request(manager, shift_id, nurse)
 
+    assert await list_cover_kinds(nurse) == ["requested_for_you"]
+
+
+async def test_repeating_a_request_returns_the_first(nurse, colleague, shift_id, list_cover_kinds):
+    request_id = str(uuid4())
+
+    paths = {await create_request(nurse, shift_id, id=request_id) for _ in range(2)}
+
+    assert (len(paths), await list_cover_kinds(colleague)) == (1, ["requested"])
+
+
+async def test_a_second_request_for_one_assignment_names_the_first(nurse, shift_id, request_path):
+    error = (await post_request(nurse, shift_id)).json()
+
+    assert request_path.endswith(error["params"]["requestId"])
+
+
+async def test_a_colleague_whose_shift_overlaps_can_only_swap_that_shift(
+    week, admin, nurse, colleague, shift_id
+):
+    overlapping_id = await week.create_shift("Wed 12:00-20:00", leader=colleague)
+    await week.create_shift("Sat 08:00-16:00", leader=colleague)
     await week.publish_shifts(admin)
 
-    assert (await nurse.get_json(request_path))["status"] == "cancelled"
+    request = await colleague.get_json(await create_request(nurse, shift_id))
+
+    assert (request["canTake"], request["ownConflict"]) == (False, "overlap")
+    assert [shift["id"] for shift in request["returnShifts"]] == [overlapping_id]
+
+
+async def test_a_shift_that_the_requester_cannot_work_is_not_listed_for_a_swap(
+    week, admin, nurse, colleague, request_path, return_shift_id
+):
+    next_week = week.get_next_week()
+    await next_week.create_shift("Thu 20:00-04:00", leader=nurse)
+    await next_week.publish_shifts(admin)
+
+    assert (await colleague.get_json(request_path))["returnShifts"] == []
+    response = await put_offer(colleague, request_path, return_shift_id)
+    assert response.json()["code"] == "cover_not_eligible"
+
+
+async def test_excess_hours_exclude_nobody(week, admin, nurse, colleague):
+    for day in ("Mon", "Wed", "Fri"):
+        await week.create_shift(f"{day} 08:00-08:00", leader=colleague)
+    shift_id = await week.create_shift("Sun 08:00-16:00", leader=nurse)
+    await week.publish_shifts(admin)
+
+    assert (await list_colleagues(nurse, shift_id))[colleague.id] == (True, True)
+
+
+async def test_a_draft_excludes_nobody(week, nurse, colleague, shift_id):
+    await week.create_shift("Wed 08:00-16:00", leader=colleague)
+
+    assert (await list_colleagues(nurse, shift_id))[colleague.id] == (True, False)
+
+
+async def test_a_restriction_excludes_a_colleague(hospital, colleague, request_path):
+    await hospital.execute_owner_sql(
+        "INSERT INTO work_restrictions VALUES"
+        " (gen_random_uuid(), :facility_id, :staff_id, 'not_rostered', :day, NULL)",
+        facility_id=hospital.id,
+        staff_id=colleague.id,
+        day=MONDAY,
+    )
+
+    assert (await colleague.get_json(request_path))["ownConflict"] == "unavailable"
+
+
+async def test_a_swap_reaches_the_manager_only_once_the_requester_agrees(
+    manager, nurse, colleague, request_path, return_shift_id
+):
+    await offer_cover(request_path, colleague, return_shift_id=return_shift_id)
+    before = (await manager.get_json("/approvals"))["counts"]["coverRequests"]
+
+    await answer_offer(nurse, request_path, "agree", colleague, return_shift_id)
+
+    assert (before, (await manager.get_json("/approvals"))["counts"]["coverRequests"]) == (0, 1)
+
+
+async def test_agreeing_to_an_offer_that_was_replaced_is_rejected(
+    nurse, colleague, request_path, return_shift_id
+):
+    await offer_cover(request_path, colleague, return_shift_id=return_shift_id)
+    await offer_cover(request_path, colleague)
+
+    response = await answer_offer(nurse, request_path, "agree", colleague, return_shift_id)
+
+    assert response.json()["code"] == "cover_offer_missing"
+
+
+async def test_other_colleagues_do_not_see_an_offer(second_colleague, swap_path):
+    assert (await second_colleague.get_json(swap_path))["offers"] == []
+
+
+async def test_an_offer_needs_an_approver_who_is_not_a_party(
+    hospital, admin, manager, request_path
+):
+    await hospital.execute_owner_sql(
+        "UPDATE staff SET department_id = :department_id WHERE id = :id",
+        department_id=hospital.department_id,
+        id=admin.id,
+    )
+    await hospital.deactivate_user(manager)
+
+    assert (await put_offer(admin, request_path)).json()["code"] == "cover_no_approver"
+
+
+async def test_candidates_rank_by_rest_then_by_the_months_hours(
+    week, admin, manager, colleague, second_colleague, request_path
+):
+    await week.create_shift("Tue 08:00-16:00", leader=manager)
+    await week.create_shift("Sat 08:00-16:00", leader=colleague)
+    await week.publish_shifts(admin)
+
+    candidates = await manager.get_json(f"{request_path}/candidates")
+
+    assert [e["staffId"] for e in candidates] == [second_colleague.id, colleague.id, manager.id]

@@ -25,7 +25,8 @@ async def test_the_demo_has_one_open_request_with_two_offers(empty_app, current_
 
     requests = await execute_sql(
         context.database.owner_engine,
-        "SELECT status, count(*) FROM cover_requests JOIN cover_offers ON request_id = id"
+        "SELECT cover_requests.status, count(*) FROM cover_requests"
+        " JOIN cover_offers ON request_id = id"
         " GROUP BY id",
     )
     assert requests == [("open", 2)]

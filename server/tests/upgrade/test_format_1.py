@@ -5,6 +5,7 @@ import pytest
 # Columns that a migration converts or moves, by table. Each has a test of its own.
 MIGRATED_COLUMNS = {
     "alembic_version": {"version_num"},
+    "cover_requests": {"status", "replacement_id"},
 }
 # Tables whose rows expire within minutes.
 TRANSIENT_TABLES = {"login_codes"}

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { CoverRequestCreate, CoverRequestDetail } from "@/api/generated/api.schemas";
+import type { CoverRequestDetail } from "@/api/generated/api.schemas";
 import { Chip } from "@/components/ui/chip";
 import { COVER_STATE_STYLES } from "@/constants/cover";
-import { useFindPendingCover } from "@/hooks/cover/use-cover-requests";
+import { type CoverAssignment, useFindPendingCover } from "@/hooks/cover/use-cover-requests";
 import { useNow } from "@/hooks/use-now";
 import { getCoverState } from "@/lib/cover/cover-rules";
 
@@ -15,7 +15,7 @@ export function CoverRequestChip({ request }: { request: CoverRequestDetail }): 
 }
 
 /** Marks a person's shift while it has a pending cover request. */
-export function CoverStatusChip(assignment: CoverRequestCreate): ReactElement | null {
+export function CoverStatusChip(assignment: CoverAssignment): ReactElement | null {
   const findPendingCover = useFindPendingCover();
   const request = findPendingCover(assignment);
   return request ? <CoverRequestChip request={request} /> : null;

@@ -3,11 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CoverRequestDetail } from "@/api/generated/api.schemas";
+import { MessageButton } from "@/components/cover/contact-buttons";
 import { CoverRequestChip } from "@/components/cover/cover-status-chip";
 import { RoleChip } from "@/components/shifts/shift-chips";
+import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider } from "@/components/ui/card";
-import { PersonRow } from "@/components/ui/person-row";
+import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { useHolderText } from "@/hooks/cover/use-holder-text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { getDurationHours } from "@/lib/shifts/periods";
@@ -19,13 +22,14 @@ export function CoverSummaryCard({ request }: { request: CoverRequestDetail }): 
   const { getDepartment } = useDirectory();
   const { formatShiftDay, formatTimeRange, formatHours } = useShiftFormatters();
   const getStaffName = useStaffName();
-  const { staffId, createdBy, replacementId } = request;
+  const holderText = useHolderText(request);
+  const { staffId, createdBy, holderId, approverId } = request;
 
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap gap-2">
         <CoverRequestChip request={request} />
-        <RoleChip role={request.role} />
+        {request.role !== "participant" && <RoleChip role={request.role} />}
       </View>
       <View className="gap-0.5">
         <Text variant="strong">{formatShiftDay(request)}</Text>
@@ -41,22 +45,18 @@ export function CoverSummaryCard({ request }: { request: CoverRequestDetail }): 
         </Text>
       </View>
       <Divider />
-      <View className="-my-2">
-        <PersonRow
+      <View className="-my-2" aria-live="polite">
+        <ListRow
           isPadded={false}
-          staffId={staffId}
+          leading={<Avatar staffId={holderId ?? staffId} size={38} />}
+          title={holderText}
+          trailing={<MessageButton staffId={holderId ?? staffId} />}
           description={joinDetails(
-            t("cover.originalHolder"),
-            createdBy !== staffId && t("cover.requestedBy", { name: getStaffName(createdBy) }),
+            (createdBy !== staffId || holderId !== staffId) &&
+              t("cover.requestedBy", { name: getStaffName(createdBy) }),
+            approverId && t("cover.approvedBy", { name: getStaffName(approverId) }),
           )}
         />
-        {replacementId !== null && (
-          <PersonRow
-            isPadded={false}
-            staffId={replacementId}
-            description={t("cover.replacement")}
-          />
-        )}
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { SetupChecklist } from "@/api/generated/api.schemas";
+import { ShareRosterRow } from "@/components/duty/share-roster-row";
 import { AddStaffSheet } from "@/components/staff/add-staff-sheet";
 import { Card } from "@/components/ui/card";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -77,6 +78,7 @@ export function SetupCard({ checklist }: { checklist: SetupChecklist }): ReactEl
           onPress={onPress}
         />
       ))}
+      <ShareRosterRow />
       <AddStaffSheet {...addStaffSheet.props} />
     </Card>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OnDutyButton } from "@/components/duty/on-duty-button";
 import { MonthBar } from "@/components/rosters/month-bar";
 import { MonthEditor } from "@/components/rosters/month-editor";
 import { MonthMenu } from "@/components/rosters/month-menu";
@@ -48,6 +49,7 @@ export function MonthPlanner({
       actions={
         month && (
           <>
+            <OnDutyButton />
             <MonthMenu month={month} />
             <IconButton
               icon="autoFill"

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RestrictionKind } from "@/api/generated/api.schemas";
+import { SickCallRow } from "@/components/cover/sick-call-row";
 import { MonthTotalsRow } from "@/components/rosters/month-totals-row";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
@@ -36,6 +37,7 @@ export function PersonSheet({ row, monthStart, ...visibility }: PersonSheetProps
       subtitle={joinDetails(getStaff(staffId)?.title, formatMonth(monthStart))}
     >
       <MonthTotalsRow totals={getPersonTotals(row, monthStart)} />
+      <SickCallRow staffId={staffId} onLeave={visibility.onClose} />
       {isManaged && (
         <ListRow
           isPadded={false}

@@ -10,7 +10,8 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { SheetVisibility } from "@/components/ui/sheet";
 import { SHIFT_ROLE_STYLES } from "@/constants/shifts";
-import { useRequestCover } from "@/hooks/cover/use-request-cover";
+import { useOpenCover } from "@/hooks/cover/use-request-cover";
+import { useSickCallAction } from "@/hooks/cover/use-sick-call-action";
 import { useShiftActions } from "@/hooks/shifts/use-shift-actions";
 import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
@@ -38,7 +39,8 @@ export function ManagedShiftSheet({
   const getStaffName = useStaffName();
   const now = useNow();
   const { setRole, removeMember, deleteShifts } = useShiftActions(week);
-  const requestCover = useRequestCover();
+  const openCover = useOpenCover();
+  const buildSickCallAction = useSickCallAction();
   const memberSheet = useValueSheet<ShiftMember>();
   const { departmentId, weekStart } = week;
   const leaderId = getLeaderId(shift);
@@ -61,13 +63,15 @@ export function ManagedShiftSheet({
         onPress: () => setRole(shift, staffId, role),
       }));
     const coverAction: MenuAction = {
-      title: t("shifts.member.askForCover"),
+      title: t("cover.ask.title"),
       icon: "swap",
       tone: "info",
-      onPress: () => closeAndRun(() => requestCover.runAction({ shiftId: shift.id, staffId })),
+      onPress: () => closeAndRun(() => openCover({ shiftId: shift.id, staffId })),
     };
+    const sickCallAction = buildSickCallAction(staffId, visibility.onClose);
     return [
       ...actions,
+      ...(sickCallAction ? [sickCallAction] : []),
       ...(canRequestCover(week, shift, staffId, now) ? [coverAction] : []),
       {
         title: t("shifts.member.remove"),

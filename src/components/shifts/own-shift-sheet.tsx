@@ -5,7 +5,8 @@ import { ShiftSheet } from "@/components/shifts/shift-sheet";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import type { SheetVisibility } from "@/components/ui/sheet";
-import { useRequestCover } from "@/hooks/cover/use-request-cover";
+import { useFindPendingCover } from "@/hooks/cover/use-cover-requests";
+import { useOpenCover } from "@/hooks/cover/use-request-cover";
 import type { OwnShift } from "@/hooks/shifts/use-own-shifts";
 import { useNow } from "@/hooks/use-now";
 import { useDirectory } from "@/providers/directory-provider";
@@ -20,17 +21,19 @@ interface OwnShiftActionsProps {
 export function OwnShiftActions({ shift, onLeave }: OwnShiftActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const { currentStaff } = useDirectory();
-  const requestCover = useRequestCover();
+  const openCover = useOpenCover();
+  const assignment = { shiftId: shift.id, staffId: currentStaff.id };
+  const request = useFindPendingCover()(assignment);
   const now = useNow();
   if (Date.parse(shift.endAt) <= now) return null;
   return (
     <Button
-      label={t("shifts.own.askForCover")}
+      label={t(request ? "cover.openRequest" : "cover.ask.title")}
       icon="swap"
       variant="secondary"
       onPress={() => {
         onLeave?.();
-        void requestCover.runAction({ shiftId: shift.id, staffId: currentStaff.id });
+        openCover(assignment);
       }}
     />
   );

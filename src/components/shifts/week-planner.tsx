@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OnDutyButton } from "@/components/duty/on-duty-button";
 import { AssignSheet, type AssignTarget } from "@/components/shifts/assign-sheet";
 import { CopyWeekSheet } from "@/components/shifts/copy-week-sheet";
 import { SelectionBar } from "@/components/shifts/selection-bar";
@@ -51,6 +52,7 @@ export function WeekPlanner({
       actions={
         week && (
           <>
+            <OnDutyButton />
             <WeekMenu week={week} onCopy={copySheet.open} onChangeWeek={changeWeek} />
             <IconButton
               icon="add"

@@ -51,13 +51,10 @@ export function useApprovalSummary(approval: PendingApproval): ApprovalSummary {
       };
     }
     case "cover_request": {
-      const { staffId, startAt, endAt, offerStaffIds } = approval.coverRequest;
+      const { staffId, startAt, endAt, location } = approval.coverRequest;
       return {
         title: getStaffName(staffId),
-        description: joinDetails(
-          formatTimeRange({ startAt, endAt }),
-          t("approvals.offers", { count: offerStaffIds.length }),
-        ),
+        description: joinDetails(formatTimeRange({ startAt, endAt }), location),
         requesterId: staffId,
         openDetail: () => navigation.navigate("CoverRequest", { requestId: approval.id }),
       };

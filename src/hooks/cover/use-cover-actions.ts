@@ -1,61 +1,75 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { cancelCoverRequest, offerCover, withdrawCoverOffer } from "@/api/generated/api";
-import type { CoverRequestDetail } from "@/api/generated/api.schemas";
-import type { ButtonProps } from "@/components/ui/button";
-import { useAction } from "@/hooks/use-action";
+import {
+  acceptCoverOffer,
+  agreeToSwap,
+  cancelCoverRequest,
+  declineCoverRequest,
+  offerCover,
+  rejectCoverOffer,
+  withdrawCoverOffer,
+} from "@/api/generated/api";
+import type { CoverHandover, CoverOfferKey, CoverOfferRead } from "@/api/generated/api.schemas";
+import { type Action, useAction } from "@/hooks/use-action";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
-import { useServerMutation } from "@/hooks/use-server-mutation";
-import type { CoverPermissions } from "@/lib/cover/cover-rules";
+import { useRefresh } from "@/hooks/use-refresh";
+import { useStaffName } from "@/hooks/use-staff-name";
 
-export type CoverAction = Pick<ButtonProps, "label" | "icon" | "variant" | "isLoading" | "onPress">;
+export interface CoverActions {
+  offering: Action<[returnShiftId: string | null]>;
+  withdrawal: Action<[]>;
+  agreement: Action<[offer: CoverOfferRead]>;
+  approval: Action<[offer: CoverOfferRead, handover?: CoverHandover]>;
+  rejection: Action<[offer: CoverOfferRead]>;
+  refusal: Action<[]>;
+  cancellation: Action<[]>;
+}
 
-/** What the user may do with the request besides accepting an offer, the main action first. */
-export function useCoverActions(
-  request: CoverRequestDetail,
-  permissions: CoverPermissions,
-): CoverAction[] {
+function getOfferKey({ staffId, returnShift }: CoverOfferRead): CoverOfferKey {
+  return { staffId, returnShiftId: returnShift?.id ?? null };
+}
+
+export function useCoverActions(requestId: string): CoverActions {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const offer = useAction(useServerMutation(offerCover, ["cover"]));
-  const withdrawal = useAction(useServerMutation(withdrawCoverOffer, ["cover"]));
-  const sendCancellation = useServerMutation(cancelCoverRequest, ["cover"]);
-  const cancellation = useConfirmedAction(() => sendCancellation(request.id), {
-    title: t("cover.cancelTitle"),
-    message: t("cover.cancelMessage"),
-    confirmLabel: t("cover.cancelConfirm"),
-    cancelLabel: t("cover.keep"),
-    isDestructive: true,
-  });
+  const getStaffName = useStaffName();
+  const refreshCover = useRefresh("cover");
+  // A rejected write means that the request has changed, so it is refetched after a failure too.
+  const refreshAfter = (write: Promise<unknown>): Promise<unknown> => write.finally(refreshCover);
 
-  const actions: (CoverAction | false)[] = [
-    permissions.canOffer && {
-      label: t("cover.offer"),
-      icon: "swap",
-      isLoading: offer.isRunning,
-      onPress: () => offer.runAction(request.id),
-    },
-    permissions.canWithdraw && {
-      label: t("cover.withdraw"),
-      icon: "undo",
-      variant: "secondary",
-      isLoading: withdrawal.isRunning,
-      onPress: () => withdrawal.runAction(request.id),
-    },
-    permissions.canOpenWeek && {
-      label: t("cover.openWeek"),
-      icon: "calendar",
-      variant: "secondary",
-      onPress: () => navigation.navigate("ShiftWeek", { weekId: request.weekId }),
-    },
-    permissions.canCancel && {
-      label: t("cover.cancel"),
-      icon: "cancel",
-      variant: "danger",
-      isLoading: cancellation.isRunning,
-      onPress: cancellation.runAction,
-    },
-  ];
-  return actions.filter((action) => action !== false);
+  return {
+    offering: useAction((returnShiftId) => refreshAfter(offerCover(requestId, { returnShiftId }))),
+    withdrawal: useAction(() => refreshAfter(withdrawCoverOffer(requestId))),
+    agreement: useAction((offer) => refreshAfter(agreeToSwap(requestId, getOfferKey(offer)))),
+    approval: useAction((offer, handover) =>
+      refreshAfter(
+        acceptCoverOffer(requestId, {
+          ...getOfferKey(offer),
+          confirmedWarnings: offer.warnings,
+          handover,
+        }),
+      ),
+    ),
+    rejection: useConfirmedAction(
+      (offer: CoverOfferRead) => refreshAfter(rejectCoverOffer(requestId, getOfferKey(offer))),
+      ({ staffId }) => ({
+        title: t("cover.reject.title"),
+        message: t("cover.reject.message", { name: getStaffName(staffId) }),
+        confirmLabel: t("cover.reject.confirm"),
+        isDestructive: true,
+      }),
+    ),
+    refusal: useConfirmedAction(() => refreshAfter(declineCoverRequest(requestId)), {
+      title: t("cover.decline.title"),
+      message: t("cover.decline.message"),
+      confirmLabel: t("cover.decline.confirm"),
+      isDestructive: true,
+    }),
+    cancellation: useConfirmedAction(() => refreshAfter(cancelCoverRequest(requestId)), {
+      title: t("cover.cancel.title"),
+      message: t("cover.cancel.message"),
+      confirmLabel: t("cover.cancel.confirm"),
+      cancelLabel: t("cover.cancel.keep"),
+      isDestructive: true,
+    }),
+  };
 }

@@ -1,10 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
-import type { CoverRequestCreate, CoverRequestDetail } from "@/api/generated/api.schemas";
+import type { CoverRequestDetail } from "@/api/generated/api.schemas";
 import type { QueryResult } from "@/components/ui/query-state";
 import { useNow } from "@/hooks/use-now";
-import { isCoverPending } from "@/lib/cover/cover-rules";
+import { isCoverOpen } from "@/lib/cover/cover-rules";
 import { coverRequestsQuery, getCoverRequestQuery } from "@/offline/cover/cover-queries";
+
+export type CoverAssignment = Pick<CoverRequestDetail, "shiftId" | "staffId">;
 
 /** The requests whose shift has not ended. */
 export function useCoverRequests(): QueryResult<CoverRequestDetail[]> {
@@ -20,15 +22,15 @@ export function useCoverRequest(requestId: string): QueryResult<CoverRequestDeta
   return { data: data ?? offlineRequest, error, refetch };
 }
 
-/** Returns a function that finds the pending request of one person's shift. */
+/** Returns a function that finds the open request of one person's shift. */
 export function useFindPendingCover(): (
-  assignment: CoverRequestCreate,
+  assignment: CoverAssignment,
 ) => CoverRequestDetail | undefined {
   const { data: requests } = useCoverRequests();
   const now = useNow();
   return ({ shiftId, staffId }) =>
     requests?.find(
       (request) =>
-        request.shiftId === shiftId && request.staffId === staffId && isCoverPending(request, now),
+        request.shiftId === shiftId && request.staffId === staffId && isCoverOpen(request, now),
     );
 }

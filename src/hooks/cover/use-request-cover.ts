@@ -1,20 +1,29 @@
-import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import { convertToAppError } from "@/api/errors";
 import { createCoverRequest } from "@/api/generated/api";
 import type { CoverRequestCreate } from "@/api/generated/api.schemas";
-import { useFindPendingCover } from "@/hooks/cover/use-cover-requests";
+import { type CoverAssignment, useFindPendingCover } from "@/hooks/cover/use-cover-requests";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useServerMutation } from "@/hooks/use-server-mutation";
-import { useStaffName } from "@/hooks/use-staff-name";
-import { useDirectory } from "@/providers/directory-provider";
-import { useConfirmation } from "@/providers/sheet-provider";
+
+/** Returns a function that opens the assignment's request, or else the screen that makes one. */
+export function useOpenCover(): (assignment: CoverAssignment) => void {
+  const navigation = useNavigation();
+  const findPendingCover = useFindPendingCover();
+  return ({ shiftId, staffId }) => {
+    const request = findPendingCover({ shiftId, staffId });
+    if (request) navigation.navigate("CoverRequest", { requestId: request.id });
+    else navigation.navigate("NewCoverRequest", { shiftId, staffId });
+  };
+}
 
 /** Resolves with the id of the new request, or of the one that someone else made first. */
-async function getOrCreateRequestId(assignment: CoverRequestCreate): Promise<string> {
+async function getOrCreateRequestId(values: CoverRequestCreate): Promise<string> {
   try {
-    return (await createCoverRequest(assignment)).id;
+    return (await createCoverRequest(values)).id;
   } catch (cause) {
     const { code, params } = convertToAppError(cause);
     if (code !== "cover_already_requested") throw cause;
@@ -22,31 +31,16 @@ async function getOrCreateRequestId(assignment: CoverRequestCreate): Promise<str
   }
 }
 
-/** Opens the assignment's cover request. Without one, it confirms and creates it first. */
-export function useRequestCover(): Action<[CoverRequestCreate]> {
-  const { t } = useTranslation();
+/** Asks one colleague, or everyone for null, and replaces the screen with the request. */
+export function useRequestCover({
+  shiftId,
+  staffId,
+}: CoverAssignment): Action<[inviteeId: string | null]> {
   const navigation = useNavigation();
-  const { currentStaff } = useDirectory();
-  const getStaffName = useStaffName();
-  const requestConfirmation = useConfirmation();
-  const findPendingCover = useFindPendingCover();
+  const [id] = useState(randomUUID);
   const sendRequest = useServerMutation(getOrCreateRequestId, ["cover"]);
-
-  async function confirmAndCreate(assignment: CoverRequestCreate): Promise<string | undefined> {
-    const subject = assignment.staffId === currentStaff.id ? "own" : "other";
-    const name = getStaffName(assignment.staffId);
-    const isConfirmed = await requestConfirmation({
-      title: t(`cover.confirmRequest.${subject}.title`, { name }),
-      message: t(`cover.confirmRequest.${subject}.message`),
-      confirmLabel: t("cover.sendRequest"),
-    });
-    return isConfirmed ? sendRequest(assignment) : undefined;
-  }
-
-  return useAction(async ({ shiftId, staffId }) => {
-    const assignment = { shiftId, staffId };
-    const requestId = findPendingCover(assignment)?.id ?? (await confirmAndCreate(assignment));
-    if (!requestId) return false;
-    navigation.navigate("CoverRequest", { requestId });
+  return useAction(async (inviteeId) => {
+    const requestId = await sendRequest({ id, shiftId, staffId, inviteeId });
+    navigation.dispatch(StackActions.replace("CoverRequest", { requestId }));
   });
 }

@@ -29,8 +29,6 @@ export const approvals = {
     privacy_request_other: "{{count}}\u00a0privacy requests",
   },
   filled: "{{assignmentCount}} of {{totalHeadcount}} filled",
-  offers_one: "{{count}} offer",
-  offers_other: "{{count}} offers",
   privacyKinds: { data: "Asks for a copy of their data", deletion: "Asks to delete their account" },
   startsOn: "Start: {{day}}",
   dueOn: "Deadline: {{day}}",

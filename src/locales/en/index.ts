@@ -10,6 +10,7 @@ import { checks, checksErrors } from "@/locales/en/checks";
 import { common, commonErrors } from "@/locales/en/common";
 import { cover, coverErrors } from "@/locales/en/cover";
 import { directory, directoryErrors } from "@/locales/en/directory";
+import { duty } from "@/locales/en/duty";
 import { evaluations, evaluationsErrors } from "@/locales/en/evaluations";
 import { files, filesErrors } from "@/locales/en/files";
 import { history } from "@/locales/en/history";
@@ -43,6 +44,7 @@ export const en = {
   checks,
   common,
   cover,
+  duty,
   evaluations,
   files,
   history,

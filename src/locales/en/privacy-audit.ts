@@ -38,6 +38,7 @@ export const audit = {
     leave_shortened: "Leave shortened",
     leave_balance_adjusted: "Leave balance adjusted",
     worked_hours_corrected: "Worked hours corrected",
+    cover_approved: "Cover approved",
     shift_week_approved: "Schedule approved",
     shift_week_returned: "Schedule returned",
     announcement_published: "Announcement published",
@@ -76,6 +77,7 @@ export const audit = {
     timeZone: "time zone",
     currency: "currency",
     leaveCounting: "how leave is counted",
+    isRosterShared: "roster sharing",
     minRestHours: "minimum rest",
   },
 };

@@ -127,7 +127,6 @@ export const shifts = {
     },
     replacesLeader: "{{name}} becomes a participant",
     remove: "Remove from shift",
-    askForCover: "Ask for cover",
     removeTitle: "Remove {{name}} from this shift?",
     removeConfirm: "Yes, remove",
   },
@@ -210,7 +209,6 @@ export const shifts = {
     beingRevised: "Being revised",
     beingRevisedMessage:
       "This week is being revised. The shift stands until a change is published.",
-    askForCover: "Ask for cover",
     changes: { added: "New", edited: "Changed", deleted: "Removed" },
     reminderTitle: "Your shift starts soon",
   },

@@ -31,8 +31,6 @@ export const approvals: typeof en.approvals = {
     privacy_request_other: "{{count}}\u00a0başvuru",
   },
   filled: "{{assignmentCount}}/{{totalHeadcount}} dolu",
-  offers_one: "{{count}} teklif",
-  offers_other: "{{count}} teklif",
   privacyKinds: {
     data: "Verilerinin kopyasını istiyor",
     deletion: "Hesabının silinmesini istiyor",

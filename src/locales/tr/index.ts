@@ -9,6 +9,7 @@ import { checks, checksErrors } from "@/locales/tr/checks";
 import { common, commonErrors } from "@/locales/tr/common";
 import { cover, coverErrors } from "@/locales/tr/cover";
 import { directory, directoryErrors } from "@/locales/tr/directory";
+import { duty } from "@/locales/tr/duty";
 import { evaluations, evaluationsErrors } from "@/locales/tr/evaluations";
 import { files, filesErrors } from "@/locales/tr/files";
 import { history } from "@/locales/tr/history";
@@ -42,6 +43,7 @@ export const tr = {
   checks,
   common,
   cover,
+  duty,
   evaluations,
   files,
   history,

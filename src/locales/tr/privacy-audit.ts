@@ -41,6 +41,7 @@ export const audit: typeof en.audit = {
     leave_shortened: "İzin kısaltıldı",
     leave_balance_adjusted: "İzin bakiyesi düzeltildi",
     worked_hours_corrected: "Çalışılan saat düzeltildi",
+    cover_approved: "Vardiya devri onaylandı",
     shift_week_approved: "Vardiya planı onaylandı",
     shift_week_returned: "Vardiya planı iade edildi",
     announcement_published: "Duyuru yayınlandı",
@@ -79,6 +80,7 @@ export const audit: typeof en.audit = {
     timeZone: "saat dilimi",
     currency: "para birimi",
     leaveCounting: "izin hesabı",
+    isRosterShared: "nöbet listesi paylaşımı",
     minRestHours: "en az dinlenme süresi",
   },
 };

@@ -1,6 +1,4 @@
 import { AutofillScreen } from "@/screens/autofill/autofill-screen";
-import { CoverRequestListScreen } from "@/screens/cover/cover-request-list-screen";
-import { CoverRequestScreen } from "@/screens/cover/cover-request-screen";
 import { DayOffRequestsScreen } from "@/screens/rosters/day-off-requests-screen";
 import { MonthReviewScreen } from "@/screens/rosters/month-review-screen";
 import { RosterSettingsScreen } from "@/screens/rosters/roster-settings-screen";
@@ -17,7 +15,5 @@ export const rosteringRoutes = {
   RosterSettings: { screen: RosterSettingsScreen, linking: "roster-settings/:departmentId" },
   StaffRules: { screen: StaffRulesScreen, linking: "staff-rules/:staffId" },
   DayOffRequests: { screen: DayOffRequestsScreen, linking: "day-off-requests/:monthStart" },
-  CoverRequests: { screen: CoverRequestListScreen, linking: "cover" },
-  CoverRequest: { screen: CoverRequestScreen, linking: "cover/:requestId" },
   Timesheet: { screen: TimesheetScreen, linking: "timesheets/:departmentId" },
 };

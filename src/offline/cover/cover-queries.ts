@@ -1,9 +1,22 @@
-import { getCoverRequest, listCoverCandidates, listCoverRequests } from "@/api/generated/api";
-import type { CoverCandidate, CoverRequestDetail } from "@/api/generated/api.schemas";
+import {
+  getCoverOptions,
+  getCoverRequest,
+  listCoverCandidates,
+  listCoverRequests,
+  listSickCallShifts,
+} from "@/api/generated/api";
+import type {
+  CoverCandidate,
+  CoverOptions,
+  CoverRequestDetail,
+  GetCoverOptionsParams,
+  ListSickCallShiftsParams,
+  SickCallShift,
+} from "@/api/generated/api.schemas";
 import { fetchAllPages } from "@/api/pagination";
 import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
-/** The requests that are neither cancelled nor past, earliest shift first. */
+/** The open requests and the user's own filled ones, earliest shift first. */
 export const coverRequestsQuery = defineQuery(["cover", "offline-set"], () =>
   fetchAllPages(listCoverRequests),
 );
@@ -14,4 +27,19 @@ export function getCoverRequestQuery(requestId: string): QueryDefinition<CoverRe
 
 export function getCoverCandidatesQuery(requestId: string): QueryDefinition<CoverCandidate[]> {
   return defineQuery(["cover", "candidates", requestId], () => listCoverCandidates(requestId));
+}
+
+export function getCoverOptionsQuery({
+  shiftId,
+  staffId,
+}: GetCoverOptionsParams): QueryDefinition<CoverOptions> {
+  return defineQuery(["cover", "options", shiftId, staffId], () =>
+    getCoverOptions({ shiftId, staffId }),
+  );
+}
+
+export function getSickCallShiftsQuery(
+  params: ListSickCallShiftsParams,
+): QueryDefinition<SickCallShift[]> {
+  return defineQuery(["shifts", "sick-call", params], () => listSickCallShifts(params));
 }

@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import type { FacilityUpdate } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
+import { ShareRosterRow } from "@/components/duty/share-roster-row";
+import { Card } from "@/components/ui/card";
 import { FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
@@ -83,6 +85,9 @@ export function FacilitySettingsScreen(): ReactElement {
         hint={t("directory.facility.weeklyHoursHint")}
         inputMode="numeric"
       />
+      <Card isPadded={false}>
+        <ShareRosterRow />
+      </Card>
     </FormScreen>
   );
 }

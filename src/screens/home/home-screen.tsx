@@ -5,6 +5,8 @@ import { UnconfirmedAnnouncements } from "@/components/announcements/unconfirmed
 import { ApprovalsCard } from "@/components/approvals/approvals-card";
 import { ScanButton } from "@/components/assets/scan-button";
 import { OwnChecksSection } from "@/components/checks/own-checks-section";
+import { AwaitingCoverSection } from "@/components/cover/awaiting-cover-section";
+import { ShortUnitsCard } from "@/components/duty/short-units-card";
 import { CountsCard, CountsSkeleton } from "@/components/home/counts-card";
 import { DepartmentsSection } from "@/components/home/departments-section";
 import { Greeting } from "@/components/home/greeting";
@@ -29,6 +31,7 @@ export function HomeScreen(): ReactElement {
     "home",
     "announcements",
     "approvals",
+    "cover",
     "notifications",
     "shifts",
     "tasks",
@@ -49,6 +52,8 @@ export function HomeScreen(): ReactElement {
         <NextTicketsSection />
         <MaintenanceCostCard />
         <NextShiftCard />
+        <AwaitingCoverSection />
+        <ShortUnitsCard />
         <OwnChecksSection />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}

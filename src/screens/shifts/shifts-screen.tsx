@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
+import { OnDutyButton } from "@/components/duty/on-duty-button";
 import { MonthPlanner } from "@/components/rosters/month-planner";
 import { OwnMonth } from "@/components/rosters/own-month";
 import { OwnShiftList } from "@/components/shifts/own-shift-list";
@@ -36,6 +37,7 @@ export function ShiftsScreen({
     <TabScreen
       title={t("common.tabs.Shifts")}
       subtitle={isOwnView ? t("shifts.own.subtitle") : directory.facility.name}
+      actions={<OnDutyButton />}
       toolbar={directory.isManagerOrAdmin && <ViewSwitch params={params} onChange={changeParams} />}
     >
       {isOwnView ? (

@@ -1,11 +1,32 @@
-import type { CoverRequestDetail } from "@/api/generated/api.schemas";
-import { getCoverPermissions, getCoverState, isCoverRelevant } from "@/lib/cover/cover-rules";
+import type { CoverOfferRead, CoverRequestDetail } from "@/api/generated/api.schemas";
+import {
+  findHandoverInstant,
+  getCoverPermissions,
+  getCoverState,
+  getOfferState,
+  isAwaitingViewer,
+} from "@/lib/cover/cover-rules";
 
-import { buildTestDirectory } from "../../support/directory";
+const BEFORE_SHIFT = Date.parse("2027-01-10T06:00:00Z");
+const SHIFT_END = Date.parse("2027-01-12T05:00:00Z");
 
-const DURING_SHIFT = Date.parse("2027-01-11T06:00:00Z");
-const SHIFT_END = Date.parse("2027-01-11T13:00:00Z");
+function buildViewer(id: string) {
+  return { currentStaff: { id }, isManagerOf: () => id === "manager" };
+}
 
+function buildOffer(overrides: Partial<CoverOfferRead> = {}): CoverOfferRead {
+  return {
+    staffId: "colleague",
+    status: "agreed",
+    returnShift: null,
+    returnHolderId: null,
+    isFeasible: true,
+    warnings: [],
+    ...overrides,
+  };
+}
+
+/** The nurse's 24-hour shift from 08:00 in Istanbul. */
 function buildRequest(overrides: Partial<CoverRequestDetail> = {}): CoverRequestDetail {
   return {
     id: "request",
@@ -15,14 +36,20 @@ function buildRequest(overrides: Partial<CoverRequestDetail> = {}): CoverRequest
     staffId: "nurse",
     role: "participant",
     startAt: "2027-01-11T05:00:00Z",
-    endAt: "2027-01-11T13:00:00Z",
+    endAt: "2027-01-12T05:00:00Z",
     location: "",
     status: "open",
-    offerStaffIds: [],
+    inviteeId: null,
     replacementId: null,
+    handoverAt: null,
+    approverId: null,
     createdBy: "nurse",
     createdAt: "2027-01-10T05:00:00Z",
-    canOffer: false,
+    holderId: "nurse",
+    isHolderUnavailable: false,
+    offers: [],
+    canTake: false,
+    returnShifts: [],
     ownConflict: null,
     ...overrides,
   };
@@ -30,45 +57,67 @@ function buildRequest(overrides: Partial<CoverRequestDetail> = {}): CoverRequest
 
 test.each([
   ["open", "expired"],
-  ["accepted", "expired"],
   ["filled", "filled"],
-  ["cancelled", "cancelled"],
-] as const)("when its shift ends, status %s is shown as %s", (status, expectedState) => {
-  expect(getCoverState(buildRequest({ status }), SHIFT_END)).toBe(expectedState);
+] as const)("once its shift has ended, a request that is %s shows as %s", (status, expected) => {
+  expect(getCoverState(buildRequest({ status }), SHIFT_END)).toBe(expected);
 });
 
 test.each([
-  ["nurse", "nurse", true],
-  ["nurse", "manager", false],
-  ["colleague", "nurse", false],
-  ["manager", "nurse", true],
-])("viewer %s, request created by %s: canCancel is %s", (viewerId, createdBy, expected) => {
-  const viewer = buildTestDirectory(viewerId);
+  [true, "awaiting_approval"],
+  [false, "open"],
+])("with an agreed offer whose isFeasible is %s, a request is %s", (isFeasible, expected) => {
+  const request = buildRequest({ offers: [buildOffer({ isFeasible })] });
 
-  const { canCancel } = getCoverPermissions(buildRequest({ createdBy }), viewer, DURING_SHIFT);
-
-  expect(canCancel).toBe(expected);
+  expect(getCoverState(request, BEFORE_SHIFT)).toBe(expected);
 });
 
-test("a cached request takes no offer after its shift has ended", () => {
-  const viewer = buildTestDirectory("colleague");
+test.each([
+  ["proposed", ["nurse"]],
+  ["agreed", ["manager"]],
+  ["rejected", []],
+] as const)("an offer that is %s waits for %s", (status, expected) => {
+  const request = buildRequest({ canTake: true, offers: [buildOffer({ status })] });
 
-  const { canOffer } = getCoverPermissions(buildRequest({ canOffer: true }), viewer, SHIFT_END);
+  const awaitedIds = ["nurse", "colleague", "manager"].filter((id) =>
+    isAwaitingViewer({ ...request, canTake: id !== "nurse" }, buildViewer(id), BEFORE_SHIFT),
+  );
 
-  expect(canOffer).toBe(false);
+  expect(awaitedIds).toEqual(expected);
 });
 
-test.each<[string, Partial<CoverRequestDetail>, boolean]>([
-  ["nurse", {}, true],
-  ["manager", {}, true],
-  ["colleague", { canOffer: true }, true],
-  ["colleague", { offerStaffIds: ["colleague"] }, true],
-  ["colleague", { ownConflict: "leave" }, false],
-  ["colleague", { status: "accepted", replacementId: "colleague" }, true],
-  ["manager", { status: "accepted", replacementId: "colleague" }, false],
-  ["nurse", { status: "filled", replacementId: "colleague" }, false],
-])("viewer %s, request %j: relevance is %s", (viewerId, overrides, expected) => {
-  const viewer = buildTestDirectory(viewerId);
+test.each([{ staffId: "manager" }, { offers: [buildOffer({ staffId: "manager" })] }])(
+  "a manager who is a party has nothing to approve",
+  (overrides) => {
+    const request = buildRequest({ offers: [buildOffer()], ...overrides });
 
-  expect(isCoverRelevant(buildRequest(overrides), viewer, DURING_SHIFT)).toBe(expected);
+    const permissions = getCoverPermissions(request, buildViewer("manager"), BEFORE_SHIFT);
+
+    expect(permissions.offersToApprove).toEqual([]);
+  },
+);
+
+test("a person cannot cancel the request that a manager made for them", () => {
+  const request = buildRequest({ createdBy: "manager" });
+
+  expect(getCoverPermissions(request, buildViewer("nurse"), BEFORE_SHIFT).canCancel).toBe(false);
+});
+
+test("an offer that lost to another no longer says that it awaits approval", () => {
+  const request = buildRequest({ status: "filled", replacementId: "other" });
+
+  expect(getOfferState(request, buildOffer(), BEFORE_SHIFT)).toBe("closed");
+});
+
+test.each([
+  ["14:00", Date.parse("2027-01-11T11:00:00Z")],
+  ["02:30", Date.parse("2027-01-11T23:30:00Z")],
+  ["08:00", Date.parse("2027-01-11T05:00:00Z")],
+])("a handover at %s falls within the overnight shift", (time, expected) => {
+  expect(Date.parse(findHandoverInstant(buildRequest(), time, "Europe/Istanbul")!)).toBe(expected);
+});
+
+test("a time outside the shift is no handover", () => {
+  const request = buildRequest({ endAt: "2027-01-11T13:00:00Z" });
+
+  expect(findHandoverInstant(request, "16:00", "Europe/Istanbul")).toBeUndefined();
 });

@@ -33,6 +33,7 @@ class AuditAction(StrEnum):
     LEAVE_SHORTENED = auto()
     LEAVE_BALANCE_ADJUSTED = auto()
     WORKED_HOURS_CORRECTED = auto()
+    COVER_APPROVED = auto()
     SHIFT_WEEK_APPROVED = auto()
     SHIFT_WEEK_RETURNED = auto()
     ANNOUNCEMENT_PUBLISHED = auto()

@@ -1,14 +1,18 @@
-from koridor.core.domain import Domain
+from koridor.core.domain import Domain, ScheduledJob
+from koridor.cover import resolution
 from koridor.cover.errors import CoverErrorCode
 from koridor.cover.notification_kinds import CoverNotification
 from koridor.cover.personal_data import PERSONAL_DATA
-from koridor.cover.resolution import resolve_week_requests
-from koridor.cover.router import router
+from koridor.cover.router import router, sick_call_router
+from koridor.cover.sick_calls import handle_leave_approval
 
 COVER_DOMAIN = Domain(
-    routers=[router],
+    routers=[router, sick_call_router],
     error_codes=list(CoverErrorCode),
+    jobs=[ScheduledJob(resolution.expire_requests, resolution.EXPIRY_INTERVAL)],
     notification_kinds=list(CoverNotification),
     personal_data=PERSONAL_DATA,
-    week_publication_handlers=[resolve_week_requests],
+    deactivation_handlers=[resolution.end_deactivated_offers],
+    week_publication_handlers=[resolution.resolve_week_requests],
+    leave_approval_handlers=[handle_leave_approval],
 )

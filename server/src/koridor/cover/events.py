@@ -1,21 +1,24 @@
 """Live updates and notifications of cover requests."""
 
 from collections.abc import Iterable
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from koridor.core.actor import Actor
-from koridor.core.context import AppContext
+from koridor.core.actor import Role
+from koridor.core.clock import get_current_time
 from koridor.core.database import Session
-from koridor.core.notification_kinds import NotificationKind
-from koridor.core.transactions import begin_owner_transaction
-from koridor.cover.eligibility import find_cover_conflicts
+from koridor.core.mailer import MailPriority
 from koridor.cover.models import CoverRequest
 from koridor.cover.notification_kinds import CoverNotification
-from koridor.directory.staff_queries import list_active_member_ids, list_manager_or_admin_ids
+from koridor.directory.staff_queries import list_active_manager_ids, list_active_staff_ids
 from koridor.notifications.service import send_notification
 from koridor.realtime import rooms
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.schemas import QueryTopic
+
+URGENT_SHIFT_WINDOW = timedelta(hours=48)
+# These are mailed when unread however distant the shift is; the others only for an urgent one.
+ALWAYS_MAILED_KINDS = (CoverNotification.COVER_REQUESTED, CoverNotification.COVER_INVITED)
 
 
 def publish_cover_change(session: Session, request: CoverRequest) -> None:
@@ -31,33 +34,46 @@ def publish_cover_change(session: Session, request: CoverRequest) -> None:
     invalidate_queries(session, QueryTopic.APPROVALS, QueryTopic.HOME, rooms=manager_rooms)
 
 
+def get_mail_priority(start_at: datetime) -> MailPriority | None:
+    return MailPriority.ALERT if start_at - get_current_time() < URGENT_SHIFT_WINDOW else None
+
+
 def notify_about_request(
     session: Session,
-    actor: Actor,
+    actor_id: UUID | None,
     request: CoverRequest,
-    kind: NotificationKind,
-    staff_ids: Iterable[UUID],
+    kind: CoverNotification,
+    staff_ids: Iterable[UUID | None],
+    *,
+    return_start_at: datetime | None = None,
 ) -> None:
+    start_at = min(request.start_at, return_start_at or request.start_at)
+    priority = MailPriority.ALERT if kind in ALWAYS_MAILED_KINDS else get_mail_priority(start_at)
     send_notification(
-        session, kind=kind, actor_id=actor.id, record_id=request.id, recipient_ids=staff_ids
+        session,
+        kind=kind,
+        actor_id=actor_id,
+        record_id=request.id,
+        recipient_ids=staff_ids,
+        mail_priority=priority if request.end_at > get_current_time() else None,
     )
 
 
-async def list_cover_approver_ids(session: Session, request: CoverRequest) -> set[UUID]:
-    return await list_manager_or_admin_ids(
+async def list_responsible_ids(
+    session: Session, *, facility_id: UUID, department_id: UUID, excluded_ids: Iterable[UUID]
+) -> set[UUID]:
+    """Return the department's managers outside `excluded_ids`, or else such admins."""
+    excluded = set(excluded_ids)
+    manager_ids = await list_active_manager_ids(session, department_id=department_id) - excluded
+    return manager_ids or (
+        await list_active_staff_ids(session, facility_id=facility_id, role=Role.ADMIN) - excluded
+    )
+
+
+async def list_approver_ids(session: Session, request: CoverRequest, *party_ids: UUID) -> set[UUID]:
+    return await list_responsible_ids(
         session,
         facility_id=request.facility_id,
         department_id=request.department_id,
-        requester_id=request.staff_id,
+        excluded_ids=[request.staff_id, *party_ids],
     )
-
-
-async def notify_eligible_staff(context: AppContext, actor: Actor, request: CoverRequest) -> None:
-    """Choose recipients as the owner: row security hides colleagues' schedules from `actor`."""
-    async with begin_owner_transaction(context) as session:
-        member_ids = await list_active_member_ids(session, department_id=request.department_id)
-        conflicts = await find_cover_conflicts(session, requests=[request], staff_ids=member_ids)
-        eligible_ids = {staff_id for staff_id in member_ids if not conflicts[request.id, staff_id]}
-        approver_ids = await list_cover_approver_ids(session, request)
-        staff_ids = (eligible_ids | approver_ids) - {request.staff_id}
-        notify_about_request(session, actor, request, CoverNotification.COVER_REQUESTED, staff_ids)

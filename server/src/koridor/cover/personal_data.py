@@ -13,6 +13,10 @@ PERSONAL_DATA = PersonalData(
         "coveredShifts": Section(
             CoverRequest.replacement_id, ("id", "start_at", "end_at", "status")
         ),
+        "coverInvitations": Section(
+            CoverRequest.invitee_id, ("id", "start_at", "end_at", "status")
+        ),
+        "approvedCoverRequests": Section(CoverRequest.approver_id, ("id", "start_at", "end_at")),
         "coverOffers": Section(CoverOffer.staff_id),
     },
     text_sources=[TextSource(CoverRequest.facility_id == FACILITY_ID, [CoverRequest.location])],

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
@@ -10,32 +10,47 @@ from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_HOUR
 from koridor.core.pagination import Page, PageQuery, fetch_page
-from koridor.core.periods import get_gap, get_total_duration, has_start_within
+from koridor.core.periods import get_gap
 from koridor.core.records import get_record
-from koridor.cover.eligibility import find_cover_conflict, find_cover_conflicts
-from koridor.cover.models import CoverRequest, CoverStatus
-from koridor.cover.schemas import CoverCandidate, CoverRequestDetail, CoverRequestRead
+from koridor.core.transactions import begin_owner_transaction
+from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest, CoverStatus
+from koridor.cover.records import list_pending_offers, load_offers
+from koridor.cover.schedules import (
+    MAX_MONTH_DURATION,
+    PublishedSchedules,
+    Transfer,
+    load_published_schedules,
+)
+from koridor.cover.schemas import (
+    CoverCandidate,
+    CoverOfferRead,
+    CoverRequestDetail,
+    CoverRequestRead,
+)
+from koridor.cover.warnings import Workloads, list_offer_warnings, load_workloads
+from koridor.directory.staff_models import StaffContact
 from koridor.directory.staff_queries import list_active_member_ids
-from koridor.shifts.availability import load_week_schedules
-from koridor.shifts.models import ShiftWeek
-from koridor.shifts.periods import get_week_range
-from koridor.shifts.rules import StaffSchedule
 
-# Schedules are loaded at least this far on both sides of any shift of the week.
 REST_HORIZON = timedelta(hours=48)
 # Candidates with this much rest or more rank by their hours alone.
 FULL_REST_HOURS = 24.0
 
 
 def select_undecided_cover_requests(actor: Actor) -> Select[CoverRequest]:
-    """Select the requests with an offer that `actor` could accept, earliest shift first."""
+    """Select the requests with an offer that `actor` could approve, earliest shift first."""
+    agreed_offers = select(CoverOffer).where(
+        CoverOffer.request_id == CoverRequest.id,
+        CoverOffer.status == CoverOfferStatus.AGREED,
+        CoverOffer.staff_id != actor.id,
+    )
     return (
         select(CoverRequest)
         .where(
             match_any_id(CoverRequest.department_id, actor.managed_department_ids),
             CoverRequest.end_at > get_current_time(),
             CoverRequest.status == CoverStatus.OPEN,
-            func.cardinality(CoverRequest.offer_staff_ids) > 0,
+            CoverRequest.staff_id != actor.id,
+            agreed_offers.exists(),
         )
         .order_by(CoverRequest.start_at, CoverRequest.id)
     )
@@ -44,12 +59,14 @@ def select_undecided_cover_requests(actor: Actor) -> Select[CoverRequest]:
 async def list_cover_requests(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[CoverRequestDetail]:
-    """List the requests that are neither cancelled nor past, earliest shift first."""
-    is_in_department = match_any_id(CoverRequest.department_id, actor.visible_department_ids)
+    """List the open requests, and the actor's own filled ones, whose shift has not ended."""
+    is_own = or_(CoverRequest.staff_id == actor.id, CoverRequest.replacement_id == actor.id)
     statement = select(CoverRequest).where(
-        or_(is_in_department, CoverRequest.staff_id == actor.id),
+        match_any_id(CoverRequest.department_id, actor.visible_department_ids)
+        | (CoverRequest.staff_id == actor.id),
         CoverRequest.end_at > get_current_time(),
-        CoverRequest.status != CoverStatus.CANCELLED,
+        (CoverRequest.status == CoverStatus.OPEN)
+        | ((CoverRequest.status == CoverStatus.FILLED) & is_own),
     )
     requests, cursor = await fetch_page(
         session, statement, query=query, sort_columns=[CoverRequest.start_at, CoverRequest.id]
@@ -62,76 +79,125 @@ async def get_cover_request(
     session: Session, *, actor: Actor, request_id: UUID
 ) -> CoverRequestDetail:
     request = await get_record(session, CoverRequest, request_id)
-    return await describe_request(session, actor, request)
-
-
-async def describe_request(
-    session: Session, actor: Actor, request: CoverRequest
-) -> CoverRequestDetail:
     return (await describe_requests(session, actor, [request]))[0]
 
 
 async def describe_requests(
     session: Session, actor: Actor, requests: Sequence[CoverRequest]
 ) -> list[CoverRequestDetail]:
-    now = get_current_time()
-    open_requests = [
-        request
-        for request in requests
-        if request.status == CoverStatus.OPEN
-        and request.staff_id != actor.id
-        and request.end_at > now
-    ]
-    conflicts = await find_cover_conflicts(session, requests=open_requests, staff_ids=[actor.id])
-    eligible_ids = {request.id for request in open_requests if not conflicts[request.id, actor.id]}
+    if not requests:
+        return []
+    offers = await load_offers(session, requests)
+    all_offers = [offer for entries in offers.values() for offer in entries]
+    staff_ids = {actor.id, *(offer.staff_id for offer in all_offers)}
+    staff_ids |= {request.replacement_id for request in requests if request.replacement_id}
+    async with begin_owner_transaction(session.context) as owner_session:
+        schedules = await load_published_schedules(owner_session, requests, staff_ids)
+        workloads = None
+        if all_offers and actor.managed_department_ids:
+            workloads = await load_workloads(owner_session, schedules, requests, all_offers)
     return [
-        CoverRequestDetail(
-            **dict(CoverRequestRead.model_validate(request)),
-            can_offer=request.id in eligible_ids and actor.id not in request.offer_staff_ids,
-            own_conflict=conflicts.get((request.id, actor.id)),
-        )
+        describe_request(actor, request, offers[request.id], schedules, workloads)
         for request in requests
     ]
+
+
+def describe_request(
+    actor: Actor,
+    request: CoverRequest,
+    offers: Sequence[CoverOffer],
+    schedules: PublishedSchedules,
+    workloads: Workloads | None,
+) -> CoverRequestDetail:
+    holder_id = schedules.find_holder(request.shift_id, request.staff_id, request.replacement_id)
+    is_asked = (
+        request.is_open and request.staff_id != actor.id and request.invitee_id in (None, actor.id)
+    )
+    conflict = schedules.find_conflict(Transfer(actor.id, request.shift)) if is_asked else None
+    visible_workloads = workloads if actor.is_manager_of(request.department_id) else None
+    return CoverRequestDetail(
+        **dict(CoverRequestRead.model_validate(request)),
+        holder_id=holder_id,
+        is_holder_unavailable=bool(
+            holder_id and schedules.is_unavailable(holder_id, request.shift)
+        ),
+        offers=[describe_offer(request, offer, schedules, visible_workloads) for offer in offers],
+        can_take=is_asked and conflict is None,
+        return_shifts=schedules.list_return_shifts(request, actor.id) if is_asked else [],
+        own_conflict=conflict,
+    )
+
+
+def describe_offer(
+    request: CoverRequest,
+    offer: CoverOffer,
+    schedules: PublishedSchedules,
+    workloads: Workloads | None,
+) -> CoverOfferRead:
+    return_shift = offer.return_shift
+    is_feasible = (
+        request.is_open and offer.is_pending and schedules.is_offer_feasible(request, offer)
+    )
+    warnings = []
+    if is_feasible and workloads:
+        warnings = list_offer_warnings(workloads, request, offer.staff_id, return_shift)
+    return CoverOfferRead(
+        staff_id=offer.staff_id,
+        status=offer.status,
+        return_shift=return_shift,
+        return_holder_id=return_shift
+        and schedules.find_holder(return_shift.id, offer.staff_id, request.staff_id),
+        is_feasible=is_feasible,
+        warnings=warnings,
+    )
 
 
 async def list_cover_candidates(
     session: Session, *, actor: Actor, request_id: UUID
 ) -> list[CoverCandidate]:
-    """List those who offered, then the other members who could, each from the best choice."""
+    """List the members who have not offered and could take the shift outright, best first."""
     request = await get_record(session, CoverRequest, request_id)
-    week = await get_record(session, ShiftWeek, request.week_id)
+    actor.require_manager_of(request.department_id)
+    if not request.is_open:
+        return []
     member_ids = await list_active_member_ids(session, department_id=request.department_id)
-    staff_ids = member_ids.union(request.offer_staff_ids) - {request.staff_id}
-    schedules = await load_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    candidates = [describe_candidate(request, week, schedule) for schedule in schedules.values()]
-    return sorted(
-        (candidate for candidate in candidates if candidate.has_offered or not candidate.conflict),
-        key=get_candidate_rank,
+    async with begin_owner_transaction(session.context) as owner_session:
+        schedules = await load_published_schedules(
+            owner_session, [request], member_ids, reach=MAX_MONTH_DURATION
+        )
+        workloads = await load_workloads(owner_session, schedules, [request], [])
+    member_ids -= {offer.staff_id for offer in await list_pending_offers(session, request)}
+    staff_ids = [key for key in member_ids if schedules.is_feasible(request, key, None)]
+    contacts = select(StaffContact.staff_id, StaffContact.phone).where(
+        match_any_id(StaffContact.staff_id, staff_ids)
     )
+    phones = dict((await session.execute(contacts)).all())
+    candidates = [
+        CoverCandidate(
+            staff_id=staff_id,
+            phone=phones.get(staff_id),
+            rest_hours=get_rest_hours(request, schedules, staff_id),
+            balance_hours=workloads.get_balance_hours(staff_id, request.shift),
+            warnings=list_offer_warnings(workloads, request, staff_id, None),
+        )
+        for staff_id in staff_ids
+    ]
+    return sorted(candidates, key=get_candidate_rank)
 
 
-def describe_candidate(
-    request: CoverRequest, week: ShiftWeek, schedule: StaffSchedule
-) -> CoverCandidate:
-    gaps = (get_gap(request, other) for other in schedule.list_other_shifts(request.shift_id))
-    rest = max(min(gaps, default=REST_HORIZON), timedelta(0))
-    week_range = get_week_range(week.week_start, schedule.time_zone)
-    return CoverCandidate(
-        staff_id=schedule.staff_id,
-        has_offered=schedule.staff_id in request.offer_staff_ids,
-        conflict=find_cover_conflict(schedule, request),
-        rest_hours=rest / ONE_HOUR if rest < REST_HORIZON else None,
-        hours=get_total_duration(s for s in schedule.shifts if has_start_within(s, week_range))
-        / ONE_HOUR,
-        weekly_hours=schedule.max_duration_in_7_days / ONE_HOUR,
-    )
+def get_rest_hours(
+    request: CoverRequest, schedules: PublishedSchedules, staff_id: UUID
+) -> float | None:
+    gaps = (get_gap(request, shift) for shift in schedules.schedules[staff_id].shifts)
+    rest = min(gaps, default=REST_HORIZON)
+    return rest / ONE_HOUR if rest < REST_HORIZON else None
 
 
-def get_candidate_rank(candidate: CoverCandidate) -> tuple[bool, bool, float, float]:
+def get_candidate_rank(candidate: CoverCandidate) -> tuple[int, float, float, UUID]:
     rest_hours = FULL_REST_HOURS if candidate.rest_hours is None else candidate.rest_hours
     return (
-        not candidate.has_offered,
-        candidate.conflict is not None,
+        len(candidate.warnings),
         -min(rest_hours, FULL_REST_HOURS),
-        candidate.hours,
+        candidate.balance_hours,
+        candidate.staff_id,
     )

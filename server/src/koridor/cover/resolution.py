@@ -1,22 +1,226 @@
-"""Keeps cover requests true when their week is published."""
+"""Keeps requests and offers true when published shifts, leave or accounts change."""
 
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from koridor.core.actor import Actor
+from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
+from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.cover.events import publish_cover_change
-from koridor.cover.models import CoverRequest, CoverStatus
+from koridor.core.records import get_record
+from koridor.core.transactions import begin_owner_transaction
+from koridor.cover.events import notify_about_request, publish_cover_change
+from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest, CoverStatus
+from koridor.cover.notification_kinds import CoverNotification
+from koridor.cover.records import (
+    close_request,
+    list_pending_offers,
+    load_offers,
+    lock_department_cover,
+)
+from koridor.cover.schedules import MAX_SWAP_DISTANCE
+from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftRole, ShiftWeek
+from koridor.shifts.rules import ScheduledShift
+
+EXPIRY_INTERVAL = timedelta(minutes=5)
 
 
-async def resolve_week_requests(session: Session, _actor: Actor, week_id: UUID) -> None:
-    pending_requests = await session.scalars(
-        select(CoverRequest).where(
-            CoverRequest.week_id == week_id,
-            CoverRequest.status.in_([CoverStatus.OPEN, CoverStatus.ACCEPTED]),
+class PublishedRoster:
+    """Some published shifts as they are now. A deleted shift has no members."""
+
+    def __init__(
+        self, shifts: Mapping[UUID, PublishedShift], roles: Mapping[UUID, Mapping[UUID, ShiftRole]]
+    ) -> None:
+        self.shifts = shifts
+        self.roles = roles
+
+    def is_unchanged(self, copy: ScheduledShift, staff_id: UUID) -> bool:
+        if staff_id not in self.roles[copy.id]:
+            return False
+        shift = self.shifts[copy.id]
+        return (shift.start_at, shift.end_at) == (copy.start_at, copy.end_at)
+
+    def has_passed(self, shift_id: UUID, giver_id: UUID, taker_id: UUID) -> bool:
+        return taker_id in self.roles[shift_id] and giver_id not in self.roles[shift_id]
+
+    def is_carried_out(self, request: CoverRequest, offer: CoverOffer) -> bool:
+        return self.has_passed(request.shift_id, request.staff_id, offer.staff_id) and (
+            offer.return_shift_id is None
+            or self.has_passed(offer.return_shift_id, offer.staff_id, request.staff_id)
+        )
+
+
+async def load_published_roster(session: Session, shift_ids: set[UUID]) -> PublishedRoster:
+    shifts = await session.scalars(
+        select(PublishedShift)
+        .where(match_any_id(PublishedShift.id, shift_ids))
+        .execution_options(populate_existing=True)
+    )
+    row = PublishedAssignment
+    roles: defaultdict[UUID, dict[UUID, ShiftRole]] = defaultdict(dict)
+    for shift_id, staff_id, role in await session.execute(
+        select(row.shift_id, row.staff_id, row.role).where(match_any_id(row.shift_id, shift_ids))
+    ):
+        roles[shift_id][staff_id] = role
+    return PublishedRoster({shift.id: shift for shift in shifts}, roles)
+
+
+async def resolve_week_requests(session: Session, actor: Actor, week_id: UUID) -> None:
+    week = await get_record(session, ShiftWeek, week_id)
+    await lock_department_cover(session, week.department_id)
+    await reconcile_requests(session, actor, week.department_id)
+
+
+async def reconcile_requests(session: Session, actor: Actor, department_id: UUID) -> None:
+    """Compare the department's open and filled requests with its published shifts."""
+    requests = list(
+        await session.scalars(
+            select(CoverRequest).where(
+                CoverRequest.department_id == department_id,
+                # A past shift may have been swapped for one that is still to come.
+                CoverRequest.end_at > get_current_time() - MAX_SWAP_DISTANCE,
+                CoverRequest.status.in_([CoverStatus.OPEN, CoverStatus.FILLED]),
+            )
         )
     )
-    for request in pending_requests:
+    if not requests:
+        return
+    offers = await load_offers(session, requests)
+    shift_ids = {request.shift_id for request in requests}
+    shift_ids |= {o.return_shift_id for each in offers.values() for o in each if o.return_shift_id}
+    roster = await load_published_roster(session, shift_ids)
+    for request in requests:
+        if request.status == CoverStatus.FILLED:
+            [offer] = [o for o in offers[request.id] if o.staff_id == request.replacement_id]
+            reconcile_filled_request(session, actor, request, offer, roster)
+        else:
+            pending_offers = [offer for offer in offers[request.id] if offer.is_pending]
+            await reconcile_open_request(session, actor, request, pending_offers, roster)
+
+
+def reconcile_filled_request(
+    session: Session,
+    actor: Actor,
+    request: CoverRequest,
+    offer: CoverOffer,
+    roster: PublishedRoster,
+) -> None:
+    if roster.is_carried_out(request, offer):
+        copy_shift_details(session, request, offer.staff_id, roster)
+        return
+    request.status = CoverStatus.SUPERSEDED
+    staff_ids = [request.staff_id, offer.staff_id]
+    notify_about_request(session, actor.id, request, CoverNotification.COVER_SUPERSEDED, staff_ids)
+    publish_cover_change(session, request)
+
+
+async def reconcile_open_request(
+    session: Session,
+    actor: Actor,
+    request: CoverRequest,
+    offers: Sequence[CoverOffer],
+    roster: PublishedRoster,
+) -> None:
+    if roster.is_unchanged(request.shift, request.staff_id):
+        copy_shift_details(session, request, request.staff_id, roster)
+        for offer in offers:
+            if offer.return_shift and not roster.is_unchanged(offer.return_shift, offer.staff_id):
+                outdate_offer(session, actor.id, request, offer)
+    elif chosen := next((o for o in offers if roster.is_carried_out(request, o)), None):
+        # A manager made the offered change in the schedule itself.
+        request.status, request.replacement_id = CoverStatus.FILLED, chosen.staff_id
+        copy_shift_details(session, request, chosen.staff_id, roster)
+        await announce_handover(session, actor.id, request, chosen)
+    else:
+        await close_request(session, actor.id, request, CoverStatus.OUTDATED)
+
+
+def copy_shift_details(
+    session: Session, request: CoverRequest, holder_id: UUID, roster: PublishedRoster
+) -> None:
+    shift = roster.shifts[request.shift_id]
+    details = shift.start_at, shift.end_at, shift.location, roster.roles[shift.id][holder_id]
+    if details != (request.start_at, request.end_at, request.location, request.role):
+        request.start_at, request.end_at, request.location, request.role = details
         publish_cover_change(session, request)
-    await session.execute(select(func.resolve_cover_requests(week_id)))
+
+
+def outdate_offer(
+    session: Session, actor_id: UUID, request: CoverRequest, offer: CoverOffer
+) -> None:
+    offer.status = CoverOfferStatus.OUTDATED
+    staff_ids = [offer.staff_id, request.staff_id]
+    notify_about_request(
+        session, actor_id, request, CoverNotification.COVER_OFFER_OUTDATED, staff_ids
+    )
+    publish_cover_change(session, request)
+
+
+async def announce_handover(
+    session: Session, actor_id: UUID, request: CoverRequest, offer: CoverOffer
+) -> None:
+    party_ids = {request.staff_id, offer.staff_id}
+    volunteer_ids = {other.staff_id for other in await list_pending_offers(session, request)}
+    staff_ids_by_kind = {
+        CoverNotification.COVER_OFFER_DECLINED: volunteer_ids - party_ids,
+        CoverNotification.COVER_APPROVED: {request.created_by} - party_ids - volunteer_ids,
+    }
+    if offer.return_shift_id:
+        staff_ids_by_kind[CoverNotification.COVER_SWAPPED] = party_ids
+    else:
+        staff_ids_by_kind[CoverNotification.COVER_TAKEN] = {offer.staff_id}
+        staff_ids_by_kind[CoverNotification.COVER_HANDED_OVER] = {request.staff_id}
+    for kind, staff_ids in staff_ids_by_kind.items():
+        notify_about_request(
+            session, actor_id, request, kind, staff_ids, return_start_at=offer.return_start_at
+        )
+    publish_cover_change(session, request)
+
+
+async def lock_open_requests(session: Session, actor: Actor) -> list[CoverRequest]:
+    """Lock and return the open requests of the departments that `actor` manages."""
+    statement = select(CoverRequest).where(
+        CoverRequest.status == CoverStatus.OPEN,
+        match_any_id(CoverRequest.department_id, actor.managed_department_ids),
+    )
+    department_ids = await session.scalars(statement.with_only_columns(CoverRequest.department_id))
+    locked_ids = set(department_ids)
+    await lock_department_cover(session, *locked_ids)
+    return list(
+        await session.scalars(
+            statement.where(match_any_id(CoverRequest.department_id, locked_ids)).execution_options(
+                populate_existing=True
+            )
+        )
+    )
+
+
+async def end_deactivated_offers(session: Session, actor: Actor, staff_id: UUID) -> None:
+    """The person's own requests stay open, because their shifts still need someone."""
+    requests = await lock_open_requests(session, actor)
+    offers = await load_offers(session, requests)
+    for request in requests:
+        if request.invitee_id == staff_id:
+            await close_request(session, actor.id, request, CoverStatus.DECLINED)
+            continue
+        for offer in offers[request.id]:
+            takes_return_shift = offer.return_shift_id and request.staff_id == staff_id
+            if offer.is_pending and (offer.staff_id == staff_id or takes_return_shift):
+                outdate_offer(session, actor.id, request, offer)
+
+
+async def expire_requests(context: AppContext) -> None:
+    async with begin_owner_transaction(context) as session:
+        requests = await session.scalars(
+            select(CoverRequest)
+            .filter_by(status=CoverStatus.OPEN)
+            .where(CoverRequest.end_at <= get_current_time())
+            .with_for_update(skip_locked=True)
+        )
+        for request in list(requests):
+            await close_request(session, None, request, CoverStatus.EXPIRED)

@@ -4,16 +4,26 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
-from koridor.cover import queries, service
+from koridor.cover import approval_service, offer_service, queries, service, sick_calls
 from koridor.cover.schemas import (
     CoverAcceptance,
+    CoverAssignmentKey,
     CoverCandidate,
+    CoverOfferKey,
+    CoverOfferWrite,
+    CoverOptions,
     CoverRequestCreate,
     CoverRequestDetail,
+    CoverRequestRead,
+    SickCallQuery,
+    SickCallResult,
+    SickCallShift,
 )
 from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.leave.schemas import SickLeaveCreate
 
 router = APIRouter(prefix="/cover-requests", tags=["cover"])
+sick_call_router = APIRouter(prefix="/sick-calls", tags=["cover"])
 
 
 @router.get("")
@@ -26,10 +36,16 @@ async def list_cover_requests(
 @router.post("", status_code=201)
 async def create_cover_request(
     session: SessionDep, actor: ActorDep, body: CoverRequestCreate
-) -> CoverRequestDetail:
-    return await service.create_cover_request(
-        session, actor=actor, shift_id=body.shift_id, staff_id=body.staff_id
-    )
+) -> CoverRequestRead:
+    request = await service.create_cover_request(session, actor=actor, values=body)
+    return CoverRequestRead.model_validate(request)
+
+
+@router.get("/options")
+async def get_cover_options(
+    session: SessionDep, actor: ActorDep, query: Annotated[CoverAssignmentKey, Query()]
+) -> CoverOptions:
+    return await service.get_cover_options(session, actor=actor, key=query)
 
 
 @router.get("/{request_id}")
@@ -46,29 +62,62 @@ async def list_cover_candidates(
     return await queries.list_cover_candidates(session, actor=actor, request_id=request_id)
 
 
-@router.put("/{request_id}/offer")
-async def offer_cover(session: SessionDep, actor: ActorDep, request_id: UUID) -> CoverRequestDetail:
-    return await service.offer_cover(session, actor=actor, request_id=request_id)
+@router.put("/{request_id}/offer", status_code=204)
+async def offer_cover(
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: CoverOfferWrite
+) -> None:
+    await offer_service.offer_cover(
+        session, actor=actor, request_id=request_id, return_shift_id=body.return_shift_id
+    )
 
 
-@router.delete("/{request_id}/offer")
-async def withdraw_cover_offer(
-    session: SessionDep, actor: ActorDep, request_id: UUID
-) -> CoverRequestDetail:
-    return await service.withdraw_cover_offer(session, actor=actor, request_id=request_id)
+@router.delete("/{request_id}/offer", status_code=204)
+async def withdraw_cover_offer(session: SessionDep, actor: ActorDep, request_id: UUID) -> None:
+    await offer_service.withdraw_cover_offer(session, actor=actor, request_id=request_id)
 
 
-@router.post("/{request_id}/accept")
+@router.post("/{request_id}/agree", status_code=204)
+async def agree_to_swap(
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: CoverOfferKey
+) -> None:
+    await offer_service.agree_to_swap(session, actor=actor, request_id=request_id, key=body)
+
+
+@router.post("/{request_id}/reject", status_code=204)
+async def reject_cover_offer(
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: CoverOfferKey
+) -> None:
+    await offer_service.reject_cover_offer(session, actor=actor, request_id=request_id, key=body)
+
+
+@router.post("/{request_id}/accept", status_code=204)
 async def accept_cover_offer(
     session: SessionDep, actor: ActorDep, request_id: UUID, body: CoverAcceptance
-) -> CoverRequestDetail:
-    return await service.accept_cover_offer(
+) -> None:
+    await approval_service.accept_cover_offer(
         session, actor=actor, request_id=request_id, acceptance=body
     )
 
 
-@router.post("/{request_id}/cancel")
-async def cancel_cover_request(
-    session: SessionDep, actor: ActorDep, request_id: UUID
-) -> CoverRequestDetail:
-    return await service.cancel_cover_request(session, actor=actor, request_id=request_id)
+@router.post("/{request_id}/decline", status_code=204)
+async def decline_cover_request(session: SessionDep, actor: ActorDep, request_id: UUID) -> None:
+    await service.decline_cover_request(session, actor=actor, request_id=request_id)
+
+
+@router.post("/{request_id}/cancel", status_code=204)
+async def cancel_cover_request(session: SessionDep, actor: ActorDep, request_id: UUID) -> None:
+    await service.cancel_cover_request(session, actor=actor, request_id=request_id)
+
+
+@sick_call_router.get("/shifts")
+async def list_sick_call_shifts(
+    session: SessionDep, actor: ActorDep, query: Annotated[SickCallQuery, Query()]
+) -> list[SickCallShift]:
+    return await sick_calls.list_sick_call_shifts(session, actor=actor, query=query)
+
+
+@sick_call_router.post("", status_code=201)
+async def record_sick_call(
+    session: SessionDep, actor: ActorDep, body: SickLeaveCreate
+) -> SickCallResult:
+    return await sick_calls.record_sick_call(session, actor=actor, values=body)

@@ -1,0 +1,33 @@
+export const duty = {
+  title: "On duty now",
+  search: "Unit or leader",
+  totals: { onDuty: "On duty", shortUnits: "Units short", openSlots: "Open places" },
+  staffing: "{{presentCount}} of {{headcount}}",
+  until: "Until {{time}}",
+  noShiftNow: "No shift now",
+  leader: "Shift leader",
+  noLeader: "No leader present",
+  shortLater: "{{times}}: {{count}} short",
+  shortToday_one: "{{count}} unit is short today",
+  shortToday_other: "{{count}} units are short today",
+  asOf: "As of {{time}}. Later swaps and sick calls are missing.",
+  emptyTitle: "No more shifts today",
+  emptyMessage: "A unit appears here once its schedule is published.",
+  phone: {
+    edit: "Edit the number of {{name}}",
+    label: "Unit's phone number",
+    hint: "The desk or ward phone, not anyone's own. Leave it empty to remove it.",
+    invalid: "Enter digits only, such as 0312 555 01 00.",
+  },
+  sharing: {
+    title: "Share the roster",
+    hint: "All staff see who leads each unit now, and their own unit's published month. Leave is never shown.",
+  },
+  roster: {
+    title: "My unit's month",
+    emptyTitle: "Nothing published",
+    emptyMessage: "This month's shifts appear here once they are approved.",
+    search: "Name",
+    showPast: "Show earlier days",
+  },
+};

@@ -1,0 +1,14 @@
+import { getDutyBoard, listSharedShifts } from "@/api/generated/api";
+import type { SharedRosterShift } from "@/api/generated/api.schemas";
+import { defineQuery, type QueryDefinition } from "@/offline/queries";
+
+export const dutyBoardQuery = defineQuery(["shifts", "duty-board"], () => getDutyBoard());
+
+export function getSharedRosterQuery(
+  departmentId: string,
+  month: string,
+): QueryDefinition<SharedRosterShift[]> {
+  return defineQuery(["shifts", "shared-roster", departmentId, month], () =>
+    listSharedShifts({ departmentId, month }),
+  );
+}
