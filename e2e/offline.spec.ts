@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { ApiServer } from "./support/api-server";
 import { DEV_SERVER_ARGUMENTS } from "./support/environment";
 import { expect, test as baseTest } from "./support/fixtures";
@@ -121,6 +123,34 @@ test("an edit from a phone whose clock is slow has the server's time", async ({
 
   const [item] = (await request).postDataJSON().items;
   expect(Math.abs(Date.parse(item.updatedAt) - Date.now())).toBeLessThan(5 * 60_000);
+});
+
+test("a leave request that was rejected is corrected and sent again", async ({
+  hospital,
+  openPhone,
+}) => {
+  const phone = await openPhone(hospital.nurse, "/leave/new");
+  const year = new Date().getFullYear() + 1;
+  await phone.pickDateTime("First day", `${year}-06-01`);
+  await phone.pickDateTime("Last day", `${year}-06-03`);
+  await phone.goOffline();
+  await phone.pressButton("Send request");
+  await phone.getText("You're offline · 1 change waiting").waitFor();
+  await hospital.nurse.sendItem({
+    kind: "leave.request",
+    recordId: randomUUID(),
+    payload: { type: "unpaid", startDate: `${year}-06-03`, endDate: `${year}-06-04` },
+  });
+  await phone.goOnline();
+  await phone.pressButton("Review");
+
+  await phone.pressButton("Edit");
+  await phone.pickDateTime("Last day", `${year}-06-02`);
+  await phone.pressButton("Send request");
+
+  await phone.getButton("Withdraw").waitFor();
+  await phone.openLink("/outbox");
+  await expect(phone.getText("Everything is sent")).toBeVisible();
 });
 
 test("a discarded edit is undone on screen", async ({ offlinePhone }) => {

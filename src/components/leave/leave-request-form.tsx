@@ -17,15 +17,26 @@ import { useUserSession } from "@/providers/user-session-provider";
 
 interface LeaveRequestFormProps {
   ownLeave: OwnLeave;
+  initialValues?: LeaveRequestCreate;
   onSubmit: (request: LeaveRequestCreate) => Promise<void>;
 }
 
-export function LeaveRequestForm({ ownLeave, onSubmit }: LeaveRequestFormProps): ReactElement {
+export function LeaveRequestForm({
+  ownLeave,
+  initialValues,
+  onSubmit,
+}: LeaveRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const { staffId } = useUserSession();
   const form = useForm({
     resolver: zodResolver(createLeaveRequestSchema(ownLeave)),
-    defaultValues: { type: LeaveType.annual, startDate: "", endDate: "", note: "" },
+    defaultValues: {
+      type: LeaveType.annual,
+      startDate: "",
+      endDate: "",
+      note: "",
+      ...initialValues,
+    },
   });
   const { control, trigger } = form;
   const [type, startDate, endDate] = useWatch({ control, name: ["type", "startDate", "endDate"] });

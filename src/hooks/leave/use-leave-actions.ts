@@ -8,7 +8,7 @@ import type {
   LeaveRequestRead,
   SickLeaveCreate,
 } from "@/api/generated/api.schemas";
-import { useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
+import { useOutboxItem, useQueueEdit, useSubmitEdit } from "@/hooks/outbox/use-outbox";
 import { useServerMutation } from "@/hooks/use-server-mutation";
 import { useConfirmation } from "@/providers/sheet-provider";
 
@@ -17,11 +17,14 @@ const DECISION_REQUESTS = { approve: approveLeave, reject: rejectLeave, cancel: 
 export type LeaveDecisionKind = keyof typeof DECISION_REQUESTS;
 
 /** The returned function resolves with the id of the new request. */
-export function useRequestLeave(): (payload: LeaveRequestCreate) => Promise<string> {
+export function useRequestLeave(
+  replacedSequence?: number,
+): (payload: LeaveRequestCreate) => Promise<string> {
   const submitEdit = useSubmitEdit();
+  const rejectedItem = useOutboxItem(replacedSequence, "leave.request");
   return async (payload) => {
-    const recordId = randomUUID();
-    await submitEdit({ kind: "leave.request", recordId, payload });
+    const recordId = rejectedItem?.recordId ?? randomUUID();
+    await submitEdit({ kind: "leave.request", recordId, payload }, { replacedSequence });
     return recordId;
   };
 }

@@ -31,11 +31,17 @@ function describeRequest(session: UserSession, requestId: string): string | unde
 
 export function describeLeaveEntry(
   session: UserSession,
-  { item }: OutboxEntry,
+  { item, sequence }: OutboxEntry,
 ): EntryDescription | undefined {
   if (item.kind !== "leave.request" && item.kind !== "leave.withdraw") return undefined;
   const subject = describeRequest(session, item.recordId);
   return item.kind === "leave.request"
-    ? { icon: "leave", subject, action: i18n.t("leave.request"), text: item.payload.note }
+    ? {
+        icon: "leave",
+        subject,
+        action: i18n.t("leave.request"),
+        text: item.payload.note,
+        editRoute: { name: "NewLeaveRequest", params: { entrySequence: sequence } },
+      }
     : { icon: "leave", subject, action: i18n.t("leave.withdrawal.name") };
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,12 +7,17 @@ import { LeaveRequestForm } from "@/components/leave/leave-request-form";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { useOwnLeave } from "@/hooks/leave/use-leave";
 import { useRequestLeave } from "@/hooks/leave/use-leave-actions";
+import { useOutboxItem } from "@/hooks/outbox/use-outbox";
 
-export function NewLeaveRequestScreen(): ReactElement {
+export function NewLeaveRequestScreen({
+  route,
+}: StaticScreenProps<{ entrySequence: number } | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOwnLeave();
-  const requestLeave = useRequestLeave();
+  const entrySequence = route.params?.entrySequence;
+  const rejectedItem = useOutboxItem(entrySequence, "leave.request");
+  const requestLeave = useRequestLeave(entrySequence);
 
   async function submitForm(request: LeaveRequestCreate): Promise<void> {
     const requestId = await requestLeave(request);
@@ -21,7 +26,13 @@ export function NewLeaveRequestScreen(): ReactElement {
 
   return (
     <QueryScreen title={t("leave.new")} query={query}>
-      {(ownLeave) => <LeaveRequestForm ownLeave={ownLeave} onSubmit={submitForm} />}
+      {(ownLeave) => (
+        <LeaveRequestForm
+          ownLeave={ownLeave}
+          initialValues={rejectedItem?.payload}
+          onSubmit={submitForm}
+        />
+      )}
     </QueryScreen>
   );
 }
