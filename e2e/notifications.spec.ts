@@ -12,6 +12,7 @@ import { expect, test } from "./support/fixtures";
 import { requestLeave } from "./support/leave";
 import {
   listPushes,
+  runBackgroundTask,
   storePushTap,
   tapPush,
   waitForPush,
@@ -217,4 +218,41 @@ test("after sign-out the phone holds and receives no push for that user", async 
   await expect
     .poll(() => listPushes(phone.page))
     .toMatchObject([{ title: TITLE, isDismissed: true }]);
+});
+
+test("a background run alerts of a task that the socket missed", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.nurse);
+  await waitForPushRegistration(phone.page);
+  await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await phone.restartApp();
+  await phone.getButton("Notifications").waitFor();
+  await phone.page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await createTask(hospital);
+
+  await runBackgroundTask(phone.page);
+
+  expect(await listPushes(phone.page)).toMatchObject([{ title: TITLE }]);
+  expect(await getUnreadCount(hospital.nurse)).toBe(1);
+});
+
+test("the entry of a record that is no longer accessible says so and is marked read", async ({
+  hospital,
+  openPhone,
+}) => {
+  const taskId = await createTask(hospital);
+  await hospital.manager.sendItem({
+    kind: "task.update",
+    recordId: taskId,
+    payload: { assigneeId: hospital.colleague.id },
+  });
+  await hospital.admin.callApi("PATCH", `/staff/${hospital.nurse.id}`, { departmentId: null });
+  const phone = await openPhone(hospital.nurse, "/notifications");
+
+  await phone.getText(/This record was deleted, or you no longer have access/).first().click();
+
+  await expect.poll(() => getUnreadCount(hospital.nurse)).toBe(2);
+  await expect(phone.page).toHaveURL("/notifications");
 });

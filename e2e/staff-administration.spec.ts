@@ -2,7 +2,7 @@ import { listMails } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { createStartedTicket, fetchTicket } from "./support/maintenance";
 import type { Phone } from "./support/phone";
-import { chooseProfileAction, createInvite, toggleRole } from "./support/staff";
+import { chooseProfileAction, createInvite, createSoleTeamTask, toggleRole } from "./support/staff";
 import { createTask } from "./support/tasks";
 
 const LAST_ADMIN_MESSAGE = /The facility needs at least one active admin/;
@@ -142,4 +142,34 @@ test("an admin resends an invite", async ({ hospital, openPhone }) => {
   await phone.pressButton("Resend invite");
 
   await expect.poll(() => listMails(invite.email)).toHaveLength(2);
+});
+
+test("removing the technician role counts the open tickets and offers reassignment", async ({
+  hospital,
+  openPhone,
+}) => {
+  const ticketId = await createStartedTicket(hospital, { urgency: "critical" });
+  const successor = await hospital.inviteUser("Can Yıldız", null, "technician");
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.technician.id}/roles`);
+
+  await toggleRole(phone, "Technician");
+  await phone.getText(/They hold 1 open ticket\. Critical: 1\./).waitFor();
+  await phone.pressButton("Reassign all tickets");
+  await phone.page.getByRole("radio", { name: "Can Yıldız" }).click();
+  await phone.pressButton("Reassign");
+
+  await expect(phone.getText(/They hold/)).toBeHidden();
+  expect(await fetchTicket(hospital, ticketId)).toMatchObject({ technicianId: successor.id });
+});
+
+test("deactivating a team's last member lists the team and its task", async ({
+  hospital,
+  openPhone,
+}) => {
+  await createSoleTeamTask(hospital);
+
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/deactivation`);
+
+  await expect(phone.getText(/only member of the team Sterilisation/)).toBeVisible();
+  await expect(phone.getText("Restock the crash cart")).toBeVisible();
 });

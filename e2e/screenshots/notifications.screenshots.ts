@@ -1,5 +1,7 @@
 import { DEMO_USERS, test } from "./fixtures";
+import { API_URL } from "../support/environment";
 import { denyPermission } from "../support/files";
+import { createTask } from "../support/tasks";
 
 test("inbox", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.manager, "/notifications");
@@ -24,4 +26,20 @@ test("empty inbox and denied permission", async ({ hospital, openPhone, captureS
   await phone.restartApp();
   await phone.getText(t("notifications.emptyTitle")).waitFor();
   await captureScreen(phone, "notifications/empty-denied");
+});
+
+test("unavailable inbox entry", async ({ hospital, openPhone, captureScreen, t }) => {
+  const recordId = await createTask(hospital);
+  const payload = { assigneeId: hospital.colleague.id };
+  await hospital.manager.sendItem({ kind: "task.update", recordId, payload });
+  await hospital.admin.callApi("PATCH", `/staff/${hospital.nurse.id}`, { departmentId: null });
+  const phone = await openPhone(hospital.nurse, "/notifications");
+  await phone.getText(t("notifications.unavailable")).first().waitFor();
+  await captureScreen(phone, "notifications/unavailable");
+});
+
+test("page of a mailed link", async ({ page, language }) => {
+  await page.setExtraHTTPHeaders({ "Accept-Language": language });
+  await page.goto(`${API_URL}/open/tasks/1`);
+  await page.screenshot({ path: `screenshots/notifications/open-link.${language}.png` });
 });

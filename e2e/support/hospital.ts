@@ -38,12 +38,13 @@ export async function createHospital() {
 
   const departmentId = await createDepartment("Intensive Care");
   const otherDepartmentId = await createDepartment("Radiology");
-  const [manager, nurse, colleague, technician] = await Promise.all([
-    inviteUser("Elif Kaya", departmentId, "manager"),
+  const [nurse, colleague, technician] = await Promise.all([
     inviteUser("Zeynep Aydın", departmentId),
     inviteUser("Mert Demir", departmentId),
     inviteUser("Okan Koç", null, "technician"),
   ]);
+  // Invited last, so that her inbox does not start with the others joining.
+  const manager = await inviteUser("Elif Kaya", departmentId, "manager");
   return {
     admin,
     manager,

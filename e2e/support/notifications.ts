@@ -42,3 +42,8 @@ export async function tapPush(page: Page, title: string) {
   await storePushTap(page, title);
   await page.evaluate(() => window.dispatchEvent(new Event("dev-push-tap")));
 }
+
+/** Stands in for the system, which runs the task when it chooses. */
+export function runBackgroundTask(page: Page) {
+  return page.evaluate("window.runBackgroundTask()");
+}

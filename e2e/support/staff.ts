@@ -7,6 +7,7 @@ import { API_URL } from "./environment";
 import type { TestFile } from "./files";
 import type { Hospital } from "./hospital";
 import type { Phone } from "./phone";
+import { createTask } from "./tasks";
 
 /** Invites a nurse who does not sign in. */
 export async function createInvite({ admin, departmentId }: Hospital, fullName: string) {
@@ -46,4 +47,12 @@ export async function chooseProfileAction(phone: Phone, action: string) {
 
 export function toggleRole(phone: Phone, role: string) {
   return phone.toggleCheckbox(new RegExp(`^${role}`));
+}
+
+/** Makes the nurse the only member of a team that has an open task. */
+export async function createSoleTeamTask(hospital: Hospital) {
+  const { admin, departmentId, nurse } = hospital;
+  const body = { name: "Sterilisation", departmentId, memberIds: [nurse.id] };
+  const team = await admin.callApi<{ id: string }>("POST", "/teams", body);
+  await createTask(hospital, { teamId: team.id, assigneeId: null });
 }

@@ -45,7 +45,7 @@ export const maintenance = {
     chip: "Has not reached anyone yet",
     step: "Not sent",
     offline:
-      "This report has not reached anyone yet. It is sent when the connection returns. If it is urgent, phone the technicians.",
+      "This report has not reached anyone yet. It is sent once Koridor is open with a connection; with the app closed, that can take hours. If it is urgent, phone the technicians.",
     sending: "Sending. This report has not reached anyone yet.",
   },
   planned: "Planned",

@@ -47,7 +47,7 @@ export const maintenance: typeof en.maintenance = {
     chip: "Henüz kimseye ulaşmadı",
     step: "İletilmedi",
     offline:
-      "Arıza bildiriminiz henüz kimseye ulaşmadı. Bağlantı gelince gönderilecek. Acilse teknik servisi telefonla arayın.",
+      "Arıza bildiriminiz henüz kimseye ulaşmadı. Koridor açıkken bağlantı gelince gönderilir; uygulama kapalıysa saatler sürebilir. Acilse teknik servisi telefonla arayın.",
     sending: "Gönderiliyor. Arıza bildiriminiz henüz kimseye ulaşmadı.",
   },
   planned: "Planlı",

@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 from koridor.core.database import Session
 from koridor.directory.models import TeamMember
 from koridor.directory.staff_models import Staff
-from koridor.tasks.models import Task
+from koridor.tasks.models import IS_ONE_OFF, Task
 from koridor.tasks.queries import PRIORITY_ORDER
 
 
@@ -25,6 +25,6 @@ async def list_sole_team_tasks(session: Session, staff_id: UUID, limit: int) -> 
         TeamMember.staff_id == staff_id, ~active_peers.exists()
     )
     statement = select(Task).where(
-        Task.team_id.in_(team_ids), Task.assignee_id.is_(None), ~Task.is_closed
+        Task.team_id.in_(team_ids), Task.assignee_id.is_(None), ~Task.is_closed, IS_ONE_OFF
     )
     return (await session.scalars(statement.order_by(*PRIORITY_ORDER).limit(limit))).all()
