@@ -220,7 +220,10 @@ test("after sign-out the phone holds and receives no push for that user", async 
     .toMatchObject([{ title: TITLE, isDismissed: true }]);
 });
 
-test("a background run alerts of a task that the socket missed", async ({ hospital, openPhone }) => {
+test("a background run alerts of a task that the socket missed", async ({
+  hospital,
+  openPhone,
+}) => {
   const phone = await openPhone(hospital.nurse);
   await waitForPushRegistration(phone.page);
   await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
@@ -251,7 +254,10 @@ test("the entry of a record that is no longer accessible says so and is marked r
   await hospital.admin.callApi("PATCH", `/staff/${hospital.nurse.id}`, { departmentId: null });
   const phone = await openPhone(hospital.nurse, "/notifications");
 
-  await phone.getText(/This record was deleted, or you no longer have access/).first().click();
+  await phone
+    .getText(/This record was deleted, or you no longer have access/)
+    .first()
+    .click();
 
   await expect.poll(() => getUnreadCount(hospital.nurse)).toBe(2);
   await expect(phone.page).toHaveURL("/notifications");

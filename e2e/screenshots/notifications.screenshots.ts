@@ -38,8 +38,9 @@ test("unavailable inbox entry", async ({ hospital, openPhone, captureScreen, t }
   await captureScreen(phone, "notifications/unavailable");
 });
 
-test("page of a mailed link", async ({ page, language }) => {
-  await page.setExtraHTTPHeaders({ "Accept-Language": language });
+test("page of a mailed link", async ({ browser, language }) => {
+  const page = await browser.newPage({ locale: language, viewport: { width: 360, height: 640 } });
   await page.goto(`${API_URL}/open/tasks/1`);
   await page.screenshot({ path: `screenshots/notifications/open-link.${language}.png` });
+  await page.close();
 });

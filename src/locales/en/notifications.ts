@@ -43,7 +43,7 @@ export const notifications = {
     mail: "E-mail",
     mailDescription: "For urgent, unread alerts",
     mailNote:
-      "A critical fault, an urgent task, a cover request or a change to a shift in the next 48 hours is e-mailed if it stays unread for 2 minutes.",
+      "A critical fault, an urgent task or announcement, a cover request or a change to a shift in the next 48 hours is e-mailed if it stays unread for 2 minutes.",
     deliveryNote:
       "Alerts arrive at once while Koridor is open. While it is closed, your phone decides when to check, which can take hours. Shift reminders need no connection.",
   },

@@ -91,8 +91,8 @@ export const staff = {
   },
   openWork: {
     title: "Work to reassign",
-    message_one: "{{count}} item stays with this person until you reassign it.",
-    message_other: "{{count}} items stay with this person until you reassign them.",
+    message_one: "{{count}} item depends on this person until you reassign it.",
+    message_other: "{{count}} items depend on this person until you reassign them.",
     empty: "No open tasks, tickets or future shifts.",
     task: "Task",
     ticket: "Ticket",

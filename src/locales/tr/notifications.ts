@@ -45,7 +45,7 @@ export const notifications: typeof en.notifications = {
     mail: "E-posta",
     mailDescription: "Okunmayan acil uyarılar",
     mailNote:
-      "Kritik arıza, acil görev, vardiya devri talebi ve 48 saat içindeki vardiya değişikliği 2 dakika içinde okunmazsa e-postayla da gönderilir.",
+      "Kritik arıza, acil görev veya duyuru, vardiya devri talebi ve 48 saat içindeki vardiya değişikliği 2 dakika içinde okunmazsa e-postayla da gönderilir.",
     deliveryNote:
       "Koridor açıkken uyarılar hemen gelir. Kapalıyken ne zaman denetleneceğine telefonunuz karar verir; bu saatler sürebilir. Vardiya hatırlatmaları için bağlantı gerekmez.",
   },

@@ -93,8 +93,8 @@ export const staff: typeof en.staff = {
   },
   openWork: {
     title: "Devredilecek işler",
-    message_one: "{{count}} iş, siz devredene kadar bu kişinin üzerinde kalır.",
-    message_other: "{{count}} iş, siz devredene kadar bu kişinin üzerinde kalır.",
+    message_one: "{{count}} iş, siz devredene kadar bu kişiye bağlı kalır.",
+    message_other: "{{count}} iş, siz devredene kadar bu kişiye bağlı kalır.",
     empty: "Açık görevi, iş emri veya ileri tarihli vardiyası yok.",
     task: "Görev",
     ticket: "İş emri",
