@@ -36,6 +36,6 @@ def begin_owner_transaction(context: AppContext) -> AbstractAsyncContextManager[
     """Begin a transaction that bypasses row security.
 
     Reserved for sign-in, facility creation, pushes, mail, directory events, completing
-    privacy requests and scheduled jobs.
+    privacy requests, scheduled jobs, and reading the schedules that a cover request depends on.
     """
     return begin_transaction(context, context.database.owner_engine)

@@ -71,14 +71,15 @@ async def list_sick_call_shifts(
 async def record_sick_call(
     session: Session, *, actor: Actor, values: SickLeaveCreate
 ) -> SickCallResult:
-    await record_sick_leave(session, actor=actor, values=values)
-    query = SickCallQuery.model_validate(values)
+    # For a repeated id this is the first call's leave, whatever dates `values` has.
+    leave = await record_sick_leave(session, actor=actor, values=values)
+    query = SickCallQuery.model_validate(leave)
     shifts = await list_sick_call_shifts(session, actor=actor, query=query)
     await lock_department_cover(session, *(shift.department_id for shift in shifts))
     request_ids = []
     for shift in shifts:
         request_values = CoverRequestCreate(
-            id=uuid5(values.id, str(shift.id)), shift_id=shift.id, staff_id=values.staff_id
+            id=uuid5(leave.id, str(shift.id)), shift_id=shift.id, staff_id=leave.staff_id
         )
         request = await find_open_request(session, request_values)
         if request is None:

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from koridor.core.clock import get_current_time
 from tests.robustness.access_rules import ADMIN, ANY_USER, DEPARTMENT, MANAGERS, SELF, Rule
 from tests.support import cover
 from tests.support.shifts import MONDAY, Week
@@ -25,7 +26,7 @@ RULES = [
         "cover request: decide",
         MANAGERS,
         operations=["listCoverCandidates", "acceptCoverOffer", "rejectCoverOffer"],
-        statements=["UPDATE cover_offers SET status = 'rejected'"],
+        statements=["UPDATE cover_offers SET status = 'rejected' WHERE staff_id = :memberIds"],
     ),
     Rule("cover request: withdraw an offer", DEPARTMENT, operations=["withdrawCoverOffer"]),
     Rule("sick call", MANAGERS, operations=["recordSickCall", "listSickCallShifts"]),
@@ -47,5 +48,6 @@ async def add_records(dataset, hospital, *, admin, manager, nurse, colleague, **
     dataset.add_values("cover", requestId=request_id, shiftId=shift_id)
     dataset.add_values("declineCoverRequest", requestId=get_id(invitation))
     dataset.add_values("acceptCoverOffer", "agreeToSwap", "rejectCoverOffer", staffId=colleague.id)
-    dataset.add_values("recordSickCall", startDate="2079-12-25", endDate="2079-12-25")
+    sick_date = f"{get_current_time().year + 1}-11-15"
+    dataset.add_values("recordSickCall", startDate=sick_date, endDate=sick_date)
     dataset.add_values("setDepartmentPhone", phone="0312 555 01 00")
