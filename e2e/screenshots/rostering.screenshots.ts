@@ -32,8 +32,8 @@ test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressButton(t("autofill.propose"));
   await phone.getText(t("autofill.notSaved")).waitFor();
   await captureScreen(phone, "autofill/shifts");
-  await captureScreen(phone, "autofill/people");
   await phone.page.getByRole("tab").last().click();
+  await captureScreen(phone, "autofill/explanations");
   await createWeek(hospital, [{ start: "10:00", end: "18:00" }]);
   await phone.getButton(t("autofill.proposeAgain")).waitFor();
   await captureScreen(phone, "autofill/outdated");

@@ -16,9 +16,6 @@ test("week planner", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "shifts/week-published");
   await phone.pressButton(t("shifts.week.next"));
   await captureScreen(phone, "shifts/week-draft");
-  await phone.pressTab(t("shifts.views.month"));
-  await captureScreen(phone, "shifts/people");
-  await phone.pressTab(t("shifts.views.week"));
   await phone.pressButton(t("shifts.form.add"));
   await phone.pressButton(t("shifts.form.weekdays"));
   await captureScreen(phone, "shifts/form");

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { ShiftAssignmentWrite, ShiftWeekRead } from "@/api/generated/api.schemas";
+import { ScheduleConflict, type ShiftAssignmentWrite, type ShiftWeekRead } from "@/api/generated/api.schemas";
 import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
@@ -53,6 +53,10 @@ function buildShift(weekStart: string, options: ShiftOptions) {
   return { shift: { id, ...period, location, headcount }, assignments };
 }
 
+function confirmAllWarnings(members: { staffId: string }[]) {
+  return members.flatMap(({ staffId }) => Object.values(ScheduleConflict).map((kind) => ({ staffId, kind })));
+}
+
 /** Adds shifts to a week as the admin, confirming every warning, and returns the draft. */
 export async function createWeek(
   hospital: Hospital,
@@ -70,9 +74,7 @@ export async function createWeek(
   });
 
   const assignments = entries.flatMap((entry) => entry.assignments);
-  const confirmedWarnings = assignments.flatMap(({ staffId }) =>
-    (["leave", "rest", "weekly_hours"] as const).map((kind) => ({ staffId, kind })),
-  );
+  const confirmedWarnings = confirmAllWarnings(assignments);
   if (assignments.length > 0) {
     const payload = { ...address, assignments, confirmedWarnings };
     await hospital.admin.sendItem({ kind: "shift.assign", recordId, payload });
@@ -85,9 +87,11 @@ export function submitWeek(hospital: Hospital, week: ShiftWeekRead) {
   return hospital.manager.callApi<ShiftWeekRead>("POST", `/shift-weeks/${week.id}/submit`);
 }
 
+/** Confirms every warning. */
 export async function publishWeek(hospital: Hospital, week: ShiftWeekRead) {
-  const { id, version } = await submitWeek(hospital, week);
-  return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, { version });
+  const { id, version, shifts } = await submitWeek(hospital, week);
+  const confirmedWarnings = confirmAllWarnings(shifts.flatMap(({ assignments }) => assignments));
+  return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, { version, confirmedWarnings });
 }
 
 /** `shiftLabel` is a part of the cell's label, such as "Mon 5 Mar · 08:00". */

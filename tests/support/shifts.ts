@@ -1,10 +1,12 @@
 import type {
+  RosterPerson,
   ShiftPeriod,
   ShiftRead,
   ShiftWeekRead,
   UnavailableRange,
 } from "@/api/generated/api.schemas";
 import { addLocalDays } from "@/lib/dates/local-date";
+import type { RosterMonth } from "@/lib/rosters/month";
 import { buildPeriod } from "@/lib/shifts/periods";
 
 const WEEK_START = "2027-01-11";
@@ -57,5 +59,25 @@ export function buildWeek(
       { staffId: "colleague", maxHoursIn7Days: 72, unavailableRanges: [] },
       { staffId: "manager", maxHoursIn7Days: 72, unavailableRanges: [] },
     ],
+  };
+}
+
+export function buildPerson(staffId: string, overrides: Partial<RosterPerson> = {}): RosterPerson {
+  return { staffId, requiredHours: 160, breaks: [], timeOff: [], qualifications: [], ...overrides };
+}
+
+/** January 2027, with one planned week. */
+export function buildMonth(week: ShiftWeekRead, overrides: Partial<RosterMonth> = {}): RosterMonth {
+  return {
+    departmentId: week.departmentId,
+    monthStart: "2027-01-01",
+    holidays: [],
+    people: week.availability.map(({ staffId }) => buildPerson(staffId)),
+    minRestHours: week.minRestHours,
+    availability: week.availability,
+    weeks: [week],
+    shifts: week.shifts,
+    shiftTypes: [],
+    ...overrides,
   };
 }

@@ -12,6 +12,7 @@ from dev.demo.leave import seed_leave
 from dev.demo.maintenance import seed_maintenance
 from dev.demo.notifications import seed_notifications
 from dev.demo.privacy import seed_privacy
+from dev.demo.rosters import seed_rosters
 from dev.demo.shifts import seed_shifts
 from dev.demo.tasks import seed_tasks
 from koridor.core.context import AppContext
@@ -23,6 +24,7 @@ DOMAIN_SEEDS = (
     seed_leave,
     seed_evaluations,
     seed_shifts,
+    seed_rosters,
     seed_cover,
     seed_maintenance,
     seed_assets,

@@ -12,6 +12,7 @@ import type { SheetVisibility } from "@/components/ui/sheet";
 import { SHIFT_ROLE_STYLES } from "@/constants/shifts";
 import { useOpenCover } from "@/hooks/cover/use-request-cover";
 import { useSickCallAction } from "@/hooks/cover/use-sick-call-action";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useShiftActions } from "@/hooks/shifts/use-shift-actions";
 import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
@@ -35,12 +36,13 @@ export function ManagedShiftSheet({
 }: ManagedShiftSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { facility } = useDirectory();
+  const { facility, getStaff, currentStaff } = useDirectory();
   const getStaffName = useStaffName();
   const now = useNow();
   const { setRole, removeMember, deleteShifts } = useShiftActions(week);
   const openCover = useOpenCover();
   const buildSickCallAction = useSickCallAction();
+  const openChat = useOpenDirectChat();
   const memberSheet = useValueSheet<ShiftMember>();
   const { departmentId, weekStart } = week;
   const leaderId = getLeaderId(shift);
@@ -69,9 +71,16 @@ export function ManagedShiftSheet({
       onPress: () => closeAndRun(() => openCover({ shiftId: shift.id, staffId })),
     };
     const sickCallAction = buildSickCallAction(staffId, visibility.onClose);
+    const messageAction: MenuAction = {
+      title: t("shifts.member.message"),
+      icon: "chat",
+      onPress: () => closeAndRun(() => openChat.runAction(staffId)),
+    };
+    const canMessage = !!getStaff(staffId)?.isActive && staffId !== currentStaff.id;
     return [
       ...actions,
       ...(sickCallAction ? [sickCallAction] : []),
+      ...(canMessage ? [messageAction] : []),
       ...(canRequestCover(week, shift, staffId, now) ? [coverAction] : []),
       {
         title: t("shifts.member.remove"),

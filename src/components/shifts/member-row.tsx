@@ -16,7 +16,9 @@ interface MemberRowProps {
   shiftId: string;
   member: ShiftMember;
   conflict?: Conflict;
+  /** Opens the manager's actions. Without it, a tap messages the person. */
   onPress?: () => void;
+  onMessage: () => void;
 }
 
 export function MemberRow({
@@ -24,9 +26,12 @@ export function MemberRow({
   member: { staffId, role },
   conflict,
   onPress,
+  onMessage,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const staff = useDirectory().getStaff(staffId);
+  const { getStaff, currentStaff } = useDirectory();
+  const staff = getStaff(staffId);
+  const canMessage = !!staff?.isActive && staffId !== currentStaff.id;
   const describeConflict = useConflictDetail();
   const conflictDetail = describeConflict(conflict);
 
@@ -35,7 +40,7 @@ export function MemberRow({
       isPadded={false}
       staffId={staffId}
       description={conflictDetail ?? staff?.title}
-      onPress={onPress}
+      onPress={onPress ?? (canMessage ? onMessage : undefined)}
       chips={
         <View className="max-w-full flex-row flex-wrap gap-1">
           <RoleChip role={role} />
@@ -46,7 +51,7 @@ export function MemberRow({
           <CoverStatusChip shiftId={shiftId} staffId={staffId} />
         </View>
       }
-      trailing={onPress && <Icon name="more" size={20} color="content-secondary" />}
+      trailing={(onPress || canMessage) && <Icon name={onPress ? "more" : "chat"} size={20} color="content-secondary" />}
     />
   );
 }

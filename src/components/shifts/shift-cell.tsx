@@ -3,20 +3,22 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { ShiftRead } from "@/api/generated/api.schemas";
-import { AvatarStack } from "@/components/ui/avatar";
+import { useStaffName } from "@/hooks/use-staff-name";
+import { abbreviateSurname } from "@/lib/shifts/shift-formatters";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { SHIFT_MARK_TONES } from "@/constants/shifts";
 import type { ColorToken } from "@/constants/theme";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
-import type { GridLayout } from "@/lib/shifts/grid-layout";
+import { getMaxNameCount, type GridLayout } from "@/lib/shifts/grid-layout";
 import type { ShiftMark } from "@/lib/shifts/week-grid";
 import { joinDetails } from "@/lib/text";
 import { useThemeColors } from "@/providers/theme-provider";
 
 interface ShiftCellProps {
   shift: ShiftRead;
+  height: number;
   marks: ShiftMark[];
   isPending: boolean;
   layout: GridLayout;
@@ -24,18 +26,32 @@ interface ShiftCellProps {
   onPressShift?: (shiftId: string) => void;
 }
 
-const AVATAR_SIZE = 23;
-const AVATAR_STEP = 21;
-const CELL_PADDING = 20;
-
-function getAvatarCount(staffCount: number, cellWidth: number): number {
-  const capacity = Math.floor((cellWidth - CELL_PADDING) / AVATAR_STEP);
+/** The leader is first, in bold. */
+function MemberNames({ shift, layout }: Pick<ShiftCellProps, "shift" | "layout">): ReactElement {
+  const getStaffName = useStaffName();
+  const { assignments } = shift;
+  const maxCount = getMaxNameCount(layout);
   // The count of hidden people takes the last position.
-  return staffCount > capacity ? capacity - 1 : capacity;
+  const members = assignments.slice(0, assignments.length > maxCount ? maxCount - 1 : maxCount);
+  const style = { width: `${100 / layout.namesPerLine}%` } as const;
+
+  return (
+    <View className="flex-row flex-wrap">
+      {members.map(({ staffId, role }) => (
+        <Text key={staffId} variant="tiny" weight={role === "leader" ? "bold" : "regular"} numberOfLines={1} style={style}>
+          {abbreviateSurname(getStaffName(staffId))}
+        </Text>
+      ))}
+      {members.length < assignments.length && (
+        <Text variant="tiny" color="content-secondary">{`+${assignments.length - members.length}`}</Text>
+      )}
+    </View>
+  );
 }
 
 export function ShiftCell({
   shift,
+  height,
   marks,
   isPending,
   layout,
@@ -71,24 +87,15 @@ export function ShiftCell({
       disabled={!onPressShift}
       onPress={isSelecting ? toggleShift : () => onPressShift?.(shift.id)}
       onLongPress={toggleShift}
-      className="justify-center gap-0.5 rounded-tile border-2 ps-1.5 active:opacity-70"
+      className="rounded-tile border-2 py-1 ps-1.5 active:opacity-70"
       style={{
-        height: layout.cellHeight,
+        height,
         backgroundColor: colors[background],
         borderColor: colors[isSelected ? "indicator" : background],
       }}
     >
-      <View className="h-[25px] justify-center">
-        {staffIds.length > 0 ? (
-          <AvatarStack
-            staffIds={staffIds}
-            size={AVATAR_SIZE}
-            maxCount={getAvatarCount(staffIds.length, layout.cellWidth)}
-            ringColor="surface-raised"
-          />
-        ) : (
-          <Icon name="assignPerson" size={20} color={tone} />
-        )}
+      <View className="flex-1">
+        {staffIds.length > 0 ? <MemberNames shift={shift} layout={layout} /> : <Icon name="assignPerson" size={20} color={tone} />}
       </View>
       {layout.hasLocations && (
         <Text variant="tiny" numberOfLines={1}>

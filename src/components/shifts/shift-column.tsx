@@ -9,7 +9,7 @@ import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import type { Conflict } from "@/lib/shifts/conflicts";
-import { getRowHeight, GRID_GAP, type GridLayout } from "@/lib/shifts/grid-layout";
+import { getCellHeight, getRowHeight, GRID_GAP, type GridLayout } from "@/lib/shifts/grid-layout";
 import { formatShortTimes } from "@/lib/shifts/shift-formatters";
 import {
   type GridColumn,
@@ -57,6 +57,7 @@ export function ShiftColumn({
         <ShiftCell
           key={shift.id}
           shift={shift}
+          height={getCellHeight(layout, row)}
           marks={listShiftMarks(shift, conflicts, directory, now)}
           isPending={!!pendingShiftIds?.includes(shift.id)}
           {...cellProps}
@@ -97,7 +98,7 @@ export function ShiftColumn({
         <View
           key={row.date}
           style={{
-            height: getRowHeight(layout, row.stackSize),
+            height: getRowHeight(layout, row),
             gap: GRID_GAP,
             paddingBottom: GRID_GAP,
           }}

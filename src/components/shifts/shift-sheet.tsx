@@ -6,6 +6,7 @@ import type { ShiftMember, ShiftRead } from "@/api/generated/api.schemas";
 import { MemberRow } from "@/components/shifts/member-row";
 import { Banner } from "@/components/ui/banner";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import type { Conflict } from "@/lib/shifts/conflicts";
 import { getDurationHours } from "@/lib/shifts/periods";
@@ -29,6 +30,7 @@ export function ShiftSheet({
 }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatShift, formatHours } = useShiftFormatters();
+  const openChat = useOpenDirectChat();
   const { id, location, headcount, assignments } = shift;
 
   return (
@@ -54,6 +56,8 @@ export function ShiftSheet({
               ({ shiftId, staffId }) => shiftId === id && staffId === member.staffId,
             )}
             onPress={onPressMember && (() => onPressMember(member))}
+            onMessage={() => {
+ visibility.onClose(); void openChat.runAction(member.staffId); }}
           />
         ))}
       </View>

@@ -38,6 +38,13 @@ export function formatShortTimes(times: ShiftTimes): string {
   return `${startTime.replace(":00", "")}–${endTime.replace(":00", "")}`;
 }
 
+/** "Zeynep A." */
+export function abbreviateSurname(fullName: string): string {
+  const [firstName = "", ...otherNames] = fullName.split(" ");
+  const initial = otherNames.at(-1)?.[0];
+  return initial ? `${firstName} ${initial}.` : firstName;
+}
+
 export function createShiftFormatters(
   language: Language,
   facility: Pick<FacilityRead, "timeZone" | "currency">,

@@ -126,6 +126,7 @@ export const shifts = {
       supervisor: "Make supervisor",
     },
     replacesLeader: "{{name}} becomes a participant",
+    message: "Send a message",
     remove: "Remove from shift",
     removeTitle: "Remove {{name}} from this shift?",
     removeConfirm: "Yes, remove",

@@ -126,6 +126,7 @@ export const shifts: typeof en.shifts = {
       supervisor: "Süpervizör yap",
     },
     replacesLeader: "{{name}} görevli olur",
+    message: "Mesaj gönder",
     remove: "Vardiyadan çıkar",
     removeTitle: "{{name}} vardiyadan çıkarılsın mı?",
     removeConfirm: "Evet, çıkar",

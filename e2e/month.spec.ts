@@ -1,0 +1,101 @@
+import { expect, test } from "./support/fixtures";
+import {
+  addRestriction,
+  allowDayOffRequests,
+  createShiftType,
+  createWard,
+  getMonthPath,
+  getNextMonthStart,
+} from "./support/rosters";
+import { createWeek, fetchWeek, publishWeek } from "./support/shifts";
+
+const MARCH = "2040-03-01";
+const SOLVER_TIMEOUT_MS = 40_000;
+
+test("a month for 24 people is submitted in 9 taps and approved in 2", async ({ hospital, openPhone }) => {
+  test.slow();
+  await createWard(hospital);
+  const phone = await openPhone(hospital.manager);
+
+  await phone.pressTab("Shifts");
+  await phone.pressTab("Month");
+  await phone.pressButton("Next month");
+  await phone.pressButton("Create the month's shifts");
+  await phone.getButton("Submit").waitFor();
+  await phone.pressButton("Auto-fill");
+  await phone.pressButton("Propose assignments");
+  await phone.getText(/No open places$/).waitFor({ timeout: SOLVER_TIMEOUT_MS });
+  await phone.pressButton("Apply");
+  await phone.pressButton("Submit");
+  await phone.pressButton("Submit for approval");
+  await expect(phone.getText("Submitted")).toBeVisible();
+
+  const adminPhone = await openPhone(hospital.admin, "/approvals");
+  await adminPhone.page.getByTestId("approval-card").click();
+  await adminPhone.pressButton("Approve and publish");
+
+  await expect(phone.getText("Published")).toBeVisible();
+});
+
+test("a tap assigns the chosen shift type, and undo takes it back", async ({ hospital, openPhone }) => {
+  await createShiftType(hospital);
+  await createWeek(hospital, [{ leader: hospital.colleague }]);
+  const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+  const countMembers = async () => (await fetchWeek(hospital)).shifts[0]?.assignments.length;
+
+  await phone.pressButton("08–16");
+  await phone.pressButton(/^Zeynep Aydın · 5 Mar/);
+  await expect.poll(countMembers).toBe(2);
+  await phone.pressButton("Undo");
+
+  await expect.poll(countMembers).toBe(1);
+});
+
+test("a confirmed restriction marks its cell and says why", async ({ hospital, openPhone }) => {
+  await addRestriction(hospital, hospital.nurse, "no_nights");
+  await createWeek(hospital, [{ start: "20:00", end: "08:00" }]);
+  const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+
+  await phone.pressButton("20–08");
+  await phone.pressButton(/^Zeynep Aydın · 5 Mar/);
+  await phone.pressButton("Save anyway");
+
+  await expect(phone.getButton(/^Zeynep Aydın · 5 Mar.*Work restriction · No nights$/)).toBeVisible();
+});
+
+test("next month is edited offline without an earlier visit", async ({ hospital, openPhone }) => {
+  const monthStart = getNextMonthStart();
+  await createShiftType(hospital);
+  await hospital.manager.callApi("POST", "/rosters/create-shifts", { departmentId: hospital.departmentId, monthStart });
+  const phone = await openPhone(hospital.manager, "/tasks");
+  await phone.page.waitForLoadState("networkidle");
+
+  await phone.goOffline();
+  await phone.openLink(getMonthPath(hospital, monthStart));
+  await phone.pressButton("08–16");
+  await phone.pressButton(/^Zeynep Aydın · 2 /);
+
+  await expect(phone.getButton(/^Zeynep Aydın · 2 .*08:00 – 16:00 · Leader/)).toBeVisible();
+});
+
+test("a nurse's day-off wish shows in the manager's grid", async ({ hospital, openPhone }) => {
+  await allowDayOffRequests(hospital);
+  const managerPhone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+  const phone = await openPhone(hospital.nurse, "/shifts?monthStart=2040-03-01");
+
+  await phone.pressRow("Day-off wishes for March");
+  await phone.toggleCheckbox(/^3 March/);
+  await phone.pressButton("Save");
+
+  await expect(managerPhone.getButton("Zeynep Aydın · 3 Mar · Day-off wish")).toBeVisible();
+});
+
+test("a notification opens its week with the changes marked", async ({ hospital, openPhone }) => {
+  await publishWeek(hospital, await createWeek(hospital, [{ leader: hospital.nurse }]));
+  await publishWeek(hospital, await createWeek(hospital, [{ day: 2, leader: hospital.nurse }]));
+  const phone = await openPhone(hospital.nurse, "/notifications");
+
+  await phone.pressRow("Your shifts have changed.");
+
+  await expect(phone.page.getByTestId("own-shift-card")).toHaveText([/Leader$/, /LeaderNew$/]);
+});
