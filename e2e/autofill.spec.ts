@@ -101,4 +101,3 @@ test("a proposal is refused once another department takes one of its people", as
   await expect(phone.getText(OUTDATED_MESSAGE)).toBeVisible();
   expect(await fetchAssignmentCounts(hospital)).toEqual([0]);
 });
-

@@ -1,3 +1,5 @@
+import { getMonthEnd, getWeekStart } from "@/lib/dates/local-date";
+
 import { expect, test } from "./support/fixtures";
 import {
   addRestriction,
@@ -12,7 +14,10 @@ import { createWeek, fetchWeek, publishWeek } from "./support/shifts";
 const MARCH = "2040-03-01";
 const SOLVER_TIMEOUT_MS = 40_000;
 
-test("a month for 24 people is submitted in 9 taps and approved in 2", async ({ hospital, openPhone }) => {
+test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
+  hospital,
+  openPhone,
+}) => {
   test.slow();
   await createWard(hospital);
   const phone = await openPhone(hospital.manager);
@@ -37,7 +42,10 @@ test("a month for 24 people is submitted in 9 taps and approved in 2", async ({ 
   await expect(phone.getText("Published")).toBeVisible();
 });
 
-test("a tap assigns the chosen shift type, and undo takes it back", async ({ hospital, openPhone }) => {
+test("a tap assigns the chosen shift type, and undo takes it back", async ({
+  hospital,
+  openPhone,
+}) => {
   await createShiftType(hospital);
   await createWeek(hospital, [{ leader: hospital.colleague }]);
   const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
@@ -60,18 +68,29 @@ test("a confirmed restriction marks its cell and says why", async ({ hospital, o
   await phone.pressButton(/^Zeynep Aydın · 5 Mar/);
   await phone.pressButton("Save anyway");
 
-  await expect(phone.getButton(/^Zeynep Aydın · 5 Mar.*Work restriction · No nights$/)).toBeVisible();
+  await expect(
+    phone.getButton(/^Zeynep Aydın · 5 Mar.*Work restriction · No nights$/),
+  ).toBeVisible();
 });
 
 test("next month is edited offline without an earlier visit", async ({ hospital, openPhone }) => {
   const monthStart = getNextMonthStart();
   await createShiftType(hospital);
-  await hospital.manager.callApi("POST", "/rosters/create-shifts", { departmentId: hospital.departmentId, monthStart });
+  await hospital.manager.callApi("POST", "/rosters/create-shifts", {
+    departmentId: hospital.departmentId,
+    monthStart,
+  });
   const phone = await openPhone(hospital.manager, "/tasks");
-  await phone.page.waitForLoadState("networkidle");
+  const weekStart = getWeekStart(getMonthEnd(monthStart));
+  await phone.page.waitForFunction(
+    (text) => performance.getEntriesByType("resource").some(({ name }) => name.includes(text)),
+    `weekStart=${weekStart}`,
+  );
 
   await phone.goOffline();
-  await phone.openLink(getMonthPath(hospital, monthStart));
+  await phone.pressTab("Shifts");
+  await phone.pressTab("Month");
+  await phone.pressButton("Next month");
   await phone.pressButton("08–16");
   await phone.pressButton(/^Zeynep Aydın · 2 /);
 

@@ -2,7 +2,13 @@ import { addLocalDays } from "@/lib/dates/local-date";
 
 import { DEMO_USERS, test } from "./fixtures";
 import { createApprovedLeave } from "../support/leave";
-import { addRestriction, allowDayOffRequests, createWard, getMonthPath, getNextMonthStart } from "../support/rosters";
+import {
+  addRestriction,
+  allowDayOffRequests,
+  createWard,
+  getMonthPath,
+  getNextMonthStart,
+} from "../support/rosters";
 import { createWeek, publishWeek } from "../support/shifts";
 
 test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
@@ -11,7 +17,11 @@ test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
   const nurses = await createWard(hospital);
   await allowDayOffRequests(hospital);
   await addRestriction(hospital, nurses[1]!, "no_nights");
-  await createApprovedLeave(hospital, { startDate: monthStart, endDate: addLocalDays(monthStart, 4) }, nurses[7]);
+  await createApprovedLeave(
+    hospital,
+    { startDate: monthStart, endDate: addLocalDays(monthStart, 4) },
+    nurses[7],
+  );
   const phone = await openPhone(hospital.manager, getMonthPath(hospital, monthStart));
   await phone.getButton(t("rosters.month.create")).waitFor();
   await captureScreen(phone, "month/empty");
@@ -43,7 +53,10 @@ test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressRow(t("rosters.export.title"));
   await captureScreen(phone, "month/export");
 
-  const adminPhone = await openPhone(hospital.admin, `/rosters/${hospital.departmentId}/${monthStart}`);
+  const adminPhone = await openPhone(
+    hospital.admin,
+    `/rosters/${hospital.departmentId}/${monthStart}`,
+  );
   await adminPhone.getButton(t("shifts.review.approve")).waitFor();
   await captureScreen(adminPhone, "month/review");
   await adminPhone.page.getByRole("tab").last().click();
@@ -72,7 +85,10 @@ test("month settings", async ({ openPhone, captureScreen, t }) => {
   await phone.pressRow(t("rosters.settings.title"));
   await captureScreen(phone, "month/settings");
   await phone.pressButton(t("common.back"));
-  await phone.page.getByRole("button", { name: /^Derya Uçar/ }).first().click();
+  await phone.page
+    .getByRole("button", { name: /^Derya Uçar/ })
+    .first()
+    .click();
   await captureScreen(phone, "month/person");
   await phone.pressRow(t("rosters.staffRules.title"));
   await captureScreen(phone, "month/staff-rules");

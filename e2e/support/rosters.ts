@@ -37,11 +37,27 @@ export async function createWard(hospital: Hospital) {
   const nurses: ApiUser[] = [];
   for (const surname of SURNAMES) {
     const names = FIRST_NAMES.map((name) => `${name} ${surname}`);
-    nurses.push(...(await Promise.all(names.map((name) => hospital.inviteUser(name, hospital.departmentId)))));
+    nurses.push(
+      ...(await Promise.all(names.map((name) => hospital.inviteUser(name, hospital.departmentId)))),
+    );
   }
-  await createShiftType(hospital, { weekdayHeadcounts: [7, 7, 7, 7, 7, 0, 0], holidayHeadcount: 0 });
-  await createShiftType(hospital, { name: "Gece", startTime: "16:00", endTime: "08:00", weekdayHeadcounts: [4, 4, 4, 4, 4, 0, 0], holidayHeadcount: 0 });
-  await createShiftType(hospital, { name: "Hafta sonu nöbeti", endTime: "08:00", weekdayHeadcounts: [0, 0, 0, 0, 0, 4, 4], holidayHeadcount: 4 });
+  await createShiftType(hospital, {
+    weekdayHeadcounts: [7, 7, 7, 7, 7, 0, 0],
+    holidayHeadcount: 0,
+  });
+  await createShiftType(hospital, {
+    name: "Gece",
+    startTime: "16:00",
+    endTime: "08:00",
+    weekdayHeadcounts: [4, 4, 4, 4, 4, 0, 0],
+    holidayHeadcount: 0,
+  });
+  await createShiftType(hospital, {
+    name: "Hafta sonu nöbeti",
+    endTime: "08:00",
+    weekdayHeadcounts: [0, 0, 0, 0, 0, 4, 4],
+    holidayHeadcount: 4,
+  });
   return nurses;
 }
 

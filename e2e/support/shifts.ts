@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { ScheduleConflict, type ShiftAssignmentWrite, type ShiftWeekRead } from "@/api/generated/api.schemas";
+import {
+  ScheduleConflict,
+  type ShiftAssignmentWrite,
+  type ShiftWeekRead,
+} from "@/api/generated/api.schemas";
 import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import type { ShiftWeekKey } from "@/lib/shifts/pending-shift-edits";
@@ -54,7 +58,9 @@ function buildShift(weekStart: string, options: ShiftOptions) {
 }
 
 function confirmAllWarnings(members: { staffId: string }[]) {
-  return members.flatMap(({ staffId }) => Object.values(ScheduleConflict).map((kind) => ({ staffId, kind })));
+  return members.flatMap(({ staffId }) =>
+    Object.values(ScheduleConflict).map((kind) => ({ staffId, kind })),
+  );
 }
 
 /** Adds shifts to a week as the admin, confirming every warning, and returns the draft. */
@@ -91,7 +97,10 @@ export function submitWeek(hospital: Hospital, week: ShiftWeekRead) {
 export async function publishWeek(hospital: Hospital, week: ShiftWeekRead) {
   const { id, version, shifts } = await submitWeek(hospital, week);
   const confirmedWarnings = confirmAllWarnings(shifts.flatMap(({ assignments }) => assignments));
-  return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, { version, confirmedWarnings });
+  return hospital.admin.callApi<ShiftWeekRead>("POST", `/shift-weeks/${id}/approve`, {
+    version,
+    confirmedWarnings,
+  });
 }
 
 /** `shiftLabel` is a part of the cell's label, such as "Mon 5 Mar · 08:00". */

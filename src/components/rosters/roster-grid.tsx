@@ -1,5 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
@@ -7,6 +7,7 @@ import { CoverageRow, DateRow } from "@/components/rosters/grid-edges";
 import { GridRow, type RowSettings } from "@/components/rosters/grid-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { GUTTER } from "@/constants/theme";
+import { useToday } from "@/hooks/use-now";
 import { useStableCallback } from "@/hooks/use-stable-callback";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { listShiftOptions } from "@/lib/rosters/cell-edits";
@@ -43,6 +44,9 @@ export function RosterGrid({
   const { timeZone } = useDirectory().facility;
   const getStaffName = useStaffName();
   const { width, fontScale } = useWindowDimensions();
+  const today = useToday();
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
   const onPressCell = useStableCallback(handlers.onPressCell);
@@ -71,11 +75,20 @@ export function RosterGrid({
   const { contentWidth, rowHeight } = settings.layout;
   const isScrollable = contentWidth > width - 2 * GUTTER + 1;
 
+  // The current month opens at yesterday. Later changes of height keep the position.
+  function handleLayout(): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const x = Math.max(settings.dates.indexOf(today) - 1, 0) * settings.layout.cellWidth;
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <View
       className={`ms-5 flex-1 overflow-hidden bg-surface-raised ${isScrollable ? "rounded-s-card" : "me-5 rounded-card"}`}
     >
       <Animated.ScrollView
+        ref={scrollViewRef}
         horizontal
         bounces={false}
         overScrollMode="never"
@@ -83,7 +96,7 @@ export function RosterGrid({
         scrollEventThrottle={16}
         onScroll={onScroll}
       >
-        <View style={{ width: contentWidth }}>
+        <View style={{ width: contentWidth }} onLayout={handleLayout}>
           <DateRow
             settings={settings}
             holidays={month.holidays}

@@ -38,22 +38,22 @@ export function DayColumn({ rows, layout, selection }: DayColumnProps): ReactEle
           />
         )}
       </View>
-      {rows.map(({ date, shifts, stackSize }) => (
+      {rows.map((row) => (
         <Pressable
-          key={date}
+          key={row.date}
           role={selection && "button"}
           aria-label={
-            selection && t("shifts.grid.selectGroup", { group: formatDate(date, "EEEE") })
+            selection && t("shifts.grid.selectGroup", { group: formatDate(row.date, "EEEE") })
           }
-          disabled={!selection || shifts.length === 0}
-          onPress={() => selection?.toggleShifts(shifts)}
+          disabled={!selection || row.shifts.length === 0}
+          onPress={() => selection?.toggleShifts(row.shifts)}
           className="active:opacity-60"
-          style={{ height: getRowHeight(layout, stackSize), padding: GRID_GAP, paddingTop: 0 }}
+          style={{ height: getRowHeight(layout, row), padding: GRID_GAP, paddingTop: 0 }}
         >
           <View
-            className={`flex-1 justify-center rounded-tile ${date === today ? "bg-brand" : "bg-surface"}`}
+            className={`flex-1 justify-center rounded-tile ${row.date === today ? "bg-brand" : "bg-surface"}`}
           >
-            <DayLabel date={date} color={date === today ? "on-brand" : "content"} />
+            <DayLabel date={row.date} color={row.date === today ? "on-brand" : "content"} />
           </View>
         </Pressable>
       ))}

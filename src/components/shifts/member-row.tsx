@@ -51,7 +51,11 @@ export function MemberRow({
           <CoverStatusChip shiftId={shiftId} staffId={staffId} />
         </View>
       }
-      trailing={(onPress || canMessage) && <Icon name={onPress ? "more" : "chat"} size={20} color="content-secondary" />}
+      trailing={
+        (onPress || canMessage) && (
+          <Icon name={onPress ? "more" : "chat"} size={20} color="content-secondary" />
+        )
+      }
     />
   );
 }

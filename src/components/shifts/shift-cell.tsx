@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { ShiftRead } from "@/api/generated/api.schemas";
-import { useStaffName } from "@/hooks/use-staff-name";
-import { abbreviateSurname } from "@/lib/shifts/shift-formatters";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { SHIFT_MARK_TONES } from "@/constants/shifts";
 import type { ColorToken } from "@/constants/theme";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import type { ShiftSelection } from "@/hooks/shifts/use-shift-selection";
+import { useStaffName } from "@/hooks/use-staff-name";
 import { getMaxNameCount, type GridLayout } from "@/lib/shifts/grid-layout";
+import { abbreviateSurname } from "@/lib/shifts/shift-formatters";
 import type { ShiftMark } from "@/lib/shifts/week-grid";
 import { joinDetails } from "@/lib/text";
 import { useThemeColors } from "@/providers/theme-provider";
@@ -38,12 +38,21 @@ function MemberNames({ shift, layout }: Pick<ShiftCellProps, "shift" | "layout">
   return (
     <View className="flex-row flex-wrap">
       {members.map(({ staffId, role }) => (
-        <Text key={staffId} variant="tiny" weight={role === "leader" ? "bold" : "regular"} numberOfLines={1} style={style}>
+        <Text
+          key={staffId}
+          variant="tiny"
+          weight={role === "leader" ? "bold" : "regular"}
+          numberOfLines={1}
+          style={style}
+        >
           {abbreviateSurname(getStaffName(staffId))}
         </Text>
       ))}
       {members.length < assignments.length && (
-        <Text variant="tiny" color="content-secondary">{`+${assignments.length - members.length}`}</Text>
+        <Text
+          variant="tiny"
+          color="content-secondary"
+        >{`+${assignments.length - members.length}`}</Text>
       )}
     </View>
   );
@@ -95,7 +104,11 @@ export function ShiftCell({
       }}
     >
       <View className="flex-1">
-        {staffIds.length > 0 ? <MemberNames shift={shift} layout={layout} /> : <Icon name="assignPerson" size={20} color={tone} />}
+        {staffIds.length > 0 ? (
+          <MemberNames shift={shift} layout={layout} />
+        ) : (
+          <Icon name="assignPerson" size={20} color={tone} />
+        )}
       </View>
       {layout.hasLocations && (
         <Text variant="tiny" numberOfLines={1}>

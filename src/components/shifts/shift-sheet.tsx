@@ -57,7 +57,9 @@ export function ShiftSheet({
             )}
             onPress={onPressMember && (() => onPressMember(member))}
             onMessage={() => {
- visibility.onClose(); void openChat.runAction(member.staffId); }}
+              visibility.onClose();
+              void openChat.runAction(member.staffId);
+            }}
           />
         ))}
       </View>

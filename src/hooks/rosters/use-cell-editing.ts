@@ -62,8 +62,12 @@ export function useCellEditing(month: RosterMonth): CellEditing {
     return !findRangeCauses(buildSchedule(month, staffId, timeZone), shift).some(isAbsenceConflict);
   }
 
+  function listDayShifts(date: string): ShiftRead[] {
+    return groupByStartDate(month.shifts, timeZone).get(date) ?? [];
+  }
+
   const edit = useAction(async (staffId: string, date: string, option: ShiftOption | null) => {
-    const dayShifts = groupByStartDate(month.shifts, timeZone).get(date) ?? [];
+    const dayShifts = listDayShifts(date);
     const after = setCell({ staffId, date, dayShifts, timeZone, isPresent }, option, randomUUID());
     const change = { date, before: dayShifts, after };
     const isSaved = await saveChange(change, false);
@@ -71,11 +75,17 @@ export function useCellEditing(month: RosterMonth): CellEditing {
     return isSaved;
   });
 
-  const undo = useAction(async () => {
-    const change = history.at(-1);
+  const undo = useAction(({ date, before, after }: DayChange) => {
     setHistory(history.slice(0, -1));
-    return !!change && saveChange({ ...change, before: change.after, after: change.before }, true);
+    return saveChange({ date, before: after, after: before }, true);
   });
 
-  return { editCell: edit.runAction, undoEdit: history.length > 0 ? undo.runAction : undefined };
+  // Once auto-fill or another manager has changed that day, an undo would damage their work.
+  const lastChange = history.at(-1);
+  const canUndo =
+    lastChange && listShiftEdits(listDayShifts(lastChange.date), lastChange.after).length === 0;
+  return {
+    editCell: edit.runAction,
+    undoEdit: canUndo ? () => undo.runAction(lastChange) : undefined,
+  };
 }

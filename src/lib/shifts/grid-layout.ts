@@ -38,7 +38,10 @@ export function getGridLayout(options: {
     headerHeight: HEADER_HEIGHT * fontScale,
     cellWidth,
     lineHeight: TEXT_LINE_HEIGHT * fontScale,
-    namesPerLine: Math.max(Math.floor((cellWidth - CELL_PADDING) / (MIN_NAME_WIDTH * fontScale)), 1),
+    namesPerLine: Math.max(
+      Math.floor((cellWidth - CELL_PADDING) / (MIN_NAME_WIDTH * fontScale)),
+      1,
+    ),
     hasLocations,
   };
 }
@@ -50,7 +53,10 @@ export function getMaxNameCount({ namesPerLine }: GridLayout): number {
 /** The cells of a day are as tall as its fullest shift's names need. */
 export function getCellHeight(layout: GridLayout, { shifts }: GridRow): number {
   const nameCount = Math.max(0, ...shifts.map(({ assignments }) => assignments.length));
-  const nameLineCount = Math.min(Math.max(Math.ceil(nameCount / layout.namesPerLine), 2), MAX_NAME_LINES);
+  const nameLineCount = Math.min(
+    Math.max(Math.ceil(nameCount / layout.namesPerLine), 2),
+    MAX_NAME_LINES,
+  );
   return CELL_PADDING + layout.lineHeight * (nameLineCount + (layout.hasLocations ? 2 : 1));
 }
 

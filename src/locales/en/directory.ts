@@ -116,7 +116,7 @@ export const directory = {
     leaveCountingHint: "A change applies to new requests only.",
     minRestHours: "Rest between shifts (hours)",
     minRestHoursHint: "A shorter rest gives the manager a warning to confirm.",
-    weeklyHoursHint: "A longer week gives a warning. A profile can set its own hours.",
+    weeklyHoursHint: "Required hours are counted from it. A profile can set its own hours.",
   },
   leaveCounting: {
     label: "Leave is counted in",

@@ -118,7 +118,7 @@ export const directory: typeof en.directory = {
     leaveCountingHint: "Değişiklik yalnızca yeni izin taleplerine uygulanır.",
     minRestHours: "Vardiyalar arası dinlenme (saat)",
     minRestHoursHint: "Daha kısa dinlenmede birim sorumlusu uyarılır.",
-    weeklyHoursHint: "Aşılınca uyarı verilir. Kişiye özel süre profilden girilir.",
+    weeklyHoursHint: "Zorunlu saatler buna göre hesaplanır. Kişiye özel süre profilden girilir.",
   },
   leaveCounting: {
     label: "İzin hesabı",

@@ -94,7 +94,7 @@ export async function prefetchShifts(session: UserSession): Promise<void> {
   const { queryClient } = session;
   const directory = getCachedDirectory(session);
   if (!directory) return;
-  const monthStart = getMonthStart(getLocalDate(Date.now(), directory.facility.timeZone));
+  const monthStart = getMonthStart(getLocalDate(getServerTime(), directory.facility.timeZone));
   const monthStarts = [monthStart, addLocalMonths(monthStart, 1)];
   const rosterKeys = listOfflineRosterKeys(directory, monthStarts);
   const weekKeys = rosterKeys.flatMap(listWeekKeys);

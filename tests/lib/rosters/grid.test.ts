@@ -4,7 +4,14 @@ import { getMonthGridLayout } from "@/lib/rosters/grid-layout";
 import { getMonthStatus, listWeekKeys, type RosterMonth } from "@/lib/rosters/month";
 import { calculateMonthTotals } from "@/lib/rosters/totals";
 
-import { buildMonth, buildPerson, buildShift, buildTestPeriod, buildWeek, TIME_ZONE } from "../../support/shifts";
+import {
+  buildMonth,
+  buildPerson,
+  buildShift,
+  buildTestPeriod,
+  buildWeek,
+  TIME_ZONE,
+} from "../../support/shifts";
 
 function getMondayCoverage(month: RosterMonth) {
   return listCoverage(month, listGridPeople(month, TIME_ZONE), TIME_ZONE).get("2027-01-11")?.[0];
@@ -26,17 +33,30 @@ test.each([
 });
 
 test("a month whose first days were published with the previous one is not planned yet", () => {
-  const week = { ...buildWeek([buildShift(0, "08-16")]), weekStart: "2026-12-28", status: "published" as const };
+  const week = {
+    ...buildWeek([buildShift(0, "08-16")]),
+    weekStart: "2026-12-28",
+    status: "published" as const,
+  };
 
   expect(getMonthStatus(buildMonth(week))).toBeUndefined();
 });
 
 test("a shift counts whole in the month in which it starts", () => {
-  expect(getJanuaryTotals({}, [-11, "16-08"], [20, "08-08"])).toEqual({ hours: 24, requiredHours: 160, balance: -136, nightCount: 1, weekendCount: 1 });
+  expect(getJanuaryTotals({}, [-11, "16-08"], [20, "08-08"])).toEqual({
+    hours: 24,
+    requiredHours: 160,
+    balance: -136,
+    nightCount: 1,
+    weekendCount: 1,
+  });
 });
 
 test("a worker's break is not counted", () => {
-  const breaks = [{ maxShiftHours: 11, breakHours: 1 }, { maxShiftHours: 24, breakHours: 1.5 }];
+  const breaks = [
+    { maxShiftHours: 11, breakHours: 1 },
+    { maxShiftHours: 24, breakHours: 1.5 },
+  ];
 
   expect(getJanuaryTotals({ breaks }, [0, "08-16"], [2, "08-20"]).hours).toBe(17.5);
 });
@@ -45,7 +65,12 @@ test.each([
   { isPending: false, expected: 0 },
   { isPending: true, expected: 8 },
 ])("a shift on leave (pending: $isPending) counts $expected hours", ({ isPending, expected }) => {
-  const leave = { startDate: "2027-01-11", endDate: "2027-01-11", leaveType: "sick" as const, isPending };
+  const leave = {
+    startDate: "2027-01-11",
+    endDate: "2027-01-11",
+    leaveType: "sick" as const,
+    isPending,
+  };
 
   expect(getJanuaryTotals({ timeOff: [leave] }, [0, "08-16"]).hours).toBe(expected);
 });
@@ -73,10 +98,16 @@ test.each([
 
 test("an assignment changes the row of that person only", () => {
   const [before = [], after = []] = [["nurse"], ["nurse", "colleague"]].map((staffIds) =>
-    listGridPeople(buildMonth(buildWeek([buildShift(0, "08-16", ...staffIds)])), TIME_ZONE).map(getRowSignature),
+    listGridPeople(buildMonth(buildWeek([buildShift(0, "08-16", ...staffIds)])), TIME_ZONE).map(
+      getRowSignature,
+    ),
   );
 
-  expect(after.map((signature, index) => signature !== before[index])).toEqual([false, true, false]);
+  expect(after.map((signature, index) => signature !== before[index])).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test("a tablet shows the whole month without scrolling", () => {

@@ -51,7 +51,9 @@ async def delete_absence(session: Session, *, actor: Actor, absence_id: UUID) ->
     staff = await get_supervised_staff(session, actor=actor, staff_id=absence.staff_id)
     await session.delete(absence)
     notify_absentee(session, absence, actor=actor, kind=LeaveNotification.ABSENCE_DELETED)
-    invalidate_queries(session, QueryTopic.LEAVE, rooms=list_self_and_manager_rooms(staff))
+    invalidate_queries(
+        session, QueryTopic.LEAVE, QueryTopic.SHIFTS, rooms=list_self_and_manager_rooms(staff)
+    )
 
 
 def notify_absentee(
@@ -84,7 +86,9 @@ async def save_absence(
     absence.recorded_by = actor.id
     absence.recorded_at = get_current_time()
     session.add(absence)
-    invalidate_queries(session, QueryTopic.LEAVE, rooms=list_self_and_manager_rooms(staff))
+    invalidate_queries(
+        session, QueryTopic.LEAVE, QueryTopic.SHIFTS, rooms=list_self_and_manager_rooms(staff)
+    )
     return serialize_absence(session, absence)
 
 

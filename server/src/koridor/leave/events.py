@@ -10,7 +10,7 @@ from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationKind
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_readers import list_self_and_manager_rooms
-from koridor.leave.models import LeaveEvent, LeaveEventKind, LeaveRequest, LeaveStatus
+from koridor.leave.models import LeaveEvent, LeaveEventKind, LeaveRequest
 from koridor.leave.schemas import LeaveChange, LeaveRequestRead
 from koridor.leave.serializers import serialize_leave_request
 from koridor.notifications.service import send_notification
@@ -56,11 +56,8 @@ async def publish_leave_change(
     change = LeaveChange(request=serialize_leave_request(session, request))
     rooms = list_self_and_manager_rooms(requester)
     emit_event(session, "leave:update", change, rooms=rooms)
-    # Balances and approval counts derive from several requests.
-    topics = [QueryTopic.LEAVE, QueryTopic.APPROVALS, QueryTopic.HOME]
-    if request.status in (LeaveStatus.APPROVED, LeaveStatus.CANCELLED):
-        # A shift week flags the assignments that approved leave overlaps.
-        topics.append(QueryTopic.SHIFTS)
+    # Balances and approval counts derive from several requests, and rosters show each.
+    topics = [QueryTopic.LEAVE, QueryTopic.APPROVALS, QueryTopic.HOME, QueryTopic.SHIFTS]
     invalidate_queries(session, *topics, rooms=rooms)
     return change.request
 

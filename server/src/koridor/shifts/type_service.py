@@ -1,6 +1,7 @@
 """A department's shift types. Changing one changes no shift that was created from it."""
 
 from collections.abc import Sequence
+from datetime import time
 from uuid import UUID
 
 from sqlalchemy import select
@@ -21,12 +22,14 @@ MAX_TYPES_PER_DEPARTMENT = 20
 
 async def list_shift_types(session: Session, *, department_id: UUID) -> list[ShiftTypeRead]:
     """Archived types are included, because existing shifts name them."""
-    shift_types = await session.scalars(
-        select(ShiftType)
-        .filter_by(department_id=department_id)
-        .order_by(ShiftType.start_time, ShiftType.end_time <= ShiftType.start_time, ShiftType.name)
-    )
-    return [ShiftTypeRead.model_validate(shift_type) for shift_type in shift_types]
+    shift_types = await session.scalars(select(ShiftType).filter_by(department_id=department_id))
+    return sorted(map(ShiftTypeRead.model_validate, shift_types), key=get_sort_key)
+
+
+def get_sort_key(shift_type: ShiftTypeRead) -> tuple[bool, time, time, str]:
+    """Types are in the order of the day, with 24-hour duties last."""
+    start_time, end_time = shift_type.start_time, shift_type.end_time
+    return start_time == end_time, start_time, end_time, shift_type.name
 
 
 async def save_shift_type(
