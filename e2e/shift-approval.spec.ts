@@ -60,7 +60,7 @@ test("the submitter cannot approve", async ({ hospital, openPhone }) => {
 
   const phone = await openPhone(hospital.manager, `/shift-weeks/${week.id}`);
 
-  await expect(phone.getText(/^You submitted this week/)).toBeVisible();
+  await expect(phone.getText(/^You submitted this schedule/)).toBeVisible();
   await expect(phone.getButton("Approve and publish")).toHaveCount(0);
 });
 
@@ -99,7 +99,7 @@ test("a returned week shows its note in the planner", async ({ hospital, openPho
 
   await phone.pressButton("Return");
   await phone.fillField("Note", "Monday is short");
-  await phone.pressButton("Return the week");
+  await phone.pressButton("Return for changes");
   await phone.pressButton("Open in the planner");
 
   await expect(phone.getButton("Submit")).toBeVisible();

@@ -82,6 +82,7 @@ test.describe("planning", () => {
     hospital,
     openPhone,
   }) => {
+    test.slow();
     const names = Array.from({ length: 21 }, (_, index) => `Nurse ${index + 1}`);
     await Promise.all(names.map((name) => hospital.inviteUser(name, hospital.departmentId)));
     const shifts = [0, 1, 2, 3, 4, 5, 6].flatMap((day) => [

@@ -1,4 +1,5 @@
 import type { RosterKey, ShiftWeekRead } from "@/api/generated/api.schemas";
+import { getServerTime } from "@/lib/clock";
 import { addLocalMonths, countDaysBetween, getMonthStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import type { Directory } from "@/lib/directory/directory";
