@@ -1,7 +1,7 @@
 import { completeFirstSignIn, signInWithCode } from "./support/auth";
 import { readSharedFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
-import { createPrivacyRequest } from "./support/privacy";
+import { completePrivacyRequest, createPrivacyRequest } from "./support/privacy";
 import { DUE_IN_MARCH, getBar, MARCH_REPORT_PATH } from "./support/reports";
 import { createDoneTask, createTask } from "./support/tasks";
 
@@ -122,3 +122,18 @@ for (const path of ["/audit-log", "/privacy-requests"]) {
     await expect(phone.getText("No access")).toBeVisible();
   });
 }
+
+test("a deleted person's details leave a phone that was offline", async ({ hospital, openPhone }) => {
+  const taskId = await createTask(hospital);
+  const payload = { text: "Ask Zeynep Aydın" };
+  await hospital.manager.sendItem({ kind: "task.comment", recordId: taskId, payload });
+  const phone = await openPhone(hospital.colleague, `/tasks/${taskId}`);
+  await expect(phone.getText("Ask Zeynep Aydın")).toBeVisible();
+  await phone.goOffline();
+
+  await completePrivacyRequest(hospital.admin, await createPrivacyRequest(hospital.nurse, "deletion"));
+  await phone.goOnline();
+  await phone.restartApp();
+
+  await expect(phone.getText("Ask …")).toBeVisible();
+});

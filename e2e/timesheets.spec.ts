@@ -1,10 +1,10 @@
 import { execFileSync } from "node:child_process";
 
-import { addLocalDays, addLocalMonths, getWeekStart } from "@/lib/dates/local-date";
+import { addLocalDays, addLocalMonths, getMonthStart, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import { getDefaultMonthStart } from "@/lib/timesheets/timesheet-month";
 
-import { TIME_ZONE } from "./support/dates";
+import { TIME_ZONE, TODAY } from "./support/dates";
 import { readSharedFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { createWeek, publishWeek } from "./support/shifts";
@@ -39,4 +39,20 @@ test("a nurse has no access to the timesheet", async ({ hospital, openPhone }) =
   const phone = await openPhone(hospital.nurse, `/timesheets/${hospital.departmentId}`);
 
   await expect(phone.getText("No access")).toBeVisible();
+});
+
+test("a manager corrects a past shift, and the nurse sees her hours", async ({ hospital, openPhone }) => {
+  const monthStart = addLocalMonths(getMonthStart(TODAY), -1);
+  const weekStart = getWeekStart(addLocalDays(monthStart, 14));
+  await publishWeek(hospital, await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart }));
+  const path = `/staff/${hospital.nurse.id}/hours?monthStart=${monthStart}`;
+  const nursePhone = await openPhone(hospital.nurse, path);
+  const phone = await openPhone(hospital.manager, path);
+
+  await phone.page.getByTestId("worked-shift").click();
+  await phone.pickDateTime("Finished", "12:00");
+  await phone.fillField("Reason", "Went home ill");
+  await phone.pressButton("Save");
+
+  await expect(nursePhone.page.getByLabel("Worked: 3.75")).toBeVisible();
 });

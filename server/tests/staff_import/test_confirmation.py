@@ -249,7 +249,9 @@ async def test_employment_columns_are_stored(admin, nurse):
 
 async def test_latest_imported_opening_balance_applies(admin, nurse):
     for days in ("22,5", "9"):
-        await import_rows(admin, [["Name", "Email", "Kalan izin"], ["Deniz Ak", nurse.email, days]])
+        await import_rows(
+            admin, [["Name", "Email", "Opening balance"], ["Deniz Ak", nurse.email, days]]
+        )
 
     assert (await nurse.get_json("/leave/ledger", staffId=nurse.id))["openingDays"] == 9
 
@@ -262,3 +264,13 @@ async def test_import_gives_a_manager_one_entry(admin, manager, other_department
     assert [entry["body"] for entry in await list_inbox(manager)] == [
         "3 people joined or left the departments that you manage."
     ]
+
+
+async def test_opening_balance_of_the_file_holds_when_its_entitlement_changes(admin, emails):
+    header = ["Name", "Email", "Annual leave", "Opening balance"]
+    for annual_days in (14, 20):
+        await import_rows(admin, [header, ["Ali Can", emails[0], annual_days, 9]])
+
+    result = await import_rows(admin, [header, ["Ali Can", emails[0], 20, 9]])
+
+    assert result["unchangedCount"] == 1

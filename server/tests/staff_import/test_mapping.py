@@ -36,13 +36,19 @@ def test_merged_cell_applies_to_every_row_that_it_spans():
         ("Birim Adı", "department"),
         ("Kadro Ünvanı", "title"),
         ("Cep No (Kişisel)", "phone"),
-        ("Kalan Yıllık İzin", "opening_leave_days"),
+        ("2027 Açılış Bakiyesi", "opening_leave_days"),
     ],
 )
 def test_long_header_is_guessed(header, expected_field):
     layout = guess_layout(build_csv([[header, "İş E-Postası / Mail"], ["x y", EMAIL]]))
 
     assert layout.mapping == {expected_field: 0, "email": 1}
+
+
+def test_current_balance_is_guessed_as_neither_entitlement_nor_opening_balance():
+    rows = [["Ad Soyad", "E-posta", "Kalan Yıllık İzin"], ["Sena Gür", EMAIL, "7"]]
+
+    assert guess_layout(build_csv(rows)).mapping == {"full_name": 0, "email": 1}
 
 
 def test_preferred_one_of_similar_columns_is_guessed():
@@ -78,6 +84,9 @@ def test_total_row_is_skipped(total_row):
     [
         [datetime(2024, 2, 1), None],  # noqa: DTZ001
         ["1.2.2024", ""],
+        ["1 ŞUBAT 2024", ""],
+        ["Feb 1, 2024", ""],
+        [45323, ""],
         ["01/02/2024", "25/02/2024"],
         ["02/01/2024", "02/25/2024"],
     ],

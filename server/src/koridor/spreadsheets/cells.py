@@ -2,9 +2,11 @@
 
 import re
 import unicodedata
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
+
+from koridor.core.date_texts import MONTH_NAMES
 
 MAX_TEXT_LENGTH = 120
 MIN_DATE, MAX_DATE = date(1950, 1, 1), date(2099, 12, 31)
@@ -22,6 +24,10 @@ WHOLE_NUMBER_PATTERN = re.compile(r"(\d{1,15})(?:[.,]00?)?")
 DECIMAL_PATTERN = re.compile(r"-?\d{1,15}(?:[.,]\d\d?)?")
 MIDNIGHT = r"(?:[ T]0?0:00(?::00)?)?"
 YEAR_FIRST_DATE_PATTERN = re.compile(rf"(\d{{4}})[-./](\d\d?)[-./](\d\d?){MIDNIGHT}")
+NAMED_DATE_PATTERN = re.compile(r"(?:(\d\d?)[ -])?([a-z]{3})[a-z]*\.?[ -](?:(\d\d?),? )?(\d{4})")
+# A date in a cell without a date format is the number of days since this one.
+EXCEL_EPOCH = date(1899, 12, 30)
+SERIAL_DATE_PATTERN = re.compile(r"\d{5}")
 YEAR_LAST_DATE_PATTERN = re.compile(rf"(\d\d?)([-./])(\d\d?)\2(\d{{4}}){MIDNIGHT}")
 
 
@@ -98,6 +104,10 @@ def parse_date(text: str) -> date:
         day, month, year = int(match[1]), int(match[3]), int(match[4])
         if match[2] == "/" and day != month and max(day, month) <= 12:
             raise CellError(CellErrorCode.AMBIGUOUS_DATE)
+    elif match := NAMED_DATE_PATTERN.fullmatch(fold_text(text)):
+        day, month, year = int(match[1] or match[3] or 0), find_month(match[2]), int(match[4])
+    elif SERIAL_DATE_PATTERN.fullmatch(text):
+        year, month, day = (EXCEL_EPOCH + timedelta(days=int(text))).timetuple()[:3]
     else:
         raise CellError(CellErrorCode.INVALID_DATE)
     try:
@@ -107,6 +117,15 @@ def parse_date(text: str) -> date:
     if not MIN_DATE <= value <= MAX_DATE:
         raise CellError(CellErrorCode.INVALID_DATE)
     return value
+
+
+def find_month(prefix: str) -> int:
+    """Return the number of the month whose folded name starts with `prefix`, or 0."""
+    for names in MONTH_NAMES.values():
+        for number, name in enumerate(names, start=1):
+            if fold_text(name).startswith(prefix):
+                return number
+    return 0
 
 
 def resolve_date_order(texts: list[str]) -> list[str]:

@@ -1,5 +1,6 @@
 """Converts a file to validated rows, without the database."""
 
+import re
 from collections import defaultdict
 from collections.abc import Hashable, Mapping, Sequence
 from dataclasses import dataclass, field
@@ -8,7 +9,7 @@ from datetime import date
 from koridor.core.actor import Role
 from koridor.directory.former_identifiers import get_staff_number_key
 from koridor.directory.models import EmploymentType
-from koridor.spreadsheets.cells import MAX_TEXT_LENGTH, CellError
+from koridor.spreadsheets.cells import MAX_TEXT_LENGTH, CellError, fold_text
 from koridor.spreadsheets.errors import create_missing_column_error
 from koridor.spreadsheets.schemas import SheetLayout
 from koridor.spreadsheets.table import TableRow, read_table
@@ -17,6 +18,8 @@ from koridor.staff_import.schemas import StaffImportCause
 from koridor.staff_import.schemas import StaffImportCauseCode as CauseCode
 from koridor.staff_import.schemas import StaffImportColumn as Column
 from koridor.staff_import.vocabulary import COLUMN_ALIASES
+
+OPENING_HEADER_PATTERN = re.compile("acilis|opening")
 
 
 @dataclass
@@ -55,6 +58,11 @@ class ParsedFile:
 def guess_layout(content: bytes) -> SheetLayout:
     layout = read_table(content, COLUMN_ALIASES).layout
     mapping = layout.mapping
+    # A list's current balance already lacks the leave in Koridor, which would be deducted twice.
+    if not any(
+        OPENING_HEADER_PATTERN.search(fold_text(column.header)) for column in layout.columns
+    ):
+        mapping.pop(Column.OPENING_LEAVE_DAYS, None)
     if Column.FULL_NAME in mapping:
         mapping.pop(Column.FIRST_NAME, None)
         mapping.pop(Column.LAST_NAME, None)

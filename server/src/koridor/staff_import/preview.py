@@ -130,5 +130,6 @@ def add_valid_row(preview: StaffImportPreview, row: ParsedRow, staff: ExistingSt
             values=values,
             previous_values=staff.values,
             changed_columns=changed_columns,
+            has_opening_cell=row.opening_leave_days is not None,
         )
     )

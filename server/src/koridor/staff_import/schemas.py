@@ -98,6 +98,7 @@ class StaffImportUpdatedRow(ApiModel):
     values: StaffImportValues
     previous_values: StaffImportValues
     changed_columns: list[StaffImportColumn]
+    has_opening_cell: bool = Field(exclude=True)
 
 
 class StaffImportInvalidRow(ApiModel):

@@ -52,16 +52,16 @@ FROM imported WHERE stored.staff_id = imported.staff_id
 INSERT_OPENING_BALANCES = """
 INSERT INTO leave_adjustments (id, facility_id, staff_id, year, kind, days, created_by, created_at)
 SELECT gen_random_uuid(), facility_id, staff_id, first_year.year, 'opening',
-    opening_leave_days - first_year.days - (
-        SELECT coalesce(sum(days), 0) FROM leave_adjustments stored
-        WHERE stored.staff_id = imported.staff_id AND kind = 'opening'
-    ),
-    actor_id, now()
+    opening_leave_days - first_year.days - coalesce(opening.days, 0), actor_id, now()
 FROM imported, LATERAL (
     SELECT year, days FROM leave_entitlements WHERE staff_id = imported.staff_id
     ORDER BY year LIMIT 1
-) AS first_year
+) AS first_year, LATERAL (
+    SELECT sum(days) AS days FROM leave_adjustments
+    WHERE staff_id = imported.staff_id AND kind = 'opening'
+) AS opening
 WHERE opening_leave_days IS NOT NULL
+    AND opening_leave_days IS DISTINCT FROM first_year.days + opening.days
 """
 INSERT_ROLES = """
 INSERT INTO staff_roles (staff_id, facility_id, role)
@@ -92,7 +92,12 @@ async def apply_preview(
     """Return the ids of the created people, in the preview's order."""
     created_rows = {uuid4(): row for row in preview.created}
     rows = [build_row(staff_id, row.values, None) for staff_id, row in created_rows.items()]
-    rows += [build_row(row.staff_id, row.values, row.previous_values) for row in preview.updated]
+    rows += [
+        build_row(row.staff_id, row.values, row.previous_values)
+        # Without its own cell, an opening balance follows a change of the entitlement.
+        | ({} if row.has_opening_cell else {"opening_leave_days": None})
+        for row in preview.updated
+    ]
     parameters = {
         "rows": to_json(rows).decode(),
         "facility_id": actor.facility_id,
@@ -118,12 +123,9 @@ def build_row(
 ) -> dict[str, object]:
     added_roles = [role for role in values.roles if not previous or role not in previous.roles]
     has_moved = previous is not None and previous.department != values.department
-    row = values.model_dump(by_alias=False) | {
+    return values.model_dump(by_alias=False) | {
         "staff_id": staff_id,
         "added_roles": added_roles,
         # A manager manages the department in which they get the role, or into which they move.
         "begins_managing": Role.MANAGER in (values.roles if has_moved else added_roles),
     }
-    if previous and previous.opening_leave_days == values.opening_leave_days:
-        row["opening_leave_days"] = None
-    return row

@@ -15,14 +15,12 @@ from koridor.leave.charges import get_day_weight
 from koridor.leave.models import ChargeRule, LeaveType
 from koridor.timesheets.calculation import Attendance, LeaveDay, WorkedShift
 
-SELECT_PERIODS = text("""
-    WITH periods AS (SELECT * FROM list_timesheet_periods(:month_start))
-    SELECT * FROM periods WHERE staff_id IN (
-        SELECT staff_id FROM periods
-        WHERE :includes_everyone OR staff_id = ANY (:staff_ids)
-            OR department_id = ANY (:department_ids)
-    )
-""")
+SELECT_PERIODS = text(
+    "SELECT * FROM list_timesheet_periods(:month_start, :staff_ids, :department_ids)"
+)
+SELECT_SHIFT_STAFF_IDS = text(
+    "SELECT DISTINCT staff_id FROM list_timesheet_shifts(:month_start, '{}', :department_ids)"
+)
 SELECT_SHIFTS = text(
     "SELECT * FROM list_timesheet_shifts(:month_start, :staff_ids, :department_ids)"
     " ORDER BY start_at"
@@ -39,17 +37,14 @@ async def load_attendance(
     *,
     department_ids: Collection[UUID] = (),
     staff_ids: Collection[UUID] = (),
-    includes_everyone: bool = False,
 ) -> dict[UUID, Attendance]:
     """Load `staff_ids`, and everyone who belonged to or worked in one of `department_ids`."""
     scope = {"month_start": month_start, "department_ids": list(department_ids)}
-    shift_rows = (await session.execute(SELECT_SHIFTS, scope | {"staff_ids": []})).all()
-    listed_ids = [*staff_ids, *{row.staff_id for row in shift_rows}]
+    listed_ids = set(staff_ids)
+    if department_ids:
+        listed_ids.update(await session.scalars(SELECT_SHIFT_STAFF_IDS, scope))
     period_rows = (
-        await session.execute(
-            SELECT_PERIODS,
-            scope | {"staff_ids": listed_ids, "includes_everyone": includes_everyone},
-        )
+        await session.execute(SELECT_PERIODS, scope | {"staff_ids": list(listed_ids)})
     ).all()
     histories = group_periods(period_rows)
     staff_numbers = {row.staff_id: row.staff_number for row in period_rows}
@@ -68,9 +63,7 @@ async def load_attendance(
 
     # A person's required and excess hours also need their shifts in other departments.
     scope["staff_ids"] = list(histories)
-    if not includes_everyone:
-        shift_rows = (await session.execute(SELECT_SHIFTS, scope)).all()
-    for staff_id, *shift_values, title in shift_rows:
+    for staff_id, *shift_values, title in await session.execute(SELECT_SHIFTS, scope):
         if attendance := attendances.get(staff_id):
             attendance.shifts.append(WorkedShift(*shift_values))
             attendance.title = title

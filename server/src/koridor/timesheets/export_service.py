@@ -13,6 +13,7 @@ from koridor.core.schemas import Language
 from koridor.core.tokens import AccessClaims
 from koridor.directory.models import Department
 from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
 from koridor.employment.hours import list_month_dates
 from koridor.timesheets.attendance import load_attendance
 from koridor.timesheets.calculation import Attendance, Timesheet, build_rows, get_name_sort_key
@@ -28,15 +29,17 @@ async def export_timesheet(
         if query.department_id is None:
             actor.require_admin()
             departments = list(await session.scalars(select(Department)))
+            staff_ids = list(await session.scalars(select(Staff.id)))
         else:
             departments = [await get_record(session, Department, query.department_id)]
             actor.require_manager_of(query.department_id)
+            staff_ids = []
         facility = await get_facility(session, actor=actor)
         attendances = await load_attendance(
             session,
             query.month_start,
             department_ids=[department.id for department in departments],
-            includes_everyone=query.department_id is None,
+            staff_ids=staff_ids,
         )
         record_audit_event(
             session,
