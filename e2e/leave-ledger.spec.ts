@@ -14,7 +14,10 @@ test("a manager shortens leave, and the days return", async ({ hospital, openPho
   await expect(nursePhone.page.getByTestId("leave-balance")).toContainText("12\u00a0days");
 });
 
-test("an abandoned rejection note is not offered for the approval", async ({ hospital, openPhone }) => {
+test("an abandoned rejection note is not offered for the approval", async ({
+  hospital,
+  openPhone,
+}) => {
   const phone = await openPhone(hospital.manager, `/leave/${await requestLeave(hospital.nurse)}`);
   await phone.pressButton("Reject");
   await phone.fillField("Note (optional)", "Too many are away");
@@ -26,7 +29,10 @@ test("an abandoned rejection note is not offered for the approval", async ({ hos
   await expect(phone.getField("Note (optional)")).toHaveValue("");
 });
 
-test("an admin's opening balance and adjustment reach the ledger", async ({ hospital, openPhone }) => {
+test("an admin's opening balance and adjustment reach the ledger", async ({
+  hospital,
+  openPhone,
+}) => {
   const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}`);
   await phone.pressRow("Leave ledger");
 
@@ -52,5 +58,7 @@ test("moving a manager asks which departments she manages", async ({ hospital, o
   await phone.pressButton("Save");
   await phone.pressButton("Save the move");
 
-  await expect(phone.getText("Managed departments").locator("..")).toHaveText(/^Radiology\s*Managed/);
+  await expect(phone.getText("Managed departments").locator("..")).toHaveText(
+    /^Radiology\s*Managed/,
+  );
 });

@@ -123,7 +123,10 @@ for (const path of ["/audit-log", "/privacy-requests"]) {
   });
 }
 
-test("a deleted person's details leave a phone that was offline", async ({ hospital, openPhone }) => {
+test("a deleted person's details leave a phone that was offline", async ({
+  hospital,
+  openPhone,
+}) => {
   const taskId = await createTask(hospital);
   const payload = { text: "Ask Zeynep Aydın" };
   await hospital.manager.sendItem({ kind: "task.comment", recordId: taskId, payload });
@@ -131,7 +134,10 @@ test("a deleted person's details leave a phone that was offline", async ({ hospi
   await expect(phone.getText("Ask Zeynep Aydın")).toBeVisible();
   await phone.goOffline();
 
-  await completePrivacyRequest(hospital.admin, await createPrivacyRequest(hospital.nurse, "deletion"));
+  await completePrivacyRequest(
+    hospital.admin,
+    await createPrivacyRequest(hospital.nurse, "deletion"),
+  );
   await phone.goOnline();
   await phone.restartApp();
 

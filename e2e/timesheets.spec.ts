@@ -41,10 +41,16 @@ test("a nurse has no access to the timesheet", async ({ hospital, openPhone }) =
   await expect(phone.getText("No access")).toBeVisible();
 });
 
-test("a manager corrects a past shift, and the nurse sees her hours", async ({ hospital, openPhone }) => {
+test("a manager corrects a past shift, and the nurse sees her hours", async ({
+  hospital,
+  openPhone,
+}) => {
   const monthStart = addLocalMonths(getMonthStart(TODAY), -1);
   const weekStart = getWeekStart(addLocalDays(monthStart, 14));
-  await publishWeek(hospital, await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart }));
+  await publishWeek(
+    hospital,
+    await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart }),
+  );
   const path = `/staff/${hospital.nurse.id}/hours?monthStart=${monthStart}`;
   const nursePhone = await openPhone(hospital.nurse, path);
   const phone = await openPhone(hospital.manager, path);

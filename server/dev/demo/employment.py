@@ -55,6 +55,18 @@ async def seed_employment(session: Session, hospital: DemoHospital) -> None:
         )
         for kind, policy in POLICIES.items()
     )
+    session.add(
+        LeaveAdjustment(
+            facility_id=facility_id,
+            staff_id=hospital.staff["Zeynep Aydın"].id,
+            year=hospital.now.year,
+            kind=AdjustmentKind.MANUAL,
+            days=2,
+            encrypted_note=session.context.cipher.encrypt_text("Yol izni"),
+            created_by=admin.id,
+            created_at=hospital.now,
+        )
+    )
     # Every fifth person still needs an opening balance.
     session.add_all(
         LeaveAdjustment(

@@ -21,13 +21,15 @@ def list_field_schemas(schema, path):
     yield path, schema
     if "items" in schema:
         yield from list_field_schemas(schema["items"], f"{path}[]")
+    if isinstance(schema.get("additionalProperties"), dict):
+        yield from list_field_schemas(schema["additionalProperties"], f"{path}.*")
     for name, field_schema in schema.get("properties", {}).items():
         yield from list_field_schemas(field_schema, f"{path}.{name}")
 
 
 def is_bounded(schema):
     match schema:
-        case {"const": _} | {"enum": _} | {"maxLength": _} | {"maxItems": _}:
+        case {"const": _} | {"enum": _} | {"maxLength": _} | {"maxItems": _} | {"maxProperties": _}:
             return True
         case {"type": "string", "pattern": pattern}:
             return not any(quantifier in pattern for quantifier in ("*", "+", ",}"))

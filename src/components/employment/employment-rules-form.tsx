@@ -30,7 +30,6 @@ function CarryOverFields({ control, name }: CarryOverFieldsProps): ReactElement 
   const currentYear = getYear(useToday());
   const { field, fieldState } = useController({ control, name });
   const { policy, fromYear } = field.value;
-  const years = fromYear < currentYear ? [fromYear] : [currentYear, currentYear + 1];
 
   return (
     <>
@@ -44,17 +43,18 @@ function CarryOverFields({ control, name }: CarryOverFieldsProps): ReactElement 
           field.onChange({ policy: value, fromYear: Math.max(fromYear, currentYear) })
         }
       />
-      {(policy !== "none" || fieldState.isDirty) && (
-        <SelectField
-          label={t(`staff.employment.fromYear.${name}`)}
-          options={years.map((year) => ({
-            value: year,
-            label: t("staff.employment.yearOption", { previousYear: year - 1, year }),
-          }))}
-          value={fromYear}
-          onChange={(year) => field.onChange({ policy, fromYear: year })}
-        />
-      )}
+      {fromYear >= currentYear &&
+        (policy !== "none" || fromYear > currentYear || fieldState.isDirty) && (
+          <SelectField
+            label={t(`staff.employment.fromYear.${name}`)}
+            options={[currentYear, currentYear + 1].map((year) => ({
+              value: year,
+              label: t("staff.employment.yearOption", { previousYear: year - 1, year }),
+            }))}
+            value={fromYear}
+            onChange={(year) => field.onChange({ policy, fromYear: year })}
+          />
+        )}
     </>
   );
 }

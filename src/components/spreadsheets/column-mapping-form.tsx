@@ -50,11 +50,12 @@ export function ColumnMappingForm({
   const openColumn = columns.find(({ index }) => index === sheet.value);
   const options: SelectOption<string | undefined>[] = [
     { value: undefined, label: t("staffImport.mapping.skip") },
-    ...fields.map(({ key, label }) => ({
-      value: key,
-      label,
-      description: columns.find(({ field }) => field?.key === key)?.name,
-    })),
+    ...fields.map(({ key, label }) => {
+      const name = columns.find(
+        (column) => column !== openColumn && column.field?.key === key,
+      )?.name;
+      return { value: key, label, description: name && t("staffImport.mapping.takenBy", { name }) };
+    }),
   ];
 
   return (

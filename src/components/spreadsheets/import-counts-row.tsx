@@ -4,19 +4,21 @@ import { useTranslation } from "react-i18next";
 import { FigureRow } from "@/components/ui/figure-row";
 import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 
-const OUTCOMES = ["created", "updated", "refused", "unchanged"] as const;
+const OUTCOMES = ["created", "updated", "flagged", "refused", "unchanged"] as const;
 
-export type ImportCounts = Record<`${(typeof OUTCOMES)[number]}Count`, number>;
+type ImportCounts = Partial<Record<`${(typeof OUTCOMES)[number]}Count`, number>>;
 
 export function ImportCountsRow({ counts }: { counts: ImportCounts }): ReactElement {
   const { t } = useTranslation();
   return (
     <FigureRow
-      figures={OUTCOMES.map((outcome) => {
-        const value = counts[`${outcome}Count`];
-        const color = value === 0 ? "content-secondary" : IMPORT_OUTCOME_STYLES[outcome].tone;
-        return { label: t(`staffImport.outcomes.${outcome}`), value, color };
-      })}
+      figures={OUTCOMES.filter((outcome) => outcome !== "flagged" || counts.flaggedCount).map(
+        (outcome) => {
+          const value = counts[`${outcome}Count`] ?? 0;
+          const color = value === 0 ? "content-secondary" : IMPORT_OUTCOME_STYLES[outcome].tone;
+          return { label: t(`staffImport.outcomes.${outcome}`), value, color };
+        },
+      )}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useFormContext, useFormState } from "react-hook-form";
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormDateTimeField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
@@ -13,7 +13,8 @@ export function WorkingTermsFields(): ReactElement {
   const { t } = useTranslation();
   const { facility } = useDirectory();
   const { control, setValue } = useFormContext<StaffFormValues>();
-  const { dirtyFields } = useFormState({ control });
+  const { defaultValues } = useFormState({ control });
+  const datedValues = useWatch({ control, name: DATED_FIELDS });
   const typeOptions = useEmploymentTypeOptions();
   const defaultLabel = t("staff.employment.facilityDefault", {
     type: t(`staff.employment.types.${facility.employmentType}`),
@@ -56,7 +57,7 @@ export function WorkingTermsFields(): ReactElement {
         hint={t("staff.form.weeklyHoursHint", { hours: facility.weeklyHours })}
         inputMode="numeric"
       />
-      {DATED_FIELDS.some((field) => dirtyFields[field]) && (
+      {DATED_FIELDS.some((field, index) => datedValues[index] !== defaultValues?.[field]) && (
         <FormDateTimeField
           control={control}
           name="effectiveDate"

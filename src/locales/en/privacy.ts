@@ -53,6 +53,7 @@ export const privacy = {
   },
   redaction: {
     running: "Removing their details from messages and notes…",
+    redacted_zero: "No message or note needed changing.",
     redacted_one: "Their details were removed from {{count}} text.",
     redacted_other: "Their details were removed from {{count, number}} texts.",
     kept_one: "The name stays in {{count}} text, where it may mean someone else.",

@@ -57,6 +57,7 @@ export const privacy: typeof en.privacy = {
   },
   redaction: {
     running: "Bilgileri mesajlardan ve notlardan kaldırılıyor…",
+    redacted_zero: "Değiştirilecek mesaj veya not bulunmadı.",
     redacted_one: "Bilgileri {{count}} metinden kaldırıldı.",
     redacted_other: "Bilgileri {{count, number}} metinden kaldırıldı.",
     kept_one: "Adı başkasını da anlatabileceği için {{count}} metinde kaldı.",

@@ -74,7 +74,9 @@ class AssetImportFile(ApiModel):
 
 class AssetImportOptions(AssetImportFile):
     mapping: dict[AssetColumn, ColumnIndex] | None = Field(
-        default=None, description="Without it, the columns are guessed from their headers."
+        default=None,
+        max_length=len(AssetColumn),
+        description="Without it, the columns are guessed from their headers.",
     )
 
 

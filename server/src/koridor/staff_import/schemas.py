@@ -142,7 +142,7 @@ class StaffImportFile(ApiModel):
 class StaffImportOptions(StaffImportFile):
     create_departments: bool
     mapping: dict[StaffImportColumn, ColumnIndex] | None = Field(
-        default=None, description="Null selects the guesses."
+        default=None, max_length=len(StaffImportColumn), description="Null selects the guesses."
     )
     included_row_numbers: set[Annotated[int, Field(ge=1, le=2**21)]] = Field(
         default=set(), max_length=MAX_ROW_COUNT, description="The flagged rows to import."
