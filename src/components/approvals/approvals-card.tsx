@@ -6,13 +6,12 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useApprovals } from "@/hooks/approvals/use-approvals";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
-/** Home's summary of what waits for a decision. Renders nothing for staff who approve nothing. */
+/** Home's summary of what waits for a decision. Renders nothing while nothing does. */
 export function ApprovalsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,14 +20,13 @@ export function ApprovalsCard(): ReactElement | null {
 
   function describeCounts(): string {
     if (!data) return t("common.states.loadFailed");
-    if (totalCount === 0) return t("approvals.emptyTitle");
     return joinDetails(
       ...kindCounts.map(({ kind, count }) => t(`approvals.counts.${kind}`, { count })),
     );
   }
 
-  if (!isManagerOrAdmin) return null;
-  if (!data && !error) return <ListSkeleton rowCount={1} />;
+  const hasContent = data ? totalCount > 0 : !!error;
+  if (!isManagerOrAdmin || !hasContent) return null;
   return (
     <Card className="flex-row items-center gap-3" onPress={() => navigation.navigate("Approvals")}>
       <IconTile icon="approval" tone={totalCount > 0 ? "warning" : "neutral"} />

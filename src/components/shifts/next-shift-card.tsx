@@ -4,10 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { AvatarStack } from "@/components/ui/avatar";
-import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { SHIFT_ROLE_STYLES } from "@/constants/shifts";
 import { type OwnShift, useOwnShifts } from "@/hooks/shifts/use-own-shifts";
@@ -60,42 +57,19 @@ function NextShiftDetails({ shift }: { shift: OwnShift }): ReactElement {
 }
 
 /** Home's card: the shift in progress, or else the next one. Shifts during leave are skipped. */
-export function NextShiftCard(): ReactElement {
-  const { t } = useTranslation();
+export function NextShiftCard(): ReactElement | null {
   const navigation = useNavigation();
-  const { data, error } = useOwnShifts();
-  const shift = data?.find(({ isOnLeave }) => !isOnLeave);
-  const openOwnShifts = (): void =>
-    navigation.navigate("Tabs", { screen: "Shifts", params: { view: "mine" } });
+  const shift = useOwnShifts().data?.find(({ isOnLeave }) => !isOnLeave);
 
-  if (shift) {
-    return (
-      <Pressable
-        testID="next-shift-card"
-        role="button"
-        onPress={openOwnShifts}
-        className="gap-1.5 rounded-3xl bg-brand px-5 py-4 active:opacity-80"
-      >
-        <NextShiftDetails shift={shift} />
-      </Pressable>
-    );
-  }
-  if (!data && !error) {
-    return (
-      <Skeleton>
-        <SkeletonBlock className="h-[140px]" />
-      </Skeleton>
-    );
-  }
+  if (!shift) return null;
   return (
-    <Card isPadded={false}>
-      <ListRow
-        icon="calendar"
-        tone="lime"
-        title={t(data ? "shifts.own.emptyTitle" : "shifts.views.mine")}
-        description={t(data ? "shifts.own.emptyMessage" : "common.states.loadFailed")}
-        onPress={openOwnShifts}
-      />
-    </Card>
+    <Pressable
+      testID="next-shift-card"
+      role="button"
+      onPress={() => navigation.navigate("Tabs", { screen: "Shifts", params: { view: "mine" } })}
+      className="gap-1.5 rounded-3xl bg-brand px-5 py-4 active:opacity-80"
+    >
+      <NextShiftDetails shift={shift} />
+    </Pressable>
   );
 }

@@ -24,6 +24,7 @@ import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useHomeSummary } from "@/hooks/home/use-home-summary";
 import { useRefresh } from "@/hooks/use-refresh";
 
+/** What needs action comes first, and a card with nothing to say renders nothing. */
 export function HomeScreen(): ReactElement {
   const hasAssets = useHasAssets();
   const summary = useHomeSummary();
@@ -50,16 +51,16 @@ export function HomeScreen(): ReactElement {
         <UnconfirmedAnnouncements />
         {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
         <NextTicketsSection />
-        <MaintenanceCostCard />
-        <NextShiftCard />
+        <ApprovalsCard />
         <AwaitingCoverSection />
         <ShortUnitsCard />
+        <NextShiftCard />
         <OwnChecksSection />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>
           {(data) => <CountsCard summary={data} />}
         </SectionQueryState>
-        <ApprovalsCard />
         <Shortcuts />
+        <MaintenanceCostCard />
         {summary.data && <DepartmentsSection summary={summary.data} />}
         <NextTasksSection />
       </ScrollContent>
