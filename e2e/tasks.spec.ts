@@ -1,5 +1,6 @@
 import type { TaskRead, TeamRead } from "@/api/generated/api.schemas";
 
+import { createTestPhoto, pickFiles } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { addComment, createTask, dragProgressToMiddle, setTaskStatus } from "./support/tasks";
 
@@ -190,4 +191,19 @@ test("an open form warns before it replaces another manager's text", async ({
   await phone.pressButton("Save");
 
   await expect(phone.getText(/Description: Top drawer/)).toBeVisible();
+});
+
+test("photos that are added offline reach the manager", async ({ hospital, openPhone }) => {
+  const path = `/tasks/${await createTask(hospital)}`;
+  const managerPhone = await openPhone(hospital.manager, path);
+  const phone = await openPhone(hospital.nurse, path);
+  await phone.getButton("Start").waitFor();
+  await phone.goOffline();
+
+  await phone.pressButton("Add a photo");
+  await pickFiles(phone.page, "library", [createTestPhoto(), createTestPhoto({ width: 200 })]);
+  await phone.getText(/2 changes waiting/).waitFor();
+  await phone.goOnline();
+
+  await expect(managerPhone.getButton(/^Photo \d$/)).toHaveCount(2);
 });

@@ -17,7 +17,7 @@ test("doing a check", async ({ openPhone, captureScreen, t }) => {
   await phone.pressButton(t("common.save"));
   await phone.waitForSheetsToClose();
   await captureScreen(phone, "checks/check");
-  await phone.getText(t("maintenance.photos.title")).scrollIntoViewIfNeeded();
+  await phone.getButton(t("maintenance.photos.add")).scrollIntoViewIfNeeded();
   await captureScreen(phone, "checks/trend");
 });
 
@@ -34,7 +34,7 @@ test("repeating tasks", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "checks/item-sheet");
   await phone.pressButton(t("common.done"));
   await phone.waitForSheetsToClose();
-  await phone.getButton(t("checks.addItem")).scrollIntoViewIfNeeded();
+  await phone.getText(t("checks.checklist")).evaluate((label) => label.scrollIntoView());
   await captureScreen(phone, "checks/form-items");
 });
 
@@ -64,7 +64,7 @@ test("a failed device check", async ({ openPhone, captureScreen, t }) => {
     .click();
   await captureScreen(phone, "checks/failed");
   await phone.pressRow(t("checks.reportFault"));
-  await phone.getText("Defibrilatör 1").waitFor();
+  await phone.getText(/^Defibrilatör 1 ·/).waitFor();
   await captureScreen(phone, "checks/fault-report");
 });
 

@@ -97,6 +97,6 @@ test("concurrent task edits", async ({ hospital, openPhone, captureScreen, t }) 
   await phone.pressButton(t("history.conflictConfirm"));
   await phone
     .getText(t("history.previousValue", { value: "Yalnızca üst raf sayılacak." }))
-    .scrollIntoViewIfNeeded();
+    .evaluate((text) => text.scrollIntoView());
   await captureScreen(phone, "tasks/edit-history");
 });

@@ -2,13 +2,38 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PhotoGrid } from "@/components/maintenance/photo-grid";
+import { Button } from "@/components/ui/button";
 import { SectionHeader } from "@/components/ui/section-header";
+import { useFilePicker } from "@/hooks/files/use-file-picker";
 import { useTaskEvents } from "@/hooks/tasks/use-task";
 import { useTaskActions } from "@/hooks/tasks/use-task-actions";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
+import { MAX_PHOTO_COUNT } from "@/lib/maintenance/ticket-rules";
 import type { Task } from "@/lib/tasks/pending-task-edits";
 import { listTaskPhotos } from "@/lib/tasks/task-photos";
 import { useDirectory } from "@/providers/directory-provider";
+
+/** Stands in for the empty grid, which would push the task's history off the screen. */
+function AddFirstPhotoButton({ onAdd }: { onAdd: (fileIds: string[]) => unknown }): ReactElement {
+  const { t } = useTranslation();
+  const picker = useFilePicker({
+    sources: ["camera", "library"],
+    maxCount: MAX_PHOTO_COUNT,
+    onPick: (files) => onAdd(files.map(({ id }) => id)),
+  });
+  return (
+    <>
+      <Button
+        label={t("maintenance.photos.add")}
+        icon="cameraAdd"
+        variant="secondary"
+        isLoading={picker.isBusy}
+        onPress={picker.open}
+      />
+      {picker.sheet}
+    </>
+  );
+}
 
 export function TaskPhotos({
   task,
@@ -35,7 +60,7 @@ export function TaskPhotos({
     for (const fileId of fileIds) await addPhoto(fileId);
   }
 
-  if (!canWork && photos.length === 0) return null;
+  if (photos.length === 0) return canWork ? <AddFirstPhotoButton onAdd={addPhotos} /> : null;
   return (
     <>
       <SectionHeader title={t("maintenance.photos.title")} />
