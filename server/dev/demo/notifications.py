@@ -25,7 +25,7 @@ from koridor.privacy.models import PrivacyRequest
 from koridor.privacy.notification_kinds import PrivacyNotification
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.notification_kinds import ShiftNotification
-from koridor.tasks.models import Task, TaskStatus
+from koridor.tasks.models import IS_ONE_OFF, Task, TaskStatus
 from koridor.tasks.notification_kinds import TaskNotification
 from koridor.tasks.notifications import KINDS_BY_STATUS
 
@@ -85,7 +85,7 @@ async def seed_notifications(session: Session, hospital: DemoHospital) -> None:
 
 
 async def seed_task_entries(seeder: InboxSeeder) -> None:
-    recent_tasks = select(Task).where(Task.updated_at > seeder.start_time)
+    recent_tasks = select(Task).where(IS_ONE_OFF, Task.updated_at > seeder.start_time)
     for task in await seeder.session.scalars(recent_tasks):
         kind = TaskNotification.TASK_ASSIGNED
         seeder.add_entries(kind, task.id, task.created_by, task.created_at, [task.assignee_id])
