@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { test } from "./fixtures";
 import {
   buildNumberedBodies,
@@ -68,4 +70,28 @@ test("server address", async ({ openPhone, captureScreen, t }) => {
   await phone.fillField(t("auth.server.address"), "koridor.test");
   await phone.pressButton(t("auth.server.connect"));
   await captureScreen(phone, "auth/server-chosen");
+});
+
+test("rejected create and replaced field", async ({ hospital, openPhone, captureScreen, t }) => {
+  const recordId = await createTask(hospital, { title: "Çamaşır sayımı" });
+  const phone = await openPhone(hospital.manager, `/tasks/${recordId}/edit`);
+  await phone.getField(t("tasks.titleField")).waitFor();
+  await phone.goOffline();
+  await phone.fillField(t("tasks.titleField"), "Çamaşır ve havlu sayımı");
+  await phone.pressButton(t("common.save"));
+  await phone.getText(t("outbox.offlineWithChanges", { count: 1 })).waitFor();
+  await phone.openLink("/tasks/new");
+  await phone.fillField(t("tasks.titleField"), "Oksijen tüplerini kontrol et");
+  await phone.page.getByRole("button").last().click();
+  await phone.getText(t("outbox.offlineWithChanges", { count: 2 })).waitFor();
+  await hospital.admin.sendItem({ kind: "task.update", recordId, payload: { title: "Sayım" } });
+  await phone.page.route("**/sync/outbox", (route) => {
+    const [update, create] = route.request().postDataJSON().items;
+    const invalidCreate = { ...create, payload: { ...create.payload, assigneeId: randomUUID() } };
+    return route.continue({ postData: { items: [update, invalidCreate] } });
+  });
+  await phone.goOnline();
+  await phone.page.getByRole("alert").nth(1).waitFor();
+  await phone.openLink("/outbox");
+  await captureScreen(phone, "outbox/correctable");
 });

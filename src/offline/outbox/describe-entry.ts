@@ -15,10 +15,16 @@ function getSupersededReason(fields: string[]): string {
     : i18n.t("outbox.supersededReason");
 }
 
-function getDefaultReason({ state, error, supersededFields }: OutboxEntry): string | undefined {
+function getDefaultReason({
+  item,
+  state,
+  error,
+  supersededFields,
+}: OutboxEntry): string | undefined {
   if (state === "superseded") return getSupersededReason(supersededFields);
-  // The screen allowed the edit when it was made, so the record has changed since.
-  if (error?.code === "forbidden" || error?.code === "not_found") {
+  // The screen allowed the edit when it was made, so the task or ticket has changed since.
+  const isWorkEdit = /^(task|ticket)\.(?!create$)/.test(item.kind);
+  if (isWorkEdit && (error?.code === "forbidden" || error?.code === "not_found")) {
     return i18n.t("outbox.lostAccessReason");
   }
   return error && translateError(error);

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
 import type { OutboxItem, OutboxResult } from "@/api/generated/api.schemas";
+import { i18n } from "@/locales/i18n";
 import { enqueueMessage } from "@/offline/chat/chat-outbox";
 import { describeEntry } from "@/offline/outbox/describe-entry";
 import type { OutboxDraft } from "@/offline/outbox/outbox-entry";
@@ -79,6 +80,16 @@ test("a rejected edit names its record after the record has left the phone", asy
   expect(describeEntry(session, await waitForUnsavedEntry(session)).subject).toBe(
     "Count the drugs",
   );
+});
+
+test("a forbidden create is not explained as a reassignment", async () => {
+  mockResults(() => FORBIDDEN);
+  const session = await openTestSession();
+
+  await session.outbox.enqueueItem(buildTaskCreate("Count the drugs"));
+
+  const { reason } = describeEntry(session, await waitForUnsavedEntry(session));
+  expect(reason).toBe(i18n.t("errors.forbidden"));
 });
 
 describe("after a 429 that asks for 30 seconds", () => {
