@@ -26,15 +26,18 @@ const RESPONSES = {
   "GET /notifications": EMPTY_PAGE,
   "GET /notifications/preferences": { language: "en", disabledCategories: [] },
   "GET /notifications/unread-count": { unreadCount: 0 },
+  "GET /rosters/mine": { shifts: [] },
   "GET /shifts/mine": EMPTY_PAGE,
   "GET /tasks/events": EMPTY_PAGE,
   "GET /tasks/offline-set": { items: [buildTask()], nextCursor: null },
   "GET /tickets/offline-set": EMPTY_PAGE,
 };
 const FIRST_DOWNLOAD_ROUTES = ["GET /organization", "GET /staff"];
-const REFETCHED_ROUTES = Object.keys(RESPONSES).filter(
-  (route) => !FIRST_DOWNLOAD_ROUTES.includes(route),
-);
+// One for this month and one for the next.
+const OWN_MONTH_REQUESTS = ["GET /rosters/mine", "GET /rosters/mine"];
+const REFETCHED_ROUTES = Object.keys(RESPONSES)
+  .filter((route) => !FIRST_DOWNLOAD_ROUTES.includes(route))
+  .flatMap((route) => (route === "GET /rosters/mine" ? OWN_MONTH_REQUESTS : route));
 
 let routes: Record<keyof typeof RESPONSES, jest.Mock>;
 let getRandom: jest.SpyInstance;
@@ -163,7 +166,7 @@ test("a delayed refetch does not postpone an urgent one of the same key", async 
 
   session.scheduleInvalidation(["shifts"]);
 
-  expect(await collectRequests(1000)).toEqual(["GET /shifts/mine"]);
+  expect(await collectRequests(1000)).toEqual([...OWN_MONTH_REQUESTS, "GET /shifts/mine"]);
 });
 
 test("after an outage a large hospital refetches only the open screens at once", async () => {
@@ -176,7 +179,7 @@ test("after an outage a large hospital refetches only the open screens at once",
   session.socket.acceptConnection();
 
   expect(await collectRequests(119_000)).toEqual(["GET /tasks/offline-set"]);
-  expect(await collectRequests(2000)).toHaveLength(12);
+  expect(await collectRequests(2000)).toHaveLength(14);
 });
 
 test("a colleague's task does not refetch a nurse's Home", async () => {

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date, datetime
 
 import pytest
@@ -155,3 +156,22 @@ async def test_discarding_cannot_publish_a_first_draft(month, week):
     response = await discard_revision(month, week)
 
     assert response.json()["code"] == "invalid_transition"
+
+
+async def test_submitter_is_told_when_someone_else_edits_a_submitted_week(month, week, admin):
+    await month.submit_weeks()
+
+    await replace(week, manager=admin).create_shift("Fri 08:00-16:00")
+
+    [entry] = await list_inbox(month.manager)
+    assert entry["body"].endswith("so it no longer awaits approval.")
+
+
+async def test_discarding_several_submitted_weeks_is_one_entry(month, admin):
+    await month.publish_shifts(admin)
+    for week in month.weeks[:2]:
+        await week.create_shift("Fri 08:00-16:00", leader=month.manager)
+
+    await month.post_json("discard-revisions", {"weeks": await month.submit_weeks()}, admin)
+
+    assert "put 2 weeks" in (await list_inbox(month.manager))[0]["body"]

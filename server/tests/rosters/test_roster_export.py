@@ -67,3 +67,12 @@ async def test_name_is_never_a_formula(hospital, month, nurse):
     row = await read_nurse_row(hospital, month, nurse, name="=1+1")
 
     assert row[0].data_type == "s"
+
+
+async def test_shifts_of_equal_length_are_told_apart(month, week, nurse):
+    await week.create_shift("Fri 16:00-00:00", leader=nurse)
+
+    text = read_pdf_text(await download_roster(month, "pdf"))
+
+    assert "8b" in text
+    assert "b: başlangıç 16:00" in text

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from tests.support.notifications import list_inbox
 from tests.support.shifts import Week
 
 
@@ -45,3 +46,18 @@ async def test_deactivation_ignores_past_shifts(
     (await admin.post(f"/staff/{nurse.id}/deactivate")).raise_for_status()
 
     assert await list_notified_paths() == []
+
+
+async def test_deactivation_with_shifts_in_two_weeks_is_one_entry(
+    published_week, admin, manager, nurse
+):
+    next_week = published_week.get_next_week()
+    await next_week.create_shift(leader=nurse)
+    await next_week.publish_shifts(admin)
+
+    await admin.post(f"/staff/{nurse.id}/deactivate")
+
+    bodies = [
+        entry["body"] for entry in await list_inbox(manager) if "deactivated" in entry["body"]
+    ]
+    assert bodies == ["Someone with shifts in 2 weeks was deactivated. Assign a replacement."]

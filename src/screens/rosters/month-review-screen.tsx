@@ -114,7 +114,7 @@ function MonthReview({
         )}
       </View>
       <ReviewFooter
-        weeks={month.weeks}
+        weeks={month.weeks.filter((week) => week.shifts.length > 0 || week.publishedAt)}
         plannerParams={{ view: "month", departmentId, monthStart }}
         onApprove={(confirmedWarnings) =>
           writeWeeks(() => approveMonth({ weeks, confirmedWarnings }))

@@ -12,6 +12,7 @@ TOTAL_HEADERS = (
 OFF_CODE = Translation("İ", "L")
 OFF_NOTE = Translation("İ: izinli", "L: on leave")
 LEAVE_TYPES_NOTE = Translation("Bu kopyayı panoya asmayın.", "This copy is not for the wall.")
+START_TIME_NOTE = Translation("{letter}: başlangıç {time}", "{letter}: starts at {time}")
 LEGEND = Translation(
     "Saatler vardiyanın başladığı güne yazılır · Kalın: vardiya sorumlusu · "
     "Parantez: başka birimde · Gri: hafta sonu ve resmî tatil",

@@ -1,9 +1,11 @@
-"""The month on landscape A4. Up to 24 people fit on one page with the signature lines."""
+"""The month on landscape A4. Each page has the title, the legend and the signature lines."""
 
+from dataclasses import replace
+from math import ceil
 from typing import Any
 
 from reportlab.lib.units import mm
-from reportlab.platypus import Flowable, KeepTogether, Spacer, Table
+from reportlab.platypus import Flowable, PageBreak, Spacer, Table
 
 from koridor.core import pdf
 from koridor.roster_export import labels
@@ -13,33 +15,43 @@ from koridor.timesheets import labels as timesheet_labels
 NAME_WIDTH = 35 * mm
 TOTAL_WIDTH = 10.5 * mm
 FONT_SIZE = 7
-# A cell with a start time has two lines.
-SMALL_FONT_SIZE = 5.2
+MAX_ROWS_PER_PAGE = 30
+ROWS_HEIGHT = 132 * mm
+MAX_ROW_HEIGHT = 7 * mm
 
 
 def render_roster_pdf(sheet: RosterSheet) -> bytes:
     language = sheet.language
     draft_mark = [labels.DRAFT.get_text(language)] if sheet.is_draft else []
     title = " · ".join([sheet.title, *draft_mark])
+    # The pages share the people evenly.
+    row_count = max(len(sheet.rows), 1)
+    rows_per_page = ceil(row_count / ceil(row_count / MAX_ROWS_PER_PAGE))
+    content: list[Flowable] = []
+    for start in range(0, row_count, rows_per_page):
+        page = replace(sheet, rows=sheet.rows[start : start + rows_per_page])
+        content += [*create_page(page, title), PageBreak()]
+    footer = f"{sheet.subtitle} · {title}"
+    return pdf.render_pdf(content[:-1], title=title, page_size=pdf.LANDSCAPE, footer=footer)
+
+
+def create_page(sheet: RosterSheet, title: str) -> list[Flowable]:
     signers = (timesheet_labels.PREPARED_BY, timesheet_labels.APPROVED_BY)
-    content: list[Flowable] = [
+    return [
         pdf.create_text(title, size=13, is_bold=True),
         pdf.create_text(sheet.subtitle),
         Spacer(0, 1.5 * mm),
         create_table(sheet),
         Spacer(0, 1 * mm),
-        KeepTogether([pdf.create_text(" · ".join(sheet.notes), size=6.5)]),
-        pdf.create_signature_lines([signer.get_text(language) for signer in signers]),
+        pdf.create_text(" · ".join(sheet.notes), size=6.5),
+        pdf.create_signature_lines([signer.get_text(sheet.language) for signer in signers]),
     ]
-    footer = f"{sheet.subtitle} · {title}"
-    return pdf.render_pdf(content, title=title, page_size=pdf.LANDSCAPE, footer=footer)
 
 
 def format_cell(sheet: RosterSheet, cell: SheetCell) -> str:
     if cell.hours is None:
         return cell.text
-    hours = format_hours(cell.hours, sheet.language)
-    return f"{hours}\n{cell.start_time:%H:%M}" if cell.start_time is not None else hours
+    return format_hours(cell.hours, sheet.language) + cell.letter
 
 
 def format_row(sheet: RosterSheet, row: SheetRow) -> list[Any]:
@@ -61,10 +73,11 @@ def create_table(sheet: RosterSheet) -> Table:
     total_widths = [TOTAL_WIDTH] * len(labels.TOTAL_HEADERS)
     days_width = pdf.LANDSCAPE[0] - 2 * pdf.MARGIN - NAME_WIDTH - sum(total_widths)
     day_count = len(sheet.dates)
+    row_height = min(ROWS_HEIGHT / max(len(sheet.rows), 1), MAX_ROW_HEIGHT)
     return Table(
         [header, *(format_row(sheet, row) for row in sheet.rows)],
         colWidths=[NAME_WIDTH, *[days_width / day_count] * day_count, *total_widths],
-        minRowHeights=[7 * mm, *[5.5 * mm] * len(sheet.rows)],
+        minRowHeights=[7 * mm, *[row_height] * len(sheet.rows)],
         repeatRows=1,
         style=list_table_styles(sheet),
     )
@@ -90,7 +103,4 @@ def list_table_styles(sheet: RosterSheet) -> list[Any]:
             position = (column, row_index)
             if cell.is_leader:
                 styles.append(("FONTNAME", position, position, pdf.BOLD_FONT))
-            if cell.start_time is not None:
-                styles.append(("FONTSIZE", position, position, SMALL_FONT_SIZE))
-                styles.append(("LEADING", position, position, SMALL_FONT_SIZE + 1))
     return styles

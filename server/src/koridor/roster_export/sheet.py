@@ -1,9 +1,10 @@
 """The month as a table of texts and numbers, which the PDF and the workbook both render."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, time
+from datetime import date, time, tzinfo
+from string import ascii_lowercase
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -33,8 +34,8 @@ class SheetCell:
     hours: float | None = None
     # A leave code, or the hours in another department, in place of `hours`.
     text: str = ""
-    # Set where shifts of equal length could otherwise not be told apart.
-    start_time: time | None = None
+    # The letter of the start time, where shifts of equal length could not be told apart.
+    letter: str = ""
     is_leader: bool = False
 
 
@@ -71,6 +72,17 @@ def get_hours(periods: Collection[Period]) -> float:
     return sum((period.end_at - period.start_at) / ONE_HOUR for period in periods)
 
 
+def assign_letters(shifts: Iterable[Period], time_zone: tzinfo) -> dict[time, str]:
+    """Give a letter to each start time that shares a shift length with another."""
+    start_times = defaultdict(set)
+    for shift in shifts:
+        start_times[shift.end_at - shift.start_at].add(shift.start_at.astimezone(time_zone).time())
+    ambiguous_times = {
+        value for values in start_times.values() if len(values) > 1 for value in values
+    }
+    return dict(zip(sorted(ambiguous_times), ascii_lowercase, strict=False))
+
+
 async def load_sheet(session: Session, *, actor: Actor, query: RosterExportQuery) -> RosterSheet:
     people = await load_roster_people(session, actor=actor, key=query)
     language, month_start = query.language, query.month_start
@@ -90,20 +102,22 @@ async def load_sheet(session: Session, *, actor: Actor, query: RosterExportQuery
         staff_id: [s for s in schedule.list_distinct_shifts() if has_start_within(s, month)]
         for staff_id, schedule in people.schedules.items()
     }
-    variants = {
-        (shift.end_at - shift.start_at, shift.start_at.astimezone(time_zone).time())
-        for shifts in shifts_by_staff.values()
-        for shift in shifts
-        if shift.week_id in people.week_ids
-    }
+    letters = assign_letters(
+        (s for shifts in shifts_by_staff.values() for s in shifts if s.week_id in people.week_ids),
+        time_zone,
+    )
     builder = RowBuilder(
         people,
         query,
         leader_ids=dict(leader_rows.all()),
-        shows_start_times=len({duration for duration, _ in variants}) < len(variants),
+        letters=letters,
     )
     leave_notes = [timesheet_labels.NOTES[0], labels.LEAVE_TYPES_NOTE]
     notes = [labels.LEGEND, *(leave_notes if query.shows_leave_types else [labels.OFF_NOTE])]
+    letter_notes = [
+        labels.START_TIME_NOTE.get_text(language).format(letter=letter, time=f"{start_time:%H:%M}")
+        for start_time, letter in letters.items()
+    ]
     month_name = MONTH_NAMES[language][month_start.month - 1]
     return RosterSheet(
         language=language,
@@ -112,7 +126,7 @@ async def load_sheet(session: Session, *, actor: Actor, query: RosterExportQuery
         is_draft=await is_draft(session, people.week_ids, month_start),
         dates=list_month_dates(month_start),
         rows=[builder.build_row(key, name, shifts_by_staff[key]) for key, name in names],
-        notes=[note.get_text(language) for note in notes],
+        notes=[*letter_notes, *(note.get_text(language) for note in notes)],
     )
 
 
@@ -133,7 +147,7 @@ class RowBuilder:
     people: RosterPeople
     query: RosterExportQuery
     leader_ids: dict[UUID, UUID]
-    shows_start_times: bool
+    letters: dict[time, str]
 
     def build_row(self, staff_id: UUID, name: str, shifts: Sequence[ScheduledShift]) -> SheetRow:
         time_zone = self.people.facility.zone_info
@@ -180,6 +194,6 @@ class RowBuilder:
         start_time = start_at.astimezone(self.people.facility.zone_info).time()
         return SheetCell(
             hours=get_hours(own_shifts),
-            start_time=start_time if self.shows_start_times else None,
+            letter=self.letters.get(start_time, ""),
             is_leader=any(self.leader_ids.get(shift.id) == staff_id for shift in own_shifts),
         )

@@ -48,18 +48,16 @@ def encode_roster_workbook(roster: RosterSheet) -> bytes:
 def create_day_cell(sheet: Worksheet, entry: SheetCell) -> Cell:
     cell = Cell(sheet, row=1, column=1, value=entry.hours or entry.text or None)
     cell.font = style.BOLD_FONT if entry.is_leader else style.BODY_FONT
-    if entry.start_time is not None:
-        # The format shows the start time, and the value stays a number.
-        cell.number_format = f'General" ({entry.start_time:%H:%M})"'
+    if entry.letter:
+        # The format shows the letter, and the value stays a number.
+        cell.number_format = f'General"{entry.letter}"'
     return cell
 
 
 def format_table(sheet: Worksheet, roster: RosterSheet) -> None:
-    has_start_times = any(cell.start_time is not None for row in roster.rows for cell in row.cells)
-    day_width = 8.5 if has_start_times else 4.6
     columns = [
         (24.0, style.NO_FILL),
-        *((day_width, style.WEEKEND_FILL if is_shaded(d) else style.NO_FILL) for d in roster.dates),
+        *((4.6, style.WEEKEND_FILL if is_shaded(d) else style.NO_FILL) for d in roster.dates),
         *((8.6, style.TOTAL_FILL) for _ in labels.TOTAL_HEADERS),
     ]
     for column, (width, fill) in enumerate(columns, start=1):

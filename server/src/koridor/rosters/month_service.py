@@ -13,12 +13,14 @@ from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import ONE_DAY, convert_local_time, list_dates
 from koridor.core.public_holidays import find_public_holiday
 from koridor.directory.queries import get_facility
+from koridor.notifications.service import merge_notifications
 from koridor.rosters.errors import RosterErrorCode
 from koridor.rosters.months import lock_listed_weeks, lock_month_weeks
 from koridor.rosters.schemas import RosterApproval, RosterKey, RosterReturn, WeekVersions
 from koridor.shifts import approval_service
 from koridor.shifts.events import emit_week_update
 from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.shifts.periods import MAX_SHIFT_DURATION
 from koridor.shifts.queries import build_week_record, list_working_shifts
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
@@ -47,7 +49,7 @@ async def create_month_shifts(
             time_zone,
         )
         if shifts:
-            await mark_week_edited(session, week)
+            await mark_week_edited(session, actor, week)
             await insert_shifts(session, actor=actor, week=week, shifts=shifts, created_at=now)
             records.append(await emit_week_update(session, actor=actor, week=week))
     return records
@@ -142,6 +144,11 @@ async def return_month(
 async def discard_revisions(
     session: Session, *, actor: Actor, versions: WeekVersions
 ) -> list[ShiftWeekRead]:
+    merge_notifications(
+        session,
+        kinds=[ShiftNotification.SHIFT_WEEK_WITHDRAWN],
+        into=ShiftNotification.SHIFT_WEEKS_WITHDRAWN,
+    )
     records = []
     for week, version in (await lock_listed_weeks(session, versions.weeks)).items():
         if week.status != ShiftWeekStatus.PUBLISHED:

@@ -40,7 +40,7 @@ from koridor.shifts.schemas import (
     ShiftWarningConfirmation,
     ShiftWeekRead,
 )
-from koridor.shifts.weeks import invalidate_own_shifts, set_week_status
+from koridor.shifts.weeks import invalidate_own_shifts, mark_week_edited, set_week_status
 
 EDITABLE_STATUSES = (ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
 # These can arise after the submission without changing the week's version.
@@ -151,7 +151,7 @@ async def discard_revision(session: Session, *, actor: Actor, week: ShiftWeek) -
     if week.status != ShiftWeekStatus.PUBLISHED:
         staff_ids = collect_staff_ids(await list_working_shifts(session, week_id=week.id))
         # This withdraws a submitted revision from the list of approvals.
-        await set_week_status(session, week, ShiftWeekStatus.DRAFT)
+        await mark_week_edited(session, actor, week)
         if not await session.scalar(select(func.discard_week_revision(week.id))):
             raise ConflictError(
                 CoreErrorCode.INVALID_TRANSITION, f"week {week.id} has no publication to restore"

@@ -94,7 +94,7 @@ async def change_assignments(
     new_keys = [key for key in roles if key not in selection.roles]
     warnings = await check_new_assignments(session, actor, selection, new_keys)
 
-    await mark_week_edited(session, week)
+    await mark_week_edited(session, actor, week)
     # Replacing rows lets two people swap the leader role without violating its unique index.
     await delete_assignments(session, (roles.keys() & selection.roles.keys()) | removed_keys)
     await insert_assignments(session, week=week, roles=roles)

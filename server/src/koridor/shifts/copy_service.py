@@ -54,7 +54,7 @@ async def copy_shift_week(
         plan = await plan_assignments(session, actor, week, sources, targets)
 
     if new_shifts or plan.roles:
-        await mark_week_edited(session, week)
+        await mark_week_edited(session, actor, week)
     await insert_shifts(
         session, actor=actor, week=week, shifts=new_shifts, created_at=get_current_time()
     )

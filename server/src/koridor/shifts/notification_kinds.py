@@ -54,6 +54,7 @@ MONTH_REVIEW_PATH = "rosters/{department_id}/{month_start}"
 WEEK_APPROVAL = Target(NotificationCategory.APPROVALS, SUBJECT, "shift-weeks/{record_id}")
 MONTH_APPROVAL = Target(NotificationCategory.APPROVALS, MONTH_SUBJECT, MONTH_REVIEW_PATH)
 WEEK = Target(NotificationCategory.SHIFTS, SUBJECT, "shift-weeks/{record_id}")
+FIRST_OF_WEEKS = Target(NotificationCategory.SHIFTS, Subject(TITLE), "shift-weeks/{record_id}")
 MONTH = Target(NotificationCategory.SHIFTS, MONTH_SUBJECT, MONTH_REVIEW_PATH)
 OWN_SHIFTS = Target(NotificationCategory.SHIFTS, SUBJECT, "my-shifts/{record_id}")
 OWN_MONTH = Target(
@@ -78,6 +79,16 @@ class ShiftNotification(NotificationKind):
         WEEK,
         "{actor} vardiya planını düzeltme için iade etti.",
         "{actor} returned the schedule for changes.",
+    )
+    SHIFT_WEEK_WITHDRAWN = (
+        WEEK,
+        "{actor} onaya gönderdiğiniz planı değiştirdi; plan artık onay beklemiyor.",
+        "{actor} changed the schedule that you submitted, so it no longer awaits approval.",
+    )
+    SHIFT_WEEKS_WITHDRAWN = (
+        FIRST_OF_WEEKS,
+        "{actor} onaya gönderdiğiniz {count} haftayı yayındaki hâline döndürdü.",
+        "{actor} put {count} weeks that you submitted back to their published version.",
     )
     SHIFT_WEEK_PUBLISHED = (
         OWN_SHIFTS,
@@ -110,4 +121,9 @@ class ShiftNotification(NotificationKind):
         WEEK,
         "Bu haftada vardiyası olan birinin hesabı kapatıldı. Yerine başkasını atayın.",
         "Someone on this week's shifts was deactivated. Assign a replacement.",
+    )
+    SHIFT_WEEKS_VACATED = (
+        FIRST_OF_WEEKS,
+        "{count} haftada vardiyası olan birinin hesabı kapatıldı. Yerine başkasını atayın.",
+        "Someone with shifts in {count} weeks was deactivated. Assign a replacement.",
     )

@@ -58,7 +58,7 @@ INSERT_SHIFTS = text("""
 
 async def create_shifts(session: Session, *, actor: Actor, item: ShiftCreateItem) -> EditResult:
     week = await lock_week_for_edit(session, actor=actor, edit=item.payload)
-    await mark_week_edited(session, week)
+    await mark_week_edited(session, actor, week)
     await insert_shifts(
         session, actor=actor, week=week, shifts=item.payload.shifts, created_at=item.updated_at
     )
@@ -122,7 +122,7 @@ async def update_shift(session: Session, *, actor: Actor, item: ShiftUpdateItem)
         warnings = await check_moved_shift(session, actor, week, shift.id, edit.period, staff_ids)
         require_confirmed_warnings(warnings, edit.confirmed_warnings)
         await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
-    await mark_week_edited(session, week)
+    await mark_week_edited(session, actor, week)
     superseded_fields = apply_field_changes(shift, changes, item.updated_at)
     change = await emit_week_update(session, actor=actor, week=week)
     return EditResult(change, superseded_fields)
@@ -140,7 +140,7 @@ async def delete_shifts(session: Session, *, actor: Actor, item: ShiftDeleteItem
     change = None
     if deleted_ids:
         staff_ids = await list_assigned_staff_ids(session, deleted_ids)
-        await mark_week_edited(session, week)
+        await mark_week_edited(session, actor, week)
         await session.execute(delete(Shift).where(Shift.id.in_(deleted_ids)))
         await invalidate_external_availability(session, week=week, staff_ids=staff_ids)
         change = await emit_week_update(session, actor=actor, week=week)

@@ -13,11 +13,13 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.records import find_record, get_record
 from koridor.directory.models import Department
+from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_managers_room, get_staff_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import PublishedAssignment, ShiftWeek, ShiftWeekStatus
+from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.shifts.schemas import ShiftWeekEdit
 
 
@@ -92,7 +94,7 @@ async def set_week_status(session: Session, week: ShiftWeek, status: ShiftWeekSt
     await session.flush()
 
 
-async def mark_week_edited(session: Session, week: ShiftWeek) -> None:
+async def mark_week_edited(session: Session, actor: Actor, week: ShiftWeek) -> None:
     """Call this before writing shifts or assignments: row security permits that only in a draft."""
     if week.status == ShiftWeekStatus.PUBLISHED:
         # The published shifts are about to be marked as being revised.
@@ -100,6 +102,14 @@ async def mark_week_edited(session: Session, week: ShiftWeek) -> None:
             select(PublishedAssignment.staff_id).filter_by(week_id=week.id).distinct()
         )
         invalidate_own_shifts(session, staff_ids)
+    elif week.status == ShiftWeekStatus.SUBMITTED:
+        send_notification(
+            session,
+            kind=ShiftNotification.SHIFT_WEEK_WITHDRAWN,
+            actor_id=actor.id,
+            record_id=week.id,
+            recipient_ids=[week.submitted_by],
+        )
     await set_week_status(session, week, ShiftWeekStatus.DRAFT)
 
 
