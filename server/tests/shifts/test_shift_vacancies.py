@@ -58,6 +58,6 @@ async def test_deactivation_with_shifts_in_two_weeks_is_one_entry(
     await admin.post(f"/staff/{nurse.id}/deactivate")
 
     bodies = [
-        entry["body"] for entry in await list_inbox(manager) if "deactivated" in entry["body"]
+        entry["body"] for entry in await list_inbox(manager) if "replacement" in entry["body"]
     ]
     assert bodies == ["Someone with shifts in 2 weeks was deactivated. Assign a replacement."]
