@@ -18,6 +18,7 @@ from koridor.core.local_time import get_month_start
 from koridor.core.periods import get_gap, has_overlap
 from koridor.core.records import acquire_advisory_lock, get_record
 from koridor.directory.queries import get_facility
+from koridor.directory.staff_models import Staff
 from koridor.employment.models import WorkedHours
 from koridor.employment.worked_hours import record_worked_hours
 from koridor.leave.access import can_decide_leave
@@ -98,12 +99,13 @@ async def require_no_overlap(
 ) -> None:
     """An hour that is already counted on another shift would be paid twice."""
     zone = (await get_facility(session, actor=actor)).zone_info
+    staff = await session.get_one(Staff, values.staff_id)
     attendances = await load_attendance(
         session,
         # A month's attendance includes the last days of the month before it.
         get_month_start(values.end_at.astimezone(zone).date()),
         staff_ids=[values.staff_id],
-        department_ids=[shift.department_id],
+        department_ids=() if actor.is_manager_of(staff.department_id) else [shift.department_id],
     )
     for other in attendances[values.staff_id].shifts:
         is_worked = other.is_counted and other.end_at > other.start_at
