@@ -79,3 +79,16 @@ async def test_creation_token_of_another_address_is_refused(empty_app):
     )
 
     assert response.json()["code"] == "facility_creation_closed"
+
+
+async def test_employment_rules_chosen_at_set_up_are_stored(empty_app):
+    client = create_client(empty_app)
+    choices = {"employmentType": "civil_servant", "civilServantCarryOver": "one_year"}
+    body = await build_facility_body(empty_app, FIRST_ADMIN_EMAIL) | choices
+
+    tokens = (await client.post("/facilities", json=body)).json()
+
+    headers = {"Authorization": f"Bearer {tokens['accessToken']}"}
+    rules = (await client.get("/employment/rules", headers=headers)).json()
+    assert rules["defaultType"] == "civil_servant"
+    assert (rules["civilServant"]["policy"], rules["worker"]["policy"]) == ("one_year", "none")
