@@ -23,6 +23,7 @@ def get_employment_type(member: Staff) -> EmploymentType:
 
 
 async def seed_employment(session: Session, hospital: DemoHospital) -> None:
+    facility_id = hospital.facility.id
     first_year = hospital.now.year - 1
     members = list(hospital.staff.values())
     terms = [
@@ -37,18 +38,20 @@ async def seed_employment(session: Session, hospital: DemoHospital) -> None:
     await session.execute(update(StaffEntitlement), terms)
     # The history triggers dated everything from today.
     await session.execute(
-        delete(EmploymentPeriod).where(
-            EmploymentPeriod.valid_from > hospital.now.date().replace(day=1)
-        )
+        delete(EmploymentPeriod)
+        .filter_by(facility_id=facility_id)
+        .where(EmploymentPeriod.valid_from > hospital.now.date().replace(day=1))
     )
     await session.execute(
         update(EmploymentPeriod)
-        .where(EmploymentPeriod.is_active)
+        .filter_by(facility_id=facility_id, is_active=True)
         .values(valid_from=date(first_year, 1, 1))
     )
-    await session.execute(update(LeaveEntitlement).values(year=first_year))
+    await session.execute(
+        update(LeaveEntitlement).filter_by(facility_id=facility_id).values(year=first_year)
+    )
 
-    facility_id, admin = hospital.facility.id, hospital.staff["Ayşe Yıldırım"]
+    admin = hospital.staff["Ayşe Yıldırım"]
     session.add_all(
         CarryOverRule(
             facility_id=facility_id, employment_type=kind, from_year=first_year, policy=policy
