@@ -31,7 +31,7 @@ test("a swap takes the requester five taps, the colleague four and the manager t
 
   await colleaguePhone.page.getByTestId(REQUEST_CARD).click();
   await colleaguePhone.pressButton("Make an offer");
-  await colleaguePhone.chooseOption("Fri 9 Mar");
+  await colleaguePhone.page.getByRole("radio", { name: "Fri 9 Mar" }).click();
   await colleaguePhone.pressButton("Offer this swap");
 
   await nursePhone.pressButton("Agree to the swap");
@@ -50,7 +50,7 @@ test("a sick call reaches open cover in five taps", async ({ hospital, openPhone
 
   await phone.pressTab("Shifts");
   await phone.pressTab("Month");
-  await phone.pressButton(/^Zeynep Aydın/);
+  await phone.getButton(/^Zeynep Aydın/).first().click();
   await phone.pressRow("Called in sick");
   await phone.pressButton("Record and find cover");
 

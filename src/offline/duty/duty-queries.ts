@@ -1,5 +1,5 @@
 import { getDutyBoard, listSharedShifts } from "@/api/generated/api";
-import type { SharedRosterShift } from "@/api/generated/api.schemas";
+import type { ShiftRead } from "@/api/generated/api.schemas";
 import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
 export const dutyBoardQuery = defineQuery(["shifts", "duty-board"], () => getDutyBoard());
@@ -7,7 +7,7 @@ export const dutyBoardQuery = defineQuery(["shifts", "duty-board"], () => getDut
 export function getSharedRosterQuery(
   departmentId: string,
   month: string,
-): QueryDefinition<SharedRosterShift[]> {
+): QueryDefinition<ShiftRead[]> {
   return defineQuery(["shifts", "shared-roster", departmentId, month], () =>
     listSharedShifts({ departmentId, month }),
   );

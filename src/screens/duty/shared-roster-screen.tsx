@@ -1,9 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import type { SharedRosterShift } from "@/api/generated/api.schemas";
+import type { ShiftRead } from "@/api/generated/api.schemas";
+import { ShiftSheet } from "@/components/shifts/shift-sheet";
+import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -25,7 +27,13 @@ import { joinDetails, matchesSearch } from "@/lib/text";
 import { getSharedRosterQuery } from "@/offline/duty/duty-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
-function DayCard({ date, shifts }: { date: string; shifts: SharedRosterShift[] }): ReactElement {
+interface DayCardProps {
+  date: string;
+  shifts: ShiftRead[];
+  onPressShift: (shiftId: string) => void;
+}
+
+function DayCard({ date, shifts, onPressShift }: DayCardProps): ReactElement {
   const { currentStaff } = useDirectory();
   const { formatDate } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
@@ -36,7 +44,7 @@ function DayCard({ date, shifts }: { date: string; shifts: SharedRosterShift[] }
         {formatDate(date, "d MMMM EEEE")}
       </Text>
       {shifts.map((shift) => (
-        <View key={shift.id} className="gap-1.5">
+        <Pressable key={shift.id} role="button" className="gap-1.5 active:opacity-60" onPress={() => onPressShift(shift.id)}>
           <Text variant="label" color="content-secondary">
             {joinDetails(formatTimeRange(shift), shift.location)}
           </Text>
@@ -50,7 +58,7 @@ function DayCard({ date, shifts }: { date: string; shifts: SharedRosterShift[] }
               />
             ))}
           </View>
-        </View>
+        </Pressable>
       ))}
     </Card>
   );
@@ -65,6 +73,7 @@ function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
   const [month, setMonth] = useState(getMonthStart(today));
   const [isPastShown, setIsPastShown] = useState(false);
   const { data, error, refetch } = useQuery(getSharedRosterQuery(departmentId, month));
+  const shiftSheet = useShiftSheet(data ?? []);
   const matchingShifts = (data ?? []).filter(({ assignments }) =>
     matchesSearch(search.text, ...assignments.map(({ staffId }) => getStaffName(staffId))),
   );
@@ -100,7 +109,7 @@ function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
             />
           ) : undefined
         }
-        renderItem={({ id, shifts }) => <DayCard date={id} shifts={shifts} />}
+        renderItem={({ id, shifts }) => <DayCard date={id} shifts={shifts} onPressShift={shiftSheet.openShift} />}
         emptyState={
           data?.length ? (
             <NoMatchesState onClear={search.clear} />
@@ -113,6 +122,7 @@ function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
           )
         }
       />
+      {shiftSheet.props && <ShiftSheet {...shiftSheet.props} />}
     </Screen>
   );
 }

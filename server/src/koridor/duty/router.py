@@ -9,9 +9,9 @@ from koridor.duty.schemas import (
     DutyBoard,
     RosterSharingWrite,
     SharedRosterQuery,
-    SharedRosterShift,
 )
 from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.shifts.schemas import ShiftRead
 
 router = APIRouter(tags=["duty"])
 
@@ -24,7 +24,7 @@ async def get_duty_board(session: SessionDep, actor: ActorDep) -> DutyBoard:
 @router.get("/shared-roster")
 async def list_shared_shifts(
     session: SessionDep, actor: ActorDep, query: Annotated[SharedRosterQuery, Query()]
-) -> list[SharedRosterShift]:
+) -> list[ShiftRead]:
     return await service.list_shared_shifts(session, actor=actor, query=query)
 
 

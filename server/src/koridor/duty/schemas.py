@@ -5,7 +5,6 @@ from uuid import UUID
 from pydantic import Field
 
 from koridor.core.schemas import ApiModel, Date, Text
-from koridor.shifts.models import ShiftRole
 
 
 class DutyShift(ApiModel):
@@ -45,16 +44,3 @@ class RosterSharingWrite(ApiModel):
 class SharedRosterQuery(ApiModel):
     department_id: UUID
     month: Date = Field(description="Any date of the month.")
-
-
-class SharedRosterMember(ApiModel):
-    staff_id: UUID
-    role: ShiftRole
-
-
-class SharedRosterShift(ApiModel):
-    id: UUID
-    start_at: datetime
-    end_at: datetime
-    location: str
-    assignments: list[SharedRosterMember] = Field(description="The leader first.")

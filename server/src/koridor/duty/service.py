@@ -22,13 +22,13 @@ from koridor.duty.schemas import (
     DutyBoard,
     DutyShift,
     SharedRosterQuery,
-    SharedRosterShift,
 )
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import PublishedAssignment, PublishedShift
 from koridor.shifts.queries import build_members_column
+from koridor.shifts.schemas import ShiftRead
 
 
 async def is_roster_shared(session: Session) -> bool:
@@ -48,7 +48,7 @@ async def get_duty_board(session: Session, *, actor: Actor) -> DutyBoard:
 
 async def list_shared_shifts(
     session: Session, *, actor: Actor, query: SharedRosterQuery
-) -> list[SharedRosterShift]:
+) -> list[ShiftRead]:
     if query.department_id != actor.department_id or not await is_roster_shared(session):
         actor.require_manager_of(query.department_id)
     await get_record(session, Department, query.department_id)
@@ -56,8 +56,8 @@ async def list_shared_shifts(
     month_start = get_month_start(query.month)
     shift = PublishedShift
     rows = await session.execute(
-        select(shift.id, shift.start_at, shift.end_at, shift.location)
-        .add_columns(build_members_column(PublishedShift, PublishedAssignment))
+        select(shift.id, shift.start_at, shift.end_at, shift.location, shift.headcount)
+        .add_columns(shift.shift_type_id, build_members_column(PublishedShift, PublishedAssignment))
         .where(
             shift.department_id == query.department_id,
             shift.start_at >= get_day_start(month_start, time_zone),
@@ -65,7 +65,7 @@ async def list_shared_shifts(
         )
         .order_by(shift.start_at, shift.end_at, shift.id)
     )
-    return parse_rows(SharedRosterShift, rows)
+    return parse_rows(ShiftRead, rows)
 
 
 async def set_roster_sharing(session: Session, *, actor: Actor, is_shared: bool) -> None:
