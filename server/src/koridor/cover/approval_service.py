@@ -21,7 +21,7 @@ from koridor.cover.offer_service import create_not_eligible_error
 from koridor.cover.records import create_offer_missing_error, get_offer, lock_request, require_open
 from koridor.cover.resolution import announce_handover, reconcile_requests
 from koridor.cover.schedules import load_published_schedules
-from koridor.cover.schemas import CoverAcceptance, CoverHandover, CoverWarning
+from koridor.cover.schemas import CoverAcceptance, CoverHandover, CoverWarningKey
 from koridor.cover.warnings import list_offer_warnings, load_workloads
 from koridor.cover.week_changes import announce_week_changes, mark_calendar_changes
 from koridor.employment.worked_hours import record_worked_hours
@@ -82,7 +82,7 @@ async def lock_for_approval(
 
 
 async def check_final_state(
-    session: Session, request: CoverRequest, offer: CoverOffer, confirmed: Sequence[CoverWarning]
+    session: Session, request: CoverRequest, offer: CoverOffer, confirmed: Sequence[CoverWarningKey]
 ) -> None:
     async with begin_owner_transaction(session.context) as owner_session:
         schedules = await load_published_schedules(owner_session, [request], [offer.staff_id])

@@ -24,9 +24,12 @@ class CoverWarningKind(StrEnum):
     QUALIFICATION = auto()
 
 
-class CoverWarning(ApiModel):
+class CoverWarningKey(ApiModel):
     staff_id: UUID = Field(description="The person who gains the shift.")
     kind: CoverWarningKind
+
+
+class CoverWarning(CoverWarningKey):
     excess_hours: float | None = Field(
         default=None, description="For monthly_hours: the month's overtime after the change."
     )
@@ -128,7 +131,7 @@ class CoverHandover(ApiModel):
 
 
 class CoverAcceptance(CoverOfferKey):
-    confirmed_warnings: list[CoverWarning] = Field(default=[], max_length=10)
+    confirmed_warnings: list[CoverWarningKey] = Field(default=[], max_length=10)
     handover: CoverHandover | None = Field(
         default=None, description="Required once the shift has started."
     )
