@@ -50,7 +50,10 @@ test("a sick call reaches open cover in five taps", async ({ hospital, openPhone
 
   await phone.pressTab("Shifts");
   await phone.pressTab("Month");
-  await phone.getButton(/^Zeynep Aydın/).first().click();
+  await phone
+    .getButton(/^Zeynep Aydın/)
+    .first()
+    .click();
   await phone.pressRow("Called in sick");
   await phone.pressButton("Record and find cover");
 

@@ -48,7 +48,7 @@ interface CoverOfferCardProps extends CoverOfferProps {
 
 export function CoverOfferCard({ request, offer, selection }: CoverOfferCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatHours, formatShiftDay } = useShiftFormatters();
+  const { formatHours, formatShift } = useShiftFormatters();
   const getStaffName = useStaffName();
   const state = getOfferState(request, offer, useNow());
   const { returnShift, returnHolderId } = offer;
@@ -76,7 +76,7 @@ export function CoverOfferCard({ request, offer, selection }: CoverOfferCardProp
       {returnShift && (
         <Text variant="caption" color="content-secondary">
           {t(returnHolderId ? "cover.returnHolder" : "cover.noReturnHolder", {
-            day: formatShiftDay(returnShift),
+            day: formatShift(returnShift),
             name: getStaffName(returnHolderId),
           })}
         </Text>

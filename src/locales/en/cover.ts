@@ -52,8 +52,8 @@ export const cover = {
     },
     neither: "Neither {{name}} nor {{replacement}} is on this shift",
   },
-  returnHolder: "On {{day}}: {{name}} works",
-  noReturnHolder: "On {{day}}: neither of them works",
+  returnHolder: "{{day}}: {{name}} works",
+  noReturnHolder: "{{day}}: neither of them works",
   requestedBy: "Requested by {{name}}",
   approvedBy: "Approved by {{name}}",
   chips: {

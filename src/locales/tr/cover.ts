@@ -55,8 +55,8 @@ export const cover: typeof en.cover = {
     },
     neither: "{{name}} ve {{replacement}} artık bu vardiyada değil",
   },
-  returnHolder: "{{day}} vardiyasında {{name}} görevli",
-  noReturnHolder: "{{day}} vardiyasında ikisi de görevli değil",
+  returnHolder: "{{day}}: {{name}} görevli",
+  noReturnHolder: "{{day}}: ikisi de görevli değil",
   requestedBy: "Talep eden: {{name}}",
   approvedBy: "Onaylayan: {{name}}",
   chips: {

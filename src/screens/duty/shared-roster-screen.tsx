@@ -5,7 +5,6 @@ import { Pressable, View } from "react-native";
 
 import type { ShiftRead } from "@/api/generated/api.schemas";
 import { ShiftSheet } from "@/components/shifts/shift-sheet";
-import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -16,6 +15,7 @@ import { NoAccessScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
+import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { useToday } from "@/hooks/use-now";
@@ -44,7 +44,12 @@ function DayCard({ date, shifts, onPressShift }: DayCardProps): ReactElement {
         {formatDate(date, "d MMMM EEEE")}
       </Text>
       {shifts.map((shift) => (
-        <Pressable key={shift.id} role="button" className="gap-1.5 active:opacity-60" onPress={() => onPressShift(shift.id)}>
+        <Pressable
+          key={shift.id}
+          role="button"
+          className="gap-1.5 active:opacity-60"
+          onPress={() => onPressShift(shift.id)}
+        >
           <Text variant="label" color="content-secondary">
             {joinDetails(formatTimeRange(shift), shift.location)}
           </Text>
@@ -109,7 +114,9 @@ function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
             />
           ) : undefined
         }
-        renderItem={({ id, shifts }) => <DayCard date={id} shifts={shifts} onPressShift={shiftSheet.openShift} />}
+        renderItem={({ id, shifts }) => (
+          <DayCard date={id} shifts={shifts} onPressShift={shiftSheet.openShift} />
+        )}
         emptyState={
           data?.length ? (
             <NoMatchesState onClear={search.clear} />
