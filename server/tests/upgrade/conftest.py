@@ -7,6 +7,7 @@ keys: one facility with a record of every kind.
 import gzip
 import json
 import shutil
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import uuid4
@@ -66,16 +67,27 @@ async def restore_dump(database_url):
         await connection.close()
 
 
-@pytest.fixture(scope="session")
-async def upgraded(app, tmp_path_factory):
-    """Depends on `app`, whose migrations create the role that the dump's grants name."""
+@asynccontextmanager
+async def open_upgraded_server(temporary_directory):
     database_name = f"koridor_test_{uuid4().hex}"
     stored_rows = await restore_dump(await create_empty_database(database_name))
-    uploads = shutil.copytree(
-        FIXTURE_DIRECTORY / "uploads", tmp_path_factory.mktemp("v1") / "files"
-    )
+    uploads = shutil.copytree(FIXTURE_DIRECTORY / "uploads", temporary_directory / "files")
     context = create_dev_context(await create_database(database_name), upload_directory=uploads)
     yield UpgradedServer(create_app(context), stored_rows)
     await context.background_tasks.wait_until_idle()
     await context.database.close_connections()
     await drop_database(database_name)
+
+
+@pytest.fixture(scope="session")
+async def upgraded(app, tmp_path_factory):
+    """Depends on `app`, whose migrations create the role that the dump's grants name."""
+    async with open_upgraded_server(tmp_path_factory.mktemp("v1")) as server:
+        yield server
+
+
+@pytest.fixture
+async def writable_upgraded(app, tmp_path):
+    """A separate copy of `upgraded`, for a test that changes stored rows."""
+    async with open_upgraded_server(tmp_path) as server:
+        yield server
