@@ -10,7 +10,7 @@ const FOREIGN_ASSET = { ...buildAsset({ departmentId: "other-department" }), has
 
 const ROUTES = {
   ...DIRECTORY_ROUTES,
-  "GET /assets/offline-versions": () => [],
+  "GET /assets/offline-versions": () => ({ hasAssets: false, departments: [] }),
   "GET /assets/lookup": () => [FOREIGN_ASSET],
   "GET /tickets/offline-set": () => ({ items: [], nextCursor: null }),
 };
@@ -48,7 +48,7 @@ test("the reporter sees that nobody has taken a critical fault", async () => {
   expect(await screen.findByText(/Nobody has taken this critical fault/)).toBeOnTheScreen();
 });
 
-test("a nurse whose department has no devices gets no Devices segment", async () => {
+test("a nurse in a facility without devices gets no Devices segment", async () => {
   mockApi(ROUTES);
 
   await renderApp("maintenance");

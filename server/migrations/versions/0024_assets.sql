@@ -162,6 +162,12 @@ CREATE POLICY reader_select ON asset_outages FOR SELECT
 CREATE POLICY asset_reader_select ON files FOR SELECT
     USING (owner_kind = 'asset' AND (SELECT true FROM assets WHERE assets.id = owner_id));
 
+-- The app offers scanning to everyone once the facility has a register.
+CREATE FUNCTION has_facility_assets() RETURNS boolean
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT EXISTS (SELECT FROM assets WHERE facility_id = (SELECT get_current_facility_id()))
+$$;
+
 -- An import must know which of its numbers belong to assets that row security hides.
 CREATE FUNCTION list_taken_asset_numbers(numbers text[]) RETURNS SETOF text
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -196,18 +202,19 @@ CREATE INDEX ON maintenance_plans (facility_id, next_due, id);
 GRANT UPDATE (asset_id, is_calibration, interval_months, day_of_month, lead_days, is_deleted)
     ON maintenance_plans TO koridor_app;
 
--- A plan moves with its asset and is paused when the asset is retired, also in an import.
+-- A plan follows its asset's name and department, and is paused when the asset is retired.
 CREATE FUNCTION update_asset_plans() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     UPDATE maintenance_plans SET
-        department_id = NEW.department_id, is_active = is_active AND NEW.status <> 'retired'
+        asset = CASE WHEN asset = OLD.name THEN NEW.name ELSE asset END,
+        department_id = NEW.department_id,
+        is_active = is_active AND NEW.status <> 'retired'
     WHERE asset_id = NEW.id;
     RETURN NULL;
 END $$;
-CREATE TRIGGER update_plans AFTER UPDATE OF department_id, status ON assets
-    FOR EACH ROW WHEN (NEW.department_id <> OLD.department_id OR NEW.status = 'retired')
-    EXECUTE FUNCTION update_asset_plans();
+CREATE TRIGGER update_plans AFTER UPDATE OF name, department_id, status ON assets
+    FOR EACH ROW EXECUTE FUNCTION update_asset_plans();
 
 -- Response and repair targets.
 

@@ -20,7 +20,7 @@ export function TicketMenu({ ticket, permissions }: TicketMenuProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const directory = useDirectory();
-  const hasRegister = useHasAssets() || directory.isAdmin;
+  const hasRegister = useHasAssets();
   const { linkAsset } = useTicketActions(ticket);
   const technicianSheet = useSheet();
   const assetSheet = useSheet();

@@ -32,7 +32,7 @@ interface FieldsProps {
 function SubjectFields({ form }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const directory = useDirectory();
-  const hasRegister = useHasAssets() || directory.isAdmin;
+  const hasRegister = useHasAssets();
   const categoryOptions = useCategoryOptions();
   const { control, setValue } = form;
   const { errors } = useFormState({ control });

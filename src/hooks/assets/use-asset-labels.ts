@@ -21,9 +21,9 @@ export function useOfflineAssets(): AssetSummary[] {
   return useQuery({ ...offlineAssetsQuery, select: listKeptAssets }).data ?? [];
 }
 
-/** False in a facility, or a department, that keeps no register. */
+/** False in a facility that keeps no register. */
 export function useHasAssets(): boolean {
-  return useQuery({ ...offlineAssetsQuery, select: (sets) => sets.length > 0 }).data ?? false;
+  return useQuery({ ...offlineAssetsQuery, select: ({ hasAssets }) => hasAssets }).data ?? false;
 }
 
 /** Reads the label from the phone, and otherwise from the server. */

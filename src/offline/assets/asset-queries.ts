@@ -3,7 +3,7 @@ import {
   getAsset,
   getAssetMaintenance,
   listAssets,
-  listOfflineAssetVersions,
+  getOfflineAssetVersions,
   lookUpAssets,
 } from "@/api/generated/api";
 import type {
@@ -20,28 +20,33 @@ interface DepartmentAssets extends AssetSetVersion {
   assets: AssetSummary[];
 }
 
+interface OfflineAssets {
+  hasAssets: boolean;
+  sets: DepartmentAssets[];
+}
+
+function fetchDepartmentAssets(departmentId: string): Promise<AssetSummary[]> {
+  return fetchAllPages((page) => listAssets({ ...page, departmentId, includesRetired: true }));
+}
+
 /** A technician keeps every asset, so only the departments whose digest changed are fetched. */
-export const offlineAssetsQuery: QueryDefinition<DepartmentAssets[]> = defineQuery(
+export const offlineAssetsQuery: QueryDefinition<OfflineAssets> = defineQuery(
   ["assets", "offline-set"],
   async ({ client, queryKey }) => {
-    const cachedSets = client.getQueryData<DepartmentAssets[]>(queryKey) ?? [];
+    const cachedSets = client.getQueryData<OfflineAssets>(queryKey)?.sets ?? [];
+    const { hasAssets, departments } = await getOfflineAssetVersions();
     const sets: DepartmentAssets[] = [];
-    for (const { departmentId, digest } of await listOfflineAssetVersions()) {
+    for (const { departmentId, digest } of departments) {
       const cachedSet = cachedSets.find(
         (set) => set.departmentId === departmentId && set.digest === digest,
       );
-      const assets =
-        cachedSet?.assets ??
-        (await fetchAllPages((page) =>
-          listAssets({ ...page, departmentId, includesRetired: true }),
-        ));
-      sets.push({ departmentId, digest, assets });
+      sets.push(cachedSet ?? { departmentId, digest, assets: await fetchDepartmentAssets(departmentId) });
     }
-    return sets;
+    return { hasAssets, sets };
   },
 );
 
-export function listKeptAssets(sets: DepartmentAssets[]): AssetSummary[] {
+export function listKeptAssets({ sets }: OfflineAssets): AssetSummary[] {
   return sets.flatMap(({ assets }) => assets);
 }
 

@@ -15,6 +15,7 @@ from koridor.assets.schemas import (
     AssetRead,
     AssetSetVersion,
     AssetSummary,
+    OfflineAssetVersions,
 )
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
@@ -56,7 +57,7 @@ async def list_assets(session: Session, *, actor: Actor, query: AssetQuery) -> P
     return Page[AssetSummary](items=rows, next_cursor=cursor)
 
 
-async def list_offline_versions(session: Session, *, actor: Actor) -> list[AssetSetVersion]:
+async def get_offline_versions(session: Session, *, actor: Actor) -> OfflineAssetVersions:
     """List the departments whose assets the actor's phone keeps, to fetch only changes."""
     condition = Asset.facility_id == actor.facility_id
     if not is_facility_maintainer(actor):
@@ -64,7 +65,9 @@ async def list_offline_versions(session: Session, *, actor: Actor) -> list[Asset
         condition = match_any_id(Asset.department_id, department_ids)
     digest = func.sum(func.uuid_hash_extended(Asset.id, Asset.version)).cast(Text)
     statement = select(Asset.department_id, digest.label("digest")).group_by(Asset.department_id)
-    return parse_rows(AssetSetVersion, await session.execute(statement.where(condition)))
+    versions = parse_rows(AssetSetVersion, await session.execute(statement.where(condition)))
+    has_assets = bool(versions) or await session.scalar(select(func.has_facility_assets()))
+    return OfflineAssetVersions(has_assets=has_assets, departments=versions)
 
 
 async def find_labels(session: Session, *, query: AssetLookupQuery) -> list[AssetMatch]:

@@ -14,7 +14,7 @@ from koridor.assets.schemas import (
     AssetMatch,
     AssetQuery,
     AssetRead,
-    AssetSetVersion,
+    OfflineAssetVersions,
     AssetSummary,
     AssetUpdate,
     LabelSheetCreate,
@@ -43,10 +43,10 @@ async def create_asset(session: SessionDep, actor: ActorDep, body: AssetCreate) 
 
 
 @router.get("/offline-versions")
-async def list_offline_asset_versions(
+async def get_offline_asset_versions(
     session: SessionDep, actor: ActorDep
-) -> list[AssetSetVersion]:
-    return await queries.list_offline_versions(session, actor=actor)
+) -> OfflineAssetVersions:
+    return await queries.get_offline_versions(session, actor=actor)
 
 
 @router.get("/lookup")

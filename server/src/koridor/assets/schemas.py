@@ -118,6 +118,11 @@ class AssetSetVersion(ApiModel):
     digest: str
 
 
+class OfflineAssetVersions(ApiModel):
+    has_assets: bool = Field(description="True if any department of the facility has one.")
+    departments: list[AssetSetVersion]
+
+
 class LabelSheetCreate(AssetFilter):
     """Selects the assets that match the filter and, if it is present, are in `assetIds`."""
 

@@ -42,7 +42,7 @@ RULES = [
         ANY_USER,
         operations=[
             "lookUpAssets",
-            "listOfflineAssetVersions",
+            "getOfflineAssetVersions",
             "exportAssets",
             "getTicketTargets",
         ],
