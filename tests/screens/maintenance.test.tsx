@@ -4,6 +4,7 @@ import { launchCameraAsync } from "expo-image-picker";
 import type { OutboxItem } from "@/api/generated/api.schemas";
 import { phoneFilePicker } from "@/device/file-picker";
 
+import { buildAsset } from "../support/assets";
 import { DIRECTORY_ROUTES } from "../support/directory";
 import { createFakeAdapters } from "../support/fake-adapters";
 import { mockApi } from "../support/fake-api";
@@ -101,4 +102,20 @@ test("a nurse has no access to the plan form", async () => {
   await renderApp("plans/new");
 
   expect(await screen.findByText("No access")).toBeOnTheScreen();
+});
+
+test("resolving a ticket whose device is out of use requires the answer whether it is back", async () => {
+  const ticket = { ...TICKET, assetId: "pump" };
+  mockApi({
+    ...READ_ROUTES,
+    "GET /tickets/offline-set": () => ({ items: [ticket], nextCursor: null }),
+    "GET /assets/lookup": () => [buildAsset({ status: "out_of_use" })],
+  });
+  await renderApp("tickets/ticket", { tokens: { staffId: "technician", accessToken: "access", refreshToken: "refresh" } });
+  await screen.findByText("Out of use");
+
+  await pressButton("Resolve");
+  await pressButton("Mark resolved");
+
+  expect(await screen.findByText("Make a choice.")).toBeOnTheScreen();
 });

@@ -267,6 +267,7 @@ ALTER TABLE tickets
         CHECK (NOT is_calibration OR (asset_id IS NOT NULL AND plan_id IS NOT NULL)),
     ADD FOREIGN KEY (facility_id, asset_id) REFERENCES assets (facility_id, id);
 CREATE INDEX ON tickets (asset_id, cost_at, id) WHERE asset_id IS NOT NULL;
+CREATE INDEX ON tickets (asset_id, due_date) WHERE is_open AND is_calibration;
 CREATE INDEX ON tickets (critical_since) WHERE critical_since IS NOT NULL;
 GRANT UPDATE (asset_id, responded_at) ON tickets TO koridor_app;
 
@@ -405,12 +406,32 @@ CREATE TABLE calibrations (
     valid_until date CHECK (valid_until > calibration_date),
     certificate_file_id uuid UNIQUE,
     recorded_at timestamptz NOT NULL,
+    is_latest boolean NOT NULL DEFAULT true,
+    -- A failed calibration has no validity, so another is due at once.
+    expiry_date date NOT NULL GENERATED ALWAYS AS (coalesce(valid_until, calibration_date)) STORED,
     CHECK ((result = 'failed') = (valid_until IS NULL)),
     FOREIGN KEY (facility_id, asset_id) REFERENCES assets (facility_id, id),
     FOREIGN KEY (ticket_id, facility_id) REFERENCES tickets (id, facility_id),
     FOREIGN KEY (certificate_file_id, facility_id) REFERENCES files (id, facility_id)
 );
-CREATE INDEX ON calibrations (facility_id, asset_id, recorded_at DESC);
+CREATE INDEX ON calibrations (asset_id, recorded_at);
+CREATE UNIQUE INDEX ON calibrations (asset_id) WHERE is_latest;
+CREATE INDEX ON calibrations (facility_id, expiry_date) WHERE is_latest;
+
+-- A result that arrives after a later one is kept, but does not count.
+CREATE FUNCTION mark_latest_calibration() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM FROM assets WHERE id = NEW.asset_id FOR NO KEY UPDATE;
+    UPDATE calibrations SET is_latest = false
+    WHERE asset_id = NEW.asset_id AND is_latest AND recorded_at <= NEW.recorded_at;
+    NEW.is_latest := NOT EXISTS (
+        SELECT FROM calibrations WHERE asset_id = NEW.asset_id AND is_latest
+    );
+    RETURN NEW;
+END $$;
+CREATE TRIGGER mark_latest BEFORE INSERT ON calibrations
+    FOR EACH ROW EXECUTE FUNCTION mark_latest_calibration();
 
 ALTER TABLE calibrations ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON calibrations TO koridor_app;

@@ -71,7 +71,7 @@ export function HistoryRow({ ticket }: { ticket: Ticket }): ReactElement {
     <ListRow
       {...getRowStyle(ticket)}
       title={
-        getFirstSentence(description || (resolution ?? "")) ||
+        getFirstSentence(planId ? description : (resolution ?? description)) ||
         t(planId ? "maintenance.plannedJob" : "maintenance.unsent.title")
       }
       description={getDescription()}

@@ -54,6 +54,7 @@ function RegisteredAssetFields({
   const { t } = useTranslation();
   const asset = useAssetLabel(assetId).data;
   const isOutOfUse = useWatch({ control, name: "isAssetOutOfUse" });
+  const canMarkOutOfUse = isOutOfUse || (asset?.status ?? "in_use") === "in_use";
   const { isSubmitting } = useFormState({ control });
   const openTickets = useTicketList({ status: "open", assetId }, "").data;
   // While the report is being sent, it is itself an open fault.
@@ -65,7 +66,9 @@ function RegisteredAssetFields({
       {!openFault && asset?.hasOpenFault && !isSubmitting && (
         <Banner tone="warning" message={t("assets.hasOpenFault")} />
       )}
-      {asset?.status !== "retired" && (
+      {!canMarkOutOfUse && asset?.status === "out_of_use" && (
+<Banner tone="danger" icon="block" message={t("assets.isOutOfUse")} />)}
+      {canMarkOutOfUse && (
         <SwitchRow
           isPadded={false}
           title={t("maintenance.markOutOfUse")}

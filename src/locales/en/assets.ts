@@ -45,6 +45,7 @@ export const assets = {
   warrantyEnded: "Ended {{date}}",
   underWarranty: "Under warranty until {{date}}",
   outOfWarranty: "The warranty ended on {{date}}",
+  isOutOfUse: "This device is already out of use.",
   hasOpenFault: "A fault has already been reported for this device.",
   hasNoOpenFault: "This device has no open fault.",
   otherDepartment: "Only its own department and the technicians see its history.",

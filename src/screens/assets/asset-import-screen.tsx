@@ -11,6 +11,9 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { IconTile } from "@/components/ui/icon-tile";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
 import { ListRow } from "@/components/ui/list-row";
 import { NoAccessScreen } from "@/components/ui/query-screen";
 import { getVisibleData } from "@/components/ui/query-state";
@@ -38,22 +41,28 @@ function GuideStep({ onChooseFile, isBusy }: StepProps & { isBusy: boolean }): R
     <>
       <ScrollContent>
         {!isOnline && <Banner message={t("staffImport.needsConnection")} />}
-        <Card>
-          <EmptyState
-            icon="spreadsheet"
-            tone="success"
-            title={t("assetImport.guideTitle")}
-            message={t("staffImport.guideMessage")}
-            action={{
-              label: t("staffImport.getTemplate"),
-              icon: "download",
-              variant: "secondary",
-              isLoading: shareRegister.isRunning,
-              onPress: () => shareRegister.runAction({}),
-            }}
+        <Card className="items-center gap-2">
+          <IconTile icon="spreadsheet" tone="success" size={56} />
+          <Text role="heading" variant="section" className="mt-1 text-center">
+            {t("assetImport.guideTitle")}
+          </Text>
+          <Text color="content-secondary" className="text-center">
+            {t("staffImport.guideMessage")}
+          </Text>
+          <Button
+            label={t("staffImport.getTemplate")}
+            icon="download"
+            variant="secondary"
+            size="small"
+            className="mt-2"
+            isLoading={shareRegister.isRunning}
+            onPress={() => shareRegister.runAction({})}
           />
         </Card>
-        <Banner tone="neutral" message={t("assetImport.rules")} />
+        <SectionHeader title={t("staffImport.rulesTitle")} />
+        <Card>
+          <Text variant="caption">{t("assetImport.rules")}</Text>
+        </Card>
       </ScrollContent>
       <Footer>
         <Button

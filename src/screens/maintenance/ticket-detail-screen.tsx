@@ -15,6 +15,8 @@ import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useTicket, useTicketEvents } from "@/hooks/maintenance/use-ticket";
+import { useNow } from "@/hooks/use-now";
+import { isTicketLate } from "@/lib/maintenance/ticket-times";
 import { useRefresh } from "@/hooks/use-refresh";
 import { getNextSteps, getTicketPermissions, type Ticket } from "@/lib/maintenance/ticket-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -35,6 +37,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
   const events = useTicketEvents(ticket);
   const permissions = getTicketPermissions(ticket, useDirectory());
   const steps = getNextSteps(ticket.status, permissions);
+  const isLate = isTicketLate(ticket, useNow());
   const { number } = ticket;
 
   return (
@@ -50,10 +53,11 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
           <Banner tone="danger" icon="error" message={t("maintenance.unclaimed")} />
         )}
         <TicketSummaryCard ticket={ticket} events={events.data} />
+        {isLate && <TicketTimesCard ticket={ticket} />}
         <TicketAssetCard ticket={ticket} />
         <TicketPhotos ticket={ticket} permissions={permissions} />
         <TicketCosts ticket={ticket} canEdit={permissions.canEdit} />
-        <TicketTimesCard ticket={ticket} />
+        {!isLate && <TicketTimesCard ticket={ticket} />}
         <TicketActivity events={events} />
       </ScrollContent>
       {steps && <TicketFooter ticket={ticket} steps={steps} />}

@@ -74,6 +74,8 @@ class MaintenancePlan(FacilityRecord):
 
 class Calibration(FacilityRecord):
     __tablename__ = "calibrations"
+    # RETURNING would fail for a ticket's editor who does not read its asset.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
 
     asset_id: Mapped[UUID]
     ticket_id: Mapped[UUID]
@@ -83,6 +85,10 @@ class Calibration(FacilityRecord):
     valid_until: Mapped[date | None]
     certificate_file_id: Mapped[UUID | None]
     recorded_at: Mapped[datetime]
+
+    # Columns that the database computes.
+    is_latest: Mapped[bool] = mapped_column(server_default=FetchedValue())
+    expiry_date: Mapped[date] = mapped_column(server_default=FetchedValue())
 
 
 class TicketTarget(Base):

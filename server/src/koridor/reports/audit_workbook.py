@@ -17,8 +17,7 @@ from koridor.directory.models import Department
 from koridor.directory.staff_models import Staff
 from koridor.maintenance.asset_queries import (
     DUE_PERIOD,
-    select_calibration_due_dates,
-    select_latest_calibrations,
+    build_calibration_due_date,
 )
 from koridor.maintenance.models import Calibration, CalibrationResult, Ticket
 from koridor.reports.audit_labels import LABELS
@@ -34,6 +33,7 @@ FAULT_COLUMNS = (
     *("reported_at", "responded_at", "resolved_at", "response_minutes", "repair_minutes"),
     *("response_on_time", "repair_on_time", "technician", "resolution", "total_cost"),
 )
+RESULT_ATTRIBUTES = (Calibration.result, Calibration.report_number, Calibration.calibration_date, Calibration.valid_until, Calibration.certificate_file_id)
 SELECT_ASSETS = select(Asset.asset_number, Asset.name, Asset.serial_number, Department.name).join(
     Department, Department.id == Asset.department_id
 )
@@ -65,16 +65,12 @@ class AuditWorkbook:
 
     async def _build_status_sheet(self) -> SheetData:
         """Shows today's status, whatever the period."""
-        due_dates = select_calibration_due_dates(self._scope.facility_id)
-        latest = select_latest_calibrations(self._scope.facility_id)
+        due_date = build_calibration_due_date()
         statement = (
-            SELECT_ASSETS.add_columns(due_dates.c.due_date, latest.c.result)
-            .add_columns(latest.c.report_number, latest.c.calibration_date, latest.c.valid_until)
-            .add_columns(latest.c.certificate_file_id)
-            .join(due_dates, due_dates.c.asset_id == Asset.id)
-            .outerjoin(latest, latest.c.asset_id == Asset.id)
+            SELECT_ASSETS.add_columns(due_date, *RESULT_ATTRIBUTES)
+            .outerjoin(Calibration, (Calibration.asset_id == Asset.id) & Calibration.is_latest)
             .where(self._is_asset_in_scope, Asset.status != AssetStatus.RETIRED)
-            .order_by(due_dates.c.due_date, Asset.normalized_number)
+            .order_by(due_date, Asset.normalized_number)
         )
         today = get_local_date(self._scope.time_zone)
         rows = [
@@ -85,6 +81,7 @@ class AuditWorkbook:
                 *self._format_result(*row[5:]),
             ]
             for row in await self._session.execute(statement)
+            if row.due_date is not None
         ]
         columns = (*ASSET_COLUMNS, "current_state", "due_date", *RESULT_COLUMNS)
         return self._create_sheet("calibration_status", columns, rows)
@@ -92,9 +89,7 @@ class AuditWorkbook:
     async def _build_calibration_sheet(self) -> SheetData:
         scope = self._scope
         statement = (
-            SELECT_ASSETS.add_columns(Calibration.result, Calibration.report_number)
-            .add_columns(Calibration.calibration_date, Calibration.valid_until)
-            .add_columns(Calibration.certificate_file_id)
+            SELECT_ASSETS.add_columns(*RESULT_ATTRIBUTES)
             .join(Calibration, Calibration.asset_id == Asset.id)
             .where(self._is_asset_in_scope)
             .where(Calibration.calibration_date.between(scope.start_date, scope.end_date))
