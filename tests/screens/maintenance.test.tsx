@@ -111,7 +111,9 @@ test("resolving a ticket whose device is out of use requires the answer whether 
     "GET /tickets/offline-set": () => ({ items: [ticket], nextCursor: null }),
     "GET /assets/lookup": () => [buildAsset({ status: "out_of_use" })],
   });
-  await renderApp("tickets/ticket", { tokens: { staffId: "technician", accessToken: "access", refreshToken: "refresh" } });
+  await renderApp("tickets/ticket", {
+    tokens: { staffId: "technician", accessToken: "access", refreshToken: "refresh" },
+  });
   await screen.findByText("Out of use");
 
   await pressButton("Resolve");

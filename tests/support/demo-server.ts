@@ -4,7 +4,7 @@ import { Agent } from "node:http";
 import { Platform } from "react-native";
 
 import { httpClient } from "@/api/client";
-import type { ApprovalList, SessionTokens } from "@/api/generated/api.schemas";
+import type { ApprovalList, SessionTokens, TicketRead } from "@/api/generated/api.schemas";
 import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 
@@ -71,9 +71,13 @@ export async function startDemoServer(server: ApiServer) {
     staffId: shifts[0].assignments[0].staffId,
   });
 
+  const openTickets: TicketRead[] = (await getJson("/tickets")).items;
+  const calibrationTicket = openTickets.find(({ isCalibration }) => isCalibration)!;
+
   const pathParams: Record<string, string> = {
     "cover/new/:shiftId/:staffId": `cover/new/${coverRequest.data.shiftId}/${coverRequest.data.staffId}`,
     "cover/:requestId": `cover/${coverRequest.data.id}`,
+    "tickets/:ticketId/calibration": `tickets/${calibrationTicket.id}/calibration`,
     ":requestId": (await getFirstItem("/leave/requests?statuses=pending")).id,
     ":departmentId": departmentId,
     ":conversationId": departmentId,
@@ -87,6 +91,7 @@ export async function startDemoServer(server: ApiServer) {
     ":taskId": (await getFirstItem("/tasks")).id,
     ":templateId": (await getJson(`/task-templates?departmentId=${departmentId}`))[0].id,
     ":ticketId": (await getFirstItem("/tickets")).id,
+    ":assetId": (await getFirstItem("/assets")).id,
     ":planId": (await getFirstItem("/maintenance-plans")).id,
   };
   return { apiUrl: server.url, tokens, pathParams };

@@ -89,7 +89,10 @@ async def test_only_a_technician_keeps_other_departments_offline(
 
     versions = [await user.get_json("/assets/offline-versions") for user in users]
 
-    assert [(row["hasAssets"], len(row["departments"])) for row in versions] == [(True, 0), (True, 1)]
+    assert [(row["hasAssets"], len(row["departments"])) for row in versions] == [
+        (True, 0),
+        (True, 1),
+    ]
 
 
 async def test_edit_changes_the_offline_digest(manager, asset_id):
@@ -107,11 +110,20 @@ async def test_manager_cannot_move_an_asset_to_an_unmanaged_department(hospital,
 
 
 @pytest.mark.parametrize(
-    ("field", "plan_field"), [("departmentId", "departmentId"), ("status", "isActive"), ("name", "asset")]
+    ("field", "plan_field"),
+    [("departmentId", "departmentId"), ("status", "isActive"), ("name", "asset")],
 )
 async def test_plan_follows_its_asset(hospital, admin, asset_id, field, plan_field):
-    plan = (await post_plan(admin, hospital.department_id, assetId=asset_id, asset="Infusion pump 5")).json()
-    values = {"departmentId": hospital.other_department_id, "status": "retired", "isActive": False, "name": "Pump 6", "asset": "Pump 6"}
+    plan = (
+        await post_plan(admin, hospital.department_id, assetId=asset_id, asset="Infusion pump 5")
+    ).json()
+    values = {
+        "departmentId": hospital.other_department_id,
+        "status": "retired",
+        "isActive": False,
+        "name": "Pump 6",
+        "asset": "Pump 6",
+    }
 
     await admin.patch(f"/assets/{asset_id}", json={field: values[field]})
 

@@ -67,7 +67,8 @@ function RegisteredAssetFields({
         <Banner tone="warning" message={t("assets.hasOpenFault")} />
       )}
       {!canMarkOutOfUse && asset?.status === "out_of_use" && (
-<Banner tone="danger" icon="block" message={t("assets.isOutOfUse")} />)}
+        <Banner tone="danger" icon="block" message={t("assets.isOutOfUse")} />
+      )}
       {canMarkOutOfUse && (
         <SwitchRow
           isPadded={false}

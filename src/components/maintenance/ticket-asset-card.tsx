@@ -63,15 +63,15 @@ function EarlierFaults({ ticket, asset }: TicketAssetProps): ReactElement | null
     ({ planId, reportedAt }) => !planId && Date.parse(reportedAt) < Date.parse(ticket.reportedAt),
   );
   const cost = sumCosts(faults.map(({ totalCost }) => totalCost));
-  const summary = joinDetails(`${faults.length} ${t("assets.faults", { count: faults.length })}`, Number(cost) > 0 && formatMoney(cost, 0));
+  const summary = joinDetails(
+    `${faults.length} ${t("assets.faults", { count: faults.length })}`,
+    Number(cost) > 0 && formatMoney(cost, 0),
+  );
 
   if (faults.length === 0) return null;
   return (
     <>
-      <SectionHeader
-        title={t("assets.earlierFaults")}
-        detail={isComplete ? summary : undefined}
-      />
+      <SectionHeader title={t("assets.earlierFaults")} detail={isComplete ? summary : undefined} />
       <Card isPadded={false}>
         {faults.slice(0, MAX_FAULT_COUNT).map((fault) => (
           <HistoryRow key={fault.id} ticket={fault} />

@@ -40,7 +40,9 @@ export const offlineAssetsQuery: QueryDefinition<OfflineAssets> = defineQuery(
       const cachedSet = cachedSets.find(
         (set) => set.departmentId === departmentId && set.digest === digest,
       );
-      sets.push(cachedSet ?? { departmentId, digest, assets: await fetchDepartmentAssets(departmentId) });
+      sets.push(
+        cachedSet ?? { departmentId, digest, assets: await fetchDepartmentAssets(departmentId) },
+      );
     }
     return { hasAssets, sets };
   },

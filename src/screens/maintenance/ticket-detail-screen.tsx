@@ -16,9 +16,9 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useTicket, useTicketEvents } from "@/hooks/maintenance/use-ticket";
 import { useNow } from "@/hooks/use-now";
-import { isTicketLate } from "@/lib/maintenance/ticket-times";
 import { useRefresh } from "@/hooks/use-refresh";
 import { getNextSteps, getTicketPermissions, type Ticket } from "@/lib/maintenance/ticket-rules";
+import { isTicketLate } from "@/lib/maintenance/ticket-times";
 import { useDirectory } from "@/providers/directory-provider";
 import { useIsOnline } from "@/stores/connection-store";
 

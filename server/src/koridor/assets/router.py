@@ -14,10 +14,10 @@ from koridor.assets.schemas import (
     AssetMatch,
     AssetQuery,
     AssetRead,
-    OfflineAssetVersions,
     AssetSummary,
     AssetUpdate,
     LabelSheetCreate,
+    OfflineAssetVersions,
 )
 from koridor.core.access import begin_actor_transaction
 from koridor.core.pagination import Page
@@ -43,9 +43,7 @@ async def create_asset(session: SessionDep, actor: ActorDep, body: AssetCreate) 
 
 
 @router.get("/offline-versions")
-async def get_offline_asset_versions(
-    session: SessionDep, actor: ActorDep
-) -> OfflineAssetVersions:
+async def get_offline_asset_versions(session: SessionDep, actor: ActorDep) -> OfflineAssetVersions:
     return await queries.get_offline_versions(session, actor=actor)
 
 

@@ -63,7 +63,9 @@ def select_due_asset_ids(facility_id: UUID, last_date: date) -> CompoundSelect[U
             MaintenancePlan.next_due <= last_date,
         ),
         select(Calibration.asset_id).where(
-            Calibration.facility_id == facility_id, Calibration.is_latest, Calibration.expiry_date <= last_date
+            Calibration.facility_id == facility_id,
+            Calibration.is_latest,
+            Calibration.expiry_date <= last_date,
         ),
     )
 
@@ -78,14 +80,19 @@ async def list_due_calibrations(
     last_result = select_latest_calibration().with_only_columns(Calibration.result)
     statement = (
         select_fields(Asset, AssetLabel)
-        .add_columns(build_calibration_due_date(), last_result.scalar_subquery().label("last_result"))
+        .add_columns(
+            build_calibration_due_date(), last_result.scalar_subquery().label("last_result")
+        )
         .where(match_any_id(Asset.id, filter(None, asset_ids)), Asset.status != AssetStatus.RETIRED)
     )
     if query.department_id is not None:
         statement = statement.where(Asset.department_id == query.department_id)
     due_assets = statement.subquery()
     rows, cursor = await fetch_row_page(
-        session, select(due_assets), query=query, sort_columns=[due_assets.c.due_date, due_assets.c.id]
+        session,
+        select(due_assets),
+        query=query,
+        sort_columns=[due_assets.c.due_date, due_assets.c.id],
     )
     return Page[DueCalibration](items=rows, next_cursor=cursor)
 

@@ -33,7 +33,13 @@ FAULT_COLUMNS = (
     *("reported_at", "responded_at", "resolved_at", "response_minutes", "repair_minutes"),
     *("response_on_time", "repair_on_time", "technician", "resolution", "total_cost"),
 )
-RESULT_ATTRIBUTES = (Calibration.result, Calibration.report_number, Calibration.calibration_date, Calibration.valid_until, Calibration.certificate_file_id)
+RESULT_ATTRIBUTES = (
+    Calibration.result,
+    Calibration.report_number,
+    Calibration.calibration_date,
+    Calibration.valid_until,
+    Calibration.certificate_file_id,
+)
 SELECT_ASSETS = select(Asset.asset_number, Asset.name, Asset.serial_number, Department.name).join(
     Department, Department.id == Asset.department_id
 )
