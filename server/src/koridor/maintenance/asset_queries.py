@@ -39,8 +39,11 @@ def select_latest_calibration() -> Select[Calibration]:
     )
 
 
-def build_calibration_due_date() -> Label[date | None]:
-    """An asset is due at the earliest of its last result's end, an open ticket and a plan."""
+def build_calibration_due_date() -> Label[date]:
+    """An asset is due at the earliest of its last result's end, an open ticket and a plan.
+
+    The value is null for an asset that has none of these.
+    """
     dates = (
         select_latest_calibration().with_only_columns(Calibration.expiry_date),
         select(func.min(Ticket.due_date)).where(Ticket.asset_id == Asset.id, IS_OPEN_CALIBRATION),
