@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 
 import { httpClient } from "@/api/client";
 import type { ApprovalList, SessionTokens, TicketRead } from "@/api/generated/api.schemas";
-import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
+import { addLocalDays, getMonthStart, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 
 import { DEMO_EMAILS } from "../../dev/demo-accounts";
@@ -78,6 +78,7 @@ export async function startDemoServer(server: ApiServer) {
     "cover/new/:shiftId/:staffId": `cover/new/${coverRequest.data.shiftId}/${coverRequest.data.staffId}`,
     "cover/:requestId": `cover/${coverRequest.data.id}`,
     "tickets/:ticketId/calibration": `tickets/${calibrationTicket.id}/calibration`,
+    "my-shifts/:weekId": `my-shifts/${(await getJson("/shifts/mine")).items[0].weekId}`,
     ":requestId": (await getFirstItem("/leave/requests?statuses=pending")).id,
     ":departmentId": departmentId,
     ":conversationId": departmentId,
@@ -85,6 +86,7 @@ export async function startDemoServer(server: ApiServer) {
     ":staffId": absence.staffId,
     ":absenceId": absence.id,
     ":evaluationId": evaluation.data.id,
+    ":monthStart": getMonthStart(weekStart),
     ":weekStart": weekStart,
     ":weekId": week.id,
     ":shiftId": week.shifts[0].id,
