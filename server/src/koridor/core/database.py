@@ -1,10 +1,11 @@
-"""The two engines and the session type."""
+"""The engines and the session type."""
 
 from collections.abc import Awaitable, Callable, Mapping
 from typing import TYPE_CHECKING
 from urllib.parse import urlencode
 
 from sqlalchemy import URL, make_url
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 
 if TYPE_CHECKING:
@@ -28,9 +29,10 @@ def create_engine(
     database_url: str,
     *,
     role: str = "none",
-    timeouts: Mapping[str, str] | None = None,
+    settings: Mapping[str, str] | None = None,
     pool_size: int = 5,
     pool_pre_ping: bool = False,
+    isolation_level: IsolationLevel | None = None,
 ) -> AsyncEngine:
     """`role="none"` keeps the login role, which owns the tables and bypasses row security."""
     return create_async_engine(
@@ -39,6 +41,7 @@ def create_engine(
         max_overflow=0,
         pool_timeout=10,
         pool_pre_ping=pool_pre_ping,
+        isolation_level=isolation_level,
         hide_parameters=True,
         # The most recently used connection has the most prepared statements and cached plans.
         pool_use_lifo=True,
@@ -52,7 +55,7 @@ def create_engine(
                 # Starting either takes longer than a request's index scans. Reports enable workers.
                 "jit": "off",
                 "max_parallel_workers_per_gather": "0",
-                **(timeouts or {}),
+                **(settings or {}),
             },
         },
     )
@@ -72,14 +75,23 @@ def get_options_dsn(database_url: str) -> str:
 class Database:
     def __init__(self, database_url: str) -> None:
         # The app retries a request that meets a dropped connection. Nothing retries a notification
-        # or a scheduled job, so their engine tests each connection before using it.
-        self.owner_engine = create_engine(database_url, timeouts=OWNER_TIMEOUTS, pool_pre_ping=True)
+        # or a scheduled job, so their engines test each connection before using it.
+        self.owner_engine = create_engine(database_url, settings=OWNER_TIMEOUTS, pool_pre_ping=True)
+        # A batch of pushes only reads. Autocommit halves its round trips, the ping's included.
+        self.push_engine = create_engine(
+            database_url,
+            settings=OWNER_TIMEOUTS | {"default_transaction_read_only": "on"},
+            pool_size=1,
+            pool_pre_ping=True,
+            isolation_level="AUTOCOMMIT",
+        )
         self.restricted_engine = create_engine(
-            database_url, role=RESTRICTED_ROLE, timeouts=REQUEST_TIMEOUTS, pool_size=10
+            database_url, role=RESTRICTED_ROLE, settings=REQUEST_TIMEOUTS, pool_size=10
         )
 
     async def close_connections(self) -> None:
         await self.owner_engine.dispose()
+        await self.push_engine.dispose()
         await self.restricted_engine.dispose()
 
 

@@ -35,7 +35,7 @@ async def begin_transaction(
 def begin_owner_transaction(context: AppContext) -> AbstractAsyncContextManager[Session]:
     """Begin a transaction that bypasses row security.
 
-    Reserved for sign-in, facility creation, pushes, mail, directory events, completing
-    privacy requests, scheduled jobs, and reading the schedules that a cover request depends on.
+    Reserved for sign-in, facility creation, mail, directory events, completing privacy
+    requests, scheduled jobs, and reading the schedules that a cover request depends on.
     """
     return begin_transaction(context, context.database.owner_engine)

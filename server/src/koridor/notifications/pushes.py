@@ -10,7 +10,7 @@ from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationEvent
 from koridor.core.push import Push
 from koridor.core.schemas import Language
-from koridor.core.transactions import begin_owner_transaction
+from koridor.core.transactions import begin_transaction
 from koridor.notifications.recipients import Recipient, load_active_recipients
 from koridor.notifications.rendering import NotificationRenderer, load_renderer
 
@@ -27,7 +27,7 @@ async def enqueue_pushes(context: AppContext, events: Sequence[NotificationEvent
 async def push_next_batch(context: AppContext) -> None:
     await asyncio.sleep(BATCH_DELAY_SECONDS)
     events, context.pending_pushes = context.pending_pushes, []
-    async with begin_owner_transaction(context) as session:
+    async with begin_transaction(context, context.database.push_engine) as session:
         staff_ids = {staff_id for event in events for staff_id in event.recipient_ids}
         recipients = await load_active_recipients(session, staff_ids)
         renderer = await load_renderer(session, events)
