@@ -132,9 +132,10 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
         WHERE s.is_active AND s.id <> t.author_id
             AND (
                 t.department_ids = '{}' OR s.department_id = ANY (t.department_ids)
-                OR EXISTS (
-                    SELECT FROM department_managers m
-                    WHERE m.staff_id = s.id AND m.department_id = ANY (t.department_ids)
+                -- Uncorrelated, so that it runs once and not for each member of staff.
+                OR s.id IN (
+                    SELECT staff_id FROM department_managers
+                    WHERE department_id IN (SELECT unnest(department_ids) FROM target)
                 )
             )
             AND (
