@@ -268,6 +268,10 @@ ALTER TABLE tickets
     ADD FOREIGN KEY (facility_id, asset_id) REFERENCES assets (facility_id, id);
 CREATE INDEX ON tickets (asset_id, cost_at, id) WHERE asset_id IS NOT NULL;
 CREATE INDEX ON tickets (asset_id, due_date) WHERE is_open AND is_calibration;
+-- A search of the whole facility reads this index alone, the read policy's columns included.
+DROP INDEX tickets_facility_id_cost_at_id_idx;
+CREATE INDEX tickets_facility_search_idx ON tickets (facility_id, cost_at, id)
+    INCLUDE (department_id, reporter_id, status, is_open, short_search_text);
 CREATE INDEX ON tickets (critical_since) WHERE critical_since IS NOT NULL;
 GRANT UPDATE (asset_id, responded_at) ON tickets TO koridor_app;
 

@@ -76,6 +76,8 @@ DROP INDEX
     tasks_facility_id_completed_at_department_id_assignee_id_cr_idx,
     tasks_facility_id_priority_rank_due_order_id_idx,
     tasks_facility_id_updated_at_id_idx;
+-- Deleting a team or a department checks its foreign key, which no partial index serves.
+CREATE INDEX tasks_team_idx ON tasks (department_id, team_id);
 CREATE INDEX tasks_active_assignee_idx ON tasks (assignee_id)
     WHERE NOT is_closed AND template_id IS NULL;
 CREATE INDEX tasks_active_department_idx ON tasks (department_id, priority_rank, due_order, id)
