@@ -67,7 +67,7 @@ test("a new group appears for its members", async ({ hospital, openPhone }) => {
 test.describe("a group's history records", () => {
   const groupTest = test.extend<{ phone: Phone }>({
     phone: async ({ hospital, openPhone }, provide) => {
-      const groupId = await createGroup(hospital.colleague, "Night team", [hospital.nurse]);
+      const groupId = await createGroup(hospital.nurse, "Night team", [hospital.colleague]);
       const phone = await openPhone(hospital.nurse, `/chat/${groupId}`);
       await phone.pressButton("Chat details: Night team");
       await provide(phone);
