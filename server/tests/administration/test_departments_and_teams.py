@@ -15,6 +15,8 @@ async def test_new_department_is_listed_with_its_manager(admin, nurse):
         "id": response.json()["id"],
         "name": "Acil",
         "isArchived": False,
+        "isMaintenance": False,
+        "phone": None,
         "managerIds": [nurse.id],
     } in departments
 

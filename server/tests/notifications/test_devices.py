@@ -22,9 +22,9 @@ async def test_registered_device_receives_the_push_over_its_socket(
     socket = await connect_socket(nurse)
     await register_device(nurse)
 
-    await notify_users(nurse, kind="shift_week_published")
+    await notify_users(nurse, kind="privacy_request_completed")
 
-    assert [push["path"] for push in await socket.list_events("push:send")] == ["shifts"]
+    assert [push["path"] for push in await socket.list_events("push:send")] == ["privacy"]
 
 
 async def test_push_for_a_person_without_a_device_reaches_no_socket(
