@@ -7,7 +7,7 @@ from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell
-from openpyxl.styles import Alignment, Border, Font, PatternFill, Side
+from openpyxl.styles import Alignment, Border, Font, NamedStyle, PatternFill, Side
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.page import PageMargins
 from openpyxl.worksheet.properties import PageSetupProperties
@@ -52,11 +52,20 @@ TITLE_FONT = Font(name="Calibri", size=16, bold=True)
 TEXT_ALIGNMENT = Alignment(vertical="center", wrap_text=True)
 HEADER_ALIGNMENT = Alignment(horizontal="center", vertical="center", wrap_text=True)
 NUMBER_ALIGNMENT = Alignment(horizontal="center", vertical="center", shrink_to_fit=True)
+COLUMN_STYLES = {
+    "text": (NO_FILL, TEXT_ALIGNMENT),
+    "weekday": (NO_FILL, NUMBER_ALIGNMENT),
+    "weekend": (WEEKEND_FILL, NUMBER_ALIGNMENT),
+    "holiday": (HOLIDAY_FILL, NUMBER_ALIGNMENT),
+    "total": (TOTAL_FILL, NUMBER_ALIGNMENT),
+}
+ROW_FONTS = {"header": BOLD_FONT, "body": BODY_FONT, "footer": BOLD_FONT}
 
 
 def encode_workbook(timesheets: Sequence[Timesheet], language: Language) -> bytes:
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
+    add_table_styles(workbook)
     for timesheet in timesheets:
         name = get_department_name(timesheet, language)
         # openpyxl numbers a repeated title, which must still fit Excel's 31 characters.
@@ -151,30 +160,42 @@ def append_total_row(sheet: Worksheet, timesheet: Timesheet, language: Language)
     sheet.append([REPORT_LABELS[language]["total"], None, None, None, *daily_hours, *totals])
 
 
-def get_day_fill(day: date) -> PatternFill:
+def add_table_styles(workbook: Workbook) -> None:
+    """Assigning a named style is several times as fast as assigning its four parts."""
+    for column_kind, (fill, alignment) in COLUMN_STYLES.items():
+        for row_kind, font in ROW_FONTS.items():
+            workbook.add_named_style(
+                NamedStyle(
+                    f"{column_kind} {row_kind}",
+                    font=font,
+                    fill=fill,
+                    border=GRID_BORDER,
+                    alignment=HEADER_ALIGNMENT if row_kind == "header" else alignment,
+                    hidden=True,
+                )
+            )
+
+
+def get_day_kind(day: date) -> str:
     if find_public_holiday(day):
-        return HOLIDAY_FILL
-    return WEEKEND_FILL if is_weekend(day) else NO_FILL
+        return "holiday"
+    return "weekend" if is_weekend(day) else "weekday"
 
 
 def format_table(sheet: Worksheet, timesheet: Timesheet) -> None:
-    column_styles = [
-        (22.0, NO_FILL, TEXT_ALIGNMENT),
-        (9.0, NO_FILL, TEXT_ALIGNMENT),
-        (16.0, NO_FILL, TEXT_ALIGNMENT),
-        (11.5, NO_FILL, TEXT_ALIGNMENT),
-        *((4.6, get_day_fill(day), NUMBER_ALIGNMENT) for day in timesheet.dates),
-        *((8.6, TOTAL_FILL, NUMBER_ALIGNMENT) for _ in (*TOTAL_COLUMNS, *MONTH_COLUMNS)),
+    columns = [
+        *((width, "text") for width in (22.0, 9.0, 16.0, 11.5)),
+        *((4.6, get_day_kind(day)) for day in timesheet.dates),
+        *((8.6, "total") for _ in (*TOTAL_COLUMNS, *MONTH_COLUMNS)),
     ]
-    total_row = sheet.max_row
-    for column, (width, fill, alignment) in enumerate(column_styles, start=1):
+    row_kinds = ["header", *("body" for _ in timesheet.rows), "footer"]
+    for column, (width, column_kind) in enumerate(columns, start=1):
         sheet.column_dimensions[get_column_letter(column)].width = width
-        for row in range(HEADER_ROW, total_row + 1):
+        for row, row_kind in enumerate(row_kinds, start=HEADER_ROW):
             cell = sheet.cell(row, column)
-            cell.border = GRID_BORDER
-            cell.fill = fill
-            cell.font = BOLD_FONT if row in (HEADER_ROW, total_row) else BODY_FONT
-            cell.alignment = HEADER_ALIGNMENT if row == HEADER_ROW else alignment
+            number_format, has_quote_prefix = cell.number_format, cell.quotePrefix
+            cell.style = f"{column_kind} {row_kind}"
+            cell.number_format, cell.quotePrefix = number_format, has_quote_prefix
     sheet.row_dimensions[HEADER_ROW].height = 42
     sheet.freeze_panes = f"B{HEADER_ROW + 1}"
 
