@@ -24,6 +24,7 @@ const STALE_TIME_MS = MAX_JITTER_MS + 60_000;
 export class QueryPersister {
   private readonly fileNamesByHash = new Map<string, string>();
   private readonly changedHashes = new Set<string>();
+  private readonly localDataHashes = new Set<string>();
   private readonly runSerially = createSerialQueue();
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribe: (() => void) | undefined;
@@ -50,7 +51,7 @@ export class QueryPersister {
     this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       const hasChanged =
         event.type === "removed" || (event.type === "updated" && event.action.type === "success");
-      if (hasChanged && event.query.meta?.isPersisted) this.scheduleWrite(event.query.queryHash);
+      if (hasChanged && event.query.meta?.isPersisted) this.scheduleWrite(event.query);
     });
   }
 
@@ -65,13 +66,9 @@ export class QueryPersister {
     this.writeTimer = undefined;
     return this.runSerially(async () => {
       for (const queryHash of [...this.changedHashes]) {
-        this.changedHashes.delete(queryHash);
-        try {
-          await this.writeQuery(queryHash);
-        } catch (error) {
-          this.changedHashes.add(queryHash);
-          throw error;
-        }
+        // A draft cannot be fetched again, so it does not wait behind a prefetch's writes.
+        for (const localHash of this.localDataHashes) await this.writeChangedQuery(localHash);
+        await this.writeChangedQuery(queryHash);
       }
     });
   }
@@ -87,7 +84,8 @@ export class QueryPersister {
     return this.flushChanges().catch(() => undefined);
   }
 
-  private scheduleWrite(queryHash: string): void {
+  private scheduleWrite({ queryKey, queryHash }: Pick<StoredQuery, "queryKey" | "queryHash">): void {
+    if (this.isLocalData(queryKey)) this.localDataHashes.add(queryHash);
     this.changedHashes.add(queryHash);
     this.writeTimer ??= setTimeout(() => this.flushIgnoringErrors(), WRITE_DELAY_MS);
   }
@@ -102,6 +100,16 @@ export class QueryPersister {
       return this.storage.deleteFile(fileName);
     this.fileNamesByHash.set(queryHash, fileName);
     this.queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
+
+  private async writeChangedQuery(queryHash: string): Promise<void> {
+    if (!this.changedHashes.delete(queryHash)) return;
+    try {
+      await this.writeQuery(queryHash);
+    } catch (error) {
+      this.changedHashes.add(queryHash);
+      throw error;
+    }
   }
 
   private async writeQuery(queryHash: string): Promise<void> {

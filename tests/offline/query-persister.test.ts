@@ -1,3 +1,4 @@
+import { saveDraft } from "@/offline/chat/chat-drafts";
 import { taskQueries } from "@/offline/tasks/task-queries";
 
 import { createFakeAdapters } from "../support/fake-adapters";
@@ -48,4 +49,15 @@ test("an unreadable file does not prevent the start", async () => {
   const { queryClient } = await openTestSession(adapters);
 
   expect(queryClient.getQueryData(EVENTS_KEY)).toEqual([]);
+});
+
+test("a draft is written before the cached queries that changed earlier", async () => {
+  const session = await openTestSession();
+  const writeFile = jest.spyOn(session.storage, "writeFile");
+  session.queryClient.setQueryData(taskQueries.offlineSet.queryKey, [buildTask()]);
+
+  saveDraft(session, "conversation", "Half a sentence");
+  await session.persister.flushChanges();
+
+  expect(Buffer.from(writeFile.mock.calls[0]![1]).toString()).toContain("Half a sentence");
 });

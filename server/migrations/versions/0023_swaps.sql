@@ -355,3 +355,7 @@ BEGIN
             AT TIME ZONE facility.time_zone
     ORDER BY shift.start_at, shift.end_at, shift.id;
 END $$;
+
+-- The service ends the offers of a person who moves, and tells both people.
+DROP TRIGGER withdraw_previous_cover_offers ON staff;
+DROP FUNCTION withdraw_previous_cover_offers();

@@ -5,7 +5,6 @@ from uuid import uuid4
 
 import pytest
 
-from koridor.autofill.allowance import suggest_overtime_allowance
 from koridor.autofill.problem import AllowanceSuggestion, ExclusionReason, HoursLimit
 from koridor.autofill.solver import solve_roster
 from tests.support.rosters import (
@@ -209,7 +208,7 @@ def test_suggests_the_smallest_allowance_that_fills_every_slot():
         [build_staff(20), build_staff(20)], [build_shift(day, hours=12) for day in range(5)]
     )
 
-    assert suggest_overtime_allowance(problem, timeout=NO_TIMEOUT) == AllowanceSuggestion(16, 0)
+    assert solve_roster(problem, timeout=NO_TIMEOUT).suggestion == AllowanceSuggestion(16, 0)
 
 
 def test_the_suggestion_counts_the_slots_that_no_allowance_fills():

@@ -171,6 +171,16 @@ async def test_deactivating_the_volunteer_ends_the_offer(admin, nurse, colleague
     assert await get_offer_status(nurse, offered_path) == "outdated"
 
 
+async def test_moving_the_volunteer_tells_the_requester(
+    hospital, admin, nurse, colleague, offered_path, list_cover_kinds
+):
+    move = {"departmentId": hospital.other_department_id}
+
+    (await admin.patch(f"/staff/{colleague.id}", json=move)).raise_for_status()
+
+    assert await list_cover_kinds(nurse) == ["offered", "offer_outdated"]
+
+
 async def test_the_volunteer_is_told_once_when_the_shift_ends_undecided(
     context, hospital, nurse, colleague, offered_path, list_cover_kinds
 ):

@@ -4,7 +4,7 @@ from bisect import bisect_left
 from math import ceil, gcd, inf
 from time import monotonic
 
-from koridor.autofill.problem import AllowanceSuggestion, RosterProblem
+from koridor.autofill.problem import AllowanceSuggestion
 from koridor.autofill.search.annealing import SearchBudget, anneal_roster
 from koridor.autofill.search.bitsets import Bitset, list_indexes
 from koridor.autofill.search.model import Roster, RosterModel
@@ -13,17 +13,9 @@ from koridor.autofill.search.objectives import CoverageObjective, FairnessObject
 from koridor.autofill.search.staff_model import StaffModel, sum_minutes
 from koridor.autofill.search.state import SearchState
 
-SUGGESTION_TIMEOUT_SECONDS = 3.0
 COVERAGE_ITERATIONS_PER_SLOT = 60
 MIN_COVERAGE_ITERATIONS = 1000
 MAX_COVERAGE_ITERATIONS = 40_000
-
-
-def suggest_overtime_allowance(
-    problem: RosterProblem, *, timeout: float = SUGGESTION_TIMEOUT_SECONDS
-) -> AllowanceSuggestion:
-    deadline = monotonic() + timeout
-    return find_min_allowance(RosterModel(problem), deadline=deadline)[0]
 
 
 def find_min_allowance(

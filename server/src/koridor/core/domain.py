@@ -25,6 +25,7 @@ SelectDependents = Callable[[UUID], SelectBase]
 DeactivationHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 # Takes the id of the record that changed.
 RecordHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
+DepartmentMoveHandler = Callable[[Session, Actor, Mapping[UUID, UUID]], Awaitable[None]]
 RoleChangeHandler = Callable[[Session, Actor, UUID, Set[Role]], Awaitable[None]]
 # Writes a queued mail to a staff id at send time, or returns None if it is no longer needed.
 MailComposer = Callable[[Session, UUID], Awaitable[ComposedMail | None]]
@@ -74,6 +75,8 @@ class Domain:
     # Started with the facility's id after a change to its people or departments has committed.
     directory_change_handlers: Sequence[Callable[[AppContext, UUID], Awaitable[None]]] = ()
     deactivation_handlers: Sequence[DeactivationHandler] = ()
+    # Called with the previous department of each person whom the transaction has moved.
+    department_move_handlers: Sequence[DepartmentMoveHandler] = ()
     # Called with a person's new roles, before they are stored.
     role_change_handlers: Sequence[RoleChangeHandler] = ()
     # Called with a week's id, once its published shifts and assignments are written.

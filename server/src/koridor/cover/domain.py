@@ -13,6 +13,7 @@ COVER_DOMAIN = Domain(
     notification_kinds=list(CoverNotification),
     personal_data=PERSONAL_DATA,
     deactivation_handlers=[resolution.end_deactivated_offers],
+    department_move_handlers=[resolution.end_moved_offers],
     week_publication_handlers=[resolution.resolve_week_requests],
     leave_approval_handlers=[handle_leave_approval],
 )

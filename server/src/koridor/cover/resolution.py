@@ -214,6 +214,26 @@ async def end_deactivated_offers(session: Session, actor: Actor, staff_id: UUID)
                 outdate_offer(session, actor.id, request, offer)
 
 
+async def end_moved_offers(
+    session: Session, actor: Actor, previous_department_ids: Mapping[UUID, UUID]
+) -> None:
+    """End what each person offered, or was asked, in the department that they have left."""
+    requests = await lock_open_requests(session, actor)
+    offers = await load_offers(session, requests)
+    for request in requests:
+        moved_ids = {
+            staff_id
+            for staff_id, department_id in previous_department_ids.items()
+            if department_id == request.department_id
+        }
+        if request.invitee_id in moved_ids:
+            await close_request(session, actor.id, request, CoverStatus.DECLINED)
+            continue
+        for offer in offers[request.id]:
+            if offer.is_pending and offer.staff_id in moved_ids:
+                outdate_offer(session, actor.id, request, offer)
+
+
 async def expire_requests(context: AppContext) -> None:
     async with begin_owner_transaction(context) as session:
         requests = await session.scalars(

@@ -48,6 +48,14 @@ async def watch_staff_changes(
             for staff_id, position in positions.items()
         ]
         await notify_changes(session, actor, [(old, new) for old, new in changes if old != new])
+        previous_department_ids = {
+            old.staff_id: old.department_id
+            for old, new in changes
+            if old.department_id is not None and old.department_id != new.department_id
+        }
+        for domain in session.context.domains if previous_department_ids else ():
+            for handle_moves in domain.department_move_handlers:
+                await handle_moves(session, actor, previous_department_ids)
 
     session.run_before_commit(notify_of_changes)
 
