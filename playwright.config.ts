@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
@@ -26,7 +27,7 @@ function findChromium(): string {
 export default defineConfig<ProjectOptions>({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: "100%",
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: "list",

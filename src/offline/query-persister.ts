@@ -84,7 +84,10 @@ export class QueryPersister {
     return this.flushChanges().catch(() => undefined);
   }
 
-  private scheduleWrite({ queryKey, queryHash }: Pick<StoredQuery, "queryKey" | "queryHash">): void {
+  private scheduleWrite({
+    queryKey,
+    queryHash,
+  }: Pick<StoredQuery, "queryKey" | "queryHash">): void {
     if (this.isLocalData(queryKey)) this.localDataHashes.add(queryHash);
     this.changedHashes.add(queryHash);
     this.writeTimer ??= setTimeout(() => this.flushIgnoringErrors(), WRITE_DELAY_MS);
