@@ -17,8 +17,8 @@ export const announcements: typeof en.announcements = {
   urgent: "Acil duyuru",
   urgentHint: "2 dakika içinde açmayanlara e-posta da gönderilir.",
   correctionHint: "Başlığı, metni veya ekleri değiştirirseniz herkesten yeniden onay istenir.",
-  departmentCount_one: "{{count}} bölüm",
-  departmentCount_other: "{{count}} bölüm",
+  departmentCount_one: "{{count}} birim",
+  departmentCount_other: "{{count}} birim",
   endsOn: "Bitiş: {{date}}",
   correctedAt: "Düzeltme: {{time}}",
   confirm: "Okudum",
@@ -45,7 +45,7 @@ export const announcements: typeof en.announcements = {
   withdrawTitle: "Duyuru geri çekilsin mi?",
   withdrawMessage: "Duyuru ana sayfadan kalkar ve alan herkese artık geçerli olmadığı bildirilir.",
   withdrawConfirm: "Evet, geri çek",
-  audiences: { departments: "Bölümler", roles: "Roller", everyone: "Herkes" },
+  audiences: { departments: "Birimler", roles: "Roller", everyone: "Herkes" },
 };
 
 export const announcementsErrors: typeof en.announcementsErrors = {

@@ -127,7 +127,7 @@ export const chat: typeof en.chat = {
     addSelected_zero: "Ekle",
     addSelected_one: "{{count}} kişiyi ekle",
     addSelected_other: "{{count}} kişiyi ekle",
-    addUnit: "Bölüm veya ekip ekle",
+    addUnit: "Birim veya ekip ekle",
     personCount_one: "{{count}} kişi",
     personCount_other: "{{count}} kişi",
     historyHint: "Yeni üyeler önceki mesajları da okuyabilir.",

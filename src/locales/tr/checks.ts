@@ -109,7 +109,7 @@ export const checks: typeof en.checks = {
   goesTo: "Kime gider",
   audiences: { shift: "Vardiyadakiler", team: "Ekip", person: "Kişi" },
   whoeverIsOnShift: "Vardiyadakiler",
-  onShiftHint: "Nöbet değişimlerini izler. Yayımlanmış vardiya yoksa birimdeki herkes yapabilir.",
+  onShiftHint: "Nöbet değişimlerini izler. Yayınlanmış vardiya yoksa birimdeki herkes yapabilir.",
   futureOnly: "Değişiklikler bir sonrakinden itibaren geçerlidir. Açık olan ve çizelge değişmez.",
   conflictMessage:
     "Siz düzenlerken başkası bu görevi değiştirdi. Kaydederseniz onun değişikliğinin üzerine yazılır.",

@@ -111,7 +111,7 @@ export const cover: typeof en.cover = {
     weekly_hours: "{{name}} yedi günlük saat sınırını aşar.",
     monthly_hours: "{{name}} o ay {{hours}} fazla mesai yapmış olur.",
     day_off_request: "{{name}} o günü boş istemişti.",
-    qualification: "{{name}} gelirse vardiyada gerekli bir yetkinlik eksik kalır.",
+    qualification: "{{name}} gelirse vardiyada gerekli bir sertifika eksik kalır.",
   },
   candidates: {
     title: "Kimler gelebilir",
@@ -122,7 +122,7 @@ export const cover: typeof en.cover = {
     under: "ay bakiyesi −{{hours}}",
     weekly_hours: "7 günlük sınırı aşar",
     day_off_request: "o günü boş istedi",
-    qualification: "yetkinliği eksik",
+    qualification: "sertifikası eksik",
   },
   call: "Ara: {{name}}",
   cannotCall: "Bu cihaz arama yapamıyor. Numara: {{phone}}",

@@ -18,7 +18,7 @@ from koridor.directory.staff_models import Staff
 
 HEADERS = (
     Translation("Ad soyad", "Name"),
-    Translation("Bölüm", "Department"),
+    Translation("Birim", "Department"),
     Translation("Durum", "Status"),
     Translation("Tarih", "Date"),
     Translation("Saat", "Time"),
