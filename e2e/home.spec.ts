@@ -11,7 +11,7 @@ test("a first user who creates a facility gets zero counts", async ({ openPhone 
   await signUpFacility(phone);
 
   await phone.getText("Set up Liman Clinic").waitFor();
-  for (const name of ["Open tasks", "Overdue tasks", "Tasks done this month", "Open faults"]) {
+  for (const name of ["Open tasks", "Overdue tasks", "Tasks done this month", "Open tickets"]) {
     await expect(phone.getButton(`${name}: 0`)).toBeVisible();
   }
 });
@@ -65,7 +65,7 @@ test("a hidden checklist stays hidden after a restart", async ({ openPhone }) =>
 
 for (const [label, createRecord] of [
   ["Open tasks", createTask],
-  ["Open faults", createTicket],
+  ["Open tickets", createTicket],
 ] as const) {
   test(`the count of "${label}" updates live`, async ({ hospital, openPhone }) => {
     const phone = await openPhone(hospital.manager);
@@ -125,7 +125,7 @@ test("the fault count opens the tickets of a tab that was left on its calendar",
   await phone.pressTab("Calendar");
   await phone.pressTab("Home");
 
-  await phone.pressButton("Open faults: 1");
+  await phone.pressButton("Open tickets: 1");
 
   await expect(phone.getButton(/Infusion pump 12/)).toBeVisible();
 });

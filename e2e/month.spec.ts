@@ -26,8 +26,7 @@ test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
   await phone.pressTab("Month");
   await phone.pressButton("Next month");
   await phone.pressButton("Create the month's shifts");
-  await phone.getButton("Submit").waitFor();
-  await phone.pressButton("Auto-fill");
+  await phone.pressButton("Fill");
   await phone.pressButton("Propose assignments");
   await phone.getText(/No open places$/).waitFor({ timeout: SOLVER_TIMEOUT_MS });
   await phone.pressButton("Apply");
@@ -40,6 +39,8 @@ test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
   await adminPhone.pressButton("Approve and publish");
 
   await expect(phone.getText("Published")).toBeVisible();
+  await expect(adminPhone.getText("Published")).toBeVisible();
+  await expect(adminPhone.getText(/changed after you opened/)).toBeHidden();
 });
 
 test("a tap assigns the chosen shift type, and undo takes it back", async ({

@@ -26,7 +26,7 @@ test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.getButton(t("rosters.month.create")).waitFor();
   await captureScreen(phone, "month/empty");
   await phone.pressButton(t("rosters.month.create"));
-  await phone.getButton(t("shifts.submit.action")).waitFor();
+  await phone.getButton(t("rosters.month.fill")).waitFor();
   await phone.pressButton(t("autofill.title"));
   await phone.pressButton(t("autofill.propose"));
   await phone.getButton(t("autofill.apply")).waitFor({ timeout: 60_000 });

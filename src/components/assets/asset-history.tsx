@@ -57,6 +57,13 @@ export function HistoryRow({ ticket }: { ticket: Ticket }): ReactElement {
   const duration = formatDuration(getElapsedMs(ticket, useNow()));
   const { planId, resolvedAt, technicianId, description, resolution } = ticket;
 
+  function getTitle(): string {
+    const summary = getFirstSentence(planId ? description : (resolution ?? description));
+    if (summary) return summary;
+    if (ticket.isCalibration) return t("assets.calibration.title");
+    return t(planId ? "maintenance.plannedJob" : "maintenance.unsent.title");
+  }
+
   function getDescription(): string {
     if (ticket.number === null) return t("maintenance.unsent.chip");
     if (!resolvedAt) {
@@ -70,10 +77,7 @@ export function HistoryRow({ ticket }: { ticket: Ticket }): ReactElement {
   return (
     <ListRow
       {...getRowStyle(ticket)}
-      title={
-        getFirstSentence(planId ? description : (resolution ?? description)) ||
-        t(planId ? "maintenance.plannedJob" : "maintenance.unsent.title")
-      }
+      title={getTitle()}
       description={getDescription()}
       trailing={<HistoryTrailing ticket={ticket} />}
       onPress={() => navigation.navigate("TicketDetail", { ticketId: ticket.id })}

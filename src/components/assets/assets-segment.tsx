@@ -12,6 +12,7 @@ import { Card } from "@/components/ui/card";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { TabScreen } from "@/components/ui/screen";
+import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useAssetList, useDueCalibrations } from "@/hooks/assets/use-assets";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { useToday } from "@/hooks/use-now";
@@ -42,6 +43,7 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canCreate = canCreateAssets(useDirectory());
+  const hasAssets = useHasAssets();
   const search = useHeaderSearch(t("assets.search"));
   const [filter, setFilter] = useState<AssetFilter>({});
   const assets = useAssetList(filter, search.text);
@@ -66,7 +68,7 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
       toolbar={
         <>
           {search.field ?? segmentedControl}
-          <AssetFilterBar filter={filter} onChange={setFilter} />
+          {(hasAssets || isFiltered) && <AssetFilterBar filter={filter} onChange={setFilter} />}
         </>
       }
     >
@@ -104,6 +106,11 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
                       icon: "add",
                       onPress: () => navigation.navigate("NewAsset"),
                     }
+                  : undefined
+              }
+              secondaryAction={
+                canCreate
+                  ? { label: t("assetImport.title"), onPress: () => navigation.navigate("AssetImport") }
                   : undefined
               }
             />

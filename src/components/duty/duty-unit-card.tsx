@@ -83,7 +83,7 @@ export function DutyUnitCard({ unit, phone }: DutyUnitCardProps): ReactElement {
           }
         />
       ))}
-      {leaderIds.length === 0 && (
+      {leaderIds.length === 0 && (currentShifts.length > 0 || callButton) && (
         <ListRow
           isPadded={false}
           icon="personOff"

@@ -89,7 +89,7 @@ export function TicketPeople({ ticket }: { ticket: Ticket }): ReactElement {
       )}
       {planId !== null && dueDate !== null && (
         <ListRow
-          title={t("maintenance.plannedJob")}
+          title={t(ticket.isCalibration ? "assets.calibration.title" : "maintenance.plannedJob")}
           description={t("maintenance.dueOn", { day: formatDay(dueDate, now) })}
           icon="repeat"
           tone="lime"

@@ -22,6 +22,7 @@ import { planFormSchema, type PlanFormValues, type PlanValues } from "@/lib/plan
 import { useDirectory } from "@/providers/directory-provider";
 
 const COMMON_INTERVALS = { months: [1, 3, 6, 12, 24], days: [7, 14, 30, 90] };
+const CALIBRATION_INTERVAL_MONTHS = 12;
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
 interface FieldsProps {
@@ -35,7 +36,8 @@ function SubjectFields({ form }: FieldsProps): ReactElement {
   const hasRegister = useHasAssets();
   const categoryOptions = useCategoryOptions();
   const { control, setValue } = form;
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields, defaultValues } = useFormState({ control });
+  const isNew = !defaultValues?.nextDue;
   const [assetId, departmentId, isCalibration] = useWatch({
     control,
     name: ["assetId", "departmentId", "isCalibration"],
@@ -47,6 +49,13 @@ function SubjectFields({ form }: FieldsProps): ReactElement {
     setValue("asset", asset.name, AS_EDIT);
     setValue("category", asset.category, AS_EDIT);
     setValue("departmentId", asset.departmentId, AS_EDIT);
+  }
+
+  function toggleCalibration(value: boolean): void {
+    setValue("isCalibration", value, AS_EDIT);
+    if (value && isNew && !dirtyFields.intervalCount && !dirtyFields.intervalUnit) {
+      setValue("intervalCount", String(CALIBRATION_INTERVAL_MONTHS), AS_EDIT);
+    }
   }
 
   return (
@@ -66,7 +75,7 @@ function SubjectFields({ form }: FieldsProps): ReactElement {
           title={t("assets.calibration.title")}
           description={t("plans.calibrationHint")}
           value={isCalibration}
-          onChange={(value) => setValue("isCalibration", value, AS_EDIT)}
+          onChange={toggleCalibration}
         />
       ) : (
         <>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ShiftRead } from "@/api/generated/api.schemas";
+import { SickCallRow } from "@/components/cover/sick-call-row";
 import { RoleChip } from "@/components/shifts/shift-chips";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -11,6 +12,7 @@ import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { useCellDescription } from "@/hooks/rosters/use-cell-description";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useToday } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
 import type { ShiftOption } from "@/lib/rosters/cell-edits";
 import type { GridCell } from "@/lib/rosters/grid";
@@ -40,6 +42,7 @@ export function CellSheet({
   const { formatDate } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
   const { listNotes, describeConflict } = useCellDescription();
+  const today = useToday();
   const notes = listNotes(cell);
   const isEmpty = cell.shifts.length === 0;
 
@@ -74,6 +77,7 @@ export function CellSheet({
           }}
         />
       ))}
+      {!isEmpty && cell.date === today && <SickCallRow staffId={staffId} onLeave={visibility.onClose} />}
       {onChoose && (
         <View className="flex-row flex-wrap gap-2">
           {options.map((option) => (

@@ -15,7 +15,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-now";
 import { addLocalMonths, getYear } from "@/lib/dates/local-date";
 import { getMonthStatus, type RosterMonth } from "@/lib/rosters/month";
-import { canDecideWeek, canSubmitWeek } from "@/lib/shifts/week-rules";
+import { canDecideWeek, canSubmitWeek, needsFilling } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 
 interface MonthBarProps {
@@ -38,6 +38,15 @@ function NextStep({
   const key = { departmentId: month.departmentId, monthStart: month.monthStart };
   const editableWeeks = month.weeks.filter(canSubmitWeek);
 
+  if (needsFilling(editableWeeks)) {
+    return (
+      <Button
+        size="small"
+        label={t("rosters.month.fill")}
+        onPress={() => navigation.navigate("Autofill", key)}
+      />
+    );
+  }
   if (editableWeeks.length > 0) {
     return (
       <SubmitButton

@@ -53,7 +53,7 @@ export function MonthMenu({ month }: { month: RosterMonth }): ReactElement {
     {
       title: t("timesheets.title"),
       icon: "spreadsheet",
-      onPress: () => navigation.navigate("Timesheet", { departmentId }),
+      onPress: () => navigation.navigate("Timesheet", { departmentId, monthStart }),
     },
     discardAction,
   ];

@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import type { OwnMonth, ShiftChangeKind } from "@/api/generated/api.schemas";
-import { OwnShiftActions } from "@/components/shifts/own-shift-sheet";
+import { OwnShiftActions, OwnShiftSheet } from "@/components/shifts/own-shift-sheet";
 import { ChangeChip, RoleChip } from "@/components/shifts/shift-chips";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useCellDescription } from "@/hooks/rosters/use-cell-description";
 import { type OwnShift, useDescribeOwnShift } from "@/hooks/shifts/use-own-shifts";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useSheet } from "@/hooks/use-sheet";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { groupByStartDate } from "@/lib/rosters/grid";
 import { findTimeOff } from "@/lib/rosters/totals";
@@ -29,6 +31,7 @@ function ShiftDetails({
   const { t } = useTranslation();
   const getStaffName = useStaffName();
   const { formatTimeRange } = useShiftFormatters();
+  const sheet = useSheet();
   const names = shift.colleagueIds.slice(0, NAMED_COLLEAGUE_COUNT).map(getStaffName).join(", ");
   const count = Math.max(shift.colleagueIds.length - NAMED_COLLEAGUE_COUNT, 0);
   const details = joinDetails(
@@ -46,11 +49,19 @@ function ShiftDetails({
         {shift.role !== "participant" && <RoleChip role={shift.role} />}
       </View>
       {details !== "" && (
-        <Text variant="caption" color="content-secondary">
-          {details}
-        </Text>
+        <Pressable
+          role="button"
+          onPress={sheet.open}
+          className="-my-1.5 min-h-11 flex-row items-center gap-2 active:opacity-60"
+        >
+          <Text variant="caption" color="content-secondary" className="flex-1">
+            {details}
+          </Text>
+          <Icon name="chevronRight" size={18} color="content-secondary" />
+        </Pressable>
       )}
       <OwnShiftActions shift={shift} />
+      <OwnShiftSheet {...sheet.props} shift={shift} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { SickCallRow } from "@/components/cover/sick-call-row";
 import { MonthTotalsRow } from "@/components/rosters/month-totals-row";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useStaffName } from "@/hooks/use-staff-name";
 import { getPersonTotals, type GridPerson } from "@/lib/rosters/grid";
@@ -21,7 +22,8 @@ interface PersonSheetProps extends SheetVisibility {
 export function PersonSheet({ row, monthStart, ...visibility }: PersonSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getStaff } = useDirectory();
+  const { getStaff, currentStaff } = useDirectory();
+  const openChat = useOpenDirectChat();
   const getStaffName = useStaffName();
   const { formatMonth } = useShiftFormatters();
   const { staffId, qualifications, requiredHours } = row.person;
@@ -29,6 +31,7 @@ export function PersonSheet({ row, monthStart, ...visibility }: PersonSheetProps
     .filter((kind) => row.schedule.ranges.some((range) => range.kind === kind))
     .map((kind) => t(`rosters.restrictions.kinds.${kind}`));
   const isManaged = requiredHours !== null;
+  const canMessage = !!getStaff(staffId)?.isActive && staffId !== currentStaff.id;
 
   return (
     <Sheet
@@ -51,6 +54,18 @@ export function PersonSheet({ row, monthStart, ...visibility }: PersonSheetProps
           onPress={() => {
             visibility.onClose();
             navigation.navigate("StaffRules", { staffId });
+          }}
+        />
+      )}
+      {canMessage && (
+        <ListRow
+          isPadded={false}
+          icon="chat"
+          tone="info"
+          title={t("staff.sendMessage")}
+          onPress={() => {
+            visibility.onClose();
+            void openChat.runAction(staffId);
           }}
         />
       )}

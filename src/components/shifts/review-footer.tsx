@@ -17,7 +17,7 @@ import { useSheet } from "@/hooks/use-sheet";
 import { describeWarnings, getErrorWarnings } from "@/lib/shifts/describe-conflicts";
 import type { ShiftWeek } from "@/lib/shifts/pending-shift-edits";
 import type { ShiftViewParams } from "@/lib/shifts/shift-view";
-import { canDecideWeek } from "@/lib/shifts/week-rules";
+import { canDecideWeek, canSubmitWeek } from "@/lib/shifts/week-rules";
 import { useDirectory } from "@/providers/directory-provider";
 import { useConfirmation } from "@/providers/sheet-provider";
 
@@ -45,7 +45,9 @@ export function ReviewFooter({
   const canDecide = weeks.some((week) => canDecideWeek(week, directory.currentStaff.id));
   const isSubmitted = weeks.some(({ status }) => status === "submitted");
   const hasChanged = version !== reviewedVersion;
-  const wasEdited = hasChanged && (weeks.some(({ status }) => status === "draft") || canDecide);
+  // A month also lists its empty weeks, which remain drafts after an approval.
+  const hasEditedDraft = weeks.some((week) => week.status === "draft" && canSubmitWeek(week));
+  const wasEdited = hasChanged && (hasEditedDraft || canDecide);
 
   async function approveWithWarnings(warnings: ShiftWarning[]): Promise<boolean> {
     const newWarnings = await onApprove(

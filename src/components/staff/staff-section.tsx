@@ -5,13 +5,15 @@ import type { StaffRead } from "@/api/generated/api.schemas";
 import { StaffRow } from "@/components/staff/staff-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { SectionHeader } from "@/components/ui/section-header";
+import { SectionHeader, type SectionHeaderProps } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 
 interface StaffSectionProps {
   title: string;
   staffList: StaffRead[];
   emptyMessage: string;
+  /** Replaces the count in the header. */
+  action?: SectionHeaderProps["action"];
   /** Truncates a long list, which is not virtualised here, and adds a row that opens all of it. */
   onShowAll?: () => void;
 }
@@ -22,13 +24,14 @@ export function StaffSection({
   title,
   staffList,
   emptyMessage,
+  action,
   onShowAll,
 }: StaffSectionProps): ReactElement {
   const { t } = useTranslation();
   const visibleStaff = onShowAll ? staffList.slice(0, MAX_ROW_COUNT) : staffList;
   return (
     <>
-      <SectionHeader title={title} detail={t("common.people", { count: staffList.length })} />
+      <SectionHeader title={title} detail={action ? undefined : t("common.people", { count: staffList.length })} action={action} />
       <Card isPadded={staffList.length === 0}>
         {staffList.length === 0 && <Text color="content-secondary">{emptyMessage}</Text>}
         {visibleStaff.map((staff) => (

@@ -14,6 +14,7 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
@@ -22,6 +23,7 @@ export function EmptyState({
   message,
   tone = "lime",
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
     <View className="items-center gap-2 px-5 py-12">
@@ -35,6 +37,7 @@ export function EmptyState({
         </Text>
       )}
       {action && <Button size="small" className="mt-3" {...action} />}
+      {secondaryAction && <Button size="small" variant="plain" {...secondaryAction} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import type { ButtonProps } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-interface SectionHeaderProps {
+export interface SectionHeaderProps {
   title: string;
   detail?: string;
   action?: Pick<ButtonProps, "label" | "icon" | "onPress">;

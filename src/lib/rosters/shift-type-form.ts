@@ -35,8 +35,24 @@ const DEFAULT_TYPE: Required<Omit<ShiftTypeWrite, "departmentId" | "isArchived">
   requiredQualifications: [],
 };
 
-export function buildShiftTypeFormValues(existing: ShiftTypeRead | undefined): ShiftTypeFormValues {
-  const shiftType = existing ?? DEFAULT_TYPE;
+type ShiftTimes = Pick<ShiftTypeRead, "startTime" | "endTime">;
+
+/** From an end time at which no active type starts to the next start: 16:00 to 08:00 after an 08–16 type. */
+export function suggestShiftTimes(
+  shiftTypes: (ShiftTimes & Pick<ShiftTypeRead, "isArchived">)[],
+): ShiftTimes | undefined {
+  const activeTypes = shiftTypes.filter(({ isArchived }) => !isArchived);
+  const startTimes = activeTypes.map(({ startTime }) => startTime).sort();
+  const startTime = activeTypes.find(({ endTime }) => !startTimes.includes(endTime))?.endTime;
+  const endTime = startTimes.find((time) => startTime && time > startTime) ?? startTimes[0];
+  return startTime && endTime ? { startTime, endTime } : undefined;
+}
+
+export function buildShiftTypeFormValues(
+  existing: ShiftTypeRead | undefined,
+  otherTypes: ShiftTypeRead[] = [],
+): ShiftTypeFormValues {
+  const shiftType = existing ?? { ...DEFAULT_TYPE, ...suggestShiftTimes(otherTypes) };
   return {
     name: shiftType.name,
     // The API writes a time with seconds.

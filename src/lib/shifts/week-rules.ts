@@ -34,6 +34,12 @@ export function canSubmitWeek(week: ShiftWeekRead): boolean {
   return isDraftOrReturned(week) && (week.shifts.length > 0 || isRevision(week));
 }
 
+/** True if `weeks` have shifts and nobody is assigned to any of them. */
+export function needsFilling(weeks: ShiftWeekRead[]): boolean {
+  const shifts = weeks.flatMap((week) => week.shifts);
+  return shifts.length > 0 && shifts.every(({ assignments }) => assignments.length === 0);
+}
+
 export function canDecideWeek(week: ShiftWeekRead, staffId: string): boolean {
   return week.status === "submitted" && week.submittedBy !== staffId;
 }

@@ -76,7 +76,6 @@ export const directory = {
   managers: "Managers",
   managersHint: "Managers assign tasks, plan shifts and approve leave in this department.",
   noManager: "No manager",
-  noManagerMessage: "Edit the department to choose its managers.",
   teams: "Teams",
   newTeam: "New team",
   editTeam: "Edit team",

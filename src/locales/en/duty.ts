@@ -7,7 +7,7 @@ export const duty = {
   noShiftNow: "No shift now",
   leader: "Shift leader",
   noLeader: "No leader present",
-  shortLater: "{{times}}: {{count}} short",
+  shortLater: "{{count}} short · {{times}}",
   shortToday_one: "{{count}} unit is short today",
   shortToday_other: "{{count}} units are short today",
   asOf: "As of {{time}}. Later swaps and sick calls are missing.",

@@ -7,6 +7,7 @@ export const rosters = {
   holiday: "Public holiday",
   month: {
     create: "Create the month's shifts",
+    fill: "Fill",
     setUp: "Set up shift types",
     addMissing: "Add missing shifts from the pattern",
     nothingCreated: "The pattern adds no upcoming shift to this month's draft weeks.",

@@ -34,7 +34,7 @@ export const auth: typeof en.auth = {
   noMembershipHint: "Yöneticinize bu adresi verin",
   backToSignIn: "Girişe dön",
   createFacilityTitle: "Kurumunuzu oluşturun",
-  createFacilityMessage: "Yönetici siz olursunuz ve çalışanları davet edersiniz.",
+  createFacilityMessage: "Yönetici siz olursunuz. Aşağıdaki izin ve istihdam kurallarını da seçin.",
   facilityName: "Kurum adı",
   yourName: "Adınız ve soyadınız",
   createFacility: "Kurumu oluştur",

@@ -78,7 +78,6 @@ export const directory: typeof en.directory = {
   managers: "Birim sorumluları",
   managersHint: "Bu birimde görev verir, vardiya planlar ve izin onaylarlar.",
   noManager: "Birim sorumlusu yok",
-  noManagerMessage: "Birim sorumlusu seçmek için birimi düzenleyin.",
   teams: "Ekipler",
   newTeam: "Yeni ekip",
   editTeam: "Ekibi düzenle",

@@ -9,7 +9,7 @@ export const duty: typeof en.duty = {
   noShiftNow: "Şu an vardiya yok",
   leader: "Vardiya sorumlusu",
   noLeader: "Görevde sorumlu yok",
-  shortLater: "{{times}}: {{count}} kişi eksik",
+  shortLater: "{{count}} kişi eksik · {{times}}",
   shortToday_one: "Bugün {{count}} birimde eksik var",
   shortToday_other: "Bugün {{count}} birimde eksik var",
   asOf: "Son güncelleme: {{time}}. Sonraki değişimler ve raporlar görünmez.",

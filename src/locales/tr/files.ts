@@ -2,7 +2,7 @@ import type * as en from "@/locales/en/files";
 
 export const files: typeof en.files = {
   addPhoto: "Fotoğraf ekle",
-  attach: "Ekle",
+  attach: "Dosya ekle",
   file: "Dosya",
   photo: "Fotoğraf",
   share: "Paylaş",

@@ -9,6 +9,7 @@ export const rosters: typeof en.rosters = {
   holiday: "Resmî tatil",
   month: {
     create: "Ayın vardiyalarını oluştur",
+    fill: "Doldur",
     setUp: "Vardiya türlerini tanımla",
     addMissing: "Eksik vardiyaları şablondan ekle",
     nothingCreated: "Şablonda bu ayın taslak haftalarına eklenecek yeni bir vardiya yok.",

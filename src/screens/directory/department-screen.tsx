@@ -30,6 +30,7 @@ export function DepartmentScreen({
     (team) => team.departmentId === departmentId,
   );
   const departmentStaff = activeStaff.filter((staff) => staff.departmentId === departmentId);
+  const openForm = (): void => navigation.navigate("DepartmentForm", { departmentId });
 
   if (!department) return <NotFoundScreen />;
   if (!isAdmin) return <NoAccessScreen title={department.name} />;
@@ -52,17 +53,28 @@ export function DepartmentScreen({
           <IconButton
             icon="edit"
             label={t("directory.editDepartment")}
-            onPress={() => navigation.navigate("DepartmentForm", { departmentId })}
+            onPress={openForm}
           />
           <RemovalMenu kind="department" record={department} />
         </>
       }
     >
       <ScrollContent onRefresh={refreshDirectory}>
+        {department.isMaintenance && (
+          <Card isPadded={false}>
+            <ListRow
+              icon="maintenance"
+              tone="info"
+              title={t("assets.maintenanceDepartment")}
+              description={t("assets.maintenanceDepartmentHint")}
+            />
+          </Card>
+        )}
         <StaffSection
           title={t("directory.managers")}
+          action={{ label: t("common.choose"), onPress: openForm }}
           staffList={activeStaff.filter(({ id }) => department.managerIds.includes(id))}
-          emptyMessage={t("directory.noManagerMessage")}
+          emptyMessage={t("directory.noManager")}
         />
         <SectionHeader
           title={t("directory.teams")}

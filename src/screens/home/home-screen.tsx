@@ -49,11 +49,11 @@ export function HomeScreen(): ReactElement {
           {hasAssets && <ScanButton variant="primary" />}
         </View>
         <UnconfirmedAnnouncements />
-        {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
         <NextTicketsSection />
         <ApprovalsCard />
         <AwaitingCoverSection />
         <ShortUnitsCard />
+        {summary.data?.setup && <SetupCard checklist={summary.data.setup} />}
         <NextShiftCard />
         <OwnChecksSection />
         <SectionQueryState query={summary} skeleton={<CountsSkeleton />}>

@@ -27,10 +27,10 @@ export function LeaveRequestScreen({
           <ScrollContent onRefresh={query.refetch}>
             <LeaveSummaryCard request={detail.request} />
             <RequestBalanceCard request={detail.request} balances={detail.balances} />
-            <LeaveActivity request={detail.request} events={detail.events} />
             {detail.canDecide && ACTIVE_LEAVE_STATUSES.includes(detail.request.status) && (
               <LeaveImpact detail={detail} />
             )}
+            <LeaveActivity request={detail.request} events={detail.events} />
           </ScrollContent>
           <LeaveFooter request={detail.request} canDecide={detail.canDecide} />
         </Screen>

@@ -23,16 +23,18 @@ import { useDirectory } from "@/providers/directory-provider";
 function ShiftTypeForm({
   departmentId,
   shiftType,
+  otherTypes,
 }: {
   departmentId: string;
   shiftType?: ShiftTypeRead;
+  otherTypes?: ShiftTypeRead[];
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [id] = useState(() => shiftType?.id ?? randomUUID());
   const form = useForm({
     resolver: zodResolver(shiftTypeFormSchema),
-    defaultValues: buildShiftTypeFormValues(shiftType),
+    defaultValues: buildShiftTypeFormValues(shiftType, otherTypes),
   });
   const writeType = useServerMutation(
     (values: ShiftTypeWrite) => saveShiftType(id, values),
@@ -106,7 +108,7 @@ export function ShiftTypeFormScreen({
   const query = useQuery(getShiftTypesQuery(departmentId));
   const title = t("rosters.pattern.edit");
   if (!isManagerOf(departmentId)) return <NoAccessScreen title={title} />;
-  if (!shiftTypeId) return <ShiftTypeForm departmentId={departmentId} />;
+  if (!shiftTypeId) return <ShiftTypeForm departmentId={departmentId} otherTypes={query.data} />;
 
   return (
     <QueryScreen title={title} query={query}>

@@ -13,6 +13,7 @@ import { TabScreen } from "@/components/ui/screen";
 import { useToday } from "@/hooks/use-now";
 import { parseShiftViewParams, type ShiftViewParams } from "@/lib/shifts/shift-view";
 import { useDirectory } from "@/providers/directory-provider";
+import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 export function ShiftsScreen({
   route,
@@ -20,10 +21,14 @@ export function ShiftsScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const directory = useDirectory();
-  const params = parseShiftViewParams(route.params, directory, useToday());
+  const plannerView = useSettingsStore((state) => state.plannerView);
+  const params = parseShiftViewParams({ view: plannerView, ...route.params }, directory, useToday());
   const isOwnView = params.view === "mine";
-  const changeParams = (changes: Partial<ShiftViewParams>): void =>
+
+  function changeParams(changes: Partial<ShiftViewParams>): void {
+    if (changes.view && changes.view !== "mine") updateSettings({ plannerView: changes.view });
     navigation.dispatch(CommonActions.setParams(changes));
+  }
 
   if (params.view === "month" && params.departmentId)
     return (

@@ -17,7 +17,7 @@ import { Text } from "@/components/ui/text";
 import { buildNameOptions, useArchivedDepartmentOptions } from "@/hooks/directory/use-options";
 import { useToday } from "@/hooks/use-now";
 import { getMonthEnd } from "@/lib/dates/local-date";
-import { getDefaultMonthStart } from "@/lib/timesheets/timesheet-month";
+import { getDefaultMonthStart, parseMonthStart } from "@/lib/timesheets/timesheet-month";
 import {
   getTimesheetRowsQuery,
   TIMESHEET_QUERY_OPTIONS,
@@ -26,13 +26,13 @@ import { useDirectory } from "@/providers/directory-provider";
 
 export function TimesheetScreen({
   route,
-}: StaticScreenProps<{ departmentId: string }>): ReactElement {
+}: StaticScreenProps<{ departmentId: string; monthStart?: string }>): ReactElement {
   const { t } = useTranslation();
   const { managedDepartments, getDepartment, isManagerOf } = useDirectory();
   const archivedOptions = useArchivedDepartmentOptions();
   const today = useToday();
   const [departmentId, setDepartmentId] = useState(route.params.departmentId);
-  const [monthStart, setMonthStart] = useState(getDefaultMonthStart(today));
+  const [monthStart, setMonthStart] = useState(parseMonthStart(route.params.monthStart, getDefaultMonthStart(today)));
   const department = isManagerOf(departmentId) && getDepartment(departmentId);
   const query = useQuery({
     ...getTimesheetRowsQuery(departmentId, monthStart),
