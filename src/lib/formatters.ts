@@ -18,6 +18,8 @@ export interface Formatters {
   formatDateRangeWithYear: (startDate: string, endDate: string) => string;
   /** "Today", "Yesterday", "Tomorrow" or "Fri 15 Jan", with the year if it is not the current one. */
   formatDay: (localDate: string, now: number) => string;
+  /** "Friday 15 January". */
+  formatLongDay: (localDate: string) => string;
   formatTime: (instant: Instant) => string;
   /** "Today 14:00". */
   formatDateTime: (instant: Instant, now: number) => string;
@@ -32,8 +34,8 @@ export interface Formatters {
 }
 
 const LOCALES = {
-  tr: { dateLocale: tr, numberLocale: "tr-TR", dayPattern: "d MMM EEE" },
-  en: { dateLocale: enGB, numberLocale: "en-GB", dayPattern: "EEE d MMM" },
+  tr: { dateLocale: tr, numberLocale: "tr-TR", dayPattern: "d MMM EEE", longDayPattern: "d MMMM EEEE" },
+  en: { dateLocale: enGB, numberLocale: "en-GB", dayPattern: "EEE d MMM", longDayPattern: "EEEE d MMMM" },
 };
 const CURRENCY_SYMBOLS: Record<string, string> = { TRY: "₺", EUR: "€", USD: "$", GBP: "£" };
 
@@ -42,7 +44,7 @@ export function createFormatters(
   { timeZone, currency }: Pick<FacilityRead, "timeZone" | "currency">,
 ): Formatters {
   const t = i18n.getFixedT(language);
-  const { dateLocale, numberLocale, dayPattern } = LOCALES[language];
+  const { dateLocale, numberLocale, dayPattern, longDayPattern } = LOCALES[language];
 
   function formatDate(localDate: string, pattern = "d MMM yyyy"): string {
     return format(parseISO(localDate), pattern, { locale: dateLocale });
@@ -67,6 +69,7 @@ export function createFormatters(
   return {
     formatDate,
     formatDay,
+    formatLongDay: (localDate) => formatDate(localDate, longDayPattern),
     formatDateRange,
     formatDateRangeWithYear: (startDate, endDate) =>
       getYear(startDate) === getYear(endDate)

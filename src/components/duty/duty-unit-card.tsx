@@ -93,7 +93,7 @@ export function DutyUnitCard({ unit, phone }: DutyUnitCardProps): ReactElement {
         />
       )}
       {laterShortShifts.map((shift) => (
-        <View key={shift.id} className="pb-2">
+        <View key={shift.id} className="pb-2 pt-1">
           <Banner
             tone="warning"
             icon="clock"

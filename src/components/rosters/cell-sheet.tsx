@@ -39,12 +39,13 @@ export function CellSheet({
 }: CellSheetProps): ReactElement {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
-  const { formatDate } = useFormatters();
+  const { formatLongDay } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
   const { listNotes, describeConflict } = useCellDescription();
   const today = useToday();
   const notes = listNotes(cell);
   const isEmpty = cell.shifts.length === 0;
+  const canCallInSick = !isEmpty && cell.date === today && (cell.timeOff?.isPending ?? true);
 
   function chooseOption(option: ShiftOption | null): void {
     visibility.onClose();
@@ -55,7 +56,7 @@ export function CellSheet({
     <Sheet
       {...visibility}
       title={getStaffName(staffId)}
-      subtitle={formatDate(cell.date, "d MMMM EEEE")}
+      subtitle={formatLongDay(cell.date)}
     >
       {[...new Set(cell.conflicts.map(describeConflict))].map((message) => (
         <Banner key={message} tone="danger" icon="error" message={message} />
@@ -77,7 +78,7 @@ export function CellSheet({
           }}
         />
       ))}
-      {!isEmpty && cell.date === today && <SickCallRow staffId={staffId} onLeave={visibility.onClose} />}
+      {canCallInSick && <SickCallRow staffId={staffId} onLeave={visibility.onClose} />}
       {onChoose && (
         <View className="flex-row flex-wrap gap-2">
           {options.map((option) => (

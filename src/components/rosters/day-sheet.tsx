@@ -48,11 +48,11 @@ export function DaySheet({
 }: DaySheetProps): ReactElement {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
-  const { formatDate } = useFormatters();
+  const { formatLongDay } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
 
   return (
-    <Sheet {...visibility} title={formatDate(date, "d MMMM EEEE")}>
+    <Sheet {...visibility} title={formatLongDay(date)}>
       <View>
         {coverage.length === 0 && <Banner tone="neutral" message={t("rosters.noShift")} />}
         {coverage.map(({ shift, ...shortage }) => (

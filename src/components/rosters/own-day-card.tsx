@@ -52,7 +52,7 @@ function ShiftDetails({
         <Pressable
           role="button"
           onPress={sheet.open}
-          className="-my-1.5 min-h-11 flex-row items-center gap-2 active:opacity-60"
+          className="-mt-1.5 min-h-11 flex-row items-center gap-2 active:opacity-60"
         >
           <Text variant="caption" color="content-secondary" className="flex-1">
             {details}
@@ -70,7 +70,7 @@ function ShiftDetails({
 export function OwnDayCard({ month, date }: { month: OwnMonth; date: string }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useDirectory().facility;
-  const { formatDate } = useFormatters();
+  const { formatLongDay } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
   const { describeTimeOff } = useCellDescription();
   const describeShift = useDescribeOwnShift();
@@ -82,7 +82,7 @@ export function OwnDayCard({ month, date }: { month: OwnMonth; date: string }): 
     <Card testID="own-day-card" className="gap-1">
       <Text variant="caption" color="content-secondary">
         {joinDetails(
-          formatDate(date, "d MMMM EEEE"),
+          formatLongDay(date),
           month.holidays.some((holiday) => holiday.date === date) && t("rosters.holiday"),
           month.dayOffRequests.dates.includes(date) && t("shifts.conflicts.day_off_request"),
         )}

@@ -35,13 +35,13 @@ interface DayCardProps {
 
 function DayCard({ date, shifts, onPressShift }: DayCardProps): ReactElement {
   const { currentStaff } = useDirectory();
-  const { formatDate } = useFormatters();
+  const { formatLongDay } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
   const getStaffName = useStaffName();
   return (
     <Card className="gap-3">
       <Text role="heading" variant="section">
-        {formatDate(date, "d MMMM EEEE")}
+        {formatLongDay(date)}
       </Text>
       {shifts.map((shift) => (
         <Pressable
