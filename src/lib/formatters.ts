@@ -34,8 +34,18 @@ export interface Formatters {
 }
 
 const LOCALES = {
-  tr: { dateLocale: tr, numberLocale: "tr-TR", dayPattern: "d MMM EEE", longDayPattern: "d MMMM EEEE" },
-  en: { dateLocale: enGB, numberLocale: "en-GB", dayPattern: "EEE d MMM", longDayPattern: "EEEE d MMMM" },
+  tr: {
+    dateLocale: tr,
+    numberLocale: "tr-TR",
+    dayPattern: "d MMM EEE",
+    longDayPattern: "d MMMM EEEE",
+  },
+  en: {
+    dateLocale: enGB,
+    numberLocale: "en-GB",
+    dayPattern: "EEE d MMM",
+    longDayPattern: "EEEE d MMMM",
+  },
 };
 const CURRENCY_SYMBOLS: Record<string, string> = { TRY: "₺", EUR: "€", USD: "$", GBP: "£" };
 

@@ -110,7 +110,10 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
               }
               secondaryAction={
                 canCreate
-                  ? { label: t("assetImport.title"), onPress: () => navigation.navigate("AssetImport") }
+                  ? {
+                      label: t("assetImport.title"),
+                      onPress: () => navigation.navigate("AssetImport"),
+                    }
                   : undefined
               }
             />

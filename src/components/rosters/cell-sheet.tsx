@@ -53,11 +53,7 @@ export function CellSheet({
   }
 
   return (
-    <Sheet
-      {...visibility}
-      title={getStaffName(staffId)}
-      subtitle={formatLongDay(cell.date)}
-    >
+    <Sheet {...visibility} title={getStaffName(staffId)} subtitle={formatLongDay(cell.date)}>
       {[...new Set(cell.conflicts.map(describeConflict))].map((message) => (
         <Banner key={message} tone="danger" icon="error" message={message} />
       ))}

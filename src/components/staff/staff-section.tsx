@@ -31,7 +31,11 @@ export function StaffSection({
   const visibleStaff = onShowAll ? staffList.slice(0, MAX_ROW_COUNT) : staffList;
   return (
     <>
-      <SectionHeader title={title} detail={action ? undefined : t("common.people", { count: staffList.length })} action={action} />
+      <SectionHeader
+        title={title}
+        detail={action ? undefined : t("common.people", { count: staffList.length })}
+        action={action}
+      />
       <Card isPadded={staffList.length === 0}>
         {staffList.length === 0 && <Text color="content-secondary">{emptyMessage}</Text>}
         {visibleStaff.map((staff) => (

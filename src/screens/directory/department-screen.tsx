@@ -50,11 +50,7 @@ export function DepartmentScreen({
       title={department.name}
       actions={
         <>
-          <IconButton
-            icon="edit"
-            label={t("directory.editDepartment")}
-            onPress={openForm}
-          />
+          <IconButton icon="edit" label={t("directory.editDepartment")} onPress={openForm} />
           <RemovalMenu kind="department" record={department} />
         </>
       }

@@ -22,7 +22,11 @@ export function ShiftsScreen({
   const navigation = useNavigation();
   const directory = useDirectory();
   const plannerView = useSettingsStore((state) => state.plannerView);
-  const params = parseShiftViewParams({ view: plannerView, ...route.params }, directory, useToday());
+  const params = parseShiftViewParams(
+    { view: plannerView, ...route.params },
+    directory,
+    useToday(),
+  );
   const isOwnView = params.view === "mine";
 
   function changeParams(changes: Partial<ShiftViewParams>): void {

@@ -32,7 +32,9 @@ export function TimesheetScreen({
   const archivedOptions = useArchivedDepartmentOptions();
   const today = useToday();
   const [departmentId, setDepartmentId] = useState(route.params.departmentId);
-  const [monthStart, setMonthStart] = useState(parseMonthStart(route.params.monthStart, getDefaultMonthStart(today)));
+  const [monthStart, setMonthStart] = useState(
+    parseMonthStart(route.params.monthStart, getDefaultMonthStart(today)),
+  );
   const department = isManagerOf(departmentId) && getDepartment(departmentId);
   const query = useQuery({
     ...getTimesheetRowsQuery(departmentId, monthStart),
