@@ -60,6 +60,15 @@ test("a tap assigns the chosen shift type, and undo takes it back", async ({
   await expect.poll(countMembers).toBe(1);
 });
 
+test("the grid's corner opens its legend", async ({ hospital, openPhone }) => {
+  await createWeek(hospital, [{ leader: hospital.colleague }]);
+  const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+
+  await phone.pressButton(/^What the signs mean/);
+
+  await expect(phone.getText("Weekend shifts")).toBeVisible();
+});
+
 test("a confirmed restriction marks its cell and says why", async ({ hospital, openPhone }) => {
   await addRestriction(hospital, hospital.nurse, "no_nights");
   await createWeek(hospital, [{ start: "20:00", end: "08:00" }]);

@@ -96,6 +96,12 @@ test("month settings", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "month/restriction");
 });
 
+test("the grid's legend", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=month");
+  await phone.pressButton(new RegExp(`^${t("rosters.legend.title")}`));
+  await captureScreen(phone, "month/legend");
+});
+
 test("own month", async ({ hospital, openPhone, captureScreen }) => {
   const demoPhone = await openPhone(DEMO_USERS.nurse, `/day-off-requests/${getNextMonthStart()}`);
   await captureScreen(demoPhone, "month/day-off-requests");

@@ -1,3 +1,4 @@
+import type { LeaveType } from "@/api/generated/api.schemas";
 import type { ColorToken } from "@/constants/theme";
 import type { ShiftCategory } from "@/lib/shifts/week-grid";
 
@@ -14,5 +15,10 @@ export const CATEGORY_COLORS: Record<ShiftCategory, CellColors> = {
 };
 
 export const LEAVE_COLORS: CellColors = { background: "success-tint", text: "success" };
-export const ABSENCE_COLORS: CellColors = { background: "danger-tint", text: "danger" };
+const ABSENCE_COLORS: CellColors = { background: "danger-tint", text: "danger" };
 export const EMPTY_COLORS: CellColors = { background: "surface-raised", text: "content-secondary" };
+
+/** `leaveType` is null for an absence. */
+export function getTimeOffColors(leaveType: LeaveType | null): CellColors {
+  return leaveType && leaveType !== "sick" ? LEAVE_COLORS : ABSENCE_COLORS;
+}

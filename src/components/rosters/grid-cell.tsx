@@ -5,11 +5,10 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import {
-  ABSENCE_COLORS,
   CATEGORY_COLORS,
   type CellColors,
   EMPTY_COLORS,
-  LEAVE_COLORS,
+  getTimeOffColors,
 } from "@/constants/rosters";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { GridCell } from "@/lib/rosters/grid";
@@ -30,7 +29,7 @@ interface CellProps {
 function getCellColors({ shifts: [shift], timeOff }: GridCell, timeZone: string): CellColors {
   if (shift) return CATEGORY_COLORS[getShiftCategory(shift, timeZone)];
   if (!timeOff || timeOff.isPending) return EMPTY_COLORS;
-  return timeOff.leaveType && timeOff.leaveType !== "sick" ? LEAVE_COLORS : ABSENCE_COLORS;
+  return getTimeOffColors(timeOff.leaveType);
 }
 
 export function Cell({

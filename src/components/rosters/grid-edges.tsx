@@ -20,22 +20,38 @@ interface EdgeProps {
   onPressDay: (date: string) => void;
 }
 
+interface DateRowProps extends EdgeProps {
+  holidays: RosterHoliday[];
+  personCount: number;
+  onPressLegend: () => void;
+}
+
 export function DateRow({
   settings: { dates, monthStart, layout, scrollX },
   holidays,
   personCount,
   onPressDay,
-}: EdgeProps & { holidays: RosterHoliday[]; personCount: number }): ReactElement {
+  onPressLegend,
+}: DateRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const peopleText = t("rosters.grid.people", { count: personCount });
 
   return (
     <View className="flex-row" style={{ height: layout.rowHeight }}>
       <PinnedColumn width={layout.nameWidth} scrollX={scrollX}>
-        <Text variant="small" weight="regular" color="content-secondary" className="ps-3">
-          {t("rosters.grid.people", { count: personCount })}
-        </Text>
+        <Pressable
+          role="button"
+          aria-label={joinDetails(t("rosters.legend.title"), peopleText)}
+          onPress={() => onPressLegend()}
+          className="flex-1 flex-row items-center gap-1.5 ps-3 active:opacity-60"
+        >
+          <Text variant="small" weight="regular" color="content-secondary" className="shrink">
+            {peopleText}
+          </Text>
+          <Icon name="info" size={16} color="content-secondary" />
+        </Pressable>
       </PinnedColumn>
       {dates.map((date) => {
         const isHoliday = holidays.some((holiday) => holiday.date === date);

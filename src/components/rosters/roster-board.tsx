@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import type { ShiftRead } from "@/api/generated/api.schemas";
 import { CellSheet } from "@/components/rosters/cell-sheet";
 import { DaySheet } from "@/components/rosters/day-sheet";
+import { LegendSheet } from "@/components/rosters/legend-sheet";
 import { PersonSheet } from "@/components/rosters/person-sheet";
 import { RosterGrid } from "@/components/rosters/roster-grid";
 import { ShiftSheet } from "@/components/shifts/shift-sheet";
 import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
+import { useSheet } from "@/hooks/use-sheet";
 import { useValueSheet } from "@/hooks/use-value-sheet";
 import { findOptionShifts, listShiftOptions, type ShiftOption } from "@/lib/rosters/cell-edits";
 import { buildCells, listCoverage, listGridPeople } from "@/lib/rosters/grid";
@@ -73,6 +75,7 @@ function SelectionSheet({
 /** The month grid with the sheets of its cells, people and days. */
 export function RosterBoard({ month, weekStart, editing }: RosterBoardProps): ReactElement {
   const sheet = useValueSheet<Selection>();
+  const legendSheet = useSheet();
   const shiftSheet = useShiftSheet(month.shifts);
   const openShift = editing?.openShift ?? shiftSheet.openShift;
 
@@ -86,7 +89,9 @@ export function RosterBoard({ month, weekStart, editing }: RosterBoardProps): Re
         }}
         onPressPerson={(staffId) => sheet.open({ staffId })}
         onPressDay={(date) => sheet.open({ date })}
+        onPressLegend={legendSheet.open}
       />
+      {legendSheet.props.isOpen && <LegendSheet {...legendSheet.props} />}
       {sheet.value && sheet.props.isOpen && (
         <SelectionSheet
           month={month}

@@ -25,6 +25,7 @@ export interface RosterGridProps {
   onPressCell: (staffId: string, date: string) => void;
   onPressPerson: (staffId: string) => void;
   onPressDay: (date: string) => void;
+  onPressLegend: () => void;
 }
 
 function hasShiftsOfEqualLength(month: RosterMonth, timeZone: string): boolean {
@@ -39,6 +40,7 @@ export function RosterGrid({
   month,
   weekStart,
   onPressDay,
+  onPressLegend,
   ...handlers
 }: RosterGridProps): ReactElement {
   const { timeZone } = useDirectory().facility;
@@ -102,6 +104,7 @@ export function RosterGrid({
             holidays={month.holidays}
             personCount={people.length}
             onPressDay={onPressDay}
+            onPressLegend={onPressLegend}
           />
           <LegendList
             style={{ flex: 1 }}

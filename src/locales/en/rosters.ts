@@ -16,6 +16,20 @@ export const rosters = {
     emptyTitle: "Nobody in this department yet",
     emptyMessage: "Once an admin adds staff, each person has a row here.",
   },
+  legend: {
+    title: "What the signs mean",
+    hours: "A number is the shift's hours. Under a name: hours above or below the required.",
+    external: "In another department",
+    pendingLeave: "Leave awaiting approval",
+    icons: {
+      star: "Shift leader",
+      heart: "Day-off wish",
+      moon: "Nights this month",
+      calendar: "Weekend shifts",
+      lock: "Work restriction",
+      error: "A rule is broken",
+    },
+  },
   grid: {
     people_one: "{{count}} person",
     people_other: "{{count}} people",

@@ -18,6 +18,20 @@ export const rosters: typeof en.rosters = {
     emptyTitle: "Bu birimde henüz kimse yok",
     emptyMessage: "Yönetici personel ekleyince herkes burada bir satırda görünür.",
   },
+  legend: {
+    title: "İşaretlerin anlamı",
+    hours: "Sayı, vardiyanın kaç saat sürdüğüdür. Adın altında fazla ya da eksik saat yazar.",
+    external: "Başka birimde",
+    pendingLeave: "Onay bekleyen izin",
+    icons: {
+      star: "Vardiya sorumlusu",
+      heart: "Boş gün isteği",
+      moon: "Bu ayki geceler",
+      calendar: "Hafta sonu vardiyaları",
+      lock: "Çalışma kısıtı",
+      error: "Kurala uymuyor",
+    },
+  },
   grid: {
     people_one: "{{count}} kişi",
     people_other: "{{count}} kişi",
