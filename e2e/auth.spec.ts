@@ -22,7 +22,7 @@ test("an invited nurse signs in with an e-mailed code", async ({ hospital, openP
   await expect(phone.getText("Restock the crash cart")).toBeVisible();
 });
 
-test("an incorrect code is refused at the field", async ({ hospital, openPhone }) => {
+test("an incorrect code is rejected at the field", async ({ hospital, openPhone }) => {
   const phone = await openPhone(null);
   await phone.fillField("E-mail", hospital.nurse.email);
   await phone.pressButton("Send code");

@@ -84,7 +84,7 @@ test("after another manager's edit the week is proposed again", async ({ hospita
   await expect(phone.getText(/^6 new assignments/)).toBeVisible();
 });
 
-test("a proposal is refused once another department takes one of its people", async ({
+test("a proposal is rejected once another department takes one of its people", async ({
   hospital,
   openPhone,
 }) => {

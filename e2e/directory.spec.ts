@@ -32,7 +32,7 @@ test("the form of an unknown team shows not found", async ({ hospital, openPhone
   await expect(phone.getText("Not found")).toBeVisible();
 });
 
-test("a duplicate department name is refused at the field", async ({ hospital, openPhone }) => {
+test("a duplicate department name is rejected at the field", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.admin, `/departments/${hospital.departmentId}`);
 
   await phone.pressButton("Edit department");
@@ -92,7 +92,7 @@ test("an admin archives a department and restores it", async ({ hospital, openPh
   await expect(phone.getButton(/^Radiology/)).toBeVisible();
 });
 
-test("a refused archiving names what depends on the department", async ({
+test("a rejected archiving names what depends on the department", async ({
   hospital,
   openPhone,
 }) => {

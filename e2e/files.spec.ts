@@ -57,7 +57,7 @@ test("a colleague opens a document with its name and content", async ({
   expect(openedFile).toEqual({ name: "Nöbet listesi (Şubat).pdf", buffer: document.buffer });
 });
 
-test("one byte more is refused by name, and the other picked file is kept", async ({ phone }) => {
+test("one byte more is rejected by name, and the other picked file is kept", async ({ phone }) => {
   await attachFiles(phone, "documents", [
     createTestDocument({ name: "Scan.pdf", sizeBytes: MAX_FILE_BYTES + 1 }),
     createTestDocument({ name: "Roster.pdf" }),
@@ -123,7 +123,7 @@ test("a member who is removed from a group loses its open photo", async ({
   await expect(phone.getText("You are not in this chat")).toBeVisible();
 });
 
-test("a damaged photo is refused", async ({ phone }) => {
+test("a damaged photo is rejected", async ({ phone }) => {
   const buffer = Buffer.from("not an image");
 
   await attachFiles(phone, "library", [{ name: "pump.jpg", mimeType: "image/jpeg", buffer }]);

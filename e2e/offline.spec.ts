@@ -218,7 +218,7 @@ test("an unreadable queued edit is reported until it is acknowledged", async ({
   await expect(phone.getText("Everything is sent")).toBeVisible();
 });
 
-test("a task that was refused can be edited and sent again", async ({ hospital, openPhone }) => {
+test("a task that was rejected can be edited and sent again", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.manager, "/tasks/new");
   await phone.fillField("Title", "Count linen");
   await phone.selectOption("Assignee", "Mert Demir");

@@ -36,7 +36,7 @@ test.describe("assigning", () => {
       ]);
   });
 
-  test("one overlap refuses a whole bulk assignment", async ({ hospital, openPhone }) => {
+  test("one overlap rejects a whole bulk assignment", async ({ hospital, openPhone }) => {
     const times = { start: "12:00", end: "20:00" };
     const week = await createWeek(hospital, [
       { leader: hospital.nurse },
@@ -55,7 +55,7 @@ test.describe("assigning", () => {
     expect(await fetchRoles(hospital, week)).toEqual([["leader"], [], []]);
   });
 
-  test("a Sunday night clashes with Monday of the next week", async ({ hospital, openPhone }) => {
+  test("a Sunday night overlaps Monday of the next week", async ({ hospital, openPhone }) => {
     await createWeek(hospital, [{ day: 6, start: "22:00", end: "04:00", leader: hospital.nurse }]);
     const week = await createWeek(hospital, [{ start: "02:00", end: "08:00" }], {
       weekStart: "2040-03-12",
@@ -70,7 +70,10 @@ test.describe("assigning", () => {
     ).toBeVisible();
   });
 
-  test("a clash in a hidden department shows only its times", async ({ hospital, openPhone }) => {
+  test("an overlap in a hidden department shows only its times", async ({
+    hospital,
+    openPhone,
+  }) => {
     const hiddenShift = {
       start: "12:00",
       end: "20:00",
@@ -102,7 +105,7 @@ test.describe("assigning", () => {
     await expect(phone.getText("1 on leave")).toBeVisible();
   });
 
-  test("a second leader is refused", async ({ hospital, openPhone }) => {
+  test("a second leader is rejected", async ({ hospital, openPhone }) => {
     const week = await createWeek(hospital, [{ leader: hospital.nurse }]);
     const phone = await openPhone(hospital.manager, getWeekPath(week));
 
@@ -145,7 +148,7 @@ test.describe("assigning", () => {
 });
 
 test.describe("offline assignments", () => {
-  test("a clash on replay comes back as a notice that names it", async ({
+  test("an overlap on replay comes back as a notice that names it", async ({
     hospital,
     openPhone,
   }) => {

@@ -35,7 +35,7 @@ test.describe("planning", () => {
       ]);
   });
 
-  test("moving a shift's times into a clash is refused", async ({ hospital, openPhone }) => {
+  test("moving a shift's times into an overlap is rejected", async ({ hospital, openPhone }) => {
     const leader = hospital.nurse;
     const week = await createWeek(hospital, [{ leader }, { start: "16:00", end: "22:00", leader }]);
     const phone = await openPhone(hospital.manager, getWeekPath(week));

@@ -22,7 +22,10 @@ test("an admin moves a nurse to another department", async ({ hospital, openPhon
   await expect(phone.getText("Radiology")).toBeVisible();
 });
 
-test("another person's e-mail address is refused at the field", async ({ hospital, openPhone }) => {
+test("another person's e-mail address is rejected at the field", async ({
+  hospital,
+  openPhone,
+}) => {
   const phone = await openPhone(hospital.admin, `/staff/${hospital.nurse.id}/edit`);
 
   await phone.fillField("E-mail", hospital.colleague.email);

@@ -37,7 +37,7 @@ test("a due time is entered in the facility's time zone", async ({ hospital, ope
     .toBe("2040-03-05T11:30:00Z");
 });
 
-test("a task without a title is refused at the field", async ({ hospital, openPhone }) => {
+test("a task without a title is rejected at the field", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.manager, "/tasks/new");
 
   await phone.pressButton("Save");
@@ -55,7 +55,7 @@ test("leaving a changed form asks first", async ({ hospital, openPhone }) => {
   await expect(phone.getField("Title")).toHaveValue("Half-written");
 });
 
-test("blocking without a note is refused", async ({ hospital, openPhone }) => {
+test("blocking without a note is rejected", async ({ hospital, openPhone }) => {
   const phone = await openPhone(hospital.nurse, `/tasks/${await createTask(hospital)}`);
 
   await phone.pressButton("Block");

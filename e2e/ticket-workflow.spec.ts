@@ -56,7 +56,7 @@ test("a photo that a technician adds offline arrives", async ({ hospital, openPh
     .toMatchObject([{ addedBy: hospital.technician.id }]);
 });
 
-test("a cost that arrives after the ticket was closed is refused with a notice", async ({
+test("a cost that arrives after the ticket was closed is rejected with a notice", async ({
   hospital,
   openPhone,
 }) => {

@@ -14,7 +14,7 @@ ENVIRONMENT = {
 
 
 @pytest.mark.parametrize("missing_name", ENVIRONMENT)
-def test_production_entry_refuses_to_start_without_a_setting(monkeypatch, missing_name):
+def test_production_entry_rejects_to_start_without_a_setting(monkeypatch, missing_name):
     for name, value in ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
     monkeypatch.delenv(missing_name)

@@ -9,7 +9,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-test("a connection that the server neither accepts nor refuses is opened again", async () => {
+test("a connection that the server neither accepts nor rejects is opened again", async () => {
   const { socket } = await openTestSession();
   const connect = jest.spyOn(socket, "connect");
 

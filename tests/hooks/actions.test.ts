@@ -55,7 +55,7 @@ test("a saved form plays the haptic", async () => {
   expect(playCommitHaptic).toHaveBeenCalledTimes(1);
 });
 
-test("a form with a refused field plays no haptic", async () => {
+test("a form with a rejected field plays no haptic", async () => {
   const error = new AppError(422, { code: "invalid_input", params: { field: "name" } });
 
   await submitForm(() => Promise.reject(error));

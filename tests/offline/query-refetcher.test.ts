@@ -121,7 +121,7 @@ test.each(["GET /shifts/mine", "GET /tasks/events", "GET /cover-requests"] as co
   },
 );
 
-test("a refused prefetch is not repeated", async () => {
+test("a rejected prefetch is not repeated", async () => {
   routes["GET /shifts/mine"].mockImplementation((request) =>
     Promise.reject(createHttpError(request, 403, "forbidden")),
   );
@@ -211,7 +211,7 @@ test.each([
   },
 );
 
-test("three refused edits refetch the offline set once", async () => {
+test("three rejected edits refetch the offline set once", async () => {
   const session = await connectSession();
   const error = { code: "forbidden" as const, message: "", params: {} };
   mockApi({

@@ -5,7 +5,7 @@ import { createHttpError, mockApi } from "../support/fake-api";
 import { renderApp } from "../support/render-app";
 import { buildShift, buildWeek } from "../support/shifts";
 
-test("a refused approval names the deactivated staff", async () => {
+test("a rejected approval names the deactivated staff", async () => {
   const staffIds = ["colleague", "nurse"];
   const draft = buildWeek([buildShift(0, "08-16", ...staffIds)]);
   const week = { ...draft, status: "submitted", submittedBy: "manager" };

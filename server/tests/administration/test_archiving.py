@@ -78,7 +78,7 @@ async def test_history_does_not_block_archiving(
 
 
 @pytest.mark.usefixtures("other_department_nurse")
-async def test_refusal_counts_each_kind_of_dependent(
+async def test_rejection_counts_each_kind_of_dependent(
     hospital, admin, department_id, archive_department
 ):
     await create_task(admin, department_id)
@@ -113,7 +113,7 @@ async def test_archived_department_takes_no_work(
     assert get_rejection(result) == ARCHIVED_REFERENCE
 
 
-async def test_task_created_during_archiving_is_refused(context, admin, department_id):
+async def test_task_created_during_archiving_is_rejected(context, admin, department_id):
     parameters = {"id": department_id}
     async with context.database.owner_engine.begin() as connection:
         await connection.execute(
@@ -188,7 +188,7 @@ async def test_paused_plan_is_not_resumed(hospital, admin, department_id, archiv
 
 
 @pytest.mark.usefixtures("archived_department_id")
-async def test_import_refuses_a_row_of_an_archived_department(admin):
+async def test_import_rejects_a_row_of_an_archived_department(admin):
     rows = [["Name", "Email", "Department"], ["Ece Su", "ece@example.org", "radiology"]]
 
     preview, _ = await upload_and_preview(admin, rows, create_departments=True)

@@ -26,7 +26,7 @@ async def test_manager_cannot_create_a_department(manager):
     assert response.status_code == 403
 
 
-async def test_duplicate_department_name_is_refused(admin):
+async def test_duplicate_department_name_is_rejected(admin):
     response = await admin.post("/departments", json={"name": "RADIOLOGY", "managerIds": []})
 
     assert response.json()["code"] == "name_taken"
@@ -64,7 +64,7 @@ async def test_removing_a_manager_is_audited(hospital, admin, manager):
     assert [event["removedDepartmentIds"] for event in events] == [[hospital.department_id]]
 
 
-async def test_manager_from_another_facility_is_refused(hospital, admin, other_facility_admin):
+async def test_manager_from_another_facility_is_rejected(hospital, admin, other_facility_admin):
     response = await set_managers(admin, hospital.department_id, other_facility_admin)
 
     assert response.status_code == 422

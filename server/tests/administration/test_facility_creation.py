@@ -69,7 +69,7 @@ async def test_stranger_on_a_new_server_gets_no_creation_token(empty_app):
     assert body["facilityCreationToken"] is None
 
 
-async def test_creation_token_of_another_address_is_refused(empty_app):
+async def test_creation_token_of_another_address_is_rejected(empty_app):
     settings = empty_app.state.context.settings
     token = encode_token(settings, FACILITY_CREATION_TOKEN, sub="stranger@example.org")
     body = await build_facility_body(empty_app, FIRST_ADMIN_EMAIL)

@@ -61,7 +61,7 @@ async def test_simultaneous_creations_with_one_id_give_the_same_result(admin, ki
     assert first.json() == second.json()
 
 
-async def test_id_of_another_facility_is_refused(admin, other_hospital, body):
+async def test_id_of_another_facility_is_rejected(admin, other_hospital, body):
     response = await admin.post("/departments", json=body | {"id": other_hospital.department_id})
 
     assert (response.status_code, response.json()["code"]) == (409, "already_exists")

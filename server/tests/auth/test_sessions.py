@@ -85,13 +85,13 @@ async def test_token_expiry_disconnects_the_socket(context, nurse, connect_socke
     assert await socket.wait_for_event("disconnect") == "server disconnect"
 
 
-async def test_deactivated_account_is_refused_on_requests(hospital, nurse):
+async def test_deactivated_account_is_rejected_on_requests(hospital, nurse):
     await hospital.deactivate_user(nurse)
 
     assert (await nurse.get("/organization")).json()["code"] == "account_deactivated"
 
 
-async def test_deactivated_account_is_refused_on_refresh(hospital, nurse):
+async def test_deactivated_account_is_rejected_on_refresh(hospital, nurse):
     await hospital.deactivate_user(nurse)
 
     response = await refresh_tokens(nurse, nurse.tokens.refresh_token)

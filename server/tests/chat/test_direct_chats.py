@@ -19,19 +19,21 @@ async def test_each_pair_has_its_own_conversation(nurse, technician, direct_chat
     assert await open_direct_chat(technician, nurse) != direct_chat_id
 
 
-async def test_chat_with_oneself_is_refused(nurse):
+async def test_chat_with_oneself_is_rejected(nurse):
     response = await nurse.post("/conversations/direct", json={"staffId": nurse.id})
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "staffId"})
 
 
-async def test_chat_across_facilities_is_refused(nurse, other_facility_admin):
+async def test_chat_across_facilities_is_rejected(nurse, other_facility_admin):
     response = await nurse.post("/conversations/direct", json={"staffId": other_facility_admin.id})
 
     assert response.json()["code"] == "staff_inactive"
 
 
-async def test_message_to_a_deactivated_peer_is_refused(hospital, nurse, colleague, direct_chat_id):
+async def test_message_to_a_deactivated_peer_is_rejected(
+    hospital, nurse, colleague, direct_chat_id
+):
     await hospital.deactivate_user(colleague)
 
     assert (await send_message(nurse, direct_chat_id))["error"]["code"] == "staff_inactive"

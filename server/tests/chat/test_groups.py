@@ -42,7 +42,7 @@ async def test_id_of_a_channel_is_a_conflict(nurse, colleague, channel_id):
     assert (await post_group(nurse, colleague, id=channel_id)).status_code == 409
 
 
-async def test_blank_name_is_refused(nurse, colleague):
+async def test_blank_name_is_rejected(nurse, colleague):
     assert (await post_group(nurse, colleague, name=" ")).json()["params"] == {"field": "name"}
 
 

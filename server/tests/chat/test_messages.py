@@ -82,7 +82,7 @@ async def test_concurrent_messages_get_consecutive_sequence_numbers(nurse, colle
     [(" \n", "message_empty"), ("a" * 4001, "invalid_input"), ("a\x00b", "invalid_input")],
     ids=["blank", "too_long", "nul"],
 )
-async def test_invalid_body_is_refused(nurse, channel_id, body, expected_code):
+async def test_invalid_body_is_rejected(nurse, channel_id, body, expected_code):
     result = await send_message(nurse, channel_id, body)
 
     assert (result["status"], result["error"]["code"]) == (422, expected_code)

@@ -21,7 +21,7 @@ async def test_url_options_of_a_managed_database_are_accepted(context):
     assert rows == [("ward",)]
 
 
-async def test_sslmode_require_refuses_a_server_without_tls():
+async def test_sslmode_require_rejects_a_server_without_tls():
     requests = []
 
     async def decline_tls(reader, writer):

@@ -29,7 +29,7 @@ def allow_transactions(context, monkeypatch):
     return replace_rate
 
 
-async def test_call_beyond_the_queue_is_refused():
+async def test_call_beyond_the_queue_is_rejected():
     limit = create_limit(max_waiting=0)
 
     async with limit.hold_slot("a"):
@@ -37,7 +37,7 @@ async def test_call_beyond_the_queue_is_refused():
             await use_slot(limit, "a")
 
 
-async def test_waiting_call_is_refused_after_the_timeout():
+async def test_waiting_call_is_rejected_after_the_timeout():
     limit = create_limit(timeout_seconds=0)
 
     async with limit.hold_slot("a"):
@@ -84,17 +84,17 @@ async def test_batch_cut_off_by_the_rate_applies_once_when_resent(
 ):
     items = [build_item("task.comment", task_id, {"text": text}) for text in "ab"]
     allow_transactions(1)
-    refusal = await nurse.post("/sync/outbox", json={"items": items})
+    rejection = await nurse.post("/sync/outbox", json={"items": items})
 
     allow_transactions(10)
     await nurse.send_items(*items)
 
     events = (await nurse.get_json("/tasks/events", taskIds=task_id))["items"]
-    assert refusal.status_code == 429
+    assert rejection.status_code == 429
     assert [event["kind"] for event in events] == ["create", "comment", "comment"]
 
 
-async def test_replay_of_500_refused_edits_meets_no_limit(nurse):
+async def test_replay_of_500_rejected_edits_meets_no_limit(nurse):
     """A refused edit takes two transactions, and an accepted one takes one."""
     batches = [
         [build_item("task.comment", uuid4(), {"text": "a"}) for _ in range(100)] for _ in range(5)

@@ -44,7 +44,7 @@ async def test_trend_holds_the_last_eight_quarters_from_the_oldest(manager, nurs
 
 
 @pytest.mark.parametrize("path", ["/evaluations", "/evaluations/trend"])
-async def test_colleague_is_refused_the_evaluations_of_a_nurse(colleague, nurse, path):
+async def test_colleague_is_rejected_the_evaluations_of_a_nurse(colleague, nurse, path):
     assert (await colleague.get(path, params={"staffId": nurse.id})).status_code == 403
 
 

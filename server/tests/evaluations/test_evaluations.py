@@ -34,7 +34,7 @@ async def test_current_quarter_can_be_evaluated(manager, nurse):
     assert (await evaluate_user(manager, nurse, period="2027-Q1")).status_code == 201
 
 
-async def test_future_quarter_is_refused(manager, nurse):
+async def test_future_quarter_is_rejected(manager, nurse):
     response = await evaluate_user(manager, nurse, period="2027-Q2")
 
     assert response.json()["code"] == "evaluation_in_future"
@@ -46,7 +46,7 @@ async def test_second_evaluation_of_a_quarter_names_the_first(manager, nurse, ev
     assert (error["code"], error["params"]["evaluationId"]) == ("evaluation_exists", evaluation_id)
 
 
-async def test_self_evaluation_is_refused(admin):
+async def test_self_evaluation_is_rejected(admin):
     assert (await evaluate_user(admin, admin)).json()["code"] == "self_evaluation"
 
 

@@ -98,13 +98,13 @@ async def test_photo_with_a_malformed_exif_tag_is_accepted(nurse):
 
 
 @pytest.mark.parametrize("byte_count", [10, 2000])
-async def test_truncated_image_is_refused(nurse, byte_count):
+async def test_truncated_image_is_rejected(nurse, byte_count):
     response = await post_file(nurse, build_image(size=(800, 600))[:byte_count])
 
     assert (response.status_code, response.json()["code"]) == (422, "image_unreadable")
 
 
-async def test_image_above_the_pixel_limit_is_refused(nurse):
+async def test_image_above_the_pixel_limit_is_rejected(nurse):
     response = await post_file(nurse, build_image(size=(5001, 5000), image_format="PNG", mode="1"))
 
     assert (response.status_code, response.json()["code"]) == (422, "image_too_large")

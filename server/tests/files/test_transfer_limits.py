@@ -52,7 +52,7 @@ def declare_jpeg_size(content, *, frame_marker, edge):
     [(True, b"\xff\xc2", 13000), (True, b"\xff\xc2", 5001), (False, b"\xff\xc0", 8100)],
 )
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-async def test_jpeg_is_refused_by_its_full_size(nurse, is_progressive, frame_marker, edge):
+async def test_jpeg_is_rejected_by_its_full_size(nurse, is_progressive, frame_marker, edge):
     content = build_image(progressive=is_progressive)
 
     response = await post_file(
@@ -68,7 +68,7 @@ async def test_original_of_a_50_megapixel_camera_is_accepted(nurse):
     assert response.json()["width"] == 1600
 
 
-async def test_jpeg_with_hundreds_of_scans_is_refused(nurse):
+async def test_jpeg_with_hundreds_of_scans_is_rejected(nurse):
     content = build_image(progressive=True)
     last_scan = content[content.rindex(b"\xff\xda") : -2]
 
@@ -96,7 +96,7 @@ async def test_thirty_uploads_of_one_person_are_read_two_at_a_time(nurse, collea
     assert (started_count, response.status_code) == (2, 200)
 
 
-async def test_upload_past_the_hourly_volume_is_refused(context, nurse, monkeypatch):
+async def test_upload_past_the_hourly_volume_is_rejected(context, nurse, monkeypatch):
     monkeypatch.setattr(context.limits, "upload_rate", RateLimit("bytes", RateLimitItemPerHour(10)))
 
     responses = [await post_file(nurse, b"12345") for _ in range(3)]

@@ -68,7 +68,7 @@ async def test_twenty_megabytes_are_accepted(nurse):
 
 
 @pytest.mark.parametrize("excess_bytes", [1, 1_000_000])
-async def test_larger_file_is_refused_with_the_limit(nurse, excess_bytes):
+async def test_larger_file_is_rejected_with_the_limit(nurse, excess_bytes):
     response = await post_file(nurse, bytes(TWENTY_MEGABYTES + excess_bytes))
 
     assert response.status_code == 413
@@ -112,7 +112,7 @@ async def test_no_database_connection_is_held_while_the_body_streams(context, nu
     assert connection_counts == [0]
 
 
-async def test_empty_file_is_refused(nurse):
+async def test_empty_file_is_rejected(nurse):
     assert (await post_file(nurse, b"")).json()["code"] == "file_empty"
 
 
@@ -128,7 +128,7 @@ async def test_empty_file_is_refused(nurse):
         {"data": {"id": str(uuid4()), "name": "a.pdf"}, "files": {"document": b"1"}},
     ],
 )
-async def test_malformed_form_is_refused(nurse, request_options):
+async def test_malformed_form_is_rejected(nurse, request_options):
     response = await nurse.post("/files", **request_options)
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_input")

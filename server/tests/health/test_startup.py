@@ -62,7 +62,7 @@ def test_expected_revision_is_the_last_migration():
 @pytest.mark.parametrize(
     ("revision", "expected_advice"), [("0016", "alembic upgrade head"), ("9999", "Check out")]
 )
-async def test_other_revision_is_refused_with_advice(context, revision, expected_advice):
+async def test_other_revision_is_rejected_with_advice(context, revision, expected_advice):
     await run_sql(context, "UPDATE alembic_version SET version_num = :value", value=revision)
 
     with pytest.raises(StartupError, match=expected_advice):
@@ -86,7 +86,7 @@ async def test_key_can_change_while_nothing_is_encrypted(context):
 
 
 @pytest.mark.usefixtures("file_ids")
-async def test_wrong_key_is_refused(context):
+async def test_wrong_key_is_rejected(context):
     await run_startup_checks(context)
 
     with pytest.raises(StartupError, match="ENCRYPTION_KEYS"):
@@ -94,7 +94,7 @@ async def test_wrong_key_is_refused(context):
 
 
 @pytest.mark.usefixtures("file_ids")
-async def test_wrong_key_is_refused_at_the_first_start_after_an_upgrade(context):
+async def test_wrong_key_is_rejected_at_the_first_start_after_an_upgrade(context):
     with pytest.raises(StartupError, match="ENCRYPTION_KEYS"):
         await check_settings(context, encryption_keys=[OTHER_KEY])
 

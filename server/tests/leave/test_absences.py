@@ -47,11 +47,11 @@ async def test_manager_of_another_department_cannot_record(other_department_mana
 
 
 @pytest.mark.usefixtures("absence_id")
-async def test_second_absence_on_a_date_is_refused(manager, nurse):
+async def test_second_absence_on_a_date_is_rejected(manager, nurse):
     assert (await record_absence(manager, nurse, "2027-01-18")).json()["code"] == "absence_exists"
 
 
-async def test_future_absence_is_refused(manager, nurse):
+async def test_future_absence_is_rejected(manager, nurse):
     response = await record_absence(manager, nurse, "2027-01-21")
 
     assert response.json()["code"] == "absence_in_future"
@@ -63,7 +63,7 @@ async def test_today_is_the_date_in_the_facility_time_zone(manager, nurse, monke
     assert (await record_absence(manager, nurse, "2027-01-21")).status_code == 201
 
 
-async def test_absence_during_approved_leave_is_refused(manager, nurse):
+async def test_absence_during_approved_leave_is_rejected(manager, nurse):
     await create_approved_leave(manager, nurse, "2027-01-11", "2027-01-13")
 
     response = await record_absence(manager, nurse, "2027-01-13")

@@ -117,7 +117,7 @@ async def test_list_filters_by_department(hospital, admin, other_department_nurs
 
 
 @pytest.mark.parametrize("path", STAFF_PATHS)
-async def test_colleague_is_refused_the_records_of_a_nurse(colleague, nurse, path):
+async def test_colleague_is_rejected_the_records_of_a_nurse(colleague, nurse, path):
     assert (await colleague.get(path, params={"staffId": nurse.id})).status_code == 403
 
 
@@ -132,7 +132,7 @@ async def test_unfiltered_list_of_a_colleague_is_empty(colleague, path):
     assert (await colleague.get_json(path))["items"] == []
 
 
-async def test_nurse_is_refused_the_list_of_a_department(hospital, nurse):
+async def test_nurse_is_rejected_the_list_of_a_department(hospital, nurse):
     response = await nurse.get("/leave/requests", params={"departmentId": hospital.department_id})
 
     assert response.status_code == 403

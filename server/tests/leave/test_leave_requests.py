@@ -17,7 +17,7 @@ async def test_new_request_is_pending(nurse):
 
 
 @pytest.mark.usefixtures("balance_of_four_days")
-async def test_request_above_the_balance_is_refused(nurse):
+async def test_request_above_the_balance_is_rejected(nurse):
     result = await request_leave(nurse, "2027-02-08", "2027-02-12")
 
     assert (result["status"], result["error"]["code"]) == (422, "leave_balance_exceeded")
@@ -67,7 +67,7 @@ async def test_changing_the_counting_keeps_earlier_charges(admin, nurse):
     assert (await get_remaining_days_by_year(nurse))[2027] == 4
 
 
-async def test_request_within_approved_leave_is_refused(nurse, approved_leave_id):
+async def test_request_within_approved_leave_is_rejected(nurse, approved_leave_id):
     result = await request_leave(nurse, "2027-02-09", "2027-02-11")
 
     assert (result["status"], result["error"]["code"]) == (409, "leave_overlap")
@@ -94,7 +94,7 @@ async def test_rejected_dates_can_be_requested_again(manager, nurse, pending_lea
     assert (await request_leave(nurse, "2027-02-08", "2027-02-12"))["status"] == 200
 
 
-async def test_one_of_two_simultaneous_overlapping_requests_is_refused(nurse):
+async def test_one_of_two_simultaneous_overlapping_requests_is_rejected(nurse):
     results = await asyncio.gather(
         request_leave(nurse, "2027-02-08", "2027-02-12"),
         request_leave(nurse, "2027-02-10", "2027-02-14"),
@@ -113,7 +113,7 @@ async def test_one_of_two_simultaneous_overlapping_requests_is_refused(nurse):
         ("2027-02-30", "2027-03-01", "invalid_input", "startDate"),
     ],
 )
-async def test_invalid_period_is_refused(
+async def test_invalid_period_is_rejected(
     nurse, start_date, end_date, expected_code, expected_field
 ):
     error = (await request_leave(nurse, start_date, end_date, type="unpaid"))["error"]

@@ -116,6 +116,6 @@ async def test_nurse_deletes_no_absence(nurse):
 
 
 @pytest.mark.usefixtures("approved_leave_id")
-async def test_constraint_refuses_overlapping_leave(hospital, nurse):
+async def test_constraint_rejects_overlapping_leave(hospital, nurse):
     with pytest.raises(ConflictError, match="leave_requests_overlap"):
         await insert_leave(hospital, nurse, date(2027, 2, 12), date(2027, 2, 13))

@@ -46,7 +46,7 @@ async def test_invite_is_queued_with_its_cause_while_smtp_is_down(admin, invite_
     assert await get_state(admin, staff_id) == ("queued", "server_unavailable", None)
 
 
-async def test_refused_invite_has_failed(smtp, admin, invite_person, address):
+async def test_rejected_invite_has_failed(smtp, admin, invite_person, address):
     smtp.recipient_replies[address] = "550 5.1.1 No such user"
 
     staff_id = await invite_person(address)

@@ -122,7 +122,7 @@ async def test_throttled_mails_all_arrive_once(context, smtp, send_mails, reply)
     assert sorted(smtp.recipients) == build_addresses(10)
 
 
-async def test_refused_recipient_is_not_retried(context, smtp, send_mails):
+async def test_rejected_recipient_is_not_retried(context, smtp, send_mails):
     smtp.recipient_replies[ADDRESS] = "550 5.1.1 No such user"
     await send_mails(ADDRESS)
 

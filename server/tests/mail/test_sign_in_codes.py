@@ -12,7 +12,7 @@ async def test_request_says_so_while_smtp_is_down(anonymous_client, nurse):
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
 
 
-async def test_code_of_a_refused_request_is_not_sent_later(
+async def test_code_of_a_rejected_request_is_not_sent_later(
     anonymous_client, context, nurse, smtp_port
 ):
     await post_code_request(anonymous_client, nurse.email)

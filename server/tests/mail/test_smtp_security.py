@@ -64,12 +64,12 @@ async def test_mail_is_delivered_over_implicit_tls(smtp_port, trusted_context):
     assert len(messages) == 1
 
 
-async def test_server_without_starttls_is_refused_by_default(smtp_port):
+async def test_server_without_starttls_is_rejected_by_default(smtp_port):
     with run_smtp_server(smtp_port), pytest.raises(UnavailableError):
         await send_test_mail(smtp_port)
 
 
-async def test_untrusted_certificate_is_refused(smtp_port):
+async def test_untrusted_certificate_is_rejected(smtp_port):
     with (
         run_smtp_server(smtp_port, tls_context=create_server_context(trustme.CA())),
         pytest.raises(UnavailableError),

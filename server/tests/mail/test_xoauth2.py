@@ -112,6 +112,6 @@ async def test_private_authority_is_not_trusted_without_its_file(create_mailer):
 @pytest.mark.parametrize(
     "overrides", [{"username": None}, {"oauth_token_url": "http://127.0.0.1/token"}], ids=str
 )
-def test_incomplete_or_plaintext_settings_are_refused(create_mailer, overrides):
+def test_incomplete_or_plaintext_settings_are_rejected(create_mailer, overrides):
     with pytest.raises(ValidationError, match="SMTP_OAUTH_TOKEN_URL"):
         create_mailer(**overrides)

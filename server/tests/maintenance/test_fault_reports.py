@@ -36,13 +36,13 @@ async def test_reporter_reads_her_report_for_another_department(hospital, nurse)
     assert (await nurse.get(f"/tickets/{ticket_id}")).status_code == 200
 
 
-async def test_report_for_another_facility_is_refused(other_hospital, nurse):
+async def test_report_for_another_facility_is_rejected(other_hospital, nurse):
     result = await send_report(nurse, other_hospital.department_id)
 
     assert get_rejection(result) == (422, "unknown_reference")
 
 
-async def test_blank_asset_is_refused_at_the_field(hospital, nurse):
+async def test_blank_asset_is_rejected_at_the_field(hospital, nurse):
     result = await send_report(nurse, hospital.department_id, asset="  ")
 
     assert result["error"]["params"] == {"field": "asset"}
@@ -83,7 +83,7 @@ async def test_report_with_a_missing_upload_creates_no_ticket(hospital, nurse):
     assert (result["error"]["code"], result["record"]) == ("file_not_uploaded", None)
 
 
-async def test_report_with_six_photos_is_refused_at_the_field(hospital, nurse):
+async def test_report_with_six_photos_is_rejected_at_the_field(hospital, nurse):
     file_ids = [str(uuid4()) for _ in range(6)]
 
     result = await send_report(nurse, hospital.department_id, photoFileIds=file_ids)
@@ -134,7 +134,7 @@ async def test_edit_without_a_change_adds_no_history(manager, ticket_id):
     assert result["record"]["events"] == []
 
 
-async def test_null_for_a_required_field_is_refused(manager, ticket_id):
+async def test_null_for_a_required_field_is_rejected(manager, ticket_id):
     result = await manager.send_item("ticket.update", ticket_id, {"asset": None})
 
     assert get_rejection(result) == (422, "invalid_input")

@@ -37,7 +37,7 @@ async def test_nurse_cannot_create_a_plan(hospital, nurse):
 
 
 @pytest.mark.parametrize("interval_days", [0, 366])
-async def test_interval_outside_one_year_is_refused(hospital, manager, interval_days):
+async def test_interval_outside_one_year_is_rejected(hospital, manager, interval_days):
     response = await post_plan(manager, hospital.department_id, intervalDays=interval_days)
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "intervalDays"})
@@ -59,7 +59,7 @@ async def test_pausing_changes_no_other_field(manager, plan_path):
     assert await manager.get_json(plan_path) == plan | {"isActive": False}
 
 
-async def test_null_for_a_required_field_is_refused(manager, plan_path):
+async def test_null_for_a_required_field_is_rejected(manager, plan_path):
     assert (await manager.patch(plan_path, json={"nextDue": None})).status_code == 422
 
 

@@ -64,21 +64,21 @@ async def test_material_keeps_the_entered_decimal_places(nurse, ticket_id, mater
         ("name", " "),
     ],
 )
-async def test_invalid_material_is_refused_at_the_field(technician, ticket_id, field, value):
+async def test_invalid_material_is_rejected_at_the_field(technician, ticket_id, field, value):
     result = await add_material(technician, ticket_id, **{field: value})
 
     assert (result["status"], result["error"]["params"]) == (422, {"field": field})
 
 
 @pytest.mark.parametrize("value", ["-1", "", "NaN", "1e3", "1.005", "100000000", "5\n", 75.5, None])
-async def test_invalid_labour_cost_is_refused_at_the_field(technician, ticket_id, value):
+async def test_invalid_labour_cost_is_rejected_at_the_field(technician, ticket_id, value):
     result = await set_labour_cost(technician, ticket_id, value)
 
     assert (result["status"], result["error"]["params"]) == (422, {"field": "labourCost"})
 
 
 @pytest.mark.parametrize("quantity", ["0", None])
-async def test_invalid_material_edit_is_refused(technician, ticket_id, material_id, quantity):
+async def test_invalid_material_edit_is_rejected(technician, ticket_id, material_id, quantity):
     result = await update_material(technician, ticket_id, material_id, quantity=quantity)
 
     assert get_rejection(result) == (422, "invalid_input")
@@ -115,7 +115,7 @@ async def test_removing_a_removed_material_succeeds(manager, technician, ticket_
     assert (await remove_material(technician, ticket_id, material_id))["status"] == 200
 
 
-async def test_editing_a_removed_material_is_refused(manager, technician, ticket_id, material_id):
+async def test_editing_a_removed_material_is_rejected(manager, technician, ticket_id, material_id):
     await remove_material(manager, ticket_id, material_id)
 
     result = await update_material(technician, ticket_id, material_id, quantity="3")

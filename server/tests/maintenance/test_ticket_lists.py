@@ -156,7 +156,7 @@ async def test_cost_period_omits_tickets_without_cost(manager, report_fault):
 
 
 @pytest.mark.parametrize("period_end", [{}, {"costTo": "2026-02-28"}])
-async def test_incomplete_or_reversed_cost_period_is_refused(manager, period_end):
+async def test_incomplete_or_reversed_cost_period_is_rejected(manager, period_end):
     response = await manager.get("/tickets", params={"costFrom": "2026-03-01", **period_end})
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "costTo"})

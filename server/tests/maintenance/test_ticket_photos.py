@@ -18,7 +18,7 @@ async def remove_photo(user, ticket_id, file_id):
     return await user.send_item("ticket.remove_photo", ticket_id, {"fileId": file_id})
 
 
-async def test_sixth_photo_is_refused(technician, ticket_id):
+async def test_sixth_photo_is_rejected(technician, ticket_id):
     await add_photos(technician, ticket_id, photo_count=5)
 
     assert get_rejection(await add_photo(technician, ticket_id)) == (409, "photo_limit_reached")
@@ -55,7 +55,7 @@ async def test_photo_by_the_reporter_increments_the_ticket_version(nurse, ticket
     assert get_accepted_ticket(await add_photo(nurse, ticket_id))["version"] == 3
 
 
-async def test_document_is_refused_as_a_photo(technician, ticket_id):
+async def test_document_is_rejected_as_a_photo(technician, ticket_id):
     result = await add_photo(technician, ticket_id, await upload_file(technician))
 
     assert get_rejection(result) == (422, "image_unreadable")

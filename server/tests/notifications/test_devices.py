@@ -75,7 +75,7 @@ async def test_shared_phone_gets_nothing_for_its_previous_user(
 
 
 @pytest.mark.parametrize("token", ["", "a\x00b", "a" * 2001], ids=["empty", "nul", "long"])
-async def test_invalid_token_is_refused(nurse, token):
+async def test_invalid_token_is_rejected(nurse, token):
     response = await nurse.put("/notifications/device", json={"token": token})
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "token"})

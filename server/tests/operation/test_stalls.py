@@ -96,7 +96,7 @@ async def test_silent_redis_is_reported_as_unreachable(silent_redis_url, monkeyp
     assert not await health_service.is_redis_reachable(silent_redis_url)
 
 
-async def test_socket_beyond_the_limit_of_a_person_is_refused(nurse, connect_socket, monkeypatch):
+async def test_socket_beyond_the_limit_of_a_person_is_rejected(nurse, connect_socket, monkeypatch):
     monkeypatch.setattr(connections, "MAX_SOCKETS_PER_PERSON", 1)
     await connect_socket(nurse)
 

@@ -19,7 +19,7 @@ async def test_compression_is_declined(websocket):
     assert websocket.compress == 0
 
 
-async def test_message_over_64_kilobytes_is_refused_by_the_transport(websocket):
+async def test_message_over_64_kilobytes_is_rejected_by_the_transport(websocket):
     await websocket.send_str("x" * 65_537)
 
     message = await asyncio.wait_for(websocket.receive(), TIMEOUT_SECONDS)

@@ -100,7 +100,7 @@ async def test_direct_query_by_the_manager_returns_no_rows(manager):
     assert await manager.execute_sql("SELECT id FROM privacy_requests") == []
 
 
-async def test_direct_insert_for_another_person_is_refused(hospital, admin, nurse):
+async def test_direct_insert_for_another_person_is_rejected(hospital, admin, nurse):
     with pytest.raises(DBAPIError, match="row-level security"):
         await admin.execute_sql(
             "INSERT INTO privacy_requests"
@@ -111,6 +111,6 @@ async def test_direct_insert_for_another_person_is_refused(hospital, admin, nurs
 
 
 @pytest.mark.usefixtures("request_id")
-async def test_direct_completion_is_refused(nurse):
+async def test_direct_completion_is_rejected(nurse):
     with pytest.raises(DBAPIError, match="row-level security"):
         await nurse.execute_sql("UPDATE privacy_requests SET status = 'completed'")

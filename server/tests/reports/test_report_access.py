@@ -36,7 +36,7 @@ async def test_three_year_range_is_accepted(manager):
     assert len(report["periods"]) == 12
 
 
-async def test_longer_range_is_refused_with_the_limit(manager):
+async def test_longer_range_is_rejected_with_the_limit(manager):
     parameters = {"startDate": "2024-01-01", "endDate": "2027-01-01"}
 
     error = (await manager.get("/reports/tasks", params=parameters)).json()
@@ -44,7 +44,7 @@ async def test_longer_range_is_refused_with_the_limit(manager):
     assert (error["code"], error["params"]["maxYears"]) == ("report_range_too_long", 3)
 
 
-async def test_end_before_start_is_refused(manager):
+async def test_end_before_start_is_rejected(manager):
     parameters = {"startDate": "2026-03-02", "endDate": "2026-03-01"}
 
     response = await manager.get("/reports/tasks", params=parameters)

@@ -28,7 +28,7 @@ async def list_statuses(socket, event, payloads):
 
 
 @pytest.mark.parametrize("event", PAYLOAD_SCHEMAS)
-async def test_malformed_payload_is_refused(nurse, connect_socket, event):
+async def test_malformed_payload_is_rejected(nurse, connect_socket, event):
     statuses = await list_statuses(await connect_socket(nurse), event, MALFORMED_PAYLOADS)
 
     assert set(statuses) == {422}
@@ -49,7 +49,7 @@ async def test_channel_of_another_facility_is_not_found(other_hospital, nurse, c
 
 
 @pytest.mark.parametrize("token", [None, 2**63, [], "\x00", "\ud800", "ş.ş.ş", "W10.W10.W10"])
-async def test_malformed_token_is_refused(server_url, list_logged_errors, token):
+async def test_malformed_token_is_rejected(server_url, list_logged_errors, token):
     with pytest.raises(SocketConnectionError):
         await SocketClient().connect_with_token(server_url, token)
 

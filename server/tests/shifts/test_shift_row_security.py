@@ -96,7 +96,7 @@ async def test_draft_cannot_be_published(admin):
 
 
 @pytest.mark.usefixtures("shift_id")
-async def test_constraint_refuses_an_overlap(week, manager, nurse):
+async def test_constraint_rejects_an_overlap(week, manager, nurse):
     overlapping_id = await week.create_shift("Mon 12:00-20:00")
 
     with pytest.raises(DBAPIError, match="shift_assignments_overlap"):
@@ -105,7 +105,7 @@ async def test_constraint_refuses_an_overlap(week, manager, nurse):
         )
 
 
-async def test_constraint_refuses_moving_a_shift_into_an_overlap(week, shift_id, manager, nurse):
+async def test_constraint_rejects_moving_a_shift_into_an_overlap(week, shift_id, manager, nurse):
     await week.create_shift("Mon 16:00-00:00", leader=nurse)
 
     with pytest.raises(DBAPIError, match="shift_assignments_overlap"):
@@ -114,7 +114,7 @@ async def test_constraint_refuses_moving_a_shift_into_an_overlap(week, shift_id,
         )
 
 
-async def test_constraint_refuses_a_second_leader(shift_id, manager, colleague):
+async def test_constraint_rejects_a_second_leader(shift_id, manager, colleague):
     with pytest.raises(DBAPIError, match="shift_assignments_leader_key"):
         await manager.execute_sql(
             INSERT_ASSIGNMENT, shift_id=shift_id, staff_id=colleague.id, role="leader"
@@ -122,7 +122,7 @@ async def test_constraint_refuses_a_second_leader(shift_id, manager, colleague):
 
 
 @pytest.mark.usefixtures("shift_id")
-async def test_constraint_refuses_more_than_24_hours(manager):
+async def test_constraint_rejects_more_than_24_hours(manager):
     with pytest.raises(DBAPIError, match="shifts_duration_check"):
         await manager.execute_sql("UPDATE shifts SET end_at = start_at + interval '25 hours'")
 

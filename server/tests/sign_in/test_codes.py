@@ -31,13 +31,13 @@ async def test_address_is_trimmed_and_compared_without_case(anonymous_client, co
     assert response.json()["tokens"]["staffId"] == user.id
 
 
-async def test_incorrect_code_is_refused(anonymous_client, nurse, code):
+async def test_incorrect_code_is_rejected(anonymous_client, nurse, code):
     response = await verify_code(anonymous_client, nurse.email, get_incorrect_code(code))
 
     assert response.json()["code"] == "code_incorrect"
 
 
-async def test_used_code_is_refused(anonymous_client, nurse, code):
+async def test_used_code_is_rejected(anonymous_client, nurse, code):
     await verify_code(anonymous_client, nurse.email, code)
 
     response = await verify_code(anonymous_client, nurse.email, code)
@@ -45,7 +45,7 @@ async def test_used_code_is_refused(anonymous_client, nurse, code):
     assert response.json()["code"] == "code_expired"
 
 
-async def test_code_older_than_ten_minutes_is_refused(
+async def test_code_older_than_ten_minutes_is_rejected(
     anonymous_client, context, hospital, nurse, code
 ):
     await hospital.execute_owner_sql(
@@ -58,7 +58,7 @@ async def test_code_older_than_ten_minutes_is_refused(
     assert response.json()["code"] == "code_expired"
 
 
-async def test_sixth_attempt_is_refused(anonymous_client, nurse, code):
+async def test_sixth_attempt_is_rejected(anonymous_client, nurse, code):
     for _ in range(5):
         await verify_code(anonymous_client, nurse.email, get_incorrect_code(code))
 

@@ -125,10 +125,10 @@ async def test_link_signs_in_when_every_budget_is_spent(
     for _ in range(3):
         await stranger_phone.request_code(nurse.email)
 
-    refusal = await new_phone.post_code_request(nurse.email)
+    rejection = await new_phone.post_code_request(nurse.email)
     response = await new_phone.verify_link(nurse.email, get_link_token(context, nurse.email))
 
-    assert (refusal.status_code, get_staff_id(response)) == (429, nurse.id)
+    assert (rejection.status_code, get_staff_id(response)) == (429, nurse.id)
 
 
 async def test_stranger_cannot_lock_out_a_trusted_phone(

@@ -80,7 +80,7 @@ async def test_manager_without_a_department_can_be_invited(admin, invite):
     assert (await admin.post("/staff", json=invite | {"roles": ["manager"]})).status_code == 201
 
 
-async def test_address_in_use_is_refused(admin, nurse, invite):
+async def test_address_in_use_is_rejected(admin, nurse, invite):
     response = await admin.post("/staff", json=invite | {"email": nurse.email.upper()})
 
     assert response.json()["code"] == "email_taken"
@@ -121,13 +121,13 @@ async def test_resending_sends_a_second_mail(context, admin, invite, invited_id)
     assert len(await list_mail_subjects(context, invite["email"])) == 2
 
 
-async def test_resending_to_a_joined_person_is_refused(admin, nurse):
+async def test_resending_to_a_joined_person_is_rejected(admin, nurse):
     response = await admin.post(f"/staff/{nurse.id}/resend-invite")
 
     assert response.json()["code"] == "staff_already_joined"
 
 
-async def test_resending_to_a_deactivated_person_is_refused(admin, invited_id):
+async def test_resending_to_a_deactivated_person_is_rejected(admin, invited_id):
     await admin.post(f"/staff/{invited_id}/deactivate")
 
     response = await admin.post(f"/staff/{invited_id}/resend-invite")

@@ -23,6 +23,6 @@ def test_foreign_number_keeps_its_country_code():
 
 
 @pytest.mark.parametrize("value", ["", "555 01 00", "+90 500 555 01", "0500 555 01 00 / 12", "yok"])
-def test_incomplete_or_mixed_value_is_refused(value):
+def test_incomplete_or_mixed_value_is_rejected(value):
     with pytest.raises(ValueError, match="10-digit"):
         normalize_phone(value)

@@ -50,7 +50,7 @@ async def test_colleague_cannot_set_the_photo(nurse, colleague):
     assert (await set_photo(colleague, nurse.id, await upload_image(colleague))).status_code == 403
 
 
-async def test_document_is_refused_as_a_photo(nurse):
+async def test_document_is_rejected_as_a_photo(nurse):
     response = await set_photo(nurse, nurse.id, await upload_file(nurse))
 
     assert response.json()["code"] == "image_unreadable"

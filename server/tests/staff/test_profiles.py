@@ -114,7 +114,7 @@ async def test_department_move_disconnects_the_person(hospital, admin, nurse, co
     assert await socket.wait_for_event("disconnect") == "server disconnect"
 
 
-async def test_department_of_another_facility_is_refused(other_hospital, admin, nurse):
+async def test_department_of_another_facility_is_rejected(other_hospital, admin, nurse):
     body = {"departmentId": other_hospital.department_id}
 
     response = await admin.patch(f"/staff/{nurse.id}", json=body)
@@ -131,7 +131,7 @@ async def test_phone_change_sends_a_colleague_no_event(nurse, colleague, connect
     assert await socket.list_events(event) == []
 
 
-async def test_email_of_another_person_is_refused(admin, nurse, colleague):
+async def test_email_of_another_person_is_rejected(admin, nurse, colleague):
     response = await admin.patch(f"/staff/{nurse.id}", json={"email": colleague.email})
 
     assert (response.status_code, response.json()["code"]) == (409, "email_taken")

@@ -28,7 +28,7 @@ async def test_demoted_manager_manages_no_department(hospital, admin, manager):
     assert await get_manager_ids_by_department(admin) == {"Intensive Care": [], "Radiology": []}
 
 
-async def test_empty_role_set_is_refused(admin, nurse):
+async def test_empty_role_set_is_rejected(admin, nurse):
     assert (await set_roles(admin, nurse.id)).status_code == 422
 
 

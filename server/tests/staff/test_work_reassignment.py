@@ -71,7 +71,7 @@ async def test_new_assignee_is_notified(admin, nurse, colleague, list_pushes):
 
 
 @pytest.mark.usefixtures("task_id")
-async def test_deactivated_assignee_is_refused(hospital, admin, nurse, colleague):
+async def test_deactivated_assignee_is_rejected(hospital, admin, nurse, colleague):
     await hospital.deactivate_user(colleague)
 
     response = await reassign_tasks(admin, nurse.id, colleague.id)

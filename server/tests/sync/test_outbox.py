@@ -102,13 +102,13 @@ async def test_task_finished_offline_keeps_its_completion_time(nurse, task_id):
     assert datetime.fromisoformat(result["record"]["task"]["completedAt"]) == completed_at
 
 
-async def test_batch_of_101_items_is_refused(nurse, task_id):
+async def test_batch_of_101_items_is_rejected(nurse, task_id):
     items = [build_item("task.claim", task_id) for _ in range(101)]
 
     assert (await nurse.post("/sync/outbox", json={"items": items})).status_code == 422
 
 
-async def test_body_over_one_megabyte_is_refused(nurse):
+async def test_body_over_one_megabyte_is_rejected(nurse):
     response = await nurse.post("/sync/outbox", json={"items": [], "padding": "x" * 2**20})
 
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")

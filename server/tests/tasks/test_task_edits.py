@@ -20,7 +20,7 @@ async def test_nurse_cannot_create_a_task(hospital, nurse):
 
 
 @pytest.mark.parametrize("title", ["", "   ", "x" * 121, "a\x00b"])
-async def test_invalid_title_is_refused_at_its_field(hospital, manager, title):
+async def test_invalid_title_is_rejected_at_its_field(hospital, manager, title):
     payload = build_task_payload(hospital.department_id, title=title)
 
     result = await manager.send_item("task.create", uuid4(), payload)
@@ -36,7 +36,7 @@ async def test_deactivated_person_cannot_be_assigned(hospital, manager, colleagu
     assert result["error"]["code"] == "staff_inactive"
 
 
-async def test_null_title_is_refused(manager, task_id):
+async def test_null_title_is_rejected(manager, task_id):
     result = await manager.send_item("task.update", task_id, {"title": None})
 
     assert result["status"] == 422
@@ -56,7 +56,7 @@ async def test_open_task_cannot_skip_to_done(nurse, task_id):
     assert result["error"]["code"] == "invalid_transition"
 
 
-async def test_blocking_without_a_note_is_refused(nurse, task_id):
+async def test_blocking_without_a_note_is_rejected(nurse, task_id):
     result = await set_status(nurse, task_id, "blocked", note="  ")
 
     assert result["error"]["code"] == "block_note_required"

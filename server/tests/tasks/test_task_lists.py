@@ -41,7 +41,7 @@ async def test_overdue_filter_lists_active_tasks_past_their_due_time(nurse):
     assert await list_titles(nurse, status="overdue") == ["low"]
 
 
-async def test_malformed_cursor_is_refused(nurse):
+async def test_malformed_cursor_is_rejected(nurse):
     assert (await nurse.get("/tasks", params={"cursor": "abc"})).status_code == 422
 
 

@@ -190,7 +190,7 @@ async def test_another_facilitys_admin_finds_no_department(request_export, other
     assert (await request_export(other_facility_admin)).status_code == 404
 
 
-async def test_an_invalid_month_is_refused(request_export, manager):
+async def test_an_invalid_month_is_rejected(request_export, manager):
     assert (await request_export(manager, month=13)).status_code == 422
 
 

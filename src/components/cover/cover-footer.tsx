@@ -68,7 +68,7 @@ export function ParticipantFooter({
 }: ParticipantFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { withdrawal, refusal } = useCoverActions(id);
+  const { withdrawal, rejection } = useCoverActions(id);
   const isOfferShown = canOffer && (canDecline || !isManager);
 
   if (ownOffer) {
@@ -107,8 +107,8 @@ export function ParticipantFooter({
           label={t("cover.decline.action")}
           variant="secondary"
           className="flex-1"
-          isLoading={refusal.isRunning}
-          onPress={refusal.runAction}
+          isLoading={rejection.isRunning}
+          onPress={rejection.runAction}
         />
       )}
       {isOfferShown && (

@@ -36,8 +36,8 @@ interface SignInFlow {
   submitFacility: (email: string, token: string, values: FacilityValues) => Promise<void>;
 }
 
-/** Returns the step that explains a refusal which a retry cannot overcome. */
-function findRefusalStep(cause: unknown, email: string): SignInStep | null {
+/** Returns the step that explains a rejection which a retry cannot overcome. */
+function findRejectionStep(cause: unknown, email: string): SignInStep | null {
   const { code, params } = convertToAppError(cause);
   if (code === "code_checks_paused") return { name: "linkRequired", email, cause: "guesses" };
   if (params.limitName === "codes") return { name: "linkRequired", email, cause: "requests" };
@@ -57,9 +57,9 @@ export function useSignIn(initialStep: SignInStep): SignInFlow {
   ): Promise<void> {
     const phoneKey = await loadPhoneKey(secureStore);
     await send({ email, language, phoneKey }).catch((cause: unknown) => {
-      const refusalStep = findRefusalStep(cause, email);
-      if (!refusalStep) throw cause;
-      setStep(refusalStep);
+      const rejectionStep = findRejectionStep(cause, email);
+      if (!rejectionStep) throw cause;
+      setStep(rejectionStep);
     });
   }
 

@@ -21,6 +21,6 @@ test.each([
   ["minRestHours", "49"],
   ["minRestHours", ""],
   ["weeklyHours", "37,5"],
-])("%s %j is refused at its field", (field, value) => {
+])("%s %j is rejected at its field", (field, value) => {
   expect(parseEdits({ [field]: value }).error?.issues[0]?.path).toEqual([field]);
 });

@@ -30,7 +30,7 @@ test.each([
   ["1,500", "Write either 1500 or 1.500."],
   ["123456789", "This number is too large."],
   ["1.00001", "Use at most 4 decimal places."],
-])("the amount %p is refused with %p", (text, expectedMessage) => {
+])("the amount %p is rejected with %p", (text, expectedMessage) => {
   expect(unitCostSchema.safeParse(text).error?.issues).toMatchObject([
     { message: expectedMessage },
   ]);

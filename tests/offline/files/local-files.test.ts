@@ -13,7 +13,7 @@ test("a file of exactly 20 MB is accepted", async () => {
 test.each([
   [20_971_521, "file_too_large"],
   [0, "file_empty"],
-])("a file of %d bytes is refused with %s", async (sizeBytes, code) => {
+])("a file of %d bytes is rejected with %s", async (sizeBytes, code) => {
   const session = await openTestSession();
 
   await expect(importDocument(session, new Uint8Array(sizeBytes))).rejects.toMatchObject({ code });

@@ -109,7 +109,7 @@ test("an item is sent although the server already has its file", async () => {
   expect(requestLog).toEqual(["upload", "message.send"]);
 });
 
-test("a refused upload fails its entry and keeps the file", async () => {
+test("a rejected upload fails its entry and keeps the file", async () => {
   mockServer().handleUpload.mockImplementation(failWith(413, "file_too_large"));
   const session = await openTestSession();
 

@@ -59,7 +59,7 @@ test.each([
   await waitFor(() => expect([...appliedTexts]).toEqual(["First", "Third"]));
 });
 
-test("a read mark whose request is refused is dropped", async () => {
+test("a read mark whose request is rejected is dropped", async () => {
   mockServer();
   const { outbox } = await openTestSession();
 

@@ -17,7 +17,7 @@ from koridor.core.errors import RateLimitError, create_rate_limit_error
 
 RETRY_AFTER_SECONDS = 2
 # Paces a caller who ignores Retry-After, because the refused call still holds its slot.
-REFUSAL_DELAY_SECONDS = 0.05
+REJECTION_DELAY_SECONDS = 0.05
 
 
 @dataclass
@@ -85,7 +85,7 @@ class RateLimit:
         if await limiter.hit(self._rate, cost=amount):
             return
         window = await limiter.get_window_stats(self._rate)
-        await asyncio.sleep(REFUSAL_DELAY_SECONDS)
+        await asyncio.sleep(REJECTION_DELAY_SECONDS)
         raise create_rate_limit_error(
             self._name,
             limit=self._rate.amount,

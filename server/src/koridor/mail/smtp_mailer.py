@@ -112,10 +112,10 @@ def convert_transfer_error(error: Exception) -> MailDeliveryError:
         error = error.recipients[0]
     if not isinstance(error, aiosmtplib.SMTPResponseException):
         return MailDeliveryError(MailFailureCause.UNCONFIRMED)
-    return MailDeliveryError(get_refusal_cause(error), error.code)
+    return MailDeliveryError(get_rejection_cause(error), error.code)
 
 
-def get_refusal_cause(error: aiosmtplib.SMTPResponseException) -> MailFailureCause:
+def get_rejection_cause(error: aiosmtplib.SMTPResponseException) -> MailFailureCause:
     if error.code == SERVICE_CLOSING_CODE:
         return MailFailureCause.SERVER_UNAVAILABLE
     if error.code < 500:
