@@ -45,6 +45,11 @@ def upload_directory(tmp_path):
 
 
 @pytest.fixture
-async def worker(run_worker, smtp_port, upload_directory):
-    async with run_worker(smtp_port=smtp_port, UPLOAD_DIRECTORY=str(upload_directory)) as worker:
+async def worker(run_worker, hospital, smtp_port, upload_directory):
+    """Runs on the database of `hospital`."""
+    async with run_worker(
+        smtp_port=smtp_port,
+        DATABASE_URL=hospital.app.state.context.settings.database_url,
+        UPLOAD_DIRECTORY=str(upload_directory),
+    ) as worker:
         yield worker

@@ -9,7 +9,7 @@ from httpx import TransportError
 
 from tests.support.hospital import create_test_hospital
 from tests.support.processes import wait_until
-from tests.support.smtp import run_faulty_smtp_server
+from tests.support.smtp import run_faulty_smtp_server, run_smtp_server
 from tests.support.tasks import build_task_payload
 from tests.support.users import build_item
 
@@ -21,13 +21,6 @@ INVITE_COUNT = 8
 async def hospital(empty_app):
     """In a database of its own, so that no other test's dispatcher takes the mail."""
     return await create_test_hospital(empty_app)
-
-
-@pytest.fixture
-async def worker(run_worker, empty_app, smtp_port):
-    database_url = empty_app.state.context.settings.database_url
-    async with run_worker(smtp_port=smtp_port, DATABASE_URL=database_url) as worker:
-        yield worker
 
 
 @pytest.fixture
@@ -80,3 +73,17 @@ async def test_invites_behind_a_hanging_server_are_sent_after_a_restart(
 
     await wait_until(is_queue_empty)
     assert sorted(smtp.recipients) == addresses
+
+
+async def test_sign_in_recovers_from_an_smtp_outage_longer_than_the_rate_limit(
+    worker, smtp_port, nurse
+):
+    failures = [await worker.request_code(nurse.email) for _ in range(6)]
+
+    with run_smtp_server(smtp_port) as messages:
+        await worker.request_code(nurse.email)
+
+    assert {(failure.status_code, failure.json()["code"]) for failure in failures} == {
+        (503, "mail_unavailable")
+    }
+    assert [message["To"] for message in messages] == [nurse.email]

@@ -1,4 +1,13 @@
+import pytest
+
+from tests.support.hospital import create_test_hospital
 from tests.support.smtp import run_smtp_server
+
+
+@pytest.fixture
+async def hospital(empty_app):
+    """In a database of its own, because a worker also mails alerts about other tests' records."""
+    return await create_test_hospital(empty_app)
 
 
 async def test_output_holds_no_code_token_or_personal_data(
