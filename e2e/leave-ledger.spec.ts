@@ -21,7 +21,8 @@ test("an abandoned rejection note is not offered for the approval", async ({
   const phone = await openPhone(hospital.manager, `/leave/${await requestLeave(hospital.nurse)}`);
   await phone.pressButton("Reject");
   await phone.fillField("Note (optional)", "Too many are away");
-  await phone.page.mouse.click(180, 20);
+  // A locator waits for the backdrop, which takes no presses until the sheet starts to appear.
+  await phone.getButton("Close").click({ position: { x: 180, y: 20 } });
   await phone.waitForSheetsToClose();
 
   await phone.pressButton("Approve");
