@@ -68,7 +68,7 @@ export function ParticipantFooter({
 }: ParticipantFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { withdrawal, rejection } = useCoverActions(id);
+  const { withdrawal, decline } = useCoverActions(id);
   const isOfferShown = canOffer && (canDecline || !isManager);
 
   if (ownOffer) {
@@ -107,8 +107,8 @@ export function ParticipantFooter({
           label={t("cover.decline.action")}
           variant="secondary"
           className="flex-1"
-          isLoading={rejection.isRunning}
-          onPress={rejection.runAction}
+          isLoading={decline.isRunning}
+          onPress={decline.runAction}
         />
       )}
       {isOfferShown && (

@@ -21,7 +21,7 @@ export interface CoverActions {
   agreement: Action<[offer: CoverOfferRead]>;
   approval: Action<[offer: CoverOfferRead, handover?: CoverHandover]>;
   rejection: Action<[offer: CoverOfferRead]>;
-  rejection: Action<[]>;
+  decline: Action<[]>;
   cancellation: Action<[]>;
 }
 
@@ -58,7 +58,7 @@ export function useCoverActions(requestId: string): CoverActions {
         isDestructive: true,
       }),
     ),
-    rejection: useConfirmedAction(() => refreshAfter(declineCoverRequest(requestId)), {
+    decline: useConfirmedAction(() => refreshAfter(declineCoverRequest(requestId)), {
       title: t("cover.decline.title"),
       message: t("cover.decline.message"),
       confirmLabel: t("cover.decline.confirm"),
