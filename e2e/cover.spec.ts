@@ -44,6 +44,34 @@ test("a swap takes the requester five taps, the colleague four and the manager t
   expect(await listOwnShiftIds(hospital.nurse)).toEqual([returnShiftId]);
 });
 
+test("a volunteer sees that a manager rejected the offer", async ({ hospital, openPhone }) => {
+  const requestId = await createCoverRequest(hospital, { volunteers: [hospital.colleague] });
+  const colleaguePhone = await openPhone(hospital.colleague, `/cover/${requestId}`);
+  const managerPhone = await openPhone(hospital.manager, `/cover/${requestId}`);
+
+  await managerPhone.pressButton("Turn the offer down");
+  await managerPhone.pressButton("Turn it down");
+
+  await expect(colleaguePhone.getText(/A manager turned the offer down/)).toBeVisible();
+});
+
+test("a requester sees that the invitee declined", async ({ hospital, openPhone }) => {
+  await publishNurseShift(hospital);
+  const nursePhone = await openPhone(hospital.nurse, "/shifts");
+  const colleaguePhone = await openPhone(hospital.colleague);
+  await nursePhone.page.getByTestId("own-shift-card").click();
+  await nursePhone.pressButton("Swap or give away");
+  await nursePhone.pressRow("Mert Demir");
+
+  await colleaguePhone.page.getByTestId(REQUEST_CARD).click();
+  await colleaguePhone.pressButton("I can't");
+  await colleaguePhone.pressButton("I can't take it");
+
+  await expect(
+    nursePhone.getText("The colleague who was asked cannot take this shift."),
+  ).toBeVisible();
+});
+
 test("a sick call reaches open cover in five taps", async ({ hospital, openPhone }) => {
   await publishCurrentShift(hospital);
   const phone = await openPhone(hospital.manager);
