@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 
 import { i18n } from "@/locales/i18n";
 
+import { withLargeText } from "./large-text";
 import { DEMO_EMAILS } from "../../dev/demo-accounts";
 import { expect, test as baseTest } from "../support/fixtures";
 import type { Phone } from "../support/phone";
@@ -21,7 +22,7 @@ const LAYOUT_DELAY_MS = 500;
 
 interface ScreenshotFixtures {
   t: TFunction;
-  /** Saves the current screen at both sizes and in both themes. */
+  /** Saves the current screen at both sizes and in both themes, and small with large text. */
   captureScreen: (phone: Phone, name: string) => Promise<void>;
   /** Opens `path` and captures it once it has loaded. */
   captureLink: (phone: Phone, name: string, path: string) => Promise<void>;
@@ -47,6 +48,11 @@ export const test = baseTest.extend<ScreenshotFixtures>({
             path: `screenshots/${name}.${language}.${colorScheme}.${viewport.width}.png`,
           });
         }
+        if (viewport !== VIEWPORTS[0]) continue;
+        await withLargeText(page, async () => {
+          await page.waitForTimeout(LAYOUT_DELAY_MS);
+          await page.screenshot({ path: `screenshots/${name}.${language}.large-text.png` });
+        });
       }
     }),
 
