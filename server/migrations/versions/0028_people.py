@@ -1,0 +1,10 @@
+"""Dated facility settings."""
+
+from migrations.sql_script import execute_sql_script
+
+revision = "0028"
+down_revision = "0027"
+
+
+def upgrade() -> None:
+    execute_sql_script(__file__)

@@ -1,0 +1,10 @@
+"""Rosters."""
+
+from migrations.sql_script import execute_sql_script
+
+revision = "0030"
+down_revision = "0029"
+
+
+def upgrade() -> None:
+    execute_sql_script(__file__)
