@@ -96,6 +96,8 @@ import roundTrendingUp from "@iconify-icons/ic/round-trending-up";
 import roundUndo from "@iconify-icons/ic/round-undo";
 import roundUploadFile from "@iconify-icons/ic/round-upload-file";
 import roundWaterDrop from "@iconify-icons/ic/round-water-drop";
+import roundZoomIn from "@iconify-icons/ic/round-zoom-in";
+import roundZoomOut from "@iconify-icons/ic/round-zoom-out";
 import type { SFSymbol } from "expo-symbols";
 
 /** An SF Symbol for iOS and a rounded Material icon for Android. */
@@ -198,6 +200,8 @@ export const ICONS = {
   torch: { ios: "flashlight.on.fill", material: roundFlashlightOn },
   undo: { ios: "arrow.uturn.backward", material: roundUndo },
   upload: { ios: "arrow.up.doc.fill", material: roundUploadFile },
+  zoomIn: { ios: "plus.magnifyingglass", material: roundZoomIn },
+  zoomOut: { ios: "minus.magnifyingglass", material: roundZoomOut },
 } satisfies Record<string, { ios: SFSymbol; material: { body: string } }>;
 
 export type IconName = keyof typeof ICONS;
