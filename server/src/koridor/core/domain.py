@@ -2,7 +2,7 @@
 
 from collections.abc import Awaitable, Callable, Mapping, Sequence, Set
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import date, timedelta
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -27,6 +27,7 @@ DeactivationHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 RecordHandler = Callable[[Session, Actor, UUID], Awaitable[None]]
 DepartmentMoveHandler = Callable[[Session, Actor, Mapping[UUID, UUID]], Awaitable[None]]
 RoleChangeHandler = Callable[[Session, Actor, UUID, Set[Role]], Awaitable[None]]
+LeaveReductionHandler = Callable[[Session, Actor, UUID, date, date], Awaitable[None]]
 # Writes a queued mail to a staff id at send time, or returns None if it is no longer needed.
 MailComposer = Callable[[Session, UUID], Awaitable[ComposedMail | None]]
 
@@ -83,3 +84,5 @@ class Domain:
     week_publication_handlers: Sequence[RecordHandler] = ()
     # Called with a leave request's id, once it is stored as approved.
     leave_approval_handlers: Sequence[RecordHandler] = ()
+    # Called with a leave request's id, and the first and last date that it no longer covers.
+    leave_reduction_handlers: Sequence[LeaveReductionHandler] = ()
