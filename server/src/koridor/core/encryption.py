@@ -2,7 +2,7 @@
 
 import logging
 import os
-from collections.abc import AsyncGenerator, AsyncIterator, Sequence
+from collections.abc import AsyncGenerator, AsyncIterator, Iterable, Iterator, Sequence
 from hashlib import sha256
 
 from cryptography.exceptions import InvalidTag
@@ -41,6 +41,16 @@ class Cipher:
         nonce = os.urandom(NONCE_LENGTH)
         data = AESGCM(self._keys[self.current_key_id]).encrypt(nonce, plaintext, None)
         return self.current_key_id + nonce + data
+
+    def encrypt_chunks(self, chunks: Iterable[bytes]) -> Iterator[bytes]:
+        """Yield what `encrypt_bytes` would return for the joined `chunks`, in pieces."""
+        nonce = os.urandom(NONCE_LENGTH)
+        encryptor = ciphers.Cipher(
+            ciphers.algorithms.AES(self._keys[self.current_key_id]), ciphers.modes.GCM(nonce)
+        ).encryptor()
+        yield self.current_key_id + nonce
+        yield from map(encryptor.update, chunks)
+        yield encryptor.finalize() + encryptor.tag
 
     def decrypt_bytes(self, ciphertext: bytes) -> bytes:
         key, nonce = self._parse_header(ciphertext)
