@@ -1,4 +1,4 @@
-"""The shared request path."""
+"""An identity for each use of a connection, with or without a transaction."""
 
 from migrations.sql_script import execute_sql_script
 

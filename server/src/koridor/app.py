@@ -16,11 +16,11 @@ from koridor.http.body_limit import BodyLimitMiddleware
 from koridor.http.cache_control import NoStoreMiddleware
 from koridor.http.error_handler import register_error_handler
 from koridor.http.request_log import RequestLogMiddleware
-from koridor.http.websocket_dispatch import WebSocketDispatchMiddleware
 from koridor.open_work_router import router as open_work_router
 from koridor.outbox_batch.router import router as outbox_router
 from koridor.realtime.connections import register_socket_handlers
 from koridor.realtime.server import shut_down_socket_server
+from koridor.realtime.websocket_dispatch import WebSocketDispatchMiddleware
 from koridor.scheduler import run_scheduler
 
 logger = logging.getLogger(__name__)

@@ -38,8 +38,13 @@ TRANSIENT_SQLSTATE_PREFIXES = (
 )
 
 
-def get_constraint_name(error: DBAPIError) -> str | None:
-    return getattr(error.orig and error.orig.__cause__, "constraint_name", None)
+def get_driver_error(error: DBAPIError | PostgresError) -> BaseException | None:
+    """A PreparedQuery raises asyncpg's error, which any other statement wraps twice."""
+    return (error.orig and error.orig.__cause__) if isinstance(error, DBAPIError) else error
+
+
+def get_constraint_name(error: DBAPIError | PostgresError) -> str | None:
+    return getattr(get_driver_error(error), "constraint_name", None)
 
 
 def create_unavailable_error(cause: str) -> UnavailableError:
@@ -60,12 +65,13 @@ def convert_statement_errors() -> Iterator[None]:
         yield
     except StaleDataError as error:
         raise ForbiddenError(CoreErrorCode.FORBIDDEN, "the write matched no row") from error
-    except DBAPIError as error:
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
+    except (DBAPIError, PostgresError) as error:
+        sqlstate = getattr(get_driver_error(error), "sqlstate", None) or ""
+        is_disconnected = isinstance(error, DBAPIError) and error.connection_invalidated
+        if is_disconnected or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
             raise create_unavailable_error(f"SQLSTATE {sqlstate}") from error
         if sqlstate not in ERRORS_BY_SQLSTATE:
             raise
         error_class, code = ERRORS_BY_SQLSTATE[sqlstate]
-        message = f"write refused: SQLSTATE {sqlstate}, constraint {get_constraint_name(error)}"
+        message = f"write rejected: SQLSTATE {sqlstate}, constraint {get_constraint_name(error)}"
         raise error_class(code, message) from error

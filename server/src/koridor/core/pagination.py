@@ -1,9 +1,10 @@
 """Keyset pagination. A cursor holds the sort values of the last row of a page."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import date, datetime
 from functools import cache
+from operator import getitem
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -50,7 +51,7 @@ async def fetch_page(
     """Return one page of ORM instances and the next cursor. `sort_columns` must be a unique key."""
     statement = limit_to_page(statement, query, sort_columns, descending=descending)
     rows = list(await session.scalars(statement))
-    return rows[: query.limit], encode_cursor(rows, query, sort_columns)
+    return split_page(rows, query, sort_columns, get_value=getattr)
 
 
 async def fetch_row_page(
@@ -67,16 +68,20 @@ async def fetch_row_page(
     `statement` must also select `sort_columns`.
     """
     statement = limit_to_page(statement, query, sort_columns, descending=descending)
-    result = await session.execute(statement)
-    keys, rows = list(result.keys()), result.all()
-    items = [dict(zip(keys, row, strict=True)) for row in rows[: query.limit]]
-    return items, encode_cursor(rows, query, sort_columns)
+    rows = await session.fetch_rows(statement)
+    return split_page(rows, query, sort_columns, get_value=getitem)
 
 
 @cache
 def select_fields(model: type[Base], schema: type[ApiModel]) -> AnySelect:
     """Select the attributes of `model` that are fields of `schema`."""
-    return select(*(getattr(model, name) for name in schema.model_fields)).select_from(model)
+    table_columns = model.__table__.columns
+    # A table's own column is the cheapest to run, but only a label names a column_property.
+    columns = [
+        table_columns[name] if name in table_columns else getattr(model, name).label(name)
+        for name in schema.model_fields
+    ]
+    return select(*columns).select_from(model)
 
 
 def limit_to_page(
@@ -91,13 +96,18 @@ def limit_to_page(
     return statement.order_by(*order).limit(query.limit + 1)
 
 
-def encode_cursor(
-    rows: Sequence[object], query: PageQuery, sort_columns: SortColumns
-) -> str | None:
+def split_page(
+    rows: list[Any],
+    query: PageQuery,
+    sort_columns: SortColumns,
+    *,
+    get_value: Callable[[Any, str], object],
+) -> tuple[list[Any], str | None]:
+    """Return the page's rows, and the next cursor if `rows` holds one more."""
     if len(rows) <= query.limit:
-        return None
-    last_values = [getattr(rows[query.limit - 1], column.key) for column in sort_columns]
-    return urlsafe_b64encode(to_json(last_values)).decode()
+        return rows, None
+    last_values = [get_value(rows[query.limit - 1], column.key) for column in sort_columns]
+    return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:

@@ -7,18 +7,20 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, bindparam, column, func, select, text
+from sqlalchemy import Select, bindparam, func, select, text
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, ForbiddenError, NotFoundError
 from koridor.core.models import FacilityRecord, VersionedRecord
+from koridor.core.prepared_query import PreparedQuery
 
 RecordT = TypeVar("RecordT", bound=FacilityRecord)
 
-# SQLAlchemy caches the description of a textual result only if its columns are declared.
-ACQUIRE_LOCKS = text(
-    "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key"
-).columns(column("lock"))
+ACQUIRE_LOCKS = PreparedQuery(
+    text("""
+    SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(CAST(:keys AS text[])) key
+""")
+)
 
 
 @cache
@@ -53,8 +55,9 @@ async def get_record(
 
 async def acquire_advisory_lock(session: Session, *keys: str) -> None:
     """Serialise transactions that share one of `keys`, until this transaction ends."""
+    assert not session.is_read_only, "a read session would release the locks at once"
     # Sorted, so that two transactions with overlapping `keys` cannot deadlock.
-    await session.execute(ACQUIRE_LOCKS, {"keys": sorted(keys)})
+    await session.fetch_rows(ACQUIRE_LOCKS, keys=sorted(keys))
 
 
 async def lock_record(session: Session, model: type[RecordT], record_id: UUID) -> RecordT:

@@ -1,7 +1,7 @@
 """The only places where a transaction begins and commits."""
 
 from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
@@ -13,20 +13,27 @@ from koridor.core.database_errors import convert_connection_errors, convert_stat
 
 @asynccontextmanager
 async def begin_transaction(
-    context: AppContext, engine: AsyncEngine | AsyncConnection
+    context: AppContext, source: AsyncEngine | AsyncConnection
 ) -> AsyncIterator[Session]:
-    session = Session(engine, context)
+    """The connection owns the transaction, so a session that loads no ORM object costs little.
+
+    If `source` is a connection, it stays open.
+    """
+    with convert_connection_errors():
+        connection = await source.connect() if isinstance(source, AsyncEngine) else source
+    session = Session(connection, context)
     with convert_statement_errors():
-        async with AsyncExitStack() as rollback_stack:
-            await rollback_stack.enter_async_context(session)
-            with convert_connection_errors():
-                await session.connection()
+        try:
+            if not session.is_read_only:
+                await connection.begin()
             yield session
             for callback in session.before_commit_callbacks:
                 await callback()
-            await session.commit()
-            # The commit has released the connection, so closing needs no task of its own.
-            rollback_stack.pop_all()
+            await session.flush_changes()
+            if not session.is_read_only:
+                await connection.commit()
+        finally:
+            await (connection.rollback() if connection is source else connection.close())
             session.sync_session.close()
     for callback in session.after_commit_callbacks:
         await run_side_effect(callback)

@@ -52,6 +52,10 @@ SessionDep = Annotated[
 ]
 
 
+# For a GET that writes, or changes a local setting.
+TransactionDep = SessionDep
+
+
 async def get_actor(session: SessionDep) -> Actor:
     actor: Actor = session.info["actor"]
     return actor

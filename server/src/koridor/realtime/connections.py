@@ -8,7 +8,7 @@ from typing import TypeVar
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from koridor.core.access import begin_actor_transaction
+from koridor.core.access import open_read_session
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
 from koridor.core.domain import ClientEvent
@@ -52,7 +52,7 @@ class SocketConnections:
                 get_auth_session_room(claims.auth_session_id),
             ]
             await self._join_rooms(socket_id, identity_rooms)
-            async with begin_actor_transaction(self._context, claims) as (_, actor):
+            async with open_read_session(self._context, claims) as (_, actor):
                 membership_rooms = list_membership_rooms(actor)
         except AppError as error:
             raise SocketRefusedError(error.body.code, serialize_failure(error)) from error

@@ -8,6 +8,8 @@ from pydantic_core import to_json
 from socketio import AsyncManager, AsyncRedisManager, AsyncServer
 from socketio.packet import EVENT, Packet
 
+from koridor.realtime.event_queue import get_event_queue
+
 DISCONNECT_EVENT = "server:disconnect"
 MAX_PACKET_BYTES = 64 * 1024
 # While Redis does not answer, the oldest messages beyond this count are dropped.
@@ -45,13 +47,15 @@ class LocalManager(AsyncManager):  # type: ignore[misc]
         if event == DISCONNECT_EVENT:
             await self._disconnect_rooms(namespace, room)
         else:
-            await self._enqueue_packet(JsonPacket(EVENT, [event, data], namespace), room)
+            self._enqueue_packet(JsonPacket(EVENT, [event, data], namespace), room)
 
-    async def _enqueue_packet(self, packet: JsonPacket, rooms: list[str]) -> None:
-        """A socket's queue never blocks, so AsyncManager's task per recipient is not needed."""
-        message = engineio_packet.Packet(engineio_packet.MESSAGE, packet.encode())
-        for _, connection_id in self.get_participants(packet.namespace, rooms):
-            await self.server.eio.send_packet(connection_id, message)
+    def _enqueue_packet(self, packet: JsonPacket, rooms: list[str]) -> None:
+        text = engineio_packet.Packet(engineio_packet.MESSAGE, packet.encode()).encode()
+        message = {"type": "websocket.send", "text": text}
+        for socket_id, _ in self.get_participants(packet.namespace, rooms):
+            # A socket that closed while it was authenticating is still in its rooms.
+            if environ := self.server.get_environ(socket_id):
+                get_event_queue(environ).put_nowait(message)
 
     async def _disconnect_rooms(self, namespace: str, rooms: list[str]) -> None:
         for socket_id, _ in list(self.get_participants(namespace, rooms)):

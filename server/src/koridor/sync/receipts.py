@@ -2,34 +2,34 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, column, text, update
+from sqlalchemy import text, update
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.prepared_query import PreparedQuery
 from koridor.sync.models import OutboxReceipt
 from koridor.sync.schemas import OutboxResultBase
 
-INSERT_RECEIPT = (
+INSERT_RECEIPT = PreparedQuery(
     text("""
     INSERT INTO outbox_receipts (staff_id, item_id, status, error, superseded_fields, created_at)
     VALUES (:staff_id, :item_id, :status, :error, '{}', now())
     ON CONFLICT DO NOTHING
     RETURNING item_id
 """)
-    .bindparams(bindparam("error", type_=OutboxReceipt.error.type))
-    .columns(column("item_id"))
 )
 
 
 async def insert_receipt(session: Session, *, actor: Actor, result: OutboxResultBase) -> bool:
     """Return False if the item has a receipt. A concurrent duplicate waits for the first to end."""
-    parameters = {
-        "staff_id": actor.id,
-        "item_id": result.id,
-        "status": result.status,
-        "error": result.error.model_dump(mode="json") if result.error else None,
-    }
-    return await session.scalar(INSERT_RECEIPT, parameters) is not None
+    rows = await session.fetch_rows(
+        INSERT_RECEIPT,
+        staff_id=actor.id,
+        item_id=result.id,
+        status=result.status,
+        error=result.error.model_dump_json() if result.error else None,
+    )
+    return bool(rows)
 
 
 async def save_superseded_fields(

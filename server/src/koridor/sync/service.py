@@ -52,7 +52,7 @@ async def commit_outcome(
             apply_item = handler.operations[type(item)]
             edit = await apply_item(session, actor=actor, item=item)
             result.record, result.superseded_fields = edit.record, list(edit.superseded_fields)
-            await session.flush()
+            await session.flush_changes()
             await save_superseded_fields(session, actor=actor, result=result)
         result.record = result.record or await handler.load_record(session, actor, item)
     return result
