@@ -21,7 +21,9 @@ export async function withLargeText(page: Page, action: () => Promise<unknown>):
       return fontScale;
     }
 
-    const elements = document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea");
+    const elements = document.querySelectorAll<HTMLElement>(
+      "[dir=auto], [dir=auto] span, input, textarea",
+    );
     const texts = [...elements].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight, cssText: element.style.cssText };

@@ -91,9 +91,9 @@ export const TEXT_STYLES = {
 /** With large system text, body text doubles. Headings and chips grow less, to leave it room. */
 export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   display: 1,
-  title: 1.3,
-  heading: 1.5,
-  section: 1.8,
+  title: 1.15,
+  heading: 1.3,
+  section: 1.5,
   strong: 2,
   body: 2,
   label: 2,
@@ -101,6 +101,9 @@ export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   small: 1.3,
   tiny: 1.5,
 };
+
+/** Headers, toolbars and toasts do not scroll, so their text grows less than the content's. */
+export const MAX_FIXED_FONT_SCALE = 1.25;
 
 export const RADII = { tile: 13, control: 16, card: 18, sheet: 32 };
 export const GUTTER = 20;

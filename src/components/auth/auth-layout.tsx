@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +18,10 @@ interface AuthLayoutProps {
 /** A dark hero above a rounded sheet. The hero gives up its height first when space is short. */
 export function AuthLayout({ title, message, children, footer }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -33,6 +37,8 @@ export function AuthLayout({ title, message, children, footer }: AuthLayoutProps
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             contentContainerClassName="w-full max-w-content gap-5 self-center px-6 pb-4 pt-8"
           >
             <View className="gap-2">
@@ -43,6 +49,7 @@ export function AuthLayout({ title, message, children, footer }: AuthLayoutProps
             </View>
             {children}
           </ScrollView>
+          <View className={`h-px ${isScrollable ? "bg-outline" : "bg-transparent"}`} />
           <View className="w-full max-w-content gap-1 self-center px-6 pt-2">{footer}</View>
         </View>
       </View>

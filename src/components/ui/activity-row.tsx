@@ -39,8 +39,8 @@ export function ActivityRow({
         <Icon name={icon} size={16} />
       </View>
       <View className="flex-1 gap-1">
-        <View className="min-h-8 flex-row items-center gap-2">
-          <Text variant="caption" color="content-secondary" className="flex-1">
+        <View className="min-h-8 flex-row flex-wrap content-center items-center gap-x-2">
+          <Text variant="caption" color="content-secondary" className="min-w-40 flex-1">
             {summary}
           </Text>
           <ActivityTime {...time} />
@@ -65,8 +65,8 @@ export function CommentRow({
     <View className="flex-row gap-2.5">
       <Avatar staffId={authorId} size={32} />
       <View className="flex-1 gap-0.5 rounded-card bg-surface-raised px-3.5 py-3">
-        <View className="flex-row gap-2">
-          <Text variant="label" className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="label" className="min-w-36 flex-1">
             {getStaffName(authorId)}
           </Text>
           <ActivityTime {...time} />

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
-import type { Tone } from "@/constants/theme";
+import { MAX_FIXED_FONT_SCALE, type Tone } from "@/constants/theme";
 import { useThemeColors } from "@/providers/theme-provider";
 
 interface BannerProps {
@@ -28,7 +28,12 @@ export function Banner({
   const content = (
     <>
       <Icon name={icon} color={tone} size={18} />
-      <Text variant="label" color={tone} className="flex-1">
+      <Text
+        variant="label"
+        color={tone}
+        maxFontSizeMultiplier={action ? MAX_FIXED_FONT_SCALE : 1.5}
+        className="flex-1"
+      >
         {message}
       </Text>
       {onPress && !action && <Icon name="chevronRight" color={tone} size={18} />}
@@ -54,7 +59,13 @@ export function Banner({
           onPress={() => action.onPress()}
           className="justify-center pe-3.5 ps-1 active:opacity-70"
         >
-          <Text variant="label" weight="bold" color={tone} className="underline">
+          <Text
+            variant="label"
+            weight="bold"
+            color={tone}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            className="underline"
+          >
             {action.label}
           </Text>
         </Pressable>

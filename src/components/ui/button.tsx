@@ -69,7 +69,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={20} />
       )}
-      <Text variant="strong" color={color} className="shrink text-center">
+      <Text
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={size === "small" ? 1.3 : 1.5}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import type { SelectOption } from "@/components/ui/option-sheet";
 import { SelectSheet } from "@/components/ui/select-sheet";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { useSheet } from "@/hooks/use-sheet";
 
 interface FilterPillProps {
@@ -27,7 +28,13 @@ export function FilterPill({ label, isSelected, onPress, hasMenu }: FilterPillPr
       <View
         className={`min-h-9 flex-row items-center gap-0.5 rounded-full ps-3.5 ${hasMenu ? "pe-2" : "pe-3.5"} ${isSelected ? "bg-brand" : "bg-surface-raised"}`}
       >
-        <Text variant="label" color={color} numberOfLines={1} className="max-w-48">
+        <Text
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          numberOfLines={1}
+          className="max-w-48"
+        >
           {label}
         </Text>
         {hasMenu && <Icon name="chevronDown" size={18} color={color} />}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "@/components/outbox/sync-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 
 interface ScreenFrameProps {
   header: ReactNode;
@@ -48,7 +49,13 @@ export function Screen({ title, actions, ...frameProps }: ScreenProps): ReactEle
   const header = (
     <>
       <BackButton />
-      <Text role="heading" variant="section" numberOfLines={2} className="flex-1 text-center">
+      <Text
+        role="heading"
+        variant="section"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        numberOfLines={2}
+        className="flex-1 text-center"
+      >
         {title}
       </Text>
       <View className="min-w-11 flex-row justify-end gap-2.5">{actions}</View>
@@ -67,11 +74,22 @@ export function TabScreen({
   const header = (
     <>
       <View className="min-h-[50px] flex-1 justify-center">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
         {typeof subtitle === "string" ? (
-          <Text variant="caption" color="content-secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="content-secondary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : (

@@ -13,8 +13,8 @@ export interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-      <Text role="heading" variant="section" className="max-w-full">
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <Text role="heading" variant="section" className="min-w-[55%] flex-1">
         {title}
       </Text>
       {!!detail && (
@@ -29,7 +29,9 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
           className="-my-2.5 min-h-11 min-w-11 flex-row items-center justify-end gap-1 active:opacity-60"
         >
           {action.icon && <Icon name={action.icon} size={18} />}
-          <Text variant="label">{action.label}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {action.label}
+          </Text>
         </Pressable>
       )}
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 
 export interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
@@ -24,15 +25,16 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-1 py-1 active:opacity-70"
+            // A segment is as wide as its label needs, plus an equal share of the rest.
+            className="shrink grow py-1 active:opacity-70"
           >
             <View
-              className={`min-h-9 grow items-center justify-center rounded-xl px-1 ${isSelected ? "bg-surface-raised" : "bg-surface-inset"}`}
+              className={`min-h-9 grow items-center justify-center rounded-xl px-1.5 ${isSelected ? "bg-surface-raised" : "bg-surface-inset"}`}
             >
               <Text
                 variant="label"
                 color={isSelected ? "content" : "content-secondary"}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import type { SelectOption } from "@/components/ui/option-sheet";
 import { SelectSheet } from "@/components/ui/select-sheet";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { useSheet } from "@/hooks/use-sheet";
 
 interface SubtitleSelectProps<Value> {
@@ -35,7 +36,13 @@ export function SubtitleSelect<Value>({
         onPress={sheet.open}
         className="-mt-[26px] max-w-full flex-row items-center self-start pt-[26px] active:opacity-60"
       >
-        <Text variant="caption" color="content-secondary" numberOfLines={1} className="shrink">
+        <Text
+          variant="caption"
+          color="content-secondary"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          numberOfLines={1}
+          className="shrink"
+        >
           {label}
         </Text>
         {hasMenu && <Icon name="chevronDown" size={18} color="content-secondary" />}

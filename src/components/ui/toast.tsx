@@ -7,6 +7,7 @@ import { convertToAppError, translateError } from "@/api/errors";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { i18n } from "@/locales/i18n";
 
 const TOAST_ICONS = { success: "check", info: "info", warning: "error", danger: "error" } as const;
@@ -20,7 +21,7 @@ export interface Notice {
   action?: { label: string; onPress: () => void };
 }
 
-/** Shows `notices` one below the other, in place of what is showing. */
+/** Shows `notices` in one card, in place of what is showing. */
 export function showToasts(notices: Notice[]): void {
   const visibilityTime = notices.some(({ tone }) => tone) ? NOTICE_DURATION_MS : 2500;
   Toast.show({ type: "default", props: { notices }, visibilityTime });
@@ -43,50 +44,51 @@ export function showErrorToast(cause: unknown, onRetry?: () => void): void {
   showToast({ tone: "danger", message: translateError(error), action });
 }
 
-function ToastCard({ message, title, tone = "success", action }: Notice): ReactElement {
+function NoticeRow({ message, title, tone = "success", action }: Notice): ReactElement {
   return (
-    <View className="w-full max-w-content px-4">
-      <View
-        role="alert"
-        className="flex-row items-center gap-2 rounded-card border border-outline bg-surface-raised p-3"
-        style={{ boxShadow: "0 8px 24px rgba(0, 0, 0, 0.16)" }}
+    <View role="alert" className="flex-row flex-wrap items-center justify-end gap-2">
+      <Pressable
+        onPress={hideToast}
+        className="min-w-52 flex-1 flex-row items-center gap-3 active:opacity-60"
       >
-        <Pressable
-          onPress={hideToast}
-          className="flex-1 flex-row items-center gap-3 active:opacity-60"
-        >
-          <IconTile icon={TOAST_ICONS[tone]} tone={tone} size={36} />
-          <View className="flex-1">
-            {!!title && (
-              <Text variant="label" numberOfLines={1}>
-                {title}
-              </Text>
-            )}
-            <Text variant={title ? "caption" : "label"}>{message}</Text>
-          </View>
-        </Pressable>
-        {action && (
-          <Button
-            label={action.label}
-            variant="secondary"
-            size="small"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+        <IconTile icon={TOAST_ICONS[tone]} tone={tone} size={36} />
+        <View className="flex-1">
+          {!!title && (
+            <Text variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+          <Text variant={title ? "caption" : "label"} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {message}
+          </Text>
+        </View>
+      </Pressable>
+      {action && (
+        <Button
+          label={action.label}
+          variant="secondary"
+          size="small"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
 const TOAST_CONFIG = {
   default: ({ props }: { props: { notices: Notice[] } }) => (
-    <View className="w-full items-center gap-2">
-      {props.notices.map((notice, index) => (
-        <ToastCard key={index} {...notice} />
-      ))}
+    <View className="w-full max-w-content px-4">
+      <View
+        className="gap-3 rounded-card border border-outline bg-surface-raised p-3"
+        style={{ boxShadow: "0 8px 24px rgba(0, 0, 0, 0.24)" }}
+      >
+        {props.notices.map((notice, index) => (
+          <NoticeRow key={index} {...notice} />
+        ))}
+      </View>
     </View>
   ),
 };

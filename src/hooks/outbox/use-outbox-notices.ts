@@ -48,10 +48,10 @@ export function useOutboxNotices(): void {
         onPress: () => navigation.navigate("Outbox"),
       };
       showToasts(
-        buildNotices(session, shownEntries).map((notice) => ({
+        buildNotices(session, shownEntries).map((notice, index, notices) => ({
           ...notice,
           tone: "warning",
-          action,
+          action: index === notices.length - 1 ? action : undefined,
         })),
       );
     });
