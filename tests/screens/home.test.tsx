@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { TaskRead } from "@/api/generated/api.schemas";
+import type { HomeSummary, TaskRead } from "@/api/generated/api.schemas";
 
 import { DIRECTORY_ROUTES } from "../support/directory";
 import { mockApi } from "../support/fake-api";
@@ -10,9 +10,19 @@ import { buildTicket } from "../support/tickets";
 
 const TEAM_TASK = buildTask({ id: "team-task", title: "Count linen", teamId: "team" });
 
-async function renderHome(staffId: string, tasks: TaskRead[] = []) {
+const SUMMARY: HomeSummary = {
+  generatedAt: "2019-12-31T00:00:00Z",
+  tasks: { assigneeId: "nurse", activeCount: 1, overdueCount: 0, doneCount: 0 },
+  month: { startAt: "2019-12-01T00:00:00+03:00", startDate: "2019-12-01", endDate: "2019-12-31" },
+  openTicketCount: 0,
+  departments: [],
+  setup: null,
+};
+
+async function renderHome(staffId: string, tasks: TaskRead[] = [], summary = SUMMARY) {
   mockApi({
     ...DIRECTORY_ROUTES,
+    "GET /home": () => summary,
     "GET /tasks/offline-set": () => ({ items: tasks, nextCursor: null }),
     "GET /tickets/offline-set": () => ({ items: [buildTicket()], nextCursor: null }),
   });
@@ -39,25 +49,38 @@ test("a technician sees an unclaimed ticket", async () => {
 });
 
 test("the overdue count includes a task that became overdue after the summary", async () => {
-  const tasks = { assigneeId: "nurse", activeCount: 1, overdueCount: 0, doneCount: 0 };
-  const summary = {
-    generatedAt: "2019-12-31T00:00:00Z",
-    tasks,
-    month: {},
-    openTicketCount: 0,
-    departments: [],
-    setup: null,
-  };
-  mockApi({
-    ...DIRECTORY_ROUTES,
-    "GET /home": () => summary,
-    "GET /tasks/offline-set": () => ({
-      items: [buildTask({ dueAt: "2020-01-01T00:00:00Z" })],
-      nextCursor: null,
-    }),
-  });
-
-  await renderApp("");
+  await renderHome("nurse", [buildTask({ dueAt: "2020-01-01T00:00:00Z" })]);
 
   expect(await screen.findByRole("button", { name: "Overdue tasks: 1" })).toBeOnTheScreen();
+});
+
+test.each([{ dueAt: "2020-01-01T00:00:00Z" }, { priority: "urgent" as const }])(
+  "a task with %j precedes the shortcuts, and an ordinary one follows them",
+  async (overrides) => {
+    const urgentTask = buildTask({ id: "urgent", title: "Check oxygen", ...overrides });
+    await renderHome("nurse", [buildTask({ title: "Count linen" }), urgentTask]);
+    await screen.findByText("Count linen");
+
+    const texts = screen.getAllByText(/^(Check oxygen|Report fault|Count linen)$/);
+
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      "Check oxygen",
+      "Report fault",
+      "Count linen",
+    ]);
+  },
+);
+
+test("only a department with due tasks or a cost has a tile", async () => {
+  const completion = { count: 0, total: 0 };
+  const departments = [
+    { departmentId: "department", completion, maintenanceCost: "0.00" },
+    { departmentId: "other-department", completion, maintenanceCost: "120.00" },
+  ];
+
+  await renderHome("admin", [], { ...SUMMARY, departments });
+
+  expect(await screen.findByLabelText(/task completion this month/)).toHaveAccessibleName(
+    "Radiology, task completion this month: No tasks due",
+  );
 });

@@ -27,7 +27,7 @@ export function DepartmentCard({ tile, month }: DepartmentCardProps): ReactEleme
   const { departmentId, completion } = tile;
   const department = useDirectory().getDepartment(departmentId)?.name;
   const cost = useFormatters().formatMoney(tile.maintenanceCost, 0);
-  const rate = formatRate(completion);
+  const rate = completion.total === 0 ? t("home.noTasksDue") : formatRate(completion);
 
   return (
     <Card isPadded={false} className="flex-1">
@@ -40,13 +40,21 @@ export function DepartmentCard({ tile, month }: DepartmentCardProps): ReactEleme
         <Text variant="strong" numberOfLines={2} className="grow">
           {department}
         </Text>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="heading">{rate}</Text>
-          <Text variant="small" weight="regular" color="content-secondary">
-            {formatFraction(completion)}
+        {completion.total === 0 ? (
+          <Text variant="caption" color="content-secondary">
+            {rate}
           </Text>
-        </View>
-        <ProgressBar ratio={computeRate(completion) ?? 0} />
+        ) : (
+          <>
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+              <Text variant="heading">{rate}</Text>
+              <Text variant="small" weight="regular" color="content-secondary">
+                {formatFraction(completion)}
+              </Text>
+            </View>
+            <ProgressBar ratio={computeRate(completion) ?? 0} />
+          </>
+        )}
       </Pressable>
       <Pressable
         role="button"

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { HomeSummary } from "@/api/generated/api.schemas";
+import type { DepartmentTile, HomeSummary } from "@/api/generated/api.schemas";
 import { DepartmentCard } from "@/components/home/department-card";
 import { Button } from "@/components/ui/button";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -12,12 +12,16 @@ import { useDirectory } from "@/providers/directory-provider";
 const COLLAPSED_TILE_COUNT = 6;
 const TILES_PER_ROW = 2;
 
+function hasFigures({ completion, maintenanceCost }: DepartmentTile): boolean {
+  return completion.total > 0 || Number(maintenanceCost) > 0;
+}
+
 export function DepartmentsSection({ summary }: { summary: HomeSummary }): ReactElement | null {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // The directory's departments are sorted by name.
   const tiles = useDirectory().managedDepartments.flatMap(({ id }) =>
-    summary.departments.filter(({ departmentId }) => departmentId === id),
+    summary.departments.filter((tile) => tile.departmentId === id && hasFigures(tile)),
   );
   const visibleTiles = isExpanded ? tiles : tiles.slice(0, COLLAPSED_TILE_COUNT);
 

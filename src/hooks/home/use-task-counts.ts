@@ -1,9 +1,9 @@
 import type { HomeSummary } from "@/api/generated/api.schemas";
+import { OWN_TASKS } from "@/hooks/home/use-own-tasks";
 import { useTaskList } from "@/hooks/tasks/use-task-list";
 import { isScopeInOfflineSet, type TaskFilter } from "@/lib/tasks/task-filter";
 import { useDirectory } from "@/providers/directory-provider";
 
-const OWN_TASKS: TaskFilter = { scope: "mine", status: "active" };
 const DEPARTMENT_TASKS: TaskFilter = { scope: "department", status: "active" };
 
 /** Counts on the phone where it has every task, so that the figures follow the cards and the clock. */

@@ -15,6 +15,7 @@ export const home = {
   },
   lastUpdated: "Last updated {{time}}",
   shortcuts: { reportFault: "Report fault", leave: "Leave", staff: "Staff" },
+  urgentTasks: "Urgent or overdue",
   nextTasks: "Your next tasks",
   nextTickets: "Your maintenance jobs",
   unclaimedTasks: "Waiting for your team",
@@ -22,6 +23,7 @@ export const home = {
   seeAll: "See all",
   departments: "Departments",
   showAllDepartments: "Show all {{count}} departments",
+  noTasksDue: "No tasks due",
   departmentCompletion: "{{department}}, task completion this month: {{rate}}",
   departmentCost: "{{department}}, maintenance cost this month: {{cost}}",
   setup: {

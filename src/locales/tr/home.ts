@@ -17,6 +17,7 @@ export const home: typeof en.home = {
   },
   lastUpdated: "Son güncelleme {{time}}",
   shortcuts: { reportFault: "Arıza bildir", leave: "İzin", staff: "Personel" },
+  urgentTasks: "Acil ve gecikenler",
   nextTasks: "Sıradaki görevleriniz",
   nextTickets: "İş emirleriniz",
   unclaimedTasks: "Ekibinizi bekleyenler",
@@ -24,6 +25,7 @@ export const home: typeof en.home = {
   seeAll: "Tümü",
   departments: "Birimler",
   showAllDepartments: "{{count}} birimin tümünü göster",
+  noTasksDue: "Bitmesi gereken görev yok",
   departmentCompletion: "{{department}}, bu ay görev tamamlama: {{rate}}",
   departmentCost: "{{department}}, bu ay bakım maliyeti: {{cost}}",
   setup: {
