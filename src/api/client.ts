@@ -77,7 +77,7 @@ async function performRequest<T>(config: AxiosRequestConfig, accessToken?: strin
       throw new AppError(0, { code: "offline", message: `${config.url} returned a web page` });
     }
     setServerReachable(true);
-    // A file may come from the system's HTTP cache, with its original date.
+    // A download can take minutes, which makes its date a poor measure of the clock.
     if (!config.responseType) recordServerTime(Date.parse(response.headers.date), requestedAt);
     return response.data;
   } catch (cause) {

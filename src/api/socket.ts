@@ -30,7 +30,7 @@ export function createSocket(tokenManager: TokenManager): Socket {
     transports: ["websocket"],
     autoConnect: false,
     forceNew: true,
-    // The library does not reconnect after a refusal or a server-side disconnect, so
+    // The library does not reconnect after a rejection or a server-side disconnect, so
     // maintainConnection handles every case.
     reconnection: false,
     timeout: REQUEST_TIMEOUT_MS,
@@ -108,7 +108,7 @@ export function maintainConnection(socket: Socket, tokenManager: TokenManager): 
     }
   });
   const refreshTimer = setInterval(() => {
-    // After a failure the token expires, and the refused reconnect refreshes it.
+    // After a failure the token expires, and the rejected reconnect refreshes it.
     if (socket.connected) tokenManager.refreshTokens().catch(() => undefined);
   }, TOKEN_REFRESH_INTERVAL_MS);
   updateConnection();

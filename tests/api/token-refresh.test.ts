@@ -34,7 +34,7 @@ test("five simultaneous 401s cause one refresh and five successful retries", asy
 });
 
 test.each(["invalid_token", "account_deactivated"])(
-  "a refresh refused with %s is reported",
+  "a refresh rejected with %s is reported",
   async (code) => {
     handleRefresh.mockImplementation((request) =>
       Promise.reject(createHttpError(request, 401, code)),
