@@ -7,11 +7,11 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, bindparam, func, select, text
+from sqlalchemy import Select, bindparam, func, insert, select, text
 
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, ForbiddenError, NotFoundError
-from koridor.core.models import FacilityRecord, VersionedRecord
+from koridor.core.models import Base, FacilityRecord, VersionedRecord
 from koridor.core.prepared_query import PreparedQuery
 
 RecordT = TypeVar("RecordT", bound=FacilityRecord)
@@ -51,6 +51,16 @@ async def get_record(
     if await session.scalar(select(func.has_record(model.__tablename__, record_id))):
         raise ForbiddenError(CoreErrorCode.FORBIDDEN, f"access to {description} is denied")
     raise NotFoundError(CoreErrorCode.NOT_FOUND, f"{description} does not exist")
+
+
+@cache
+def prepare_insert(model: type[Base], column_names: tuple[str, ...]) -> PreparedQuery:
+    return PreparedQuery(insert(model).values({name: bindparam(name) for name in column_names}))
+
+
+async def insert_row(session: Session, model: type[Base], values: Mapping[str, object]) -> None:
+    """Insert without an ORM object, and so without the model's Python-side defaults."""
+    await session.fetch_rows(prepare_insert(model, tuple(values)), **values)
 
 
 async def acquire_advisory_lock(session: Session, *keys: str) -> None:

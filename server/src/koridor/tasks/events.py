@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 
 from koridor.core.actor import Actor
 from koridor.core.database import Session
+from koridor.core.records import insert_row
 from koridor.realtime.events import emit_event
 from koridor.realtime.rooms import get_admins_room, get_department_room, get_staff_room
 from koridor.sync.schemas import OutboxItemBase
@@ -30,21 +31,23 @@ async def publish_task_change(
     payloads: Mapping[TaskEventKind, TaskEventPayload],
 ) -> TaskChange:
     """Append one history event per entry of `payloads`, and send the task to its readers."""
-    await session.flush()
+    await session.flush_changes()
     events = [
-        TaskEvent(
-            id=uuid4(),
-            facility_id=task.facility_id,
-            task_id=task.id,
-            actor_id=actor.id,
-            outbox_item_id=item.id,
-            kind=kind,
-            payload=payload.model_dump(mode="json", exclude_none=True) | {"version": task.version},
-            at=item.updated_at,
-        )
+        {
+            "id": uuid4(),
+            "facility_id": task.facility_id,
+            "task_id": task.id,
+            "actor_id": actor.id,
+            "outbox_item_id": item.id,
+            "kind": kind,
+            "payload": payload.model_dump(mode="json", exclude_none=True)
+            | {"version": task.version},
+            "at": item.updated_at,
+        }
         for kind, payload in payloads.items()
     ]
-    session.add_all(events)
+    for event in events:
+        await insert_row(session, TaskEvent, event)
     change = TaskChange.model_validate({"task": task, "events": events})
     rooms = list_reader_rooms(task)
     if task.is_rostered:
