@@ -42,7 +42,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise scan every imported module and pause all requests.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    with run_scheduler(context, [job for domain in DOMAINS for job in domain.jobs]):
+    jobs = [job for domain in DOMAINS for job in domain.jobs]
+    with run_scheduler(context, jobs + app.state.sockets.list_jobs()):
         logger.info("worker started")
         if context.settings.public_url is None:
             logger.warning("PUBLIC_URL is not set, so many mail clients will not open the links")
@@ -78,7 +79,7 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
-    register_socket_handlers(
+    app.state.sockets = register_socket_handlers(
         context, [event for domain in DOMAINS for event in domain.client_events]
     )
     app.add_middleware(WebSocketDispatchMiddleware, socket_server=context.socket_server)

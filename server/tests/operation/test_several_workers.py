@@ -78,6 +78,16 @@ async def test_deactivation_disconnects_a_client_on_another_worker(
     assert await remote_socket.wait_for_event("disconnect") == "server disconnect"
 
 
+async def test_worker_finds_a_deactivation_that_redis_did_not_deliver(
+    hospital, remote_socket, nurse
+):
+    await hospital.execute_owner_sql(
+        "UPDATE staff SET is_active = false WHERE id = :id", id=nurse.id
+    )
+
+    assert await remote_socket.wait_for_event("disconnect") == "server disconnect"
+
+
 async def test_rate_limit_is_shared_by_the_workers(first_worker, second_worker, nurse):
     workers = [first_worker, second_worker] * 3
 

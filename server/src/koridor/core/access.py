@@ -1,7 +1,8 @@
 """Transactions under row security, on behalf of the holder of an access token."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import text
@@ -23,6 +24,14 @@ from koridor.core.tokens import AccessClaims, create_invalid_token_error
 from koridor.core.transactions import begin_transaction
 
 SET_ACTOR = PreparedQuery(text("SELECT * FROM set_actor(:staff_id, :auth_session_id, :is_local)"))
+SELECT_VALID_ACTORS = PreparedQuery(
+    text("""
+    SELECT *
+    FROM unnest(CAST(:staff_ids AS uuid[]), CAST(:session_ids AS uuid[])) AS _(staff_id, session_id)
+    CROSS JOIN set_actor(staff_id, session_id, true)
+    WHERE is_active AND has_valid_session
+""")
+)
 
 
 def create_deactivated_error(staff_id: UUID) -> UnauthorizedError:
@@ -75,14 +84,30 @@ async def set_actor(session: Session, claims: AccessClaims) -> Actor:
         auth_session_id=claims.auth_session_id,
         is_local=not session.is_read_only,
     )
-    row = rows[0] if rows else None
-    if row is not None and not row["is_active"]:
+    if rows and not rows[0]["is_active"]:
         raise create_deactivated_error(claims.staff_id)
-    if row is None or not row["has_valid_session"]:
+    if not rows or not rows[0]["has_valid_session"]:
         raise create_invalid_token_error(f"session {claims.auth_session_id} is revoked")
+    return build_actor(claims.staff_id, claims.auth_session_id, rows[0])
+
+
+async def load_valid_actors(
+    context: AppContext, all_claims: Sequence[AccessClaims]
+) -> dict[UUID, Actor]:
+    """Return the actors by sign-in session, without those that are deactivated or revoked."""
+    async with begin_transaction(context, context.database.restricted_engine) as session:
+        rows = await session.fetch_rows(
+            SELECT_VALID_ACTORS,
+            staff_ids=[claims.staff_id for claims in all_claims],
+            session_ids=[claims.auth_session_id for claims in all_claims],
+        )
+    return {row["session_id"]: build_actor(row["staff_id"], row["session_id"], row) for row in rows}
+
+
+def build_actor(staff_id: UUID, auth_session_id: UUID, row: Mapping[str, Any]) -> Actor:
     return Actor(
-        id=claims.staff_id,
-        auth_session_id=claims.auth_session_id,
+        id=staff_id,
+        auth_session_id=auth_session_id,
         facility_id=row["facility_id"],
         department_id=row["department_id"],
         roles=frozenset(map(Role, row["roles"])),

@@ -2,16 +2,17 @@
 
 import asyncio
 from collections.abc import Sequence
+from datetime import timedelta
 from functools import partial
 from typing import TypeVar
 
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from koridor.core.access import open_read_session
+from koridor.core.access import load_valid_actors, open_read_session
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
-from koridor.core.domain import ClientEvent
+from koridor.core.domain import ClientEvent, ScheduledJob
 from koridor.core.errors import AppError, create_rate_limit_error
 from koridor.core.schemas import ApiModel
 from koridor.core.tokens import AccessClaims, create_invalid_token_error, decode_access_token
@@ -23,6 +24,7 @@ PayloadT = TypeVar("PayloadT", bound=ApiModel)
 
 # Each socket receives its own copy of every event.
 MAX_SOCKETS_PER_PERSON = 20
+ACCESS_CHECK_INTERVAL = timedelta(seconds=10)
 
 
 def parse_payload(payload_type: type[PayloadT], arguments: Sequence[object]) -> PayloadT:
@@ -41,6 +43,7 @@ class SocketConnections:
         self._context = context
         self._server = context.socket_server
         self._claims: dict[str, AccessClaims] = {}
+        self._membership_rooms: dict[str, set[str]] = {}
         self._expiry_timers: dict[str, asyncio.TimerHandle] = {}
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
@@ -60,10 +63,27 @@ class SocketConnections:
         if not all(self._is_in_room(socket_id, room) for room in identity_rooms):
             raise SocketRefusedError(f"access of socket {socket_id} changed during authentication")
         await self._join_rooms(socket_id, membership_rooms)
+        self._membership_rooms[socket_id] = set(membership_rooms)
         self._store_claims(socket_id, claims)
 
     async def handle_disconnect(self, socket_id: str, _reason: object = None) -> None:
         self._remove_claims(socket_id)
+        self._membership_rooms.pop(socket_id, None)
+
+    def list_jobs(self) -> list[ScheduledJob]:
+        """A change of access reaches another worker through Redis, which may lose it."""
+        if self._context.settings.redis_url is None:
+            return []
+        return [ScheduledJob(self.disconnect_outdated_sockets, ACCESS_CHECK_INTERVAL)]
+
+    async def disconnect_outdated_sockets(self, context: AppContext) -> None:
+        claims_by_socket = dict(self._claims)
+        actors = await load_valid_actors(context, list(claims_by_socket.values()))
+        for socket_id, claims in claims_by_socket.items():
+            actor = actors.get(claims.auth_session_id)
+            rooms = set(list_membership_rooms(actor)) if actor else None
+            if self._membership_rooms.get(socket_id, rooms) != rooms:
+                await self._server.disconnect(socket_id, ignore_queue=True)
 
     async def handle_token_refresh(self, socket_id: str, *arguments: object) -> object:
         try:
@@ -121,7 +141,9 @@ class SocketConnections:
             self._expiry_timers.pop(socket_id).cancel()
 
 
-def register_socket_handlers(context: AppContext, client_events: Sequence[ClientEvent]) -> None:
+def register_socket_handlers(
+    context: AppContext, client_events: Sequence[ClientEvent]
+) -> SocketConnections:
     connections = SocketConnections(context)
     server = context.socket_server
     server.on("connect", connections.handle_connect)
@@ -129,3 +151,4 @@ def register_socket_handlers(context: AppContext, client_events: Sequence[Client
     server.on("auth:refresh", connections.handle_token_refresh)
     for event in client_events:
         server.on(event.name, partial(connections.handle_event, event))
+    return connections
