@@ -95,7 +95,7 @@ async def test_batch_cut_off_by_the_rate_applies_once_when_resent(
 
 
 async def test_replay_of_500_rejected_edits_meets_no_limit(nurse):
-    """A refused edit takes two transactions, and an accepted one takes one."""
+    """A rejected edit takes two transactions, and an accepted one takes one."""
     batches = [
         [build_item("task.comment", uuid4(), {"text": "a"}) for _ in range(100)] for _ in range(5)
     ]

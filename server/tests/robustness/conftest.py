@@ -44,7 +44,7 @@ async def send_request(restore_snapshot):
         return response
 
     yield send_and_restore
-    # A refused request can write too, as a wrong sign-in code counts its attempt.
+    # A rejected request can write too, as a wrong sign-in code counts its attempt.
     await restore_snapshot()
 
 

@@ -63,7 +63,7 @@ async def test_no_random_request_causes_a_server_error(operation, values, list_f
 
 @pytest.mark.parametrize("operation", list_operation_names("date"), indirect=True)
 async def test_no_extreme_period_causes_a_server_error(operation, values, list_failures):
-    """One extreme date alone is refused for its distance from the request's other dates."""
+    """One extreme date alone is rejected for its distance from the request's other dates."""
     requests = [build_example(operation.schema, values | period) for period in EXTREME_PERIODS]
 
     assert await list_failures(requests) == []

@@ -54,7 +54,7 @@ class BoundedExecutor:
         try:
             return await asyncio.wrap_future(pool.submit(function, *args, **kwargs))
         except BrokenExecutor:
-            # After one of its processes is killed, a pool refuses every job.
+            # After one of its processes is killed, a pool rejects every job.
             if self._pool is pool:
                 self._pool = None
             raise

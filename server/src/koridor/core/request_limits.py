@@ -16,7 +16,7 @@ from limits.aio.strategies import FixedWindowRateLimiter
 from koridor.core.errors import RateLimitError, create_rate_limit_error
 
 RETRY_AFTER_SECONDS = 2
-# Paces a caller who ignores Retry-After, because the refused call still holds its slot.
+# Paces a caller who ignores Retry-After, because the rejected call still holds its slot.
 REJECTION_DELAY_SECONDS = 0.05
 
 

@@ -39,7 +39,7 @@ def normalize_email(value: object) -> object:
 
 
 def require_ascii_local_part(email: str) -> str:
-    """Most mail servers refuse an address such as `alı@…`, which is nearly always a typing slip."""
+    """Most mail servers reject an address such as `alı@…`, which is nearly always a typing slip."""
     if not email.rpartition("@")[0].isascii():
         raise ValueError("the part before @ must contain only ASCII characters")
     return email
