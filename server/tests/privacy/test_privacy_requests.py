@@ -69,6 +69,25 @@ async def test_request_and_completion_are_audited(admin, nurse):
     ]
 
 
+@pytest.mark.parametrize("kind", ["data", "deletion"])
+async def test_repeated_completion_gives_the_first_result(admin, nurse, kind):
+    request_id = await create_request(nurse, kind)
+    first_result = (await complete_request(admin, request_id)).json()
+
+    result = (await complete_request(admin, request_id)).json()
+
+    assert result["completedAt"] == first_result["completedAt"]
+
+
+async def test_repeated_withdrawal_notifies_once(admin, nurse, request_id, list_pushes):
+    await nurse.post(f"/privacy-requests/{request_id}/withdraw")
+
+    response = await nurse.post(f"/privacy-requests/{request_id}/withdraw")
+
+    kinds = [push.kind for push in await list_pushes(admin)]
+    assert (response.status_code, kinds.count("privacy_request_withdrawn")) == (200, 1)
+
+
 async def test_withdrawn_request_cannot_be_completed(admin, nurse, request_id):
     await nurse.post(f"/privacy-requests/{request_id}/withdraw")
 

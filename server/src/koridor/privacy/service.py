@@ -55,6 +55,8 @@ async def withdraw_privacy_request(
     await require_requester(session, actor=actor, staff_id=request.staff_id)
     await lock_privacy_requests(session, staff_id=request.staff_id)
     await session.refresh(request)
+    if request.status == PrivacyRequestStatus.WITHDRAWN:
+        return PrivacyRequestRead.model_validate(request)
     require_pending_request(request)
     request.status = PrivacyRequestStatus.WITHDRAWN
     publish_request_change(session, actor, request, AuditAction.PRIVACY_REQUEST_WITHDRAWN)
@@ -65,7 +67,7 @@ async def withdraw_privacy_request(
 async def complete_privacy_request(
     session: Session, *, actor: Actor, request_id: UUID
 ) -> PrivacyRequestRead:
-    """Release the personal data file, or anonymise the person."""
+    """Release the personal data file, or anonymise the person. A repeat changes nothing."""
     actor.require_admin()
     # Row security confirms that the request belongs to the admin's facility.
     staff_id = (await get_record(session, PrivacyRequest, request_id)).staff_id
@@ -73,6 +75,8 @@ async def complete_privacy_request(
         await lock_staff_administration(owner_session, actor=actor)
         await lock_privacy_requests(owner_session, staff_id=staff_id)
         request = await owner_session.get_one(PrivacyRequest, request_id)
+        if request.status == PrivacyRequestStatus.COMPLETED:
+            return PrivacyRequestRead.model_validate(request)
         require_pending_request(request)
         if request.kind == PrivacyRequestKind.DELETION:
             await require_no_pending_data_request(owner_session, staff_id=staff_id)
