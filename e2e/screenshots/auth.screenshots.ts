@@ -16,10 +16,12 @@ test("sign-in", async ({ openPhone, captureScreen, t }) => {
   await phone.fillField(t("auth.code"), "482");
   await captureScreen(phone, "auth/code");
   await enterMailedCode(phone, email, t("auth.code"));
-  await phone.pressButton(t("auth.createFacility"));
+  await phone.pressButton(t("common.continue"));
   await captureScreen(phone, "auth/create-facility");
   await phone.fillField(t("auth.facilityName"), "Liman Tıp Merkezi");
   await phone.fillField(t("auth.yourName"), "Deniz Ak");
+  await phone.pressButton(t("common.continue"));
+  await captureScreen(phone, "auth/facility-rules");
   await phone.pressButton(t("auth.createFacility"));
   await phone.chooseOption(t("auth.device.personal"));
   await captureScreen(phone, "auth/device-type");

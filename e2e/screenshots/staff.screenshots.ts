@@ -75,6 +75,11 @@ test("account states", async ({ hospital, openPhone, captureScreen, t }) => {
   await captureScreen(phone, "staff/last-admin");
 });
 
+test("an admin's own profile", async ({ hospital, openPhone, captureScreen }) => {
+  const phone = await openPhone(hospital.admin, `/staff/${hospital.admin.id}`);
+  await captureScreen(phone, "staff/admin-profile");
+});
+
 test("facility settings", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.admin, "/settings/facility");
   await captureScreen(phone, "directory/facility");

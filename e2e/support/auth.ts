@@ -77,6 +77,7 @@ export async function signUpFacility(phone: Phone) {
   await signInWithCode(phone, createUniqueEmail());
   await phone.fillField("Facility name", "Liman Clinic");
   await phone.fillField("Your full name", "Deniz Ak");
+  await phone.pressButton("Continue");
   await phone.pressButton("Create facility");
   await completeFirstSignIn(phone);
 }

@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
+import { convertToAppError } from "@/api/errors";
 import { CarryOverPolicy, EmploymentType, LeaveCounting } from "@/api/generated/api.schemas";
 import { API_LIMITS } from "@/api/generated/limits";
 import { AuthLayout } from "@/components/auth/auth-layout";
@@ -32,6 +34,7 @@ const schema = z.object({
   workerCarryOver: z.enum(CarryOverPolicy).optional(),
 });
 
+/** Asks for the names and then for the rules, so that a small phone shows every question. */
 export function CreateFacilityStep({
   onSubmit,
   onJoinInstead,
@@ -51,57 +54,84 @@ export function CreateFacilityStep({
       workerCarryOver: "none",
     },
   });
-  const submit = useFormSubmit(form, onSubmit);
+  const [isNamed, setIsNamed] = useState(false);
+  const submit = useFormSubmit(form, (values) =>
+    onSubmit(values).catch((cause: unknown) => {
+      // The server can reject only the typed names, whose fields are in the first step.
+      if (convertToAppError(cause).params.field) setIsNamed(false);
+      throw cause;
+    }),
+  );
+  const confirmNames = form.handleSubmit(() => setIsNamed(true));
+
+  if (!isNamed) {
+    return (
+      <AuthLayout
+        title={t("auth.createFacilityTitle")}
+        message={t("auth.createFacilityMessage")}
+        footer={
+          <>
+            <Button label={t("common.continue")} onPress={() => confirmNames()} />
+            <Button label={t("auth.joinInstead")} variant="plain" onPress={onJoinInstead} />
+          </>
+        }
+      >
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t("auth.facilityName")}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={form.control}
+          name="adminFullName"
+          label={t("auth.yourName")}
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+      </AuthLayout>
+    );
+  }
 
   return (
     <AuthLayout
-      title={t("auth.createFacilityTitle")}
-      message={t("auth.createFacilityMessage")}
+      title={t("staff.employment.setupTitle")}
+      message={t("staff.employment.setupMessage")}
       footer={
-        <>
+        <View className="flex-row gap-3">
+          <Button label={t("common.back")} variant="secondary" onPress={() => setIsNamed(false)} />
           <Button
             label={t("auth.createFacility")}
+            className="flex-1"
             isLoading={submit.isRunning}
             onPress={submit.runAction}
           />
-          <Button label={t("auth.joinInstead")} variant="plain" onPress={onJoinInstead} />
-        </>
+        </View>
       }
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t("auth.facilityName")}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={form.control}
-        name="adminFullName"
-        label={t("auth.yourName")}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
-      <FormSelectField
-        control={form.control}
-        name="leaveCounting"
-        label={t("directory.leaveCounting.label")}
-        options={leaveCountingOptions}
-      />
-      <FormSelectField
-        control={form.control}
-        name="employmentType"
-        label={t("staff.employment.defaultType")}
-        options={typeOptions}
-      />
-      {(["civilServant", "worker"] as const).map((type) => (
+      <View className="gap-2.5">
         <FormSelectField
-          key={type}
           control={form.control}
-          name={`${type}CarryOver`}
-          label={t(`staff.employment.carryOver.${type}`)}
-          options={carryOverOptions}
+          name="employmentType"
+          label={t("staff.employment.defaultType")}
+          options={typeOptions}
         />
-      ))}
+        <FormSelectField
+          control={form.control}
+          name="leaveCounting"
+          label={t("directory.leaveCounting.label")}
+          options={leaveCountingOptions}
+        />
+        {(["civilServant", "worker"] as const).map((type) => (
+          <FormSelectField
+            key={type}
+            control={form.control}
+            name={`${type}CarryOver`}
+            label={t(`staff.employment.carryOver.${type}`)}
+            options={carryOverOptions}
+          />
+        ))}
+      </View>
     </AuthLayout>
   );
 }

@@ -32,7 +32,7 @@ export const auth = {
   noMembershipHint: "Give your admin this address",
   backToSignIn: "Back to sign-in",
   createFacilityTitle: "Set up your facility",
-  createFacilityMessage: "You will be its admin. Also choose its leave and employment rules below.",
+  createFacilityMessage: "You will be its admin.",
   facilityName: "Facility name",
   yourName: "Your full name",
   createFacility: "Create facility",

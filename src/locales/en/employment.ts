@@ -1,15 +1,18 @@
 export const employment = {
   rules: "Employment and leave",
   rulesSaved: "The rules are saved.",
+  rulesHint: "Usual type and leave carry-over",
+  setupTitle: "Choose your rules",
+  setupMessage: "You can change them later in Settings.",
   type: "Employment type",
   types: { civil_servant: "Civil servant", worker: "Worker" },
   typeDescriptions: {
-    civil_servant: "Law 657: excess hours by the month",
-    worker: "Labour Law 4857: breaks deducted, excess hours by the week",
+    civil_servant: "Law 657: 40 hours a week, at least 20 days of leave",
+    worker: "Labour Law 4857: 45 hours a week, at least 14 days of leave",
   },
   defaultType: "Usual employment type",
   defaultTypeHint:
-    "Applies from the start of this month to everyone whose profile names no other type.",
+    "Sets the hours and leave of everyone whose profile names no other type, from the start of this month.",
   facilityDefault: "Facility default ({{type}})",
   staffNumber: "Staff number",
   numberValue: "No. {{staffNumber}}",

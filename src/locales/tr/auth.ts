@@ -34,7 +34,7 @@ export const auth: typeof en.auth = {
   noMembershipHint: "Yöneticinize bu adresi verin",
   backToSignIn: "Girişe dön",
   createFacilityTitle: "Kurumunuzu oluşturun",
-  createFacilityMessage: "Yönetici siz olursunuz. Aşağıdaki izin ve istihdam kurallarını da seçin.",
+  createFacilityMessage: "Yönetici siz olursunuz.",
   facilityName: "Kurum adı",
   yourName: "Adınız ve soyadınız",
   createFacility: "Kurumu oluştur",

@@ -3,14 +3,18 @@ import type * as en from "@/locales/en/employment";
 export const employment: typeof en.employment = {
   rules: "İstihdam ve izin",
   rulesSaved: "Kurallar kaydedildi.",
+  rulesHint: "Varsayılan tür ve izin devri",
+  setupTitle: "Kuralları seçin",
+  setupMessage: "Sonradan Ayarlar’dan değiştirebilirsiniz.",
   type: "İstihdam türü",
   types: { civil_servant: "Memur", worker: "İşçi" },
   typeDescriptions: {
-    civil_servant: "657 sayılı Kanun: fazla mesai aylık hesaplanır",
-    worker: "4857 sayılı Kanun: molalar düşülür, fazla mesai haftalıktır",
+    civil_servant: "657 sayılı Kanun: haftada 40 saat, en az 20 gün izin",
+    worker: "4857 sayılı Kanun: haftada 45 saat, en az 14 gün izin",
   },
   defaultType: "Varsayılan istihdam türü",
-  defaultTypeHint: "Profilinde başka tür seçilmemiş herkes için bu ayın başından geçerli olur.",
+  defaultTypeHint:
+    "Profilinde başka tür seçilmemiş herkesin saatini ve iznini bu ayın başından itibaren belirler.",
   facilityDefault: "Kurumun varsayılanı ({{type}})",
   staffNumber: "Sicil no",
   numberValue: "Sicil {{staffNumber}}",

@@ -46,6 +46,15 @@ export function StaffProfileScreen({
               title={t("settings.title")}
               onPress={() => navigation.navigate("Settings", undefined, { pop: true })}
             />
+            {directory.isAdmin && (
+              <ListRow
+                icon="badge"
+                tone="warning"
+                title={t("staff.employment.rules")}
+                description={t("staff.employment.rulesHint")}
+                onPress={() => navigation.navigate("EmploymentRules")}
+              />
+            )}
           </Card>
         )}
         {!staff.isAnonymized && (
