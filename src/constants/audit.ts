@@ -28,6 +28,8 @@ export const AUDIT_ACTIONS: Record<
   department_archived: { category: "administration", icon: "archive", tone: "warning" },
   department_restored: { category: "administration", icon: "undo", tone: "success" },
   department_deleted: { category: "administration", icon: "delete", tone: "danger" },
+  maintenance_access_granted: { category: "administration", icon: "maintenance", tone: "warning" },
+  maintenance_access_revoked: { category: "administration", icon: "maintenance", tone: "neutral" },
   team_created: { category: "administration", icon: "add", tone: "lime" },
   team_renamed: { category: "administration", icon: "edit", tone: "neutral" },
   team_archived: { category: "administration", icon: "archive", tone: "warning" },

@@ -44,6 +44,17 @@ async def test_life_cycle_is_audited_and_outlives_the_record(admin, kind, body):
     ]
 
 
+async def test_maintenance_access_is_audited(hospital, admin):
+    for is_maintenance in (True, True, False):
+        values = {"name": "Intensive Care", "managerIds": [], "isMaintenance": is_maintenance}
+        await admin.put(f"/departments/{hospital.department_id}", json=values)
+
+    assert await list_entries(admin) == [
+        ("maintenance_access_granted", "Intensive Care"),
+        ("maintenance_access_revoked", "Intensive Care"),
+    ]
+
+
 async def test_repeated_requests_are_audited_once(admin, kind, body):
     for path in [f"/{kind}s"] * 2 + [f"/{kind}s/{body['id']}/archive"] * 2:
         await admin.post(path, json=body)

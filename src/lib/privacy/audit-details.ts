@@ -6,26 +6,9 @@ import { addLocalDays } from "@/lib/dates/local-date";
 import type { Directory } from "@/lib/directory/directory";
 import type { Formatters } from "@/lib/formatters";
 import { joinDetails } from "@/lib/text";
+import { audit } from "@/locales/en/privacy-audit";
 
-const FIELD_NAMES = [
-  "fullName",
-  "title",
-  "departmentId",
-  "email",
-  "phone",
-  "annualLeaveDays",
-  "weeklyHours",
-  "employmentType",
-  "staffNumber",
-  "startDate",
-  "carryOver",
-  "openingLeaveDays",
-  "name",
-  "timeZone",
-  "currency",
-  "leaveCounting",
-  "minRestHours",
-] as const;
+const FIELD_NAMES = Object.keys(audit.fields) as (keyof typeof audit.fields)[];
 
 /** The API leaves `details` untyped, and each action sets only some of these keys. */
 const detailsSchema = z
@@ -89,14 +72,14 @@ export function describeAuditDetails(
 ): string[] {
   const { t, formatters } = context;
   const details = detailsSchema.safeParse(rawDetails).data ?? {};
-  const { kind, createdCount, updatedCount = 0, refusedCount = 0 } = details;
+  const { kind, createdCount, updatedCount = 0, refusedCount: rejectedCount = 0 } = details;
   const lines = [
     details.recordName &&
       joinDetails(details.recordName, context.getDepartment(details.teamDepartmentId)?.name),
     kind && t(`privacy.kinds.${kind}`),
     describePeriod(details, formatters),
     createdCount !== undefined &&
-      t("privacy.audit.importCounts", { createdCount, updatedCount, refusedCount }),
+      t("privacy.audit.importCounts", { createdCount, updatedCount, rejectedCount }),
     ...describeChanges(details, context),
   ];
   return lines.filter((line) => typeof line === "string");

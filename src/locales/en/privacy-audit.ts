@@ -27,6 +27,8 @@ export const audit = {
     department_archived: "Department archived",
     department_restored: "Department restored",
     department_deleted: "Department deleted",
+    maintenance_access_granted: "Made a maintenance department",
+    maintenance_access_revoked: "No longer a maintenance department",
     team_created: "Team created",
     team_renamed: "Team renamed",
     team_archived: "Team archived",
@@ -52,7 +54,7 @@ export const audit = {
     privacy_request_withdrawn: "Privacy request withdrawn",
     privacy_request_completed: "Privacy request completed",
   },
-  importCounts: "{{createdCount}} added, {{updatedCount}} updated, {{refusedCount}} refused",
+  importCounts: "{{createdCount}} added, {{updatedCount}} updated, {{rejectedCount}} refused",
   changes: {
     addedRoles: "Role given: {{names}}",
     removedRoles: "Role removed: {{names}}",

@@ -30,6 +30,8 @@ export const audit: typeof en.audit = {
     department_archived: "Birim arşivlendi",
     department_restored: "Birim arşivden çıkarıldı",
     department_deleted: "Birim silindi",
+    maintenance_access_granted: "Bakım birimi yapıldı",
+    maintenance_access_revoked: "Bakım birimi olmaktan çıkarıldı",
     team_created: "Ekip oluşturuldu",
     team_renamed: "Ekip adı değiştirildi",
     team_archived: "Ekip arşivlendi",
@@ -55,7 +57,7 @@ export const audit: typeof en.audit = {
     privacy_request_withdrawn: "KVKK başvurusu geri çekildi",
     privacy_request_completed: "KVKK başvurusu sonuçlandı",
   },
-  importCounts: "{{createdCount}} eklendi, {{updatedCount}} güncellendi, {{refusedCount}} hatalı",
+  importCounts: "{{createdCount}} eklendi, {{updatedCount}} güncellendi, {{rejectedCount}} hatalı",
   changes: {
     addedRoles: "Verilen rol: {{names}}",
     removedRoles: "Kaldırılan rol: {{names}}",

@@ -20,6 +20,7 @@ test.each([
     ["Role given: Manager", "Now manages: Radiology"],
   ],
   [{ changedFields: ["email", "phone", "unknownField"] }, ["Changed: e-mail, phone"]],
+  [{ changedFields: ["isRosterShared"] }, ["Changed: roster sharing"]],
   [{ createdCount: 0, updatedCount: 2, refusedCount: 1 }, ["0 added, 2 updated, 1 refused"]],
   [{ requestId: "leave", startDate: "2027-03-01", endDate: "2027-03-05" }, ["1 – 5 Mar 2027"]],
   [{ weekId: "week", weekStart: "2026-12-28" }, ["28 Dec 2026 – 3 Jan 2027"]],

@@ -58,6 +58,12 @@ async def save_department(
     changed_ids = values.manager_ids ^ current_ids
     if is_maintenance != was_maintenance:
         changed_ids |= current_ids
+        action = (
+            AuditAction.MAINTENANCE_ACCESS_GRANTED
+            if is_maintenance
+            else AuditAction.MAINTENANCE_ACCESS_REVOKED
+        )
+        record_structure_change(session, actor, action, department)
     await publish_directory_change(
         session, facility_id=actor.facility_id, access_changed_for=changed_ids
     )

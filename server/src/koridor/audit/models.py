@@ -22,6 +22,8 @@ class AuditAction(StrEnum):
     DEPARTMENT_ARCHIVED = auto()
     DEPARTMENT_RESTORED = auto()
     DEPARTMENT_DELETED = auto()
+    MAINTENANCE_ACCESS_GRANTED = auto()
+    MAINTENANCE_ACCESS_REVOKED = auto()
     TEAM_CREATED = auto()
     TEAM_RENAMED = auto()
     TEAM_ARCHIVED = auto()
