@@ -1,7 +1,7 @@
 import { test } from "./fixtures";
 import { createUniqueEmail } from "../support/api";
 import { chooseFiles } from "../support/files";
-import { createCsvFile } from "../support/staff";
+import { createCsvFile, createSoleTeamTask } from "../support/staff";
 
 test("staff import", async ({ hospital, openPhone, captureScreen, t }) => {
   const file = createCsvFile(
@@ -13,6 +13,7 @@ test("staff import", async ({ hospital, openPhone, captureScreen, t }) => {
     `106;Elif Kaya;${createUniqueEmail()};;;;;`,
     "105;Deniz Ak;deniz.example.org;Ebe;;9,05E+11;;",
   );
+  await createSoleTeamTask(hospital);
   const phone = await openPhone(hospital.admin, "/staff/import");
   await captureScreen(phone, "staff-import/guide");
   await chooseFiles(phone.getButton(t("staffImport.chooseFile")), [file]);

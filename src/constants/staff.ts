@@ -18,6 +18,6 @@ export const IMPORT_OUTCOME_STYLES = {
   created: { icon: "assignPerson", tone: "success" },
   updated: { icon: "edit", tone: "info" },
   flagged: { icon: "error", tone: "warning" },
-  refused: { icon: "cancel", tone: "danger" },
+  rejected: { icon: "cancel", tone: "danger" },
   unchanged: { icon: "check", tone: "neutral" },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;

@@ -108,7 +108,7 @@ async def test_invalid_row_names_its_cause(hospital, admin, manager, cells, expe
     preview, _ = await preview_file(manager, build_csv(rows))
 
     assert [cause["code"] for cause in preview["rows"][0]["causes"]] == [expected_code]
-    assert (preview["createdCount"], preview["refusedCount"]) == (1, 1)
+    assert (preview["createdCount"], preview["rejectedCount"]) == (1, 1)
 
 
 async def test_change_after_the_preview_stops_the_import(manager, asset_id):

@@ -95,7 +95,7 @@ export function AssetImportReview({
   if (!preview) return <FilePlaceholder file={file} query={query} onChooseFile={onChooseFile} />;
   const count = preview.createdCount + preview.updatedCount;
   const rows = preview.rows.map((row) => ({ ...row, id: String(row.rowNumber) }));
-  const unlistedCount = count + preview.refusedCount - rows.length;
+  const unlistedCount = count + preview.rejectedCount - rows.length;
   return (
     <>
       <List

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FigureRow } from "@/components/ui/figure-row";
 import { IMPORT_OUTCOME_STYLES } from "@/constants/staff";
 
-const OUTCOMES = ["created", "updated", "flagged", "refused", "unchanged"] as const;
+const OUTCOMES = ["created", "updated", "flagged", "rejected", "unchanged"] as const;
 
 type ImportCounts = Partial<Record<`${(typeof OUTCOMES)[number]}Count`, number>>;
 

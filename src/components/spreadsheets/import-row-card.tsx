@@ -45,7 +45,7 @@ export function ImportRowCard({
       </View>
       <View className="gap-0.5">
         {lines.map((line, index) => (
-          <Text key={index} variant="caption" color={outcome === "refused" ? "danger" : "content"}>
+          <Text key={index} variant="caption" color={outcome === "rejected" ? "danger" : "content"}>
             {line}
           </Text>
         ))}

@@ -20,13 +20,13 @@ interface ImportResultProps {
 export function ImportResult({ result, onChooseFile }: ImportResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { createdCount, createdDepartmentCount, refusedCount } = result;
+  const { createdCount, createdDepartmentCount, refusedCount: rejectedCount } = result;
   return (
     <>
       <ScrollContent>
         <EmptyState icon="checkCircle" tone="success" title={t("staffImport.done")} />
         <Card isPadded={false}>
-          <ImportCountsRow counts={result} />
+          <ImportCountsRow counts={{ ...result, rejectedCount }} />
         </Card>
         {createdCount > 0 && <UnsentInvitesBanner showsCompletion />}
         {createdDepartmentCount > 0 && (
@@ -42,7 +42,7 @@ export function ImportResult({ result, onChooseFile }: ImportResultProps): React
             message={t("staffImport.skipped", { count: result.skippedCount })}
           />
         )}
-        {refusedCount > 0 && (
+        {rejectedCount > 0 && (
           <Banner tone="warning" message={t("staffImport.correctRows")} onPress={onChooseFile} />
         )}
       </ScrollContent>

@@ -10,6 +10,7 @@ import {
   getVisibleOutcome,
   LISTED_OUTCOMES,
   type ListedOutcome,
+  listRows,
 } from "@/lib/staff-import/import-rows";
 
 interface ImportRowListProps {
@@ -31,12 +32,14 @@ export function ImportRowList({
   const [selectedOutcome, setSelectedOutcome] = useState<ListedOutcome>();
   const outcome = getVisibleOutcome(preview, selectedOutcome);
   const items = outcome
-    ? preview[outcome].map((row) => ({ id: `${outcome}-${row.rowNumber}`, row, outcome }))
+    ? listRows(preview, outcome).map((row) => ({ id: `${outcome}-${row.rowNumber}`, row, outcome }))
     : [];
-  const options = LISTED_OUTCOMES.filter((value) => preview[value].length > 0).map((value) => ({
-    value,
-    label: t(`staffImport.outcomes.${value}`),
-  }));
+  const options = LISTED_OUTCOMES.filter((value) => listRows(preview, value).length > 0).map(
+    (value) => ({
+      value,
+      label: t(`staffImport.outcomes.${value}`),
+    }),
+  );
 
   return (
     <List

@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import type { FileRead, StaffImportPreview } from "@/api/generated/api.schemas";
 import { ImportCountsRow } from "@/components/spreadsheets/import-counts-row";
+import { Banner } from "@/components/ui/banner";
 import { Card, Divider } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { countOutcomes } from "@/lib/staff-import/import-rows";
+import { listEmptiedTeams } from "@/lib/staff/vacancies";
+import { countOutcomes, listMovedStaffIds } from "@/lib/staff-import/import-rows";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface ImportSummaryProps {
   file: FileRead;
@@ -34,6 +37,7 @@ export function ImportSummary({
 }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { unknownDepartments, ignoredHeaders } = preview;
+  const emptiedTeams = listEmptiedTeams(listMovedStaffIds(preview), useDirectory());
   return (
     <>
       <Card isPadded={false}>
@@ -57,6 +61,16 @@ export function ImportSummary({
         <Divider />
         <ImportCountsRow counts={countOutcomes(preview)} />
       </Card>
+      {emptiedTeams.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="team"
+          message={t("staffImport.emptiedTeams", {
+            count: emptiedTeams.length,
+            names: listNames(emptiedTeams.map(({ name }) => name)),
+          })}
+        />
+      )}
       {unknownDepartments.length > 0 && (
         <Card isPadded={false}>
           <SwitchRow

@@ -12,10 +12,10 @@ import type { MappingField } from "@/lib/spreadsheets/column-mapping";
 import { formatPhone } from "@/lib/staff/phone";
 import { joinDetails } from "@/lib/text";
 
-export const LISTED_OUTCOMES = ["created", "updated", "flagged", "refused"] as const;
+export const LISTED_OUTCOMES = ["created", "updated", "flagged", "rejected"] as const;
 
 export type ListedOutcome = (typeof LISTED_OUTCOMES)[number];
-export type ImportRow = StaffImportPreview[ListedOutcome][number];
+export type ImportRow = StaffImportPreview["created" | "updated" | "flagged" | "refused"][number];
 
 interface TextContext {
   t: TFunction;
@@ -37,6 +37,17 @@ export function listMappingFields(t: TFunction): MappingField[] {
   }));
 }
 
+export function listRows(preview: StaffImportPreview, outcome: ListedOutcome): ImportRow[] {
+  return outcome === "rejected" ? preview.refused : preview[outcome];
+}
+
+/** A move to another department ends a person's team memberships. */
+export function listMovedStaffIds(preview: StaffImportPreview): string[] {
+  return preview.updated
+    .filter(({ changedColumns }) => changedColumns.includes("department"))
+    .map(({ staffId }) => staffId);
+}
+
 export function countOutcomes(
   preview: StaffImportPreview,
 ): Record<`${ListedOutcome | "unchanged"}Count`, number> {
@@ -44,7 +55,7 @@ export function countOutcomes(
     createdCount: preview.created.length,
     updatedCount: preview.updated.length,
     flaggedCount: preview.flagged.filter(({ isIncluded }) => !isIncluded).length,
-    refusedCount: preview.refused.length,
+    rejectedCount: preview.refused.length,
     unchangedCount: preview.unchangedCount,
   };
 }
@@ -54,8 +65,8 @@ export function getVisibleOutcome(
   preview: StaffImportPreview,
   selectedOutcome?: ListedOutcome,
 ): ListedOutcome | undefined {
-  return ([selectedOutcome, "refused", "flagged", ...LISTED_OUTCOMES] as const).find(
-    (outcome) => outcome && preview[outcome].length > 0,
+  return ([selectedOutcome, "rejected", "flagged", ...LISTED_OUTCOMES] as const).find(
+    (outcome) => outcome && listRows(preview, outcome).length > 0,
   );
 }
 

@@ -90,7 +90,7 @@ function ResultStep({
         <Card isPadded={false}>
           <ImportCountsRow counts={result} />
         </Card>
-        {result.refusedCount > 0 && (
+        {result.rejectedCount > 0 && (
           <Banner tone="warning" message={t("staffImport.correctRows")} onPress={onChooseFile} />
         )}
       </ScrollContent>

@@ -68,11 +68,11 @@ test("an invalid row names the column and the value", () => {
 });
 
 test("invalid rows are shown first", () => {
-  expect(getVisibleOutcome(preview)).toBe("refused");
+  expect(getVisibleOutcome(preview)).toBe("rejected");
 });
 
 test("a selected outcome without rows is replaced by one with rows", () => {
-  expect(getVisibleOutcome({ ...preview, refused: [] }, "refused")).toBe("created");
+  expect(getVisibleOutcome({ ...preview, refused: [] }, "rejected")).toBe("created");
 });
 
 test.each([

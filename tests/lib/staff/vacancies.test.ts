@@ -1,5 +1,5 @@
 import type { Directory } from "@/lib/directory/directory";
-import { listSoleDepartments, listSoleTeams } from "@/lib/staff/vacancies";
+import { listEmptiedTeams, listSoleDepartments, listSoleTeams } from "@/lib/staff/vacancies";
 
 import { buildStaff, buildTestDirectory } from "../../support/directory";
 
@@ -22,4 +22,14 @@ describe.each([listSoleTeams, listSoleDepartments])("%p", (listSoleRecords) => {
   ])("with %j lists %i for the nurse", (staffIds, expectedCount) => {
     expect(listSoleRecords("nurse", buildDirectoryWith(staffIds))).toHaveLength(expectedCount);
   });
+});
+
+test.each([
+  [["nurse", "colleague", "deactivated"], 1],
+  [["nurse", "manager"], 0],
+  [[], 0],
+])("a team of %j counts %i as emptied when two people move", (staffIds, expectedCount) => {
+  const teams = listEmptiedTeams(["nurse", "colleague"], buildDirectoryWith(staffIds));
+
+  expect(teams).toHaveLength(expectedCount);
 });

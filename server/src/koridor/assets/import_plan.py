@@ -210,7 +210,7 @@ def classify_row(
     changes: list[AssetImportChange], causes: list[AssetImportCause], saved: SavedAsset | None
 ) -> AssetImportOutcome:
     if causes:
-        return AssetImportOutcome.REFUSED
+        return AssetImportOutcome.REJECTED
     if saved is None:
         return AssetImportOutcome.CREATED
     return AssetImportOutcome.UPDATED if changes else AssetImportOutcome.UNCHANGED
@@ -232,7 +232,7 @@ def build_plan(table_rows: Sequence[TableRow[AssetColumn]], register: Register) 
     preview = AssetImportPreview(
         created_count=len(created),
         updated_count=len(updated),
-        refused_count=len(rows[AssetImportOutcome.REFUSED]),
+        rejected_count=len(rows[AssetImportOutcome.REJECTED]),
         unchanged_count=len(unchanged_rows),
         rows=[row for group in rows.values() for row in group[:MAX_LISTED_ROW_COUNT]],
         digest=digest.hexdigest(),

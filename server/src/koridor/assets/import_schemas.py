@@ -41,7 +41,7 @@ class AssetImportChange(ApiModel):
 
 
 class AssetImportOutcome(StrEnum):
-    REFUSED = auto()
+    REJECTED = auto()
     UPDATED = auto()
     CREATED = auto()
     UNCHANGED = auto()
@@ -59,7 +59,7 @@ class AssetImportRow(ApiModel):
 class AssetImportResult(ApiModel):
     created_count: int
     updated_count: int
-    refused_count: int
+    rejected_count: int
     unchanged_count: int
 
 

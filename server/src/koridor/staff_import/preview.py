@@ -39,7 +39,7 @@ def build_preview(
     preview = StaffImportPreview(
         created=[],
         updated=[],
-        refused=[],
+        rejected=[],
         flagged=[],
         unchanged_count=0,
         unknown_departments=unknown_departments,
@@ -50,7 +50,7 @@ def build_preview(
         if row.department in snapshot.archived_department_names:
             row.add_cause(CauseCode.DEPARTMENT_ARCHIVED, Column.DEPARTMENT, value=row.department)
         if row.causes:
-            preview.refused.append(StaffImportInvalidRow.model_validate(row))
+            preview.rejected.append(StaffImportInvalidRow.model_validate(row))
             continue
         is_included = row.row_number in options.included_row_numbers
         if match.flag is not None:

@@ -125,7 +125,7 @@ class StaffImportUnknownDepartment(ApiModel):
 class StaffImportPreview(ApiModel):
     created: list[StaffImportCreatedRow]
     updated: list[StaffImportUpdatedRow]
-    refused: list[StaffImportInvalidRow]
+    rejected: list[StaffImportInvalidRow] = Field(alias="refused")
     flagged: list[StaffImportFlaggedRow]
     unchanged_count: int
     unknown_departments: list[StaffImportUnknownDepartment] = Field(
@@ -157,7 +157,7 @@ class StaffImportConfirmation(StaffImportOptions):
 class StaffImportResult(ApiModel):
     created_count: int
     updated_count: int
-    refused_count: int
+    rejected_count: int = Field(alias="refusedCount")
     skipped_count: int
     unchanged_count: int
     created_department_count: int

@@ -140,7 +140,7 @@ def summarize_preview(preview: StaffImportPreview) -> StaffImportResult:
     return StaffImportResult(
         created_count=len(preview.created),
         updated_count=len(preview.updated),
-        refused_count=len(preview.refused),
+        rejected_count=len(preview.rejected),
         skipped_count=sum(not row.is_included for row in preview.flagged),
         unchanged_count=preview.unchanged_count,
         created_department_count=len(unknown_names & used_names),
