@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { InviteOverview } from "@/api/generated/api.schemas";
 import { Card } from "@/components/ui/card";
+import { FigureRow } from "@/components/ui/figure-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { INVITE_TONES } from "@/lib/invites/invite-texts";
@@ -15,32 +16,23 @@ export function InviteSummaryCard({ overview }: { overview: InviteOverview }): R
   const totalCount = overview.sentCount + overview.queuedCount + overview.failedCount;
 
   return (
-    <Card className="gap-3">
-      <View className="flex-row">
-        {STATUSES.map((status) => {
-          const count = overview[`${status}Count`];
-          return (
-            <View key={status} accessible className="flex-1 items-center">
-              <Text
-                variant="heading"
-                color={count > 0 ? INVITE_TONES[status] : "content-secondary"}
-              >
-                {count}
-              </Text>
-              <Text variant="caption" color="content-secondary">
-                {t(`invites.statuses.${status}`)}
-              </Text>
-            </View>
-          );
+    <Card isPadded={false}>
+      <FigureRow
+        figures={STATUSES.map((status) => {
+          const value = overview[`${status}Count`];
+          const color = value > 0 ? INVITE_TONES[status] : "content-secondary";
+          return { label: t(`invites.statuses.${status}`), value, color };
         })}
-      </View>
-      <ProgressBar
-        ratio={totalCount > 0 ? overview.sentCount / totalCount : 1}
-        label={t("invites.statuses.sent")}
       />
-      <Text variant="caption" color="content-secondary">
-        {t("invites.summaryNote")}
-      </Text>
+      <View className="gap-3 px-4 pb-3">
+        <ProgressBar
+          ratio={totalCount > 0 ? overview.sentCount / totalCount : 1}
+          label={t("invites.statuses.sent")}
+        />
+        <Text variant="caption" color="content-secondary">
+          {t("invites.summaryNote")}
+        </Text>
+      </View>
     </Card>
   );
 }
