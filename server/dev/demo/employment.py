@@ -32,6 +32,7 @@ async def seed_employment(session: Session, hospital: DemoHospital) -> None:
             "staff_number": str(1001 + index * 7),
             "employment_type": get_employment_type(member),
             "start_date": date(first_year - 1 - index % 9, 1 + index % 12, 15),
+            "added_on": date(first_year, 1, 1),
         }
         for index, member in enumerate(members)
     ]

@@ -1,4 +1,4 @@
-"""Dated facility settings."""
+"""A fixed time zone, default leave by employment type, and the first counted day of hours."""
 
 from migrations.sql_script import execute_sql_script
 

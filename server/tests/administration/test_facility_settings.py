@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.reports import insert_shift_week, insert_task, insert_ticket
 from tests.support.staff import list_audit_details
 
 DEFAULT_SETTINGS = {
@@ -34,6 +35,39 @@ async def test_everyone_reads_the_updated_settings(hospital, admin, nurse):
         "erasureCount": 0,
         **settings,
     }
+
+
+async def test_time_zone_cannot_move_a_shift(hospital, admin):
+    await insert_shift_week(hospital, start_at="2026-03-10T12:00", headcount=1)
+
+    response = await update_settings(admin, timeZone="Europe/Berlin")
+
+    assert (response.json()["code"], response.json()["params"]) == (
+        "time_zone_in_use",
+        {"field": "timeZone"},
+    )
+
+
+async def test_time_zone_with_the_same_offset_is_accepted(hospital, admin):
+    await insert_shift_week(hospital, start_at="2026-03-10T12:00", headcount=1)
+
+    assert (await update_settings(admin, timeZone="Europe/Minsk")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("due_at", "expected_status"),
+    [("2026-03-10T00:30", 409), ("2026-03-10T12:00", 200), ("2099-03-10T00:30", 200)],
+)
+async def test_time_zone_cannot_redate_a_past_task(hospital, admin, due_at, expected_status):
+    await insert_task(hospital, admin, due_at=due_at)
+
+    assert (await update_settings(admin, timeZone="Europe/Berlin")).status_code == expected_status
+
+
+async def test_time_zone_cannot_redate_a_ticket(hospital, admin):
+    await insert_ticket(hospital, admin, reported_at="2026-03-10T00:30")
+
+    assert (await update_settings(admin, timeZone="Europe/Berlin")).status_code == 409
 
 
 @pytest.mark.parametrize(

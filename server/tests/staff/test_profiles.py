@@ -19,7 +19,7 @@ async def test_permitted_viewer_reads_contact_and_entitlement(nurse, manager, ad
     profile = await viewer.get_json(f"/staff/{nurse.id}")
 
     assert profile["contact"] == {"email": nurse.email, "phone": None}
-    assert profile["entitlement"] == UNSET_TERMS | {"annualLeaveDays": 14, "weeklyHours": None}
+    assert profile["entitlement"] == UNSET_TERMS | {"annualLeaveDays": None, "weeklyHours": None}
 
 
 async def test_colleague_reads_only_the_directory_entry(nurse, colleague):

@@ -72,7 +72,7 @@ async def test_name_and_address_alone_give_the_defaults(admin, emails):
     profile = await get_profile_by_email(admin, emails[0])
 
     assert profile["staff"]["roles"] == ["staff"]
-    assert profile["entitlement"] == UNSET_TERMS | {"annualLeaveDays": 14, "weeklyHours": None}
+    assert profile["entitlement"] == UNSET_TERMS | {"annualLeaveDays": None, "weeklyHours": None}
 
 
 async def test_existing_person_is_updated_by_address(admin, nurse):

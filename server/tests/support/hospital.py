@@ -13,7 +13,8 @@ from tests.support.users import User, execute_sql
 
 # A test user has been a member since 2020, whatever today's date is.
 BACKDATE_STAFF = text("""
-    WITH entitlement AS (UPDATE leave_entitlements SET year = 2020 WHERE staff_id = :id)
+    WITH entitlement AS (UPDATE leave_entitlements SET year = 2020 WHERE staff_id = :id),
+        terms AS (UPDATE staff_entitlements SET added_on = '2020-01-01' WHERE staff_id = :id)
     UPDATE employment_periods SET valid_from = '2020-01-01' WHERE staff_id = :id AND is_active
 """)
 

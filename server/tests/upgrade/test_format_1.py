@@ -6,6 +6,7 @@ import pytest
 MIGRATED_COLUMNS = {
     "alembic_version": {"version_num"},
     "cover_requests": {"status", "replacement_id"},
+    "staff_entitlements": {"annual_leave_days"},
 }
 # Tables whose rows expire within minutes.
 TRANSIENT_TABLES = {"login_codes"}

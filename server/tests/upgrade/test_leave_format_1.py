@@ -55,3 +55,12 @@ async def test_decision_note_is_in_the_history(upgraded, admin):
     detail = await admin.get_json(f"/leave/requests/{request_id}")
 
     assert detail["events"][-1]["note"] == detail["request"]["decisionNote"] != ""
+
+
+async def test_former_default_follows_the_employment_type(upgraded, admin):
+    rows = upgraded.stored_rows["staff_entitlements"]
+    staff_id = next(row["staff_id"] for row in rows if row["annual_leave_days"] == 14)
+
+    profile = await admin.get_json(f"/staff/{staff_id}")
+
+    assert profile["entitlement"]["annualLeaveDays"] is None

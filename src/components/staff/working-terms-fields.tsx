@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormDateTimeField, FormSelectField, FormTextField } from "@/components/ui/form-fields";
 import { SectionHeader } from "@/components/ui/section-header";
-import { useEmploymentTypeOptions } from "@/hooks/employment/use-employment-options";
+import { useOptionalEmploymentTypeOptions } from "@/hooks/employment/use-employment-options";
 import { DATED_FIELDS, type StaffFormValues } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -15,10 +15,7 @@ export function WorkingTermsFields(): ReactElement {
   const { control, setValue } = useFormContext<StaffFormValues>();
   const { defaultValues } = useFormState({ control });
   const datedValues = useWatch({ control, name: DATED_FIELDS });
-  const typeOptions = useEmploymentTypeOptions();
-  const defaultLabel = t("staff.employment.facilityDefault", {
-    type: t(`staff.employment.types.${facility.employmentType}`),
-  });
+  const typeOptions = useOptionalEmploymentTypeOptions();
 
   return (
     <>
@@ -27,7 +24,7 @@ export function WorkingTermsFields(): ReactElement {
         control={control}
         name="employmentType"
         label={t("staff.employment.type")}
-        options={[{ value: null, label: defaultLabel }, ...typeOptions]}
+        options={typeOptions}
       />
       <FormTextField
         control={control}

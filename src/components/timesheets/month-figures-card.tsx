@@ -20,8 +20,8 @@ const DETAILS = [
 
 export function MonthFiguresCard({ month }: { month: StaffMonthRead }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const { monthHours, employmentType } = month;
+  const { formatDate, formatNumber } = useFormatters();
+  const { monthHours, employmentType, firstCountedDate } = month;
 
   if (!monthHours || !employmentType)
     return <Banner tone="neutral" icon="lock" message={t("timesheets.hours.guest")} />;
@@ -47,6 +47,11 @@ export function MonthFiguresCard({ month }: { month: StaffMonthRead }): ReactEle
             label={t(`timesheets.hours.${field}`, { value: formatNumber(month[field], 2) })}
           />
         ))}
+        {firstCountedDate && (
+          <Text variant="caption" className="w-full">
+            {t("timesheets.hours.firstCountedDate", { date: formatDate(firstCountedDate) })}
+          </Text>
+        )}
         <Text variant="caption" color="content-secondary" className="w-full">
           {t(`timesheets.hours.rules.${employmentType}`)}
         </Text>

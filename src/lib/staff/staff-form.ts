@@ -25,7 +25,12 @@ const identitySchema = z.object({
 
 export type IdentityValues = z.input<typeof identitySchema>;
 
-export const inviteFormSchema = identitySchema.extend({ roles: rolesSchema });
+const employmentTypeSchema = z.enum(EmploymentType).nullable();
+
+export const inviteFormSchema = identitySchema.extend({
+  employmentType: employmentTypeSchema,
+  roles: rolesSchema,
+});
 
 export const rolesFormSchema = z.object({
   roles: rolesSchema,
@@ -41,20 +46,19 @@ export const phoneFormSchema = z.object({
     .transform((phone) => phone || null),
 });
 
+// Null applies the default of the employment type.
+const blankAsNullSchema = z.string().transform((text) => text.trim() || null);
+
 export const staffFormSchema = identitySchema.extend({
   ...phoneFormSchema.shape,
-  annualLeaveDays: createIntegerSchema(LIMITS.annualLeaveDays),
-  employmentType: z.enum(EmploymentType).nullable(),
+  annualLeaveDays: blankAsNullSchema.pipe(createIntegerSchema(LIMITS.annualLeaveDays).nullable()),
+  employmentType: employmentTypeSchema,
   staffNumber: createTextSchema({ maxLength: LIMITS.staffNumber.maxLength }).transform(
     (text) => text || null,
   ),
   startDate: z.string().transform((date) => date || null),
   effectiveDate: z.string().transform((date) => date || undefined),
-  // Null applies the facility's weekly hours.
-  weeklyHours: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(createIntegerSchema(LIMITS.weeklyHours).nullable()),
+  weeklyHours: blankAsNullSchema.pipe(createIntegerSchema(LIMITS.weeklyHours).nullable()),
 });
 
 export type StaffFormValues = z.input<typeof staffFormSchema>;

@@ -106,7 +106,8 @@ export const directory = {
     title: "Facility settings",
     saved: "The facility settings are saved.",
     timeZone: "Time zone",
-    timeZoneHint: "Everyone sees times in this zone, whatever their phone is set to.",
+    timeZoneHint:
+      "Everyone sees times in this zone. Check it before you plan the first shift: it is fixed from then on.",
     timeZoneUnsupported: "This phone does not know that time zone. Choose a nearby city.",
     currency: "Currency",
     currencyHint: "A code such as TRY or EUR. Recorded amounts are not converted.",
@@ -135,6 +136,8 @@ export const directoryErrors = {
   department_in_use:
     "This department has staff, managers, teams or past records, so it cannot be deleted. Archive it instead.",
   team_in_use: "Tasks were given to this team, so it cannot be deleted. Archive it instead.",
+  time_zone_in_use:
+    "This zone would move saved shifts, or put past tasks or tickets on other days. The current one must stay.",
   email_taken: "Someone already uses this address.",
   facility_creation_closed:
     "A facility has just been created on this server. Ask its admin for an invite.",

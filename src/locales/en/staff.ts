@@ -46,7 +46,8 @@ export const staff = {
     removeTitle: "Remove the profile photo?",
   },
   form: {
-    annualLeaveDaysHint: "Applies from this year. Earlier years keep theirs.",
+    annualLeaveDaysHint:
+      "Leave empty for the legal minimum: 20 days for civil servants and 14 for workers. A change applies from this year.",
     effectiveDate: "Applies from (optional)",
     effectiveDateHint:
       "Without a date, a department or title applies from today, and working terms from the start of this month.",

@@ -27,11 +27,12 @@ export const timesheets = {
       worker:
         "Worker: breaks are deducted. Hours above 45 a week or 11 a day are excess, in the month in which the week ends.",
     },
+    firstCountedDate: "Required hours count from {{date}}, when the records in Koridor begin.",
     guest: "You see only the shifts in your departments.",
     shifts: "Shifts",
     plannedIncluded: "Including those ahead",
     noShifts: "No published shifts this month",
-    notCounted: "Day off, not counted",
+    notCounted: "Not counted",
     notWorked: "Not worked",
     corrected: "Corrected",
   },

@@ -108,7 +108,8 @@ export const directory: typeof en.directory = {
     title: "Kurum ayarları",
     saved: "Kurum ayarları kaydedildi.",
     timeZone: "Saat dilimi",
-    timeZoneHint: "Telefonun ayarı ne olursa olsun herkes saatleri bu dilimde görür.",
+    timeZoneHint:
+      "Herkes saatleri bu dilimde görür. İlk vardiyayı planlamadan önce kontrol edin; sonra değiştirilemez.",
     timeZoneUnsupported: "Bu telefon o saat dilimini tanımıyor. Yakın bir şehir seçin.",
     currency: "Para birimi",
     currencyHint: "TRY veya EUR gibi bir kod. Kayıtlı tutarlar çevrilmez.",
@@ -137,6 +138,8 @@ export const directoryErrors: typeof en.directoryErrors = {
   department_in_use:
     "Personeli, sorumlusu, ekibi veya geçmiş kaydı olan birim silinemez. Bunun yerine arşivleyin.",
   team_in_use: "Görev verilmiş bir ekip silinemez. Bunun yerine arşivleyin.",
+  time_zone_in_use:
+    "Bu dilim kayıtlı vardiyaların saatini ya da geçmiş görev ve iş emirlerinin gününü kaydırır. Mevcut dilim kalmalı.",
   email_taken: "Bu adresi başka biri kullanıyor.",
   facility_creation_closed:
     "Bu sunucuda az önce bir kurum oluşturuldu. Yöneticisinden davet isteyin.",

@@ -47,7 +47,8 @@ export const staff: typeof en.staff = {
     removeTitle: "Profil fotoğrafı kaldırılsın mı?",
   },
   form: {
-    annualLeaveDaysHint: "Bu yıldan itibaren geçerlidir. Önceki yıllar değişmez.",
+    annualLeaveDaysHint:
+      "Boş bırakılırsa yasal alt sınır uygulanır: memur 20, işçi 14 gün. Değişiklik bu yıldan başlar.",
     effectiveDate: "Geçerlilik tarihi (isteğe bağlı)",
     effectiveDateHint:
       "Tarih seçmezseniz birim ve unvan bugünden, çalışma koşulları bu ayın başından geçerli olur.",

@@ -29,11 +29,13 @@ export const timesheets: typeof en.timesheets = {
       worker:
         "İşçi: ara dinlenmeleri düşülür. Haftada 45, günde 11 saati aşan çalışma, haftanın bittiği ayda fazla mesai sayılır.",
     },
+    firstCountedDate:
+      "Zorunlu saat, Koridor’daki kayıtların başladığı {{date}} gününden itibaren sayılır.",
     guest: "Yalnızca kendi birimlerinizdeki vardiyaları görürsünüz.",
     shifts: "Vardiyalar",
     plannedIncluded: "İleri tarihliler dahil",
     noShifts: "Bu ay yayınlanmış vardiya yok",
-    notCounted: "İzinli veya devamsız",
+    notCounted: "Sayılmadı",
     notWorked: "Çalışmadı",
     corrected: "Düzeltildi",
   },

@@ -7,11 +7,12 @@ import type { z } from "zod";
 
 import { IdentityFields } from "@/components/staff/identity-fields";
 import { Banner } from "@/components/ui/banner";
-import { FormMultiSelectField } from "@/components/ui/form-fields";
+import { FormMultiSelectField, FormSelectField } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoAccessScreen } from "@/components/ui/query-screen";
 import { type InviteValues, useInviteStaff } from "@/hooks/directory/use-directory-mutations";
 import { useRoleOptions } from "@/hooks/directory/use-options";
+import { useOptionalEmploymentTypeOptions } from "@/hooks/employment/use-employment-options";
 import { useShowInviteResult } from "@/hooks/invites/use-invites";
 import { inviteFormSchema } from "@/lib/staff/staff-form";
 import { useDirectory } from "@/providers/directory-provider";
@@ -23,6 +24,7 @@ export function InviteStaffScreen({
   const navigation = useNavigation();
   const { getDepartment, isAdmin } = useDirectory();
   const roleOptions = useRoleOptions();
+  const typeOptions = useOptionalEmploymentTypeOptions();
   const inviteStaff = useInviteStaff();
   const showInviteResult = useShowInviteResult();
   const form = useForm<z.infer<typeof inviteFormSchema>>({
@@ -32,6 +34,7 @@ export function InviteStaffScreen({
       email: "",
       title: "",
       departmentId: route.params?.departmentId ?? null,
+      employmentType: null,
       roles: ["staff"],
     },
   });
@@ -59,6 +62,12 @@ export function InviteStaffScreen({
       <FormProvider {...form}>
         <IdentityFields emailHint={t("directory.emailHint")} />
       </FormProvider>
+      <FormSelectField
+        control={form.control}
+        name="employmentType"
+        label={t("staff.employment.type")}
+        options={typeOptions}
+      />
       <FormMultiSelectField
         control={form.control}
         name="roles"

@@ -27,6 +27,7 @@ test("the form shows a Turkish number in the national format", () => {
 test.each([
   [{}, {}],
   [{ annualLeaveDays: "20" }, { annualLeaveDays: 20 }],
+  [{ annualLeaveDays: "" }, { annualLeaveDays: null }],
   [{ weeklyHours: " " }, { weeklyHours: null }],
   [{ staffNumber: "" }, { staffNumber: null }],
   [{ phone: "" }, { phone: null }],

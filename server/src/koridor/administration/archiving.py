@@ -1,7 +1,7 @@
 """An archived department or team keeps its history and has no people and no open work.
 
 The `require_unarchived_*` triggers keep it so. They wait for the row lock that is taken
-here, so a concurrent insert is either counted or refused.
+here, so a concurrent insert is either counted or rejected.
 """
 
 from collections.abc import Mapping

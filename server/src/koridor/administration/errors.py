@@ -8,3 +8,4 @@ class AdministrationErrorCode(StrEnum):
     NAME_TAKEN = auto()
     STAFF_NOT_IN_DEPARTMENT = auto()
     TEAM_IN_USE = auto()
+    TIME_ZONE_IN_USE = auto()

@@ -12,7 +12,7 @@ from koridor.auth.session_service import can_create_facility, start_auth_session
 from koridor.core.actor import Actor, Role
 from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.core.errors import ForbiddenError
+from koridor.core.errors import ConflictError, ForbiddenError
 from koridor.core.local_time import get_local_date
 from koridor.core.records import acquire_advisory_lock
 from koridor.core.tokens import FACILITY_CREATION_TOKEN, decode_token
@@ -21,6 +21,7 @@ from koridor.directory.events import publish_directory_change
 from koridor.directory.models import CarryOverRule, EmploymentType, Facility
 from koridor.directory.queries import get_facility
 from koridor.directory.schemas import FacilityRead
+from koridor.directory.staff_errors import convert_constraint_error
 from koridor.directory.staff_models import Staff, StaffContact
 from koridor.employment.hours import STATUTORY_WEEKLY_HOURS
 from koridor.realtime.events import invalidate_queries
@@ -89,6 +90,13 @@ async def update_facility(
     changes = {field: value for field, value in values if getattr(facility, field) != value}
     for field, value in changes.items():
         setattr(facility, field, value)
+    time_zone_error = ConflictError(
+        AdministrationErrorCode.TIME_ZONE_IN_USE,
+        f"timeZone ({values.time_zone}) would re-date stored shifts, tasks or tickets",
+        field="timeZone",
+    )
+    with convert_constraint_error("time_zone_keeps_dates", time_zone_error):
+        await session.flush()
     if changes:
         record_audit_event(
             session,

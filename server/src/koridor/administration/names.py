@@ -9,7 +9,7 @@ from koridor.core.errors import ConflictError
 async def require_unique_name(
     session: Session, column: InstrumentedAttribute[str], name: str, *scope: ColumnElement[bool]
 ) -> None:
-    """Refuse `name` if a row in `scope` has it, ignoring case and diacritics."""
+    """Reject `name` if a row in `scope` has it, ignoring case and diacritics."""
     has_same_name = func.normalize_search_text(column) == func.normalize_search_text(name)
     if await session.scalar(select(exists().where(has_same_name, *scope))):
         raise ConflictError(

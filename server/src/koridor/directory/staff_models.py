@@ -60,12 +60,15 @@ class StaffEntitlement(Base):
 
     staff_id: Mapped[UUID] = mapped_column(primary_key=True)
     facility_id: Mapped[UUID]
-    annual_leave_days: Mapped[int]
+    # Null selects the statutory minimum of the person's employment type.
+    annual_leave_days: Mapped[int | None]
     # Null selects the facility's default, here and in `employment_type`.
     weekly_hours: Mapped[int | None]
     employment_type: Mapped[EmploymentType | None]
     staff_number: Mapped[str | None]
     start_date: Mapped[date | None]
+    # Null if the person's first month counts whole; see the view first_counted_dates.
+    added_on: Mapped[date | None]
 
 
 class FormerIdentifier(Base):

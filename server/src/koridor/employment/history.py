@@ -22,6 +22,8 @@ class Terms:
 class EmploymentHistory:
     # In order of `valid_from`. The first period also covers every earlier date.
     periods: Sequence[Terms]
+    # No hours are required before this date, because Koridor holds no shifts from then.
+    first_counted_date: date = date.min
 
     def get_terms(self, day: date) -> Terms:
         index = bisect_right(self.periods, day, key=lambda terms: terms.valid_from)

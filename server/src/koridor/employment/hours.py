@@ -49,7 +49,7 @@ def calculate_required_hours(
     return sum(
         get_workday_share(day) * history.get_terms(day).weekly_hours / WORKDAYS_PER_WEEK
         for day in dates
-        if day not in leave_dates and history.is_employed(day)
+        if day >= history.first_counted_date and day not in leave_dates and history.is_employed(day)
     )
 
 

@@ -1,13 +1,13 @@
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, column, func, select, table
 
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import ONE_DAY, get_local_date, get_month_start
@@ -19,22 +19,36 @@ from koridor.employment.history import EmploymentHistory, Terms
 from koridor.employment.models import EmploymentPeriod
 from koridor.employment.schemas import EmploymentPeriodRead
 
+FIRST_COUNTED_DATES = table("first_counted_dates", column("staff_id"), column("first_counted_date"))
+SELECT_PERIODS = select(EmploymentPeriod.__table__).where(
+    match_id_parameter(EmploymentPeriod.staff_id, "staff_ids")
+)
+SELECT_FIRST_COUNTED_DATES = select(FIRST_COUNTED_DATES).where(
+    match_id_parameter(FIRST_COUNTED_DATES.c.staff_id, "staff_ids")
+)
+
 
 async def load_employments(
     session: Session, *, staff_ids: Iterable[UUID]
 ) -> dict[UUID, EmploymentHistory]:
     """Row security omits everyone except the actor and the staff that they manage."""
-    rows = await session.execute(
-        select(EmploymentPeriod.__table__).where(match_any_id(EmploymentPeriod.staff_id, staff_ids))
+    parameters = {"staff_ids": list(staff_ids)}
+    first_dates = await session.execute(SELECT_FIRST_COUNTED_DATES, parameters)
+    return group_periods(
+        await session.execute(SELECT_PERIODS, parameters),
+        {row.staff_id: row.first_counted_date for row in first_dates},
     )
-    return group_periods(rows)
 
 
 async def load_employment(session: Session, *, staff_id: UUID) -> EmploymentHistory:
-    return (await load_employments(session, staff_ids=[staff_id]))[staff_id]
+    """Load only the terms. Required hours need `load_employments`."""
+    rows = await session.execute(SELECT_PERIODS, {"staff_ids": [staff_id]})
+    return group_periods(rows, {})[staff_id]
 
 
-def group_periods(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, EmploymentHistory]:
+def group_periods(
+    rows: Iterable[Row[*tuple[Any, ...]]], first_counted_dates: Mapping[UUID, date | None]
+) -> dict[UUID, EmploymentHistory]:
     periods = defaultdict(list)
     for row in sorted(rows, key=lambda row: row.valid_from):
         periods[row.staff_id].append(
@@ -48,7 +62,10 @@ def group_periods(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, Employmen
                 start_date=row.start_date,
             )
         )
-    return {staff_id: EmploymentHistory(terms) for staff_id, terms in periods.items()}
+    return {
+        staff_id: EmploymentHistory(terms, first_counted_dates.get(staff_id) or date.min)
+        for staff_id, terms in periods.items()
+    }
 
 
 async def list_periods(

@@ -1,6 +1,6 @@
 """Roles and the active flag.
 
-An admin may remove their own access, after which row security refuses their writes. So the
+An admin may remove their own access, after which row security rejects their writes. So the
 statement that removes access is the last one of each transaction.
 """
 

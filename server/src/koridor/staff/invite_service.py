@@ -15,7 +15,7 @@ from koridor.directory.events import publish_directory_change
 from koridor.directory.locks import lock_staff_administration
 from koridor.directory.models import Facility
 from koridor.directory.staff_errors import StaffErrorCode, convert_email_taken_error
-from koridor.directory.staff_models import Staff, StaffContact, StaffRole
+from koridor.directory.staff_models import Staff, StaffContact, StaffEntitlement, StaffRole
 from koridor.directory.staff_schemas import StaffRead
 from koridor.mail.models import MailStatus, QueuedMail
 from koridor.mail.queue import DEFAULT_LIFETIME, start_dispatch_after_commit
@@ -111,6 +111,9 @@ async def insert_staff(session: Session, *, facility_id: UUID, invite: StaffInvi
     )
     session.add(staff)
     await session.flush()
+    if invite.employment_type is not None:
+        entitlement = await session.get_one(StaffEntitlement, staff.id)
+        entitlement.employment_type = invite.employment_type
     session.add(StaffContact(staff_id=staff.id, facility_id=facility_id, email=invite.email))
     with convert_email_taken_error():
         await session.flush()

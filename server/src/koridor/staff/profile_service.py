@@ -29,6 +29,7 @@ from koridor.staff.schemas import StaffProfile, StaffRolesUpdate, StaffUpdate
 NULLABLE_FIELDS = (
     "department_id",
     "phone",
+    "annual_leave_days",
     "weekly_hours",
     "employment_type",
     "staff_number",

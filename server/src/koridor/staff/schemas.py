@@ -30,6 +30,7 @@ class StaffInvite(ApiModel):
     full_name: Name
     title: Title = ""
     department_id: UUID | None = None
+    employment_type: EmploymentType | None = None
     roles: Roles
     language: Language
 
@@ -40,7 +41,7 @@ class StaffProfileContact(ApiModel):
 
 
 class StaffProfileEntitlement(ApiModel):
-    annual_leave_days: int
+    annual_leave_days: int | None = Field(description="Null means the employment type's minimum.")
     weekly_hours: int | None = Field(description="Null means the default.")
     employment_type: EmploymentType | None = Field(description="Null means the facility's.")
     staff_number: str | None
@@ -63,7 +64,7 @@ class StaffUpdate(ApiModel):
     department_id: UUID | None = None
     email: Email | SkipJsonSchema[None] = None
     phone: Phone | None = None
-    annual_leave_days: AnnualLeaveDays | SkipJsonSchema[None] = None
+    annual_leave_days: AnnualLeaveDays | None = None
     weekly_hours: WeeklyHours | None = None
     employment_type: EmploymentType | None = None
     staff_number: StaffNumber | None = None

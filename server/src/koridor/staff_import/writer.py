@@ -44,7 +44,7 @@ ON CONFLICT (staff_id) DO UPDATE SET email = excluded.email, phone = excluded.ph
 """
 UPDATE_ENTITLEMENTS = """
 UPDATE staff_entitlements AS stored
-SET annual_leave_days = coalesce(imported.annual_leave_days, stored.annual_leave_days),
+SET annual_leave_days = imported.annual_leave_days,
     weekly_hours = imported.weekly_hours, staff_number = imported.staff_number,
     employment_type = imported.employment_type, start_date = imported.start_date
 FROM imported WHERE stored.staff_id = imported.staff_id

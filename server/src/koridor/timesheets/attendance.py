@@ -46,7 +46,9 @@ async def load_attendance(
     period_rows = (
         await session.execute(SELECT_PERIODS, scope | {"staff_ids": list(listed_ids)})
     ).all()
-    histories = group_periods(period_rows)
+    histories = group_periods(
+        period_rows, {row.staff_id: row.first_counted_date for row in period_rows}
+    )
     staff_numbers = {row.staff_id: row.staff_number for row in period_rows}
     names = await session.execute(
         select(Staff.id, Staff.full_name).where(match_any_id(Staff.id, {*listed_ids, *histories}))

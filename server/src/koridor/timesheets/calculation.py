@@ -30,7 +30,7 @@ class WorkedShift:
     start_at: datetime
     end_at: datetime
     is_corrected: bool
-    # False for a published shift that starts on a day of leave or absence.
+    # False for a published shift that starts on a day of leave or absence, or after deactivation.
     is_counted: bool
 
 

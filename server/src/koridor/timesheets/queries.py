@@ -72,7 +72,9 @@ async def get_staff_month(
         for department_days in calculate_days(attendance, dates, zone).values()
         for day in department_days.values()
     ]
+    first_counted_date = history.first_counted_date if history else dates[0]
     return StaffMonthRead(
+        first_counted_date=first_counted_date if first_counted_date > dates[0] else None,
         employment_type=get_closing_terms(history, dates).employment_type if history else None,
         month_hours=calculate_hours(attendance, query.month_start, zone),
         night_hours=round(sum(day.night_hours for day in days), 2),

@@ -48,7 +48,7 @@ class WorkedShiftRead(ApiModel):
     start_at: datetime.datetime
     end_at: datetime.datetime
     is_corrected: bool
-    is_counted: bool = Field(description="False if it starts on a day of leave or absence.")
+    is_counted: bool = Field(description="False on a day off or after a deactivation.")
 
 
 class WorkedHoursRead(ApiModel):
@@ -66,6 +66,9 @@ class StaffMonthRead(ApiModel):
 
     employment_type: EmploymentType | None
     month_hours: MonthHoursRead | None
+    first_counted_date: datetime.date | None = Field(
+        description="Set if required hours begin later than the month, with the person's records."
+    )
     night_hours: float
     weekend_hours: float
     holiday_hours: float
