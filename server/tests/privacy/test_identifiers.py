@@ -1,8 +1,9 @@
 import pytest
 
-from koridor.privacy.identifiers import compile_identifier_pattern
+from koridor.privacy.identifiers import compile_candidate_pattern, compile_identifier_pattern
 
 PATTERN = compile_identifier_pattern("Işıl Öz", "isil.oz@example.org", "+905005550199")
+CANDIDATE_PATTERN = compile_candidate_pattern("Işıl Öz", "+905005550199")
 
 
 @pytest.mark.parametrize(
@@ -19,6 +20,7 @@ PATTERN = compile_identifier_pattern("Işıl Öz", "isil.oz@example.org", "+9050
 )
 def test_pattern_matches_each_spelling(identifier):
     assert PATTERN.findall(f"Contact {identifier} today") == [identifier]
+    assert CANDIDATE_PATTERN.search(identifier)
 
 
 @pytest.mark.parametrize("text", ["Işıl Özdemir", "Işıl", "0500 555 01 98"])

@@ -1,6 +1,6 @@
 import pytest
 
-from koridor.privacy.redaction_job import redact_next_batch, run_redactions
+from koridor.privacy.redaction_job import redact_next_table, run_redactions
 from tests.support.chat import list_messages, open_direct_chat, send_message
 from tests.support.privacy import complete_request, create_completed_request, download_data_file
 from tests.support.tasks import create_task
@@ -57,21 +57,33 @@ async def test_admin_sees_counts(hospital, admin, requester, send_colleague_mess
 
 
 async def test_interrupted_job_resumes(
-    context, admin, requester, send_colleague_messages, monkeypatch
+    context, hospital, admin, manager, requester, send_colleague_messages, monkeypatch
 ):
-    async def run_until_first_redaction(context):
+    async def redact_until_messages(context):
         while "…" not in await list_bodies():
-            await redact_next_batch(context)
+            await redact_next_table(context)
 
-    list_bodies = await send_colleague_messages(*["Işıl Öztürk"] * 3)
-    monkeypatch.setattr("koridor.privacy.redaction.BATCH_SIZE", 2)
-    monkeypatch.setattr("koridor.privacy.service.run_redactions", run_until_first_redaction)
+    async def get_title():
+        return await manager.execute_sql("SELECT title FROM tasks WHERE id = :id", id=task_id)
+
+    list_bodies = await send_colleague_messages("Işıl Öztürk")
+    task_id = await create_task(manager, hospital.department_id, title="Işıl Öztürk")
+    monkeypatch.setattr("koridor.privacy.service.run_redactions", redact_until_messages)
     await create_completed_request(requester, "deletion", admin=admin)
-    bodies_before = await list_bodies()
+    title_before = await get_title()
 
     await run_redactions(context)
 
-    assert (bodies_before, await list_bodies()) == (["Işıl Öztürk", "…", "…"], ["…", "…", "…"])
+    assert (title_before, await get_title()) == ([("Işıl Öztürk",)], [("…",)])
+
+
+async def test_every_batch_is_searched(admin, requester, send_colleague_messages, monkeypatch):
+    list_bodies = await send_colleague_messages(*["Işıl Öztürk"] * 3)
+    monkeypatch.setattr("koridor.privacy.redaction.BATCH_SIZE", 2)
+
+    await create_completed_request(requester, "deletion", admin=admin)
+
+    assert await list_bodies() == ["…", "…", "…"]
 
 
 async def test_redacted_record_gets_a_new_version(hospital, admin, manager, requester):

@@ -12,6 +12,7 @@ PHONE_SEPARATOR = r"[\s().-]{0,3}"
 LETTER = r"[^\W\d_]"
 # The length of a Turkish number without its country code or trunk prefix.
 SUBSCRIBER_DIGIT_COUNT = 10
+CANDIDATE_DIGIT_COUNT = 4
 
 
 class Identifiers(BaseModel):
@@ -36,6 +37,14 @@ def compile_identifier_pattern(
         alternatives.append(build_name_pattern(full_name))
     if phone is not None:
         alternatives.append(build_phone_pattern(phone))
+    return re.compile("|".join(alternatives), re.IGNORECASE)
+
+
+def compile_candidate_pattern(full_name: str, phone: str | None) -> re.Pattern[str]:
+    """Match a part of each identifier. Without lookarounds, a search is several times as fast."""
+    alternatives = ["@", "".join(map(build_letter_pattern, max(full_name.split(), key=len)))]
+    if phone is not None:
+        alternatives.append(PHONE_SEPARATOR.join(phone[-CANDIDATE_DIGIT_COUNT:]))
     return re.compile("|".join(alternatives), re.IGNORECASE)
 
 

@@ -1,15 +1,12 @@
-"""Replaces a deleted person's identifiers in one batch of a table's free text."""
+"""Replaces a deleted person's identifiers in one table's free text."""
 
-import asyncio
 import re
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from pydantic import JsonValue, TypeAdapter
-from pydantic_core import to_jsonable_python
 from sqlalchemy import ColumnElement, Row, Table, or_, select, true, tuple_, update
 from sqlalchemy.exc import IntegrityError
 
@@ -17,19 +14,22 @@ from koridor.core.database import Session
 from koridor.core.domain import Domain
 from koridor.core.encryption import Cipher
 from koridor.core.personal_data import FACILITY_ID, STAFF_ID, TextSource
-from koridor.privacy.identifiers import Identifiers, compile_identifier_pattern
+from koridor.privacy.identifiers import (
+    Identifiers,
+    compile_candidate_pattern,
+    compile_identifier_pattern,
+)
 
 # One character, so that a redacted value stays within its column's length limits.
 REPLACEMENT = "…"
-BATCH_SIZE = 2000
+# A batch is searched on the event loop, so its size bounds the delay of other requests.
+BATCH_SIZE = 250
 
 TextRow = Row[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
-class BatchResult:
-    # The primary key after which to continue; None at the table's end.
-    last_key: list[JsonValue] | None
+class RedactionResult:
     redacted_count: int
     kept_count: int
 
@@ -53,63 +53,60 @@ class TableRedaction:
         self._names = sorted({column.key for source in sources for column in source.columns})
         contact = (identifiers.email, identifiers.phone)
         self._full_pattern = compile_identifier_pattern(identifiers.full_name, *contact)
+        self._candidate_pattern = compile_candidate_pattern(
+            identifiers.full_name, identifiers.phone
+        )
         self._contact_pattern = compile_identifier_pattern(None, *contact)
         # A name that may mean someone else is replaced only where the person may have typed it.
         includes_name: ColumnElement[bool] = true()
         if identifiers.is_name_shared:
             includes_name = or_(*(source.condition for source in sources))
-        self._select_rows = select(
-            *table.primary_key,
-            *(table.c[name].label(f"text_{name}") for name in self._names),
-            includes_name.label("includes_name"),
-        )
+        self._select_texts = select(*table.primary_key, *(table.c[name] for name in self._names))
+        self._lock_rows = self._select_texts.add_columns(
+            includes_name.label("includes_name")
+        ).with_for_update(of=table)
 
-    async def redact_batch(
-        self, session: Session, *, staff_id: UUID, facility_id: UUID, after: list[JsonValue] | None
-    ) -> BatchResult:
+    async def redact_rows(
+        self, session: Session, *, staff_id: UUID, facility_id: UUID
+    ) -> RedactionResult:
         parameters = {STAFF_ID.key: staff_id, FACILITY_ID.key: facility_id}
-        statement = self._select_rows.where(self._table.c.facility_id == facility_id)
-        if after is not None:
-            statement = statement.where(self._key > self._parse_key(after))
-        statement = statement.order_by(*self._table.primary_key).limit(BATCH_SIZE)
-        rows = (await session.execute(statement, parameters)).all()
-
         redacted_count = kept_count = 0
-        for key in await asyncio.to_thread(self._find_matching_keys, rows):
-            # The row may have been edited since the batch was read.
-            lock_row = self._select_rows.where(self._key == key).with_for_update(of=self._table)
+        for key in await self._find_matching_keys(session, facility_id):
+            # The row may have been edited since it was searched.
+            lock_row = self._lock_rows.where(self._key == key)
             row = (await session.execute(lock_row, parameters)).first()
             if row is not None and await self._redact_row(session, row):
                 redacted_count += 1
             else:
                 kept_count += 1
-        is_last_batch = len(rows) < BATCH_SIZE
-        last_key = None if is_last_batch else to_jsonable_python(self._get_key(rows[-1]))
-        return BatchResult(last_key, redacted_count, kept_count)
+        return RedactionResult(redacted_count, kept_count)
+
+    async def _find_matching_keys(
+        self, session: Session, facility_id: UUID
+    ) -> list[tuple[object, ...]]:
+        """Scan in storage order. The order of random ids would read one page for each row."""
+        key_length = len(self._table.primary_key)
+        statement = self._select_texts.where(self._table.c.facility_id == facility_id)
+        result = await session.stream(statement.execution_options(yield_per=BATCH_SIZE))
+        return [
+            self._get_key(row)
+            async for rows in result.partitions()
+            for row in rows
+            if contains_match(self._cipher, self._candidate_pattern, row[key_length:])
+            and contains_match(self._cipher, self._full_pattern, row[key_length:])
+        ]
 
     def _get_key(self, row: TextRow) -> tuple[object, ...]:
         return tuple(row[: len(self._table.primary_key)])
 
-    def _parse_key(self, values: list[JsonValue]) -> tuple[object, ...]:
-        return tuple(
-            TypeAdapter(column.type.python_type).validate_python(value)
-            for column, value in zip(self._table.primary_key, values, strict=True)
-        )
-
-    def _find_matching_keys(self, rows: Sequence[TextRow]) -> list[tuple[object, ...]]:
-        return [self._get_key(row) for row in rows if self._get_changes(row, self._full_pattern)]
-
-    def _get_changes(self, row: TextRow, pattern: re.Pattern[str]) -> dict[str, object]:
-        values = {name: getattr(row, f"text_{name}") for name in self._names}
-        return {
-            name: redacted_value
-            for name, value in values.items()
-            if (redacted_value := redact_value(self._cipher, pattern, value)) != value
-        }
-
     async def _redact_row(self, session: Session, row: TextRow) -> bool:
         pattern = self._full_pattern if row.includes_name else self._contact_pattern
-        changes = self._get_changes(row, pattern)
+        values = row[len(self._table.primary_key) : -1]
+        changes = {
+            name: redacted_value
+            for name, value in zip(self._names, values, strict=True)
+            if (redacted_value := redact_value(self._cipher, pattern, value)) != value
+        }
         if not changes:
             return False
         if "version" in self._table.c:
@@ -122,6 +119,20 @@ class TableRedaction:
             # Two unique names can become equal. One such row must not stop the job.
             return False
         return True
+
+
+def contains_match(cipher: Cipher, pattern: re.Pattern[str], values: Iterable[object]) -> bool:
+    for value in values:
+        match value:
+            case str() if pattern.search(value):
+                return True
+            case bytes() if pattern.search(cipher.decrypt_text(value)):
+                return True
+            case dict() if contains_match(cipher, pattern, value.values()):
+                return True
+            case list() if contains_match(cipher, pattern, value):
+                return True
+    return False
 
 
 def redact_value(cipher: Cipher, pattern: re.Pattern[str], value: object) -> object:

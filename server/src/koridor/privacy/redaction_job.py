@@ -1,4 +1,4 @@
-"""Redacts free text after a deletion. Each batch commits its position, so a restart resumes."""
+"""Redacts free text after a deletion. Each table is a transaction, so a restart resumes."""
 
 from sqlalchemy import select, update
 
@@ -24,22 +24,21 @@ SELECT_UNFINISHED_REQUEST = (
 
 
 async def run_redactions(context: AppContext) -> None:
-    while await redact_next_batch(context):
+    while not context.background_tasks.is_stopping and await redact_next_table(context):
         pass
 
 
-async def redact_next_batch(context: AppContext) -> bool:
+async def redact_next_table(context: AppContext) -> bool:
     """Return False if no request needs this worker."""
     async with begin_owner_transaction(context) as session:
         request = await session.scalar(SELECT_UNFINISHED_REQUEST)
         if request is None:
             return False
-        cursor = request.redaction_cursor or {"table": "", "key": None}
-        # Without a key, the cursor's table is finished.
+        finished_name = request.redaction_cursor["table"] if request.redaction_cursor else ""
         remaining_tables = [
             (table, sources)
             for table, sources in group_sources(context.domains).items()
-            if table.name > cursor["table"] or (table.name == cursor["table"] and cursor["key"])
+            if table.name > finished_name
         ]
         if not remaining_tables:
             await finish_redaction(session, request)
@@ -48,13 +47,10 @@ async def redact_next_batch(context: AppContext) -> bool:
         identifiers = Identifiers.model_validate_json(
             context.cipher.decrypt_optional_text(request.encrypted_identifiers)
         )
-        result = await TableRedaction(table, sources, identifiers, context.cipher).redact_batch(
-            session,
-            staff_id=request.staff_id,
-            facility_id=request.facility_id,
-            after=cursor["key"] if table.name == cursor["table"] else None,
+        result = await TableRedaction(table, sources, identifiers, context.cipher).redact_rows(
+            session, staff_id=request.staff_id, facility_id=request.facility_id
         )
-        request.redaction_cursor = {"table": table.name, "key": result.last_key}
+        request.redaction_cursor = {"table": table.name}
         request.redacted_text_count = (request.redacted_text_count or 0) + result.redacted_count
         request.kept_text_count = (request.kept_text_count or 0) + result.kept_count
     return True
