@@ -17,7 +17,7 @@ router = APIRouter(tags=["directory"])
 
 
 @router.get("/time-zones")
-def list_time_zones(_actor: ActorDep, language: Language) -> list[TimeZoneRead]:
+def list_time_zones(_session: SessionDep, language: Language) -> list[TimeZoneRead]:
     return list_geographic_time_zones(language)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from koridor.core.pagination import Page
-from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.http.dependencies import ActorDep, SessionDep, TransactionDep
 from koridor.http.downloads import create_download_response, describe_download
 from koridor.privacy import data_file_service, queries, service
 from koridor.privacy.schemas import PrivacyRequestCreate, PrivacyRequestQuery, PrivacyRequestRead
@@ -45,7 +45,9 @@ async def complete_privacy_request(
 @router.get(
     "/{request_id}/data-file", response_class=Response, responses=describe_download(JSON_MIME_TYPE)
 )
-async def export_personal_data(session: SessionDep, actor: ActorDep, request_id: UUID) -> Response:
+async def export_personal_data(
+    session: TransactionDep, actor: ActorDep, request_id: UUID
+) -> Response:
     content = await data_file_service.export_personal_data(
         session, actor=actor, request_id=request_id
     )

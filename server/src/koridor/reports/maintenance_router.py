@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.access import begin_actor_transaction
-from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
+from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, TransactionDep
 from koridor.http.downloads import XLSX_MIME_TYPE, create_download_response, describe_download
 from koridor.reports import cost_queries, performance_queries
 from koridor.reports.audit_workbook import AuditWorkbook
@@ -19,7 +19,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 @router.get("/maintenance-cost")
 async def get_maintenance_cost_report(
-    session: SessionDep, actor: ActorDep, query: Annotated[ReportQuery, Query()]
+    session: TransactionDep, actor: ActorDep, query: Annotated[ReportQuery, Query()]
 ) -> MaintenanceCostReport:
     scope = await resolve_maintenance_scope(session, actor=actor, query=query)
     return await cost_queries.get_maintenance_cost_report(session, scope=scope)
@@ -27,7 +27,7 @@ async def get_maintenance_cost_report(
 
 @router.get("/maintenance-performance")
 async def get_maintenance_performance_report(
-    session: SessionDep, actor: ActorDep, query: Annotated[ReportQuery, Query()]
+    session: TransactionDep, actor: ActorDep, query: Annotated[ReportQuery, Query()]
 ) -> MaintenancePerformanceReport:
     scope = await resolve_maintenance_scope(session, actor=actor, query=query)
     return await performance_queries.get_performance_report(session, scope=scope)

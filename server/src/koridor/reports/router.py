@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from koridor.http.dependencies import ActorDep, SessionDep
+from koridor.http.dependencies import ActorDep, TransactionDep
 from koridor.http.downloads import create_download_response, describe_download
 from koridor.reports import (
     efficiency_queries,
@@ -29,7 +29,7 @@ CSV_MIME_TYPE = "text/csv"
 
 @router.get("/tasks")
 async def get_task_report(
-    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+    session: TransactionDep, actor: ActorDep, query: ReportQueryDep
 ) -> TaskReport:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await task_queries.get_task_report(session, scope=scope)
@@ -37,7 +37,7 @@ async def get_task_report(
 
 @router.get("/task-performance")
 async def list_task_performance(
-    session: SessionDep, actor: ActorDep, query: Annotated[TaskPerformanceQuery, Query()]
+    session: TransactionDep, actor: ActorDep, query: Annotated[TaskPerformanceQuery, Query()]
 ) -> list[TaskPerformance]:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await task_queries.list_task_performance(session, scope=scope, grouping=query.group_by)
@@ -45,7 +45,7 @@ async def list_task_performance(
 
 @router.get("/shift-fill")
 async def get_shift_fill_report(
-    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+    session: TransactionDep, actor: ActorDep, query: ReportQueryDep
 ) -> ShiftFillReport:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await shift_queries.get_shift_fill_report(session, scope=scope)
@@ -53,7 +53,7 @@ async def get_shift_fill_report(
 
 @router.get("/efficiency")
 async def get_efficiency_report(
-    session: SessionDep, actor: ActorDep, query: ReportQueryDep
+    session: TransactionDep, actor: ActorDep, query: ReportQueryDep
 ) -> EfficiencyReport:
     scope = await resolve_report_scope(session, actor=actor, query=query)
     return await efficiency_queries.get_efficiency_report(session, scope=scope)
@@ -61,7 +61,7 @@ async def get_efficiency_report(
 
 @router.get("/export", response_class=Response, responses=describe_download(CSV_MIME_TYPE))
 async def export_report(
-    session: SessionDep, actor: ActorDep, query: Annotated[ReportExportQuery, Query()]
+    session: TransactionDep, actor: ActorDep, query: Annotated[ReportExportQuery, Query()]
 ) -> Response:
     content = await export_service.export_report(session, actor=actor, query=query)
     file_name = f"koridor-{query.start_date}-{query.end_date}.csv"
