@@ -42,7 +42,8 @@ def compile_identifier_pattern(
 
 def compile_candidate_pattern(full_name: str, phone: str | None) -> re.Pattern[str]:
     """Match a part of each identifier. Without lookarounds, a search is several times as fast."""
-    alternatives = ["@", "".join(map(build_letter_pattern, max(full_name.split(), key=len)))]
+    longest_word = max(full_name.split(), key=len)
+    alternatives = ["@", "".join(map(build_letter_pattern, longest_word))]
     if phone is not None:
         alternatives.append(PHONE_SEPARATOR.join(phone[-CANDIDATE_DIGIT_COUNT:]))
     return re.compile("|".join(alternatives), re.IGNORECASE)
