@@ -1,9 +1,11 @@
 """The inventory, calibration status and fault log that an auditor asks for."""
 
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, case, extract, func, select
 
 from koridor.assets.export import build_inventory_sheet
 from koridor.assets.models import Asset, AssetStatus
@@ -12,6 +14,7 @@ from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import get_local_date
+from koridor.core.pagination import AnySelect
 from koridor.core.schemas import Language
 from koridor.directory.models import Department
 from koridor.directory.staff_models import Staff
@@ -19,11 +22,19 @@ from koridor.maintenance.asset_queries import (
     DUE_PERIOD,
     build_calibration_due_date,
 )
-from koridor.maintenance.models import Calibration, CalibrationResult, Ticket
+from koridor.maintenance.models import (
+    Calibration,
+    CalibrationResult,
+    Ticket,
+    TicketStatus,
+    TicketUrgency,
+)
 from koridor.reports.audit_labels import LABELS
 from koridor.reports.errors import ReportErrorCode
 from koridor.reports.scope import ReportScope
 from koridor.spreadsheets.writer import CellValue, SheetData
+
+Timestamp = SQLColumnExpression[datetime | None]
 
 MAX_FAULT_COUNT = 50_000
 ASSET_COLUMNS = ("asset_number", "asset", "serial_number", "department")
@@ -62,7 +73,7 @@ class AuditWorkbook:
         return key and LABELS[key].get_text(self._language)
 
     def _create_sheet(
-        self, title_key: str, column_keys: tuple[str, ...], rows: list[list[CellValue]]
+        self, title_key: str, column_keys: tuple[str, ...], rows: Sequence[Sequence[CellValue]]
     ) -> SheetData:
         title, *headers = (
             LABELS[key].get_text(self._language) for key in (title_key, *column_keys)
@@ -118,14 +129,40 @@ class AuditWorkbook:
         certificate = self._get_label(result and ("yes" if certificate_file_id else "no"))
         return [self._get_label(result), report_number, calibration_date, valid_until, certificate]
 
-    async def _build_fault_sheet(self) -> SheetData:
-        scope, get_label = self._scope, self._get_label
-        statement = (
+    def _build_label_column(
+        self, key: SQLColumnExpression[Any], keys: Iterable[str]
+    ) -> ColumnElement[str]:
+        return case({str(name): self._get_label(name) for name in keys}, value=key)
+
+    def _build_on_time_column(self, reached_at: Timestamp, due_at: Timestamp) -> ColumnElement[str]:
+        """The value is null without a deadline, and while an outstanding one has not passed."""
+        return case(
+            (func.coalesce(reached_at, get_current_time()) > due_at, self._get_label("no")),
+            (reached_at <= due_at, self._get_label("yes")),
+        )
+
+    def _select_faults(self) -> AnySelect:
+        """Select the cells of FAULT_COLUMNS. Formatting them in Python would stall the worker."""
+        scope = self._scope
+        times = (Ticket.reported_at, Ticket.responded_at, Ticket.resolved_at)
+        return (
             select(Ticket.number, Asset.asset_number, Ticket.asset, Department.name)
-            .add_columns(Ticket.description, Ticket.urgency, Ticket.status, Ticket.reported_at)
-            .add_columns(Ticket.responded_at, Ticket.resolved_at, Ticket.response_due_at)
             .add_columns(
-                Ticket.repair_due_at, Staff.full_name, Ticket.resolution, Ticket.total_cost
+                Ticket.description,
+                self._build_label_column(Ticket.urgency, TicketUrgency),
+                self._build_label_column(Ticket.status, TicketStatus),
+                *(build_local_time(time, scope.time_zone) for time in times),
+                build_minute_count(Ticket.reported_at, Ticket.responded_at),
+                build_minute_count(Ticket.reported_at, Ticket.resolved_at),
+                self._build_on_time_column(Ticket.responded_at, Ticket.response_due_at),
+                self._build_on_time_column(Ticket.resolved_at, Ticket.repair_due_at),
+                # An anonymised person's name is empty.
+                case(
+                    (Staff.full_name == "", self._get_label("anonymized_staff")),
+                    else_=Staff.full_name,
+                ),
+                Ticket.resolution,
+                Ticket.total_cost,
             )
             .select_from(Ticket)
             .join(Department, Department.id == Ticket.department_id)
@@ -134,32 +171,17 @@ class AuditWorkbook:
             .where(match_any_id(Ticket.department_id, scope.department_ids))
             .where(Ticket.plan_id.is_(None), scope.build_range_condition(Ticket.reported_at))
             .order_by(Ticket.number)
-            .limit(MAX_FAULT_COUNT + 1)
         )
-        faults = (await self._session.execute(statement)).all()
-        if len(faults) > MAX_FAULT_COUNT:
+
+    async def _build_fault_sheet(self) -> SheetData:
+        result = await self._session.execute(self._select_faults().limit(MAX_FAULT_COUNT + 1))
+        rows = [tuple(row) for row in result]
+        if len(rows) > MAX_FAULT_COUNT:
             raise InvalidInputError(
                 ReportErrorCode.REPORT_TOO_MANY_FAULTS,
                 f"the range has more than {MAX_FAULT_COUNT} faults",
                 maxCount=MAX_FAULT_COUNT,
             )
-        rows = [
-            [
-                *row[:5],
-                get_label(row.urgency),
-                get_label(row.status),
-                *(convert_to_local_time(time, scope.time_zone) for time in row[7:10]),
-                count_minutes(row.reported_at, row.responded_at),
-                count_minutes(row.reported_at, row.resolved_at),
-                get_label(classify_deadline(row.responded_at, row.response_due_at)),
-                get_label(classify_deadline(row.resolved_at, row.repair_due_at)),
-                # An anonymised person's name is empty.
-                get_label("anonymized_staff") if row.full_name == "" else row.full_name,
-                row.resolution,
-                row.total_cost,
-            ]
-            for row in faults
-        ]
         return self._create_sheet("fault_log", FAULT_COLUMNS, rows)
 
 
@@ -173,17 +195,9 @@ def classify_calibration(due_date: date, result: str | None, today: date) -> str
     return "valid" if result else "no_result"
 
 
-def classify_deadline(reached_at: datetime | None, due_at: datetime | None) -> str | None:
-    if due_at is None:
-        return None
-    if (reached_at or get_current_time()) > due_at:
-        return "no"
-    return "yes" if reached_at else None
+def build_local_time(time: Timestamp, time_zone: ZoneInfo) -> ColumnElement[datetime]:
+    return func.date_trunc("second", func.timezone(time_zone.key, time))
 
 
-def convert_to_local_time(time: datetime | None, time_zone: ZoneInfo) -> datetime | None:
-    return time and time.astimezone(time_zone).replace(tzinfo=None, microsecond=0)
-
-
-def count_minutes(start_at: datetime, end_at: datetime | None) -> int | None:
-    return None if end_at is None else round((end_at - start_at).total_seconds() / 60)
+def build_minute_count(start_at: Timestamp, end_at: Timestamp) -> ColumnElement[int]:
+    return (extract("epoch", end_at - start_at) / 60).cast(Integer)
