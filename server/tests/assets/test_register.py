@@ -163,3 +163,16 @@ async def test_department_with_assets_cannot_be_archived(hospital, admin):
     response = await admin.post(f"/departments/{hospital.other_department_id}/archive")
 
     assert response.json()["params"] == {"assets": 1}
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_names"),
+    [
+        ("PUMP", ["Infusion pump 5"]),
+        ("vp7-22  5 bed infusion", ["Infusion pump 5"]),
+        ("pump bed absent infusion", []),
+    ],
+)
+@pytest.mark.usefixtures("asset_id")
+async def test_technician_searches_every_word(technician, search, expected_names):
+    assert await list_names(technician, search=search) == expected_names

@@ -152,3 +152,27 @@ async def test_admin_searches_every_department(hospital, admin, status):
             await set_status(admin, task_id, status)
 
     assert await list_titles(admin, status=status, search="tup", limit=1) == ["Tüp sayımı"]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_titles"),
+    [
+        ("70%", ["Alkol 70% a_b\\c"]),
+        ("a_b\\c", ["Alkol 70% a_b\\c"]),
+        ("ilac", ["Alkol 700 axb"]),
+        ("AL", ["Alkol 700 axb", "Alkol 70% a_b\\c"]),
+        ("alkol 70", ["Alkol 700 axb", "Alkol 70% a_b\\c"]),
+    ],
+)
+@pytest.mark.parametrize("max_candidate_count", [0, 1000])
+async def test_admin_search_gives_the_same_tasks_with_and_without_candidates(
+    monkeypatch, hospital, admin, max_candidate_count, search, expected_titles
+):
+    monkeypatch.setattr("koridor.core.search.MAX_CANDIDATE_COUNT", max_candidate_count)
+    for title, description in [("Alkol 70% a_b\\c", ""), ("Alkol 700 axb", "x" * 500 + " İLAÇ")]:
+        task_id = await create_task(
+            admin, hospital.other_department_id, title=title, description=description
+        )
+        await set_status(admin, task_id, "cancelled")
+
+    assert await list_titles(admin, status="cancelled", search=search) == expected_titles

@@ -10,6 +10,10 @@ def is_facility_maintainer(actor: Actor) -> bool:
     return Role.TECHNICIAN in actor.roles or actor.is_maintenance_manager
 
 
+def is_facility_reader(actor: Actor) -> bool:
+    return actor.is_admin or is_facility_maintainer(actor)
+
+
 def is_asset_editor(actor: Actor, department_id: UUID | None) -> bool:
     return is_facility_maintainer(actor) or actor.is_manager_of(department_id)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Interval, Text, func, select, text
 
-from koridor.assets.access import is_facility_maintainer
+from koridor.assets.access import is_facility_maintainer, is_facility_reader
 from koridor.assets.models import Asset, AssetDocument, AssetOutage, AssetStatus
 from koridor.assets.schemas import (
     AssetDetail,
@@ -24,33 +24,45 @@ from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.pagination import Page, fetch_row_page, select_fields
 from koridor.core.records import get_record
 from koridor.core.rows import parse_rows
-from koridor.core.search import build_search_condition
+from koridor.core.search import build_candidate_condition, build_search_condition
 from koridor.directory.queries import list_offline_department_ids
 from koridor.files.models import File
 from koridor.files.service import serialize_file
 
 FIND_LABELS = text("SELECT * FROM find_asset_labels(:asset_id, :code)")
+SELECT_SUMMARIES = select_fields(Asset, AssetSummary).add_columns(Asset.normalized_name)
 MAX_SEARCH_WORD_COUNT = 8
+
+
+def list_search_words(asset_filter: AssetFilter) -> list[str]:
+    return (asset_filter.search or "").split()[:MAX_SEARCH_WORD_COUNT]
 
 
 def build_filter_conditions(actor: Actor, asset_filter: AssetFilter) -> list[ColumnElement[bool]]:
     conditions = [Asset.facility_id == actor.facility_id]
-    if not (actor.is_admin or is_facility_maintainer(actor)):
+    if not is_facility_reader(actor):
         conditions.append(match_any_id(Asset.department_id, actor.visible_department_ids))
     for field in ("department_id", "category", "status"):
         if (value := getattr(asset_filter, field)) is not None:
             conditions.append(getattr(Asset, field) == value)
     if asset_filter.status is None and not asset_filter.includes_retired:
         conditions.append(Asset.status != AssetStatus.RETIRED)
-    words = (asset_filter.search or "").split()[:MAX_SEARCH_WORD_COUNT]
+    words = list_search_words(asset_filter)
     return conditions + [build_search_condition(Asset.search_text, word) for word in words]
 
 
 async def list_assets(session: Session, *, actor: Actor, query: AssetQuery) -> Page[AssetSummary]:
-    statement = select_fields(Asset, AssetSummary).add_columns(Asset.normalized_name)
+    conditions = build_filter_conditions(actor, query)
+    if is_facility_reader(actor) and query.search and query.department_id is None:
+        search = " ".join(list_search_words(query))
+        conditions.append(
+            await build_candidate_condition(
+                session, Asset, function_name="find_asset_ids", search=search
+            )
+        )
     rows, cursor = await fetch_row_page(
         session,
-        statement.where(*build_filter_conditions(actor, query)),
+        SELECT_SUMMARIES.where(*conditions),
         query=query,
         sort_columns=[Asset.normalized_name, Asset.id],
     )

@@ -1,17 +1,16 @@
 """The tickets, plans and calibrations of assets, under row security."""
 
 from datetime import date, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Date, Label, Select, func, select, union
+from sqlalchemy import Date, Label, Select, Subquery, bindparam, func, select, true, union_all
 
 from koridor.assets.models import Asset, AssetStatus
-from koridor.assets.schemas import AssetLabel
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import get_local_date
-from koridor.core.pagination import Page, fetch_row_page, select_fields
+from koridor.core.pagination import AnySelect, Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
 from koridor.files.models import File
@@ -54,23 +53,46 @@ def build_calibration_due_date() -> Label[date]:
     return func.least(*(row.scalar_subquery() for row in dates), type_=Date).label("due_date")
 
 
-def select_due_asset_ids(facility_id: UUID, last_date: date) -> CompoundSelect[UUID | None]:
-    """Select the assets whose `build_calibration_due_date` is at most `last_date`, by index."""
-    return union(
-        select(Ticket.asset_id).where(
-            Ticket.facility_id == facility_id, IS_OPEN_CALIBRATION, Ticket.due_date <= last_date
-        ),
-        select(MaintenancePlan.asset_id).where(
-            MaintenancePlan.facility_id == facility_id,
-            IS_ACTIVE_CALIBRATION,
-            MaintenancePlan.next_due <= last_date,
-        ),
-        select(Calibration.asset_id).where(
-            Calibration.facility_id == facility_id,
-            Calibration.is_latest,
-            Calibration.expiry_date <= last_date,
-        ),
+def select_due_dates() -> Subquery:
+    """Select each `build_calibration_due_date` up to the parameter `last_date`, by index."""
+    sources = (
+        (Ticket, Ticket.due_date, IS_OPEN_CALIBRATION),
+        (MaintenancePlan, MaintenancePlan.next_due, IS_ACTIVE_CALIBRATION),
+        (Calibration, Calibration.expiry_date, Calibration.is_latest),
     )
+    dates = union_all(
+        *(
+            select(model.asset_id, due_date.label("due_date")).where(
+                model.facility_id == bindparam("facility_id"),
+                condition,
+                due_date <= bindparam("last_date"),
+            )
+            for model, due_date, condition in sources
+        )
+    ).subquery()
+    earliest_date = func.min(dates.c.due_date).label("due_date")
+    return (
+        select(dates.c.asset_id.label("id"), earliest_date)
+        .group_by(dates.c.asset_id)
+        .order_by(earliest_date, dates.c.asset_id)
+        .subquery()
+    )
+
+
+@cache
+def select_due_calibrations() -> AnySelect:
+    due_dates = select_due_dates()
+    last_result = select_latest_calibration().with_only_columns(Calibration.result)
+    # The limit keeps this a lookup per row of the page. Row security hides its selectivity, so a
+    # join would be planned for a handful of assets.
+    asset = (
+        select(Asset.department_id, Asset.name, Asset.asset_number, Asset.category)
+        .add_columns(Asset.location, Asset.status, last_result.label("last_result"))
+        .where(Asset.id == due_dates.c.id, Asset.status != AssetStatus.RETIRED)
+        .limit(1)
+        .lateral()
+    )
+    return select(due_dates, asset).join_from(due_dates, asset, true())
 
 
 async def list_due_calibrations(
@@ -78,24 +100,15 @@ async def list_due_calibrations(
 ) -> Page[DueCalibration]:
     """List what is overdue or due within DUE_PERIOD, the earliest first."""
     today = get_local_date((await get_facility(session, actor=actor)).zone_info)
-    # Row security hides its selectivity, so a join would be planned for a handful of assets.
-    asset_ids = await session.scalars(select_due_asset_ids(actor.facility_id, today + DUE_PERIOD))
-    last_result = select_latest_calibration().with_only_columns(Calibration.result)
-    statement = (
-        select_fields(Asset, AssetLabel)
-        .add_columns(
-            build_calibration_due_date(), last_result.scalar_subquery().label("last_result")
-        )
-        .where(match_any_id(Asset.id, filter(None, asset_ids)), Asset.status != AssetStatus.RETIRED)
-    )
+    statement = select_due_calibrations()
+    columns = statement.selected_columns
     if query.department_id is not None:
-        statement = statement.where(Asset.department_id == query.department_id)
-    due_assets = statement.subquery()
+        statement = statement.where(columns.department_id == query.department_id)
     rows, cursor = await fetch_row_page(
         session,
-        select(due_assets),
+        statement.params(facility_id=actor.facility_id, last_date=today + DUE_PERIOD),
         query=query,
-        sort_columns=[due_assets.c.due_date, due_assets.c.id],
+        sort_columns=[columns.due_date, columns.id],
     )
     return Page[DueCalibration](items=rows, next_cursor=cursor)
 
@@ -134,8 +147,14 @@ async def list_calibrations(session: Session, asset: Asset) -> list[CalibrationR
         .limit(MAX_ROW_COUNT)
     )
     return [
-        CalibrationRead.model_validate(
-            vars(calibration) | {"certificate": file and serialize_file(session, file)}
+        CalibrationRead(
+            id=calibration.id,
+            ticket_id=calibration.ticket_id,
+            result=calibration.result,
+            report_number=calibration.report_number,
+            calibration_date=calibration.calibration_date,
+            valid_until=calibration.valid_until,
+            certificate=file and serialize_file(session, file),
         )
         for calibration, file in rows
     ]

@@ -81,7 +81,7 @@ async def update_material(
     previous_material = TicketMaterialRead.model_validate(material)
     changes = item.payload.model_dump(by_alias=False, exclude={"material_id"}, exclude_unset=True)
     superseded_fields = apply_field_changes(material, changes, item.updated_at)
-    # The table's constraints refuse an explicit null before the material is serialised.
+    # The table's constraints reject an explicit null before the material is serialised.
     await session.flush()
     change = None
     if TicketMaterialRead.model_validate(material) != previous_material:

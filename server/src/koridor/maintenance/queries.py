@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import defer
 
-from koridor.assets.access import is_facility_maintainer
+from koridor.assets.access import is_facility_maintainer, is_facility_reader
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
@@ -23,6 +23,7 @@ from koridor.core.pagination import (
 from koridor.core.records import get_record
 from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
 from koridor.core.search import (
+    build_candidate_condition,
     build_search_condition,
     build_search_term,
 )
@@ -58,6 +59,12 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
     """List open tickets by urgency and age, or HISTORY_FILTERS from the most recent."""
     is_history = query.status in HISTORY_FILTERS
     conditions = await build_filter_conditions(session, actor, query)
+    if is_history and is_facility_reader(actor) and query.search and not has_scope_filter(query):
+        conditions.append(
+            await build_candidate_condition(
+                session, Ticket, function_name="find_ticket_ids", search=query.search
+            )
+        )
     rows, cursor = await fetch_scoped_page(
         session,
         SELECT_TICKETS,
@@ -69,11 +76,13 @@ async def list_tickets(session: Session, *, actor: Actor, query: TicketQuery) ->
     return Page[TicketRead](items=rows, next_cursor=cursor)
 
 
+def has_scope_filter(query: TicketQuery) -> bool:
+    return any(getattr(query, field) for field in SCOPE_FILTER_FIELDS)
+
+
 def list_scopes(actor: Actor, query: TicketQuery) -> list[ColumnElement[bool]]:
     """Split the read policy by index, for HISTORY_FILTERS without a scope filter."""
-    is_facility_reader = actor.is_admin or is_facility_maintainer(actor)
-    has_scope_filter = any(getattr(query, field) for field in SCOPE_FILTER_FIELDS)
-    if is_facility_reader or has_scope_filter or query.status not in HISTORY_FILTERS:
+    if is_facility_reader(actor) or has_scope_filter(query) or query.status not in HISTORY_FILTERS:
         return [Ticket.facility_id == actor.facility_id]
     return [
         Ticket.reporter_id == actor.id,

@@ -18,6 +18,7 @@ from koridor.core.pagination import (
 )
 from koridor.core.records import get_record
 from koridor.core.scoped_pages import RecordFilter, fetch_scoped_page
+from koridor.core.search import build_candidate_condition
 from koridor.directory.queries import list_offline_department_ids
 from koridor.sync.queries import fetch_history_page, get_retention_start, list_item_events
 from koridor.sync.schemas import OutboxItemBase
@@ -66,10 +67,17 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
     """List active tasks by priority and due date, or closed tasks from the most recent."""
     is_closed = query.status in CLOSED_FILTERS
     scopes = list_closed_scopes(actor, query) if is_closed else [build_reader_condition(actor)]
+    conditions = build_filter_conditions(actor, query)
+    if is_closed and actor.is_admin and query.search and not has_scope_filter(query):
+        conditions.append(
+            await build_candidate_condition(
+                session, Task, function_name="find_closed_task_ids", search=query.search
+            )
+        )
     rows, cursor = await fetch_scoped_page(
         session,
         SELECT_TASKS,
-        RecordFilter(Task, scopes, build_filter_conditions(actor, query), query.search),
+        RecordFilter(Task, scopes, conditions, query.search),
         query=query,
         sort_columns=RECENCY_ORDER if is_closed else PRIORITY_ORDER,
         descending=is_closed,
@@ -77,11 +85,14 @@ async def list_tasks(session: Session, *, actor: Actor, query: TaskQuery) -> Pag
     return Page[TaskRead](items=rows, next_cursor=cursor)
 
 
+def has_scope_filter(query: TaskQuery) -> bool:
+    """True if `query` has a filter with an index of its own."""
+    return query.department_id is not None or query.assignee_id is not None
+
+
 def list_closed_scopes(actor: Actor, query: TaskQuery) -> list[ColumnElement[bool]]:
-    """Split the read policy by index, unless `query` has a `department_id` or an `assignee_id`."""
-    # Only the index by department holds the search text.
-    is_whole_facility = actor.is_admin and query.search is None
-    if is_whole_facility or query.department_id or query.assignee_id:
+    """Split the read policy by index."""
+    if actor.is_admin or has_scope_filter(query):
         return [Task.facility_id == actor.facility_id]
     return [
         Task.assignee_id == actor.id,
