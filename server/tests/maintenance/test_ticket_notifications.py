@@ -200,13 +200,19 @@ async def test_released_ticket_reaches_managers_and_technicians(
 
 
 @pytest.mark.parametrize(
-    ("has_successor", "expected_body"),
-    [(True, "assigned 3 tickets to you."), (False, "3 tickets need a new technician.")],
+    ("has_successor", "critical_count", "expected_kinds"),
+    [
+        (True, 0, ["tickets_assigned"]),
+        (True, 1, ["critical_ticket_assigned", "tickets_assigned"]),
+        (True, 2, ["critical_tickets_assigned", "tickets_assigned"]),
+        (False, 0, ["tickets_released"]),
+        (False, 2, ["critical_tickets_released", "tickets_released"]),
+    ],
 )
-async def test_bulk_reassignment_sends_one_entry(
-    hospital, admin, nurse, technician, has_successor, expected_body
+async def test_bulk_reassignment_merges_critical_tickets_separately(
+    hospital, admin, nurse, technician, has_successor, critical_count, expected_kinds
 ):
-    for urgency in ("low", "normal", "critical"):
+    for urgency in ["low", "normal"] + ["critical"] * critical_count:
         ticket_id = await create_ticket(nurse, hospital.department_id, urgency=urgency)
         await technician.send_item("ticket.claim", ticket_id)
     successor = await hospital.create_user(department_id=None, roles=["technician"])
@@ -214,5 +220,4 @@ async def test_bulk_reassignment_sends_one_entry(
     body = {"technicianId": successor.id if has_successor else None}
     await admin.post(f"/staff/{technician.id}/reassign-tickets", json=body)
 
-    (entry,) = await list_inbox(successor)
-    assert entry["body"].endswith(expected_body)
+    assert sorted(entry["kind"] for entry in await list_inbox(successor)) == expected_kinds

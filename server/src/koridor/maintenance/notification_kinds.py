@@ -112,6 +112,16 @@ class TicketNotification(NotificationKind):
         "{actor} size {count} iş emri atadı.",
         "{actor} assigned {count} tickets to you.",
     )
+    CRITICAL_TICKETS_ASSIGNED = (
+        OWN_TICKETS,
+        "{actor} size {count} kritik arıza atadı.",
+        "{actor} assigned {count} critical faults to you.",
+    )
+    CRITICAL_TICKETS_RELEASED = (
+        UNCLAIMED_TICKETS,
+        "{count} kritik arıza teknisyensiz kaldı.",
+        "{count} critical faults need a new technician.",
+    )
     TICKETS_UNASSIGNED = (
         OPEN_TICKETS,
         "{actor} {count} iş emrini sizden aldı.",

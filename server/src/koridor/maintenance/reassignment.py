@@ -16,24 +16,23 @@ from koridor.maintenance.ticket_service import set_technician
 from koridor.notifications.service import merge_notifications
 from koridor.sync.schemas import OutboxItemBase
 
+# Critical faults get an entry of their own, which says that they are critical.
 MERGED_KINDS = {
-    TicketNotification.TICKETS_ASSIGNED: [
-        TicketNotification.TICKET_ASSIGNED,
-        TicketNotification.CRITICAL_TICKET_ASSIGNED,
-    ],
+    TicketNotification.TICKETS_ASSIGNED: [TicketNotification.TICKET_ASSIGNED],
+    TicketNotification.CRITICAL_TICKETS_ASSIGNED: [TicketNotification.CRITICAL_TICKET_ASSIGNED],
     TicketNotification.TICKETS_UNASSIGNED: [TicketNotification.TICKET_UNASSIGNED],
     TicketNotification.TICKETS_RELEASED: [
         TicketNotification.TICKET_RELEASED,
-        TicketNotification.CRITICAL_TICKET_RELEASED,
         TicketNotification.TICKET_TECHNICIAN_REMOVED,
     ],
+    TicketNotification.CRITICAL_TICKETS_RELEASED: [TicketNotification.CRITICAL_TICKET_RELEASED],
 }
 
 
 async def reassign_open_tickets(
     session: Session, *, actor: Actor, from_staff_id: UUID, to_staff_id: UUID | None
 ) -> None:
-    """Each ticket gets the history event of a manual assignment, and each person one entry."""
+    """Each ticket gets the history event of a manual assignment. Notifications are merged."""
     for merged_kind, kinds in MERGED_KINDS.items():
         merge_notifications(session, kinds=kinds, into=merged_kind)
     await require_active_technician(session, technician_id=to_staff_id)
