@@ -146,3 +146,23 @@ async def test_running_template_blocks_archiving_its_department(hospital, admin)
     response = await admin.post(f"/departments/{hospital.other_department_id}/archive")
 
     assert response.json()["params"] == {"templates": 1}
+
+
+@pytest.mark.usefixtures("template")
+async def test_usage_covers_only_managed_departments(
+    admin, manager, other_department_manager, nurse
+):
+    users = (admin, manager, other_department_manager, nurse)
+
+    usages = [await user.get_json("/task-templates/usage") for user in users]
+
+    assert [usage["hasTemplates"] for usage in usages] == [True, True, False, False]
+
+
+async def test_deleting_a_template_notifies_its_assignee(hospital, manager, nurse):
+    template = await create_template(manager, hospital.department_id, assigneeId=nurse.id)
+
+    await manager.delete(f"/task-templates/{template['id']}")
+
+    bodies = [entry["body"] for entry in await list_inbox(nurse)]
+    assert bodies[0].endswith("deleted a repeating task that came to you.")

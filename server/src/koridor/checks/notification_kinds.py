@@ -10,8 +10,9 @@ from koridor.core.notification_kinds import (
 )
 from koridor.core.translation import Translation
 
+SUBJECT_NAME = Translation("Tekrarlanan görev", "Repeating task")
 SUBJECT = Subject(
-    Translation("Tekrarlanan görev", "Repeating task"),
+    SUBJECT_NAME,
     select(TaskTemplate.id, TaskTemplate.title.label("name")).where(
         TaskTemplate.id == ANY_RECORD_ID
     ),
@@ -29,6 +30,11 @@ class TemplateNotification(NotificationKind):
         TEMPLATE,
         "{actor} değişiklik yaptı; bu tekrarlanan görev artık size gelmeyecek.",
         "{actor} changed this repeating task. It no longer comes to you.",
+    )
+    TEMPLATE_DELETED = (
+        Target(NotificationCategory.TASKS, Subject(SUBJECT_NAME), "tasks?scope=mine"),
+        "{actor} size gelen tekrarlanan bir görevi sildi.",
+        "{actor} deleted a repeating task that came to you.",
     )
     TEMPLATE_COPIED = (
         TEMPLATE,

@@ -6,12 +6,19 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import SelectBase, select
+from sqlalchemy import SelectBase, exists, select
 
 from koridor.checks.models import TaskTemplate
-from koridor.checks.schemas import CheckLog, CheckLogEntry, CheckOutcome, CheckReading
+from koridor.checks.schemas import (
+    CheckLog,
+    CheckLogEntry,
+    CheckOutcome,
+    CheckReading,
+    TaskTemplateUsage,
+)
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import get_day_start, get_month_start
 from koridor.core.records import get_record
@@ -34,6 +41,11 @@ async def list_templates(
         actor.require_manager_of(department_id)
     statement = select(TaskTemplate).filter_by(department_id=department_id)
     return (await session.scalars(statement.order_by(TaskTemplate.id))).all()
+
+
+async def get_template_usage(session: Session, *, actor: Actor) -> TaskTemplateUsage:
+    is_managed = match_any_id(TaskTemplate.department_id, actor.managed_department_ids)
+    return TaskTemplateUsage(has_templates=await session.scalar(select(exists().where(is_managed))))
 
 
 def select_department_templates(department_id: UUID) -> SelectBase:

@@ -16,6 +16,7 @@ from koridor.checks.schemas import (
     TaskTemplateQuery,
     TaskTemplateRead,
     TaskTemplateUpdate,
+    TaskTemplateUsage,
 )
 from koridor.core.records import get_record
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, SessionDep
@@ -42,6 +43,11 @@ async def create_task_template(
 ) -> TaskTemplateRead:
     template = await service.create_template(session, actor=actor, values=body)
     return TaskTemplateRead.model_validate(template)
+
+
+@router.get("/usage")
+async def get_task_template_usage(session: SessionDep, actor: ActorDep) -> TaskTemplateUsage:
+    return await queries.get_template_usage(session, actor=actor)
 
 
 @router.get("/{template_id}")

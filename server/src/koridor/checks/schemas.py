@@ -72,6 +72,10 @@ class TaskTemplateQuery(ApiModel):
     department_id: UUID
 
 
+class TaskTemplateUsage(ApiModel):
+    has_templates: bool = Field(description="True if a department that the caller manages has one.")
+
+
 class TaskTemplatePause(ApiModel):
     is_paused: bool
 

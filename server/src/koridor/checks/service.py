@@ -115,6 +115,13 @@ async def delete_template(session: Session, *, actor: Actor, template_id: UUID) 
     )
     if await session.scalar(select(has_log)):
         raise ConflictError(CheckErrorCode.TEMPLATE_HAS_LOG, f"template {template.id} has a log")
+    send_notification(
+        session,
+        kind=TemplateNotification.TEMPLATE_DELETED,
+        actor_id=actor.id,
+        record_id=template.id,
+        recipient_ids=await list_holder_ids(session, template),
+    )
     await session.execute(delete(Task).filter_by(template_id=template.id))
     await session.delete(template)
     invalidate_queries(session, QueryTopic.TASKS, QueryTopic.CHECKS, rooms=list_rooms(template))

@@ -1,4 +1,4 @@
-from tests.robustness.access_rules import DEPARTMENT, MANAGERS, Rule
+from tests.robustness.access_rules import ANY_USER, DEPARTMENT, MANAGERS, Rule
 from tests.support.checks import SEAL, TEMPERATURE, create_template, list_occurrences, send_answer
 
 RULES = [
@@ -9,6 +9,7 @@ RULES = [
         statements=["SELECT 1 FROM task_templates WHERE id = :templateId"],
         lists={"listTaskTemplates": "templateId"},
     ),
+    Rule("task template usage: read", ANY_USER, operations=["getTaskTemplateUsage"]),
     Rule("check readings: read", DEPARTMENT, lists={"listCheckReadings": "itemId"}),
     Rule(
         "task template: write",
