@@ -79,7 +79,9 @@ test("a closed ticket that is linked to a new device counts in its cost", async 
   await setLabourCost(hospital, ticketId, "2275");
   await setTicketStatus(hospital, ticketId, "resolved", "Replaced the battery");
   await setTicketStatus(hospital, ticketId, "closed");
-  const phone = await openPhone(hospital.manager, "/assets/new");
+  const phone = await openPhone(hospital.manager, "/maintenance");
+  await phone.pressButton("More actions");
+  await phone.pressRow("New device");
   await phone.fillField("Name", "Infusion pump 12");
   await phone.fillField("Asset number", "00412");
   await phone.pressButton("Save");

@@ -7,7 +7,7 @@ test("a manager sets up a preset in four taps from Home", async ({ hospital, ope
   const phone = await openPhone(hospital.manager);
 
   await phone.pressTab("Tasks");
-  await phone.pressButton("Repeating tasks");
+  await phone.pressButton("Set up a repeating task");
   await phone.pressRow("Crash cart check");
   await phone.pressButton("Save");
 

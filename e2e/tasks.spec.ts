@@ -1,5 +1,6 @@
 import type { TaskRead, TeamRead } from "@/api/generated/api.schemas";
 
+import { sendMessage } from "./support/chat";
 import { createTestPhoto, pickFiles } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { addComment, createTask, dragProgressToMiddle, setTaskStatus } from "./support/tasks";
@@ -206,4 +207,20 @@ test("photos that are added offline reach the manager", async ({ hospital, openP
   await phone.goOnline();
 
   await expect(managerPhone.getButton(/^Photo \d$/)).toHaveCount(2);
+});
+
+test("the creator and the assignee of a task message each other from it", async ({
+  hospital,
+  openPhone,
+}) => {
+  const path = `/tasks/${await createTask(hospital)}`;
+  const managerPhone = await openPhone(hospital.manager, path);
+  await managerPhone.pressButton("Message Zeynep Aydın");
+  await sendMessage(managerPhone, "Is the cart ready?");
+  const nursePhone = await openPhone(hospital.nurse, path);
+
+  await nursePhone.pressButton("More actions");
+  await nursePhone.pressRow("Message Elif Kaya");
+
+  await expect(nursePhone.getText("Is the cart ready?")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { sendMessage } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import {
   addMaterial,
@@ -147,4 +148,18 @@ test("the list behind Home's cost figure adds up to it", async ({ hospital, open
 
   await expect(phone.page.getByTestId("cost-period")).toContainText("₺651.00");
   await expect(phone.page.getByTestId("ticket-card")).toHaveText([/₺151.00/, /₺500.00/]);
+});
+
+test("the reporter messages the technician, and goes back to the ticket", async ({
+  hospital,
+  openPhone,
+}) => {
+  const phone = await openPhone(hospital.nurse, `/tickets/${await createStartedTicket(hospital)}`);
+
+  await phone.pressButton("Message Okan Koç");
+  await sendMessage(phone, "The pump is in room 4.");
+  await phone.getText("The pump is in room 4.").waitFor();
+  await phone.pressButton("Back");
+
+  await expect(phone.getText("Ticket 1")).toBeVisible();
 });

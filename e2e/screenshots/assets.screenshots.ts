@@ -27,6 +27,9 @@ test("device register", async ({ openPhone, captureScreen, captureLink, t }) => 
   await phone.getText(t("maintenanceReport.monthCost")).waitFor();
   await captureScreen(phone, "assets/home");
   await captureLink(phone, "assets/list", "/maintenance?segment=assets");
+  await phone.pressButton(t("common.moreActions"));
+  await captureScreen(phone, "assets/menu");
+  await phone.openLink("/maintenance?segment=assets");
   await phone.pressRow("İnfüzyon pompası 5");
   await phone.getText(t("assets.totalCost")).waitFor();
   await captureScreen(phone, "assets/device");
@@ -69,6 +72,12 @@ test("device tickets", async ({ hospital, openPhone, captureScreen, captureLink,
   await phone.pressRow(t("assets.calibration.title"));
   await phone.pressButton(t("maintenance.actions.resolve"));
   await captureScreen(phone, "assets/calibration");
+});
+
+test("first device", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.manager, "/maintenance");
+  await phone.pressButton(t("common.moreActions"));
+  await captureScreen(phone, "assets/menu-no-devices");
 });
 
 test("device import", async ({ hospital, openPhone, captureScreen, t }) => {

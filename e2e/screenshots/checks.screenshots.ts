@@ -28,6 +28,12 @@ test("repeating tasks", async ({ openPhone, captureScreen, t }) => {
   await phone.pressButton(t("checks.title"));
   await phone.getText(t("checks.presetsTitle")).waitFor();
   await captureScreen(phone, "checks/templates");
+});
+
+test("first repeating task", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.manager, "/tasks");
+  await phone.pressButton(t("checks.setUp"));
+  await captureScreen(phone, "checks/templates-empty");
   await phone.pressRow(t("checks.presets.medicineFridge.summary"));
   await captureScreen(phone, "checks/form");
   await phone.pressRow(`${t("checks.kindNames.number")} ·`);
@@ -53,7 +59,9 @@ test("monthly check log", async ({ openPhone, captureScreen, t }) => {
 });
 
 test("a failed device check", async ({ openPhone, captureScreen, t }) => {
-  const phone = await openPhone(DEMO_USERS.manager, "/tasks");
+  const phone = await openPhone(DEMO_USERS.manager);
+  await phone.getButton(t("assets.scan.title")).waitFor();
+  await phone.pressTab(t("common.tabs.Tasks"));
   await phone.pressRow(t("checks.showMore", { count: 3 }));
   await phone.getButton(/^Acil arabası kontrolü.*Acil Servis/).waitFor();
   await phone.goOffline();

@@ -15,6 +15,10 @@ const ROUTES = {
   "GET /tickets/offline-set": () => ({ items: [], nextCursor: null }),
 };
 
+function renderAppAs(staffId: string, path: string) {
+  return renderApp(path, { tokens: { staffId, accessToken: "access", refreshToken: "refresh" } });
+}
+
 async function submitCode(code: string) {
   await renderApp("assets/scan");
   await screen.findByText("Camera access is off");
@@ -48,11 +52,46 @@ test("the reporter sees that nobody has taken a critical fault", async () => {
   expect(await screen.findByText(/Nobody has taken this critical fault/)).toBeOnTheScreen();
 });
 
-test("a nurse in a facility without devices gets no Devices segment", async () => {
-  mockApi(ROUTES);
+test.each(["nurse", "manager"])(
+  "a %s in a facility without devices gets no Devices segment",
+  async (staffId) => {
+    mockApi(ROUTES);
 
-  await renderApp("maintenance");
+    await renderAppAs(staffId, "maintenance");
 
-  await screen.findByRole("tab", { name: "Calendar" });
-  expect(screen.queryByRole("tab", { name: "Devices" })).toBeNull();
+    await screen.findByRole("tab", { name: "Calendar" });
+    expect(screen.queryByRole("tab", { name: "Devices" })).toBeNull();
+  },
+);
+
+test.each([
+  { hasAssets: false, action: /^New device/, expectedHeading: "New device" },
+  { hasAssets: false, action: "Import devices", expectedHeading: "Import devices" },
+  { hasAssets: false, action: "Maintenance report", expectedHeading: "Maintenance report" },
+  { hasAssets: false, action: "Target times", expectedHeading: "Target times" },
+  { hasAssets: true, action: "QR labels", expectedHeading: "QR labels" },
+  { hasAssets: true, action: "Calibrations due", expectedHeading: "Calibrations due" },
+])("$expectedHeading is two taps from the tab", async ({ hasAssets, action, expectedHeading }) => {
+  mockApi({ ...ROUTES, "GET /assets/offline-versions": () => ({ hasAssets, departments: [] }) });
+  await renderAppAs("admin", "maintenance");
+
+  await fireEventAsync.press(await screen.findByRole("button", { name: "More actions" }));
+  await fireEventAsync.press(await screen.findByRole("button", { name: action }));
+
+  expect(await screen.findByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+});
+
+test("a ticket names its device once", async () => {
+  const asset = buildAsset();
+  const ticket = buildTicket({ assetId: asset.id, asset: asset.name });
+  mockApi({
+    ...ROUTES,
+    "GET /assets/lookup": () => [asset],
+    "GET /tickets/offline-set": () => ({ items: [ticket], nextCursor: null }),
+  });
+
+  await renderApp("tickets/ticket");
+
+  await screen.findByText("Device 00412");
+  expect(screen.getAllByText(asset.name)).toHaveLength(1);
 });

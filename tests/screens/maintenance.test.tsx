@@ -9,7 +9,7 @@ import { DIRECTORY_ROUTES } from "../support/directory";
 import { createFakeAdapters } from "../support/fake-adapters";
 import { mockApi } from "../support/fake-api";
 import { buildResult, parseItems } from "../support/outbox";
-import { renderApp } from "../support/render-app";
+import { layOutLists, renderApp } from "../support/render-app";
 import { buildTicket, PRESSURE_SENSOR } from "../support/tickets";
 
 jest.mock("expo-image-picker", () => ({
@@ -120,4 +120,16 @@ test("resolving a ticket whose device is out of use requires the answer whether 
   await pressButton("Mark resolved");
 
   expect(await screen.findByText("Make a choice.")).toBeOnTheScreen();
+});
+
+test("a late ticket's card says how late it is", async () => {
+  const repairDueAt = new Date(Date.now() - 3.25 * 3_600_000).toISOString();
+  const items = [{ ...TICKET, responseDueAt: null, repairDueAt }];
+  mockApi({ ...READ_ROUTES, "GET /tickets/offline-set": () => ({ items, nextCursor: null }) });
+  await renderApp("maintenance");
+  await screen.findByText(/^1 open/);
+
+  layOutLists();
+
+  expect(await screen.findByText(/^3\sh late$/)).toBeOnTheScreen();
 });

@@ -5,13 +5,22 @@ import { AxiosError } from "axios";
 import { DIRECTORY_ROUTES } from "../support/directory";
 import { mockApi } from "../support/fake-api";
 import { layOutLists, renderApp } from "../support/render-app";
-import { buildTask } from "../support/tasks";
+import { buildChecklistItem, buildOccurrence, buildTask } from "../support/tasks";
+
+const MANAGER = { tokens: { staffId: "manager", accessToken: "access", refreshToken: "refresh" } };
 
 const listOfflineTasks = jest.fn();
+const getUsage = jest.fn();
 
 beforeEach(() => {
   listOfflineTasks.mockResolvedValue({ items: [buildTask()], nextCursor: null });
-  mockApi({ ...DIRECTORY_ROUTES, "GET /tasks/offline-set": listOfflineTasks });
+  getUsage.mockResolvedValue({ hasTemplates: false });
+  mockApi({
+    ...DIRECTORY_ROUTES,
+    "GET /tasks/offline-set": listOfflineTasks,
+    "GET /task-templates/usage": getUsage,
+    "GET /task-templates": () => [],
+  });
 });
 
 test("the list shows the user's tasks", async () => {
@@ -61,4 +70,57 @@ test("an edit that does not fit on the phone says so", async () => {
   fireEvent.press(button);
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+test("the count of open tasks includes an open check, but not a finished one", async () => {
+  const window = {
+    isRostered: false,
+    opensAt: new Date(Date.now() - 60_000).toISOString(),
+    dueAt: new Date(Date.now() + 3_600_000).toISOString(),
+  };
+  const items = [
+    buildOccurrence({ ...window, id: "open" }),
+    buildOccurrence({ ...window, id: "done", status: "done", completedAt: window.opensAt }),
+  ];
+  listOfflineTasks.mockResolvedValue({ items, nextCursor: null });
+
+  await renderApp("tasks");
+
+  expect(await screen.findByText("1 open · 0 overdue")).toBeOnTheScreen();
+});
+
+test("without templates, the list has no button for them", async () => {
+  await renderApp("tasks", MANAGER);
+
+  await screen.findByText("1 open · 0 overdue");
+
+  expect(screen.queryByRole("button", { name: "Repeating tasks" })).toBeNull();
+});
+
+test.each([
+  { path: "tasks", hasTemplates: true },
+  { path: "tasks/new", hasTemplates: false },
+])(
+  "$path leads to the presets if hasTemplates is $hasTemplates",
+  async ({ path, hasTemplates }) => {
+    getUsage.mockResolvedValue({ hasTemplates });
+    await renderApp(path, MANAGER);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Repeating tasks" }));
+
+    expect(await screen.findByText("Crash cart check")).toBeOnTheScreen();
+  },
+);
+
+test("a failed item whose device is not on the phone is reported under the check's title", async () => {
+  const item = buildChecklistItem({ kind: "pass_fail", assetId: "unknown" });
+  const answeredAt = "2027-01-04T09:00:00Z";
+  const answer = { id: "answer", itemId: item.id, value: false, answeredBy: "nurse", answeredAt };
+  const items = [buildTask({ checklist: [item], answers: [answer] })];
+  listOfflineTasks.mockResolvedValue({ items, nextCursor: null });
+  await renderApp("tasks/task");
+
+  fireEvent.press(await screen.findByRole("button", { name: /Report a fault/ }));
+
+  expect(await screen.findByDisplayValue("Restock the crash cart")).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import {
 } from "@/components/ui/form-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { IconButton } from "@/components/ui/icon-button";
+import { SectionHeader } from "@/components/ui/section-header";
 import { buildNameOptions } from "@/hooks/directory/use-options";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
 import { useCategoryOptions } from "@/hooks/maintenance/use-category-options";
@@ -68,11 +69,13 @@ function PhotoField({
 
 interface AssetFormProps {
   title: string;
+  /** A new asset is in use, so its form has no status. */
+  isNew?: boolean;
   defaultValues: AssetFormValues;
   onSubmit: (asset: AssetFormOutput) => Promise<unknown>;
 }
 
-export function AssetForm({ defaultValues, ...screenProps }: AssetFormProps): ReactElement {
+export function AssetForm({ defaultValues, isNew, ...screenProps }: AssetFormProps): ReactElement {
   const { t } = useTranslation();
   const categoryOptions = useCategoryOptions();
   const departmentOptions = buildNameOptions(listEditableDepartments(useDirectory()));
@@ -100,21 +103,24 @@ export function AssetForm({ defaultValues, ...screenProps }: AssetFormProps): Re
         label={t("common.department")}
         options={departmentOptions}
       />
+      {!isNew && (
+        <FormSegmentedField
+          control={control}
+          name="status"
+          label={t("common.status")}
+          hint={t("assets.statusHint")}
+          options={Object.values(AssetStatus).map((value) => ({
+            value,
+            label: t(`assets.statuses.${value}`),
+          }))}
+        />
+      )}
+      <SectionHeader title={t("assets.optionalDetails")} />
       <FormTextField
         control={control}
         name="location"
         label={t("assets.fields.location")}
         placeholder={t("assets.locationPlaceholder")}
-      />
-      <FormSegmentedField
-        control={control}
-        name="status"
-        label={t("common.status")}
-        hint={t("assets.statusHint")}
-        options={Object.values(AssetStatus).map((value) => ({
-          value,
-          label: t(`assets.statuses.${value}`),
-        }))}
       />
       <FormTextField control={control} name="brand" label={t("assets.fields.brand")} />
       <FormTextField control={control} name="model" label={t("assets.fields.model")} />

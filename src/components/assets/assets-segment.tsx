@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { AssetFilterBar } from "@/components/assets/asset-filter-bar";
 import { AssetRow } from "@/components/assets/asset-row";
-import { RegisterMenu } from "@/components/assets/register-menu";
 import { ScanButton } from "@/components/assets/scan-button";
+import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
 import type { SegmentProps } from "@/components/maintenance/tickets-segment";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { TabScreen } from "@/components/ui/screen";
-import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useAssetList, useDueCalibrations } from "@/hooks/assets/use-assets";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { useToday } from "@/hooks/use-now";
@@ -42,8 +41,8 @@ function DueCalibrationsBanner({ departmentId }: { departmentId?: string }): Rea
 export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canCreate = canCreateAssets(useDirectory());
-  const hasAssets = useHasAssets();
+  const directory = useDirectory();
+  const canCreate = canCreateAssets(directory);
   const search = useHeaderSearch(t("assets.search"));
   const [filter, setFilter] = useState<AssetFilter>({});
   const assets = useAssetList(filter, search.text);
@@ -57,18 +56,18 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
   return (
     <TabScreen
       title={t("common.tabs.Maintenance")}
-      subtitle={t("assets.title")}
+      subtitle={directory.facility.name}
       actions={
         <>
           {search.button}
           <ScanButton />
-          {canCreate && <RegisterMenu filter={filter} />}
+          <MaintenanceMenu filter={filter} />
         </>
       }
       toolbar={
         <>
           {search.field ?? segmentedControl}
-          {(hasAssets || isFiltered) && <AssetFilterBar filter={filter} onChange={setFilter} />}
+          <AssetFilterBar filter={filter} onChange={setFilter} />
         </>
       }
     >

@@ -21,25 +21,24 @@ import { joinDetails } from "@/lib/text";
 
 const DUE_DAY_COUNT = 30;
 
-/** The returned function says when a calibration is due. */
-export function useCalibrationState(): (
+/** The returned function says when a calibration is due. `isShort` leaves out that word. */
+export function useCalibrationState({ isShort = false } = {}): (
   dueDate: string,
   lastResult: CalibrationResult | null | undefined,
 ) => { text: string; tone: Tone } {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const prefix = isShort ? "assets.calibration.short" : "assets.calibration";
+
   return (dueDate, lastResult) => {
     const count = countDaysBetween(today, dueDate);
-    if (lastResult === "failed") return { text: t("assets.calibration.failed"), tone: "danger" };
-    if (count < 0)
-      return { text: t("assets.calibration.overdue", { count: -count }), tone: "danger" };
-    if (count === 0) return { text: t("assets.calibration.dueToday"), tone: "warning" };
-    if (count <= DUE_DAY_COUNT) {
-      return { text: t("assets.calibration.dueIn", { count }), tone: "warning" };
-    }
+    if (lastResult === "failed") return { text: t(`${prefix}.failed`), tone: "danger" };
+    if (count < 0) return { text: t(`${prefix}.overdue`, { count: -count }), tone: "danger" };
+    if (count === 0) return { text: t(`${prefix}.dueToday`), tone: "warning" };
+    if (count <= DUE_DAY_COUNT) return { text: t(`${prefix}.dueIn`, { count }), tone: "warning" };
     return {
-      text: t("assets.calibration.dueOn", { date: formatDate(dueDate) }),
+      text: t(`${prefix}.dueOn`, { date: formatDate(dueDate) }),
       tone: lastResult ? CALIBRATION_TONES[lastResult] : "neutral",
     };
   };

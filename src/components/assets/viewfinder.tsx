@@ -58,7 +58,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }): Reac
     );
   }
   return (
-    <View className="aspect-square items-center justify-center gap-4 overflow-hidden rounded-card bg-hero">
+    <View className="aspect-square items-center justify-center gap-4 overflow-hidden rounded-card border border-outline bg-hero">
       {isGranted && isFocused && <codeScanner.CameraView isTorchOn={isTorchOn} onScan={onScan} />}
       <View aria-hidden className="aspect-square w-3/5">
         {CORNER_CLASSES.map((className) => (

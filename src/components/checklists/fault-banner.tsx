@@ -25,7 +25,8 @@ export function FaultBanner({ task, item, value, fault }: FaultBannerProps): Rea
     const range = formatRange(item);
     const finding = `${item.label}: ${formatAnswer(item, value)}`;
     navigation.navigate("FaultReport", {
-      ...(item.assetId ? { assetId: item.assetId } : { asset: task.title }),
+      assetId: item.assetId ?? undefined,
+      asset: task.title,
       departmentId: task.departmentId,
       description: joinDetails(task.title, finding, range && t("checks.expected", { range })),
     });

@@ -11,6 +11,7 @@ import { READING_INPUT_PROPS } from "@/components/checklists/reading-input";
 import { Button } from "@/components/ui/button";
 import { FormSegmentedField, FormTextField } from "@/components/ui/form-fields";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
+import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useSheetForm } from "@/hooks/use-sheet-form";
 import { buildItemFormValues, canItemFail, checklistItemSchema } from "@/lib/tasks/checklist-form";
@@ -31,6 +32,7 @@ export function ItemSheet({
   ...visibility
 }: ItemSheetProps): ReactElement {
   const { t } = useTranslation();
+  const hasAssets = useHasAssets();
   const form = useSheetForm(visibility.isOpen, {
     resolver: zodResolver(checklistItemSchema),
     defaultValues: buildItemFormValues(item),
@@ -94,11 +96,11 @@ export function ItemSheet({
             label={t("checks.unit")}
             placeholder="°C"
             autoCapitalize="none"
-            className="flex-1"
+            className="flex-[1.4]"
           />
         </View>
       )}
-      {canItemFail(kind) && (
+      {hasAssets && canItemFail(kind) && (
         <AssetPickerField
           label={t("checks.device")}
           value={assetId}

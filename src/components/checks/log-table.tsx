@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { CheckLogEntry } from "@/api/generated/api.schemas";
 import { Card } from "@/components/ui/card";
@@ -44,7 +44,7 @@ function LogCell({ entry }: { entry: CheckLogEntry }): ReactElement {
       aria-label={[formatDate(entry.date, "d MMM"), entry.startTime, ...lines, names].join(", ")}
       onPress={() => navigation.navigate("TaskDetail", { taskId: entry.taskId })}
       className="min-h-11 flex-1 justify-center rounded-[10px] px-2 py-1 active:opacity-60"
-      style={{ backgroundColor: colors[isFlagged ? "danger-tint" : "surface"] }}
+      style={{ backgroundColor: colors[isFlagged ? "danger-tint" : "surface-inset"] }}
     >
       <Text variant="label" color={isFlagged ? "danger" : "content"}>
         {lines.join("\n")}
@@ -61,10 +61,13 @@ function LogCell({ entry }: { entry: CheckLogEntry }): ReactElement {
 /** A row per day, from the latest, and a column per start time. */
 export function LogTable({ entries }: { entries: CheckLogEntry[] }): ReactElement {
   const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const startTimes = [...new Set(entries.map(({ startTime }) => startTime))].sort();
   const days = [...groupBy(entries, ({ date }) => date)].reverse();
-  const cellStyle = { width: Math.max(MIN_CELL_WIDTH, (width - DAY_WIDTH) / startTimes.length) };
+  const cellStyle = {
+    width: Math.max(MIN_CELL_WIDTH * fontScale, (width - DAY_WIDTH) / startTimes.length),
+  };
 
   return (
     <Card isPadded={false}>

@@ -66,7 +66,7 @@ function RegisteredAssetFields({
       {!openFault && asset?.hasOpenFault && !isSubmitting && (
         <Banner tone="warning" message={t("assets.hasOpenFault")} />
       )}
-      {!canMarkOutOfUse && asset?.status === "out_of_use" && (
+      {!canMarkOutOfUse && !openFault && asset?.status === "out_of_use" && (
         <Banner tone="danger" icon="block" message={t("assets.isOutOfUse")} />
       )}
       {canMarkOutOfUse && (

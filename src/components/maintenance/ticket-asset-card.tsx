@@ -82,6 +82,7 @@ function EarlierFaults({ ticket, asset }: TicketAssetProps): ReactElement | null
 }
 
 export function TicketAssetCard({ ticket }: { ticket: Ticket }): ReactElement | null {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const directory = useDirectory();
   const asset = useAssetLabel(ticket.assetId).data;
@@ -93,6 +94,10 @@ export function TicketAssetCard({ ticket }: { ticket: Ticket }): ReactElement | 
       <Card isPadded={false}>
         <AssetRow
           asset={asset}
+          {...(asset.name === ticket.asset && {
+            title: t("assets.numbered", { assetNumber: asset.assetNumber }),
+            description: asset.location,
+          })}
           icon="qrCode"
           tone="neutral"
           onPress={() => navigation.navigate("AssetDetail", { assetId: asset.id })}

@@ -13,11 +13,10 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { getCostTime } from "@/lib/maintenance/ticket-filter";
 import { isTicketOpen, type Ticket } from "@/lib/maintenance/ticket-rules";
-import { isTicketLate } from "@/lib/maintenance/ticket-times";
+import { findMissedDeadline } from "@/lib/maintenance/ticket-times";
 
 function TicketCardChips({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   if (ticket.number === null) {
     return <Chip label={t("maintenance.unsent.chip")} tone="warning" icon="clock" />;
   }
@@ -27,9 +26,6 @@ function TicketCardChips({ ticket }: { ticket: Ticket }): ReactElement {
         <UrgencyChip urgency={ticket.urgency} />
       )}
       <TicketStatusChip status={ticket.status} />
-      {isTicketLate(ticket, now) && (
-        <Chip label={t("maintenance.times.late")} tone="danger" icon="clock" />
-      )}
       {ticket.planId !== null && (
         <Chip
           label={t(ticket.isCalibration ? "assets.calibration.title" : "maintenance.planned")}
@@ -39,6 +35,29 @@ function TicketCardChips({ ticket }: { ticket: Ticket }): ReactElement {
       )}
       {ticket.isPending && <PendingChip />}
     </>
+  );
+}
+
+function TicketCardTime({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDay, formatDuration } = useFormatters();
+  const now = useNow();
+  const missedDeadline = findMissedDeadline(ticket, now);
+
+  if (missedDeadline) {
+    const duration = formatDuration(now - Date.parse(missedDeadline.dueAt));
+    return (
+      <Text variant="label" color="danger" className="grow text-right">
+        {t("maintenance.times.lateBy", { duration })}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="caption" color="content-secondary" className="grow text-right">
+      {ticket.dueDate && isTicketOpen(ticket)
+        ? formatDay(ticket.dueDate, now)
+        : formatDateTime(getCostTime(ticket), now)}
+    </Text>
   );
 }
 
@@ -53,8 +72,7 @@ export const TicketCard = memo(function TicketCard({
   showsCost,
 }: TicketCardProps): ReactElement {
   const navigation = useNavigation();
-  const { formatDateTime, formatMoney } = useFormatters();
-  const now = useNow();
+  const { formatMoney } = useFormatters();
 
   return (
     <Card
@@ -75,9 +93,7 @@ export const TicketCard = memo(function TicketCard({
       />
       <View className="flex-row flex-wrap items-center gap-2">
         <TicketCardChips ticket={ticket} />
-        <Text variant="caption" color="content-secondary" className="grow text-right">
-          {formatDateTime(getCostTime(ticket), now)}
-        </Text>
+        <TicketCardTime ticket={ticket} />
       </View>
     </Card>
   );

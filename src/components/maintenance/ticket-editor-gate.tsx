@@ -13,7 +13,7 @@ interface TicketEditorGateProps {
 
 /**
  * Loads the ticket of a form. The form stays open if the ticket is closed meanwhile, so that its
- * text is kept and saving explains the refusal.
+ * text is kept and saving explains the rejection.
  */
 export function TicketEditorGate({
   title,

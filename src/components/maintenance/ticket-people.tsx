@@ -3,50 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PARTICIPANT_AVATAR_SIZE, ParticipantRow } from "@/components/history/participant-row";
 import { Avatar } from "@/components/ui/avatar";
-import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { PersonRow } from "@/components/ui/person-row";
-import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
-import { useStaffName } from "@/hooks/use-staff-name";
 import { isTicketOpen, type Ticket } from "@/lib/maintenance/ticket-rules";
 import { useDirectory } from "@/providers/directory-provider";
-
-const AVATAR_SIZE = 38;
-
-function ParticipantRow({
-  staffId,
-  description,
-}: {
-  staffId: string;
-  description: string;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { currentStaff, getStaff } = useDirectory();
-  const openDirectChat = useOpenDirectChat();
-  const name = useStaffName()(staffId);
-  const canMessage = staffId !== currentStaff.id && !!getStaff(staffId)?.isActive;
-
-  return (
-    <PersonRow
-      staffId={staffId}
-      description={description}
-      isPadded={false}
-      avatarSize={AVATAR_SIZE}
-      trailing={
-        canMessage && (
-          <IconButton
-            icon="chat"
-            label={t("maintenance.sendMessage", { name })}
-            onPress={() => openDirectChat.runAction(staffId)}
-          />
-        )
-      }
-    />
-  );
-}
 
 function TechnicianRow({ ticket }: { ticket: Ticket }): ReactElement | null {
   const { t } = useTranslation();
@@ -65,7 +28,7 @@ function TechnicianRow({ ticket }: { ticket: Ticket }): ReactElement | null {
       title={t("maintenance.noTechnician")}
       description={t("maintenance.awaitingTechnician")}
       isPadded={false}
-      leading={<Avatar staffId={null} size={AVATAR_SIZE} />}
+      leading={<Avatar staffId={null} size={PARTICIPANT_AVATAR_SIZE} />}
     />
   );
 }

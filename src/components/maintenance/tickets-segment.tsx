@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CostPeriodCard } from "@/components/maintenance/cost-period-card";
+import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
 import { TicketCard } from "@/components/maintenance/ticket-card";
 import { TicketFilterBar } from "@/components/maintenance/ticket-filter-bar";
 import { Banner } from "@/components/ui/banner";
@@ -81,6 +82,7 @@ export function TicketsSegment({
       actions={
         <>
           {search.button}
+          <MaintenanceMenu filter={{ departmentId }} />
           <IconButton variant="primary" {...reportAction} />
         </>
       }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
 import type { SegmentProps } from "@/components/maintenance/tickets-segment";
 import { CalendarLegend, MonthGrid } from "@/components/plans/month-grid";
 import { OccurrenceCard } from "@/components/plans/occurrence-card";
@@ -71,6 +72,7 @@ export function CalendarSegment({
               onPress={() => setSelectedDate(today)}
             />
           )}
+          <MaintenanceMenu filter={{ departmentId: filter.departmentId }} />
           {newPlanAction && <IconButton variant="primary" {...newPlanAction} />}
         </>
       }

@@ -40,7 +40,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
           <Text variant="strong" numberOfLines={2}>
             {task.title}
           </Text>
-          <Text variant="caption" color="content-secondary" numberOfLines={1}>
+          <Text variant="caption" color="content-secondary" numberOfLines={2}>
             {joinDetails(t(`tasks.priorityLabels.${task.priority}`), groupName)}
           </Text>
         </View>

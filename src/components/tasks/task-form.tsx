@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,10 +29,11 @@ interface TaskFormProps {
   title: string;
   task: Partial<TaskCreate>;
   warning?: string;
+  actions?: ReactNode;
   onSubmit: (payload: TaskCreate) => Promise<unknown>;
 }
 
-export function TaskForm({ title, task, warning, onSubmit }: TaskFormProps): ReactElement {
+export function TaskForm({ title, task, warning, actions, onSubmit }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const {
     facility: { timeZone },
@@ -60,6 +61,7 @@ export function TaskForm({ title, task, warning, onSubmit }: TaskFormProps): Rea
   return (
     <FormScreen
       title={title}
+      actions={actions}
       form={form}
       onSubmit={(values) => onSubmit(buildTaskPayload(values, timeZone))}
     >

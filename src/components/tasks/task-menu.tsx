@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
 import { SelectSheet } from "@/components/ui/select-sheet";
+import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useAssigneeOptions } from "@/hooks/tasks/use-assignee-options";
 import { useTaskActions } from "@/hooks/tasks/use-task-actions";
 import { useSheet } from "@/hooks/use-sheet";
@@ -19,12 +20,13 @@ export function TaskMenu({
   canManage: boolean;
 }): ReactElement | null {
   const { id: taskId, templateId } = task;
-  const { isManagerOf, visibleDepartments } = useDirectory();
+  const { currentStaff, getStaff, isManagerOf, visibleDepartments } = useDirectory();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { setAssignee, setStatus } = useTaskActions(task);
   const assigneeOptions = useAssigneeOptions(task.departmentId);
+  const openDirectChat = useOpenDirectChat();
   const assigneeSheet = useSheet();
 
   async function cancelTask(): Promise<void> {
@@ -41,6 +43,7 @@ export function TaskMenu({
   const isManager = isManagerOf(task.departmentId);
   const canEdit = canManage && templateId === null;
   const canReadLog = visibleDepartments.some(({ id }) => id === task.departmentId);
+  const creator = getStaff(task.createdBy);
   const candidates: (MenuAction | false)[] = [
     canEdit && {
       title: t("tasks.edit"),
@@ -68,6 +71,13 @@ export function TaskMenu({
             departmentId: task.departmentId,
             sourceTaskId: taskId,
           }),
+      },
+    !!creator?.isActive &&
+      creator.id !== currentStaff.id && {
+        title: t("maintenance.sendMessage", { name: creator.fullName }),
+        description: t("tasks.creator"),
+        icon: "chat",
+        onPress: () => openDirectChat.runAction(creator.id),
       },
     canManage && { title: t("tasks.cancel"), icon: "cancel", tone: "danger", onPress: cancelTask },
   ];

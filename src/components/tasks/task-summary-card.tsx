@@ -2,30 +2,30 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PARTICIPANT_AVATAR_SIZE, ParticipantRow } from "@/components/history/participant-row";
 import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider } from "@/components/ui/card";
 import { Chip, PendingChip } from "@/components/ui/chip";
-import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { TASK_PRIORITY_STYLES } from "@/constants/tasks";
-import { useOpenDirectChat } from "@/hooks/chat/use-open-direct-chat";
 import { useOverdueLabel } from "@/hooks/tasks/use-overdue-label";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
-import { useStaffName } from "@/hooks/use-staff-name";
 import type { Task } from "@/lib/tasks/pending-task-edits";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const { currentStaff, getStaff, getTeam, getDepartment } = useDirectory();
-  const openDirectChat = useOpenDirectChat();
-  const assignee = getStaff(task.assigneeId);
+  const { getTeam, getDepartment } = useDirectory();
   const { formatDateTime } = useFormatters();
-  const getStaffName = useStaffName();
   const now = useNow();
   const overdueLabel = useOverdueLabel(task);
+  const groupNames = joinDetails(
+    getTeam(task.teamId)?.name,
+    getDepartment(task.departmentId)?.name,
+  );
 
   return (
     <Card className="gap-3">
@@ -45,35 +45,20 @@ export function TaskSummaryCard({ task }: { task: Task }): ReactElement {
           {task.description}
         </Text>
       )}
+      {task.dueAt !== null && (
+        <Text variant="label">{t("tasks.dueAt", { time: formatDateTime(task.dueAt, now) })}</Text>
+      )}
       <Divider />
-      <View className="flex-row flex-wrap items-center justify-between gap-2.5">
-        <View className="max-w-full flex-row items-center gap-2.5">
-          <Avatar staffId={task.assigneeId} size={38} />
-          <View className="shrink">
-            <Text variant="strong">
-              {task.assigneeId ? getStaffName(task.assigneeId) : t("tasks.unassigned")}
-            </Text>
-            <Text variant="caption" color="content-secondary">
-              {joinDetails(getTeam(task.teamId)?.name, getDepartment(task.departmentId)?.name)}
-            </Text>
-          </View>
-          {assignee?.isActive && assignee.id !== currentStaff.id && (
-            <IconButton
-              icon="chat"
-              label={t("maintenance.sendMessage", { name: assignee.fullName })}
-              onPress={() => openDirectChat.runAction(assignee.id)}
-            />
-          )}
-        </View>
-        {task.dueAt !== null && (
-          <View>
-            <Text variant="caption" color="content-secondary">
-              {t("tasks.due")}
-            </Text>
-            <Text variant="label" weight="bold">
-              {formatDateTime(task.dueAt, now)}
-            </Text>
-          </View>
+      <View className="-my-2">
+        {task.assigneeId ? (
+          <ParticipantRow staffId={task.assigneeId} description={groupNames} />
+        ) : (
+          <ListRow
+            title={t("tasks.unassigned")}
+            description={groupNames}
+            isPadded={false}
+            leading={<Avatar staffId={null} size={PARTICIPANT_AVATAR_SIZE} />}
+          />
         )}
       </View>
     </Card>

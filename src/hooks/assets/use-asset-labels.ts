@@ -8,7 +8,7 @@ import { type AssetReference, findAssets } from "@/lib/assets/asset-codes";
 import { type AssetLabel, applyPendingReports } from "@/lib/assets/asset-rules";
 import {
   getAssetLabelQuery,
-  listKeptAssets,
+  listOfflineAssets,
   offlineAssetsQuery,
 } from "@/offline/assets/asset-queries";
 
@@ -18,7 +18,7 @@ const MAX_CODE_LENGTH = 120;
 export type KnownAssetLabel = AssetLabel & Partial<AssetSummary & AssetMatch>;
 
 export function useOfflineAssets(): AssetSummary[] {
-  return useQuery({ ...offlineAssetsQuery, select: listKeptAssets }).data ?? [];
+  return useQuery({ ...offlineAssetsQuery, select: listOfflineAssets }).data ?? [];
 }
 
 /** False in a facility that keeps no register. */
@@ -29,16 +29,16 @@ export function useHasAssets(): boolean {
 /** Reads the label from the phone, and otherwise from the server. */
 export function useAssetLabel(assetId: string | null | undefined): QueryResult<KnownAssetLabel> {
   const pendingItems = usePendingItems();
-  const keptAsset = useOfflineAssets().find(({ id }) => id === assetId);
+  const offlineAsset = useOfflineAssets().find(({ id }) => id === assetId);
   const { data, error, refetch } = useQuery({
     ...getAssetLabelQuery(assetId ?? ""),
-    enabled: !!assetId && !keptAsset,
+    enabled: !!assetId && !offlineAsset,
     staleTime: 0,
   });
-  const label = keptAsset ?? data;
+  const label = offlineAsset ?? data;
   return {
     data: label && applyPendingReports(label, pendingItems),
-    error: keptAsset ? null : error,
+    error: offlineAsset ? null : error,
     refetch,
   };
 }
@@ -49,7 +49,7 @@ export function useFindAssets(): (reference: AssetReference) => Promise<AssetLab
   return async (reference) => {
     const isInvalid =
       "code" in reference && (reference.code === "" || reference.code.length > MAX_CODE_LENGTH);
-    const keptAssets = findAssets(assets, reference);
-    return keptAssets.length > 0 || isInvalid ? keptAssets : lookUpAssets(reference);
+    const localMatches = findAssets(assets, reference);
+    return localMatches.length > 0 || isInvalid ? localMatches : lookUpAssets(reference);
   };
 }

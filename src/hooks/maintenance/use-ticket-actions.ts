@@ -51,7 +51,7 @@ export function useTicketActions({
   };
 }
 
-/** For forms. Each rejects if the server promptly refuses the edit. Empty changes send nothing. */
+/** For forms. Each rejects if the server promptly rejects the edit. Empty changes send nothing. */
 interface TicketFormActions {
   updateTicket: (changes: TicketUpdate, seenVersion: number) => Promise<void>;
   resolveTicket: (resolution: Omit<TicketStatusUpdate, "status">) => Promise<void>;

@@ -25,12 +25,14 @@ export function listDeadlines(ticket: Ticket, now: number): TicketDeadline[] {
   });
 }
 
-/** True while an open ticket's outstanding step is past its deadline. */
+/** The first outstanding step of an open ticket that is past its deadline. */
+export function findMissedDeadline(ticket: Ticket, now: number): TicketDeadline | undefined {
+  if (!isTicketOpen(ticket)) return undefined;
+  return listDeadlines(ticket, now).find(({ isLate, reachedAt }) => isLate && !reachedAt);
+}
+
 export function isTicketLate(ticket: Ticket, now: number): boolean {
-  return (
-    isTicketOpen(ticket) &&
-    listDeadlines(ticket, now).some(({ isLate, reachedAt }) => isLate && !reachedAt)
-  );
+  return findMissedDeadline(ticket, now) !== undefined;
 }
 
 export function getElapsedMs({ reportedAt, resolvedAt }: Ticket, now: number): number {

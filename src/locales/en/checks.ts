@@ -1,5 +1,6 @@
 export const checks = {
   title: "Repeating tasks",
+  setUp: "Set up a repeating task",
   new: "New repeating task",
   editTitle: "Edit repeating task",
   makeRepeating: "Make it repeat",

@@ -72,7 +72,6 @@ export const maintenance = {
     left: "{{duration}} left",
     lateBy: "{{duration}} late",
     onTime: "On time",
-    late: "Late",
     lateTickets: "Late",
   },
   technician: "Technician",

@@ -2,6 +2,7 @@ import type * as en from "@/locales/en/checks";
 
 export const checks: typeof en.checks = {
   title: "Tekrarlanan görevler",
+  setUp: "Tekrarlanan görev tanımla",
   new: "Yeni tekrarlanan görev",
   editTitle: "Tekrarı düzenle",
   makeRepeating: "Tekrarlanan görev yap",
@@ -107,7 +108,7 @@ export const checks: typeof en.checks = {
   dailyAt: "Her gün {{time}}",
   monthlyAt: "Her ayın {{day}}. günü {{time}}",
   goesTo: "Kime gider",
-  audiences: { shift: "Vardiyadakiler", team: "Ekip", person: "Kişi" },
+  audiences: { shift: "Vardiya", team: "Ekip", person: "Kişi" },
   whoeverIsOnShift: "Vardiyadakiler",
   onShiftHint: "Nöbet değişimlerini izler. Yayınlanmış vardiya yoksa birimdeki herkes yapabilir.",
   futureOnly: "Değişiklikler bir sonrakinden itibaren geçerlidir. Açık olan ve çizelge değişmez.",

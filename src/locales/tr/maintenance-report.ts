@@ -15,7 +15,7 @@ export const maintenanceReport: typeof en.maintenanceReport = {
   noTickets: "Bu dönemde iş emri yok",
   costliest: "En maliyetli cihazlar",
   costliestDescription: "Bu dönemdeki işçilik ve malzeme",
-  workbook: "Denetim dosyasını indir",
+  workbook: "Denetim dosyası",
   fileName: "cihaz-denetim",
   targets: {
     title: "Hedef süreler",

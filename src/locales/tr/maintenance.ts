@@ -74,7 +74,6 @@ export const maintenance: typeof en.maintenance = {
     left: "{{duration}} kaldı",
     lateBy: "{{duration}} gecikti",
     onTime: "Zamanında",
-    late: "Gecikti",
     lateTickets: "Geciken",
   },
   technician: "Teknisyen",

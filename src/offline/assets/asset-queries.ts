@@ -48,7 +48,7 @@ export const offlineAssetsQuery: QueryDefinition<OfflineAssets> = defineQuery(
   },
 );
 
-export function listKeptAssets({ sets }: OfflineAssets): AssetSummary[] {
+export function listOfflineAssets({ sets }: OfflineAssets): AssetSummary[] {
   return sets.flatMap(({ assets }) => assets);
 }
 

@@ -1,6 +1,7 @@
 import {
   getCheckLog,
   getTaskTemplate,
+  getTaskTemplateUsage,
   listCheckReadings,
   listTaskTemplates,
 } from "@/api/generated/api";
@@ -8,6 +9,8 @@ import type { CheckLog, CheckReading, TaskTemplateRead } from "@/api/generated/a
 import { defineQuery, type QueryDefinition } from "@/offline/queries";
 
 export const READINGS_KEY = ["checks", "readings"] as const;
+
+export const templateUsageQuery = defineQuery(["checks", "usage"], () => getTaskTemplateUsage());
 
 export function getTemplatesQuery(departmentId: string): QueryDefinition<TaskTemplateRead[]> {
   return defineQuery(["checks", "templates", departmentId], () =>

@@ -1,5 +1,5 @@
 import type { TaskChange } from "@/api/generated/api.schemas";
-import { READINGS_KEY } from "@/offline/checks/check-queries";
+import { READINGS_KEY, templateUsageQuery } from "@/offline/checks/check-queries";
 import type { OfflineModule } from "@/offline/offline-module";
 import { describeTaskEntry } from "@/offline/tasks/describe-task-entry";
 import {
@@ -10,7 +10,12 @@ import {
 import { taskQueries } from "@/offline/tasks/task-queries";
 
 export const tasksModule: OfflineModule = {
-  persistedKeys: [taskQueries.offlineSet.queryKey, taskQueries.historyKey, READINGS_KEY],
+  persistedKeys: [
+    taskQueries.offlineSet.queryKey,
+    taskQueries.historyKey,
+    READINGS_KEY,
+    templateUsageQuery.queryKey,
+  ],
   prefetchQueries: prefetchTasks,
   describeEntry: describeTaskEntry,
   subscribeToEvents(session) {

@@ -45,6 +45,7 @@ export function NewAssetScreen({
   return (
     <AssetForm
       title={title}
+      isNew
       defaultValues={{
         name: "",
         assetNumber: "",

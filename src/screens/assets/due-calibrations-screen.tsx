@@ -16,7 +16,8 @@ import { useDueCalibrations } from "@/hooks/assets/use-assets";
 
 function DueCalibrationCard({ asset }: { asset: DueCalibration }): ReactElement {
   const navigation = useNavigation();
-  const { text, tone } = useCalibrationState()(asset.dueDate, asset.lastResult);
+  const getState = useCalibrationState({ isShort: true });
+  const { text, tone } = getState(asset.dueDate, asset.lastResult);
   return (
     <Card isPadded={false}>
       <AssetRow

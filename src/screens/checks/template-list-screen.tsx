@@ -38,16 +38,47 @@ function TemplateRow({ template }: { template: TaskTemplateRead }): ReactElement
       icon={template.isPaused ? "pause" : "repeat"}
       tone={template.isPaused ? "neutral" : "lime"}
       title={template.title}
-      description={joinDetails(schedule, audience)}
+      description={joinDetails(schedule, !!(template.assigneeId ?? template.teamId) && audience)}
       chips={template.isPaused ? <Chip label={t("checks.paused")} tone="warning" /> : undefined}
       onPress={() => navigation.navigate("TaskTemplate", { templateId: template.id })}
     />
   );
 }
 
-function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactElement {
+interface PresetListProps {
+  departmentId: string;
+  templates: TaskTemplateRead[];
+}
+
+/** The presets that the department does not have yet. */
+function PresetList({ departmentId, templates }: PresetListProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const presets = PRESET_NAMES.filter(
+    (preset) => !templates.some(({ title }) => title === t(`checks.presets.${preset}.title`)),
+  );
+
+  if (presets.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t("checks.presetsTitle")} />
+      <Card isPadded={false}>
+        {presets.map((preset) => (
+          <ListRow
+            key={preset}
+            {...PRESET_STYLES[preset]}
+            title={t(`checks.presets.${preset}.title`)}
+            description={t(`checks.presets.${preset}.summary`)}
+            onPress={() => navigation.navigate("NewTaskTemplate", { departmentId, preset })}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useQuery({ ...getTemplatesQuery(departmentId), staleTime: 0 });
   const sortTemplates = (templates: TaskTemplateRead[]): TaskTemplateRead[] =>
     [...templates].sort(
@@ -69,18 +100,7 @@ function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactE
                 ))}
               </Card>
             )}
-            <SectionHeader title={t("checks.presetsTitle")} />
-            <Card isPadded={false}>
-              {PRESET_NAMES.map((preset) => (
-                <ListRow
-                  key={preset}
-                  {...PRESET_STYLES[preset]}
-                  title={t(`checks.presets.${preset}.title`)}
-                  description={t(`checks.presets.${preset}.summary`)}
-                  onPress={() => navigation.navigate("NewTaskTemplate", { departmentId, preset })}
-                />
-              ))}
-            </Card>
+            <PresetList departmentId={departmentId} templates={templates} />
           </>
         )}
       </QueryState>

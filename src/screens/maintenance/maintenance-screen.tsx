@@ -7,7 +7,6 @@ import { TicketsSegment } from "@/components/maintenance/tickets-segment";
 import { CalendarSegment } from "@/components/plans/calendar-segment";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useHasAssets } from "@/hooks/assets/use-asset-labels";
-import { canCreateAssets } from "@/lib/assets/asset-rules";
 import { parseTicketFilter, type TicketFilter } from "@/lib/maintenance/ticket-filter";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -28,8 +27,8 @@ export function MaintenanceScreen({
   const navigation = useNavigation();
   const directory = useDirectory();
   const filter = parseTicketFilter(route.params, directory);
-  const showsAssets = useHasAssets() || canCreateAssets(directory);
-  const segments = SEGMENTS.filter((name) => name !== "assets" || showsAssets);
+  const hasAssets = useHasAssets();
+  const segments = SEGMENTS.filter((name) => name !== "assets" || hasAssets);
   const segment = segments.find((name) => name === route.params?.segment) ?? "tickets";
   const Segment = SEGMENT_COMPONENTS[segment];
 

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { TaskCreate } from "@/api/generated/api.schemas";
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { TaskForm } from "@/components/tasks/task-form";
+import { IconButton } from "@/components/ui/icon-button";
 import { NoAccessScreen, QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { useOutboxItem, useSubmitEdit } from "@/hooks/outbox/use-outbox";
@@ -52,11 +53,20 @@ function NewTaskForm({
     navigation.dispatch(StackActions.replace("TaskDetail", { taskId: recordId }));
   }
 
+  function openTemplates(): void {
+    navigation.dispatch(StackActions.replace("TaskTemplates", { departmentId: department?.id }));
+  }
+
   if (managedDepartments.length > 0)
     return (
       <TaskForm
         title={t("tasks.new")}
         task={{ ...values, departmentId: department?.id }}
+        actions={
+          !values.title && (
+            <IconButton icon="repeat" label={t("checks.title")} onPress={openTemplates} />
+          )
+        }
         onSubmit={submitForm}
       />
     );

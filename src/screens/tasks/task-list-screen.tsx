@@ -10,10 +10,12 @@ import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { TabScreen } from "@/components/ui/screen";
+import { useHasTemplates } from "@/hooks/checks/use-has-templates";
 import { useCurrentOccurrences } from "@/hooks/tasks/use-occurrences";
 import { useTaskList } from "@/hooks/tasks/use-task-list";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { parseTaskFilter, type TaskFilter } from "@/lib/tasks/task-filter";
+import { isTaskClosed } from "@/lib/tasks/task-rules";
 import { matchesSearch } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -26,14 +28,21 @@ export function TaskListScreen({
   const search = useHeaderSearch(t("tasks.searchPlaceholder"));
   const filter = parseTaskFilter(route.params, directory);
   const tasks = useTaskList(filter, search.text);
-  const occurrences = useCurrentOccurrences(filter).filter(
+  const hasTemplates = useHasTemplates();
+  const currentOccurrences = useCurrentOccurrences(filter);
+  const occurrences = currentOccurrences.filter(
     ({ title }) => filter.status === "active" && matchesSearch(search.text, title),
   );
+  const counts = tasks.counts && {
+    open: tasks.counts.open + currentOccurrences.filter((task) => !isTaskClosed(task)).length,
+    overdue: tasks.counts.overdue,
+  };
 
   const changeFilter = (changes: Partial<TaskFilter>): void =>
     navigation.dispatch(CommonActions.setParams(changes));
   const departmentParams = filter.departmentId ? { departmentId: filter.departmentId } : undefined;
   const openForm = (): void => navigation.navigate("NewTask", departmentParams);
+  const openTemplates = (): void => navigation.navigate("TaskTemplates", departmentParams);
 
   function clearFilters(): void {
     search.clear();
@@ -53,25 +62,26 @@ export function TaskListScreen({
             ? { label: t("tasks.create"), icon: "add", onPress: openForm }
             : undefined
         }
+        secondaryAction={
+          directory.isManagerOrAdmin && !hasTemplates
+            ? { label: t("checks.setUp"), onPress: openTemplates }
+            : undefined
+        }
       />
     );
 
   return (
     <TabScreen
       title={t("common.tabs.Tasks")}
-      subtitle={tasks.counts ? t("tasks.counts", tasks.counts) : directory.facility.name}
+      subtitle={counts ? t("tasks.counts", counts) : directory.facility.name}
       actions={
         <>
           {search.button}
+          {hasTemplates && (
+            <IconButton icon="repeat" label={t("checks.title")} onPress={openTemplates} />
+          )}
           {directory.isManagerOrAdmin && (
-            <>
-              <IconButton
-                icon="repeat"
-                label={t("checks.title")}
-                onPress={() => navigation.navigate("TaskTemplates", departmentParams)}
-              />
-              <IconButton icon="add" variant="primary" label={t("tasks.new")} onPress={openForm} />
-            </>
+            <IconButton icon="add" variant="primary" label={t("tasks.new")} onPress={openForm} />
           )}
         </>
       }

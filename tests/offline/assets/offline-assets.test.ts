@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
 import { listAssets, getOfflineAssetVersions } from "@/api/generated/api";
-import { listKeptAssets, offlineAssetsQuery } from "@/offline/assets/asset-queries";
+import { listOfflineAssets, offlineAssetsQuery } from "@/offline/assets/asset-queries";
 
 import { buildAsset } from "../../support/assets";
 
@@ -25,7 +25,7 @@ test("a refetch keeps unchanged departments, replaces changed ones and drops the
   await client.fetchQuery(offlineAssetsQuery);
   serveAssets("new", { a: "1", b: "2" });
 
-  const assets = listKeptAssets(await client.fetchQuery(offlineAssetsQuery));
+  const assets = listOfflineAssets(await client.fetchQuery(offlineAssetsQuery));
 
   expect(assets.map(({ name }) => name)).toEqual(["old in a", "new in b"]);
 });
