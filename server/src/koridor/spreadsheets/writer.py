@@ -13,7 +13,7 @@ from io import BytesIO
 from xml.sax.saxutils import escape, quoteattr
 from zipfile import ZIP_DEFLATED, ZipFile
 
-from openpyxl.utils import get_column_letter
+from openpyxl.utils import absolute_coordinate, get_column_letter, quote_sheetname
 
 CellValue = str | int | Decimal | date | None
 
@@ -122,15 +122,27 @@ def format_workbook(sheets: Sequence[SheetData]) -> str:
         f'<sheet name={quoteattr(sheet.title)} sheetId="{number}" r:id="rId{number}"/>'
         for number, sheet in enumerate(sheets, start=1)
     )
+    # Excel sorts a filtered range by this name.
+    filter_names = "".join(
+        f'<definedName name="_xlnm._FilterDatabase" localSheetId="{index}" hidden="1">'
+        f"{escape(quote_sheetname(sheet.title))}!{absolute_coordinate(format_range(sheet))}"
+        "</definedName>"
+        for index, sheet in enumerate(sheets)
+    )
     return (
         f'<workbook xmlns="{MAIN_NAMESPACE}" xmlns:r="{RELATIONSHIP_NAMESPACE}">'
-        f"<bookViews><workbookView/></bookViews><sheets>{elements}</sheets></workbook>"
+        f"<bookViews><workbookView/></bookViews><sheets>{elements}</sheets>"
+        f"<definedNames>{filter_names}</definedNames></workbook>"
     )
+
+
+def format_range(sheet: SheetData) -> str:
+    return f"A1:{get_column_letter(len(sheet.headers))}{len(sheet.rows) + 1}"
 
 
 def generate_sheet_xml(sheet: SheetData) -> Iterator[str]:
     letters = [get_column_letter(index + 1) for index in range(len(sheet.headers))]
-    cell_range = f"A1:{letters[-1]}{len(sheet.rows) + 1}"
+    cell_range = format_range(sheet)
     header_cells = (format_text_cell(header, HEADER_STYLE) for header in sheet.headers)
     yield f'{XML_DECLARATION}<worksheet xmlns="{MAIN_NAMESPACE}"><dimension ref="{cell_range}"/>'
     yield f"{FROZEN_HEADER_XML}<cols>{format_columns(sheet)}</cols>"
