@@ -10,7 +10,7 @@ from koridor.assets.models import Asset, AssetStatus
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.local_time import get_local_date
-from koridor.core.pagination import AnySelect, Page, fetch_row_page
+from koridor.core.pagination import Page, fetch_row_page
 from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
 from koridor.files.models import File
@@ -80,7 +80,7 @@ def select_due_dates() -> Subquery:
 
 
 @cache
-def select_due_calibrations() -> AnySelect:
+def select_due_calibrations() -> Subquery:
     due_dates = select_due_dates()
     last_result = select_latest_calibration().with_only_columns(Calibration.result)
     # The limit keeps this a lookup per row of the page. Row security hides its selectivity, so a
@@ -92,7 +92,7 @@ def select_due_calibrations() -> AnySelect:
         .limit(1)
         .lateral()
     )
-    return select(due_dates, asset).join_from(due_dates, asset, true())
+    return select(due_dates, asset).join_from(due_dates, asset, true()).subquery()
 
 
 async def list_due_calibrations(
@@ -100,15 +100,15 @@ async def list_due_calibrations(
 ) -> Page[DueCalibration]:
     """List what is overdue or due within DUE_PERIOD, the earliest first."""
     today = get_local_date((await get_facility(session, actor=actor)).zone_info)
-    statement = select_due_calibrations()
-    columns = statement.selected_columns
+    due_assets = select_due_calibrations()
+    statement = select(due_assets)
     if query.department_id is not None:
-        statement = statement.where(columns.department_id == query.department_id)
+        statement = statement.where(due_assets.c.department_id == query.department_id)
     rows, cursor = await fetch_row_page(
         session,
         statement.params(facility_id=actor.facility_id, last_date=today + DUE_PERIOD),
         query=query,
-        sort_columns=[columns.due_date, columns.id],
+        sort_columns=[due_assets.c.due_date, due_assets.c.id],
     )
     return Page[DueCalibration](items=rows, next_cursor=cursor)
 
