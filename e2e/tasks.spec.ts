@@ -214,13 +214,13 @@ test("the creator and the assignee of a task message each other from it", async 
   openPhone,
 }) => {
   const path = `/tasks/${await createTask(hospital)}`;
-  const managerPhone = await openPhone(hospital.manager, path);
-  await managerPhone.pressButton("Message Zeynep Aydın");
-  await sendMessage(managerPhone, "Is the cart ready?");
+  const adminPhone = await openPhone(hospital.admin, path);
+  await adminPhone.pressButton("Message Zeynep Aydın");
+  await sendMessage(adminPhone, "Is the cart ready?");
   const nursePhone = await openPhone(hospital.nurse, path);
 
   await nursePhone.pressButton("More actions");
-  await nursePhone.pressRow("Message Elif Kaya");
+  await nursePhone.pressRow("Message Ayşe Yıldırım");
 
   await expect(nursePhone.getText("Is the cart ready?")).toBeVisible();
 });
