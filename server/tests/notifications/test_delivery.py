@@ -5,6 +5,7 @@ import pytest
 
 from koridor.core.transactions import begin_owner_transaction
 from koridor.domains import DOMAINS
+from koridor.notifications import pushes
 from koridor.notifications.service import send_notification
 from koridor.tasks.notification_kinds import TaskNotification
 from tests.support.notifications import list_inbox, set_preferences
@@ -152,3 +153,15 @@ async def test_saved_preferences_replace_the_previous_ones(nurse):
 
     preferences = await nurse.get_json("/notifications/preferences")
     assert preferences == {"language": "tr", "disabledCategories": ["chat"], "isMailEnabled": True}
+
+
+async def test_batch_closes_while_events_keep_arriving(context, monkeypatch):
+    async def add_event(_seconds):
+        context.pending_pushes.append(object())
+
+    monkeypatch.setattr(context, "pending_pushes", [])
+    monkeypatch.setattr(pushes, "sleep", add_event)
+
+    await pushes.wait_for_batch(context)
+
+    assert len(context.pending_pushes) == 6

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from operator import getitem
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
-from sqlalchemy.orm import with_expression
+from sqlalchemy import ColumnElement, Uuid, bindparam, func, or_, select
 
 from koridor.chat.message_queries import load_message_ranges
 from koridor.chat.models import Conversation, ConversationMember, Message
@@ -18,27 +19,30 @@ from koridor.chat.schemas import (
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
-from koridor.core.pagination import Page, PageQuery, fetch_page, select_fields
+from koridor.core.errors import CoreErrorCode, ForbiddenError
+from koridor.core.pagination import (
+    Page,
+    PageQuery,
+    decode_cursor,
+    select_fields,
+    split_page,
+)
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.records import get_record
 
-SELECT_MEMBERS = (
+SELECT_MEMBERS = PreparedQuery(
     select_fields(ConversationMember, ConversationMemberRead)
     .add_columns(ConversationMember.conversation_id)
     .where(match_id_parameter(ConversationMember.conversation_id, "conversation_ids"))
     .order_by(ConversationMember.staff_id)
 )
-SELECT_MEMBER_IDS = select(ConversationMember.staff_id, ConversationMember.is_muted).filter_by(
-    conversation_id=bindparam("conversation_id")
-)
-
-
-def select_conversations(actor: Actor) -> Select[Conversation]:
-    """The join repeats the policy, so that the plan starts from the actor's memberships."""
-    return (
-        select(Conversation)
-        .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
-        .where(ConversationMember.staff_id == actor.id)
+SELECT_MEMBER_IDS = PreparedQuery(
+    select(func.array_agg(ConversationMember.staff_id)).filter_by(
+        conversation_id=bindparam("conversation_id")
     )
+)
+# A phone stores 200 messages of a conversation, so older deletions cannot concern it.
+MAX_DELETION_COUNT = 1000
 
 
 def build_unread_count() -> ColumnElement[int]:
@@ -55,38 +59,47 @@ def build_unread_count() -> ColumnElement[int]:
     return Conversation.last_sequence_number - read_number - own_message_count.scalar_subquery()
 
 
-# A phone stores 200 messages of a conversation, so older deletions cannot concern it.
-MAX_DELETION_COUNT = 1000
-DELETED_SEQUENCE_NUMBERS = (
-    select(Message.sequence_number)
-    .where(Message.conversation_id == Conversation.id, Message.is_deleted)
-    .order_by(Message.sequence_number.desc())
-    .limit(MAX_DELETION_COUNT)
-)
-WITH_MEMBER_STATE = (
-    with_expression(Conversation.unread_count, build_unread_count()),
-    with_expression(Conversation.is_muted, ConversationMember.is_muted),
-    with_expression(
-        Conversation.deleted_sequence_numbers,
-        func.array(DELETED_SEQUENCE_NUMBERS.scalar_subquery()),
-    ),
-)
-
-
-def select_conversations_with_unread_count(actor: Actor) -> Select[Conversation]:
-    """One statement reads `unread_count` and `last_sequence_number`, so they always agree."""
-    return (
-        select_conversations(actor)
-        .options(*WITH_MEMBER_STATE)
-        .execution_options(populate_existing=True)
+def build_deleted_sequence_numbers() -> ColumnElement[list[int]]:
+    return func.array(
+        select(Message.sequence_number)
+        .where(Message.conversation_id == Conversation.id, Message.is_deleted)
+        .order_by(Message.sequence_number.desc())
+        .limit(MAX_DELETION_COUNT)
+        .scalar_subquery()
     )
+
+
+# One statement reads `unread_count` and `last_sequence_number`, so they always agree.
+CONVERSATIONS = (
+    select(
+        Conversation,
+        ConversationMember.is_muted,
+        build_unread_count().label("unread_count"),
+        build_deleted_sequence_numbers().label("deleted_sequence_numbers"),
+    )
+    .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
+    .where(ConversationMember.staff_id == bindparam("staff_id"))
+)
+SELECT_CONVERSATION = PreparedQuery(
+    CONVERSATIONS.where(Conversation.id == bindparam("conversation_id"))
+)
+AFTER_ID = bindparam("after_id", type_=Uuid)
+SELECT_CONVERSATION_PAGE = PreparedQuery(
+    CONVERSATIONS.where(or_(AFTER_ID.is_(None), Conversation.id > AFTER_ID))
+    .order_by(Conversation.id)
+    .limit(bindparam("row_count"))
+)
 
 
 async def list_conversations(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[ConversationRead]:
-    statement = select_conversations_with_unread_count(actor)
-    rows, cursor = await fetch_page(session, statement, query=query, sort_columns=[Conversation.id])
+    sort_columns = [Conversation.id]
+    [after_id] = decode_cursor(query.cursor, sort_columns) if query.cursor else [None]
+    rows = await session.fetch_rows(
+        SELECT_CONVERSATION_PAGE, staff_id=actor.id, after_id=after_id, row_count=query.limit + 1
+    )
+    rows, cursor = split_page(rows, query, sort_columns, get_value=getitem)
     items = await serialize_conversations(session, rows)
     return Page[ConversationRead](items=items, next_cursor=cursor)
 
@@ -94,71 +107,53 @@ async def list_conversations(
 async def get_conversation(
     session: Session, *, actor: Actor, conversation_id: UUID
 ) -> ConversationRead:
-    conversation = await session.scalar(
-        select_conversations_with_unread_count(actor).where(Conversation.id == conversation_id)
+    row = await fetch_conversation_row(
+        session, SELECT_CONVERSATION, conversation_id, staff_id=actor.id
     )
-    # get_record tells a hidden conversation from an absent one.
-    conversation = conversation or await get_record(session, Conversation, conversation_id)
-    return (await serialize_conversations(session, [conversation]))[0]
+    return (await serialize_conversations(session, [row]))[0]
+
+
+async def fetch_conversation_row(
+    session: Session, query: PreparedQuery, conversation_id: UUID, **values: object
+) -> dict[str, Any]:
+    """Raise 403 or 404 if `query` selects no row for `conversation_id`."""
+    if rows := await session.fetch_rows(query, conversation_id=conversation_id, **values):
+        return rows[0]
+    await get_record(session, Conversation, conversation_id)
+    # The actor joined between the two statements.
+    raise ForbiddenError(
+        CoreErrorCode.FORBIDDEN, f"access to conversation {conversation_id} is denied"
+    )
 
 
 async def serialize_conversations(
-    session: Session, conversations: Sequence[Conversation]
+    session: Session, rows: Sequence[dict[str, Any]]
 ) -> list[ConversationRead]:
-    members = await load_members(session, [conversation.id for conversation in conversations])
-    last_messages = await load_message_ranges(
-        session,
-        after_sequence_numbers={
-            conversation.id: conversation.last_sequence_number - 1 for conversation in conversations
-        },
-        limit=1,
-    )
+    cursors = {row["id"]: row["last_sequence_number"] - 1 for row in rows}
+    last_messages = await load_message_ranges(session, after_sequence_numbers=cursors, limit=1)
+    members = defaultdict(list)
+    for member in await session.fetch_rows(SELECT_MEMBERS, conversation_ids=list(cursors)):
+        members[member["conversation_id"]].append(member)
     return [
         ConversationRead(
-            id=conversation.id,
-            kind=conversation.kind,
-            department_id=conversation.department_id,
-            name=conversation.name,
-            created_by=conversation.created_by,
-            created_at=conversation.created_at,
-            members=members[conversation.id],
-            last_sequence_number=conversation.last_sequence_number,
-            last_message=next(iter(last_messages[conversation.id]), None),
-            unread_count=conversation.unread_count,
-            is_muted=conversation.is_muted,
-            deleted_sequence_numbers=conversation.deleted_sequence_numbers,
+            **row,
+            members=members[row["id"]],
+            last_message=next(iter(last_messages[row["id"]]), None),
         )
-        for conversation in conversations
+        for row in rows
     ]
 
 
-async def load_members(
-    session: Session, conversation_ids: Sequence[UUID]
-) -> dict[UUID, list[ConversationMemberRead]]:
-    members = defaultdict(list)
-    for row in await session.execute(SELECT_MEMBERS, {"conversation_ids": conversation_ids}):
-        members[row.conversation_id].append(ConversationMemberRead.model_validate(row._asdict()))
-    return members
-
-
 async def list_member_ids(session: Session, *, conversation_id: UUID) -> set[UUID]:
-    return set(await session.scalars(SELECT_MEMBER_IDS, {"conversation_id": conversation_id}))
-
-
-async def load_mute_flags(session: Session, *, conversation_id: UUID) -> dict[UUID, bool]:
-    """Return, by staff id, whether each member has muted the conversation."""
-    rows = await session.execute(SELECT_MEMBER_IDS, {"conversation_id": conversation_id})
-    return {row.staff_id: row.is_muted for row in rows}
-
-
-def serialize_read_mark(member: ConversationMember) -> ReadMarkChange:
-    return ReadMarkChange(
-        conversation_id=member.conversation_id, member=ConversationMemberRead.model_validate(member)
-    )
+    return set(await session.fetch_value(SELECT_MEMBER_IDS, conversation_id=conversation_id) or ())
 
 
 async def load_read_mark_change(
     session: Session, actor: Actor, item: ReadMarkItem
 ) -> ReadMarkChange | None:
     member = await session.get(ConversationMember, (item.record_id, actor.id))
-    return serialize_read_mark(member) if member else None
+    if member is None:
+        return None
+    return ReadMarkChange(
+        conversation_id=item.record_id, member=ConversationMemberRead.model_validate(member)
+    )

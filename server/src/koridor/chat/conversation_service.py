@@ -5,11 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, insert, or_, select, update
 
-from koridor.chat.conversation_queries import (
-    get_conversation,
-    list_member_ids,
-    select_conversations,
-)
+from koridor.chat.conversation_queries import get_conversation, list_member_ids
 from koridor.chat.errors import ChatErrorCode
 from koridor.chat.message_service import lock_conversation, publish_message
 from koridor.chat.models import Conversation, ConversationKind, ConversationMember, MessageKind
@@ -43,7 +39,10 @@ async def open_direct_conversation(
     member_ids = {actor.id, peer_id}
     await acquire_advisory_lock(session, f"direct-chat:{min(member_ids)}:{max(member_ids)}")
     conversation = await session.scalar(
-        select_conversations(actor).where(
+        select(Conversation)
+        .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
+        .where(
+            ConversationMember.staff_id == actor.id,
             Conversation.kind == ConversationKind.DIRECT,
             or_(Conversation.created_by == peer_id, Conversation.peer_id == peer_id),
         )
@@ -89,7 +88,7 @@ async def insert_group(session: Session, actor: Actor, values: GroupCreate) -> N
     await insert_members(session, actor, group, member_ids - {actor.id})
     await publish_message(
         session,
-        group,
+        group.id,
         actor=actor,
         member_ids=member_ids,
         kind=MessageKind.GROUP_CREATED,
@@ -106,7 +105,7 @@ async def rename_group(
         group.name = name
         await publish_message(
             session,
-            group,
+            group.id,
             actor=actor,
             member_ids=member_ids,
             kind=MessageKind.GROUP_RENAMED,
@@ -126,7 +125,7 @@ async def add_group_members(
         await insert_members(session, actor, group, added_ids)
         await publish_message(
             session,
-            group,
+            group.id,
             actor=actor,
             member_ids=member_ids,
             kind=MessageKind.MEMBERS_ADDED,
@@ -148,7 +147,7 @@ async def remove_group_member(
     # The message comes first: an actor who has left can no longer insert one.
     await publish_message(
         session,
-        group,
+        group.id,
         actor=actor,
         member_ids=member_ids - {staff_id},
         kind=MessageKind.MEMBER_LEFT if staff_id == actor.id else MessageKind.MEMBER_REMOVED,
@@ -174,7 +173,7 @@ async def add_group_owner(
         notify_members(session, actor, group, ChatNotification.GROUP_OWNER_ADDED, {staff_id})
         await publish_message(
             session,
-            group,
+            group.id,
             actor=actor,
             member_ids=member_ids,
             kind=MessageKind.OWNER_ADDED,

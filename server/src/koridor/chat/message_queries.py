@@ -1,10 +1,10 @@
 """Message reads. Sequence numbers have no gaps, so every page is one bounded index range."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Integer, and_, bindparam, func, select
-from sqlalchemy.orm import Bundle, aliased
 
 from koridor.chat.models import Conversation, Message, MessageKind
 from koridor.chat.schemas import (
@@ -18,34 +18,25 @@ from koridor.chat.schemas import (
     MessageSyncRequest,
 )
 from koridor.core.actor import Actor
-from koridor.core.conditions import UUID_ARRAY
+from koridor.core.conditions import UUID_ARRAY, match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, NotFoundError
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.records import get_record
 from koridor.files.models import File
+from koridor.files.schemas import FileRead
 from koridor.files.service import serialize_file
 
-# Plain rows with the attributes of Message. A prefetch reads too many to build ORM instances.
-MESSAGE_COLUMNS: Bundle[Message] = Bundle("message", *Message.__table__.columns)
-QUOTED = aliased(Message)
-QUOTE_COLUMNS: Bundle[Message] = Bundle(
-    "quoted", QUOTED.sequence_number, QUOTED.sender_id, QUOTED.encrypted_body, QUOTED.is_deleted
-)
+# The columns of Message. A prefetch reads too many to build ORM instances.
+MessageRow = dict[str, Any]
+
 MAX_QUOTE_LENGTH = 160
-SELECT_MESSAGES = (
-    select(MESSAGE_COLUMNS, File, QUOTE_COLUMNS)
-    .select_from(Message)
-    .outerjoin(File, File.id == Message.file_id)
-    .outerjoin(
-        QUOTED,
-        and_(
-            QUOTED.conversation_id == Message.conversation_id,
-            QUOTED.sequence_number == Message.quoted_sequence_number,
-        ),
-    )
-)
 # With the sender in the statement, the planner scans the sender's messages instead of the key.
-SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
+SELECT_MESSAGES = PreparedQuery(
+    select(Message)
+    .where(match_id_parameter(Message.id, "message_ids"))
+    .order_by(Message.sequence_number.desc())
+)
 CURSORS = (
     func.unnest(
         bindparam("conversation_ids", type_=UUID_ARRAY),
@@ -54,43 +45,80 @@ CURSORS = (
     .table_valued("conversation_id", "sequence_number")
     .render_derived()
 )
-SELECT_MESSAGE_RANGES = SELECT_MESSAGES.join(
-    CURSORS,
-    and_(
-        Message.conversation_id == CURSORS.c.conversation_id,
-        Message.sequence_number > CURSORS.c.sequence_number,
-        Message.sequence_number <= CURSORS.c.sequence_number + bindparam("limit", type_=Integer),
-    ),
-).order_by(Message.sequence_number)
+SELECT_MESSAGE_RANGES = PreparedQuery(
+    select(Message)
+    .join(
+        CURSORS,
+        and_(
+            Message.conversation_id == CURSORS.c.conversation_id,
+            Message.sequence_number > CURSORS.c.sequence_number,
+            Message.sequence_number
+            <= CURSORS.c.sequence_number + bindparam("limit", type_=Integer),
+        ),
+    )
+    .order_by(Message.sequence_number)
+)
+SELECT_FILES = select(File).where(match_id_parameter(File.id, "file_ids"))
 
 
-def serialize_quote(session: Session, quoted: Message) -> MessageQuote:
-    body = session.context.cipher.decrypt_optional_text(quoted.encrypted_body)
-    return MessageQuote(
-        sequence_number=quoted.sequence_number,
-        sender_id=quoted.sender_id,
-        body=body[:MAX_QUOTE_LENGTH],
-        is_deleted=quoted.is_deleted,
+async def fetch_range_rows(
+    session: Session, cursors: Collection[tuple[UUID, int]], *, limit: int
+) -> list[MessageRow]:
+    """Return the `limit` messages that follow each (conversation id, sequence number)."""
+    if not cursors:
+        return []
+    return await session.fetch_rows(
+        SELECT_MESSAGE_RANGES,
+        conversation_ids=[conversation_id for conversation_id, _ in cursors],
+        sequence_numbers=[sequence_number for _, sequence_number in cursors],
+        limit=limit,
     )
 
 
-def serialize_message(
-    session: Session, message: Message, file: File | None, quoted: Message | None
-) -> MessageRead:
-    return MessageRead(
-        id=message.id,
-        conversation_id=message.conversation_id,
-        sequence_number=message.sequence_number,
-        sender_id=message.sender_id,
-        kind=message.kind,
-        body=session.context.cipher.decrypt_optional_text(message.encrypted_body),
-        attachment=serialize_file(session, file) if file else None,
-        subject_staff_ids=message.subject_staff_ids,
-        quote=serialize_quote(session, quoted) if quoted and quoted.sender_id else None,
-        mentioned_staff_ids=message.mentioned_staff_ids,
-        is_deleted=message.is_deleted,
-        sent_at=message.sent_at,
-    )
+async def load_attachments(session: Session, rows: Sequence[MessageRow]) -> dict[UUID, FileRead]:
+    file_ids = [row["file_id"] for row in rows if row["file_id"]]
+    if not file_ids:
+        return {}
+    files = await session.scalars(SELECT_FILES, {"file_ids": file_ids})
+    return {file.id: serialize_file(session, file) for file in files}
+
+
+async def load_quotes(
+    session: Session, rows: Sequence[MessageRow]
+) -> dict[tuple[UUID, int], MessageQuote]:
+    """Return the messages that `rows` quote, by conversation id and sequence number."""
+    cursors = {
+        (row["conversation_id"], row["quoted_sequence_number"] - 1)
+        for row in rows
+        if row["quoted_sequence_number"]
+    }
+    decrypt_text = session.context.cipher.decrypt_optional_text
+    return {
+        (row["conversation_id"], row["sequence_number"]): MessageQuote(
+            **row, body=decrypt_text(row["encrypted_body"])[:MAX_QUOTE_LENGTH]
+        )
+        for row in await fetch_range_rows(session, cursors, limit=1)
+    }
+
+
+async def serialize_messages(session: Session, rows: Sequence[MessageRow]) -> list[MessageRead]:
+    """Few messages have a file or a quote, and a join would run their policies for all."""
+    attachments, quotes = await load_attachments(session, rows), await load_quotes(session, rows)
+    return [
+        MessageRead(
+            **row,
+            body=session.context.cipher.decrypt_optional_text(row["encrypted_body"]),
+            attachment=attachments.get(row["file_id"]),
+            quote=quotes.get((row["conversation_id"], row["quoted_sequence_number"])),
+        )
+        for row in rows
+    ]
+
+
+async def load_messages(session: Session, message_ids: Sequence[UUID]) -> list[MessageRead]:
+    """Return the readable ones of `message_ids`, from the newest."""
+    rows = await session.fetch_rows(SELECT_MESSAGES, message_ids=message_ids)
+    return await serialize_messages(session, rows)
 
 
 async def get_user_message(
@@ -113,14 +141,10 @@ async def load_message_ranges(
     session: Session, *, after_sequence_numbers: Mapping[UUID, int], limit: int
 ) -> dict[UUID, list[MessageRead]]:
     """Return, by conversation id, the `limit` messages that follow each sequence number."""
-    parameters = {
-        "conversation_ids": list(after_sequence_numbers.keys()),
-        "sequence_numbers": list(after_sequence_numbers.values()),
-        "limit": limit,
-    }
+    rows = await fetch_range_rows(session, after_sequence_numbers.items(), limit=limit)
     messages: dict[UUID, list[MessageRead]] = {key: [] for key in after_sequence_numbers}
-    for message, file, quoted in await session.execute(SELECT_MESSAGE_RANGES, parameters):
-        messages[message.conversation_id].append(serialize_message(session, message, file, quoted))
+    for message in await serialize_messages(session, rows):
+        messages[message.conversation_id].append(message)
     return messages
 
 
@@ -167,10 +191,7 @@ async def sync_messages(session: Session, *, request: MessageSyncRequest) -> lis
 async def load_message_change(
     session: Session, actor: Actor, item: MessageSendItem
 ) -> MessageChange | None:
-    parameters = {"message_id": item.payload.message_id}
-    row = (await session.execute(SELECT_MESSAGE, parameters)).one_or_none()
-    if row is None:
-        return None
-    message = serialize_message(session, *row)
-    is_same_send = (message.conversation_id, message.sender_id) == (item.record_id, actor.id)
-    return MessageChange(message=message) if is_same_send else None
+    for message in await load_messages(session, [item.payload.message_id]):
+        if (message.conversation_id, message.sender_id) == (item.record_id, actor.id):
+            return MessageChange(message=message)
+    return None

@@ -4,10 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from koridor.chat.message_queries import SELECT_MESSAGES, serialize_message
+from koridor.chat.message_queries import load_messages
 from koridor.chat.models import Conversation, Message, MessageKind
 from koridor.chat.schemas import MessageSearch, MessageSearchResult
-from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.records import get_record
 from koridor.core.search import normalize_search_text
@@ -56,11 +55,7 @@ async def search_messages(
     if len(matches) > MAX_MATCH_COUNT:
         matches = matches[:MAX_MATCH_COUNT]
         _, before_number = matches[-1]
-    is_match = match_any_id(Message.id, (message_id for message_id, _ in matches))
-    found_rows = await session.execute(
-        SELECT_MESSAGES.where(is_match).order_by(Message.sequence_number.desc())
-    )
     return MessageSearchResult(
-        messages=[serialize_message(session, *row) for row in found_rows],
+        messages=await load_messages(session, [message_id for message_id, _ in matches]),
         before_sequence_number=before_number if before_number > 1 else None,
     )

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, FetchedValue, Uuid, literal
-from sqlalchemy.orm import Mapped, mapped_column, query_expression
+from sqlalchemy import ARRAY, FetchedValue, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
 
 from koridor.core.clock import get_current_time
 from koridor.core.models import Base, FacilityRecord
@@ -38,11 +38,6 @@ class Conversation(FacilityRecord):
     peer_id: Mapped[UUID | None]
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-
-    # Not columns: a query computes them for one member.
-    unread_count: Mapped[int] = query_expression(literal(0))
-    is_muted: Mapped[bool] = query_expression(literal(False))
-    deleted_sequence_numbers: Mapped[list[int]] = query_expression()
 
 
 class ConversationMember(Base):

@@ -4,17 +4,19 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from enum import Enum, StrEnum, auto
-from typing import Any
+from functools import cached_property
+from types import SimpleNamespace
 from uuid import UUID
 
-from sqlalchemy import Executable, Row, any_, bindparam
+from sqlalchemy import ClauseElement, Executable, any_, bindparam
 
 from koridor.core.conditions import UUID_ARRAY
 from koridor.core.mailer import MailPriority
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
 
-SubjectRow = Row[*tuple[Any, ...]]
+SubjectRow = SimpleNamespace
 NotificationDetails = Mapping[str, str | int]
 ANY_RECORD_ID = any_(bindparam("record_ids", type_=UUID_ARRAY))
 
@@ -44,6 +46,13 @@ class Subject:
     # Selects `id`, and the columns that `format_row` reads, for the records in ANY_RECORD_ID.
     statement: Executable | None = None
     format_row: Callable[[SubjectRow, Language], str] = format_name
+
+    @cached_property
+    def query(self) -> PreparedQuery | None:
+        if self.statement is None:
+            return None
+        assert isinstance(self.statement, ClauseElement)
+        return PreparedQuery(self.statement)
 
 
 @dataclass(frozen=True)

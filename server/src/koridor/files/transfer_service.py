@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from uuid import UUID
 
-from koridor.core.access import begin_actor_transaction
+from koridor.core.access import begin_actor_transaction, open_read_session
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
@@ -75,7 +75,7 @@ async def store_upload(context: AppContext, claims: AccessClaims, upload: Upload
 
 async def require_valid_session(context: AppContext, claims: AccessClaims) -> None:
     """Raise 401 for a revoked session or a deactivated account, which a token does not show."""
-    async with begin_actor_transaction(context, claims):
+    async with open_read_session(context, claims):
         return
 
 
@@ -107,7 +107,7 @@ async def reserve_file(
 async def authorize_download(
     context: AppContext, *, claims: AccessClaims, file_id: UUID, variant: FileVariant
 ) -> Download:
-    async with begin_actor_transaction(context, claims) as (session, _):
+    async with open_read_session(context, claims) as (session, _):
         file = await get_record(session, File, file_id)
     is_thumbnail = variant == FileVariant.THUMBNAIL
     if not file.is_stored or (is_thumbnail and not file.is_image):

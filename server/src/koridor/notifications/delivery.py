@@ -10,13 +10,16 @@ from sqlalchemy import text
 
 from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationEvent
+from koridor.core.prepared_query import PreparedQuery
 from koridor.notifications.batch import NotificationBatch
 from koridor.notifications.pushes import enqueue_pushes
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_staff_room
 from koridor.realtime.schemas import QueryTopic
 
-INSERT_INBOX_ENTRIES = text("SELECT insert_notifications(CAST(CAST(:entries AS text) AS json))")
+INSERT_INBOX_ENTRIES = PreparedQuery(
+    text("SELECT insert_notifications(CAST(CAST(:entries AS text) AS json))")
+)
 
 
 async def deliver_batch(session: Session, batch: NotificationBatch) -> None:
@@ -32,7 +35,7 @@ async def deliver_batch(session: Session, batch: NotificationBatch) -> None:
         for staff_id, entry_id in event.entry_ids.items()
     ]
     if entries:
-        await session.execute(INSERT_INBOX_ENTRIES, {"entries": to_json(entries).decode()})
+        await session.fetch_rows(INSERT_INBOX_ENTRIES, entries=to_json(entries).decode())
         rooms = (get_staff_room(staff_id) for event in events for staff_id in event.entry_ids)
         invalidate_queries(session, QueryTopic.NOTIFICATIONS, rooms=rooms)
     if events:

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, func, select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.pagination import Page, fetch_page
+from koridor.core.prepared_query import PreparedQuery
 from koridor.notifications.models import Notification
 from koridor.notifications.rendering import build_event, load_renderer
 from koridor.notifications.schemas import (
@@ -14,8 +15,10 @@ from koridor.notifications.schemas import (
 )
 from koridor.sync.schemas import OutboxItemBase
 
-COUNT_UNREAD = select(func.count()).where(
-    Notification.staff_id == bindparam("staff_id"), ~Notification.is_read
+COUNT_UNREAD = PreparedQuery(
+    select(func.count()).where(
+        Notification.staff_id == bindparam("staff_id"), ~Notification.is_read
+    )
 )
 
 
@@ -46,8 +49,8 @@ async def list_notifications(
 
 
 async def count_unread_notifications(session: Session, *, actor: Actor) -> UnreadNotificationCount:
-    result = await session.execute(COUNT_UNREAD, {"staff_id": actor.id})
-    return UnreadNotificationCount(unread_count=result.scalar_one())
+    unread_count = await session.fetch_value(COUNT_UNREAD, staff_id=actor.id)
+    return UnreadNotificationCount(unread_count=unread_count)
 
 
 async def load_unread_count(

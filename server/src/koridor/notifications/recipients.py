@@ -7,17 +7,18 @@ from sqlalchemy import and_, select
 from koridor.auth.models import AuthSession
 from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
-from koridor.core.push import PushDevice
+from koridor.core.prepared_query import PreparedQuery
+from koridor.core.push import PushDevice, PushPlatform
 from koridor.core.schemas import Language
 from koridor.directory.staff_models import Staff
 from koridor.notifications.models import NotificationPreference
 
-SELECT_RECIPIENTS = (
+SELECT_RECIPIENTS = PreparedQuery(
     select(
         Staff.id,
         Staff.language,
         NotificationPreference.disabled_categories,
-        AuthSession.id,
+        AuthSession.id.label("auth_session_id"),
         AuthSession.push_token,
         AuthSession.push_platform,
     )
@@ -34,7 +35,7 @@ SELECT_RECIPIENTS = (
 )
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class Recipient:
     id: UUID
     language: Language
@@ -45,12 +46,14 @@ class Recipient:
 async def load_active_recipients(
     session: Session, staff_ids: Collection[UUID]
 ) -> dict[UUID, Recipient]:
-    rows = await session.execute(SELECT_RECIPIENTS, {"staff_ids": list(staff_ids)})
     recipients: dict[UUID, Recipient] = {}
-    for staff_id, language, disabled_categories, auth_session_id, push_token, platform in rows:
-        recipient = recipients.setdefault(
-            staff_id, Recipient(staff_id, language, disabled_categories or ())
-        )
-        if push_token is not None:
-            recipient.devices.append(PushDevice(staff_id, auth_session_id, push_token, platform))
+    for row in await session.fetch_rows(SELECT_RECIPIENTS, staff_ids=list(staff_ids)):
+        staff_id = row["id"]
+        if staff_id not in recipients:
+            language = Language(row["language"])
+            recipients[staff_id] = Recipient(staff_id, language, row["disabled_categories"] or ())
+        if row["push_token"] is not None:
+            platform = row["push_platform"] and PushPlatform(row["push_platform"])
+            device = PushDevice(staff_id, row["auth_session_id"], row["push_token"], platform)
+            recipients[staff_id].devices.append(device)
     return recipients

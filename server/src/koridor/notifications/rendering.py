@@ -12,6 +12,7 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.notification_kinds import NotificationEvent, Subject, SubjectRow
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.push import NotificationContent
 from koridor.core.schemas import Language
 from koridor.core.translation import Translation
@@ -19,8 +20,8 @@ from koridor.directory.staff_models import Staff
 from koridor.notifications.models import Notification
 
 ANONYMOUS_ACTOR = Translation("Eski bir çalışan", "A former colleague")
-SELECT_ACTOR_NAMES = select(Staff.id, Staff.full_name).where(
-    match_id_parameter(Staff.id, "actor_ids")
+SELECT_ACTOR_NAMES = PreparedQuery(
+    select(Staff.id, Staff.full_name).where(match_id_parameter(Staff.id, "actor_ids"))
 )
 
 
@@ -80,9 +81,9 @@ async def load_renderer(
         record_ids_by_subject[event.kind.target.subject].add(event.record_id)
     subject_rows: dict[tuple[Subject, UUID], SubjectRow] = {}
     for subject, record_ids in record_ids_by_subject.items():
-        if subject.statement is not None:
-            rows = await session.execute(subject.statement, {"record_ids": list(record_ids)})
-            subject_rows |= {(subject, row.id): row for row in rows}
+        if subject.query is not None:
+            rows = await session.fetch_rows(subject.query, record_ids=list(record_ids))
+            subject_rows |= {(subject, row["id"]): SubjectRow(**row) for row in rows}
     actor_ids = list({event.actor_id for event in events})
-    actors = await session.execute(SELECT_ACTOR_NAMES, {"actor_ids": actor_ids})
-    return NotificationRenderer(subject_rows, {actor.id: actor.full_name for actor in actors})
+    actors = await session.fetch_rows(SELECT_ACTOR_NAMES, actor_ids=actor_ids)
+    return NotificationRenderer(subject_rows, {row["id"]: row["full_name"] for row in actors})
