@@ -6,8 +6,10 @@ from urllib.parse import urlencode
 
 import asyncpg
 from pydantic_core import from_json
-from sqlalchemy import URL, Executable, make_url
+from sqlalchemy import URL, Executable, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from koridor.core.prepared_query import PreparedQuery
 
@@ -42,7 +44,7 @@ def create_engine(
 
     Each statement has its own snapshot anyway, so a read-only engine sends no BEGIN or COMMIT.
     """
-    return create_async_engine(
+    engine = create_async_engine(
         get_engine_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -69,6 +71,14 @@ def create_engine(
             },
         },
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def reject_closed_connection(_: object, record: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, without a round trip."""
+    if record.driver_connection is not None and record.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the pooled connection")
 
 
 def get_engine_url(database_url: str) -> URL:
@@ -84,8 +94,8 @@ def get_options_dsn(database_url: str) -> str:
 
 class Database:
     def __init__(self, database_url: str, *, request_role: str = RESTRICTED_ROLE) -> None:
-        # The app retries a request that meets a dropped connection. Nothing retries a notification
-        # or a scheduled job, so their engines test each connection before using it.
+        # The app retries a request whose connection was lost silently. Nothing retries a
+        # notification or a scheduled job, so their engines test each connection before using it.
         self.owner_engine = create_engine(database_url, settings=OWNER_TIMEOUTS, pool_pre_ping=True)
         self.push_engine = create_engine(
             database_url,
@@ -152,7 +162,7 @@ class Session(AsyncSession):
             await self.flush()
 
     def _find_ready_driver(self) -> asyncpg.Connection | None:
-        """Return None if SQLAlchemy must first send BEGIN, or discard dropped connections."""
+        """Return None if SQLAlchemy must first send BEGIN, or report a lost connection."""
         assert self._connection.sync_connection is not None
         driver = self._connection.sync_connection.connection.driver_connection
         if driver is None or driver.is_closed():
