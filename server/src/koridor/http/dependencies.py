@@ -1,8 +1,8 @@
 """Dependency aliases for routes. A transaction commits before its response is sent.
 
-FastAPI resolves a dependency's whole chain again for each parameter that uses it. The two that need
-the access token therefore extend HTTPBearer, which also describes them in the OpenAPI file, instead
-of depending on it.
+FastAPI resolves a dependency's whole chain again for each parameter that uses it, so none of these
+has a sub-dependency. Those that need the access token extend HTTPBearer, which also describes them
+in the OpenAPI file, and ActorDep must follow the route's SessionDep or TransactionDep.
 """
 
 from collections.abc import AsyncIterator
@@ -12,13 +12,14 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 
-from koridor.core.access import begin_actor_transaction
+from koridor.core.access import begin_actor_transaction, open_read_session
 from koridor.core.actor import Actor
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.tokens import AccessClaims, decode_access_token
 
 SCHEME_NAME = "HTTPBearer"
+ACTOR_SCOPE_KEY = "koridor.actor"
 
 
 async def get_context(request: Request) -> AppContext:
@@ -36,29 +37,29 @@ class BearerClaims(HTTPBearer):
         return read_claims(await get_context(request), request)
 
 
-class BearerTransaction(HTTPBearer):
+class BearerSession(HTTPBearer):
+    def __init__(self, *, read_only_method: str | None) -> None:
+        super().__init__(scheme_name=SCHEME_NAME)
+        self._read_only_method = read_only_method
+
     async def __call__(self, request: Request) -> AsyncIterator[Session]:  # type: ignore[override]
         context = await get_context(request)
-        claims = read_claims(context, request)
-        async with begin_actor_transaction(context, claims) as (session, actor):
-            session.info["actor"] = actor
+        is_read_only = request.method == self._read_only_method
+        open_session = open_read_session if is_read_only else begin_actor_transaction
+        async with open_session(context, read_claims(context, request)) as (session, actor):
+            request.scope[ACTOR_SCOPE_KEY] = actor
             yield session
+
+
+async def get_actor(request: Request) -> Actor:
+    actor: Actor = request.scope[ACTOR_SCOPE_KEY]
+    return actor
 
 
 ContextDep = Annotated[AppContext, Depends(get_context)]
 ClaimsDep = Annotated[AccessClaims, Depends(BearerClaims(scheme_name=SCHEME_NAME))]
-SessionDep = Annotated[
-    Session, Depends(BearerTransaction(scheme_name=SCHEME_NAME), scope="function")
-]
-
-
+# A read session for GET, and a transaction for every other method.
+SessionDep = Annotated[Session, Depends(BearerSession(read_only_method="GET"), scope="function")]
 # For a GET that writes, or changes a local setting.
-TransactionDep = SessionDep
-
-
-async def get_actor(session: SessionDep) -> Actor:
-    actor: Actor = session.info["actor"]
-    return actor
-
-
+TransactionDep = Annotated[Session, Depends(BearerSession(read_only_method=None), scope="function")]
 ActorDep = Annotated[Actor, Depends(get_actor)]
