@@ -41,4 +41,5 @@ export const CONFLICT_TONES: Record<Conflict["kind"], Tone> = {
   day_off_request: "neutral",
   rest: "warning",
   weekly_hours: "warning",
+  consecutive_days: "warning",
 };

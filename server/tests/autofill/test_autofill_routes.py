@@ -238,6 +238,17 @@ async def test_applying_is_rejected_after_a_week_changed(month, week):
     assert (response.status_code, response.json()["code"]) == (409, "autofill_outdated")
 
 
+@pytest.mark.usefixtures("nurse")
+async def test_repeated_application_gives_the_first_result(month, week):
+    await week.create_shift()
+    proposal = await month.propose_assignments()
+    first_response = await post_application(month, proposal)
+
+    response = await post_application(month, proposal)
+
+    assert (response.status_code, response.json()) == (200, first_response.json())
+
+
 async def test_leave_approved_since_the_proposal_saves_no_week(hospital, month, week, nurse):
     await week.create_shift()
     await week.get_next_week().create_shift()
@@ -248,6 +259,52 @@ async def test_leave_approved_since_the_proposal_saves_no_week(hospital, month, 
 
     assert response.json()["code"] == "autofill_outdated"
     assert (await week.get_record())["shifts"][0]["assignments"] == []
+
+
+async def publish_and_delete_shift(week, approver, user, times):
+    shift_id = await week.create_shift(times, leader=user, headcount=1)
+    await week.publish_shifts(approver)
+    await week.apply_item("shift.delete", shiftIds=[shift_id])
+
+
+async def test_a_revised_weeks_published_copy_needs_no_rest(month, week, admin, nurse):
+    await publish_and_delete_shift(week, admin, nurse, "Sun 16:00-00:00")
+    shift_id = await week.get_next_week().create_shift("Mon 08:00-16:00")
+
+    records = await month.fill_shifts()
+
+    assert [(s["id"], len(s["assignments"])) for s in records[1]["shifts"]] == [(shift_id, 1)]
+
+
+async def test_a_revised_weeks_published_copy_still_overlaps(month, week, admin, nurse):
+    await publish_and_delete_shift(week, admin, nurse, "Sun 22:00-10:00")
+    await week.get_next_week().create_shift("Mon 08:00-16:00")
+
+    [shortage] = (await month.propose_assignments())["shortages"]
+
+    assert list_exclusions(shortage) == {"overlap": [nurse.id]}
+
+
+async def test_an_overlap_with_a_published_copy_cannot_be_applied(month, week, admin, nurse):
+    await publish_and_delete_shift(week, admin, nurse, "Sun 22:00-10:00")
+    shift_id = await week.get_next_week().create_shift("Mon 08:00-16:00")
+    proposal = await month.propose_assignments()
+
+    assignments = [build_assignment(shift_id, nurse)]
+    response = await post_application(month, proposal | {"assignments": assignments})
+
+    assert response.json()["code"] == "shift_clash"
+
+
+@pytest.mark.usefixtures("colleague")
+async def test_applying_returns_each_week_as_it_is_read(month, week, admin, nurse):
+    await publish_and_delete_shift(week, admin, nurse, "Tue 08:00-16:00")
+    for other_week in month.weeks:
+        await other_week.create_shift("Wed 08:00-16:00")
+
+    records = await month.fill_shifts()
+
+    assert records == [await other_week.get_record() for other_week in month.weeks]
 
 
 async def test_too_many_slots_are_rejected(month, week):
@@ -263,7 +320,7 @@ async def test_no_database_connection_is_held_while_solving(context, month, week
     connection_counts = []
 
     async def record_and_solve(solve, on_progress):
-        connection_counts.append(context.database.restricted_engine.pool.checkedout())
+        connection_counts.append(context.database.read_engine.pool.checkedout())
         return solve(on_progress)
 
     monkeypatch.setattr(context.executors.solver, "run_job_with_progress", record_and_solve)

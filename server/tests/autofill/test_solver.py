@@ -73,6 +73,19 @@ def test_the_seven_day_limit_counts_the_previous_month(day, expected_count):
     assert len(solve([person], [build_shift(day)]).assignments) == expected_count
 
 
+def test_one_of_any_seven_dates_stays_free():
+    solution = solve([build_staff()], [build_shift(day) for day in range(14)])
+
+    assert len(solution.assignments) == 12
+
+
+@pytest.mark.parametrize(("day", "expected_count"), [(0, 0), (1, 1)])
+def test_consecutive_days_count_the_previous_month(day, expected_count):
+    person = build_staff(held_shifts=[build_period(offset, 8, 8) for offset in range(-6, 0)])
+
+    assert len(solve([person], [build_shift(day)]).assignments) == expected_count
+
+
 def test_a_workers_weeks_share_one_allowance():
     weeks = [HoursLimit(build_period(day, 0, 168), 0, date(2027, 2, 1)) for day in (0, 7)]
     shifts = [build_shift(0), build_shift(7)]
@@ -165,6 +178,7 @@ def test_an_open_slot_names_the_rule_that_excludes_each_person():
         "overlap": build_staff(held_shifts=[build_period(6, 12, 8)]),
         "rest": build_staff(held_shifts=[build_period(6, 16, 8)]),
         "seven_day_hours": build_staff(held_shifts=[build_period(d, 8, 24) for d in (0, 2, 4)]),
+        "consecutive_days": build_staff(held_shifts=[build_period(d, 8, 8) for d in range(6)]),
         "overtime": build_staff(7),
     }
 

@@ -12,7 +12,9 @@ from koridor.core.database import Session
 @pytest.fixture(scope="module", params=["2027-01-11T00:30+03:00", "2027-01-17T23:30+03:00"])
 async def query_seed(request, context):
     """Seed at the first and the last hour of a week, in a transaction that is rolled back."""
-    async with Session(context.database.owner_engine, context) as session:
+    async with context.database.owner_engine.connect() as connection:
+        await connection.begin()
+        session = Session(connection, context)
         hospital = await seed_directory(session)
         hospital.now = datetime.fromisoformat(request.param).astimezone(hospital.now.tzinfo)
         await seed_leave(session, hospital)

@@ -34,6 +34,8 @@ def list_staff_violations(problem, staff, shifts, allowance_hours):
         hours = sum(get_hours(p) for p in periods if 0 <= (get_date(p) - first_date).days < 7)
         if hours > problem.max_hours_in_seven_days:
             violations.append("seven days")
+        if {first_date + timedelta(days=n) for n in range(7)} <= set(map(get_date, periods)):
+            violations.append("consecutive days")
 
     overtime, groups_with_added_overtime = defaultdict(float), set()
     for index, limit in enumerate(staff.hours_limits):

@@ -34,7 +34,7 @@ const RULES = [
   { name: "existing", icon: "lock" },
   { name: "availability", icon: "calendarBusy" },
   { name: "hours", icon: "clock" },
-  { name: "wishes", icon: "heart" },
+  { name: "priorities", icon: "heart" },
   { name: "balance", icon: "people" },
   { name: "leader", icon: "star" },
 ] as const;

@@ -66,7 +66,7 @@ export function AssignSheet({
       >
         <AssignForm {...target} onSubmit={assignMembers} />
       </ListSheet>
-      <Sheet {...errorSheet.props} title={t("shifts.assign.refused")}>
+      <Sheet {...errorSheet.props} title={t("shifts.assign.rejected")}>
         {errorSheet.value?.split("\n").map((line) => (
           <Banner key={line} tone="danger" icon="error" message={line} />
         ))}

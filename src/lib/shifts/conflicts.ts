@@ -8,7 +8,7 @@ import {
   type ShiftWarning,
   type UnavailableRange,
 } from "@/api/generated/api.schemas";
-import { indexById } from "@/lib/collections";
+import { groupBy, indexById } from "@/lib/collections";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import { applyShiftEdit, type ShiftEdit } from "@/lib/shifts/pending-shift-edits";
 import {
@@ -31,7 +31,7 @@ import {
 
 type ConflictCause =
   | { kind: "overlap" | "leave"; period: ShiftPeriod }
-  | { kind: "absence" | "unavailable" | "day_off_request" }
+  | { kind: "absence" | "unavailable" | "consecutive_days" | "day_off_request" }
   | { kind: "restriction"; restrictionKind: RestrictionKind }
   | { kind: "rest"; restHours: number }
   | { kind: "weekly_hours"; hours: number; maxHours: number };
@@ -48,6 +48,7 @@ export interface EditCheck {
 export const CONFLICT_KINDS = Object.values(ScheduleConflict);
 
 const DAY_MS = 86_400_000;
+const WINDOW_DAYS = 7;
 
 /** The person will not be there, so their slot is open and they cannot lead. */
 export function isAbsenceConflict({ kind }: Pick<Conflict, "kind">): boolean {
@@ -93,34 +94,41 @@ export function findRangeCauses(
     .flatMap((range) => findRangeCause(shift, range, timeZone) || []);
 }
 
-/** Totals the shifts that start in each seven consecutive dates around `shift`, with it. */
-function getMaxHoursIn7Days(shift: ShiftPeriod, others: ShiftPeriod[], timeZone: string): number {
+/** The shifts of each seven consecutive dates around `shift`, with it, grouped by start date. */
+function listWindows(
+  shift: ShiftPeriod,
+  others: ShiftPeriod[],
+  timeZone: string,
+): ShiftPeriod[][][] {
   const getDayNumber = ({ startAt }: ShiftPeriod): number =>
     Date.parse(getLocalDate(startAt, timeZone)) / DAY_MS;
-  const day = getDayNumber(shift);
-  const entries = [shift, ...others].map((period) => ({ period, day: getDayNumber(period) }));
+  const shiftDay = getDayNumber(shift);
+  const days = [...groupBy([shift, ...others], getDayNumber)];
   // The fullest window can be moved until it begins on a date with a shift.
-  const totals = entries
-    .filter((first) => day - 7 < first.day && first.day <= day)
-    .map((first) => entries.filter((entry) => first.day <= entry.day && entry.day < first.day + 7))
-    .map((window) => getDurationHours(...mergePeriods(window.map(({ period }) => period))));
-  return Math.max(...totals);
+  return days
+    .filter(([first]) => shiftDay - WINDOW_DAYS < first && first <= shiftDay)
+    .map(([first]) =>
+      days.filter(([day]) => first <= day && day < first + WINDOW_DAYS).map(([, shifts]) => shifts),
+    );
 }
 
 function findCauses(schedule: Schedule, shift: ShiftRead): ConflictCause[] {
   const nearShifts = [
     ...schedule.externalShifts,
     ...schedule.planShifts.filter(({ id }) => id !== shift.id),
-  ].filter((other) => getGapHours(shift, other) < 7 * 24);
+  ].filter((other) => getGapHours(shift, other) < WINDOW_DAYS * 24);
   const causes = findRangeCauses(schedule, shift);
   for (const { startAt, endAt } of nearShifts.filter((other) => hasOverlap(shift, other))) {
     causes.push({ kind: "overlap", period: { startAt, endAt } });
   }
   const restHours = Math.min(...nearShifts.map((other) => getGapHours(shift, other)));
   if (restHours >= 0 && restHours < schedule.minRestHours) causes.push({ kind: "rest", restHours });
-  const hours = getMaxHoursIn7Days(shift, nearShifts, schedule.timeZone);
+  const windows = listWindows(shift, nearShifts, schedule.timeZone);
+  const hours = Math.max(...windows.map((days) => getDurationHours(...mergePeriods(days.flat()))));
   const maxHours = schedule.maxHoursIn7Days;
   if (hours > maxHours) causes.push({ kind: "weekly_hours", hours, maxHours });
+  if (windows.some((days) => days.length === WINDOW_DAYS))
+    causes.push({ kind: "consecutive_days" });
   return causes;
 }
 

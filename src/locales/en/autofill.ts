@@ -7,8 +7,8 @@ export const autofill = {
   rules: {
     existing: "Keeps everyone you have assigned, and leaves shifts that have started",
     availability: "No clashes, leave, absences or broken restrictions",
-    hours: "At least {{hours}} h of rest, within the 7-day hour limit",
-    wishes: "Fills places, then meets qualifications, then grants wishes",
+    hours: "At least {{hours}} h of rest, a free day in every seven, and the 7-day hour limit",
+    priorities: "Fills places, then meets qualifications, then grants wishes",
     balance: "Evens out hours, nights, weekends and holidays, counting the last two months",
     leader: "Each shift gets a leader who will be there",
   },
@@ -53,6 +53,7 @@ export const autofill = {
     restriction: "{{count}} with a restriction",
     rest: "{{count}} without enough rest",
     seven_day_hours: "{{count}} at the 7-day hour limit",
+    consecutive_days: "{{count}} would work 7 days in a row",
     overtime: "{{count}} at the overtime allowance",
     day_off_request: "{{count}} also asked for the day off",
     qualification: "{{count}} without the qualification",

@@ -105,6 +105,7 @@ export const cover = {
   },
   warnings: {
     weekly_hours: "{{name}} would exceed the limit for seven days.",
+    consecutive_days: "{{name}} would work seven days in a row.",
     monthly_hours: "{{name}} would have {{hours}} of overtime that month.",
     day_off_request: "{{name}} had asked for that day off.",
     qualification: "With {{name}}, the shift would lack a required qualification.",
@@ -118,6 +119,7 @@ export const cover = {
     over: "+{{hours}} that month",
     under: "−{{hours}} that month",
     weekly_hours: "over the 7-day limit",
+    consecutive_days: "7 days in a row",
     day_off_request: "asked for the day off",
     qualification: "lacks a qualification",
   },

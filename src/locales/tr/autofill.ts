@@ -9,8 +9,8 @@ export const autofill: typeof en.autofill = {
   rules: {
     existing: "Yaptığınız atamaları korur, başlamış vardiyalara dokunmaz",
     availability: "Çakışma olmaz; izin, devamsızlık ve kısıtlara uyulur",
-    hours: "En az {{hours}} saat dinlenme, 7 günlük saat sınırı içinde",
-    wishes: "Önce eksikleri doldurur, sonra sertifikaları ve istekleri karşılar",
+    hours: "En az {{hours}} saat dinlenme, her yedi günde bir boş gün ve 7 günlük saat sınırı",
+    priorities: "Önce eksikleri doldurur, sonra sertifikaları ve istekleri karşılar",
     balance: "Son iki ayı da sayarak saat, gece, hafta sonu ve tatilleri dengeler",
     leader: "Her vardiyaya, o gün görevde olacak bir sorumlu seçer",
   },
@@ -56,6 +56,7 @@ export const autofill: typeof en.autofill = {
     restriction: "{{count}} kişinin çalışma kısıtı var",
     rest: "{{count}} kişinin dinlenme süresi yetmiyor",
     seven_day_hours: "{{count}} kişi 7 günlük saat sınırında",
+    consecutive_days: "{{count}} kişi üst üste 7 gün çalışmış olur",
     overtime: "{{count}} kişi fazla mesai sınırında",
     day_off_request: "{{count}} kişi daha o günü boş istedi",
     qualification: "{{count}} kişinin sertifikası yok",

@@ -109,6 +109,7 @@ export const cover: typeof en.cover = {
   },
   warnings: {
     weekly_hours: "{{name}} yedi günlük saat sınırını aşar.",
+    consecutive_days: "{{name}} üst üste yedi gün çalışmış olur.",
     monthly_hours: "{{name}} o ay {{hours}} fazla mesai yapmış olur.",
     day_off_request: "{{name}} o günü boş istemişti.",
     qualification: "{{name}} gelirse vardiyada gerekli bir sertifika eksik kalır.",
@@ -121,6 +122,7 @@ export const cover: typeof en.cover = {
     over: "ay bakiyesi +{{hours}}",
     under: "ay bakiyesi −{{hours}}",
     weekly_hours: "7 günlük sınırı aşar",
+    consecutive_days: "üst üste 7 gün",
     day_off_request: "o günü boş istedi",
     qualification: "sertifikası eksik",
   },

@@ -18,6 +18,7 @@ class ExclusionReason(StrEnum):
     OVERLAP = auto()
     REST = auto()
     SEVEN_DAY_HOURS = auto()
+    CONSECUTIVE_DAYS = auto()
     OVERTIME = auto()
     # These two only explain why the person did not replace someone who asked for the day off.
     DAY_OFF_REQUEST = auto()
@@ -63,7 +64,7 @@ class RosterStaff:
     id: UUID
     # Shifts in any department, from seven days before the first shift to seven after the last.
     held_shifts: Sequence[Period] = ()
-    # Shifts that leave, an absence or a restriction rules out, by shift id.
+    # Shifts that leave, an absence, a restriction or a published shift rules out, by shift id.
     excluded_shifts: Mapping[UUID, ExclusionReason] = field(default_factory=dict)
     # One for each month, or for a worker each week, that the shifts start in.
     hours_limits: Sequence[HoursLimit] = ()

@@ -14,10 +14,9 @@ from koridor.autofill.problem import (
 )
 from koridor.autofill.queries import AutofillInput
 from koridor.core.local_time import ONE_DAY, get_dates_range, get_month_start, list_dates
-from koridor.core.periods import Period, TimeRange
-from koridor.core.public_holidays import find_public_holiday
+from koridor.core.periods import Period, TimeRange, has_overlap
 from koridor.employment.hours import WORKER_WEEKLY_LIMIT_HOURS, list_month_dates
-from koridor.rosters.months import get_week_start, list_week_starts
+from koridor.rosters.months import get_week_start, is_full_holiday, list_week_starts
 from koridor.shifts.models import ShiftRole
 from koridor.shifts.qualifications import find_missing_qualifications
 from koridor.shifts.rules import (
@@ -33,11 +32,6 @@ from koridor.shifts.schemas import ScheduleConflict, ShiftRead, UnavailabilityKi
 
 def get_start_date(data: AutofillInput, period: Period) -> date:
     return period.start_at.astimezone(data.time_zone).date()
-
-
-def is_holiday(day: date) -> bool:
-    holiday = find_public_holiday(day)
-    return holiday is not None and not holiday.is_half_day
 
 
 def build_problem(data: AutofillInput, shifts: Sequence[ShiftRead]) -> RosterProblem:
@@ -75,7 +69,7 @@ def build_shift(data: AutofillInput, shift: ShiftRead) -> RosterShift:
         ),
         is_night=is_night_shift(shift, data.time_zone),
         is_weekend=is_weekend_shift(shift, data.time_zone),
-        is_holiday=is_holiday(day),
+        is_holiday=is_full_holiday(day),
     )
 
 
@@ -118,7 +112,7 @@ def build_staff(data: AutofillInput, staff_id: UUID, shifts: Sequence[ShiftRead]
         hour_balance=sum(hours_by_date[day] for day in counted_dates) - required_hours,
         night_count=sum(is_night_shift(shift, data.time_zone) for shift in counted_shifts),
         weekend_count=sum(is_weekend_shift(shift, data.time_zone) for shift in counted_shifts),
-        holiday_count=sum(is_holiday(worked_shifts[shift]) for shift in counted_shifts),
+        holiday_count=sum(is_full_holiday(worked_shifts[shift]) for shift in counted_shifts),
         duty_share=max(required_hours, 1),
         night_fraction=len(night_dates) / len(counted_dates) if counted_dates else 1,
     )
@@ -131,7 +125,16 @@ def find_exclusion(data: AutofillInput, staff_id: UUID, shift: ShiftRead) -> Exc
     is_employed = data.records[staff_id].employment.is_employed(get_start_date(data, shift))
     if ScheduleConflict.RESTRICTION in conflicts or not is_employed:
         return ExclusionReason.RESTRICTION
+    for other in data.revised_shifts.get(staff_id, ()):
+        if has_overlap(shift, other) and not is_same_week(data, shift, other):
+            return ExclusionReason.OVERLAP
     return None
+
+
+def is_same_week(data: AutofillInput, first: Period, second: Period) -> bool:
+    return get_week_start(get_start_date(data, first)) == get_week_start(
+        get_start_date(data, second)
+    )
 
 
 def collect_dates(schedule: StaffSchedule, kind: UnavailabilityKind, last_day: date) -> set[date]:

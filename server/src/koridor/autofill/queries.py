@@ -1,5 +1,6 @@
 """Loads what auto-fill needs as plain data, which can be sent to the solver's process."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -14,6 +15,7 @@ from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.local_time import ONE_DAY, get_day_start, get_month_start, list_dates
+from koridor.core.periods import TimeRange
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import filter_inactive_staff_ids
 from koridor.rosters.months import get_planning_end, get_week_start, list_week_starts
@@ -22,7 +24,14 @@ from koridor.rosters.queries import load_roster_people
 from koridor.rosters.schemas import WeekVersion
 from koridor.rosters.settings_service import get_roster_settings
 from koridor.shifts.approval_service import EDITABLE_STATUSES
-from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
+from koridor.shifts.models import (
+    PublishedAssignment,
+    Shift,
+    ShiftAssignment,
+    ShiftRole,
+    ShiftWeek,
+    ShiftWeekStatus,
+)
 from koridor.shifts.queries import list_working_shifts
 from koridor.shifts.rules import StaffSchedule
 from koridor.shifts.schemas import ShiftRead
@@ -48,6 +57,9 @@ class AutofillInput:
     inactive_ids: set[UUID]
     past_leader_ids: set[UUID]
     schedules: dict[UUID, StaffSchedule]
+    # By person, the published shifts of weeks under revision. They stand until the next approval,
+    # so no shift of another week may overlap them.
+    revised_shifts: dict[UUID, list[TimeRange]]
     records: dict[UUID, PersonRecords]
     # The dates over which work is evened out: those of the planned and the previous months on which
     # the department has shifts. An earlier paper roster thus counts against nobody.
@@ -89,6 +101,7 @@ async def load_autofill_input(
         inactive_ids=await filter_inactive_staff_ids(session, staff_ids=people.schedules.keys()),
         past_leader_ids=await list_past_leader_ids(session, set(people.schedules)),
         schedules=people.schedules,
+        revised_shifts=await load_revised_shifts(session, people.week_ids),
         records=people.records,
         rostered_dates=await list_rostered_dates(session, options, history_start, time_zone),
     )
@@ -111,6 +124,21 @@ async def list_fillable_weeks(session: Session, options: AutofillOptions) -> lis
         .order_by(ShiftWeek.week_start)
     )
     return list(weeks)
+
+
+async def load_revised_shifts(
+    session: Session, week_ids: list[UUID]
+) -> dict[UUID, list[TimeRange]]:
+    row = PublishedAssignment
+    rows = await session.execute(
+        select(row.staff_id, row.start_at, row.end_at)
+        .join(ShiftWeek, ShiftWeek.id == row.week_id)
+        .where(match_any_id(row.week_id, week_ids), ShiftWeek.status != ShiftWeekStatus.PUBLISHED)
+    )
+    periods = defaultdict(list)
+    for staff_id, start_at, end_at in rows:
+        periods[staff_id].append(TimeRange(start_at, end_at))
+    return periods
 
 
 async def list_past_leader_ids(session: Session, staff_ids: set[UUID]) -> set[UUID]:

@@ -1,6 +1,6 @@
 """A proposal is never stored: the app sends it back to apply it, or discards it."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping
 from functools import partial
 from typing import NoReturn
 
@@ -14,7 +14,7 @@ from koridor.autofill.schemas import (
     AutofillProgress,
     AutofillProposal,
 )
-from koridor.core.access import begin_actor_transaction
+from koridor.core.access import open_read_session
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.context import AppContext
@@ -24,10 +24,16 @@ from koridor.core.tokens import AccessClaims
 from koridor.realtime.rooms import get_staff_room
 from koridor.rosters.months import lock_listed_weeks
 from koridor.shifts.approval_service import EDITABLE_STATUSES
-from koridor.shifts.assignment_service import ShiftSelection, change_assignments, load_selection
-from koridor.shifts.availability import lock_staff_schedules
-from koridor.shifts.events import emit_week_update
-from koridor.shifts.schemas import ScheduleConflict, ShiftAssignmentWrite, ShiftWeekRead
+from koridor.shifts.assignment_service import (
+    AssignmentChange,
+    load_selection,
+    map_roles,
+    save_assignment_changes,
+)
+from koridor.shifts.events import emit_week_updates
+from koridor.shifts.models import Shift, ShiftWeek
+from koridor.shifts.queries import load_week_records, load_working_shifts
+from koridor.shifts.schemas import ScheduleConflict, ShiftWeekRead
 
 # Building the solver's model cannot be interrupted, so its size is limited instead.
 MAX_STAFF_SHIFT_PAIRS = 100_000
@@ -36,7 +42,7 @@ MAX_STAFF_SHIFT_PAIRS = 100_000
 async def propose_autofill(
     context: AppContext, *, claims: AccessClaims, options: AutofillOptions
 ) -> AutofillProposal:
-    async with begin_actor_transaction(context, claims) as (session, actor):
+    async with open_read_session(context, claims) as (session, actor):
         data = await load_autofill_input(session, actor=actor, options=options)
     require_solvable_size(data)
 
@@ -72,37 +78,35 @@ async def apply_autofill(
     session: Session, *, actor: Actor, proposal: AutofillApplication
 ) -> list[ShiftWeekRead]:
     weeks = await lock_listed_weeks(session, proposal.weeks)
-    for week, version in weeks.items():
-        if week.version != version or week.status not in EDITABLE_STATUSES:
-            raise_outdated(f"week {week.id} is {week.status} at version {week.version}")
-    await lock_staff_schedules(session, {entry.staff_id for entry in proposal.assignments})
-
     shift_ids = {entry.shift_id for entry in proposal.assignments}
     selections = [await load_selection(session, week=week, shift_ids=shift_ids) for week in weeks]
-    if missing_ids := shift_ids.difference(*(selection.shifts for selection in selections)):
+    shifts = {key: shift for selection in selections for key, shift in selection.shifts.items()}
+    if missing_ids := shift_ids.difference(shifts):
         raise_outdated(f"shift {min(missing_ids)} is not in the listed weeks")
-    for selection in selections:
-        assignments = [e for e in proposal.assignments if e.shift_id in selection.shifts]
-        await save_week_assignments(session, actor, selection, assignments)
-    return [await emit_week_update(session, actor=actor, week=week) for week in weeks]
+    changes = [
+        AssignmentChange(s, map_roles(e for e in proposal.assignments if e.shift_id in s.shifts))
+        for s in selections
+    ]
+    # A request that is repeated after a lost response finds its assignments saved.
+    if all(change.roles.items() <= change.selection.roles.items() for change in changes):
+        return await load_week_records(session, actor=actor, weeks=weeks)
 
-
-async def save_week_assignments(
-    session: Session,
-    actor: Actor,
-    selection: ShiftSelection,
-    assignments: Sequence[ShiftAssignmentWrite],
-) -> None:
-    """Time, leave and other weeks' shifts change without changing the week's version."""
-    now = get_current_time()
-    if started_ids := [key for key, shift in selection.shifts.items() if shift.start_at <= now]:
-        raise_outdated(f"shift {started_ids[0]} has started")
-    warnings = await change_assignments(
-        session, actor=actor, selection=selection, assignments=assignments
-    )
-    for warning in warnings:
+    require_current_proposal(weeks, shifts.values())
+    # Leave and the shifts of other weeks change without changing a week's version.
+    for warning in await save_assignment_changes(session, actor=actor, changes=changes):
         if warning.kind != ScheduleConflict.DAY_OFF_REQUEST:
             raise_outdated(f"assignments break rule '{warning.kind}' for staff {warning.staff_id}")
+    shifts_by_week = await load_working_shifts(session, weeks=weeks)
+    return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
+
+
+def require_current_proposal(versions: Mapping[ShiftWeek, int], shifts: Iterable[Shift]) -> None:
+    for week, version in versions.items():
+        if week.version != version or week.status not in EDITABLE_STATUSES:
+            raise_outdated(f"week {week.id} is {week.status} at version {week.version}")
+    now = get_current_time()
+    if started_ids := [shift.id for shift in shifts if shift.start_at <= now]:
+        raise_outdated(f"shift {started_ids[0]} has started")
 
 
 def raise_outdated(message: str) -> NoReturn:

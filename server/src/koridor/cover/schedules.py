@@ -27,7 +27,11 @@ from koridor.shifts.schemas import ScheduleConflict
 MAX_SWAP_DISTANCE = timedelta(days=31)
 MAX_MONTH_DURATION = timedelta(days=31)
 # These warn the approver and exclude nobody.
-WARNING_CONFLICTS = (ScheduleConflict.WEEKLY_HOURS, ScheduleConflict.DAY_OFF_REQUEST)
+WARNING_CONFLICTS = (
+    ScheduleConflict.WEEKLY_HOURS,
+    ScheduleConflict.CONSECUTIVE_DAYS,
+    ScheduleConflict.DAY_OFF_REQUEST,
+)
 PUBLIC_CONFLICTS = {
     ScheduleConflict.OVERLAP: CoverConflict.OVERLAP,
     ScheduleConflict.REST: CoverConflict.REST,

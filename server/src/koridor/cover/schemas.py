@@ -19,6 +19,7 @@ class CoverConflict(StrEnum):
 
 class CoverWarningKind(StrEnum):
     WEEKLY_HOURS = auto()
+    CONSECUTIVE_DAYS = auto()
     MONTHLY_HOURS = auto()
     DAY_OFF_REQUEST = auto()
     QUALIFICATION = auto()

@@ -30,6 +30,7 @@ from koridor.shifts.type_schemas import QualificationRequirement
 
 WARNING_KINDS = {
     ScheduleConflict.WEEKLY_HOURS: CoverWarningKind.WEEKLY_HOURS,
+    ScheduleConflict.CONSECUTIVE_DAYS: CoverWarningKind.CONSECUTIVE_DAYS,
     ScheduleConflict.DAY_OFF_REQUEST: CoverWarningKind.DAY_OFF_REQUEST,
 }
 

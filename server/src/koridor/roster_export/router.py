@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from koridor.core.access import begin_actor_transaction
+from koridor.core.access import open_read_session
 from koridor.core.context import AppContext
 from koridor.core.tokens import AccessClaims
 from koridor.http.dependencies import ClaimsDep, ContextDep
@@ -24,7 +24,7 @@ async def render_roster(
     query: RosterExportQuery,
     render_sheet: Callable[[RosterSheet], bytes],
 ) -> bytes:
-    async with begin_actor_transaction(context, claims) as (session, actor):
+    async with open_read_session(context, claims) as (session, actor):
         sheet = await load_sheet(session, actor=actor, query=query)
     return await context.executors.exports.run_job(render_sheet, sheet)
 

@@ -15,13 +15,12 @@ from koridor.core.database import Session
 from koridor.core.date_texts import MONTH_NAMES
 from koridor.core.local_time import ONE_HOUR, is_weekend
 from koridor.core.periods import Period, has_start_within
-from koridor.core.public_holidays import find_public_holiday
 from koridor.core.schemas import Language
 from koridor.directory.staff_models import Staff
 from koridor.employment.hours import list_month_dates
 from koridor.roster_export import labels
 from koridor.roster_export.schemas import RosterExportQuery
-from koridor.rosters.months import get_month_range
+from koridor.rosters.months import get_month_range, is_full_holiday
 from koridor.rosters.queries import RosterPeople, load_roster_people
 from koridor.shifts.models import ShiftAssignment, ShiftRole, ShiftWeek, ShiftWeekStatus
 from koridor.shifts.queries import list_working_shifts
@@ -59,8 +58,7 @@ class RosterSheet:
 
 
 def is_shaded(day: date) -> bool:
-    holiday = find_public_holiday(day)
-    return is_weekend(day) or (holiday is not None and not holiday.is_half_day)
+    return is_weekend(day) or is_full_holiday(day)
 
 
 def format_hours(hours: float, language: Language) -> str:

@@ -11,18 +11,17 @@ from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.local_time import ONE_DAY, convert_local_time, list_dates
-from koridor.core.public_holidays import find_public_holiday
 from koridor.directory.queries import get_facility
 from koridor.notifications.service import merge_notifications
 from koridor.rosters.errors import RosterErrorCode
-from koridor.rosters.months import lock_listed_weeks, lock_month_weeks
+from koridor.rosters.months import is_full_holiday, lock_listed_weeks, lock_month_weeks
 from koridor.rosters.schemas import RosterApproval, RosterKey, RosterReturn, WeekVersions
 from koridor.shifts import approval_service
-from koridor.shifts.events import emit_week_update
-from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.events import emit_week_updates
+from koridor.shifts.models import ShiftWeekStatus
 from koridor.shifts.notification_kinds import ShiftNotification
 from koridor.shifts.periods import MAX_SHIFT_DURATION
-from koridor.shifts.queries import build_week_record, list_working_shifts
+from koridor.shifts.queries import list_working_shifts, load_week_records, load_working_shifts
 from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
 from koridor.shifts.shift_service import insert_shifts
 from koridor.shifts.type_schemas import ShiftTypeRead
@@ -38,7 +37,7 @@ async def create_month_shifts(
     time_zone = (await get_facility(session, actor=actor)).zone_info
     shift_types = await list_shift_types(session, department_id=key.department_id)
     now = get_current_time()
-    records = []
+    changed_weeks = []
     for week in weeks:
         if week.status not in approval_service.EDITABLE_STATUSES:
             continue
@@ -51,14 +50,16 @@ async def create_month_shifts(
         if shifts:
             await mark_week_edited(session, actor, week)
             await insert_shifts(session, actor=actor, week=week, shifts=shifts, created_at=now)
-            records.append(await emit_week_update(session, actor=actor, week=week))
-    return records
+            changed_weeks.append(week)
+    if not changed_weeks:
+        return []
+    shifts_by_week = await load_working_shifts(session, weeks=changed_weeks)
+    return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
 
 
 def get_pattern_headcount(shift_type: ShiftTypeRead, day: date) -> int:
     """The eve of a holiday is staffed as its weekday."""
-    holiday = find_public_holiday(day)
-    if holiday is not None and not holiday.is_half_day:
+    if is_full_holiday(day):
         return shift_type.holiday_headcount
     return shift_type.weekday_headcounts[day.weekday()]
 
@@ -117,7 +118,7 @@ async def submit_month(session: Session, *, actor: Actor, key: RosterKey) -> lis
         return await approval_service.submit_weeks(session, actor=actor, weeks=weeks)
     # A request that is repeated after a lost response gets the first result.
     if weeks := [week for week in all_weeks if week.status == ShiftWeekStatus.SUBMITTED]:
-        return [await build_week_record(session, actor=actor, week=week) for week in weeks]
+        return await load_week_records(session, actor=actor, weeks=weeks)
     raise InvalidInputError(
         RosterErrorCode.ROSTER_EMPTY, f"the month of {key.month_start} has no week to submit"
     )
@@ -126,18 +127,18 @@ async def submit_month(session: Session, *, actor: Actor, key: RosterKey) -> lis
 async def approve_month(
     session: Session, *, actor: Actor, approval: RosterApproval
 ) -> list[ShiftWeekRead]:
-    weeks = await lock_reviewed_weeks(session, actor, approval)
+    versions = await lock_listed_weeks(session, approval.weeks)
     return await approval_service.approve_weeks(
-        session, actor=actor, weeks=weeks, confirmations=approval.confirmed_warnings
+        session, actor=actor, reviewed_versions=versions, confirmations=approval.confirmed_warnings
     )
 
 
 async def return_month(
     session: Session, *, actor: Actor, decision: RosterReturn
 ) -> list[ShiftWeekRead]:
-    weeks = await lock_reviewed_weeks(session, actor, decision)
+    versions = await lock_listed_weeks(session, decision.weeks)
     return await approval_service.return_weeks(
-        session, actor=actor, weeks=weeks, note=decision.note
+        session, actor=actor, reviewed_versions=versions, note=decision.note
     )
 
 
@@ -155,12 +156,3 @@ async def discard_revisions(
             approval_service.require_version(week, version)
         records.append(await approval_service.discard_revision(session, actor=actor, week=week))
     return records
-
-
-async def lock_reviewed_weeks(
-    session: Session, actor: Actor, versions: WeekVersions
-) -> list[ShiftWeek]:
-    weeks = await lock_listed_weeks(session, versions.weeks)
-    for week, version in weeks.items():
-        approval_service.require_decidable(week, actor=actor, reviewed_version=version)
-    return list(weeks)

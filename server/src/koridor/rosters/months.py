@@ -9,11 +9,17 @@ from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError
 from koridor.core.local_time import get_dates_range, list_dates
 from koridor.core.periods import TimeRange
+from koridor.core.public_holidays import find_public_holiday
 from koridor.core.records import get_record
 from koridor.employment.hours import list_month_dates
 from koridor.rosters.schemas import RosterKey, WeekVersion
 from koridor.shifts.models import ShiftWeek
 from koridor.shifts.weeks import lock_shift_week
+
+
+def is_full_holiday(day: date) -> bool:
+    holiday = find_public_holiday(day)
+    return holiday is not None and not holiday.is_half_day
 
 
 def get_week_start(day: date) -> date:

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import select
@@ -18,6 +19,7 @@ from koridor.employment.hours import (
     WORKER_BREAKS,
     calculate_paid_hours,
     calculate_required_hours,
+    get_workday_share,
     list_month_dates,
 )
 from koridor.employment.queries import load_employments
@@ -111,10 +113,15 @@ async def load_time_off(
     return time_off
 
 
+@cache
+def list_workdays(month_start: date) -> tuple[date, ...]:
+    return tuple(filter(get_workday_share, list_month_dates(month_start)))
+
+
 def describe_person(records: PersonRecords, month_start: date) -> RosterPerson:
     return RosterPerson(
         staff_id=records.staff_id,
-        required_hours=records.calculate_required_hours(list_month_dates(month_start)),
+        required_hours=records.calculate_required_hours(list_workdays(month_start)),
         breaks=BREAKS if records.is_worker(month_start) else [],
         time_off=records.time_off,
         qualifications=[

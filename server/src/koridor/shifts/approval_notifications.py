@@ -12,7 +12,8 @@ from koridor.core.database import Session
 from koridor.core.local_time import get_month_start
 from koridor.core.mailer import MailPriority
 from koridor.notifications.service import send_notification
-from koridor.shifts.models import PublishedChange, ShiftWeek
+from koridor.shifts.changes import StaffChange
+from koridor.shifts.models import ShiftWeek
 from koridor.shifts.notification_kinds import ShiftNotification as Kind
 
 # A change to a shift that starts within this time is also mailed, unless it is read first.
@@ -61,7 +62,7 @@ def notify_affected_staff(
     session: Session,
     actor: Actor,
     weeks: Sequence[ShiftWeek],
-    changes: Iterable[PublishedChange],
+    changes: Iterable[StaffChange],
     first_publication_ids: Set[UUID],
 ) -> None:
     week_ids_by_staff = defaultdict(set)

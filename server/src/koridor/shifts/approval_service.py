@@ -1,10 +1,12 @@
 """Submitting, approving and returning weeks of one department, together or not at all.
 
-The caller locks the weeks, earliest first. Approval publishes them, through a trigger.
+The caller locks the weeks, earliest first. Approval publishes them, through a trigger. A request
+that is repeated after a lost response gets the first result.
 """
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence, Set
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -26,13 +28,28 @@ from koridor.shifts.approval_notifications import (
     notify_affected_staff,
 )
 from koridor.shifts.approval_queries import list_approver_ids
-from koridor.shifts.availability import load_week_schedules
-from koridor.shifts.changes import list_staff_changes, save_staff_changes
+from koridor.shifts.changes import StaffChange, list_staff_changes, save_staff_changes
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update, invalidate_external_availability
-from koridor.shifts.models import PublishedChange, ShiftWeek, ShiftWeekStatus
-from koridor.shifts.queries import list_published_shifts, list_working_shifts
-from koridor.shifts.rules import find_warnings, has_leader, require_confirmed_warnings
+from koridor.shifts.events import (
+    emit_week_update,
+    emit_week_updates,
+    invalidate_external_availability,
+)
+from koridor.shifts.models import ShiftWeek, ShiftWeekStatus
+from koridor.shifts.queries import (
+    ShiftsByWeek,
+    collect_staff_ids,
+    list_published_shifts,
+    list_working_shifts,
+    load_week_records,
+    load_working_shifts,
+)
+from koridor.shifts.rules import (
+    find_range_conflicts,
+    group_warnings,
+    has_leader,
+    require_confirmed_warnings,
+)
 from koridor.shifts.schemas import (
     ScheduleConflict,
     ShiftRead,
@@ -40,6 +57,7 @@ from koridor.shifts.schemas import (
     ShiftWarningConfirmation,
     ShiftWeekRead,
 )
+from koridor.shifts.week_schedules import load_schedules_for_weeks
 from koridor.shifts.weeks import invalidate_own_shifts, mark_week_edited, set_week_status
 
 EDITABLE_STATUSES = (ShiftWeekStatus.DRAFT, ShiftWeekStatus.RETURNED)
@@ -59,11 +77,13 @@ async def lock_week(session: Session, week_id: UUID) -> ShiftWeek:
 async def submit_weeks(
     session: Session, *, actor: Actor, weeks: Sequence[ShiftWeek]
 ) -> list[ShiftWeekRead]:
-    shifts_by_week = {week: await list_working_shifts(session, week_id=week.id) for week in weeks}
+    if all(w.status == ShiftWeekStatus.SUBMITTED and w.submitted_by == actor.id for w in weeks):
+        return await load_week_records(session, actor=actor, weeks=weeks)
+    shifts_by_week = await load_working_shifts(session, weeks=weeks)
     for week, shifts in shifts_by_week.items():
         require_status(week, *EDITABLE_STATUSES)
         require_complete_week(week, shifts)
-        await require_active_assignees(session, week, shifts)
+    await require_active_assignees(session, group_upcoming_shifts(shifts_by_week).keys())
     department_id = weeks[0].department_id
     approver_ids = await list_approver_ids(session, submitter=actor, department_id=department_id)
     if not approver_ids:
@@ -82,24 +102,24 @@ async def submit_weeks(
         week.note = None
         await set_week_status(session, week, ShiftWeekStatus.SUBMITTED)
     notify_about_weeks(session, actor, weeks, SUBMITTED, approver_ids)
-    return [
-        await emit_week_update(session, actor=actor, week=week, shifts=shifts)
-        for week, shifts in shifts_by_week.items()
-    ]
+    return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
 
 
 async def approve_weeks(
     session: Session,
     *,
     actor: Actor,
-    weeks: Sequence[ShiftWeek],
+    reviewed_versions: Mapping[ShiftWeek, int],
     confirmations: Sequence[ShiftWarningConfirmation],
 ) -> list[ShiftWeekRead]:
-    shifts_by_week = {week: await list_working_shifts(session, week_id=week.id) for week in weeks}
-    warnings = []
-    for week, shifts in shifts_by_week.items():
-        await require_active_assignees(session, week, shifts)
-        warnings += await find_approver_warnings(session, actor, week, shifts)
+    weeks = list(reviewed_versions)
+    if is_repeated_decision(reviewed_versions, actor, ShiftWeekStatus.PUBLISHED):
+        return await load_week_records(session, actor=actor, weeks=weeks)
+    require_decidable(reviewed_versions, actor)
+    shifts_by_week = await load_working_shifts(session, weeks=weeks)
+    shifts_by_staff = group_upcoming_shifts(shifts_by_week)
+    await require_active_assignees(session, shifts_by_staff.keys())
+    warnings = await find_approver_warnings(session, actor, weeks, shifts_by_staff)
     require_confirmed_warnings(warnings, confirmations)
 
     first_publication_ids = {week.id for week in weeks if week.published_at is None}
@@ -108,15 +128,12 @@ async def approve_weeks(
         changes += await publish_week(session, actor, week, shifts)
     notify_affected_staff(session, actor, weeks, changes, first_publication_ids)
     notify_about_weeks(session, actor, weeks, APPROVED, [week.submitted_by for week in weeks])
-    return [
-        await emit_week_update(session, actor=actor, week=week, shifts=shifts)
-        for week, shifts in shifts_by_week.items()
-    ]
+    return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
 
 
 async def publish_week(
     session: Session, actor: Actor, week: ShiftWeek, shifts: Sequence[ShiftRead]
-) -> list[PublishedChange]:
+) -> list[StaffChange]:
     published_shifts = await list_published_shifts(session, week_id=week.id)
     changes = list_staff_changes(week, published_shifts, shifts)
     if week.published_at is not None:
@@ -135,15 +152,20 @@ async def publish_week(
 
 
 async def return_weeks(
-    session: Session, *, actor: Actor, weeks: Sequence[ShiftWeek], note: str
+    session: Session, *, actor: Actor, reviewed_versions: Mapping[ShiftWeek, int], note: str
 ) -> list[ShiftWeekRead]:
+    weeks = list(reviewed_versions)
+    if is_repeated_decision(reviewed_versions, actor, ShiftWeekStatus.RETURNED):
+        return await load_week_records(session, actor=actor, weeks=weeks)
+    require_decidable(reviewed_versions, actor)
     for week in weeks:
         week.approver_id = actor.id
         week.note = note
         await set_week_status(session, week, ShiftWeekStatus.RETURNED)
         record_week_decision(session, actor, week, AuditAction.SHIFT_WEEK_RETURNED)
     notify_about_weeks(session, actor, weeks, RETURNED, [week.submitted_by for week in weeks])
-    return [await emit_week_update(session, actor=actor, week=week) for week in weeks]
+    shifts_by_week = await load_working_shifts(session, weeks=weeks)
+    return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
 
 
 async def discard_revision(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
@@ -163,13 +185,24 @@ async def discard_revision(session: Session, *, actor: Actor, week: ShiftWeek) -
     return await emit_week_update(session, actor=actor, week=week)
 
 
-def require_decidable(week: ShiftWeek, *, actor: Actor, reviewed_version: int) -> None:
-    require_version(week, reviewed_version)
-    require_status(week, ShiftWeekStatus.SUBMITTED)
-    if week.submitted_by == actor.id:
-        raise ForbiddenError(
-            ShiftErrorCode.SHIFT_WEEK_SELF_APPROVAL, f"staff {actor.id} submitted week {week.id}"
-        )
+def is_repeated_decision(
+    reviewed_versions: Mapping[ShiftWeek, int], actor: Actor, status: ShiftWeekStatus
+) -> bool:
+    return all(
+        (week.status, week.approver_id, week.version) == (status, actor.id, version + 1)
+        for week, version in reviewed_versions.items()
+    )
+
+
+def require_decidable(reviewed_versions: Mapping[ShiftWeek, int], actor: Actor) -> None:
+    for week, version in reviewed_versions.items():
+        require_version(week, version)
+        require_status(week, ShiftWeekStatus.SUBMITTED)
+        if week.submitted_by == actor.id:
+            raise ForbiddenError(
+                ShiftErrorCode.SHIFT_WEEK_SELF_APPROVAL,
+                f"staff {actor.id} submitted week {week.id}",
+            )
 
 
 def require_version(week: ShiftWeek, expected_version: int) -> None:
@@ -201,45 +234,44 @@ def require_complete_week(week: ShiftWeek, shifts: Collection[ShiftRead]) -> Non
         )
 
 
-async def require_active_assignees(
-    session: Session, week: ShiftWeek, shifts: Collection[ShiftRead]
-) -> None:
-    """A shift that has started is history, so it may keep deactivated staff."""
-    staff_ids = collect_staff_ids(filter_upcoming_shifts(shifts))
+def group_upcoming_shifts(shifts_by_week: ShiftsByWeek) -> dict[UUID, list[ShiftRead]]:
+    """Map each person to their shifts. One that has started is history, and is not checked."""
+    now = get_current_time()
+    shifts_by_staff = defaultdict(list)
+    for shift in chain(*shifts_by_week.values()):
+        if shift.start_at > now:
+            for member in shift.assignments:
+                shifts_by_staff[member.staff_id].append(shift)
+    return shifts_by_staff
+
+
+async def require_active_assignees(session: Session, staff_ids: Set[UUID]) -> None:
     if inactive_ids := sorted(await filter_inactive_staff_ids(session, staff_ids=staff_ids)):
         raise InvalidInputError(
             StaffErrorCode.STAFF_INACTIVE,
-            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift in week {week.id}",
+            f"staff {inactive_ids[0]} is deactivated and has an upcoming shift",
             staffIds=inactive_ids,
         )
 
 
 async def find_approver_warnings(
-    session: Session, actor: Actor, week: ShiftWeek, shifts: Collection[ShiftRead]
+    session: Session,
+    actor: Actor,
+    weeks: Sequence[ShiftWeek],
+    shifts_by_staff: Mapping[UUID, Sequence[ShiftRead]],
 ) -> list[ShiftWarning]:
-    shifts_by_staff = defaultdict(list)
-    for shift in filter_upcoming_shifts(shifts):
-        for member in shift.assignments:
-            shifts_by_staff[member.staff_id].append(shift)
-    schedules = await load_week_schedules(
-        session, actor=actor, week=week, staff_ids=shifts_by_staff
+    schedules = await load_schedules_for_weeks(
+        session, actor=actor, weeks=weeks, staff_ids=shifts_by_staff
     )
-    return [
-        warning
-        for staff_id, schedule in schedules.items()
-        if schedule.ranges
-        for warning in find_warnings(schedule, shifts_by_staff[staff_id])
-        if warning.kind in APPROVER_CONFIRMED_CONFLICTS
-    ]
-
-
-def filter_upcoming_shifts(shifts: Collection[ShiftRead]) -> list[ShiftRead]:
-    now = get_current_time()
-    return [shift for shift in shifts if shift.start_at > now]
-
-
-def collect_staff_ids(shifts: Collection[ShiftRead]) -> set[UUID]:
-    return {member.staff_id for shift in shifts for member in shift.assignments}
+    warnings = []
+    for staff_id, schedule in schedules.items():
+        if schedule.ranges:
+            conflicts = {
+                shift.id: find_range_conflicts(schedule, shift) & APPROVER_CONFIRMED_CONFLICTS
+                for shift in shifts_by_staff[staff_id]
+            }
+            warnings += group_warnings(staff_id, conflicts)
+    return warnings
 
 
 def record_week_decision(

@@ -1,8 +1,9 @@
 """Assigning and removing people. The caller locks the week first and emits its update last."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection, Mapping, Sequence, Set
+from collections.abc import Collection, Iterable, Mapping, Sequence, Set
 from dataclasses import dataclass
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,13 +14,14 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from koridor.directory.staff_queries import require_active_staff
-from koridor.shifts.availability import lock_week_schedules
+from koridor.shifts.availability import lock_staff_schedules
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.events import invalidate_external_availability
 from koridor.shifts.models import Shift, ShiftAssignment, ShiftRole, ShiftWeek
 from koridor.shifts.queries import require_shifts
-from koridor.shifts.rules import check_schedules
+from koridor.shifts.rules import ScheduledShift, check_schedules
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftWarning
+from koridor.shifts.week_schedules import load_schedules_for_weeks
 from koridor.shifts.weeks import mark_week_edited
 
 SELECT_SHIFTS_WITH_ROLES = (
@@ -58,6 +60,18 @@ class ShiftSelection:
     roles: dict[AssignmentKey, ShiftRole]
 
 
+@dataclass(frozen=True)
+class AssignmentChange:
+    selection: ShiftSelection
+    # Someone who already holds a shift gets the given role.
+    roles: dict[AssignmentKey, ShiftRole]
+    removed_keys: Set[AssignmentKey] = frozenset()
+
+    @cached_property
+    def new_keys(self) -> list[AssignmentKey]:
+        return [key for key in self.roles if key not in self.selection.roles]
+
+
 async def load_selection(
     session: Session, *, week: ShiftWeek, shift_ids: Set[UUID]
 ) -> ShiftSelection:
@@ -80,27 +94,42 @@ async def change_assignments(
     assignments: Sequence[ShiftAssignmentWrite] = (),
     removed_keys: Set[AssignmentKey] = frozenset(),
 ) -> list[ShiftWarning]:
-    """Delete `removed_keys` and save `assignments`, all or none, and return their warnings.
+    """Delete `removed_keys` and save `assignments`, and return their warnings."""
+    change = AssignmentChange(selection, map_roles(assignments), removed_keys)
+    return await save_assignment_changes(session, actor=actor, changes=[change])
 
-    Someone who already holds a shift gets the given role.
-    """
-    roles = {AssignmentKey(entry.shift_id, entry.staff_id): entry.role for entry in assignments}
-    if not roles and not removed_keys:
-        return []
-    week = selection.week
-    require_shifts(week, {key.shift_id for key in roles}, selection.shifts)
-    kept_roles = {key: role for key, role in selection.roles.items() if key not in removed_keys}
-    require_single_leaders(kept_roles | roles)
-    new_keys = [key for key in roles if key not in selection.roles]
-    warnings = await check_new_assignments(session, actor, selection, new_keys)
 
+def map_roles(assignments: Iterable[ShiftAssignmentWrite]) -> dict[AssignmentKey, ShiftRole]:
+    return {AssignmentKey(entry.shift_id, entry.staff_id): entry.role for entry in assignments}
+
+
+async def save_assignment_changes(
+    session: Session, *, actor: Actor, changes: Sequence[AssignmentChange]
+) -> list[ShiftWarning]:
+    """Check the changes of several weeks together, save all or none, and return warnings."""
+    for change in changes:
+        selection = change.selection
+        require_shifts(selection.week, {key.shift_id for key in change.roles}, selection.shifts)
+        kept_roles = {
+            k: role for k, role in selection.roles.items() if k not in change.removed_keys
+        }
+        require_single_leaders(kept_roles | change.roles)
+    warnings = await check_new_assignments(session, actor, changes)
+    for change in changes:
+        if change.roles or change.removed_keys:
+            await write_change(session, actor, change)
+    return warnings
+
+
+async def write_change(session: Session, actor: Actor, change: AssignmentChange) -> None:
+    week, roles = change.selection.week, change.roles
     await mark_week_edited(session, actor, week)
     # Replacing rows lets two people swap the leader role without violating its unique index.
-    await delete_assignments(session, (roles.keys() & selection.roles.keys()) | removed_keys)
+    replaced_keys = roles.keys() & change.selection.roles.keys()
+    await delete_assignments(session, replaced_keys | change.removed_keys)
     await insert_assignments(session, week=week, roles=roles)
-    changed_staff_ids = {key.staff_id for key in (*new_keys, *removed_keys)}
+    changed_staff_ids = {key.staff_id for key in (*change.new_keys, *change.removed_keys)}
     await invalidate_external_availability(session, week=week, staff_ids=changed_staff_ids)
-    return warnings
 
 
 async def insert_assignments(
@@ -125,19 +154,25 @@ def build_key_arrays(keys: Collection[AssignmentKey]) -> dict[str, list[UUID]]:
 
 
 async def check_new_assignments(
-    session: Session, actor: Actor, selection: ShiftSelection, keys: Collection[AssignmentKey]
+    session: Session, actor: Actor, changes: Sequence[AssignmentChange]
 ) -> list[ShiftWarning]:
-    if not keys:
-        return []
-    staff_ids = {key.staff_id for key in keys}
-    await require_active_staff(session, staff_ids=staff_ids, field="assignments")
-    schedules = await lock_week_schedules(
-        session, actor=actor, week=selection.week, staff_ids=staff_ids
-    )
     shifts_by_staff = defaultdict(list)
-    for shift_id, staff_id in keys:
-        shifts_by_staff[staff_id].append(selection.shifts[shift_id])
-    return check_schedules(schedules, shifts_by_staff)
+    for change in changes:
+        shifts = {
+            shift.id: ScheduledShift(shift.id, shift.start_at, shift.end_at, shift.week_id)
+            for shift in change.selection.shifts.values()
+        }
+        for shift_id, staff_id in change.new_keys:
+            shifts_by_staff[staff_id].append(shifts[shift_id])
+    if not (staff_ids := set(shifts_by_staff)):
+        return []
+    await require_active_staff(session, staff_ids=staff_ids, field="assignments")
+    await lock_staff_schedules(session, staff_ids)
+    weeks = [change.selection.week for change in changes]
+    schedules = await load_schedules_for_weeks(
+        session, actor=actor, weeks=weeks, staff_ids=staff_ids
+    )
+    return check_schedules(schedules, shifts_by_staff, {week.id for week in weeks})
 
 
 def require_assignment(selection: ShiftSelection, key: AssignmentKey) -> None:

@@ -23,6 +23,17 @@ class AssignmentDetails(NamedTuple):
     location: str
 
 
+class StaffChange(NamedTuple):
+    """A row of `PublishedChange`. A first publication has thousands, and stores none."""
+
+    week_id: UUID
+    staff_id: UUID
+    shift_id: UUID
+    kind: ShiftChangeKind
+    start_at: datetime
+    end_at: datetime
+
+
 def list_shift_changes(
     published_shifts: Sequence[ShiftRead], working_shifts: Sequence[ShiftRead]
 ) -> list[ShiftChange]:
@@ -37,29 +48,22 @@ def list_shift_changes(
 
 def list_staff_changes(
     week: ShiftWeek, published_shifts: Iterable[ShiftRead], working_shifts: Iterable[ShiftRead]
-) -> list[PublishedChange]:
+) -> list[StaffChange]:
     """A shift that was deleted and created again with the same details has not changed."""
     before = collect_assignment_details(published_shifts)
     after = collect_assignment_details(working_shifts)
     old = {(key.staff_id, shift_id): key for key, shift_id in before.items() if key not in after}
     new = {(key.staff_id, shift_id): key for key, shift_id in after.items() if key not in before}
-    kinds = (
-        dict.fromkeys(old, ShiftChangeKind.DELETED)
-        | dict.fromkeys(new, ShiftChangeKind.ADDED)
-        | dict.fromkeys(old.keys() & new.keys(), ShiftChangeKind.EDITED)
-    )
+    entries = [
+        (key, details, ShiftChangeKind.DELETED) for key, details in old.items() if key not in new
+    ]
+    entries += [
+        (key, details, ShiftChangeKind.EDITED if key in old else ShiftChangeKind.ADDED)
+        for key, details in new.items()
+    ]
     return [
-        PublishedChange(
-            facility_id=week.facility_id,
-            department_id=week.department_id,
-            week_id=week.id,
-            staff_id=staff_id,
-            shift_id=shift_id,
-            kind=kinds[staff_id, shift_id],
-            start_at=details.start_at,
-            end_at=details.end_at,
-        )
-        for (staff_id, shift_id), details in (old | new).items()
+        StaffChange(week.id, staff_id, shift_id, kind, details.start_at, details.end_at)
+        for (staff_id, shift_id), details, kind in entries
     ]
 
 
@@ -75,9 +79,14 @@ def collect_assignment_details(shifts: Iterable[ShiftRead]) -> dict[AssignmentDe
 
 
 async def save_staff_changes(
-    session: Session, week: ShiftWeek, changes: Sequence[PublishedChange]
+    session: Session, week: ShiftWeek, changes: Sequence[StaffChange]
 ) -> None:
     """Replace what earlier revisions of `week` changed for the same people."""
     is_affected = match_any_id(PublishedChange.staff_id, {change.staff_id for change in changes})
     await session.execute(delete(PublishedChange).filter_by(week_id=week.id).where(is_affected))
-    session.add_all(changes)
+    session.add_all(
+        PublishedChange(
+            facility_id=week.facility_id, department_id=week.department_id, **change._asdict()
+        )
+        for change in changes
+    )

@@ -11,16 +11,13 @@ from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_queries import filter_inactive_staff_ids
-from koridor.shifts.assignment_service import (
-    AssignmentKey,
-    insert_assignments,
-)
+from koridor.shifts.assignment_service import AssignmentKey, insert_assignments
 from koridor.shifts.availability import lock_week_schedules
 from koridor.shifts.errors import ShiftErrorCode
-from koridor.shifts.events import emit_week_update, invalidate_external_availability
+from koridor.shifts.events import emit_week_updates, invalidate_external_availability
 from koridor.shifts.models import ShiftRole, ShiftWeek
 from koridor.shifts.periods import move_shift_period
-from koridor.shifts.queries import list_working_shifts
+from koridor.shifts.queries import collect_staff_ids, list_working_shifts
 from koridor.shifts.rules import StaffSchedule, has_leader, list_conflicts
 from koridor.shifts.schemas import (
     ShiftMember,
@@ -62,9 +59,10 @@ async def copy_shift_week(
     assigned_ids = {key.staff_id for key in plan.roles}
     await invalidate_external_availability(session, week=week, staff_ids=assigned_ids)
     # An empty week now holds exactly `targets`, so it is not read back.
-    shifts = None if existing_shifts else targets
+    shifts = await list_working_shifts(session, week_id=week.id) if existing_shifts else targets
+    [record] = await emit_week_updates(session, actor=actor, shifts_by_week={week: shifts})
     return ShiftWeekCopyResult(
-        week=await emit_week_update(session, actor=actor, week=week, shifts=shifts),
+        week=record,
         created_shift_count=len(new_shifts),
         created_assignment_count=len(plan.roles),
         skipped_assignments=plan.skipped_assignments,
@@ -117,7 +115,7 @@ async def plan_assignments(
     targets: Sequence[ShiftRead],
 ) -> AssignmentPlan:
     """Add the members of each source to its target, except those who cannot take it."""
-    staff_ids = {member.staff_id for source in sources for member in source.assignments}
+    staff_ids = collect_staff_ids(sources)
     schedules = await lock_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
     inactive_ids = await filter_inactive_staff_ids(session, staff_ids=staff_ids)
     plan = AssignmentPlan()

@@ -13,8 +13,8 @@ from koridor.realtime.events import emit_event, invalidate_queries
 from koridor.realtime.rooms import get_admins_room, get_department_room, get_managers_room
 from koridor.realtime.schemas import QueryTopic
 from koridor.shifts.models import ShiftWeek
-from koridor.shifts.queries import build_week_record
-from koridor.shifts.schemas import ShiftRead, ShiftWeekRead
+from koridor.shifts.queries import ShiftsByWeek, build_week_records, load_working_shifts
+from koridor.shifts.schemas import ShiftWeekRead
 from koridor.shifts.weeks import list_manager_rooms
 
 SELECT_OTHER_DEPARTMENT_IDS = select(Staff.department_id).where(
@@ -22,14 +22,21 @@ SELECT_OTHER_DEPARTMENT_IDS = select(Staff.department_id).where(
 )
 
 
-async def emit_week_update(
-    session: Session, *, actor: Actor, week: ShiftWeek, shifts: list[ShiftRead] | None = None
-) -> ShiftWeekRead:
-    """Send the week to its managers after the commit, and return what is sent."""
+async def emit_week_update(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
     await session.flush()
-    record = await build_week_record(session, actor=actor, week=week, shifts=shifts)
-    emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
+    shifts_by_week = await load_working_shifts(session, weeks=[week])
+    [record] = await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
     return record
+
+
+async def emit_week_updates(
+    session: Session, *, actor: Actor, shifts_by_week: ShiftsByWeek
+) -> list[ShiftWeekRead]:
+    """Send the weeks to their managers after the commit, and return what is sent."""
+    records = await build_week_records(session, actor=actor, shifts_by_week=shifts_by_week)
+    for week, record in zip(shifts_by_week, records, strict=True):
+        emit_event(session, "shift-week:update", record, rooms=list_manager_rooms(week))
+    return records
 
 
 async def invalidate_external_availability(

@@ -71,6 +71,11 @@ class ShiftWeek(FacilityRecord):
         """If False, the week has no shifts."""
         return self.version > 0
 
+    @property
+    def is_revision(self) -> bool:
+        """If True, the working copy may differ from the published one."""
+        return self.published_at is not None and self.status != ShiftWeekStatus.PUBLISHED
+
 
 class WeekPeriodColumns:
     """The week and the half-open period of a shift. An assignment repeats those of its shift."""

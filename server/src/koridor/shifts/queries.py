@@ -1,13 +1,13 @@
 """Reads. Row security limits working copies to managers, and published shifts to their readers."""
 
-from collections.abc import Mapping, Set
+from collections.abc import Iterable, Mapping, Set
 from datetime import timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Executable, Label, bindparam, select, text
+from sqlalchemy import Label, bindparam, select, text
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
@@ -15,8 +15,8 @@ from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, NotFoundError
 from koridor.core.json_columns import build_json_array, select_json_object
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.records import get_record
-from koridor.core.rows import parse_rows
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_queries import list_active_member_ids
 from koridor.shifts.availability import list_availability, load_week_schedules
@@ -28,7 +28,6 @@ from koridor.shifts.models import (
     ShiftAssignment,
     ShiftRole,
     ShiftWeek,
-    ShiftWeekStatus,
 )
 from koridor.shifts.outbox_schemas import ShiftWeekItem
 from koridor.shifts.periods import get_week_range
@@ -41,10 +40,13 @@ from koridor.shifts.schemas import (
     StaffAvailability,
     StaffAvailabilityQuery,
 )
+from koridor.shifts.week_schedules import limit_schedule, load_schedules_for_weeks
 from koridor.shifts.weeks import get_shift_week
 
 ShiftModel = type[Shift | PublishedShift]
 AssignmentModel = type[ShiftAssignment | PublishedAssignment]
+# The working shifts of some weeks of one department, from the earliest week.
+ShiftsByWeek = Mapping[ShiftWeek, list[ShiftRead]]
 
 RECENT_TIMES_WINDOW = timedelta(weeks=8)
 SELECT_RECENT_TIMES = text("""
@@ -83,29 +85,56 @@ async def load_week_record(
     return await get_week_by_key(session, actor=actor, key=item.payload)
 
 
-async def build_week_record(
-    session: Session, *, actor: Actor, week: ShiftWeek, shifts: list[ShiftRead] | None = None
-) -> ShiftWeekRead:
-    """A caller that has already listed the current working shifts passes them as `shifts`."""
+async def build_week_record(session: Session, *, actor: Actor, week: ShiftWeek) -> ShiftWeekRead:
+    [record] = await load_week_records(session, actor=actor, weeks=[week])
+    return record
+
+
+async def load_week_records(
+    session: Session, *, actor: Actor, weeks: Iterable[ShiftWeek]
+) -> list[ShiftWeekRead]:
+    shifts_by_week = await load_working_shifts(session, weeks=weeks)
+    return await build_week_records(session, actor=actor, shifts_by_week=shifts_by_week)
+
+
+async def build_week_records(
+    session: Session, *, actor: Actor, shifts_by_week: ShiftsByWeek
+) -> list[ShiftWeekRead]:
+    weeks = list(shifts_by_week)
     facility = await get_facility(session, actor=actor)
-    if shifts is None:
-        shifts = await list_working_shifts(session, week_id=week.id)
-    changes = []
-    if week.published_at is not None and week.status != ShiftWeekStatus.PUBLISHED:
-        changes = list_shift_changes(await list_published_shifts(session, week_id=week.id), shifts)
-    member_ids = await list_active_member_ids(session, department_id=week.department_id)
-    assigned_ids = {member.staff_id for shift in shifts for member in shift.assignments}
-    schedules = await load_week_schedules(
-        session, actor=actor, week=week, staff_ids=member_ids | assigned_ids
+    member_ids = await list_active_member_ids(session, department_id=weeks[0].department_id)
+    staff_ids = {week: member_ids | collect_staff_ids(shifts_by_week[week]) for week in weeks}
+    schedules = await load_schedules_for_weeks(
+        session, actor=actor, weeks=weeks, staff_ids=member_ids.union(*staff_ids.values())
     )
-    return ShiftWeekRead(
-        **dict(ShiftWeekHeader.model_validate(week)),
-        shifts=shifts,
-        changes=changes,
-        min_rest_hours=facility.min_rest_hours,
-        availability=list_availability(schedules, {week.id}),
-        recent_times=await list_recent_times(session, week=week, time_zone=facility.zone_info),
-    )
+    records = []
+    for week, shifts in shifts_by_week.items():
+        changes = []
+        if week.is_revision:
+            published_shifts = await list_published_shifts(session, week_id=week.id)
+            changes = list_shift_changes(published_shifts, shifts)
+        week_range = get_week_range(week.week_start, facility.zone_info)
+        week_schedules = {
+            staff_id: limit_schedule(schedule, week.id, week_range)
+            for staff_id, schedule in schedules.items()
+            if staff_id in staff_ids[week]
+        }
+        recent_times = await list_recent_times(session, week=week, time_zone=facility.zone_info)
+        records.append(
+            ShiftWeekRead(
+                **dict(ShiftWeekHeader.model_validate(week)),
+                shifts=shifts,
+                changes=changes,
+                min_rest_hours=facility.min_rest_hours,
+                availability=list_availability(week_schedules, {week.id}),
+                recent_times=recent_times,
+            )
+        )
+    return records
+
+
+def collect_staff_ids(shifts: Iterable[ShiftRead]) -> set[UUID]:
+    return {member.staff_id for shift in shifts for member in shift.assignments}
 
 
 async def list_recent_times(
@@ -140,6 +169,10 @@ async def list_working_shifts(session: Session, *, week_id: UUID) -> list[ShiftR
     return await list_week_shifts(session, week_id, Shift, ShiftAssignment)
 
 
+async def load_working_shifts(session: Session, *, weeks: Iterable[ShiftWeek]) -> ShiftsByWeek:
+    return {week: await list_working_shifts(session, week_id=week.id) for week in weeks}
+
+
 async def list_published_shifts(session: Session, *, week_id: UUID) -> list[ShiftRead]:
     return await list_week_shifts(session, week_id, PublishedShift, PublishedAssignment)
 
@@ -147,15 +180,13 @@ async def list_published_shifts(session: Session, *, week_id: UUID) -> list[Shif
 async def list_week_shifts(
     session: Session, week_id: UUID, model: ShiftModel, assignment_model: AssignmentModel
 ) -> list[ShiftRead]:
-    result = await session.execute(
-        select_week_shifts(model, assignment_model), {"week_id": week_id}
-    )
-    return parse_rows(ShiftRead, result)
+    rows = await session.fetch_rows(select_week_shifts(model, assignment_model), week_id=week_id)
+    return [ShiftRead.model_validate(row) for row in rows]
 
 
 @cache
-def select_week_shifts(model: ShiftModel, assignment_model: AssignmentModel) -> Executable:
-    return (
+def select_week_shifts(model: ShiftModel, assignment_model: AssignmentModel) -> PreparedQuery:
+    return PreparedQuery(
         select(model.id, model.start_at, model.end_at, model.location, model.headcount)
         .add_columns(model.shift_type_id, build_members_column(model, assignment_model))
         .where(model.week_id == bindparam("week_id"))

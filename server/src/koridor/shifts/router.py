@@ -91,9 +91,11 @@ async def approve_shift_week(
     session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekApproval
 ) -> ShiftWeekRead:
     week = await approval_service.lock_week(session, week_id)
-    approval_service.require_decidable(week, actor=actor, reviewed_version=body.version)
     [record] = await approval_service.approve_weeks(
-        session, actor=actor, weeks=[week], confirmations=body.confirmed_warnings
+        session,
+        actor=actor,
+        reviewed_versions={week: body.version},
+        confirmations=body.confirmed_warnings,
     )
     return record
 
@@ -103,8 +105,7 @@ async def return_shift_week(
     session: SessionDep, actor: ActorDep, week_id: UUID, body: ShiftWeekReturn
 ) -> ShiftWeekRead:
     week = await approval_service.lock_week(session, week_id)
-    approval_service.require_decidable(week, actor=actor, reviewed_version=body.version)
     [record] = await approval_service.return_weeks(
-        session, actor=actor, weeks=[week], note=body.note
+        session, actor=actor, reviewed_versions={week: body.version}, note=body.note
     )
     return record

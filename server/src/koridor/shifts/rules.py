@@ -3,16 +3,18 @@
 An overlap rejects an edit. Any other conflict is a warning that a manager can confirm.
 """
 
-from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence, Set
 from dataclasses import dataclass, field, replace
-from datetime import datetime, timedelta, tzinfo
+from datetime import date, datetime, timedelta, tzinfo
 from itertools import islice
 from typing import Protocol, Self
 from uuid import UUID
 
 from koridor.core.errors import ConflictError
 from koridor.core.local_time import get_night_duration, is_weekend
-from koridor.core.periods import Period, get_gap, get_total_duration, has_overlap, has_start_within
+from koridor.core.periods import Period, get_total_duration, has_overlap, has_start_within
 from koridor.shifts.errors import ShiftErrorCode
 from koridor.shifts.models import ShiftRole
 from koridor.shifts.schemas import (
@@ -26,6 +28,10 @@ from koridor.shifts.schemas import (
 )
 
 MAX_LISTED_OVERLAPS = 2000
+WINDOW_DAYS = 7
+# A day more than a window, since the rules count local dates.
+NEARBY_DISTANCE = timedelta(days=WINDOW_DAYS + 1)
+CONFLICTS_BY_SEVERITY = list(ScheduleConflict)
 # An evening shift of 16:00–24:00 has exactly this much night time and is not a night shift.
 NIGHT_SHIFT_THRESHOLD = timedelta(hours=4)
 # The person will not be there, so their slot is open and they cannot lead.
@@ -55,6 +61,10 @@ class ScheduledShift:
     # Both describe the stored copy that the shift was loaded from.
     week_id: UUID | None = None
     is_published: bool = False
+    # If True, the period is the one on the timesheet, from a handover or a correction.
+    has_worked_hours: bool = False
+    # False for the part that the person worked before handing the shift over.
+    is_assigned: bool = True
 
 
 @dataclass(kw_only=True)
@@ -81,13 +91,18 @@ class StaffSchedule:
         kept_shifts = [shift for shift in self.shifts if shift.id not in replaced_ids]
         return replace(self, shifts=kept_shifts + new_shifts)
 
-    def list_other_shifts(self, shift_id: UUID) -> list[ScheduledShift]:
-        return [shift for shift in self.shifts if shift.id != shift_id]
+    def omit_published_copies(self, week_ids: Collection[UUID]) -> Self:
+        return replace(self, shifts=[s for s in self.shifts if not is_published_in(s, week_ids)])
 
     def list_distinct_shifts(self) -> list[ScheduledShift]:
         """Return one copy of each shift: the working one, if there are two."""
         published_first = sorted(self.shifts, key=lambda shift: not shift.is_published)
         return list({shift.id: shift for shift in published_first}.values())
+
+
+def is_published_in(shift: ScheduledShift, week_ids: Collection[UUID | None]) -> bool:
+    """If True, publishing the working copies of `week_ids` replaces `shift`."""
+    return shift.is_published and shift.is_assigned and shift.week_id in week_ids
 
 
 def is_night_shift(period: Period, time_zone: tzinfo) -> bool:
@@ -133,35 +148,61 @@ def is_absent(schedule: StaffSchedule, period: Period) -> bool:
     return not ABSENT_CONFLICTS.isdisjoint(find_range_conflicts(schedule, period))
 
 
-def get_max_duration_in_7_days(schedule: StaffSchedule, shift: IdentifiedPeriod) -> timedelta:
-    """Total the shifts that start in each seven consecutive dates around `shift`, with it."""
-    day = shift.start_at.astimezone(schedule.time_zone).date()
-    offsets: list[tuple[int, Period]] = [
-        ((other.start_at.astimezone(schedule.time_zone).date() - day).days, other)
-        for other in schedule.list_other_shifts(shift.id)
-        if abs(other.start_at - shift.start_at) < timedelta(days=8)
-    ]
-    offsets.append((0, shift))
+def find_window_conflicts(
+    schedule: StaffSchedule, shifts_by_date: Mapping[date, Sequence[Period]]
+) -> defaultdict[date, set[ScheduleConflict]]:
+    """Map each date to the rules that are broken in some seven consecutive dates around it."""
+    conflicts_by_date = defaultdict(set)
+    dates = sorted(shifts_by_date)
     # The fullest window can be moved until it begins on a date with a shift.
-    return max(
-        get_total_duration(other for offset, other in offsets if first <= offset < first + 7)
-        for first, _ in offsets
-        if -7 < first <= 0
-    )
+    for index, first_date in enumerate(dates):
+        window = dates[index : bisect_left(dates, first_date + timedelta(days=WINDOW_DAYS))]
+        duration = get_total_duration(shift for day in window for shift in shifts_by_date[day])
+        for day in window:
+            if duration > schedule.max_duration_in_7_days:
+                conflicts_by_date[day].add(ScheduleConflict.WEEKLY_HOURS)
+            if len(window) == WINDOW_DAYS:
+                conflicts_by_date[day].add(ScheduleConflict.CONSECUTIVE_DAYS)
+    return conflicts_by_date
+
+
+def find_rest_conflicts(
+    shift: Period, shifts: Iterable[Period], min_rest: timedelta
+) -> set[ScheduleConflict]:
+    start_at, end_at = shift.start_at - min_rest, shift.end_at + min_rest
+    others = [s for s in shifts if s.start_at < end_at and start_at < s.end_at and s is not shift]
+    if any(has_overlap(shift, other) for other in others):
+        return {ScheduleConflict.OVERLAP}
+    return {ScheduleConflict.REST} if others else set()
+
+
+def find_conflicts_by_shift(
+    schedule: StaffSchedule, shifts: Collection[IdentifiedPeriod]
+) -> dict[UUID, set[ScheduleConflict]]:
+    """Return the rules that each of `shifts` breaks if the person holds all of them."""
+    conflicts = {shift.id: find_range_conflicts(schedule, shift) for shift in shifts}
+    earliest = min(shift.start_at for shift in shifts) - NEARBY_DISTANCE
+    latest = max(shift.start_at for shift in shifts) + NEARBY_DISTANCE
+    others = [
+        s for s in schedule.shifts if earliest < s.start_at < latest and s.id not in conflicts
+    ]
+    held_shifts = [*shifts, *others]
+    shifts_by_date = defaultdict(list)
+    for shift in held_shifts:
+        shifts_by_date[shift.start_at.astimezone(schedule.time_zone).date()].append(shift)
+    window_conflicts = find_window_conflicts(schedule, shifts_by_date)
+    for shift in shifts:
+        conflicts[shift.id].update(
+            find_rest_conflicts(shift, held_shifts, schedule.min_rest),
+            window_conflicts[shift.start_at.astimezone(schedule.time_zone).date()],
+        )
+    return conflicts
 
 
 def list_conflicts(schedule: StaffSchedule, shift: IdentifiedPeriod) -> list[ScheduleConflict]:
     """Return the rules that holding `shift` breaks, the most severe first."""
-    conflicts = find_range_conflicts(schedule, shift)
-    gaps = (get_gap(shift, other) for other in schedule.list_other_shifts(shift.id))
-    gap = min(gaps, default=timedelta.max)
-    if gap < timedelta(0):
-        conflicts.add(ScheduleConflict.OVERLAP)
-    elif gap < schedule.min_rest:
-        conflicts.add(ScheduleConflict.REST)
-    if get_max_duration_in_7_days(schedule, shift) > schedule.max_duration_in_7_days:
-        conflicts.add(ScheduleConflict.WEEKLY_HOURS)
-    return [conflict for conflict in ScheduleConflict if conflict in conflicts]
+    conflicts = find_conflicts_by_shift(schedule, [shift])[shift.id]
+    return sorted(conflicts, key=CONFLICTS_BY_SEVERITY.index)
 
 
 def find_conflict(schedule: StaffSchedule, shift: IdentifiedPeriod) -> ScheduleConflict | None:
@@ -171,13 +212,18 @@ def find_conflict(schedule: StaffSchedule, shift: IdentifiedPeriod) -> ScheduleC
 
 
 def find_overlaps(
-    schedule: StaffSchedule, shifts: Iterable[IdentifiedPeriod]
+    schedule: StaffSchedule, shifts: Sequence[ScheduledShift]
 ) -> Iterator[ShiftOverlap]:
+    """Weeks are published one by one, so the published copy of any other week counts too."""
+    shift_ids = {shift.id for shift in shifts}
+    held_shifts = [*shifts, *(other for other in schedule.shifts if other.id not in shift_ids)]
     for shift in shifts:
         periods = {
             (other.start_at, other.end_at)
-            for other in schedule.list_other_shifts(shift.id)
+            for other in held_shifts
             if has_overlap(shift, other)
+            and other is not shift
+            and not is_published_in(other, [shift.week_id])
         }
         for start_at, end_at in sorted(periods):
             yield ShiftOverlap(
@@ -185,34 +231,38 @@ def find_overlaps(
             )
 
 
-def find_warnings(
-    schedule: StaffSchedule, shifts: Iterable[IdentifiedPeriod]
+def group_warnings(
+    staff_id: UUID, conflicts_by_shift: Mapping[UUID, Set[ScheduleConflict]]
 ) -> list[ShiftWarning]:
-    conflicts = {shift.id: list_conflicts(schedule, shift) for shift in shifts}
     return [
-        ShiftWarning(staff_id=schedule.staff_id, kind=kind, shift_ids=shift_ids)
-        for kind in ScheduleConflict
-        if (shift_ids := [key for key, kinds in conflicts.items() if kind in kinds])
+        ShiftWarning(staff_id=staff_id, kind=kind, shift_ids=shift_ids)
+        for kind in CONFLICTS_BY_SEVERITY
+        if (shift_ids := [key for key, kinds in conflicts_by_shift.items() if kind in kinds])
     ]
 
 
 def check_schedules(
     schedules: Mapping[UUID, StaffSchedule],
-    shifts_by_staff: Mapping[UUID, Sequence[IdentifiedPeriod]],
+    shifts_by_staff: Mapping[UUID, Sequence[ScheduledShift]],
+    edited_week_ids: Collection[UUID],
 ) -> list[ShiftWarning]:
     """Give each person their shifts, and raise an error for overlaps or return the warnings."""
-    final_states = [
-        (schedules[staff_id].replace_shifts(added=shifts), shifts)
+    all_overlaps = (
+        overlap
         for staff_id, shifts in shifts_by_staff.items()
-    ]
-    all_overlaps = (overlap for state in final_states for overlap in find_overlaps(*state))
+        for overlap in find_overlaps(schedules[staff_id], shifts)
+    )
     if overlaps := list(islice(all_overlaps, MAX_LISTED_OVERLAPS)):
         raise ConflictError(
             ShiftErrorCode.SHIFT_OVERLAP,
             f"shift {overlaps[0].shift_id} overlaps another shift of staff {overlaps[0].staff_id}",
             clashes=overlaps,
         )
-    return [warning for state in final_states for warning in find_warnings(*state)]
+    warnings = []
+    for staff_id, shifts in shifts_by_staff.items():
+        schedule = schedules[staff_id].omit_published_copies(edited_week_ids)
+        warnings += group_warnings(staff_id, find_conflicts_by_shift(schedule, shifts))
+    return warnings
 
 
 def require_confirmed_warnings(

@@ -174,6 +174,8 @@ class ScheduleConflict(StrEnum):
     REST = auto()
     # More hours in seven consecutive dates than the department's limit.
     WEEKLY_HOURS = auto()
+    # Shifts start on seven consecutive dates, so the person has no weekly rest day.
+    CONSECUTIVE_DAYS = auto()
     DAY_OFF_REQUEST = auto()
 
 
@@ -222,6 +224,7 @@ class ShiftSkipReason(StrEnum):
     RESTRICTION = auto()
     REST = auto()
     WEEKLY_HOURS = auto()
+    CONSECUTIVE_DAYS = auto()
     DAY_OFF_REQUEST = auto()
     SECOND_LEADER = auto()
     FULL = auto()

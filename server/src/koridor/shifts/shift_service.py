@@ -156,8 +156,8 @@ async def check_moved_shift(
     staff_ids: Collection[UUID],
 ) -> list[ShiftWarning]:
     schedules = await lock_week_schedules(session, actor=actor, week=week, staff_ids=staff_ids)
-    moved_shift = ScheduledShift(shift_id, period.start_at, period.end_at)
-    return check_schedules(schedules, {staff_id: [moved_shift] for staff_id in schedules})
+    moved_shift = ScheduledShift(shift_id, period.start_at, period.end_at, week.id)
+    return check_schedules(schedules, dict.fromkeys(schedules, (moved_shift,)), {week.id})
 
 
 async def list_assigned_staff_ids(session: Session, shift_ids: Collection[UUID]) -> set[UUID]:

@@ -9,9 +9,9 @@ from koridor.autofill.problem import ExclusionReason, RosterProblem, RosterShift
 from koridor.autofill.search.bitsets import Bitset, build_bitset
 from koridor.core.local_time import ONE_DAY
 from koridor.core.periods import Period, get_gap, get_total_duration, has_overlap, has_start_within
+from koridor.shifts.rules import WINDOW_DAYS
 
 ONE_MINUTE = timedelta(minutes=1)
-WINDOW_DAYS = 7
 # Moving a shift away from an even spread costs twice its weight. Hours count in units of eight.
 HOURS_WEIGHT = 3 / (8 * 60) ** 2
 NIGHTS_WEIGHT = 3
@@ -29,6 +29,19 @@ class MinuteLimit:
     remaining_minutes: int
 
 
+@dataclass(frozen=True, slots=True)
+class WindowLimit(MinuteLimit):
+    """Seven consecutive dates, of which one must stay free."""
+
+    # The shifts that start on each date on which the person holds none.
+    free_dates: Sequence[Bitset]
+
+    def has_free_date(self, shifts: Bitset) -> bool:
+        return shifts.bit_count() < len(self.free_dates) or not all(
+            shifts & date_shifts for date_shifts in self.free_dates
+        )
+
+
 class ShiftIndex:
     """The problem's shifts in order of start. A shift's position is its index in a bitset."""
 
@@ -43,7 +56,9 @@ class ShiftIndex:
         self.durations = self.group_shifts(get_minutes)
         # The shifts that start in seven consecutive dates, by the first of those dates.
         self.windows: defaultdict[date, Bitset] = defaultdict(int)
+        self.shifts_by_date: defaultdict[date, Bitset] = defaultdict(int)
         for index, day in enumerate(self.dates):
+            self.shifts_by_date[day] |= 1 << index
             for offset in range(WINDOW_DAYS):
                 self.windows[day - offset * ONE_DAY] |= 1 << index
 
@@ -127,11 +142,13 @@ class StaffModel:
             return None
         durations = self.index.durations
         for window in self.windows:
-            if (
-                window.shifts & added
-                and sum_minutes(durations, shifts & window.shifts) > window.remaining_minutes
-            ):
+            if not window.shifts & added:
+                continue
+            window_shifts = shifts & window.shifts
+            if sum_minutes(durations, window_shifts) > window.remaining_minutes:
                 return ExclusionReason.SEVEN_DAY_HOURS
+            if not window.has_free_date(window_shifts):
+                return ExclusionReason.CONSECUTIVE_DAYS
         if self.get_overtime_minutes(shifts) > allowance_minutes:
             return ExclusionReason.OVERTIME
         return None
@@ -153,13 +170,17 @@ class StaffModel:
 
 def build_window_limits(
     staff: RosterStaff, problem: RosterProblem, index: ShiftIndex
-) -> list[MinuteLimit]:
+) -> list[WindowLimit]:
     held = [(p.start_at.astimezone(problem.time_zone).date(), p) for p in staff.held_shifts]
+    held_dates = {day for day, _ in held}
     max_minutes = round(problem.max_hours_in_seven_days * 60)
     limits = []
     for first_date, shifts in index.windows.items():
         periods = [period for day, period in held if 0 <= (day - first_date).days < WINDOW_DAYS]
-        limits.append(MinuteLimit(shifts, max_minutes - get_total_duration(periods) // ONE_MINUTE))
+        remaining_minutes = max_minutes - get_total_duration(periods) // ONE_MINUTE
+        dates = (first_date + offset * ONE_DAY for offset in range(WINDOW_DAYS))
+        free_dates = [index.shifts_by_date[day] for day in dates if day not in held_dates]
+        limits.append(WindowLimit(shifts, remaining_minutes, free_dates))
     return limits
 
 

@@ -6,7 +6,7 @@ from koridor.autofill.search.bitsets import Bitset, build_bitset, list_indexes
 from koridor.autofill.search.model import Roster, RosterModel
 from koridor.autofill.search.objectives import Objective
 
-# The new shifts of one person, or of two who exchange shifts. It may exceed only hour limits.
+# The new shifts of one person, or of two who exchange shifts. It may exceed only limits.
 Move = Sequence[tuple[int, Bitset]]
 
 
