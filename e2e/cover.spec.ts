@@ -9,6 +9,7 @@ import {
 } from "./support/cover";
 import { TIME_ZONE } from "./support/dates";
 import { expect, test } from "./support/fixtures";
+import { createShiftType } from "./support/rosters";
 
 const REQUEST_CARD = "cover-request-card";
 
@@ -73,6 +74,7 @@ test("a requester sees that the invitee declined", async ({ hospital, openPhone 
 });
 
 test("a sick call reaches open cover in five taps", async ({ hospital, openPhone }) => {
+  await createShiftType(hospital);
   await publishCurrentShift(hospital);
   const phone = await openPhone(hospital.manager);
 

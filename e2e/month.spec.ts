@@ -14,7 +14,7 @@ import { createWeek, fetchWeek, publishWeek } from "./support/shifts";
 const MARCH = "2040-03-01";
 const SOLVER_TIMEOUT_MS = 40_000;
 
-test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
+test("a month for 24 people is submitted in 8 taps and approved in 2", async ({
   hospital,
   openPhone,
 }) => {
@@ -23,7 +23,7 @@ test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
   const phone = await openPhone(hospital.manager);
 
   await phone.pressTab("Shifts");
-  await phone.pressTab("Month");
+  await phone.getButton("Zoom out").waitFor();
   await phone.pressButton("Next month");
   await phone.pressButton("Create the month's shifts");
   await phone.pressButton("Fill");
@@ -41,6 +41,8 @@ test("a month for 24 people is submitted in 9 taps and approved in 2", async ({
   await expect(phone.getText("Published")).toBeVisible();
   await expect(adminPhone.getText("Published")).toBeVisible();
   await expect(adminPhone.getText(/changed after you opened/)).toBeHidden();
+  await phone.pressButton("Print");
+  await expect(phone.getButton("PDF (A4 landscape)")).toBeVisible();
 });
 
 test("a tap assigns the chosen shift type, and undo takes it back", async ({
@@ -60,11 +62,28 @@ test("a tap assigns the chosen shift type, and undo takes it back", async ({
   await expect.poll(countMembers).toBe(1);
 });
 
+test("a tap on the overview zooms in on that day and assigns nobody", async ({
+  hospital,
+  openPhone,
+}) => {
+  await createWard(hospital);
+  await createWeek(hospital, [{ leader: hospital.colleague }]);
+  const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+  await phone.pressButton("08–16");
+  await phone.pressButton("Zoom out");
+
+  await phone.pressButton("Gül Tekin · 12 Mar");
+
+  await expect(phone.getButton("Zoom out")).toBeVisible();
+  await expect(phone.getButton("Gül Tekin · 12 Mar")).toBeInViewport();
+  await expect(phone.getButton("Undo")).toBeHidden();
+});
+
 test("the grid's corner opens its legend", async ({ hospital, openPhone }) => {
   await createWeek(hospital, [{ leader: hospital.colleague }]);
   const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
 
-  await phone.pressButton(/^What the signs mean/);
+  await phone.pressButton("What the signs mean");
 
   await expect(phone.getText("Weekend shifts")).toBeVisible();
 });

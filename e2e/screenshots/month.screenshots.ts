@@ -26,8 +26,7 @@ test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.getButton(t("rosters.month.create")).waitFor();
   await captureScreen(phone, "month/empty");
   await phone.pressButton(t("rosters.month.create"));
-  await phone.getButton(t("rosters.month.fill")).waitFor();
-  await phone.pressButton(t("autofill.title"));
+  await phone.pressButton(t("rosters.month.fill"));
   await phone.pressButton(t("autofill.propose"));
   await phone.getButton(t("autofill.apply")).waitFor({ timeout: 60_000 });
   await captureScreen(phone, "month/proposal");
@@ -36,11 +35,14 @@ test("planning a month", async ({ hospital, openPhone, captureScreen, t }) => {
   await phone.pressButton(/^Burak Tekin · 2 /);
   await phone.pressButton(t("shifts.warnings.confirm"));
   await captureScreen(phone, "month/grid");
+  await phone.pressButton(t("common.done"));
+  await phone.pressButton(t("rosters.grid.zoomOut"));
+  await captureScreen(phone, "month/overview");
+  await phone.pressButton(t("rosters.grid.zoomIn"));
   await phone.page.setViewportSize({ width: 1180, height: 820 });
   await phone.page.getByTestId("roster-row").nth(11).waitFor();
   await phone.page.screenshot({ path: "screenshots/month/tablet.png" });
   await phone.page.setViewportSize({ width: 390, height: 844 });
-  await phone.pressButton("16–08");
   await phone.pressButton(/^Burak Tekin · 2 /);
   await captureScreen(phone, "month/cell");
   await phone.restartApp();
@@ -74,6 +76,9 @@ test("month settings", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=month");
   await phone.page.getByTestId("roster-row").first().waitFor();
   await captureScreen(phone, "month/demo");
+  await phone.pressButton(t("rosters.grid.zoomOut"));
+  await captureScreen(phone, "month/demo-overview");
+  await phone.pressButton(t("rosters.grid.zoomIn"));
   await phone.pressButton(t("common.moreActions"));
   await phone.pressRow(t("rosters.pattern.title"));
   await captureScreen(phone, "month/pattern");
@@ -96,9 +101,18 @@ test("month settings", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "month/restriction");
 });
 
+test("a first month", async ({ hospital, openPhone, captureScreen, t }) => {
+  const phone = await openPhone(hospital.manager, "/shifts");
+  await phone.getButton(t("rosters.month.start")).waitFor();
+  await captureScreen(phone, "month/first-week");
+  await phone.pressButton(t("rosters.month.start"));
+  await phone.getButton(t("rosters.month.setUp")).waitFor();
+  await captureScreen(phone, "month/first");
+});
+
 test("the grid's legend", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=month");
-  await phone.pressButton(new RegExp(`^${t("rosters.legend.title")}`));
+  await phone.pressButton(t("rosters.legend.title"));
   await captureScreen(phone, "month/legend");
 });
 

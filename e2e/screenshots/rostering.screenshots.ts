@@ -30,7 +30,7 @@ test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
     { times: 1 },
   );
   await phone.pressButton(t("autofill.propose"));
-  await phone.getText(t("autofill.notSaved")).waitFor();
+  await phone.getButton(t("autofill.apply")).waitFor();
   await captureScreen(phone, "autofill/shifts");
   await phone.page.getByRole("tab").last().click();
   await captureScreen(phone, "autofill/explanations");

@@ -10,7 +10,7 @@ import {
 } from "../support/shifts";
 
 test("week planner", async ({ openPhone, captureScreen, t }) => {
-  const phone = await openPhone(DEMO_USERS.manager, "/shifts");
+  const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=week");
   const cells = phone.page.getByTestId("shift-cell");
   await cells.first().waitFor();
   await captureScreen(phone, "shifts/week-published");
@@ -44,7 +44,7 @@ test("assigning", async ({ hospital, openPhone, captureScreen, t }) => {
   await captureScreen(phone, "shifts/assign");
   for (const name of ["Zeynep", "Mert"]) await phone.toggleCheckbox(name);
   await phone.pressButton(t("shifts.assign.submit"));
-  await captureScreen(phone, "shifts/assign-refused");
+  await captureScreen(phone, "shifts/assign-rejected");
   await phone.pressButton(t("shifts.assign.changeSelection"));
   await phone.toggleCheckbox("Mert");
   await phone.pressButton(t("shifts.assign.submit"));

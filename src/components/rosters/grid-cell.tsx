@@ -12,6 +12,7 @@ import {
 } from "@/constants/rosters";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { GridCell } from "@/lib/rosters/grid";
+import type { MonthGridLayout } from "@/lib/rosters/grid-layout";
 import { getDurationHours, getShiftTimes } from "@/lib/shifts/periods";
 import { getShiftCategory } from "@/lib/shifts/week-grid";
 import { useThemeColors } from "@/providers/theme-provider";
@@ -19,12 +20,15 @@ import { useThemeColors } from "@/providers/theme-provider";
 interface CellProps {
   cell: GridCell;
   label: string;
-  width: number;
+  layout: MonthGridLayout;
+  isWeekStart: boolean;
   timeZone: string;
   /** Set if shifts of equal length would otherwise differ only by colour. */
   showsStartTime: boolean;
   onPress: () => void;
 }
+
+const OVERVIEW_TEXT_STYLE = { fontSize: 10, lineHeight: 13, letterSpacing: -0.5 };
 
 function getCellColors({ shifts: [shift], timeOff }: GridCell, timeZone: string): CellColors {
   if (shift) return CATEGORY_COLORS[getShiftCategory(shift, timeZone)];
@@ -35,7 +39,8 @@ function getCellColors({ shifts: [shift], timeOff }: GridCell, timeZone: string)
 export function Cell({
   cell,
   label,
-  width,
+  layout: { cellWidth, isOverview },
+  isWeekStart,
   timeZone,
   showsStartTime,
   onPress,
@@ -47,8 +52,10 @@ export function Cell({
   const [shift] = shifts;
   const { background, text: textColor } = getCellColors(cell, timeZone);
   const isOutlined = !shift && (timeOff ? timeOff.isPending : externalShifts.length > 0);
+  const startTime = shift && showsStartTime && getShiftTimes(shift, timeZone).startTime;
 
   function getText(): string | undefined {
+    if (startTime && isOverview) return startTime.slice(0, 2);
     if (shift) return formatNumber(getDurationHours(...shifts));
     if (timeOff) return t(`rosters.grid.codes.${timeOff.leaveType ?? "absence"}`);
     if (externalShifts.length > 0) return formatNumber(getDurationHours(...externalShifts));
@@ -61,37 +68,45 @@ export function Cell({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="px-0.5 py-1 active:opacity-60"
-      style={{ width }}
+      className={`border-outline active:opacity-60 ${isOverview ? "p-px" : "p-[3px]"} ${isWeekStart ? "border-s" : ""}`}
+      style={{ width: cellWidth }}
     >
       <View
-        className="flex-1 items-center justify-center rounded-lg"
+        className={`flex-1 items-center justify-center ${isOverview ? "rounded" : "rounded-lg"}`}
         style={{
           backgroundColor: colors[background],
           borderColor: colors[conflicts.length > 0 ? "danger" : "outline-strong"],
-          borderWidth: (conflicts.length > 0 && 2) || (isOutlined && 1) || 0,
+          borderWidth: conflicts.length > 0 || isOutlined ? 1.5 : 0,
           borderStyle: isOutlined ? "dashed" : "solid",
         }}
       >
         {text && (
-          <Text variant="small" weight="bold" color={textColor} numberOfLines={1}>
+          <Text
+            variant="label"
+            weight="bold"
+            color={textColor}
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            maxFontSizeMultiplier={isOverview ? 1.1 : 1.3}
+            style={isOverview && OVERVIEW_TEXT_STYLE}
+          >
             {text}
           </Text>
         )}
-        {shift && showsStartTime && (
+        {startTime && !isOverview && (
           <Text
             variant="tiny"
             color={textColor}
             maxFontSizeMultiplier={1.1}
-            style={{ fontSize: 9, lineHeight: 11 }}
+            style={{ fontSize: 10, lineHeight: 12 }}
           >
-            {getShiftTimes(shift, timeZone).startTime}
+            {startTime}
           </Text>
         )}
         {!text && cell.hasDayOffRequest && (
-          <Icon name="heart" size={14} color="content-secondary" />
+          <Icon name="heart" size={isOverview ? 11 : 14} color="content-secondary" />
         )}
-        {cell.isLeader && (
+        {cell.isLeader && !isOverview && (
           <View className="absolute start-px top-px">
             <Icon name="star" size={9} color={textColor} />
           </View>
@@ -99,7 +114,7 @@ export function Cell({
       </View>
       {conflicts.length > 0 && (
         <View className="absolute end-0 top-0 rounded-full bg-surface-raised">
-          <Icon name="error" size={14} color="danger" />
+          <Icon name="error" size={isOverview ? 8 : 14} color="danger" />
         </View>
       )}
     </Pressable>

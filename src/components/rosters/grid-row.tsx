@@ -27,6 +27,7 @@ import { joinDetails } from "@/lib/text";
 export interface RowSettings {
   monthStart: string;
   dates: string[];
+  weekStarts: Set<string>;
   layout: MonthGridLayout;
   scrollX: SharedValue<number>;
   showsStartTime: boolean;
@@ -53,7 +54,9 @@ function DutyCount({ icon, count }: { icon: IconName; count: number }): ReactEle
 function PersonCell({ row, settings }: RowProps): ReactElement {
   const { t } = useTranslation();
   const getStaffName = useStaffName();
-  const { formatBalance, formatHours } = useShiftFormatters();
+  const { formatBalance, formatHours, formatSignedNumber } = useShiftFormatters();
+  const { formatNumber } = useFormatters();
+  const { isOverview } = settings.layout;
   const { staffId, ranges } = row.schedule;
   const { hours, balance, nightCount, weekendCount } = getPersonTotals(row, settings.monthStart);
   const hoursText = balance === null ? formatHours(hours) : formatBalance(balance);
@@ -70,27 +73,34 @@ function PersonCell({ row, settings }: RowProps): ReactElement {
         isRestricted && t("shifts.conflicts.restriction"),
       )}
       onPress={() => settings.onPressPerson(staffId)}
-      className="flex-1 justify-center pe-1 ps-3 active:opacity-60"
+      className="flex-1 justify-center pe-0.5 ps-2 active:opacity-60"
     >
       <View className="flex-row items-center gap-0.5">
-        <Text variant="small" numberOfLines={1} className="shrink">
+        <Text
+          variant={isOverview ? "tiny" : "small"}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          className="shrink"
+        >
           {getStaffName(staffId)}
         </Text>
         {isRestricted && <Icon name="lock" size={10} color="content-secondary" />}
       </View>
-      <View className="flex-row items-center gap-1.5">
-        <Text
-          variant="tiny"
-          weight="regular"
-          color="content-secondary"
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={1}
-        >
-          {hoursText}
-        </Text>
-        <DutyCount icon="moon" count={nightCount} />
-        <DutyCount icon="calendar" count={weekendCount} />
-      </View>
+      {!isOverview && (
+        <View className="flex-row items-center gap-1">
+          <Text
+            variant="tiny"
+            weight="regular"
+            color="content-secondary"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+          >
+            {balance === null ? formatNumber(hours) : formatSignedNumber(balance)}
+          </Text>
+          <DutyCount icon="moon" count={nightCount} />
+          <DutyCount icon="calendar" count={weekendCount} />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -101,7 +111,7 @@ function Row({ row, settings }: RowProps): ReactElement {
   const { formatDate } = useFormatters();
   const { formatTimeRange } = useShiftFormatters();
   const { listNotes, describeConflict } = useCellDescription();
-  const { layout, dates, scrollX, showsStartTime, onPressCell } = settings;
+  const { layout, dates, weekStarts, scrollX, showsStartTime, onPressCell } = settings;
   const { staffId, timeZone } = row.schedule;
 
   function describeCell(cell: GridCell): string {
@@ -129,7 +139,8 @@ function Row({ row, settings }: RowProps): ReactElement {
           key={cell.date}
           cell={cell}
           label={describeCell(cell)}
-          width={layout.cellWidth}
+          layout={layout}
+          isWeekStart={weekStarts.has(cell.date)}
           timeZone={timeZone}
           showsStartTime={showsStartTime}
           onPress={() => onPressCell(staffId, cell.date)}

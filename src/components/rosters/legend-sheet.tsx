@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { LeaveType } from "@/api/generated/api.schemas";
+import { CoverageMark } from "@/components/rosters/date-row";
 import { Icon } from "@/components/ui/icon";
 import { Sheet, type SheetVisibility } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -73,6 +74,12 @@ export function LegendSheet(visibility: SheetVisibility): ReactElement {
         <LegendEntry label={t("rosters.restrictions.kinds.not_rostered")}>
           <SampleCell text="–" />
         </LegendEntry>
+        <LegendEntry label={t("rosters.legend.openSlots")}>
+          <CoverageMark openCount={2} lacksQualification={false} isOverview={false} />
+        </LegendEntry>
+        <LegendEntry label={t("rosters.grid.lacksQualification")}>
+          <CoverageMark openCount={0} lacksQualification isOverview={false} />
+        </LegendEntry>
         {ICONS.map((name) => (
           <LegendEntry key={name} label={t(`rosters.legend.icons.${name}`)}>
             <Icon name={name} size={18} color={name === "error" ? "danger" : "content-secondary"} />
@@ -95,6 +102,9 @@ export function LegendSheet(visibility: SheetVisibility): ReactElement {
           <SampleCell text={t("rosters.grid.codes.annual")} isOutlined />
         </LegendEntry>
       </View>
+      <Text variant="caption" color="content-secondary">
+        {t("rosters.legend.overview")}
+      </Text>
     </Sheet>
   );
 }

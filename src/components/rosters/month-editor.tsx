@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { NextStepButton } from "@/components/rosters/next-step-button";
 import { RosterBoard } from "@/components/rosters/roster-board";
 import { ManagedShiftSheet } from "@/components/shifts/managed-shift-sheet";
 import { UnconfirmedEditsBanner } from "@/components/shifts/week-notices";
@@ -22,6 +23,9 @@ import { useDirectory } from "@/providers/directory-provider";
 
 interface MonthEditorProps {
   month: RosterMonth;
+  /** The shift option that a tap on a cell assigns, or CLEAR_KEY. */
+  selectedKey: string | undefined;
+  onSelectKey: (key: string | undefined) => void;
   onAssign: (shiftId: string) => void;
 }
 
@@ -51,15 +55,21 @@ function CreateShiftsButton({ month }: { month: RosterMonth }): ReactElement {
 }
 
 /** The editable grid, above the shift types that a tap on a cell assigns. */
-export function MonthEditor({ month, onAssign }: MonthEditorProps): ReactElement {
+export function MonthEditor({
+  month,
+  selectedKey,
+  onSelectKey,
+  onAssign,
+}: MonthEditorProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useDirectory().facility;
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, 12) + TAB_BAR_HEIGHT + 4;
   const today = useToday();
   const { editCell, undoEdit } = useCellEditing(month);
   const { openShift, props: sheetProps } = useShiftSheet(month.shifts);
-  const [selectedKey, setSelectedKey] = useState<string>();
   const options = listShiftOptions(month, timeZone);
+  const clearOption = { key: CLEAR_KEY, label: t("rosters.month.clear") };
   const openWeek = sheetProps && findShiftWeek(month, sheetProps.shift.id);
   const needsShifts = !hasOwnShifts(month) && today <= getMonthEnd(month.monthStart);
 
@@ -71,7 +81,7 @@ export function MonthEditor({ month, onAssign }: MonthEditorProps): ReactElement
   }
 
   return (
-    <View className="flex-1 gap-1.5" style={{ paddingBottom: insets.bottom + TAB_BAR_HEIGHT + 16 }}>
+    <View className="-mt-1 flex-1 gap-1" style={{ paddingBottom }}>
       {month.weeks.map((week) => (
         <UnconfirmedEditsBanner key={week.id} week={week} className="px-5" />
       ))}
@@ -81,26 +91,25 @@ export function MonthEditor({ month, onAssign }: MonthEditorProps): ReactElement
           <CreateShiftsButton month={month} />
         </View>
       ) : (
-        <View className="flex-row items-center pe-3">
+        <View className="min-h-11 flex-row items-center gap-1.5 pe-2.5">
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            contentContainerClassName="gap-2 pe-2 ps-5"
+            contentContainerClassName="gap-1.5 px-2.5"
           >
-            {[...options, { key: CLEAR_KEY, label: t("rosters.month.clear") }].map(
-              ({ key, label }) => (
-                <FilterPill
-                  key={key}
-                  label={label}
-                  isSelected={key === selectedKey}
-                  onPress={() => setSelectedKey(key === selectedKey ? undefined : key)}
-                />
-              ),
-            )}
+            {(selectedKey ? [...options, clearOption] : options).map(({ key, label }) => (
+              <FilterPill
+                key={key}
+                label={label}
+                isSelected={key === selectedKey}
+                onPress={() => onSelectKey(key === selectedKey ? undefined : key)}
+              />
+            ))}
           </ScrollView>
           {undoEdit && (
             <IconButton icon="undo" label={t("rosters.month.undo")} onPress={undoEdit} />
           )}
+          {!selectedKey && <NextStepButton month={month} onAssign={onAssign} />}
         </View>
       )}
       {sheetProps && openWeek && (

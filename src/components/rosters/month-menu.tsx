@@ -9,6 +9,7 @@ import { useDiscardRevisionAction } from "@/hooks/rosters/use-discard-revision-a
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useSheet } from "@/hooks/use-sheet";
 import type { RosterMonth } from "@/lib/rosters/month";
+import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
 export function MonthMenu({ month }: { month: RosterMonth }): ReactElement {
   const { t } = useTranslation();
@@ -21,11 +22,17 @@ export function MonthMenu({ month }: { month: RosterMonth }): ReactElement {
   const hasShifts = month.shifts.length > 0;
 
   const actions: (MenuAction | false)[] = [
+    month.weeks.some((week) => isDraftOrReturned(week) && week.shifts.length > 0) && {
+      title: t("autofill.title"),
+      description: t("shifts.week.autofillDescription"),
+      icon: "autoFill",
+      tone: "lime",
+      onPress: () => navigation.navigate("Autofill", { departmentId, monthStart }),
+    },
     hasShifts && {
       title: t("rosters.export.title"),
       description: t("rosters.export.description"),
       icon: "print",
-      tone: "lime",
       onPress: exportSheet.open,
     },
     hasShifts && {

@@ -1,25 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { OnDutyButton } from "@/components/duty/on-duty-button";
-import { MonthBar } from "@/components/rosters/month-bar";
 import { MonthEditor } from "@/components/rosters/month-editor";
 import { MonthMenu } from "@/components/rosters/month-menu";
+import { MonthArrows, MonthTitle } from "@/components/rosters/month-title";
 import { RosterGridSkeleton } from "@/components/rosters/roster-grid";
 import { AssignSheet, type AssignTarget } from "@/components/shifts/assign-sheet";
-import {
-  DepartmentSwitch,
-  type ShiftViewProps,
-  ViewSwitch,
-} from "@/components/shifts/shift-view-controls";
+import { type ShiftViewProps, ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { ReturnNoteBanner } from "@/components/shifts/week-notices";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { getVisibleData, QueryPlaceholder } from "@/components/ui/query-state";
-import { TabScreen } from "@/components/ui/screen";
+import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useRosterMonth } from "@/hooks/rosters/use-roster-month";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useValueSheet } from "@/hooks/use-value-sheet";
 import { findShiftWeek } from "@/lib/rosters/month";
 
@@ -29,13 +26,18 @@ export function MonthPlanner({
   ...viewProps
 }: ShiftViewProps & { departmentId: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { monthStart } = viewProps.params;
   const query = useRosterMonth({ departmentId, monthStart });
   const month = getVisibleData(query);
   const assignSheet = useValueSheet<AssignTarget>();
   const assignedWeek = month?.weeks.find(({ id }) => id === assignSheet.value?.week.id);
   const returnedWeek = month?.weeks.find(({ note }) => note);
+  // While taps assign a shift type, the grid also gets the toolbar's height.
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const isAssigning = selectedKey !== undefined;
+  const stopAssigning = (): void => setSelectedKey(undefined);
+
+  useBackButton(useIsFocused() && isAssigning, stopAssigning);
 
   function openAssignSheet(shiftId: string): void {
     const week = month && findShiftWeek(month, shiftId);
@@ -43,37 +45,42 @@ export function MonthPlanner({
   }
 
   return (
-    <TabScreen
-      title={t("common.tabs.Shifts")}
-      subtitle={<DepartmentSwitch {...viewProps} />}
-      actions={
-        month && (
-          <>
-            <OnDutyButton />
-            <MonthMenu month={month} />
-            <IconButton
-              icon="autoFill"
-              label={t("autofill.title")}
-              onPress={() => navigation.navigate("Autofill", { departmentId, monthStart })}
+    <ScreenFrame
+      header={
+        <>
+          <MonthTitle {...viewProps} month={month} />
+          {isAssigning ? (
+            <Button
+              size="small"
+              variant="secondary"
+              label={t("common.done")}
+              onPress={stopAssigning}
             />
+          ) : (
+            <>
+              <MonthArrows {...viewProps} />
+              <View className="w-11">{month && <MonthMenu month={month} />}</View>
+            </>
+          )}
+        </>
+      }
+      toolbar={
+        !isAssigning && (
+          <>
+            <ViewSwitch {...viewProps} />
+            {returnedWeek && <ReturnNoteBanner week={returnedWeek} />}
           </>
         )
       }
-      toolbar={
-        <>
-          <ViewSwitch {...viewProps} />
-          <MonthBar
-            monthStart={monthStart}
-            month={month}
-            onChangeMonth={(newStart) => viewProps.onChange({ monthStart: newStart })}
-            onAssign={openAssignSheet}
-          />
-          {returnedWeek && <ReturnNoteBanner week={returnedWeek} />}
-        </>
-      }
     >
       {month?.people.length ? (
-        <MonthEditor key={departmentId + monthStart} month={month} onAssign={openAssignSheet} />
+        <MonthEditor
+          key={monthStart}
+          month={month}
+          selectedKey={selectedKey}
+          onSelectKey={setSelectedKey}
+          onAssign={openAssignSheet}
+        />
       ) : (
         <ScrollContent onRefresh={query.refetch}>
           {month ? (
@@ -90,6 +97,6 @@ export function MonthPlanner({
       {assignedWeek && assignSheet.value && (
         <AssignSheet {...assignSheet.props} week={assignedWeek} target={assignSheet.value} />
       )}
-    </TabScreen>
+    </ScreenFrame>
   );
 }

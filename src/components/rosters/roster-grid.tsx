@@ -1,17 +1,17 @@
-import { LegendList } from "@legendapp/list/react-native";
-import { type ReactElement, useMemo, useRef } from "react";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
-import { CoverageRow, DateRow } from "@/components/rosters/grid-edges";
+import { DateRow } from "@/components/rosters/date-row";
 import { GridRow, type RowSettings } from "@/components/rosters/grid-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { GUTTER } from "@/constants/theme";
 import { useToday } from "@/hooks/use-now";
 import { useStableCallback } from "@/hooks/use-stable-callback";
 import { useStaffName } from "@/hooks/use-staff-name";
+import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
 import { listShiftOptions } from "@/lib/rosters/cell-edits";
-import { listCoverage, listGridPeople } from "@/lib/rosters/grid";
+import { type GridPerson, listCoverage, listGridPeople } from "@/lib/rosters/grid";
 import { getMonthGridLayout } from "@/lib/rosters/grid-layout";
 import { listPlanningDates, type RosterMonth } from "@/lib/rosters/month";
 import { buildPeriod, getDurationHours, listWeekDates } from "@/lib/shifts/periods";
@@ -22,11 +22,30 @@ export interface RosterGridProps {
   month: RosterMonth;
   /** Limits the columns to one week. The totals stay the month's. */
   weekStart?: string;
+  /** For a reader who cannot know who is on leave, and so which slots are open. */
+  hidesCoverage?: boolean;
   onPressCell: (staffId: string, date: string) => void;
   onPressPerson: (staffId: string) => void;
   onPressDay: (date: string) => void;
   onPressLegend: () => void;
 }
+
+/** The zoom level, and where the grid opens at that level. */
+interface Viewport {
+  isOverview: boolean;
+  firstRow: number;
+  firstDate: string;
+}
+
+interface GridViewportProps extends RosterGridProps {
+  people: GridPerson[];
+  viewport: Viewport;
+  onChangeViewport: (viewport: Viewport) => void;
+}
+
+const OFFSCREEN_ROW_COUNT = 3;
+// The rows above and the dates before a tapped cell that stay in view after zooming in.
+const ZOOM_MARGIN = 2;
 
 function hasShiftsOfEqualLength(month: RosterMonth, timeZone: string): boolean {
   const lengths = listShiftOptions(month, timeZone).map((option) =>
@@ -35,60 +54,85 @@ function hasShiftsOfEqualLength(month: RosterMonth, timeZone: string): boolean {
   return new Set(lengths).size < lengths.length;
 }
 
-/** People by days. It fills its parent's height, and scrolls in both directions. */
-export function RosterGrid({
+function GridViewport({
   month,
   weekStart,
-  onPressDay,
-  onPressLegend,
+  hidesCoverage,
+  people,
+  viewport,
+  onChangeViewport,
   ...handlers
-}: RosterGridProps): ReactElement {
+}: GridViewportProps): ReactElement {
   const { timeZone } = useDirectory().facility;
-  const getStaffName = useStaffName();
-  const { width, fontScale } = useWindowDimensions();
-  const today = useToday();
+  const { width, height, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const listRef = useRef<LegendListRef>(null);
   const hasScrolledRef = useRef(false);
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
-  const onPressCell = useStableCallback(handlers.onPressCell);
-  const onPressPerson = useStableCallback(handlers.onPressPerson);
   const { monthStart } = month;
+  const { isOverview } = viewport;
   const showsStartTime = hasShiftsOfEqualLength(month, timeZone);
-  const people = listGridPeople(month, timeZone).sort((first, second) =>
-    compareNames(getStaffName(first.person.staffId), getStaffName(second.person.staffId)),
+  const dates = useMemo(
+    () => (weekStart ? listWeekDates(weekStart) : listPlanningDates(monthStart)),
+    [monthStart, weekStart],
   );
+  const layout = useMemo(
+    () => getMonthGridLayout({ width, height, fontScale }, dates.length, isOverview),
+    [width, height, fontScale, dates, isOverview],
+  );
+  const { contentWidth, cellWidth, rowHeight } = layout;
+
+  function getFirstVisibleRow(): number {
+    return listRef.current?.getState().start ?? 0;
+  }
+
+  function getFirstVisibleDate(): string {
+    return dates[Math.round(scrollX.get() / cellWidth)] ?? monthStart;
+  }
+
+  // The cells of the overview are too small to aim at, so a tap anywhere zooms in around it.
+  function zoomIn(staffId?: string, date?: string): void {
+    const rowIndex = people.findIndex(({ person }) => person.staffId === staffId);
+    onChangeViewport({
+      isOverview: false,
+      firstRow: staffId ? Math.max(rowIndex - ZOOM_MARGIN, 0) : getFirstVisibleRow(),
+      firstDate: date ? addLocalDays(date, -ZOOM_MARGIN) : getFirstVisibleDate(),
+    });
+  }
+
+  function zoomOut(): void {
+    onChangeViewport({ isOverview: true, firstRow: 0, firstDate: getFirstVisibleDate() });
+  }
+
+  const onPressCell = useStableCallback(isOverview ? zoomIn : handlers.onPressCell);
+  const onPressPerson = useStableCallback(isOverview ? zoomIn : handlers.onPressPerson);
 
   // The rows compare this object by identity.
-  const settings = useMemo((): RowSettings => {
-    const dates = weekStart ? listWeekDates(weekStart) : listPlanningDates(monthStart);
-    const layout = getMonthGridLayout(width - 2 * GUTTER, dates.length, fontScale);
-    return { monthStart, dates, layout, scrollX, showsStartTime, onPressCell, onPressPerson };
-  }, [
-    monthStart,
-    weekStart,
-    width,
-    fontScale,
-    scrollX,
-    showsStartTime,
-    onPressCell,
-    onPressPerson,
-  ]);
-  const { contentWidth, rowHeight } = settings.layout;
-  const isScrollable = contentWidth > width - 2 * GUTTER + 1;
+  const settings = useMemo(
+    (): RowSettings => ({
+      monthStart,
+      dates,
+      weekStarts: new Set(dates.map(getWeekStart)),
+      layout,
+      scrollX,
+      showsStartTime,
+      onPressCell,
+      onPressPerson,
+    }),
+    [monthStart, dates, layout, scrollX, showsStartTime, onPressCell, onPressPerson],
+  );
 
-  // The current month opens at yesterday. Later changes of height keep the position.
-  function handleLayout(): void {
+  // Later changes of height keep the position.
+  function scrollToFirstDate(): void {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const x = Math.max(settings.dates.indexOf(today) - 1, 0) * settings.layout.cellWidth;
-    scrollViewRef.current?.scrollTo({ x, animated: false });
+    const offset = Math.max(dates.indexOf(viewport.firstDate), 0) * cellWidth;
+    scrollViewRef.current?.scrollTo({ x: Math.min(offset, contentWidth - width), animated: false });
   }
 
   return (
-    <View
-      className={`ms-5 flex-1 overflow-hidden bg-surface-raised ${isScrollable ? "rounded-s-card" : "me-5 rounded-card"}`}
-    >
+    <View className="flex-1 overflow-hidden bg-surface-raised">
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
@@ -98,15 +142,17 @@ export function RosterGrid({
         scrollEventThrottle={16}
         onScroll={onScroll}
       >
-        <View style={{ width: contentWidth }} onLayout={handleLayout}>
+        <View style={{ width: contentWidth }} onLayout={scrollToFirstDate}>
           <DateRow
             settings={settings}
             holidays={month.holidays}
-            personCount={people.length}
-            onPressDay={onPressDay}
-            onPressLegend={onPressLegend}
+            coverageByDate={hidesCoverage ? undefined : listCoverage(month, people, timeZone)}
+            onPressDay={isOverview ? (date) => zoomIn(undefined, date) : handlers.onPressDay}
+            onPressLegend={handlers.onPressLegend}
+            onToggleOverview={isOverview ? () => zoomIn() : zoomOut}
           />
           <LegendList
+            ref={listRef}
             style={{ flex: 1 }}
             data={people}
             keyExtractor={({ person }) => person.staffId}
@@ -114,17 +160,40 @@ export function RosterGrid({
             renderItem={({ item }) => <GridRow row={item} settings={settings} />}
             estimatedItemSize={rowHeight}
             getFixedItemSize={() => rowHeight}
+            drawDistance={OFFSCREEN_ROW_COUNT * rowHeight}
+            initialScrollIndex={viewport.firstRow || undefined}
             recycleItems={false}
             nestedScrollEnabled
-          />
-          <CoverageRow
-            settings={settings}
-            coverageByDate={listCoverage(month, people, timeZone)}
-            onPressDay={onPressDay}
           />
         </View>
       </Animated.ScrollView>
     </View>
+  );
+}
+
+/** People by days. It fills its parent, scrolls in both directions and zooms out. */
+export function RosterGrid(props: RosterGridProps): ReactElement {
+  const { timeZone } = useDirectory().facility;
+  const getStaffName = useStaffName();
+  const today = useToday();
+  const [viewport, setViewport] = useState<Viewport>({
+    isOverview: false,
+    firstRow: 0,
+    firstDate: addLocalDays(today, -1),
+  });
+  const people = listGridPeople(props.month, timeZone).sort((first, second) =>
+    compareNames(getStaffName(first.person.staffId), getStaffName(second.person.staffId)),
+  );
+
+  // The list caches its row heights, so each zoom level mounts its own.
+  return (
+    <GridViewport
+      key={String(viewport.isOverview)}
+      {...props}
+      people={people}
+      viewport={viewport}
+      onChangeViewport={setViewport}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import type { ShiftRole } from "@/api/generated/api.schemas";
 import { ConflictChip } from "@/components/shifts/shift-chips";
@@ -26,6 +26,9 @@ interface CandidateRowProps {
   onPressRole: () => void;
 }
 
+// Beyond this, a long name needs the width of the avatar.
+const MAX_AVATAR_FONT_SCALE = 1.2;
+
 export function CandidateRow({
   candidate: { staff, hours, conflict, isOnEveryShift },
   departmentId,
@@ -34,6 +37,7 @@ export function CandidateRow({
   onPressRole,
 }: CandidateRowProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { getDepartment } = useDirectory();
   const { formatNumber } = useFormatters();
   const { formatHours } = useShiftFormatters();
@@ -65,7 +69,7 @@ export function CandidateRow({
           role="checkbox"
           aria-checked={!!role}
           isPadded={false}
-          leading={<Avatar staffId={staff.id} />}
+          leading={fontScale <= MAX_AVATAR_FONT_SCALE && <Avatar staffId={staff.id} />}
           title={staff.fullName}
           description={describeCandidate()}
           trailing={role ? null : statusChip}

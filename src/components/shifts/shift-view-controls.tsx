@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SubtitleSelect } from "@/components/ui/subtitle-select";
 import { buildNameOptions } from "@/hooks/directory/use-options";
+import { useUsesMonths } from "@/hooks/shifts/use-shift-types";
 import { SHIFT_VIEWS, type ShiftViewParams } from "@/lib/shifts/shift-view";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -14,9 +15,13 @@ export interface ShiftViewProps {
 
 export function ViewSwitch({ params, onChange }: ShiftViewProps): ReactElement {
   const { t } = useTranslation();
+  const usesMonths = useUsesMonths(params.departmentId);
+  const views = SHIFT_VIEWS.filter(
+    (view) => view !== "month" || usesMonths || view === params.view,
+  );
   return (
     <SegmentedControl
-      options={SHIFT_VIEWS.map((view) => ({ value: view, label: t(`shifts.views.${view}`) }))}
+      options={views.map((view) => ({ value: view, label: t(`shifts.views.${view}`) }))}
       value={params.view}
       onChange={(view) => onChange({ view })}
     />

@@ -16,10 +16,18 @@ interface WeekBoardProps {
   selection: ShiftSelection;
   onAssign: (shiftIds: string[]) => void;
   onCopy: () => void;
+  /** Undefined once the department plans by the month. */
+  onOpenMonth: (() => void) | undefined;
 }
 
 /** The editable grid of a week, or the first step for a week without shifts. */
-export function WeekBoard({ week, selection, onAssign, onCopy }: WeekBoardProps): ReactElement {
+export function WeekBoard({
+  week,
+  selection,
+  onAssign,
+  onCopy,
+  onOpenMonth,
+}: WeekBoardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openShift, props: sheetProps } = useShiftSheet(week.shifts);
@@ -51,6 +59,11 @@ export function WeekBoard({ week, selection, onAssign, onCopy }: WeekBoardProps)
             hasHistory
               ? { label: t("shifts.copy.title"), icon: "copy", onPress: onCopy }
               : { label: t("shifts.form.add"), icon: "add", onPress: openForm }
+          }
+          secondaryAction={
+            onOpenMonth && !hasHistory
+              ? { label: t("rosters.month.start"), onPress: onOpenMonth }
+              : undefined
           }
         />
       )}

@@ -14,9 +14,11 @@ interface WeekMenuProps {
   week: ShiftWeek;
   onCopy: () => void;
   onChangeWeek: (weekStart: string) => void;
+  /** Undefined once the department plans by the month. */
+  onOpenMonth: (() => void) | undefined;
 }
 
-export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactElement {
+export function WeekMenu({ week, onCopy, onChangeWeek, onOpenMonth }: WeekMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatWeek } = useShiftFormatters();
@@ -44,6 +46,12 @@ export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactEl
       icon: "copy",
       onPress: onCopy,
     },
+    !!onOpenMonth && {
+      title: t("rosters.month.start"),
+      description: t("rosters.month.startDescription"),
+      icon: "calendar",
+      onPress: onOpenMonth,
+    },
     discardAction,
     {
       title: t("timesheets.title"),
@@ -53,7 +61,7 @@ export function WeekMenu({ week, onCopy, onChangeWeek }: WeekMenuProps): ReactEl
     },
     weekStart !== currentWeekStart && {
       title: t("shifts.week.goToCurrent"),
-      icon: "calendar",
+      icon: "history",
       onPress: () => onChangeWeek(currentWeekStart),
     },
   ];

@@ -13,7 +13,7 @@ import { isRevision } from "@/lib/shifts/week-rules";
 import type { OutboxEntry } from "@/offline/outbox/outbox-entry";
 import { useUserSession } from "@/providers/user-session-provider";
 
-/** Sending such an entry again unchanged would be refused again. */
+/** Sending such an entry again unchanged would be rejected again. */
 function needsConfirmation({ error }: OutboxEntry): boolean {
   return error?.code === "shift_warnings_unconfirmed" || error?.code === "shift_week_published";
 }

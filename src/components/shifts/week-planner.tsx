@@ -20,6 +20,7 @@ import { getVisibleData, QueryPlaceholder } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { useShiftSelection } from "@/hooks/shifts/use-shift-selection";
+import { useUsesMonths } from "@/hooks/shifts/use-shift-types";
 import { useShiftWeek } from "@/hooks/shifts/use-shift-week";
 import { useSheet } from "@/hooks/use-sheet";
 import { useValueSheet } from "@/hooks/use-value-sheet";
@@ -39,6 +40,9 @@ export function WeekPlanner({
   const copySheet = useSheet();
 
   const changeWeek = (newStart: string): void => viewProps.onChange({ weekStart: newStart });
+  const openMonth = useUsesMonths(departmentId)
+    ? undefined
+    : (): void => viewProps.onChange({ view: "month" });
 
   function openAssignSheet(shiftIds: string[]): void {
     if (!week) return;
@@ -53,7 +57,12 @@ export function WeekPlanner({
         week && (
           <>
             <OnDutyButton />
-            <WeekMenu week={week} onCopy={copySheet.open} onChangeWeek={changeWeek} />
+            <WeekMenu
+              week={week}
+              onCopy={copySheet.open}
+              onChangeWeek={changeWeek}
+              onOpenMonth={openMonth}
+            />
             <IconButton
               icon="add"
               label={t("shifts.form.add")}
@@ -86,6 +95,7 @@ export function WeekPlanner({
             selection={selection}
             onAssign={openAssignSheet}
             onCopy={copySheet.open}
+            onOpenMonth={openMonth}
           />
         ) : (
           <QueryPlaceholder query={query} skeleton={<WeekGridSkeleton />} />

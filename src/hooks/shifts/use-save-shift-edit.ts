@@ -44,7 +44,7 @@ export function buildShiftDraft(
 
 /**
  * The returned function checks an edit, asks for the confirmations that it needs and queues it.
- * It resolves with false if the user declines, and rejects with the reason for a refusal.
+ * It resolves with false if the user declines, and throws if a rule forbids the edit.
  */
 export function useSaveShiftEdit(week: ShiftWeek): (edit: ShiftEdit) => Promise<boolean> {
   const { facility } = useDirectory();

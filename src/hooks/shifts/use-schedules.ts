@@ -5,10 +5,9 @@ import { compareNames } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
 /** The schedule of each person of the week, sorted by name. */
-export function useSchedules(week: ShiftWeekRead | undefined): Schedule[] {
+export function useSchedules(week: ShiftWeekRead): Schedule[] {
   const { facility } = useDirectory();
   const getStaffName = useStaffName();
-  if (!week) return [];
   return listSchedules(week, facility.timeZone).sort((first, second) =>
     compareNames(getStaffName(first.staffId), getStaffName(second.staffId)),
   );

@@ -31,11 +31,11 @@ export function listShiftOptions(month: RosterMonth, timeZone: string): ShiftOpt
       startTime: times.startTime.slice(0, 5),
       endTime: times.endTime.slice(0, 5),
     };
-    const hasTwin = types.some(
+    const isAmbiguous = types.some(
       (other) =>
         other.id !== id && other.startTime === times.startTime && other.endTime === times.endTime,
     );
-    const label = `${formatShortTimes(localTimes)}${hasTwin ? ` ${name}` : ""}`;
+    const label = `${formatShortTimes(localTimes)}${isAmbiguous ? ` ${name}` : ""}`;
     return { key: id, label, shiftTypeId: id, location, ...localTimes };
   });
   const otherOptions = new Map<string, ShiftOption>();

@@ -1,5 +1,5 @@
 /** Periods are half-open: one that ends at 16:00 does not overlap one that starts at 16:00. */
-import { isMatch } from "date-fns";
+import { isMatch } from "date-fns/isMatch";
 
 import type { ShiftPeriod } from "@/api/generated/api.schemas";
 import { addLocalDays, getMonthStart, getWeekStart, listLocalDates } from "@/lib/dates/local-date";

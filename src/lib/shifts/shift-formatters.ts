@@ -21,6 +21,8 @@ export interface ShiftFormatters {
   formatWeek: (weekStart: string) => string;
   /** "March 2027". */
   formatMonth: (monthStart: string) => string;
+  /** "+8", "0" or "−7.5". */
+  formatSignedNumber: (value: number) => string;
   /** "+8 h", "0 h" or "−7.5 h". */
   formatBalance: (hours: number) => string;
 }
@@ -67,6 +69,10 @@ export function createShiftFormatters(
     return t("shifts.day", { weekday: formatWeekday(period), date });
   }
 
+  function formatSignedNumber(value: number): string {
+    return `${SIGNS[Math.sign(value)] ?? ""}${formatNumber(Math.abs(value))}`;
+  }
+
   return {
     formatTimeRange,
     formatWeekday,
@@ -74,8 +80,8 @@ export function createShiftFormatters(
     formatShift: (period) => joinDetails(formatShiftDay(period), formatTimeRange(period)),
     formatHours: (hours) => t("shifts.hours", { hours: formatNumber(hours) }),
     formatMonth: (monthStart) => formatDate(monthStart, "LLLL yyyy"),
-    formatBalance: (hours) =>
-      `${SIGNS[Math.sign(hours)] ?? ""}${t("shifts.hours", { hours: formatNumber(Math.abs(hours)) })}`,
+    formatSignedNumber,
+    formatBalance: (hours) => t("shifts.hours", { hours: formatSignedNumber(hours) }),
     formatWeek: (weekStart) => formatDateRange(weekStart, addLocalDays(weekStart, 6)),
   };
 }

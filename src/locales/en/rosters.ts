@@ -6,6 +6,8 @@ export const rosters = {
   noShift: "No shift",
   holiday: "Public holiday",
   month: {
+    start: "Plan by the month",
+    startDescription: "People by days, day-off wishes and a list to print",
     create: "Create the month's shifts",
     fill: "Fill",
     setUp: "Set up shift types",
@@ -19,7 +21,10 @@ export const rosters = {
   legend: {
     title: "What the signs mean",
     hours: "A number is the shift's hours. Under a name: hours above or below the required.",
-    external: "In another department",
+    overview:
+      "Zoomed out, shifts of equal length show their starting hour. Tap anywhere to zoom in there.",
+    openSlots: "People still needed",
+    external: "Other department, or handed over",
     pendingLeave: "Leave awaiting approval",
     icons: {
       star: "Shift leader",
@@ -31,12 +36,11 @@ export const rosters = {
     },
   },
   grid: {
-    people_one: "{{count}} person",
-    people_other: "{{count}} people",
-    openSlots: "Open places",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
     lacksQualification: "A qualification is missing",
     missing: "{{count}} more with {{name}}",
-    external: "{{times}} in another department",
+    external: "{{times}} in another department, or handed over",
     codes: {
       annual: "AL",
       sick: "SL",
@@ -84,6 +88,7 @@ export const rosters = {
     confirm: "Yes, discard",
   },
   export: {
+    action: "Print",
     title: "Print or export",
     description: "A PDF for the wall, or a spreadsheet",
     fileName: "duty roster",

@@ -8,6 +8,8 @@ export const rosters: typeof en.rosters = {
   noShift: "Vardiya yok",
   holiday: "Resmî tatil",
   month: {
+    start: "Aylık planla",
+    startDescription: "Kişi ve gün tablosu, boş gün istekleri, nöbet listesi",
     create: "Ayın vardiyalarını oluştur",
     fill: "Doldur",
     setUp: "Vardiya türlerini tanımla",
@@ -21,7 +23,10 @@ export const rosters: typeof en.rosters = {
   legend: {
     title: "İşaretlerin anlamı",
     hours: "Sayı, vardiyanın kaç saat sürdüğüdür. Adın altında fazla ya da eksik saat yazar.",
-    external: "Başka birimde",
+    overview:
+      "Uzak görünümde, süresi aynı olan vardiyalar başlangıç saatiyle yazılır. Dokunduğunuz yer yakınlaşır.",
+    openSlots: "Eksik kişi",
+    external: "Başka birimde veya devredildi",
     pendingLeave: "Onay bekleyen izin",
     icons: {
       star: "Vardiya sorumlusu",
@@ -33,12 +38,11 @@ export const rosters: typeof en.rosters = {
     },
   },
   grid: {
-    people_one: "{{count}} kişi",
-    people_other: "{{count}} kişi",
-    openSlots: "Eksik kişi",
+    zoomIn: "Yakınlaştır",
+    zoomOut: "Uzaklaştır",
     lacksQualification: "Sertifikalı kişi eksik",
     missing: "{{name}}: {{count}} eksik",
-    external: "Başka birimde {{times}}",
+    external: "{{times}}: başka birimde veya devredildi",
     codes: {
       annual: "Yİ",
       sick: "R",
@@ -86,6 +90,7 @@ export const rosters: typeof en.rosters = {
     confirm: "Evet, vazgeç",
   },
   export: {
+    action: "Yazdır",
     title: "Yazdır veya dışa aktar",
     description: "Pano için PDF ya da Excel tablosu",
     fileName: "nöbet listesi",

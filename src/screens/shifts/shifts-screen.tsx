@@ -10,10 +10,10 @@ import { OwnShiftList } from "@/components/shifts/own-shift-list";
 import { ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { WeekPlanner } from "@/components/shifts/week-planner";
 import { TabScreen } from "@/components/ui/screen";
+import { useUsesMonths } from "@/hooks/shifts/use-shift-types";
 import { useToday } from "@/hooks/use-now";
 import { parseShiftViewParams, type ShiftViewParams } from "@/lib/shifts/shift-view";
 import { useDirectory } from "@/providers/directory-provider";
-import { updateSettings, useSettingsStore } from "@/stores/settings-store";
 
 export function ShiftsScreen({
   route,
@@ -21,22 +21,27 @@ export function ShiftsScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const directory = useDirectory();
-  const plannerView = useSettingsStore((state) => state.plannerView);
-  const params = parseShiftViewParams(
-    { view: plannerView, ...route.params },
-    directory,
-    useToday(),
+  const linkParams = parseShiftViewParams(route.params, directory, useToday());
+  const usesMonths = useUsesMonths(
+    directory.isManagerOrAdmin ? linkParams.departmentId : undefined,
   );
+  const params: ShiftViewParams =
+    usesMonths && !route.params?.view ? { ...linkParams, view: "month" } : linkParams;
   const isOwnView = params.view === "mine";
 
+  // The view is set too, so that it stays when another department is chosen.
   function changeParams(changes: Partial<ShiftViewParams>): void {
-    if (changes.view && changes.view !== "mine") updateSettings({ plannerView: changes.view });
-    navigation.dispatch(CommonActions.setParams(changes));
+    navigation.dispatch(CommonActions.setParams({ view: params.view, ...changes }));
   }
 
   if (params.view === "month" && params.departmentId)
     return (
-      <MonthPlanner departmentId={params.departmentId} params={params} onChange={changeParams} />
+      <MonthPlanner
+        key={params.departmentId}
+        departmentId={params.departmentId}
+        params={params}
+        onChange={changeParams}
+      />
     );
   if (!isOwnView && params.departmentId)
     return (

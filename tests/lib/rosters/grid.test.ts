@@ -110,6 +110,29 @@ test("an assignment changes the row of that person only", () => {
   ]);
 });
 
+const SMALL_PHONE = { width: 360, height: 640, fontScale: 1 };
+
+test("a small phone's cells are touch targets", () => {
+  expect(getMonthGridLayout(SMALL_PHONE, 35, false)).toMatchObject({
+    cellWidth: 44,
+    rowHeight: 44,
+  });
+});
+
+test("a small phone's overview shows two weeks", () => {
+  const { nameWidth, cellWidth } = getMonthGridLayout(SMALL_PHONE, 35, true);
+
+  expect((SMALL_PHONE.width - nameWidth) / cellWidth).toBe(14);
+});
+
+test("a tall window's overview has at most 32 rows", () => {
+  expect(getMonthGridLayout({ width: 1024, height: 1344, fontScale: 1 }, 35, true).rowHeight).toBe(
+    42,
+  );
+});
+
 test("a tablet shows the whole month without scrolling", () => {
-  expect(getMonthGridLayout(1140, 35, 1).contentWidth).toBe(1140);
+  const tablet = { width: 1180, height: 820, fontScale: 1 };
+
+  expect(getMonthGridLayout(tablet, 34, false).contentWidth).toBe(1180);
 });
