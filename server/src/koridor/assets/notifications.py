@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from koridor.assets.models import Asset, AssetStatus
 from koridor.assets.notification_kinds import AssetNotification
@@ -8,6 +8,7 @@ from koridor.assets.schemas import AssetLabel
 from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
+from koridor.core.prepared_query import PreparedQuery
 from koridor.directory.models import Department, DepartmentManager
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_active_manager_ids
@@ -18,6 +19,14 @@ KINDS_BY_STATUS = {
     AssetStatus.OUT_OF_USE: AssetNotification.ASSET_OUT_OF_USE,
     AssetStatus.RETIRED: AssetNotification.ASSET_RETIRED,
 }
+SELECT_RESPONSIBLE_MANAGER_IDS = PreparedQuery(
+    select(DepartmentManager.staff_id)
+    .join(Department, Department.id == DepartmentManager.department_id)
+    .join(Staff, Staff.id == DepartmentManager.staff_id)
+    .where(Department.facility_id == bindparam("facility_id"))
+    .where(~Department.is_archived, Staff.is_active)
+    .where(Department.is_maintenance | (Department.id == bindparam("department_id")))
+)
 
 
 async def notify_status_change(session: Session, asset: AssetLabel, *, actor: Actor) -> None:
@@ -55,11 +64,7 @@ async def list_responsible_manager_ids(
     session: Session, *, facility_id: UUID, department_id: UUID
 ) -> set[UUID]:
     """Return the active managers of the department and of the maintenance departments."""
-    statement = (
-        select(DepartmentManager.staff_id)
-        .join(Department, Department.id == DepartmentManager.department_id)
-        .join(Staff, Staff.id == DepartmentManager.staff_id)
-        .where(Department.facility_id == facility_id, ~Department.is_archived, Staff.is_active)
-        .where(Department.is_maintenance | (Department.id == department_id))
+    rows = await session.fetch_rows(
+        SELECT_RESPONSIBLE_MANAGER_IDS, facility_id=facility_id, department_id=department_id
     )
-    return set(await session.scalars(statement))
+    return {row["staff_id"] for row in rows}

@@ -29,5 +29,5 @@ async def escalate_unclaimed_tickets(context: AppContext, *, now: datetime | Non
             if await session.scalar(statement.filter_by(id=ticket_id)):
                 ticket.escalated_at = now
                 increment_ticket_version(ticket, ticket.updated_at)
-                await publish_ticket(session, ticket, events=[])
+                await publish_ticket(session, ticket)
                 await notify_unclaimed(session, ticket)

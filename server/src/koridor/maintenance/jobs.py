@@ -11,7 +11,7 @@ from koridor.core.database import Session
 from koridor.core.transactions import begin_owner_transaction
 from koridor.directory.models import Facility
 from koridor.maintenance.events import list_reader_rooms, publish_ticket
-from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEvent, TicketEventKind
+from koridor.maintenance.models import MaintenancePlan, Ticket, TicketEventKind
 from koridor.maintenance.notification_kinds import TicketNotification
 from koridor.maintenance.notifications import notify_responders
 from koridor.maintenance.recurrence import get_first_due_date
@@ -59,15 +59,14 @@ async def process_plan(context: AppContext, *, plan_id: UUID, now: datetime) -> 
 async def create_planned_ticket(session: Session, plan: MaintenancePlan, now: datetime) -> None:
     ticket = build_planned_ticket(plan, due_date=plan.next_due, created_at=now)
     session.add(ticket)
-    event = TicketEvent(
-        id=uuid4(),
-        facility_id=ticket.facility_id,
-        ticket_id=ticket.id,
-        kind=TicketEventKind.CREATE,
-        payload={},
-        at=now,
-    )
-    await publish_ticket(session, ticket, events=[event])
+    event: dict[str, object] = {
+        "actor_id": None,
+        "outbox_item_id": None,
+        "kind": TicketEventKind.CREATE,
+        "payload": {},
+        "at": now,
+    }
+    await publish_ticket(session, ticket, event)
     await notify_responders(session, ticket, TicketNotification.TICKET_PLANNED, actor_id=None)
 
 

@@ -59,9 +59,8 @@ async def create_ticket(session: Session, *, actor: Actor, item: TicketCreateIte
     )
     session.add(ticket)
     await session.flush()
-    await attach_photos(
-        session, ticket, item.payload.photo_file_ids, actor=actor, taken_at=item.updated_at
-    )
+    if file_ids := item.payload.photo_file_ids:
+        await attach_photos(session, ticket, file_ids, actor=actor, taken_at=item.updated_at)
     payload = TicketEventPayload()
     if item.payload.is_asset_out_of_use and ticket.asset_id is not None:
         payload.is_asset_in_use = False
@@ -102,7 +101,7 @@ async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateIte
             session, ticket, TicketEventKind.EDIT, payload, actor=actor, item=item
         )
     else:
-        change = await publish_ticket(session, ticket, events=[])
+        change = await publish_ticket(session, ticket)
     # Former readers get no record; their refetch drops the ticket if it is now hidden from them.
     former_rooms = previous_rooms - list_reader_rooms(ticket)
     invalidate_queries(session, QueryTopic.TICKETS, rooms=former_rooms)

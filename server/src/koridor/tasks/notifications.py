@@ -2,7 +2,6 @@
 to it, or had until this change.
 """
 
-from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from koridor.core.actor import Actor, Role
 from koridor.core.database import Session
 from koridor.core.mailer import MailPriority
 from koridor.core.notification_kinds import NotificationKind
+from koridor.core.prepared_query import PreparedQuery
 from koridor.directory.models import DepartmentManager, TeamMember
 from koridor.directory.staff_models import Staff, StaffRole
 from koridor.notifications.service import send_notification
@@ -24,9 +24,17 @@ KINDS_BY_STATUS = {
     TaskStatus.DONE: TaskNotification.TASK_COMPLETED,
     TaskStatus.CANCELLED: TaskNotification.TASK_CANCELLED,
 }
-SELECT_MANAGER_AND_CREATOR_IDS = union(
-    select(DepartmentManager.staff_id).filter_by(department_id=bindparam("department_id")),
-    select(StaffRole.staff_id).filter_by(staff_id=bindparam("creator_id"), role=Role.ADMIN),
+SELECT_MANAGER_AND_CREATOR_IDS = PreparedQuery(
+    union(
+        select(DepartmentManager.staff_id).filter_by(department_id=bindparam("department_id")),
+        select(StaffRole.staff_id).filter_by(staff_id=bindparam("creator_id"), role=Role.ADMIN),
+    )
+)
+SELECT_TEAM_MEMBER_IDS = PreparedQuery(
+    select(TeamMember.staff_id)
+    .join(Staff, Staff.id == TeamMember.staff_id)
+    .where(TeamMember.team_id == bindparam("team_id"))
+    .where(Staff.department_id == bindparam("department_id"))
 )
 
 
@@ -71,7 +79,7 @@ async def notify_edit(
     send(kind=TaskNotification.TASK_EDIT_REPLACED, recipient_ids=replaced_author_ids)
     if "department_id" in changed_fields:
         manager_ids = await list_manager_and_creator_ids(session, task)
-        send(kind=TaskNotification.TASK_MOVED, recipient_ids=set(manager_ids) - holder_ids)
+        send(kind=TaskNotification.TASK_MOVED, recipient_ids=manager_ids - holder_ids)
 
 
 async def notify_status_change(
@@ -114,15 +122,15 @@ async def list_holder_ids(session: Session, task: Task) -> set[UUID]:
         return {task.assignee_id}
     if task.team_id is None:
         return set()
-    statement = (
-        select(Staff.id)
-        .join(TeamMember, TeamMember.staff_id == Staff.id)
-        .where(TeamMember.team_id == task.team_id, Staff.department_id == task.department_id)
+    rows = await session.fetch_rows(
+        SELECT_TEAM_MEMBER_IDS, team_id=task.team_id, department_id=task.department_id
     )
-    return set(await session.scalars(statement))
+    return {row["staff_id"] for row in rows}
 
 
-async def list_manager_and_creator_ids(session: Session, task: Task) -> Sequence[UUID]:
+async def list_manager_and_creator_ids(session: Session, task: Task) -> set[UUID]:
     """Return the managers of the task's department, and its creator if that is an admin."""
-    parameters = {"department_id": task.department_id, "creator_id": task.created_by}
-    return (await session.scalars(SELECT_MANAGER_AND_CREATOR_IDS, parameters)).all()
+    rows = await session.fetch_rows(
+        SELECT_MANAGER_AND_CREATOR_IDS, department_id=task.department_id, creator_id=task.created_by
+    )
+    return {row["staff_id"] for row in rows}
