@@ -55,9 +55,9 @@ export function buildWeek(
     recentTimes: [],
     minRestHours: 11,
     availability: [
-      { staffId: "nurse", maxHoursIn7Days: 40, unavailableRanges: nurseRanges },
-      { staffId: "colleague", maxHoursIn7Days: 72, unavailableRanges: [] },
-      { staffId: "manager", maxHoursIn7Days: 72, unavailableRanges: [] },
+      { staffId: "nurse", maxHoursIn7Days: 40, unavailableRanges: nurseRanges, workedShifts: [] },
+      { staffId: "colleague", maxHoursIn7Days: 72, unavailableRanges: [], workedShifts: [] },
+      { staffId: "manager", maxHoursIn7Days: 72, unavailableRanges: [], workedShifts: [] },
     ],
   };
 }

@@ -1,4 +1,4 @@
-"""Cover and leave."""
+"""Worked hours in the scheduling rules, and a faster duty board."""
 
 from migrations.sql_script import execute_sql_script
 

@@ -118,6 +118,17 @@ async def test_staff_read_their_departments_published_month(
     assert shift["assignments"] == [{"staffId": colleague.id, "role": "leader"}]
 
 
+async def test_the_shared_month_runs_to_the_end_of_its_last_week(hospital, admin, manager, nurse):
+    week = Week(manager, hospital.department_id, MONDAY + timedelta(weeks=4))
+    shift_id = await week.create_shift("Sun 08:00-16:00", leader=nurse)
+    await week.publish_shifts(admin)
+
+    query = {"departmentId": hospital.department_id, "month": MONDAY.isoformat()}
+    shifts = await manager.get_json("/shared-roster", **query)
+
+    assert [shift["id"] for shift in shifts] == [shift_id]
+
+
 async def test_another_departments_month_stays_hidden(
     admin, other_department_nurse, get_shared_month
 ):

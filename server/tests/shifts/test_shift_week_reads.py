@@ -70,7 +70,12 @@ async def test_availability_query_covers_the_own_facility_only(
     entries = await manager.get_json("/shift-weeks/availability", staffIds=staff_ids, **week.key)
 
     assert entries == [
-        {"staffId": other_department_nurse.id, "maxHoursIn7Days": 72, "unavailableRanges": []}
+        {
+            "staffId": other_department_nurse.id,
+            "maxHoursIn7Days": 72,
+            "unavailableRanges": [],
+            "workedShifts": [],
+        }
     ]
 
 

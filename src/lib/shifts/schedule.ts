@@ -5,6 +5,7 @@ import type {
   ShiftWeekRead,
   UnavailableRange,
 } from "@/api/generated/api.schemas";
+import { indexById } from "@/lib/collections";
 import { getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 import { getDurationHours, isNightShift, isWeekend, mergePeriods } from "@/lib/shifts/periods";
@@ -18,6 +19,7 @@ export interface Schedule {
   minRestHours: number;
   /** Infinite while the schedule of a person from another department is not known. */
   maxHoursIn7Days: number;
+  /** After a handover or a correction, a shift has the period that this person worked. */
   planShifts: ShiftRead[];
   /** Shifts of other weeks and departments. A draft and its published copy may overlap. */
   externalShifts: UnavailableRange[];
@@ -39,12 +41,15 @@ export function isAssigned(shift: ShiftRead, staffId: string): boolean {
 export function buildSchedule(plan: ShiftPlan, staffId: string, timeZone: string): Schedule {
   const availability = plan.availability.find((entry) => entry.staffId === staffId);
   const ranges = availability?.unavailableRanges ?? [];
+  const workedShifts = indexById(availability?.workedShifts ?? []);
   return {
     staffId,
     timeZone,
     minRestHours: plan.minRestHours,
     maxHoursIn7Days: availability?.maxHoursIn7Days ?? Infinity,
-    planShifts: plan.shifts.filter((shift) => isAssigned(shift, staffId)),
+    planShifts: plan.shifts
+      .filter((shift) => isAssigned(shift, staffId))
+      .map((shift) => ({ ...shift, ...workedShifts.get(shift.id) })),
     externalShifts: ranges.filter(({ kind }) => kind === "shift"),
     ranges: ranges.filter(({ kind }) => kind !== "shift"),
   };

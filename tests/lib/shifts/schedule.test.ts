@@ -36,6 +36,14 @@ test("the draft and published copies of an external shift count once", () => {
   expect(getNurseWorkload([], ranges).hours).toBe(9);
 });
 
+test("a shift that was taken over midway counts from the handover", () => {
+  const shift = buildShift(0, "08-08", "nurse");
+  const week = buildWeek([shift]);
+  week.availability[0]!.workedShifts = [{ id: shift.id, ...buildTestPeriod(1, "02-08") }];
+
+  expect(getWorkload(buildSchedule(week, "nurse", TIME_ZONE), "2027-01-11").hours).toBe(6);
+});
+
 test("free candidates with the fewest hours come first, and an overlap last", () => {
   const shift = buildShift(0, "08-16");
   const week = buildWeek([

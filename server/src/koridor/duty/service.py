@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from dateutil.relativedelta import relativedelta
-from sqlalchemy import delete, func, select, text
+from sqlalchemy import bindparam, delete, select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from koridor.audit.models import AuditAction
@@ -11,57 +10,65 @@ from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
-from koridor.core.local_time import get_day_start, get_month_start
+from koridor.core.local_time import get_dates_range, get_month_start
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.records import get_record
 from koridor.core.rows import parse_rows
 from koridor.directory.models import Department
 from koridor.directory.queries import get_facility
 from koridor.duty.models import DepartmentPhone, DutySettings
 from koridor.duty.schemas import (
-    DepartmentPhoneRead,
     DutyBoard,
-    DutyShift,
     SharedRosterQuery,
 )
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
 from koridor.realtime.schemas import QueryTopic
+from koridor.rosters.months import get_planning_end
 from koridor.shifts.models import PublishedAssignment, PublishedShift
 from koridor.shifts.queries import build_members_column
 from koridor.shifts.schemas import ShiftRead
 
+SELECT_IS_SHARED = PreparedQuery(text("SELECT is_roster_shared()"))
+SELECT_DUTY_SHIFTS = PreparedQuery(text("SELECT * FROM list_duty_shifts()"))
+SELECT_PHONES = PreparedQuery(
+    select(DepartmentPhone.department_id, DepartmentPhone.phone).filter_by(
+        facility_id=bindparam("facility_id")
+    )
+)
+
 
 async def is_roster_shared(session: Session) -> bool:
-    return bool(await session.scalar(select(func.is_roster_shared())))
+    return bool(await session.fetch_value(SELECT_IS_SHARED))
 
 
 async def get_duty_board(session: Session, *, actor: Actor) -> DutyBoard:
-    shifts = await session.execute(text("SELECT * FROM list_duty_shifts()"))
-    phones = await session.scalars(select(DepartmentPhone).filter_by(facility_id=actor.facility_id))
     return DutyBoard(
         generated_at=get_current_time(),
         is_roster_shared=await is_roster_shared(session),
-        shifts=parse_rows(DutyShift, shifts),
-        phones=[DepartmentPhoneRead.model_validate(phone) for phone in phones],
+        shifts=await session.fetch_rows(SELECT_DUTY_SHIFTS),
+        phones=await session.fetch_rows(SELECT_PHONES, facility_id=actor.facility_id),
     )
 
 
 async def list_shared_shifts(
     session: Session, *, actor: Actor, query: SharedRosterQuery
 ) -> list[ShiftRead]:
+    """Like the planner's month, it runs to the Sunday of its last week."""
     if query.department_id != actor.department_id or not await is_roster_shared(session):
         actor.require_manager_of(query.department_id)
     await get_record(session, Department, query.department_id)
     time_zone = (await get_facility(session, actor=actor)).zone_info
     month_start = get_month_start(query.month)
+    period = get_dates_range(month_start, get_planning_end(month_start), time_zone)
     shift = PublishedShift
     rows = await session.execute(
         select(shift.id, shift.start_at, shift.end_at, shift.location, shift.headcount)
         .add_columns(shift.shift_type_id, build_members_column(PublishedShift, PublishedAssignment))
         .where(
             shift.department_id == query.department_id,
-            shift.start_at >= get_day_start(month_start, time_zone),
-            shift.start_at < get_day_start(month_start + relativedelta(months=1), time_zone),
+            shift.start_at >= period.start_at,
+            shift.start_at < period.end_at,
         )
         .order_by(shift.start_at, shift.end_at, shift.id)
     )

@@ -10,6 +10,7 @@ from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_HOUR
 from koridor.core.periods import Period
+from koridor.core.prepared_query import PreparedQuery
 from koridor.core.records import acquire_advisory_lock
 from koridor.directory.models import Facility
 from koridor.directory.queries import get_facility
@@ -17,20 +18,34 @@ from koridor.shifts.models import ShiftWeek
 from koridor.shifts.periods import get_week_range
 from koridor.shifts.rule_models import DEFAULT_MAX_HOURS_IN_7_DAYS
 from koridor.shifts.rules import ScheduledShift, StaffSchedule, find_range_conflicts
-from koridor.shifts.schemas import StaffAvailability, UnavailabilityKind, UnavailableRange
+from koridor.shifts.schemas import (
+    StaffAvailability,
+    UnavailabilityKind,
+    UnavailableRange,
+    WorkedShift,
+)
 
 # The hour limit reaches six dates to each side, which is further than any rest period.
 RULE_MARGIN = timedelta(days=7)
 
-SELECT_COMMITMENTS = text("""
-    SELECT * FROM list_commitments_as_manager(:staff_ids, :range_start, :range_end, :time_zone)
-    UNION ALL
-    SELECT * FROM list_commitments(:staff_ids, :range_start, :range_end, :time_zone)
-    WHERE (SELECT coalesce(cardinality(get_managed_department_ids()), 0) = 0)
+SELECT_COMMITMENTS = PreparedQuery(
+    text("""
+    SELECT * FROM (
+        SELECT * FROM list_commitments_as_manager(:staff_ids, :range_start, :range_end, :time_zone)
+        UNION ALL
+        SELECT * FROM list_commitments(:staff_ids, :range_start, :range_end, :time_zone)
+        WHERE (SELECT coalesce(cardinality(get_managed_department_ids()), 0) = 0)
+    ) commitments
+    WHERE shift_id IS NULL OR CASE
+        WHEN is_published THEN NOT (is_assigned AND week_id = ANY (:edited_week_ids))
+        ELSE :includes_drafts
+    END
     ORDER BY start_at, end_at
 """)
+)
 # Entitlements have the same readers as leave, restrictions and day-off requests.
-SELECT_LIMITS = text("""
+SELECT_LIMITS = PreparedQuery(
+    text("""
     SELECT staff.id, max_hours_in_7_days, staff_entitlements.staff_id IS NULL AS is_masked
     FROM staff
     LEFT JOIN roster_settings USING (department_id)
@@ -38,6 +53,7 @@ SELECT_LIMITS = text("""
     WHERE staff.id = ANY (:staff_ids)
     ORDER BY staff.id
 """)
+)
 
 
 async def load_schedules(
@@ -47,38 +63,45 @@ async def load_schedules(
     staff_ids: Collection[UUID],
     period: Period,
     edited_week_ids: Collection[UUID] = (),
+    includes_drafts: bool = True,
 ) -> dict[UUID, StaffSchedule]:
     """Load what the rules need for shifts that start in `period`.
 
     The published copies of `edited_week_ids` are omitted, because their working copies will replace
-    them. A caller who manages no department gets only the rows that row security shows.
+    them. A caller who manages no department gets only the rows that row security shows. A shift
+    with worked hours, as after a handover, has that person's period in place of the planned one.
     """
-    limits = await session.execute(SELECT_LIMITS, {"staff_ids": list(staff_ids)})
     schedules = {
-        staff_id: StaffSchedule(
-            staff_id=staff_id,
+        row["id"]: StaffSchedule(
+            staff_id=row["id"],
             time_zone=facility.zone_info,
             min_rest=timedelta(hours=facility.min_rest_hours),
-            max_duration_in_7_days=timedelta(hours=max_hours or DEFAULT_MAX_HOURS_IN_7_DAYS),
-            is_masked=is_masked,
+            max_duration_in_7_days=timedelta(
+                hours=row["max_hours_in_7_days"] or DEFAULT_MAX_HOURS_IN_7_DAYS
+            ),
+            is_masked=row["is_masked"],
         )
-        for staff_id, max_hours, is_masked in limits
+        for row in await session.fetch_rows(SELECT_LIMITS, staff_ids=list(staff_ids))
     }
-    parameters = {
-        "staff_ids": list(schedules),
-        "range_start": period.start_at - RULE_MARGIN,
-        "range_end": period.end_at + RULE_MARGIN,
-        "time_zone": facility.time_zone,
-    }
-    rows = await session.execute(SELECT_COMMITMENTS, parameters)
-    for staff_id, kind, start_at, end_at, shift_id, week_id, is_published in rows:
-        schedule = schedules[staff_id]
+    for row in await session.fetch_rows(
+        SELECT_COMMITMENTS,
+        staff_ids=list(schedules),
+        range_start=period.start_at - RULE_MARGIN,
+        range_end=period.end_at + RULE_MARGIN,
+        time_zone=facility.time_zone,
+        edited_week_ids=list(edited_week_ids),
+        includes_drafts=includes_drafts,
+    ):
+        schedule, kind, shift_id = (
+            schedules[row.pop("staff_id")],
+            row.pop("kind"),
+            row.pop("shift_id"),
+        )
         if shift_id is None:
+            start_at, end_at = row["start_at"], row["end_at"]
             schedule.ranges.append(UnavailableRange(start_at=start_at, end_at=end_at, kind=kind))
-        elif not (is_published and week_id in edited_week_ids):
-            schedule.shifts.append(
-                ScheduledShift(shift_id, start_at, end_at, week_id, is_published)
-            )
+        else:
+            schedule.shifts.append(ScheduledShift(id=shift_id, **row))
     return schedules
 
 
@@ -119,18 +142,23 @@ def list_availability(
 def describe_schedule(
     schedule: StaffSchedule, week_ids: Collection[UUID], chosen_shifts: Collection[Period]
 ) -> StaffAvailability:
+    held_shifts, other_shifts = [], []
+    for shift in schedule.shifts:
+        if shift.is_assigned and shift.week_id in week_ids:
+            held_shifts.append(shift)
+        else:
+            other_shifts.append(shift)
     ranges = schedule.ranges
     if schedule.is_masked:
-        held_shifts = [shift for shift in schedule.shifts if shift.week_id in week_ids]
         ranges = build_ranges(
             UnavailabilityKind.UNAVAILABLE,
             (s for s in (*held_shifts, *chosen_shifts) if find_range_conflicts(schedule, s)),
         )
-    other_shifts = (shift for shift in schedule.shifts if shift.week_id not in week_ids)
     return StaffAvailability(
         staff_id=schedule.staff_id,
         max_hours_in_7_days=schedule.max_duration_in_7_days // ONE_HOUR,
         unavailable_ranges=build_ranges(UnavailabilityKind.SHIFT, other_shifts) + ranges,
+        worked_shifts=[WorkedShift.model_validate(s) for s in held_shifts if s.has_worked_hours],
     )
 
 

@@ -58,9 +58,10 @@ class ScheduledShift:
     id: UUID
     start_at: datetime
     end_at: datetime
-    # Both describe the stored copy that the shift was loaded from.
+    # The rest describe the stored copy that the shift was loaded from.
     week_id: UUID | None = None
     is_published: bool = False
+    department_id: UUID | None = None
     # If True, the period is the one on the timesheet, from a handover or a correction.
     has_worked_hours: bool = False
     # False for the part that the person worked before handing the shift over.

@@ -95,11 +95,20 @@ class UnavailableRange(ApiModel):
     kind: UnavailabilityKind
 
 
+class WorkedShift(ApiModel):
+    id: UUID
+    start_at: datetime
+    end_at: datetime
+
+
 class StaffAvailability(ApiModel):
     staff_id: UUID
     max_hours_in_7_days: int
     unavailable_ranges: list[UnavailableRange] = Field(
         description="Includes the shifts of other weeks and departments."
+    )
+    worked_shifts: list[WorkedShift] = Field(
+        default=[], description="The person's own period in a shift that was divided or corrected."
     )
 
 
