@@ -1,6 +1,11 @@
+import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
+
 import { DEMO_USERS, test } from "./fixtures";
 import { publishCurrentShift, publishNurseShift, requestCover } from "../support/cover";
+import { TODAY } from "../support/dates";
 import type { Hospital } from "../support/hospital";
+import { requestLeave } from "../support/leave";
+import { createWeek, publishWeek } from "../support/shifts";
 
 const REQUEST_CARD = "cover-request-card";
 
@@ -49,13 +54,30 @@ test("sick call", async ({ hospital, openPhone, captureScreen, t }) => {
   await inviteNurses(hospital);
   await publishCurrentShift(hospital);
   const phone = await openPhone(hospital.manager, `/sick-call/${hospital.nurse.id}`);
-  await phone.getText(t("cover.sick.hitShifts")).waitFor();
+  await phone.getText(t("cover.sick.affectedShifts")).waitFor();
   await captureScreen(phone, "cover/sick-call");
   await phone.pressButton(t("cover.sick.recordAndAsk"));
   await phone.page.getByTestId("cover-candidates").waitFor();
   await captureScreen(phone, "cover/sick-call-opened");
   await phone.openLink("/");
   await captureScreen(phone, "duty/home");
+});
+
+test("cover for leave", async ({ hospital, openPhone, captureScreen, t }) => {
+  await inviteNurses(hospital);
+  const weekStart = addLocalDays(getWeekStart(TODAY), 7);
+  const shifts = [0, 2].map((day) => ({ day, leader: hospital.nurse }));
+  await publishWeek(hospital, await createWeek(hospital, shifts, { weekStart }));
+  const period = { startDate: weekStart, endDate: addLocalDays(weekStart, 4) };
+  const requestId = await requestLeave(hospital.nurse, period);
+  const phone = await openPhone(hospital.manager, `/leave/${requestId}`);
+  await phone.pressButton(t("leave.decisions.approve.action"));
+  await captureScreen(phone, "cover/leave-approval");
+  await phone.pressButton(t("leave.decisions.approve.confirm"));
+  await phone.getText(t("cover.states.open")).first().waitFor();
+  await captureScreen(phone, "cover/leave-opened");
+  await phone.pressButton(t("leave.decisions.cancel.action"));
+  await captureScreen(phone, "cover/leave-cancellation");
 });
 
 test("handover", async ({ hospital, openPhone, captureScreen, t }) => {

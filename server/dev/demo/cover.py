@@ -36,7 +36,7 @@ async def seed_cover(session: Session, hospital: DemoHospital) -> None:
         key=lambda request: (
             len(offer_ids[request]) >= len(OFFER_AGES),
             schedules.is_feasible(request, nurse_id, None),
-            bool(schedules.list_return_shifts(request, nurse_id)),
+            any(schedules.find_return_shifts(request, nurse_id)),
         ),
     )
     request.created_at = hospital.now - timedelta(hours=3)

@@ -30,6 +30,15 @@ async def shift_id(week, admin, nurse):
 
 
 @pytest.fixture
+async def shift_ids(week, admin, nurse):
+    """Published shifts of the nurse's on Monday, Wednesday and Sunday."""
+    days = ("Mon", "Wed", "Sun")
+    shift_ids = [await week.create_shift(f"{day} 08:00-16:00", leader=nurse) for day in days]
+    await week.publish_shifts(admin)
+    return shift_ids
+
+
+@pytest.fixture
 async def return_shift_id(week, admin, colleague):
     """A published shift that the colleague leads, in the following week."""
     next_week = week.get_next_week()

@@ -10,7 +10,6 @@ from tests.support.cover import (
     list_published_roles,
     list_working_roles,
     offer_cover,
-    publish_current_shift,
 )
 from tests.support.leave import insert_leave
 from tests.support.shifts import MONDAY, Week
@@ -205,66 +204,3 @@ async def test_losing_the_only_holder_of_a_qualification_warns(
     [offer] = (await manager.get_json(path))["offers"]
 
     assert [warning["kind"] for warning in offer["warnings"]] == ["qualification"]
-
-
-@pytest.fixture
-async def started_request(hospital, admin, manager, nurse, colleague):
-    """The path of a request with an offer, and the start of its 24-hour shift."""
-    shift_id, start_at = await publish_current_shift(manager, admin, hospital.department_id, nurse)
-    path = await create_request(nurse, shift_id)
-    await offer_cover(path, colleague)
-    return path, start_at
-
-
-async def hand_over(manager, path, user, handover_at, *, has_worked=True):
-    handover = {"handoverAt": handover_at.isoformat(), "hasWorked": has_worked}
-    return await accept_with_warnings(manager, path, user, handover=handover)
-
-
-async def list_worked_hours(hospital, *users):
-    rows = await hospital.execute_owner_sql(
-        "SELECT staff_id, end_at - start_at FROM worked_hours WHERE facility_id = :id"
-        " ORDER BY recorded_at",
-        id=hospital.id,
-    )
-    hours = {str(staff_id): duration / timedelta(hours=1) for staff_id, duration in rows}
-    return [hours[user.id] for user in users]
-
-
-async def test_a_started_shift_needs_the_handover_time(manager, colleague, started_request):
-    response = await accept_with_warnings(manager, started_request[0], colleague)
-
-    assert response.json()["code"] == "cover_handover_required"
-
-
-@pytest.mark.parametrize("hours", [-1, 24])
-async def test_the_handover_is_within_the_shift(manager, colleague, started_request, hours):
-    path, start_at = started_request
-
-    response = await hand_over(manager, path, colleague, start_at + timedelta(hours=hours))
-
-    assert response.json()["code"] == "cover_handover_invalid"
-
-
-@pytest.mark.parametrize(("has_worked", "expected_hours"), [(True, [6, 18]), (False, [0, 18])])
-async def test_a_handover_divides_the_hours(
-    hospital, manager, nurse, colleague, started_request, has_worked, expected_hours
-):
-    path, start_at = started_request
-
-    await hand_over(manager, path, colleague, start_at + timedelta(hours=6), has_worked=has_worked)
-
-    assert await list_worked_hours(hospital, nurse, colleague) == expected_hours
-
-
-async def test_a_second_handover_counts_from_the_first(
-    hospital, manager, nurse, colleague, second_colleague, started_request
-):
-    path, start_at = started_request
-    await hand_over(manager, path, colleague, start_at + timedelta(hours=2))
-    second_path = await create_request(colleague, (await nurse.get_json(path))["shiftId"])
-    await offer_cover(second_path, second_colleague)
-
-    await hand_over(manager, second_path, second_colleague, start_at + timedelta(hours=10))
-
-    assert await list_worked_hours(hospital, nurse, colleague, second_colleague) == [2, 8, 14]

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.cover import create_request
+from tests.support.leave import decide_leave
 from tests.support.shifts import MONDAY, Week
 
 pytestmark = pytest.mark.usefixtures("leave_clock")
@@ -20,16 +21,7 @@ async def call_in_sick(manager, body):
     return [f"/cover-requests/{key}" for key in response.raise_for_status().json()["requestIds"]]
 
 
-@pytest.fixture
-async def shift_ids(week, admin, nurse):
-    """Two shifts of the nurse's within five days, and one after them."""
-    days = ("Mon", "Wed", "Sun")
-    shift_ids = [await week.create_shift(f"{day} 08:00-16:00", leader=nurse) for day in days]
-    await week.publish_shifts(admin)
-    return shift_ids
-
-
-async def test_a_sick_call_opens_cover_for_the_shifts_that_it_hits(manager, nurse, shift_ids):
+async def test_a_sick_call_opens_cover_for_the_shifts_on_its_days(manager, nurse, shift_ids):
     paths = await call_in_sick(manager, build_sick_call(nurse))
 
     assert [(await manager.get_json(path))["shiftId"] for path in paths] == shift_ids[:2]
@@ -78,3 +70,12 @@ async def test_another_departments_manager_learns_only_of_the_shift(
     assert entry["title"] == "2 January · 08:00–16:00"
     assert entry["body"].endswith(" is unavailable for this shift.")
     assert entry["path"] == f"shift-weeks/{other_week.id}"
+
+
+@pytest.mark.usefixtures("shift_ids")
+async def test_a_late_repeat_opens_nothing_for_cancelled_leave(manager, nurse):
+    body = build_sick_call(nurse)
+    await call_in_sick(manager, body)
+    await decide_leave(manager, body["id"], "cancel")
+
+    assert await call_in_sick(manager, body) == []

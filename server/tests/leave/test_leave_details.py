@@ -17,7 +17,7 @@ async def test_approver_sees_a_published_shift_once(
     hospital, admin, manager, nurse, pending_leave_id
 ):
     week = Week(manager, hospital.department_id, WEEK_START)
-    await week.create_shift("Tue 08:00-16:00", leader=nurse)
+    shift_id = await week.create_shift("Tue 08:00-16:00", leader=nurse)
     await week.publish_shifts(admin)
 
     assert (await get_detail(manager, pending_leave_id))["affectedShifts"] == [
@@ -27,6 +27,7 @@ async def test_approver_sees_a_published_shift_once(
             "departmentId": hospital.department_id,
             "weekId": week.id,
             "role": "leader",
+            "publishedShiftId": shift_id,
         }
     ]
 
@@ -61,6 +62,7 @@ async def test_approver_sees_only_the_times_of_a_shift_in_another_department(
             "departmentId": None,
             "weekId": None,
             "role": None,
+            "publishedShiftId": None,
         }
     ]
 

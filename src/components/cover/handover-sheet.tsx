@@ -28,13 +28,15 @@ function HandoverForm({ request, offer, onClose }: HandoverProps): ReactElement 
   const { formatHours } = useShiftFormatters();
   const getStaffName = useStaffName();
   const { approval } = useCoverActions(request.id);
-  const { startAt, endAt, createdAt, isHolderUnavailable } = request;
+  const { endAt, createdAt, isHolderUnavailable } = request;
+  // The requester may have taken this shift over during it.
+  const startAt = request.holderStartAt ?? request.startAt;
   const [time, setTime] = useState(getLocalTime(useNow(), timeZone));
   // Someone who called in sick before the shift did not come.
   const [hasWorked, setHasWorked] = useState(
     !isHolderUnavailable || Date.parse(createdAt) > Date.parse(startAt),
   );
-  const handoverAt = findHandoverInstant(request, time, timeZone);
+  const handoverAt = findHandoverInstant({ startAt, endAt }, time, timeZone);
   const name = getStaffName(request.staffId);
   const replacement = getStaffName(offer.staffId);
 

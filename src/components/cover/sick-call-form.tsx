@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { recordSickCall } from "@/api/generated/api";
-import type { SickCallResult, SickCallShift, SickLeaveCreate } from "@/api/generated/api.schemas";
+import type { OpenedCover, SickCallShift, SickLeaveCreate } from "@/api/generated/api.schemas";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -30,7 +30,7 @@ import { useIsOnline } from "@/stores/connection-store";
 
 const DAY_COUNTS = [1, 2, 3, 7];
 
-function HitShiftList({ shifts }: { shifts: SickCallShift[] }): ReactElement {
+function SickCallShiftList({ shifts }: { shifts: SickCallShift[] }): ReactElement {
   const { t } = useTranslation();
   const { getDepartment } = useDirectory();
   const { formatShift } = useShiftFormatters();
@@ -52,7 +52,7 @@ function HitShiftList({ shifts }: { shifts: SickCallShift[] }): ReactElement {
 
 interface SickCallFormProps {
   staffId: string;
-  onRecorded: (result: SickCallResult) => void;
+  onRecorded: (result: OpenedCover) => void;
 }
 
 export function SickCallForm({ staffId, onRecorded }: SickCallFormProps): ReactElement {
@@ -115,12 +115,12 @@ export function SickCallForm({ staffId, onRecorded }: SickCallFormProps): ReactE
             />
           </View>
         </View>
-        <SectionHeader title={t("cover.sick.hitShifts")} />
+        <SectionHeader title={t("cover.sick.affectedShifts")} />
         <SectionQueryState
           query={{ data, error, refetch }}
           skeleton={<ListSkeleton rowCount={1} />}
         >
-          {(shifts) => <HitShiftList shifts={shifts} />}
+          {(shifts) => <SickCallShiftList shifts={shifts} />}
         </SectionQueryState>
       </ScrollContent>
       <Footer>

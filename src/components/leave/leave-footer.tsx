@@ -13,7 +13,8 @@ import { useUserSession } from "@/providers/user-session-provider";
 export function LeaveFooter({
   request,
   canDecide,
-}: Pick<LeaveRequestDetail, "request" | "canDecide">): ReactElement {
+  affectedShifts,
+}: Pick<LeaveRequestDetail, "request" | "canDecide" | "affectedShifts">): ReactElement {
   const { t } = useTranslation();
   const isOwn = useUserSession().staffId === request.staffId;
   const withdrawLeave = useWithdrawLeave(request.id);
@@ -57,7 +58,12 @@ export function LeaveFooter({
         </Footer>
       )}
       <ShortenLeaveSheet {...shorteningSheet.props} request={request} />
-      <LeaveDecisionSheet {...sheet.props} request={request} kind={decisionKind} />
+      <LeaveDecisionSheet
+        {...sheet.props}
+        request={request}
+        affectedShifts={affectedShifts}
+        kind={decisionKind}
+      />
     </>
   );
 }

@@ -13,22 +13,22 @@ import { SectionHeader } from "@/components/ui/section-header";
 export function LeaveImpact({ detail }: { detail: LeaveRequestDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { affectedShifts, colleagueRequests, absences } = detail;
+  const { request, affectedShifts, colleagueRequests, absences } = detail;
 
   return (
     <>
       <SectionHeader title={t("leave.impact.shifts")} />
-      <AffectedShiftList shifts={affectedShifts} />
+      <AffectedShiftList request={request} affectedShifts={affectedShifts} />
       {colleagueRequests.length > 0 && (
         <>
           <SectionHeader title={t("leave.impact.colleagues")} />
           <Card isPadded={false}>
-            {colleagueRequests.map((request) => (
+            {colleagueRequests.map((other) => (
               <StaffLeaveRow
-                key={request.id}
-                request={request}
+                key={other.id}
+                request={other}
                 onPress={() =>
-                  navigation.dispatch(StackActions.push("LeaveRequest", { requestId: request.id }))
+                  navigation.dispatch(StackActions.push("LeaveRequest", { requestId: other.id }))
                 }
               />
             ))}

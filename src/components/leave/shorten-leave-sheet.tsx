@@ -30,7 +30,7 @@ export function ShortenLeaveSheet({
   });
   const saveShortening = useServerMutation(
     (values: LeaveShortening) => shortenLeave(request.id, values),
-    ["leave"],
+    ["leave", "cover"],
   );
   const submit = useFormSubmit(form, (values) => saveShortening(values).then(visibility.onClose));
 

@@ -51,7 +51,7 @@ export function useDecideLeave(
 ): (note: string) => Promise<LeaveRequestRead> {
   return useServerMutation(
     (note: string) => DECISION_REQUESTS[kind](requestId, { note }),
-    ["leave", "approvals"],
+    ["leave", "approvals", "cover"],
   );
 }
 

@@ -38,6 +38,11 @@ export const absenceSchema = z.object({
   reason: createTextSchema(API_LIMITS.AbsenceCreate.reason),
 });
 
+export const decisionSchema = z.object({
+  note: createTextSchema(API_LIMITS.LeaveDecision.note),
+  opensCover: z.boolean(),
+});
+
 const shorteningFieldsSchema = z.object({
   endDate: z.string(),
   note: createTextSchema(API_LIMITS.LeaveShortening.note),

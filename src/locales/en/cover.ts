@@ -169,7 +169,7 @@ export const cover = {
     days_other: "{{count}} days",
     firstDay: "First day",
     lastDay: "Last day",
-    hitShifts: "Shifts that need cover",
+    affectedShifts: "Shifts that need cover",
     noShifts: "No published shift in your units falls on these days.",
     record: "Record sick leave",
     recordAndAsk: "Record and find cover",

@@ -67,11 +67,18 @@ export const leave = {
   },
   impact: {
     shifts: "Shifts on these days",
-    shiftsHint: "Approval does not remove these shifts. The schedule flags them to be reassigned.",
+    draft: "Draft",
     noShifts: "No shift needs to be reassigned.",
     otherDepartment: "Another department",
     colleagues: "Also away in the department",
     absences: "Absences on these days",
+  },
+  cover: {
+    open_one: "Find cover for {{count}} shift",
+    open_other: "Find cover for {{count}} shifts",
+    hint: "Colleagues are asked, and are not told why.",
+    cancellation:
+      "The cover opened for this leave is cancelled too. Shifts that were handed over stay with the colleague.",
   },
   events: {
     shortened: "{{name}} shortened it; the last day was {{date}}",

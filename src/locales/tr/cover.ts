@@ -172,7 +172,7 @@ export const cover: typeof en.cover = {
     days_other: "{{count}} gün",
     firstDay: "İlk gün",
     lastDay: "Son gün",
-    hitShifts: "Boş kalacak vardiyalar",
+    affectedShifts: "Boş kalacak vardiyalar",
     noShifts: "Bu günlerde birimlerinizde yayınlanmış vardiyası yok.",
     record: "Raporu kaydet",
     recordAndAsk: "Kaydet ve yerine birini ara",

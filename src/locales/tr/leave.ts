@@ -69,12 +69,18 @@ export const leave: typeof en.leave = {
   },
   impact: {
     shifts: "Bu günlerdeki vardiyalar",
-    shiftsHint:
-      "Onay bu vardiyaları silmez. Yeniden atanmaları için haftalık planda işaretlenirler.",
+    draft: "Taslak",
     noShifts: "Yeniden atanacak vardiya yok.",
     otherDepartment: "Başka bir birim",
     colleagues: "Birimde aynı günlerdeki izinler",
     absences: "Bu günlerdeki devamsızlıklar",
+  },
+  cover: {
+    open_one: "{{count}} vardiya için yerine birini ara",
+    open_other: "{{count}} vardiya için yerine birini ara",
+    hint: "Birimdekilere sorulur; nedeni söylenmez.",
+    cancellation:
+      "Bu izin için açılan devir talepleri de iptal edilir. Devredilen vardiyalar devralanda kalır.",
   },
   events: {
     shortened: "{{name}} izni kısalttı; son gün {{date}} idi",

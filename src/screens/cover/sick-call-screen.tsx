@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { SickCallResult } from "@/api/generated/api.schemas";
+import type { OpenedCover } from "@/api/generated/api.schemas";
 import { CoverCandidateList } from "@/components/cover/cover-candidate-list";
 import { CoverRequestCard } from "@/components/cover/cover-request-card";
 import { SickCallForm } from "@/components/cover/sick-call-form";
@@ -21,7 +21,7 @@ import { useDirectory } from "@/providers/directory-provider";
 // Later shifts show their candidates once opened, which keeps a long leave to a few requests.
 const MAX_CANDIDATE_LIST_COUNT = 3;
 
-function OpenedCover({ requestIds }: SickCallResult): ReactElement {
+function OpenedRequests({ requestIds }: OpenedCover): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCoverRequests();
@@ -68,7 +68,7 @@ function OpenedCover({ requestIds }: SickCallResult): ReactElement {
 export function SickCallScreen({ route }: StaticScreenProps<{ staffId: string }>): ReactElement {
   const { t } = useTranslation();
   const directory = useDirectory();
-  const [result, setResult] = useState<SickCallResult>();
+  const [result, setResult] = useState<OpenedCover>();
   const staff = directory.getStaff(route.params.staffId);
   const title = t("cover.sick.title");
 
@@ -77,7 +77,7 @@ export function SickCallScreen({ route }: StaticScreenProps<{ staffId: string }>
   return (
     <Screen title={title}>
       {result ? (
-        <OpenedCover {...result} />
+        <OpenedRequests {...result} />
       ) : (
         <SickCallForm staffId={staff.id} onRecorded={setResult} />
       )}

@@ -32,7 +32,7 @@ export function LeaveRequestScreen({
             )}
             <LeaveActivity request={detail.request} events={detail.events} />
           </ScrollContent>
-          <LeaveFooter request={detail.request} canDecide={detail.canDecide} />
+          <LeaveFooter {...detail} />
         </Screen>
       )}
     </QueryScreen>

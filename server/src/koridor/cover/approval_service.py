@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
@@ -16,19 +16,25 @@ from koridor.core.periods import TimeRange
 from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.errors import CoverErrorCode
-from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest, CoverStatus
+from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest
 from koridor.cover.offer_service import create_not_eligible_error
-from koridor.cover.records import create_offer_missing_error, get_offer, lock_request, require_open
-from koridor.cover.resolution import announce_handover, reconcile_requests
-from koridor.cover.schedules import load_published_schedules
-from koridor.cover.schemas import CoverAcceptance, CoverHandover, CoverWarningKey
-from koridor.cover.warnings import list_offer_warnings, load_workloads
+from koridor.cover.records import (
+    create_offer_missing_error,
+    get_offer,
+    lock_department_cover,
+    require_open,
+)
+from koridor.cover.resolution import announce_handover, resolve_exchanged_requests
+from koridor.cover.schedules import PublishedSchedules
+from koridor.cover.schemas import CoverAcceptance, CoverHandover, CoverWarning, CoverWarningKey
+from koridor.cover.warnings import load_workloads
 from koridor.cover.week_changes import announce_week_changes, mark_calendar_changes
 from koridor.employment.worked_hours import record_worked_hours
-from koridor.leave.access import acquire_leave_lock
+from koridor.leave.access import acquire_leave_locks
 from koridor.shifts.availability import lock_staff_schedules
 from koridor.shifts.weeks import invalidate_own_shifts
 
+LOCK_WEEKS = text("SELECT lock_cover_weeks(:request_id, :staff_id)")
 FILL_REQUEST = text("SELECT * FROM fill_cover_request(:request_id, :staff_id, :handover_at)")
 
 
@@ -42,8 +48,20 @@ async def accept_cover_offer(
     offer = await get_offer(session, request, acceptance)
     if offer.status != CoverOfferStatus.AGREED:
         raise create_offer_missing_error(request, acceptance)
-    await check_final_state(session, request, offer, acceptance.confirmed_warnings)
-    handover_at = await record_handover(session, actor, request, offer, acceptance.handover)
+    async with begin_owner_transaction(session.context) as owner_session:
+        workloads = await load_workloads(
+            owner_session,
+            [request],
+            [offer.staff_id],
+            offered_shifts=request.list_offered_shifts(offer),
+        )
+    schedules = workloads.published
+    handover_at = record_handover(session, actor, request, offer, schedules, acceptance.handover)
+    if not schedules.is_offer_feasible(request, offer, handover_at):
+        raise create_not_eligible_error(request, offer.staff_id)
+    # These are the warnings that the approver read, before choosing `handover_at`.
+    warnings = workloads.list_warnings(request, offer.staff_id, offer.return_shift)
+    require_confirmed_warnings(warnings, acceptance.confirmed_warnings)
 
     parameters = {"request_id": request.id, "staff_id": offer.staff_id, "handover_at": handover_at}
     changed_weeks = (await session.execute(FILL_REQUEST, parameters)).all()
@@ -51,7 +69,7 @@ async def accept_cover_offer(
     await announce_handover(session, actor.id, request, offer)
     await announce_week_changes(session, actor, changed_weeks)
     await mark_calendar_changes(session, request, offer)
-    await reconcile_requests(session, actor, request.department_id)
+    await resolve_exchanged_requests(session, actor, request, offer)
     invalidate_own_shifts(session, [request.staff_id, offer.staff_id])
     record_audit_event(
         session,
@@ -69,28 +87,24 @@ async def lock_for_approval(
     """Until the commit, nothing else can change either person's shifts or leave."""
     request = await get_record(session, CoverRequest, request_id)
     actor.require_manager_of(request.department_id)
-    party_ids = sorted({request.staff_id, staff_id})
+    party_ids = {request.staff_id, staff_id}
     if actor.id in party_ids:
         raise ForbiddenError(
             CoverErrorCode.COVER_SELF_APPROVAL, f"staff {actor.id} is a party to {request.id}"
         )
-    await session.execute(select(func.lock_cover_weeks(request.id, staff_id)))
+    await session.execute(LOCK_WEEKS, {"request_id": request.id, "staff_id": staff_id})
     await lock_staff_schedules(session, party_ids)
-    for party_id in party_ids:
-        await acquire_leave_lock(session, staff_id=party_id)
-    return await lock_request(session, request_id)
+    await acquire_leave_locks(session, party_ids)
+    await lock_department_cover(session, request.department_id)
+    await session.refresh(request)
+    return request
 
 
-async def check_final_state(
-    session: Session, request: CoverRequest, offer: CoverOffer, confirmed: Sequence[CoverWarningKey]
+def require_confirmed_warnings(
+    warnings: Sequence[CoverWarning], confirmed: Sequence[CoverWarningKey]
 ) -> None:
-    async with begin_owner_transaction(session.context) as owner_session:
-        schedules = await load_published_schedules(owner_session, [request], [offer.staff_id])
-        if not schedules.is_offer_feasible(request, offer):
-            raise create_not_eligible_error(request, offer.staff_id)
-        workloads = await load_workloads(owner_session, schedules, [request], [offer])
     confirmed_keys = {(warning.staff_id, warning.kind) for warning in confirmed}
-    for warning in list_offer_warnings(workloads, request, offer.staff_id, offer.return_shift):
+    for warning in warnings:
         if (warning.staff_id, warning.kind) not in confirmed_keys:
             raise ConflictError(
                 CoverErrorCode.COVER_WARNINGS_CHANGED,
@@ -98,11 +112,12 @@ async def check_final_state(
             )
 
 
-async def record_handover(
+def record_handover(
     session: Session,
     actor: Actor,
     request: CoverRequest,
     offer: CoverOffer,
+    schedules: PublishedSchedules,
     handover: CoverHandover | None,
 ) -> datetime | None:
     """If the shift has started, record what each person works and return the handover time."""
@@ -114,13 +129,7 @@ async def record_handover(
             f"handover is required, because the shift started at {request.start_at}",
         )
     # The requester may have taken this shift over during it.
-    start_at = request.start_at
-    if previous_handover_at := await session.scalar(
-        select(func.max(CoverRequest.handover_at)).filter_by(
-            shift_id=request.shift_id, replacement_id=request.staff_id, status=CoverStatus.FILLED
-        )
-    ):
-        start_at = previous_handover_at
+    start_at = schedules.get_start_at(request.staff_id, request.shift_id)
     handover_at = handover.handover_at
     if not start_at <= handover_at < request.end_at:
         raise InvalidInputError(

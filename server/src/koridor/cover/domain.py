@@ -1,13 +1,12 @@
 from koridor.core.domain import Domain, ScheduledJob
-from koridor.cover import resolution
+from koridor.cover import leave_changes, resolution
 from koridor.cover.errors import CoverErrorCode
 from koridor.cover.notification_kinds import CoverNotification
 from koridor.cover.personal_data import PERSONAL_DATA
-from koridor.cover.router import router, sick_call_router
-from koridor.cover.sick_calls import handle_leave_approval
+from koridor.cover.router import leave_router, router
 
 COVER_DOMAIN = Domain(
-    routers=[router, sick_call_router],
+    routers=[leave_router, router],
     error_codes=list(CoverErrorCode),
     jobs=[ScheduledJob(resolution.expire_requests, resolution.EXPIRY_INTERVAL)],
     notification_kinds=list(CoverNotification),
@@ -15,5 +14,6 @@ COVER_DOMAIN = Domain(
     deactivation_handlers=[resolution.end_deactivated_offers],
     department_move_handlers=[resolution.end_moved_offers],
     week_publication_handlers=[resolution.resolve_week_requests],
-    leave_approval_handlers=[handle_leave_approval],
+    leave_approval_handlers=[leave_changes.handle_leave_approval],
+    leave_reduction_handlers=[leave_changes.handle_leave_reduction],
 )

@@ -95,6 +95,9 @@ class CoverRequest(AssignmentColumns, FacilityRecord):
     def is_open(self) -> bool:
         return self.status == CoverStatus.OPEN and self.end_at > get_current_time()
 
+    def list_offered_shifts(self, offer: CoverOffer) -> list[ScheduledShift]:
+        return [self.shift, offer.return_shift] if offer.return_shift else [self.shift]
+
     @classmethod
     def from_shift(cls, shift: PublishedShift, *, role: ShiftRole, **ids: UUID | None) -> Self:
         return cls(

@@ -33,7 +33,7 @@ def format_times(row: SubjectRow, language: Language) -> str:
 
 
 COVER_TITLE = Translation("Vardiya devri", "Shift cover")
-SHIFT_TITLE = Translation("Eksik vardiya", "Short shift")
+SHIFT_TITLE = Translation("Vardiya planı", "Shift schedule")
 REQUEST_SUBJECT = Subject(COVER_TITLE, select_times(CoverRequest), format_times)
 SHIFT_SUBJECT = Subject(SHIFT_TITLE, select_times(PublishedShift), format_times)
 COVER = Target(NotificationCategory.SHIFTS, REQUEST_SUBJECT, "cover/{record_id}")
@@ -138,6 +138,11 @@ class CoverNotification(NotificationKind):
         "Vardiya devri talebi iptal edildi.",
         "The cover request was cancelled.",
     )
+    COVER_CANCELLED_MANY = (
+        COVER_LIST,
+        "{count} vardiya devri talebi iptal edildi.",
+        "{count} cover requests were cancelled.",
+    )
     COVER_DECLINED = (
         COVER,
         "İstediğiniz kişi bu vardiyayı alamıyor. Başkasına sorabilirsiniz.",
@@ -172,6 +177,16 @@ class CoverNotification(NotificationKind):
         SHIFT_LIST,
         "{actor} planınızdaki {count} vardiyada görev alamayacak.",
         "{actor} is unavailable for {count} shifts in your schedule.",
+    )
+    COVER_STAFF_AVAILABLE = (
+        SHIFT,
+        "{actor} bu vardiyada yeniden görev alabiliyor.",
+        "{actor} is available for this shift again.",
+    )
+    COVER_STAFF_AVAILABLE_MANY = (
+        SHIFT_LIST,
+        "{actor} planınızdaki {count} vardiyada yeniden görev alabiliyor.",
+        "{actor} is available again for {count} shifts in your schedule.",
     )
     # Nothing sends these two. Inboxes keep entries from when cover waited for its week's approval.
     COVER_OFFER_ACCEPTED = COVER, "{actor} teklifinizi seçti.", "{actor} chose your offer."

@@ -51,7 +51,7 @@ async def offer_cover(
 
     offer = CoverOffer(request_id=request.id, staff_id=actor.id, facility_id=actor.facility_id)
     schedules = await load_party_schedules(session, request, actor.id)
-    for shift in schedules.list_swappable_shifts(request, actor.id):
+    for shift in schedules.find_return_shifts(request, actor.id):
         if shift.id == return_shift_id:
             offer.set_return_shift(shift)
     if offer.return_shift_id != return_shift_id or not schedules.is_offer_feasible(request, offer):

@@ -6,7 +6,7 @@ from sqlalchemy import Select, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_any_id, match_id_parameter
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_HOUR
 from koridor.core.pagination import Page, PageQuery, fetch_page
@@ -15,25 +15,23 @@ from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest, CoverStatus
 from koridor.cover.records import list_pending_offers, load_offers
-from koridor.cover.schedules import (
-    MAX_MONTH_DURATION,
-    PublishedSchedules,
-    Transfer,
-    load_published_schedules,
-)
+from koridor.cover.schedules import PublishedSchedules, list_transfers, load_published_schedules
 from koridor.cover.schemas import (
     CoverCandidate,
     CoverOfferRead,
     CoverRequestDetail,
     CoverRequestRead,
 )
-from koridor.cover.warnings import Workloads, list_offer_warnings, load_workloads
+from koridor.cover.warnings import Workloads, load_workloads
 from koridor.directory.staff_models import StaffContact
 from koridor.directory.staff_queries import list_active_member_ids
 
 REST_HORIZON = timedelta(hours=48)
 # Candidates with this much rest or more rank by their hours alone.
 FULL_REST_HOURS = 24.0
+SELECT_PHONES = select(StaffContact.staff_id, StaffContact.phone).where(
+    match_id_parameter(StaffContact.staff_id, "staff_ids")
+)
 
 
 def select_undecided_cover_requests(actor: Actor) -> Select[CoverRequest]:
@@ -88,14 +86,25 @@ async def describe_requests(
     if not requests:
         return []
     offers = await load_offers(session, requests)
-    all_offers = [offer for entries in offers.values() for offer in entries]
-    staff_ids = {actor.id, *(offer.staff_id for offer in all_offers)}
+    staff_ids = {actor.id, *(offer.staff_id for each in offers.values() for offer in each)}
     staff_ids |= {request.replacement_id for request in requests if request.replacement_id}
+    # Only a manager reads warnings.
+    offered_shifts = [
+        shift
+        for request in requests
+        for offer in offers[request.id]
+        if request.is_open and offer.is_pending and actor.is_manager_of(request.department_id)
+        for shift in request.list_offered_shifts(offer)
+    ]
     async with begin_owner_transaction(session.context) as owner_session:
-        schedules = await load_published_schedules(owner_session, requests, staff_ids)
         workloads = None
-        if all_offers and actor.managed_department_ids:
-            workloads = await load_workloads(owner_session, schedules, requests, all_offers)
+        if offered_shifts:
+            workloads = await load_workloads(
+                owner_session, requests, staff_ids, offered_shifts=offered_shifts
+            )
+            schedules = workloads.published
+        else:
+            schedules = await load_published_schedules(owner_session, requests, staff_ids)
     return [
         describe_request(actor, request, offers[request.id], schedules, workloads)
         for request in requests
@@ -113,17 +122,18 @@ def describe_request(
     is_asked = (
         request.is_open and request.staff_id != actor.id and request.invitee_id in (None, actor.id)
     )
-    conflict = schedules.find_conflict(Transfer(actor.id, request.shift)) if is_asked else None
+    conflict = schedules.find_conflict(*list_transfers(request, actor.id)) if is_asked else None
     visible_workloads = workloads if actor.is_manager_of(request.department_id) else None
     return CoverRequestDetail(
-        **dict(CoverRequestRead.model_validate(request)),
+        **{name: getattr(request, name) for name in CoverRequestRead.model_fields},
         holder_id=holder_id,
+        holder_start_at=holder_id and schedules.get_start_at(holder_id, request.shift_id),
         is_holder_unavailable=bool(
             holder_id and schedules.is_unavailable(holder_id, request.shift)
         ),
         offers=[describe_offer(request, offer, schedules, visible_workloads) for offer in offers],
         can_take=is_asked and conflict is None,
-        return_shifts=schedules.list_return_shifts(request, actor.id) if is_asked else [],
+        return_shifts=list(schedules.find_return_shifts(request, actor.id)) if is_asked else [],
         own_conflict=conflict,
     )
 
@@ -140,7 +150,7 @@ def describe_offer(
     )
     warnings = []
     if is_feasible and workloads:
-        warnings = list_offer_warnings(workloads, request, offer.staff_id, return_shift)
+        warnings = workloads.list_warnings(request, offer.staff_id, return_shift)
     return CoverOfferRead(
         staff_id=offer.staff_id,
         status=offer.status,
@@ -161,36 +171,31 @@ async def list_cover_candidates(
     if not request.is_open:
         return []
     member_ids = await list_active_member_ids(session, department_id=request.department_id)
-    async with begin_owner_transaction(session.context) as owner_session:
-        schedules = await load_published_schedules(
-            owner_session, [request], member_ids, reach=MAX_MONTH_DURATION
-        )
-        workloads = await load_workloads(owner_session, schedules, [request], [])
     member_ids -= {offer.staff_id for offer in await list_pending_offers(session, request)}
-    staff_ids = [key for key in member_ids if schedules.is_feasible(request, key, None)]
-    contacts = select(StaffContact.staff_id, StaffContact.phone).where(
-        match_any_id(StaffContact.staff_id, staff_ids)
-    )
-    phones = dict((await session.execute(contacts)).all())
-    candidates = [
-        CoverCandidate(
-            staff_id=staff_id,
-            phone=phones.get(staff_id),
-            rest_hours=get_rest_hours(request, schedules, staff_id),
-            balance_hours=workloads.get_balance_hours(staff_id, request.shift),
-            warnings=list_offer_warnings(workloads, request, staff_id, None),
+    async with begin_owner_transaction(session.context) as owner_session:
+        workloads = await load_workloads(
+            owner_session, [request], member_ids, offered_shifts=[request.shift]
         )
-        for staff_id in staff_ids
-    ]
+    staff_ids = [key for key in member_ids if workloads.published.is_feasible(request, key, None)]
+    phones = dict((await session.execute(SELECT_PHONES, {"staff_ids": staff_ids})).all())
+    candidates = [describe_candidate(request, key, phones.get(key), workloads) for key in staff_ids]
     return sorted(candidates, key=get_candidate_rank)
 
 
-def get_rest_hours(
-    request: CoverRequest, schedules: PublishedSchedules, staff_id: UUID
-) -> float | None:
-    gaps = (get_gap(request, shift) for shift in schedules.schedules[staff_id].shifts)
+def describe_candidate(
+    request: CoverRequest, staff_id: UUID, phone: str | None, workloads: Workloads
+) -> CoverCandidate:
+    [transfer] = list_transfers(request, staff_id)
+    gained = transfer.get_gained_part()
+    gaps = (get_gap(gained, shift) for shift in workloads.published.schedules[staff_id].shifts)
     rest = min(gaps, default=REST_HORIZON)
-    return rest / ONE_HOUR if rest < REST_HORIZON else None
+    return CoverCandidate(
+        staff_id=staff_id,
+        phone=phone,
+        rest_hours=rest / ONE_HOUR if rest < REST_HORIZON else None,
+        balance_hours=workloads.get_balance_hours(staff_id, gained),
+        warnings=workloads.list_rule_warnings(transfer),
+    )
 
 
 def get_candidate_rank(candidate: CoverCandidate) -> tuple[int, float, float, UUID]:

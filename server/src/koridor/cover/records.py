@@ -4,13 +4,13 @@ Locks are taken in this order: weeks, people's schedules and leave, then the dep
 """
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
 
 from koridor.core.clock import get_current_time
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
 from koridor.core.periods import Period
@@ -27,6 +27,12 @@ CLOSING_KINDS = {
     CoverStatus.OUTDATED: CoverNotification.COVER_OUTDATED,
     CoverStatus.EXPIRED: CoverNotification.COVER_EXPIRED,
 }
+SELECT_OFFERS = (
+    select(CoverOffer)
+    .where(match_id_parameter(CoverOffer.request_id, "request_ids"))
+    .order_by(CoverOffer.created_at)
+    .execution_options(populate_existing=True)
+)
 
 
 async def lock_department_cover(session: Session, *department_ids: UUID) -> None:
@@ -57,17 +63,14 @@ def require_not_ended(shift: Period) -> None:
 
 
 async def load_offers(
-    session: Session, requests: Iterable[CoverRequest]
+    session: Session, requests: Collection[CoverRequest]
 ) -> defaultdict[UUID, list[CoverOffer]]:
     """Return the offers that `session` may read, by request id and from the earliest."""
     offers = defaultdict(list)
-    for offer in await session.scalars(
-        select(CoverOffer)
-        .where(match_any_id(CoverOffer.request_id, [request.id for request in requests]))
-        .order_by(CoverOffer.created_at)
-        .execution_options(populate_existing=True)
-    ):
-        offers[offer.request_id].append(offer)
+    if requests:
+        parameters = {"request_ids": [request.id for request in requests]}
+        for offer in await session.scalars(SELECT_OFFERS, parameters):
+            offers[offer.request_id].append(offer)
     return offers
 
 

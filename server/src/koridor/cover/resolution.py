@@ -1,15 +1,15 @@
 """Keeps requests and offers true when published shifts, leave or accounts change."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, func, or_, select
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import UUID_ARRAY, match_id_parameter
 from koridor.core.context import AppContext
 from koridor.core.database import Session
 from koridor.core.records import get_record
@@ -28,6 +28,50 @@ from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftRole
 from koridor.shifts.rules import ScheduledShift
 
 EXPIRY_INTERVAL = timedelta(minutes=5)
+
+SELECT_SHIFTS = (
+    select(PublishedShift)
+    .where(match_id_parameter(PublishedShift.id, "shift_ids"))
+    .execution_options(populate_existing=True)
+)
+SELECT_ROLES = select(
+    PublishedAssignment.shift_id, PublishedAssignment.staff_id, PublishedAssignment.role
+).where(match_id_parameter(PublishedAssignment.shift_id, "shift_ids"))
+SELECT_DEPARTMENT_REQUESTS = select(CoverRequest).where(
+    CoverRequest.department_id == bindparam("department_id"),
+    # A past shift may have been swapped for one that is still to come.
+    CoverRequest.end_at > func.now() - MAX_SWAP_DISTANCE,
+    CoverRequest.status.in_([CoverStatus.OPEN, CoverStatus.FILLED]),
+)
+SELECT_OTHER_SHIFT_REQUESTS = SELECT_DEPARTMENT_REQUESTS.where(
+    CoverRequest.id != bindparam("request_id"),
+    or_(
+        match_id_parameter(CoverRequest.shift_id, "shift_ids"),
+        select(CoverOffer)
+        .where(
+            CoverOffer.request_id == CoverRequest.id,
+            CoverOffer.return_shift_id == any_(bindparam("shift_ids", type_=UUID_ARRAY)),
+        )
+        .exists(),
+    ),
+)
+SELECT_OPEN_REQUESTS_OF_STAFF = (
+    select(CoverRequest)
+    .where(
+        CoverRequest.status == CoverStatus.OPEN,
+        match_id_parameter(CoverRequest.department_id, "department_ids"),
+        or_(
+            match_id_parameter(CoverRequest.staff_id, "staff_ids"),
+            CoverRequest.invitee_id == any_(bindparam("staff_ids", type_=UUID_ARRAY)),
+            CoverRequest.id.in_(
+                select(CoverOffer.request_id).where(
+                    match_id_parameter(CoverOffer.staff_id, "staff_ids")
+                )
+            ),
+        ),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 class PublishedRoster:
@@ -56,16 +100,10 @@ class PublishedRoster:
 
 
 async def load_published_roster(session: Session, shift_ids: set[UUID]) -> PublishedRoster:
-    shifts = await session.scalars(
-        select(PublishedShift)
-        .where(match_any_id(PublishedShift.id, shift_ids))
-        .execution_options(populate_existing=True)
-    )
-    row = PublishedAssignment
+    parameters = {"shift_ids": list(shift_ids)}
+    shifts = await session.scalars(SELECT_SHIFTS, parameters)
     roles: defaultdict[UUID, dict[UUID, ShiftRole]] = defaultdict(dict)
-    for shift_id, staff_id, role in await session.execute(
-        select(row.shift_id, row.staff_id, row.role).where(match_any_id(row.shift_id, shift_ids))
-    ):
+    for shift_id, staff_id, role in await session.execute(SELECT_ROLES, parameters):
         roles[shift_id][staff_id] = role
     return PublishedRoster({shift.id: shift for shift in shifts}, roles)
 
@@ -73,21 +111,29 @@ async def load_published_roster(session: Session, shift_ids: set[UUID]) -> Publi
 async def resolve_week_requests(session: Session, actor: Actor, week_id: UUID) -> None:
     week = await get_record(session, ShiftWeek, week_id)
     await lock_department_cover(session, week.department_id)
-    await reconcile_requests(session, actor, week.department_id)
-
-
-async def reconcile_requests(session: Session, actor: Actor, department_id: UUID) -> None:
-    """Compare the department's open and filled requests with its published shifts."""
-    requests = list(
-        await session.scalars(
-            select(CoverRequest).where(
-                CoverRequest.department_id == department_id,
-                # A past shift may have been swapped for one that is still to come.
-                CoverRequest.end_at > get_current_time() - MAX_SWAP_DISTANCE,
-                CoverRequest.status.in_([CoverStatus.OPEN, CoverStatus.FILLED]),
-            )
-        )
+    requests = await session.scalars(
+        SELECT_DEPARTMENT_REQUESTS, {"department_id": week.department_id}
     )
+    await reconcile_requests(session, actor, requests.all())
+
+
+async def resolve_exchanged_requests(
+    session: Session, actor: Actor, request: CoverRequest, offer: CoverOffer
+) -> None:
+    """Update the other requests and offers for the shifts that `offer` has exchanged."""
+    parameters = {
+        "department_id": request.department_id,
+        "request_id": request.id,
+        "shift_ids": [shift.id for shift in request.list_offered_shifts(offer)],
+    }
+    requests = await session.scalars(SELECT_OTHER_SHIFT_REQUESTS, parameters)
+    await reconcile_requests(session, actor, requests.all())
+
+
+async def reconcile_requests(
+    session: Session, actor: Actor, requests: Sequence[CoverRequest]
+) -> None:
+    """Compare open and filled requests with the published shifts."""
     if not requests:
         return
     offers = await load_offers(session, requests)
@@ -182,27 +228,26 @@ async def announce_handover(
     publish_cover_change(session, request)
 
 
-async def lock_open_requests(session: Session, actor: Actor) -> list[CoverRequest]:
-    """Lock and return the open requests of the departments that `actor` manages."""
-    statement = select(CoverRequest).where(
-        CoverRequest.status == CoverStatus.OPEN,
-        match_any_id(CoverRequest.department_id, actor.managed_department_ids),
-    )
-    department_ids = await session.scalars(statement.with_only_columns(CoverRequest.department_id))
-    locked_ids = set(department_ids)
-    await lock_department_cover(session, *locked_ids)
-    return list(
-        await session.scalars(
-            statement.where(match_any_id(CoverRequest.department_id, locked_ids)).execution_options(
-                populate_existing=True
-            )
-        )
-    )
+async def lock_open_requests(
+    session: Session, actor: Actor, staff_ids: Collection[UUID]
+) -> Sequence[CoverRequest]:
+    """Lock the open requests that `staff_ids` take part in, in the departments of `actor`."""
+
+    async def list_requests(department_ids: Collection[UUID]) -> Sequence[CoverRequest]:
+        parameters = {"department_ids": list(department_ids), "staff_ids": list(staff_ids)}
+        return (await session.scalars(SELECT_OPEN_REQUESTS_OF_STAFF, parameters)).all()
+
+    requests = await list_requests(actor.managed_department_ids)
+    if not requests:
+        return []
+    department_ids = {request.department_id for request in requests}
+    await lock_department_cover(session, *department_ids)
+    return await list_requests(department_ids)
 
 
 async def end_deactivated_offers(session: Session, actor: Actor, staff_id: UUID) -> None:
     """The person's own requests stay open, because their shifts still need someone."""
-    requests = await lock_open_requests(session, actor)
+    requests = await lock_open_requests(session, actor, [staff_id])
     offers = await load_offers(session, requests)
     for request in requests:
         if request.invitee_id == staff_id:
@@ -218,7 +263,7 @@ async def end_moved_offers(
     session: Session, actor: Actor, previous_department_ids: Mapping[UUID, UUID]
 ) -> None:
     """End what each person offered, or was asked, in the department that they have left."""
-    requests = await lock_open_requests(session, actor)
+    requests = await lock_open_requests(session, actor, previous_department_ids)
     offers = await load_offers(session, requests)
     for request in requests:
         moved_ids = {

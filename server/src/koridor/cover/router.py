@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from koridor.core.pagination import Page, PageQuery
-from koridor.cover import approval_service, offer_service, queries, service, sick_calls
+from koridor.cover import approval_service, leave_cover, offer_service, queries, service
 from koridor.cover.schemas import (
     CoverAcceptance,
     CoverAssignmentKey,
@@ -15,15 +15,16 @@ from koridor.cover.schemas import (
     CoverRequestCreate,
     CoverRequestDetail,
     CoverRequestRead,
+    LeaveCoverCreate,
+    OpenedCover,
     SickCallQuery,
-    SickCallResult,
     SickCallShift,
 )
 from koridor.http.dependencies import ActorDep, SessionDep
 from koridor.leave.schemas import SickLeaveCreate
 
 router = APIRouter(prefix="/cover-requests", tags=["cover"])
-sick_call_router = APIRouter(prefix="/sick-calls", tags=["cover"])
+leave_router = APIRouter(tags=["cover"])
 
 
 @router.get("")
@@ -109,15 +110,26 @@ async def cancel_cover_request(session: SessionDep, actor: ActorDep, request_id:
     await service.cancel_cover_request(session, actor=actor, request_id=request_id)
 
 
-@sick_call_router.get("/shifts")
+@leave_router.get("/sick-calls/shifts")
 async def list_sick_call_shifts(
     session: SessionDep, actor: ActorDep, query: Annotated[SickCallQuery, Query()]
 ) -> list[SickCallShift]:
-    return await sick_calls.list_sick_call_shifts(session, actor=actor, query=query)
+    return await leave_cover.list_sick_call_shifts(session, actor=actor, query=query)
 
 
-@sick_call_router.post("", status_code=201)
+@leave_router.post("/sick-calls", status_code=201)
 async def record_sick_call(
     session: SessionDep, actor: ActorDep, body: SickLeaveCreate
-) -> SickCallResult:
-    return await sick_calls.record_sick_call(session, actor=actor, values=body)
+) -> OpenedCover:
+    request_ids = await leave_cover.record_sick_call(session, actor=actor, values=body)
+    return OpenedCover(request_ids=request_ids)
+
+
+@leave_router.post("/leave/requests/{request_id}/cover", status_code=201)
+async def open_leave_cover(
+    session: SessionDep, actor: ActorDep, request_id: UUID, body: LeaveCoverCreate
+) -> OpenedCover:
+    request_ids = await leave_cover.open_leave_cover(
+        session, actor=actor, leave_id=request_id, idempotency_key=body.id
+    )
+    return OpenedCover(request_ids=request_ids)

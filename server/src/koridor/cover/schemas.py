@@ -8,6 +8,9 @@ from koridor.core.schemas import ApiModel, Date, Timestamp
 from koridor.cover.models import CoverOfferStatus, CoverStatus
 from koridor.shifts.models import ShiftRole
 
+# Colleagues are asked for the nearest shifts only. A long leave is a reason to revise the roster.
+MAX_LEAVE_COVER_COUNT = 15
+
 
 class CoverConflict(StrEnum):
     """Why a person cannot take a shift. UNAVAILABLE stands for every reason that is private."""
@@ -76,6 +79,9 @@ class CoverRequestDetail(CoverRequestRead):
     holder_id: UUID | None = Field(
         description="Which of staffId and replacementId is on the published shift now, if either."
     )
+    holder_start_at: datetime | None = Field(
+        description="When the holder's part begins: later than startAt after a handover."
+    )
     is_holder_unavailable: bool
     offers: list[CoverOfferRead] = Field(description="Those the caller may read, earliest first.")
     can_take: bool = Field(description="Whether the caller could offer with nothing in return.")
@@ -113,7 +119,7 @@ class CoverCandidate(ApiModel):
         description="Time to the person's nearest shift; null if none is within 48 hours."
     )
     balance_hours: float = Field(description="The month's hours less required hours, before this.")
-    warnings: list[CoverWarning]
+    warnings: list[CoverWarning] = Field(description="balanceHours stands for monthly_hours.")
 
 
 class CoverOfferWrite(ApiModel):
@@ -148,5 +154,11 @@ class SickCallShift(CoverShift):
     department_id: UUID
 
 
-class SickCallResult(ApiModel):
-    request_ids: list[UUID] = Field(description="The open cover requests, earliest shift first.")
+class LeaveCoverCreate(ApiModel):
+    id: UUID = Field(description="A repeat returns the first result.")
+
+
+class OpenedCover(ApiModel):
+    request_ids: list[UUID] = Field(
+        max_length=MAX_LEAVE_COVER_COUNT, description="The cover requests, earliest shift first."
+    )

@@ -1,5 +1,6 @@
 """Asking for cover, and ending a request with no handover. Each write can be repeated."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -20,10 +21,9 @@ from koridor.cover.records import (
     require_not_ended,
     require_open,
 )
-from koridor.cover.schedules import MAX_SWAP_DISTANCE, load_published_schedules
+from koridor.cover.schedules import PublishedSchedules, load_published_schedules
 from koridor.cover.schemas import (
     CoverAssignmentKey,
-    CoverColleague,
     CoverOptions,
     CoverRequestCreate,
 )
@@ -47,21 +47,21 @@ async def build_request(session: Session, actor: Actor, key: CoverAssignmentKey)
     return CoverRequest.from_shift(shift, role=role, staff_id=key.staff_id, created_by=actor.id)
 
 
-async def list_possible_colleagues(session: Session, request: CoverRequest) -> list[CoverColleague]:
-    member_ids = await list_active_member_ids(session, department_id=request.department_id)
+async def load_member_schedules(
+    session: Session, requests: Sequence[CoverRequest]
+) -> PublishedSchedules:
+    """Load the active members of the department that all of `requests` are in."""
+    member_ids = await list_active_member_ids(session, department_id=requests[0].department_id)
     async with begin_owner_transaction(session.context) as owner_session:
-        schedules = await load_published_schedules(
-            owner_session, [request], member_ids, reach=MAX_SWAP_DISTANCE
-        )
-    return schedules.list_colleagues(request)
+        return await load_published_schedules(owner_session, requests, member_ids)
 
 
 async def get_cover_options(
     session: Session, *, actor: Actor, key: CoverAssignmentKey
 ) -> CoverOptions:
     request = await build_request(session, actor, key)
-    colleagues = await list_possible_colleagues(session, request)
-    return CoverOptions(shift=request.shift, colleagues=colleagues)
+    schedules = await load_member_schedules(session, [request])
+    return CoverOptions(shift=request.shift, colleagues=schedules.list_colleagues(request))
 
 
 async def create_cover_request(
@@ -82,7 +82,10 @@ async def create_cover_request(
             requestId=open_request.id,
         )
     request.id, request.invitee_id = values.id, values.invitee_id
-    await announce_request(session, actor, request)
+    if request.invitee_id is None:
+        await announce_requests(session, actor, [request])
+    else:
+        await invite_colleague(session, actor, request, request.invitee_id)
     session.add(request)
     await session.flush()
     return request
@@ -96,21 +99,42 @@ async def find_open_request(session: Session, key: CoverAssignmentKey) -> CoverR
     )
 
 
-async def announce_request(session: Session, actor: Actor, request: CoverRequest) -> None:
-    """Notify whoever is asked, and the person whose shift it is."""
-    colleague_ids = {entry.staff_id for entry in await list_possible_colleagues(session, request)}
-    if request.invitee_id is None:
-        kind = CoverNotification.COVER_REQUESTED
-        staff_ids = colleague_ids | await list_approver_ids(session, request)
-        if not colleague_ids:
-            kind = CoverNotification.COVER_NO_CANDIDATES
-    elif request.invitee_id in colleague_ids:
-        kind, staff_ids = CoverNotification.COVER_INVITED, {request.invitee_id}
-    else:
+async def announce_requests(
+    session: Session, actor: Actor, requests: Sequence[CoverRequest]
+) -> None:
+    """Tell the colleagues who could help, and the approvers. `requests` replace one person."""
+    for department_id in {request.department_id for request in requests}:
+        department_requests = [each for each in requests if each.department_id == department_id]
+        schedules = await load_member_schedules(session, department_requests)
+        approver_ids = await list_approver_ids(session, department_requests[0])
+        for request in department_requests:
+            colleague_ids = {key for key in schedules.schedules if schedules.can_help(request, key)}
+            kind = CoverNotification.COVER_REQUESTED
+            if not colleague_ids:
+                kind = CoverNotification.COVER_NO_CANDIDATES
+            notify_asked_staff(session, actor, request, kind, colleague_ids | approver_ids)
+
+
+async def invite_colleague(
+    session: Session, actor: Actor, request: CoverRequest, invitee_id: UUID
+) -> None:
+    schedules = await load_member_schedules(session, [request])
+    if invitee_id not in schedules.schedules or not schedules.can_help(request, invitee_id):
         raise ConflictError(
             CoverErrorCode.COVER_NOT_ELIGIBLE,
-            f"inviteeId {request.invitee_id} can neither take nor swap shift {request.shift_id}",
+            f"inviteeId {invitee_id} can neither take nor swap shift {request.shift_id}",
         )
+    notify_asked_staff(session, actor, request, CoverNotification.COVER_INVITED, {invitee_id})
+
+
+def notify_asked_staff(
+    session: Session,
+    actor: Actor,
+    request: CoverRequest,
+    kind: CoverNotification,
+    staff_ids: set[UUID],
+) -> None:
+    """Notify `staff_ids`, and the person whose shift it is."""
     notify_about_request(session, actor.id, request, kind, staff_ids)
     notify_about_request(
         session, actor.id, request, CoverNotification.COVER_REQUESTED_FOR_YOU, [request.staff_id]

@@ -1,19 +1,24 @@
 """What an approver should know about an offer that breaks no hard rule."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
 
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.local_time import ONE_DAY, get_month_start, list_dates
 from koridor.core.periods import Period
-from koridor.cover.models import CoverOffer, CoverRequest
-from koridor.cover.schedules import PublishedSchedules, Transfer, list_transfers
+from koridor.cover.models import CoverRequest
+from koridor.cover.schedules import (
+    PublishedSchedules,
+    Transfer,
+    list_transfers,
+    load_published_schedules,
+)
 from koridor.cover.schemas import CoverWarning, CoverWarningKind
 from koridor.employment.history import EmploymentHistory
 from koridor.employment.hours import MonthHours, calculate_month_hours
@@ -33,6 +38,12 @@ WARNING_KINDS = {
     ScheduleConflict.CONSECUTIVE_DAYS: CoverWarningKind.CONSECUTIVE_DAYS,
     ScheduleConflict.DAY_OFF_REQUEST: CoverWarningKind.DAY_OFF_REQUEST,
 }
+SELECT_REQUIREMENTS = (
+    select(PublishedShift.id, ShiftType.required_qualifications, PublishedAssignment.staff_id)
+    .join(ShiftType, ShiftType.id == PublishedShift.shift_type_id)
+    .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
+    .where(match_id_parameter(PublishedShift.id, "shift_ids"))
+)
 
 
 @dataclass(frozen=True)
@@ -69,6 +80,11 @@ class Workloads:
         hours = self.get_month_hours(self.published.schedules[staff_id], shift)
         return round(hours.worked - hours.required, 2)
 
+    def get_final_schedule(self, transfer: Transfer) -> StaffSchedule:
+        schedule = self.published.schedules[transfer.staff_id]
+        kept_shifts = transfer.list_kept_shifts(schedule.shifts)
+        return replace(schedule, shifts=[*kept_shifts, transfer.get_gained_part()])
+
     def count_missing_holders(self, shift: ScheduledShift, member_ids: set[UUID]) -> int:
         required = self.requirements.get(shift.id, ())
         day = self.get_date(shift)
@@ -76,59 +92,60 @@ class Workloads:
             find_missing_qualifications(required, member_ids, day, self.qualifications).values()
         )
 
-    def list_warnings(self, transfer: Transfer, giver_id: UUID) -> list[CoverWarning]:
-        staff_id, shift = transfer.staff_id, transfer.gained
-        schedule = self.published.apply_transfer(transfer)
-        warnings = [
-            CoverWarning(staff_id=staff_id, kind=WARNING_KINDS[conflict])
-            for conflict in list_conflicts(schedule, shift)
+    def list_rule_warnings(self, transfer: Transfer) -> list[CoverWarning]:
+        staff_id, shift = transfer.staff_id, transfer.get_gained_part()
+        kinds = [
+            WARNING_KINDS[conflict]
+            for conflict in list_conflicts(self.get_final_schedule(transfer), shift)
             if conflict in WARNING_KINDS
         ]
-        excess_hours = self.get_month_hours(schedule, shift).excess
-        if excess_hours > self.get_month_hours(self.published.schedules[staff_id], shift).excess:
-            kind = CoverWarningKind.MONTHLY_HOURS
-            warnings.append(CoverWarning(staff_id=staff_id, kind=kind, excess_hours=excess_hours))
         member_ids = self.member_ids.get(shift.id, set())
-        missing_count = self.count_missing_holders(shift, member_ids ^ {giver_id, staff_id})
-        if missing_count > self.count_missing_holders(shift, member_ids):
-            warnings.append(CoverWarning(staff_id=staff_id, kind=CoverWarningKind.QUALIFICATION))
+        final_ids = member_ids ^ {transfer.giver_id, staff_id}
+        if self.count_missing_holders(shift, final_ids) > self.count_missing_holders(
+            shift, member_ids
+        ):
+            kinds.append(CoverWarningKind.QUALIFICATION)
+        return [CoverWarning(staff_id=staff_id, kind=kind) for kind in kinds]
+
+    def list_overtime_warnings(self, transfer: Transfer) -> list[CoverWarning]:
+        staff_id, shift = transfer.staff_id, transfer.get_gained_part()
+        excess_hours = self.get_month_hours(self.get_final_schedule(transfer), shift).excess
+        if excess_hours <= self.get_month_hours(self.published.schedules[staff_id], shift).excess:
+            return []
+        kind = CoverWarningKind.MONTHLY_HOURS
+        return [CoverWarning(staff_id=staff_id, kind=kind, excess_hours=excess_hours)]
+
+    def list_warnings(
+        self, request: CoverRequest, staff_id: UUID, return_shift: ScheduledShift | None
+    ) -> list[CoverWarning]:
+        warnings = []
+        for transfer in list_transfers(request, staff_id, return_shift):
+            warnings += self.list_rule_warnings(transfer) + self.list_overtime_warnings(transfer)
         return warnings
-
-
-def list_offer_warnings(
-    workloads: Workloads, request: CoverRequest, staff_id: UUID, return_shift: ScheduledShift | None
-) -> list[CoverWarning]:
-    transfers = list_transfers(request, staff_id, return_shift)
-    return [
-        warning
-        for transfer, giver_id in zip(transfers, [request.staff_id, staff_id], strict=False)
-        for warning in workloads.list_warnings(transfer, giver_id)
-    ]
 
 
 async def load_workloads(
     owner_session: Session,
-    published: PublishedSchedules,
-    requests: Iterable[CoverRequest],
-    offers: Iterable[CoverOffer],
+    requests: Sequence[CoverRequest],
+    staff_ids: Collection[UUID],
+    *,
+    offered_shifts: Sequence[ScheduledShift],
 ) -> Workloads:
-    shift_ids = {request.shift_id for request in requests}
-    shift_ids |= {offer.return_shift_id for offer in offers if offer.return_shift_id}
+    """Load `staff_ids` and the requesters, for the warnings about `offered_shifts`."""
+    published = await load_published_schedules(
+        owner_session, requests, staff_ids, month_shifts=offered_shifts
+    )
     rows = await owner_session.execute(
-        select(PublishedShift.id, ShiftType.required_qualifications, PublishedAssignment.staff_id)
-        .join(ShiftType, ShiftType.id == PublishedShift.shift_type_id)
-        .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
-        .where(match_any_id(PublishedShift.id, shift_ids))
+        SELECT_REQUIREMENTS, {"shift_ids": [shift.id for shift in offered_shifts]}
     )
     requirements, member_ids = {}, defaultdict(set)
     for shift_id, required, staff_id in rows:
-        requirements[shift_id] = [QualificationRequirement.model_validate(e) for e in required]
-        member_ids[shift_id].add(staff_id)
-    staff_ids = set(published.schedules).union(*member_ids.values())
-    return Workloads(
-        published=published,
-        employments=await load_employments(owner_session, staff_ids=published.schedules),
-        qualifications=await load_qualifications(owner_session, staff_ids=staff_ids),
-        requirements=requirements,
-        member_ids=member_ids,
-    )
+        if required:
+            requirements[shift_id] = [QualificationRequirement.model_validate(e) for e in required]
+            member_ids[shift_id].add(staff_id)
+    qualifications: Qualifications = {}
+    if requirements:
+        holder_ids = set(published.schedules).union(*member_ids.values())
+        qualifications = await load_qualifications(owner_session, staff_ids=holder_ids)
+    employments = await load_employments(owner_session, staff_ids=published.schedules)
+    return Workloads(published, employments, qualifications, requirements, member_ids)

@@ -6,13 +6,14 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from koridor.core.actor import Actor
-from koridor.core.conditions import match_any_id
+from koridor.core.conditions import match_any_id, match_id_parameter
 from koridor.core.database import Session
 from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.events import list_responsible_ids
 from koridor.cover.models import CoverOffer, CoverRequest
 from koridor.cover.notification_kinds import CoverNotification
+from koridor.cover.schedules import list_transfers
 from koridor.directory.staff_queries import list_active_manager_ids
 from koridor.notifications.service import send_notification
 from koridor.realtime.events import invalidate_queries
@@ -27,18 +28,20 @@ from koridor.shifts.models import (
 )
 from koridor.shifts.weeks import list_manager_rooms
 
+SELECT_WEEKS = select(ShiftWeek).where(match_id_parameter(ShiftWeek.id, "week_ids"))
+
 
 async def mark_calendar_changes(session: Session, request: CoverRequest, offer: CoverOffer) -> None:
     """Mark each shift as added on one person's calendar and as removed on the other's."""
-    transfers = [(request.shift_id, request.staff_id, offer.staff_id)]
-    if offer.return_shift_id:
-        transfers.append((offer.return_shift_id, offer.staff_id, request.staff_id))
-    for shift_id, giver_id, taker_id in transfers:
-        shift = await get_record(session, PublishedShift, shift_id)
-        kinds = {giver_id: ShiftChangeKind.DELETED, taker_id: ShiftChangeKind.ADDED}
+    for transfer in list_transfers(request, offer.staff_id, offer.return_shift):
+        shift = await get_record(session, PublishedShift, transfer.gained.id)
+        kinds = {
+            transfer.giver_id: ShiftChangeKind.DELETED,
+            transfer.staff_id: ShiftChangeKind.ADDED,
+        }
         await session.execute(
             delete(PublishedChange)
-            .filter_by(week_id=shift.week_id, shift_id=shift_id)
+            .filter_by(week_id=shift.week_id, shift_id=shift.id)
             .where(match_any_id(PublishedChange.staff_id, kinds))
         )
         session.add_all(
@@ -47,7 +50,7 @@ async def mark_calendar_changes(session: Session, request: CoverRequest, offer: 
                 department_id=shift.department_id,
                 week_id=shift.week_id,
                 staff_id=staff_id,
-                shift_id=shift_id,
+                shift_id=shift.id,
                 kind=kind,
                 start_at=shift.start_at,
                 end_at=shift.end_at,
@@ -61,10 +64,12 @@ async def announce_week_changes(
 ) -> None:
     """`changed_weeks` pairs a week's id with a person who lost a draft assignment, or None."""
     week_ids = {week_id for week_id, _ in changed_weeks}
-    # A removed draft assignment may be in a department that the actor does not manage.
-    async with begin_owner_transaction(session.context) as owner_session:
-        statement = select(ShiftWeek).where(match_any_id(ShiftWeek.id, week_ids))
-        weeks = list(await owner_session.scalars(statement))
+    parameters = {"week_ids": list(week_ids)}
+    weeks = (await session.scalars(SELECT_WEEKS, parameters)).all()
+    if len(weeks) < len(week_ids):
+        # A removed draft assignment is in a department that the actor does not manage.
+        async with begin_owner_transaction(session.context) as owner_session:
+            weeks = (await owner_session.scalars(SELECT_WEEKS, parameters)).all()
     for week in weeks:
         rooms = [*list_manager_rooms(week), get_department_room(week.department_id)]
         invalidate_queries(session, QueryTopic.SHIFTS, rooms=rooms)

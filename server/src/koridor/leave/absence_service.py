@@ -14,7 +14,7 @@ from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_queries import require_active_staff
 from koridor.directory.staff_readers import list_self_and_manager_rooms
-from koridor.leave.access import acquire_leave_lock, get_supervised_staff
+from koridor.leave.access import acquire_leave_locks, get_supervised_staff
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
@@ -28,7 +28,7 @@ from koridor.realtime.schemas import QueryTopic
 
 async def create_absence(session: Session, *, actor: Actor, values: AbsenceCreate) -> AbsenceRead:
     await get_supervised_staff(session, actor=actor, staff_id=values.staff_id)
-    await acquire_leave_lock(session, staff_id=values.staff_id)
+    await acquire_leave_locks(session, [values.staff_id])
     if stored_absence := await session.get(Absence, values.id):
         return serialize_absence(session, stored_absence)
     absence = Absence(id=values.id, facility_id=actor.facility_id, staff_id=values.staff_id)
@@ -79,7 +79,7 @@ async def save_absence(
             field="date",
         )
     if values.date != absence.date:
-        await acquire_leave_lock(session, staff_id=staff.id)
+        await acquire_leave_locks(session, [staff.id])
         await require_unrecorded_date(session, staff_id=staff.id, day=values.date)
     absence.date = values.date
     absence.encrypted_reason = session.context.cipher.encrypt_optional_text(values.reason)

@@ -1,5 +1,6 @@
 """Who decides a person's leave. PostgreSQL enforces the same rules."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select
@@ -33,6 +34,6 @@ async def get_supervised_staff(session: Session, *, actor: Actor, staff_id: UUID
     return staff
 
 
-async def acquire_leave_lock(session: Session, *, staff_id: UUID) -> None:
-    """Serialise the writes to one person's leave and absences, which check each other's rows."""
-    await acquire_advisory_lock(session, f"leave:{staff_id}")
+async def acquire_leave_locks(session: Session, staff_ids: Iterable[UUID]) -> None:
+    """Serialise the writes to each person's leave and absences, which check each other's rows."""
+    await acquire_advisory_lock(session, *(f"leave:{staff_id}" for staff_id in staff_ids))

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koridor.core.actor import Actor
+from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
 from koridor.core.periods import has_overlap
@@ -28,7 +29,15 @@ from koridor.leave.serializers import (
     serialize_leave_request,
 )
 from koridor.shifts.availability import load_schedules
-from koridor.shifts.models import PublishedAssignment, ShiftAssignment
+from koridor.shifts.models import PublishedAssignment, ShiftAssignment, ShiftRole
+from koridor.shifts.rules import ScheduledShift
+
+SELECT_ROLES = [
+    select(model.shift_id, model.role).where(
+        model.staff_id == bindparam("staff_id"), match_id_parameter(model.shift_id, "shift_ids")
+    )
+    for model in (ShiftAssignment, PublishedAssignment)
+]
 
 
 async def get_leave_request(
@@ -72,28 +81,33 @@ async def list_affected_shifts(
     schedules = await load_schedules(
         session, facility=facility, staff_ids=[request.staff_id], period=leave_range
     )
-    shifts_by_period = {
-        (shift.start_at, shift.end_at): LeaveAffectedShift(
-            start_at=shift.start_at, end_at=shift.end_at
-        )
-        for shift in schedules[request.staff_id].shifts
-        if has_overlap(shift, leave_range)
-    }
-    # Row security shows the assignments of managed departments only. The published one prevails.
-    for model in (ShiftAssignment, PublishedAssignment):
-        assignments = await session.execute(
-            select(
-                model.start_at, model.end_at, model.department_id, model.week_id, model.role
-            ).where(
-                model.staff_id == request.staff_id,
-                model.end_at > leave_range.start_at,
-                model.start_at < leave_range.end_at,
-            )
-        )
-        for assignment in assignments:
-            period = (assignment.start_at, assignment.end_at)
-            shifts_by_period[period] = LeaveAffectedShift.model_validate(assignment)
-    return list(shifts_by_period.values())
+    # The published copy of a shift prevails.
+    copies = sorted(schedules[request.staff_id].shifts, key=lambda shift: shift.is_published)
+    shifts = {s.id: s for s in copies if s.is_assigned and has_overlap(s, leave_range)}
+    roles: dict[UUID, ShiftRole] = {}
+    if shifts:
+        parameters = {"staff_id": request.staff_id, "shift_ids": list(shifts)}
+        for statement in SELECT_ROLES:
+            roles.update((await session.execute(statement, parameters)).all())
+    return [
+        describe_affected_shift(actor, shift, roles.get(shift.id))
+        for shift in sorted(shifts.values(), key=lambda shift: shift.start_at)
+    ]
+
+
+def describe_affected_shift(
+    actor: Actor, shift: ScheduledShift, role: ShiftRole | None
+) -> LeaveAffectedShift:
+    if not actor.is_manager_of(shift.department_id):
+        return LeaveAffectedShift(start_at=shift.start_at, end_at=shift.end_at)
+    return LeaveAffectedShift(
+        start_at=shift.start_at,
+        end_at=shift.end_at,
+        department_id=shift.department_id,
+        week_id=shift.week_id,
+        role=role,
+        published_shift_id=shift.id if shift.is_published else None,
+    )
 
 
 async def list_colleague_requests(

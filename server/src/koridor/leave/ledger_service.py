@@ -13,7 +13,7 @@ from koridor.directory.models import CarryOverPolicy
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_readers import list_self_and_manager_rooms, require_self_or_manager
-from koridor.leave.access import acquire_leave_lock
+from koridor.leave.access import acquire_leave_locks
 from koridor.leave.balances import list_adjustments, load_ledger
 from koridor.leave.calendar import list_leave_years
 from koridor.leave.errors import LeaveErrorCode
@@ -86,7 +86,7 @@ async def lock_ledger(
     """Return the person, their ledger and its last year."""
     actor.require_admin()
     # A leave request takes this lock and then references the staff row, so the order is the same.
-    await acquire_leave_lock(session, staff_id=staff_id)
+    await acquire_leave_locks(session, [staff_id])
     staff = await lock_staff(session, actor=actor, staff_id=staff_id)
     last_year = list_leave_years(await get_facility(session, actor=actor))[-1]
     return staff, await load_ledger(session, staff_id=staff_id, last_year=last_year), last_year

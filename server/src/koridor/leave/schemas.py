@@ -125,6 +125,7 @@ class LeaveAffectedShift(ApiModel):
     department_id: UUID | None = None
     week_id: UUID | None = None
     role: ShiftRole | None = None
+    published_shift_id: UUID | None = Field(default=None, description="Null for a draft.")
 
 
 class LeaveRequestDetail(ApiModel):

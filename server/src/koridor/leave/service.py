@@ -1,17 +1,19 @@
 """Leave rules. A requester's edits arrive as outbox items; decisions need a connection."""
 
+from datetime import date
 from uuid import UUID
 
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError, require_permission
+from koridor.core.local_time import ONE_DAY
 from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import get_record
 from koridor.directory.queries import get_facility
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import list_manager_or_admin_ids, require_active_staff
-from koridor.leave.access import acquire_leave_lock, get_supervised_staff
+from koridor.leave.access import acquire_leave_locks, get_supervised_staff
 from koridor.leave.balances import require_sufficient_balance
 from koridor.leave.calendar import list_leave_years
 from koridor.leave.errors import LeaveErrorCode
@@ -54,7 +56,7 @@ async def request_leave(session: Session, *, actor: Actor, item: LeaveRequestIte
         created_by=actor.id,
         created_at=item.updated_at,
     )
-    await acquire_leave_lock(session, staff_id=actor.id)
+    await acquire_leave_locks(session, [actor.id])
     await set_leave_period(session, request, actor=actor, period=item.payload)
     await require_available_days(session, request, actor=actor)
     session.add(request)
@@ -109,7 +111,7 @@ async def record_sick_leave(
     session: Session, *, actor: Actor, values: SickLeaveCreate
 ) -> LeaveRequestRead:
     staff = await get_supervised_staff(session, actor=actor, staff_id=values.staff_id)
-    await acquire_leave_lock(session, staff_id=staff.id)
+    await acquire_leave_locks(session, [staff.id])
     if stored_request := await session.get(LeaveRequest, values.id):
         return serialize_leave_request(session, stored_request)
     await require_active_staff(session, staff_ids={staff.id}, field="staffId")
@@ -162,6 +164,9 @@ async def shorten_leave(
             start_date=values.end_date,
             end_date=previous_end_date,
         )
+    await run_reduction_handlers(
+        session, actor, request, values.end_date + ONE_DAY, previous_end_date
+    )
     kind = LeaveNotification.LEAVE_SHORTENED
     return await publish_leave_decision(
         session, request, event, actor=actor, requester=requester, kind=kind
@@ -198,9 +203,20 @@ async def store_decision(
         for domain in session.context.domains:
             for handle_approval in domain.leave_approval_handlers:
                 await handle_approval(session, actor, request.id)
+    elif request.status == LeaveStatus.CANCELLED:
+        await run_reduction_handlers(session, actor, request, request.start_date, request.end_date)
     return await publish_leave_decision(
         session, request, event, actor=actor, requester=requester, kind=kind
     )
+
+
+async def run_reduction_handlers(
+    session: Session, actor: Actor, request: LeaveRequest, first_date: date, last_date: date
+) -> None:
+    await session.flush()
+    for domain in session.context.domains:
+        for handle_reduction in domain.leave_reduction_handlers:
+            await handle_reduction(session, actor, request.id, first_date, last_date)
 
 
 async def require_available_days(session: Session, request: LeaveRequest, *, actor: Actor) -> None:
@@ -210,7 +226,7 @@ async def require_available_days(session: Session, request: LeaveRequest, *, act
 
 async def lock_leave_request(session: Session, request_id: UUID) -> LeaveRequest:
     request = await get_record(session, LeaveRequest, request_id)
-    await acquire_leave_lock(session, staff_id=request.staff_id)
+    await acquire_leave_locks(session, [request.staff_id])
     # The previous holder of the lock may have changed the status.
     await session.refresh(request)
     return request

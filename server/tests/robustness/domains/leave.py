@@ -45,6 +45,7 @@ RULES = [
             "rejectLeave",
             "cancelLeave",
             "shortenLeave",
+            "openLeaveCover",
             "recordSickLeave",
             "createAbsence",
             "updateAbsence",
@@ -104,7 +105,7 @@ async def add_records(dataset, hospital, *, admin, manager, nurse, **_):
     )
     dataset.add_values("leave", requestId=pending_id)
     dataset.add_values("leave.withdraw", recordId=pending_id)
-    dataset.add_values("cancelLeave", requestId=approved_id)
+    dataset.add_values("cancelLeave", "openLeaveCover", requestId=approved_id)
     dataset.add_values("shortenLeave", requestId=approved_id, endDate=str(approved_day))
     year = pending_day.year
     dataset.add_values(
