@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useApprovals } from "@/hooks/approvals/use-approvals";
+import { useAwaitingRequests } from "@/hooks/cover/use-awaiting-requests";
 import { joinDetails } from "@/lib/text";
 import { useDirectory } from "@/providers/directory-provider";
 
@@ -16,7 +17,9 @@ export function ApprovalsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManagerOrAdmin } = useDirectory();
-  const { data, error, kindCounts, totalCount } = useApprovals();
+  // These have a card of their own on Home.
+  const coverIds = useAwaitingRequests().map(({ id }) => id);
+  const { data, error, kindCounts, totalCount } = useApprovals(coverIds);
 
   function describeCounts(): string {
     if (!data) return t("common.states.loadFailed");

@@ -4,21 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { CoverRequestCard } from "@/components/cover/cover-request-card";
 import { SectionHeader } from "@/components/ui/section-header";
+import { useAwaitingRequests } from "@/hooks/cover/use-awaiting-requests";
 import { useCoverRequests } from "@/hooks/cover/use-cover-requests";
-import { useNow } from "@/hooks/use-now";
-import { isAwaitingViewer } from "@/lib/cover/cover-rules";
-import { useDirectory } from "@/providers/directory-provider";
-
-const MAX_CARD_COUNT = 2;
 
 /** Home's cards: the earliest requests that wait for the user's answer. */
 export function AwaitingCoverSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const directory = useDirectory();
-  const now = useNow();
   const requests = useCoverRequests().data ?? [];
-  const awaitingRequests = requests.filter((request) => isAwaitingViewer(request, directory, now));
+  const awaitingRequests = useAwaitingRequests();
 
   if (awaitingRequests.length === 0) return null;
   return (
@@ -30,7 +24,7 @@ export function AwaitingCoverSection(): ReactElement | null {
           onPress: () => navigation.navigate("CoverRequests"),
         }}
       />
-      {awaitingRequests.slice(0, MAX_CARD_COUNT).map((request) => (
+      {awaitingRequests.map((request) => (
         <CoverRequestCard key={request.id} request={request} />
       ))}
     </>

@@ -13,12 +13,15 @@ interface Approvals extends QueryResult<PendingApproval[]> {
   totalCount: number;
 }
 
-export function useApprovals(): Approvals {
+/** The counts leave out the items with `omittedIds`. */
+export function useApprovals(omittedIds: string[] = []): Approvals {
   const { isManagerOrAdmin } = useDirectory();
   const { data, error, refetch } = useQuery({ ...approvalsQuery, enabled: isManagerOrAdmin });
+  const omittedItems = data?.items.filter(({ id }) => omittedIds.includes(id)) ?? [];
   const kindCounts = APPROVAL_KINDS.map(({ kind, countField }) => ({
     kind,
-    count: data?.counts[countField] ?? 0,
+    count:
+      (data?.counts[countField] ?? 0) - omittedItems.filter((item) => item.kind === kind).length,
   })).filter(({ count }) => count > 0);
   const totalCount = kindCounts.reduce((sum, { count }) => sum + count, 0);
   return { data: data?.items, error, refetch, kindCounts, totalCount };
