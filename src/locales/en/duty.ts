@@ -28,6 +28,5 @@ export const duty = {
     emptyTitle: "Nothing published",
     emptyMessage: "This month's shifts appear here once they are approved.",
     search: "Name",
-    showPast: "Show earlier days",
   },
 };

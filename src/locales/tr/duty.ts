@@ -30,6 +30,5 @@ export const duty: typeof en.duty = {
     emptyTitle: "Yayınlanmış plan yok",
     emptyMessage: "Bu ayın vardiyaları onaylanınca burada görünür.",
     search: "Ad",
-    showPast: "Önceki günleri göster",
   },
 };

@@ -1,93 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
 
-import type { ShiftRead } from "@/api/generated/api.schemas";
+import { DaySheet } from "@/components/rosters/day-sheet";
+import { LegendSheet } from "@/components/rosters/legend-sheet";
+import { RosterGrid, RosterGridSkeleton } from "@/components/rosters/roster-grid";
 import { ShiftSheet } from "@/components/shifts/shift-sheet";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
-import { List } from "@/components/ui/list";
 import { MonthNavigator } from "@/components/ui/month-navigator";
 import { NoAccessScreen } from "@/components/ui/query-screen";
+import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
-import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useShiftSheet } from "@/hooks/shifts/use-shift-sheet";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { useToday } from "@/hooks/use-now";
+import { useSheet } from "@/hooks/use-sheet";
 import { useStaffName } from "@/hooks/use-staff-name";
-import { groupBy } from "@/lib/collections";
+import { useValueSheet } from "@/hooks/use-value-sheet";
 import { getMonthStart } from "@/lib/dates/local-date";
-import { getLocalDate } from "@/lib/dates/time-zone";
-import { joinDetails, matchesSearch } from "@/lib/text";
+import { buildSharedMonth, filterAssignments } from "@/lib/duty/shared-roster";
+import { groupByStartDate } from "@/lib/rosters/grid";
+import type { RosterMonth } from "@/lib/rosters/month";
+import { isAssigned } from "@/lib/shifts/schedule";
+import { matchesSearch } from "@/lib/text";
 import { getSharedRosterQuery } from "@/offline/duty/duty-queries";
+import { getOwnMonthQuery } from "@/offline/rosters/roster-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
-interface DayCardProps {
-  date: string;
-  shifts: ShiftRead[];
-  onPressShift: (shiftId: string) => void;
+interface SharedGridProps {
+  month: RosterMonth;
+  search: { text: string; clear: () => void };
 }
 
-function DayCard({ date, shifts, onPressShift }: DayCardProps): ReactElement {
-  const { currentStaff } = useDirectory();
-  const { formatLongDay } = useFormatters();
-  const { formatTimeRange } = useShiftFormatters();
+function SharedGrid({ month, search }: SharedGridProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useDirectory().facility;
   const getStaffName = useStaffName();
+  const shiftSheet = useShiftSheet(month.shifts);
+  const daySheet = useValueSheet<string>();
+  const legendSheet = useSheet();
+  const shiftsByDate = groupByStartDate(month.shifts, timeZone);
+  const matchingShifts = filterAssignments(month.shifts, (staffId) =>
+    matchesSearch(search.text, getStaffName(staffId)),
+  );
+
+  function openCell(staffId: string, date: string): void {
+    const [shift, ...others] = (shiftsByDate.get(date) ?? []).filter((s) => isAssigned(s, staffId));
+    if (shift && others.length === 0) shiftSheet.openShift(shift.id);
+    else daySheet.open(date);
+  }
+
+  if (matchingShifts.length === 0 && search.text) return <NoMatchesState onClear={search.clear} />;
+  if (matchingShifts.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar"
+        title={t("duty.roster.emptyTitle")}
+        message={t("duty.roster.emptyMessage")}
+      />
+    );
+  }
   return (
-    <Card className="gap-3">
-      <Text role="heading" variant="section">
-        {formatLongDay(date)}
-      </Text>
-      {shifts.map((shift) => (
-        <Pressable
-          key={shift.id}
-          role="button"
-          className="gap-1.5 active:opacity-60"
-          onPress={() => onPressShift(shift.id)}
-        >
-          <Text variant="label" color="content-secondary">
-            {joinDetails(formatTimeRange(shift), shift.location)}
-          </Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            {shift.assignments.map(({ staffId, role }) => (
-              <Chip
-                key={staffId}
-                label={getStaffName(staffId)}
-                icon={role === "leader" ? "star" : undefined}
-                tone={staffId === currentStaff.id ? "violet" : "neutral"}
-              />
-            ))}
-          </View>
-        </Pressable>
-      ))}
-    </Card>
+    <>
+      <RosterGrid
+        month={{ ...month, shifts: matchingShifts }}
+        hidesCoverage
+        onPressCell={openCell}
+        onPressPerson={(staffId) => navigation.navigate("StaffProfile", { staffId })}
+        onPressDay={daySheet.open}
+        onPressLegend={legendSheet.open}
+      />
+      <LegendSheet {...legendSheet.props} />
+      {daySheet.value && (
+        <DaySheet
+          {...daySheet.props}
+          date={daySheet.value}
+          coverage={(shiftsByDate.get(daySheet.value) ?? []).map((shift) => ({
+            shift,
+            openCount: 0,
+            missingQualifications: [],
+          }))}
+          onPressShift={({ id }) => shiftSheet.openShift(id)}
+        />
+      )}
+      {shiftSheet.props && <ShiftSheet {...shiftSheet.props} />}
+    </>
   );
 }
 
 function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
   const { t } = useTranslation();
-  const { timeZone } = useDirectory().facility;
-  const getStaffName = useStaffName();
   const today = useToday();
   const search = useHeaderSearch(t("duty.roster.search"));
-  const [month, setMonth] = useState(getMonthStart(today));
-  const [isPastShown, setIsPastShown] = useState(false);
-  const { data, error, refetch } = useQuery(getSharedRosterQuery(departmentId, month));
-  const shiftSheet = useShiftSheet(data ?? []);
-  const matchingShifts = (data ?? []).filter(({ assignments }) =>
-    matchesSearch(search.text, ...assignments.map(({ staffId }) => getStaffName(staffId))),
-  );
-  const days = Array.from(
-    groupBy(matchingShifts, ({ startAt }) => getLocalDate(startAt, timeZone)),
-    ([id, shifts]) => ({ id, shifts }),
-  );
-  const upcomingDays = days.filter(({ id }) => id >= today);
-  const shownDays = isPastShown || upcomingDays.length === 0 ? days : upcomingDays;
+  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const { data, error, refetch } = useQuery(getSharedRosterQuery(departmentId, monthStart));
+  const holidays = useQuery(getOwnMonthQuery(monthStart)).data?.holidays ?? [];
 
   return (
     <Screen
@@ -96,40 +105,19 @@ function SharedMonth({ departmentId }: { departmentId: string }): ReactElement {
       toolbar={
         <>
           {search.field}
-          <MonthNavigator monthStart={month} onChange={setMonth} />
+          <MonthNavigator monthStart={monthStart} onChange={setMonthStart} />
         </>
       }
     >
-      <List
-        key={month}
-        query={{ data: data && shownDays, error, refetch }}
-        estimatedItemSize={240}
-        header={
-          shownDays.length < days.length ? (
-            <Button
-              label={t("duty.roster.showPast")}
-              variant="secondary"
-              size="small"
-              onPress={() => setIsPastShown(true)}
-            />
-          ) : undefined
-        }
-        renderItem={({ id, shifts }) => (
-          <DayCard date={id} shifts={shifts} onPressShift={shiftSheet.openShift} />
+      <QueryState query={{ data, error, refetch }} skeleton={<RosterGridSkeleton />}>
+        {(shifts) => (
+          <SharedGrid
+            key={monthStart}
+            month={buildSharedMonth({ departmentId, monthStart, holidays }, shifts)}
+            search={search}
+          />
         )}
-        emptyState={
-          data?.length ? (
-            <NoMatchesState onClear={search.clear} />
-          ) : (
-            <EmptyState
-              icon="calendar"
-              title={t("duty.roster.emptyTitle")}
-              message={t("duty.roster.emptyMessage")}
-            />
-          )
-        }
-      />
-      {shiftSheet.props && <ShiftSheet {...shiftSheet.props} />}
+      </QueryState>
     </Screen>
   );
 }
