@@ -14,7 +14,7 @@ from koridor.staff.schemas import StaffInvite
 SENT: dict[str, object] = {"status": MailStatus.SENT}
 REFUSED: dict[str, object] = {
     "status": MailStatus.FAILED,
-    "failure_cause": MailFailureCause.RECIPIENT_REFUSED,
+    "failure_cause": MailFailureCause.RECIPIENT_REJECTED,
     "reply_code": 550,
 }
 INVITES = {"Yağmur Özbek": SENT, "Tuna Erkoç": SENT, "Nazlı Gündoğdu": REFUSED}

@@ -29,7 +29,7 @@ function useSystemSetup(isForeground: boolean): void {
     });
   }, [pushGateway, language]);
 
-  // iOS refuses reminders without the permission, which is granted outside the app.
+  // iOS rejects reminders without the permission, which is granted outside the app.
   useEffect(() => {
     if (isForeground) void updateReminderSchedule(session);
   }, [session, isForeground]);

@@ -45,7 +45,7 @@ export async function sendEntryWithFiles(
   const results = await sendEntry(entry);
   if (!results.some(({ error }) => error?.code === "file_not_uploaded")) return results;
 
-  // The server deletes an unattached upload after a day, and has stored this refusal under the
+  // The server deletes an unattached upload after a day, and has stored this rejection under the
   // item's id. So the files are uploaded again, and the item is sent under a new id.
   await uploadEntryFiles(session, entry, entry.fileIds);
   const item = { ...entry.item, id: randomUUID() };

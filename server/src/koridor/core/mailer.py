@@ -28,18 +28,20 @@ class MailKind(StrEnum):
 
 
 class MailFailureCause(StrEnum):
+    # The values are stored and are part of the API, so they do not follow a renamed member.
+
     # These four concern the SMTP server or its settings, so every other mail would fail too.
     SERVER_UNAVAILABLE = auto()
     TLS_FAILED = auto()
     AUTHENTICATION_FAILED = auto()
-    SENDER_REFUSED = auto()
+    SENDER_REJECTED = "sender_refused"
     # A 4xx reply, such as a rate limit.
     DEFERRED = auto()
     # The connection ended during the transfer, so the server may have accepted the mail.
     UNCONFIRMED = auto()
     # A retry cannot help these two.
-    RECIPIENT_REFUSED = auto()
-    MESSAGE_REFUSED = auto()
+    RECIPIENT_REJECTED = "recipient_refused"
+    MESSAGE_REJECTED = "message_refused"
 
 
 @dataclass(frozen=True)
@@ -52,7 +54,7 @@ class Mail:
 @dataclass(frozen=True)
 class ComposedMail:
     mail: Mail
-    # Runs in the transaction that records the mail as sent or permanently refused.
+    # Runs in the transaction that records the mail as sent or permanently rejected.
     completion_statement: Executable | None = None
 
 

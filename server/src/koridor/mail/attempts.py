@@ -22,9 +22,9 @@ SERVER_CAUSES = {
     MailFailureCause.SERVER_UNAVAILABLE,
     MailFailureCause.TLS_FAILED,
     MailFailureCause.AUTHENTICATION_FAILED,
-    MailFailureCause.SENDER_REFUSED,
+    MailFailureCause.SENDER_REJECTED,
 }
-PERMANENT_CAUSES = {MailFailureCause.RECIPIENT_REFUSED, MailFailureCause.MESSAGE_REFUSED}
+PERMANENT_CAUSES = {MailFailureCause.RECIPIENT_REJECTED, MailFailureCause.MESSAGE_REJECTED}
 
 # A literal, so that a prepared statement can use the partial index.
 IS_QUEUED = QueuedMail.status == literal_column("'queued'")

@@ -95,7 +95,7 @@ def encode_address(address: str) -> str:
             or address
         )
     except EmailNotValidError:
-        raise MailDeliveryError(MailFailureCause.RECIPIENT_REFUSED) from None
+        raise MailDeliveryError(MailFailureCause.RECIPIENT_REJECTED) from None
 
 
 def convert_connection_error(error: Exception) -> MailDeliveryError:
@@ -121,7 +121,7 @@ def get_rejection_cause(error: aiosmtplib.SMTPResponseException) -> MailFailureC
     if error.code < 500:
         return MailFailureCause.DEFERRED
     if isinstance(error, aiosmtplib.SMTPSenderRefused):
-        return MailFailureCause.SENDER_REFUSED
+        return MailFailureCause.SENDER_REJECTED
     if isinstance(error, aiosmtplib.SMTPRecipientRefused):
-        return MailFailureCause.RECIPIENT_REFUSED
-    return MailFailureCause.MESSAGE_REFUSED
+        return MailFailureCause.RECIPIENT_REJECTED
+    return MailFailureCause.MESSAGE_REJECTED
