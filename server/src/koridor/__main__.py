@@ -1,10 +1,17 @@
 """Runs the production server. WEB_CONCURRENCY sets the number of workers."""
 
 import argparse
+import sys
+from contextlib import suppress
 
 import uvicorn
+from uvicorn.supervisors import Multiprocess
 
+from koridor.core.settings import Settings, SmtpSettings
 from koridor.server_options import SERVER_OPTIONS
+
+# The exit status of a uvicorn worker whose start-up failed.
+STARTUP_FAILURE_STATUS = 3
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -15,11 +22,29 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
+def run_server(config: uvicorn.Config) -> bool:
+    """Return False if a worker could not start, which `uvicorn.run` reports only for one worker."""
+    if config.workers == 1:
+        server = uvicorn.Server(config)
+        with suppress(KeyboardInterrupt):
+            server.run()
+        return server.started
+    supervisor = Multiprocess(config, sockets=[config.bind_socket()])
+    supervisor.run()
+    return all(worker.exitcode != STARTUP_FAILURE_STATUS for worker in supervisor.processes)
+
+
 if __name__ == "__main__":
-    uvicorn.run(
+    arguments = parse_arguments()
+    # The supervisor would restart a worker with invalid settings forever.
+    Settings()
+    SmtpSettings()
+    config = uvicorn.Config(
         "koridor.main:create_production_app",
         factory=True,
         log_level="warning",
-        **vars(parse_arguments()),
+        **vars(arguments),
         **SERVER_OPTIONS,
     )
+    if not run_server(config):
+        sys.exit(STARTUP_FAILURE_STATUS)
