@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { CHANNEL_ID } from "../support/chat";
 import { FakeChatServer } from "../support/chat-server";
+import { mockApi } from "../support/fake-api";
 import { layOutLists, renderApp } from "../support/render-app";
 
 async function typeInChannel(text: string) {
@@ -36,4 +37,14 @@ test("a message over 4000 characters names the limit and cannot be sent", async 
 
   expect(screen.getByText("Use at most 4000 characters.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("Mute mutes the conversation", async () => {
+  const setMuted = jest.fn();
+  mockApi({ ...new FakeChatServer().routes, [`PUT /conversations/${CHANNEL_ID}/mute`]: setMuted });
+  await renderApp(`chat/${CHANNEL_ID}/details`);
+
+  fireEvent.press(await screen.findByRole("switch", { name: /Mute/ }));
+
+  await waitFor(() => expect(setMuted.mock.lastCall?.[0].data).toBe('{"isMuted":true}'));
 });

@@ -28,7 +28,7 @@ interface MessageListProps {
   conversation: ConversationRead;
   history: MessageRead[];
   targetSequenceNumber: number | undefined;
-  onReply: (sequenceNumber: number) => void;
+  onReply?: (sequenceNumber: number) => void;
   listRef: RefObject<LegendListRef | null>;
 }
 

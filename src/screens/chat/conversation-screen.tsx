@@ -26,7 +26,7 @@ function Conversation({ conversation, targetSequenceNumber }: ConversationProps)
   const history = useMessageHistory(conversation);
   const listRef = useRef<LegendListRef>(null);
   const peer = getStaff(getPeerId(conversation, currentStaff.id));
-
+  const isReadOnly = !!peer && !peer.isActive;
   const [quotedNumber, setQuotedNumber] = useState<number>();
 
   function showQueuedMessage(): void {
@@ -41,7 +41,7 @@ function Conversation({ conversation, targetSequenceNumber }: ConversationProps)
           conversation={conversation}
           history={history.data}
           targetSequenceNumber={targetSequenceNumber}
-          onReply={setQuotedNumber}
+          onReply={isReadOnly ? undefined : setQuotedNumber}
           listRef={listRef}
         />
       ) : (
@@ -49,7 +49,7 @@ function Conversation({ conversation, targetSequenceNumber }: ConversationProps)
           <QueryPlaceholder query={history} skeleton={<MessagesSkeleton />} />
         </ScrollContent>
       )}
-      {peer && !peer.isActive ? (
+      {isReadOnly ? (
         <InactivePeerFooter conversationId={conversation.id} />
       ) : (
         <Composer
