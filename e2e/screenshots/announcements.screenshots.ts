@@ -11,6 +11,8 @@ test("announcement reader screens", async ({ openPhone, captureScreen, captureLi
   await captureLink(phone, "announcements/list", "/announcements");
   await phone.pressRow("Acil arabası kontrol listesi yenilendi");
   await captureScreen(phone, "announcements/attachment");
+  await phone.pressRow(t("announcements.revisions.show", { count: 1 }));
+  await captureScreen(phone, "announcements/revisions");
 });
 
 test("announcement author screens", async ({ openPhone, captureScreen, captureLink, t }) => {

@@ -1,4 +1,4 @@
-"""Three announcements: an urgent one, one to a department and one that has ended."""
+"""Three announcements: an urgent one, a corrected one to a department and one that has ended."""
 
 from datetime import timedelta
 
@@ -7,7 +7,12 @@ from sqlalchemy import select
 from dev.demo.chat_texts import AYSE, CHECKLIST, ELIF, ZEYNEP
 from dev.demo.files import store_file
 from dev.demo.hospital import DemoHospital
-from koridor.announcements.models import Announcement, AnnouncementAttachment, AnnouncementRecipient
+from koridor.announcements.models import (
+    Announcement,
+    AnnouncementAttachment,
+    AnnouncementConfirmation,
+    AnnouncementRecipient,
+)
 from koridor.announcements.recipients import UPDATE_RECIPIENTS
 from koridor.core.database import Session
 from koridor.core.local_time import get_day_range
@@ -42,8 +47,15 @@ async def seed_announcements(session: Session, hospital: DemoHospital) -> None:
         session,
         hospital,
         ward_notice,
-        "Yeni liste ektedir. Pazartesiden itibaren bunu kullanıyoruz.",
+        "Yeni liste ektedir. Çarşambadan itibaren bunu kullanıyoruz.",
     )
+    ward_notice.encrypted_body = session.context.cipher.encrypt_text(
+        "Yeni liste ektedir. Pazartesiden itibaren bunu kullanıyoruz."
+    )
+    ward_notice.revision = 2
+    ward_notice.corrected_by = ward_notice.author_id
+    ward_notice.corrected_at = hospital.now - timedelta(days=1)
+    await seed_confirmations(session, hospital, ward_notice)
     await seed_attachment(session, ward_notice)
     past_notice = Announcement(
         author_id=hospital.staff[AYSE].id,
@@ -79,6 +91,17 @@ async def seed_announcement(
     session.add(announcement)
     await session.flush()
     await session.execute(UPDATE_RECIPIENTS, {"announcement_id": announcement.id})
+    await seed_confirmations(session, hospital, announcement, unconfirmed_name=unconfirmed_name)
+
+
+async def seed_confirmations(
+    session: Session,
+    hospital: DemoHospital,
+    announcement: Announcement,
+    *,
+    unconfirmed_name: str | None = None,
+) -> None:
+    published_at = announcement.corrected_at or announcement.created_at
     statement = select(AnnouncementRecipient).filter_by(announcement_id=announcement.id)
     recipients = {row.staff_id: row for row in await session.scalars(statement)}
     for name, staff in hospital.staff.items():
@@ -86,9 +109,18 @@ async def seed_announcement(
             name in (AYSE, ELIF, ZEYNEP) or hospital.random.random() < CONFIRMED_SHARE
         )
         if is_confirmed and staff.id in recipients:
-            delay = timedelta(minutes=hospital.random.randint(2, 170))
-            recipients[staff.id].confirmed_revision = 1
-            recipients[staff.id].confirmed_at = announcement.created_at + delay
+            confirmed_at = published_at + timedelta(minutes=hospital.random.randint(2, 170))
+            recipients[staff.id].confirmed_revision = announcement.revision
+            recipients[staff.id].confirmed_at = confirmed_at
+            session.add(
+                AnnouncementConfirmation(
+                    announcement_id=announcement.id,
+                    staff_id=staff.id,
+                    revision=announcement.revision,
+                    facility_id=announcement.facility_id,
+                    confirmed_at=confirmed_at,
+                )
+            )
 
 
 async def seed_attachment(session: Session, announcement: Announcement) -> None:

@@ -1,4 +1,4 @@
-"""Announcements and chat."""
+"""Keeps the earlier texts, attachments and confirmations of a corrected announcement."""
 
 from migrations.sql_script import execute_sql_script
 

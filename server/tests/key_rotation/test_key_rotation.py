@@ -8,6 +8,7 @@ from pydantic import SecretStr
 from dev.context import DEV_SECRET
 from koridor.core.encryption import Cipher
 from koridor.key_rotation.service import RotationReport, rotate_keys
+from tests.support.announcements import build_content, publish_announcement
 from tests.support.chat import list_messages, open_direct_chat, send_message
 from tests.support.files import list_stored_paths, upload_file, upload_image
 from tests.support.processes import build_environment
@@ -45,6 +46,16 @@ async def test_messages_are_readable_without_the_old_key(context, nurse, colleag
 
     messages = await list_messages(colleague, conversation_id)
     assert [message["body"] for message in messages] == ["Bir", "İki", "Üç"]
+
+
+async def test_replaced_announcement_text_is_readable_without_the_old_key(context, admin):
+    path = await publish_announcement(admin, body="Perşembe")
+    await admin.put(path, json=build_content(body="Cuma"))
+
+    await rotate_and_remove_old_key(context)
+
+    revisions = (await admin.get_json(f"{path}/revisions"))["items"]
+    assert [revision["body"] for revision in revisions] == ["Perşembe"]
 
 
 @pytest.mark.parametrize("variant", ["original", "thumbnail"])

@@ -1,5 +1,7 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import { convertToAppError } from "@/api/errors";
 import {
   exportAnnouncementRecipients,
   publishAnnouncement,
@@ -7,7 +9,7 @@ import {
   updateAnnouncement,
   withdrawAnnouncement,
 } from "@/api/generated/api";
-import type { AnnouncementRead } from "@/api/generated/api.schemas";
+import type { AnnouncementRead, AnnouncementUpdate } from "@/api/generated/api.schemas";
 import { showToast } from "@/components/ui/toast";
 import { useShareExport } from "@/hooks/files/use-file-sharing";
 import { useUploadFile } from "@/hooks/files/use-local-file";
@@ -23,6 +25,19 @@ export function useSaveAnnouncement(
   saved?: AnnouncementRead,
 ): (values: AnnouncementFormValues) => Promise<AnnouncementRead> {
   const uploadFile = useUploadFile();
+  const editedRevisionRef = useRef(saved?.revision);
+
+  /** Once the user has been told of someone else's correction, saving again replaces it. */
+  async function saveCorrection(values: AnnouncementUpdate): Promise<AnnouncementRead> {
+    try {
+      return await updateAnnouncement(id, { ...values, revision: editedRevisionRef.current });
+    } catch (error) {
+      const { code, params } = convertToAppError(error);
+      if (code === "announcement_changed") editedRevisionRef.current = Number(params.revision);
+      throw error;
+    }
+  }
+
   return useServerMutation(
     async ({
       attachments,
@@ -35,7 +50,7 @@ export function useSaveAnnouncement(
       for (const fileId of fileIds) {
         if (!saved?.attachments.some((file) => file.id === fileId)) await uploadFile(fileId);
       }
-      if (saved) return updateAnnouncement(id, { ...text, fileIds });
+      if (saved) return saveCorrection({ ...text, fileIds });
       return publishAnnouncement({
         ...text,
         id,

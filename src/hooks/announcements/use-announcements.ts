@@ -1,8 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 
-import { listAnnouncementRecipients, listAnnouncements } from "@/api/generated/api";
-import type { AnnouncementRecipientRead } from "@/api/generated/api.schemas";
+import {
+  listAnnouncementRecipients,
+  listAnnouncementRevisions,
+  listAnnouncements,
+} from "@/api/generated/api";
+import type {
+  AnnouncementRecipientRead,
+  AnnouncementRevisionRead,
+} from "@/api/generated/api.schemas";
 import type { QueryResult } from "@/components/ui/query-state";
 import { usePendingItems } from "@/hooks/outbox/use-outbox";
 import { useNow } from "@/hooks/use-now";
@@ -57,6 +64,15 @@ export function useAnnouncement(announcementId: string): QueryResult<Announcemen
   const { error, refetch } = active ? activeQuery : detailQuery;
   const announcement = active ?? detailQuery.data;
   return { data: announcement && applyPendingConfirmations(announcement, items), error, refetch };
+}
+
+export function useAnnouncementRevisions(
+  announcementId: string,
+): PagedResult<AnnouncementRevisionRead & { id: string }> {
+  const pages = usePagedQuery(["announcements", "revisions", announcementId], (cursor) =>
+    listAnnouncementRevisions(announcementId, { cursor }),
+  );
+  return { ...pages, data: pages.data?.map((item) => ({ ...item, id: String(item.revision) })) };
 }
 
 export function useAnnouncementRecipients(

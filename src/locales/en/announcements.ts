@@ -14,7 +14,8 @@ export const announcements = {
   endDateHint: "Until then, people who join the audience get it too.",
   urgent: "Urgent",
   urgentHint: "Also e-mailed to those who have not opened it after 2 minutes.",
-  correctionHint: "If you change the title, text or files, everyone is asked to confirm again.",
+  correctionHint:
+    "If you change the title, text or files, everyone is asked to confirm again. The earlier version is kept.",
   departmentCount_one: "{{count}} department",
   departmentCount_other: "{{count}} departments",
   endsOn: "Ends {{date}}",
@@ -44,10 +45,21 @@ export const announcements = {
   withdrawMessage:
     "It leaves Home, and everyone who received it is told that it no longer applies.",
   withdrawConfirm: "Yes, withdraw",
+  revisions: {
+    title: "Earlier versions",
+    show_one: "See the earlier version",
+    show_other: "See {{count}} earlier versions",
+    replaced: "Version {{revision}} · replaced",
+    readerCount_one: "{{count}} confirmed",
+    readerCount_other: "{{count}} confirmed",
+    empty: "No earlier version to show",
+  },
   audiences: { departments: "Departments", roles: "Roles", everyone: "Everyone" },
 };
 
 export const announcementsErrors = {
+  announcement_changed:
+    "Someone else corrected this announcement meanwhile. If you save again, your text replaces theirs.",
   announcement_closed: "This announcement has ended or was withdrawn.",
   announcement_end_date_invalid: "Choose a date from today to a year ahead.",
 };

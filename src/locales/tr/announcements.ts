@@ -16,7 +16,8 @@ export const announcements: typeof en.announcements = {
   endDateHint: "Bu tarihe kadar sonradan katılanlara da iletilir.",
   urgent: "Acil duyuru",
   urgentHint: "2 dakika içinde açmayanlara e-posta da gönderilir.",
-  correctionHint: "Başlığı, metni veya ekleri değiştirirseniz herkesten yeniden onay istenir.",
+  correctionHint:
+    "Başlığı, metni veya ekleri değiştirirseniz herkesten yeniden onay istenir. Önceki sürüm saklanır.",
   departmentCount_one: "{{count}} birim",
   departmentCount_other: "{{count}} birim",
   endsOn: "Bitiş: {{date}}",
@@ -45,10 +46,21 @@ export const announcements: typeof en.announcements = {
   withdrawTitle: "Duyuru geri çekilsin mi?",
   withdrawMessage: "Duyuru ana sayfadan kalkar ve alan herkese artık geçerli olmadığı bildirilir.",
   withdrawConfirm: "Evet, geri çek",
+  revisions: {
+    title: "Önceki sürümler",
+    show_one: "Önceki sürümü görün",
+    show_other: "Önceki {{count}} sürümü görün",
+    replaced: "{{revision}}. sürüm · geçersiz",
+    readerCount_one: "{{count}} kişi okudu",
+    readerCount_other: "{{count}} kişi okudu",
+    empty: "Gösterilecek önceki sürüm yok",
+  },
   audiences: { departments: "Birimler", roles: "Roller", everyone: "Herkes" },
 };
 
 export const announcementsErrors: typeof en.announcementsErrors = {
+  announcement_changed:
+    "Siz yazarken başkası bu duyuruyu düzeltti. Yeniden kaydederseniz sizin metniniz geçerli olur.",
   announcement_closed: "Bu duyurunun süresi doldu veya duyuru geri çekildi.",
   announcement_end_date_invalid: "Bugünden başlayarak bir yıl içinde bir tarih seçin.",
 };

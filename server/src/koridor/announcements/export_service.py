@@ -2,9 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 
-from koridor.announcements.models import Announcement, AnnouncementRecipient
+from koridor.announcements.models import (
+    Announcement,
+    AnnouncementConfirmation,
+    AnnouncementRecipient,
+)
 from koridor.announcements.queries import require_editor
 from koridor.core.actor import Actor
 from koridor.core.csv_format import CsvRow, encode_csv
@@ -22,6 +26,7 @@ HEADERS = (
     Translation("Durum", "Status"),
     Translation("Tarih", "Date"),
     Translation("Saat", "Time"),
+    Translation("Sürüm", "Version"),
 )
 CONFIRMED = Translation("Okudu", "Confirmed")
 CONFIRMED_EARLIER_TEXT = Translation(
@@ -34,6 +39,7 @@ FORMER_STAFF = Translation("Eski çalışan", "Former staff member")
 async def export_recipients(
     session: Session, *, actor: Actor, announcement_id: UUID, language: Language
 ) -> bytes:
+    """List each confirmation, and each recipient who has none."""
     announcement = await get_record(session, Announcement, announcement_id)
     require_editor(actor, announcement)
     time_zone = (await get_facility(session, actor=actor)).zone_info
@@ -41,21 +47,29 @@ async def export_recipients(
         select(
             Staff.full_name,
             Department.name,
-            AnnouncementRecipient.confirmed_revision,
-            AnnouncementRecipient.confirmed_at,
+            AnnouncementConfirmation.revision,
+            AnnouncementConfirmation.confirmed_at,
         )
         .join(AnnouncementRecipient, AnnouncementRecipient.staff_id == Staff.id)
+        .outerjoin(
+            AnnouncementConfirmation,
+            and_(
+                AnnouncementConfirmation.announcement_id == announcement_id,
+                AnnouncementConfirmation.staff_id == Staff.id,
+            ),
+        )
         .outerjoin(Department, Department.id == Staff.department_id)
         .where(AnnouncementRecipient.announcement_id == announcement_id)
-        .order_by(func.normalize_search_text(Staff.full_name))
+        .order_by(
+            func.normalize_search_text(Staff.full_name), Staff.id, AnnouncementConfirmation.revision
+        )
     )
-    statuses = {0: UNCONFIRMED, announcement.revision: CONFIRMED}
+    statuses = {None: UNCONFIRMED, announcement.revision: CONFIRMED}
     rows: list[CsvRow] = [[announcement.title], [header.get_text(language) for header in HEADERS]]
     for full_name, department_name, revision, confirmed_at in recipients:
         status = statuses.get(revision, CONFIRMED_EARLIER_TEXT).get_text(language)
         local_time = confirmed_at and confirmed_at.astimezone(time_zone)
         time_cells = [local_time.date(), f"{local_time:%H:%M}"] if local_time else [None, None]
-        rows.append(
-            [full_name or FORMER_STAFF.get_text(language), department_name, status, *time_cells]
-        )
+        name = full_name or FORMER_STAFF.get_text(language)
+        rows.append([name, department_name, status, *time_cells, revision])
     return encode_csv(rows, language)

@@ -25,8 +25,23 @@ class Announcement(FacilityRecord):
     revision: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     corrected_at: Mapped[datetime | None]
+    corrected_by: Mapped[UUID | None]
     reminded_at: Mapped[datetime | None]
     withdrawn_at: Mapped[datetime | None]
+
+
+class AnnouncementRevision(Base):
+    """A text that a correction replaced. A trigger inserts it."""
+
+    __tablename__ = "announcement_revisions"
+
+    announcement_id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    author_id: Mapped[UUID]
+    title: Mapped[str]
+    encrypted_body: Mapped[bytes]
+    created_at: Mapped[datetime]
 
 
 class AnnouncementRecipient(Base):
@@ -37,8 +52,19 @@ class AnnouncementRecipient(Base):
     announcement_id: Mapped[UUID] = mapped_column(primary_key=True)
     staff_id: Mapped[UUID] = mapped_column(primary_key=True)
     facility_id: Mapped[UUID]
+    # The latest of the person's confirmations.
     confirmed_revision: Mapped[int] = mapped_column(default=0)
     confirmed_at: Mapped[datetime | None]
+
+
+class AnnouncementConfirmation(Base):
+    __tablename__ = "announcement_confirmations"
+
+    announcement_id: Mapped[UUID] = mapped_column(primary_key=True)
+    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(primary_key=True)
+    facility_id: Mapped[UUID]
+    confirmed_at: Mapped[datetime]
 
 
 class AnnouncementAttachment(Base):
@@ -47,3 +73,9 @@ class AnnouncementAttachment(Base):
     file_id: Mapped[UUID] = mapped_column(primary_key=True)
     announcement_id: Mapped[UUID]
     facility_id: Mapped[UUID]
+    first_revision: Mapped[int] = mapped_column(default=1)
+    # None until a correction removes the attachment.
+    last_revision: Mapped[int | None]
+
+    def is_in_revision(self, revision: int) -> bool:
+        return self.first_revision <= revision <= (self.last_revision or revision)

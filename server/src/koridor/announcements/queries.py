@@ -1,12 +1,17 @@
 """Announcement reads. Row security limits them to recipients, the author and admins."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, or_, select
 
-from koridor.announcements.models import Announcement, AnnouncementAttachment, AnnouncementRecipient
+from koridor.announcements.models import (
+    Announcement,
+    AnnouncementAttachment,
+    AnnouncementRecipient,
+    AnnouncementRevision,
+)
 from koridor.announcements.schemas import AnnouncementRead, AnnouncementRecipientRead
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
@@ -23,15 +28,20 @@ from koridor.shifts.models import PublishedAssignment
 from koridor.sync.schemas import OutboxItemBase
 
 MAX_ACTIVE_COUNT = 200
+IS_CURRENT_ATTACHMENT = AnnouncementAttachment.last_revision.is_(None)
 
 
 def match_active() -> ColumnElement[bool]:
     return Announcement.withdrawn_at.is_(None) & (Announcement.end_at > get_current_time())
 
 
+def is_editor(actor: Actor, announcement: Announcement) -> bool:
+    return actor.is_admin or announcement.author_id == actor.id
+
+
 def require_editor(actor: Actor, announcement: Announcement) -> None:
     require_permission(
-        actor.is_admin or announcement.author_id == actor.id,
+        is_editor(actor, announcement),
         f"staff {actor.id} is neither an admin nor the author of announcement {announcement.id}",
     )
 
@@ -99,21 +109,35 @@ async def serialize_announcements(
     for file in await session.scalars(
         select(File)
         .join(AnnouncementAttachment, AnnouncementAttachment.file_id == File.id)
-        .where(match_any_id(AnnouncementAttachment.announcement_id, ids))
+        .where(match_any_id(AnnouncementAttachment.announcement_id, ids), IS_CURRENT_ATTACHMENT)
         .order_by(File.created_at)
     ):
         attachments[file.owner_id].append(serialize_file(session, file))
+    revision_counts = await count_earlier_revisions(session, announcements)
     return [
         AnnouncementRead.model_validate(
             vars(announcement)
             | {
                 "body": session.context.cipher.decrypt_text(announcement.encrypted_body),
                 "attachments": attachments[announcement.id],
+                "earlier_revision_count": revision_counts[announcement.id],
                 "confirmed_revision": confirmed_revisions.get(announcement.id),
             }
         )
         for announcement in announcements
     ]
+
+
+async def count_earlier_revisions(
+    session: Session, announcements: Sequence[Announcement]
+) -> Counter[UUID]:
+    corrected_ids = [announcement.id for announcement in announcements if announcement.revision > 1]
+    if not corrected_ids:
+        return Counter()
+    id_column = AnnouncementRevision.announcement_id
+    return Counter(
+        await session.scalars(select(id_column).where(match_any_id(id_column, corrected_ids)))
+    )
 
 
 async def list_recipients(

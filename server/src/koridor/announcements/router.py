@@ -3,12 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from koridor.announcements import export_service, queries, service
+from koridor.announcements import export_service, queries, revision_queries, service
 from koridor.announcements.schemas import (
     AnnouncementCreate,
     AnnouncementExportQuery,
     AnnouncementRead,
     AnnouncementRecipientRead,
+    AnnouncementRevisionRead,
     AnnouncementUpdate,
 )
 from koridor.core.pagination import Page, PageQuery
@@ -66,6 +67,18 @@ async def remind_announcement_recipients(
     session: SessionDep, actor: ActorDep, announcement_id: UUID
 ) -> None:
     await service.remind_recipients(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.get("/{announcement_id}/revisions")
+async def list_announcement_revisions(
+    session: SessionDep,
+    actor: ActorDep,
+    announcement_id: UUID,
+    query: Annotated[PageQuery, Query()],
+) -> Page[AnnouncementRevisionRead]:
+    return await revision_queries.list_revisions(
+        session, actor=actor, announcement_id=announcement_id, query=query
+    )
 
 
 @router.get("/{announcement_id}/recipients")

@@ -4,12 +4,18 @@ from collections.abc import Set
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from koridor.announcements.errors import AnnouncementErrorCode
-from koridor.announcements.models import Announcement, AnnouncementAttachment, AnnouncementRecipient
+from koridor.announcements.models import (
+    Announcement,
+    AnnouncementAttachment,
+    AnnouncementConfirmation,
+    AnnouncementRecipient,
+)
 from koridor.announcements.notification_kinds import AnnouncementNotification
-from koridor.announcements.queries import get_announcement, require_editor
+from koridor.announcements.queries import IS_CURRENT_ATTACHMENT, get_announcement, require_editor
 from koridor.announcements.recipients import (
     invalidate_announcements,
     notify_recipients,
@@ -25,6 +31,7 @@ from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
+from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError, require_permission
 from koridor.core.local_time import get_day_range, get_local_date
@@ -32,7 +39,7 @@ from koridor.core.outbox_handlers import EditResult
 from koridor.core.records import acquire_advisory_lock, find_record, get_record, lock_record
 from koridor.directory.queries import get_facility
 from koridor.files.models import FileOwnerKind
-from koridor.files.service import attach_file, detach_file
+from koridor.files.service import attach_file
 
 MAX_DURATION = timedelta(days=366)
 # A second reminder within this interval is taken as a repeat of the first.
@@ -65,7 +72,7 @@ async def publish_announcement(
         )
         session.add(announcement)
         await session.flush()
-        await replace_attachments(session, actor, announcement, values.file_ids)
+        await add_attachments(session, actor, announcement, values.file_ids)
         await update_recipients(session, announcement)
         record_change(session, actor, announcement, AuditAction.ANNOUNCEMENT_PUBLISHED)
     return await get_announcement(session, actor=actor, announcement_id=values.id)
@@ -77,19 +84,15 @@ async def update_announcement(
     """A new title, text or attachment asks everyone to confirm again. A new end date does not."""
     announcement = await lock_editable_announcement(session, actor, announcement_id)
     require_active_announcement(announcement)
-    cipher = session.context.cipher
-    previous_text = (announcement.title, cipher.decrypt_text(announcement.encrypted_body))
     becomes_urgent = values.is_urgent and not announcement.is_urgent
     announcement.is_urgent = values.is_urgent
     announcement.end_date = values.end_date
     announcement.end_at = await get_end_time(session, actor, values.end_date)
-    has_new_files = await replace_attachments(session, actor, announcement, values.file_ids)
     staff_ids = await list_recipient_ids(session, announcement)
-    if has_new_files or (values.title, values.body) != previous_text:
-        announcement.title = values.title
-        announcement.encrypted_body = cipher.encrypt_text(values.body)
-        announcement.revision += 1
-        announcement.corrected_at = get_current_time()
+    body = session.context.cipher.decrypt_text(announcement.encrypted_body)
+    file_ids = await list_attachment_ids(session, announcement)
+    if (values.title, values.body, values.file_ids) != (announcement.title, body, file_ids):
+        await add_revision(session, actor, announcement, values, previous_file_ids=file_ids)
         kind = AnnouncementNotification.ANNOUNCEMENT_CORRECTED
         notify_recipients(
             session,
@@ -103,8 +106,35 @@ async def update_announcement(
         await notify_unconfirmed(
             session, actor, announcement, AnnouncementNotification.ANNOUNCEMENT_URGENT
         )
-    invalidate_announcements(session, staff_ids)
+    invalidate_announcements(session, [*staff_ids, announcement.author_id])
     return await get_announcement(session, actor=actor, announcement_id=announcement_id)
+
+
+async def add_revision(
+    session: Session,
+    actor: Actor,
+    announcement: Announcement,
+    values: AnnouncementUpdate,
+    *,
+    previous_file_ids: Set[UUID],
+) -> None:
+    if values.revision not in (None, announcement.revision):
+        raise ConflictError(
+            AnnouncementErrorCode.ANNOUNCEMENT_CHANGED,
+            f"revision ({values.revision}) is not the current one ({announcement.revision})",
+            revision=announcement.revision,
+        )
+    await session.execute(
+        update(AnnouncementAttachment)
+        .where(match_any_id(AnnouncementAttachment.file_id, previous_file_ids - values.file_ids))
+        .values(last_revision=announcement.revision)
+    )
+    announcement.title = values.title
+    announcement.encrypted_body = session.context.cipher.encrypt_text(values.body)
+    announcement.revision += 1
+    announcement.corrected_at = get_current_time()
+    announcement.corrected_by = actor.id
+    await add_attachments(session, actor, announcement, values.file_ids - previous_file_ids)
 
 
 async def withdraw_announcement(session: Session, *, actor: Actor, announcement_id: UUID) -> None:
@@ -137,13 +167,19 @@ async def confirm_announcement(
     """A late confirmation is recorded for the revision that was read, also after the end date."""
     announcement = await get_record(session, Announcement, item.record_id)
     revision = min(item.payload.revision, announcement.revision)
+    # A phone's clock may be behind the time at which the text was published.
+    published_at = announcement.corrected_at if revision == announcement.revision else None
+    confirmed_at = max(item.updated_at, published_at or announcement.created_at)
+    key = {"announcement_id": announcement.id, "staff_id": actor.id}
+    recipient = await session.get(AnnouncementRecipient, key, with_for_update=True)
+    if recipient is None:
+        return EditResult()
+    if recipient.confirmed_revision < revision:
+        recipient.confirmed_revision, recipient.confirmed_at = revision, confirmed_at
     await session.execute(
-        update(AnnouncementRecipient)
-        .filter_by(announcement_id=announcement.id, staff_id=actor.id)
-        .where(AnnouncementRecipient.confirmed_revision < revision)
-        .values(
-            confirmed_revision=revision, confirmed_at=max(item.updated_at, announcement.created_at)
-        )
+        insert(AnnouncementConfirmation)
+        .values(**key, revision=revision, facility_id=actor.facility_id, confirmed_at=confirmed_at)
+        .on_conflict_do_nothing()
     )
     return EditResult()
 
@@ -176,16 +212,15 @@ async def get_end_time(session: Session, actor: Actor, end_date: date) -> dateti
     return get_day_range(end_date, time_zone).end_at
 
 
-async def replace_attachments(
-    session: Session, actor: Actor, announcement: Announcement, file_ids: Set[UUID]
-) -> bool:
-    """Return whether the attachments changed."""
+async def list_attachment_ids(session: Session, announcement: Announcement) -> set[UUID]:
     statement = select(AnnouncementAttachment.file_id).filter_by(announcement_id=announcement.id)
-    current_ids = set(await session.scalars(statement))
-    for file_id in current_ids - file_ids:
-        await session.execute(delete(AnnouncementAttachment).filter_by(file_id=file_id))
-        await detach_file(session, file_id=file_id)
-    for file_id in file_ids - current_ids:
+    return set(await session.scalars(statement.where(IS_CURRENT_ATTACHMENT)))
+
+
+async def add_attachments(
+    session: Session, actor: Actor, announcement: Announcement, file_ids: Set[UUID]
+) -> None:
+    for file_id in file_ids:
         await attach_file(
             session,
             actor=actor,
@@ -195,10 +230,12 @@ async def replace_attachments(
         )
         session.add(
             AnnouncementAttachment(
-                file_id=file_id, announcement_id=announcement.id, facility_id=actor.facility_id
+                file_id=file_id,
+                announcement_id=announcement.id,
+                facility_id=actor.facility_id,
+                first_revision=announcement.revision,
             )
         )
-    return file_ids != current_ids
 
 
 async def list_recipient_ids(

@@ -1,0 +1,104 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { AnnouncementRead } from "@/api/generated/api.schemas";
+
+import { DIRECTORY_ROUTES } from "../support/directory";
+import { createHttpError, mockApi } from "../support/fake-api";
+import { layOutLists, renderApp } from "../support/render-app";
+
+const PATH = "/announcements/oxygen";
+const ANNOUNCEMENT: AnnouncementRead = {
+  recordType: "announcement",
+  id: "oxygen",
+  authorId: "nurse",
+  title: "Oxygen line work",
+  body: "Use cylinders on Friday.",
+  attachments: [],
+  isUrgent: false,
+  departmentIds: [],
+  roles: [],
+  endDate: "2099-01-20",
+  endAt: "2099-01-20T21:00:00Z",
+  revision: 2,
+  earlierRevisionCount: 1,
+  createdAt: "2027-01-04T09:00:00Z",
+  correctedAt: "2027-01-05T09:00:00Z",
+  withdrawnAt: null,
+  confirmedRevision: null,
+};
+
+async function openAnnouncement(routes: Parameters<typeof mockApi>[0], suffix = "") {
+  mockApi({
+    ...DIRECTORY_ROUTES,
+    "GET /announcements/active": () => [ANNOUNCEMENT],
+    [`GET ${PATH}`]: () => ANNOUNCEMENT,
+    [`GET ${PATH}/recipients`]: () => [{ staffId: "colleague", confirmedAt: null, isOnDuty: true }],
+    ...routes,
+  });
+  await renderApp(`announcements/oxygen${suffix}`);
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+test("a corrected announcement leads to its earlier text", async () => {
+  const revision = {
+    ...ANNOUNCEMENT,
+    revision: 1,
+    body: "Use cylinders on Thursday.",
+    confirmedAt: null,
+    confirmationCount: 3,
+  };
+  await openAnnouncement({
+    [`GET ${PATH}/revisions`]: () => ({ items: [revision], nextCursor: null }),
+  });
+  await screen.findByRole("button", { name: "Remind 1 person" });
+
+  await pressButton(/See the earlier version/);
+
+  await waitFor(() => {
+    layOutLists();
+    expect(screen.getByText("Use cylinders on Thursday.")).toBeOnTheScreen();
+  });
+});
+
+test("Remind notifies those who have not confirmed", async () => {
+  const remind = jest.fn();
+  await openAnnouncement({ [`POST ${PATH}/remind`]: remind });
+
+  await pressButton("Remind 1 person");
+
+  await waitFor(() => expect(remind).toHaveBeenCalledTimes(1));
+});
+
+test("Withdraw withdraws the announcement after a confirmation", async () => {
+  const withdraw = jest.fn();
+  await openAnnouncement({ [`POST ${PATH}/withdraw`]: withdraw });
+
+  await pressButton("More actions");
+  await pressButton("Withdraw");
+  await pressButton("Yes, withdraw");
+
+  await waitFor(() => expect(withdraw).toHaveBeenCalledTimes(1));
+});
+
+test("a correction replaces someone else's only after a warning", async () => {
+  const sentRevisions: number[] = [];
+  await openAnnouncement(
+    {
+      [`PUT ${PATH}`]: (request) => {
+        sentRevisions.push(JSON.parse(request.data).revision);
+        throw createHttpError(request, 409, "announcement_changed", { revision: 3 });
+      },
+    },
+    "/edit",
+  );
+  fireEvent.changeText(await screen.findByLabelText("Text"), "Use cylinders on Monday.");
+  await pressButton("Save");
+  await screen.findByText(/Someone else corrected this announcement/);
+
+  await pressButton("Save");
+
+  await waitFor(() => expect(sentRevisions).toEqual([2, 3]));
+});
