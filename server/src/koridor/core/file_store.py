@@ -2,7 +2,7 @@
 
 import asyncio
 import os
-from collections.abc import AsyncGenerator
+from collections.abc import AsyncGenerator, Iterable
 from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
@@ -17,7 +17,8 @@ CHUNK_BYTES = 256 * 1024
 class FileStore(Protocol):
     """Every method raises OSError when the storage fails."""
 
-    async def write_file(self, key: str, content: bytes) -> None: ...
+    async def write_file(self, key: str, chunks: Iterable[bytes]) -> None:
+        """`chunks` may compute each chunk on demand, so consume it outside the event loop."""
 
     async def read_file(self, key: str) -> bytes: ...
 
@@ -31,13 +32,13 @@ class DiskFileStore:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
 
-    async def write_file(self, key: str, content: bytes) -> None:
+    async def write_file(self, key: str, chunks: Iterable[bytes]) -> None:
         """Replace `key` atomically, so that a reader never sees a partial write."""
         await aiofiles.os.makedirs(self._directory, exist_ok=True)
         temporary_key = f"{key}.{uuid4().hex}.partial"
         try:
             async with aiofiles.open(self._directory / temporary_key, "wb") as file:
-                await file.write(content)
+                await file.writelines(chunks)
                 await file.flush()
                 await asyncio.to_thread(os.fsync, file.fileno())
             await aiofiles.os.replace(self._directory / temporary_key, self._directory / key)

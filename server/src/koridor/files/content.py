@@ -1,6 +1,5 @@
 """File content: normalised, encrypted and kept in the FileStore, all off the event loop."""
 
-import asyncio
 import logging
 import re
 from collections.abc import AsyncGenerator, Iterator
@@ -12,6 +11,7 @@ from uuid import UUID
 from koridor.core.context import AppContext
 from koridor.core.encryption import DECRYPTION_ERRORS
 from koridor.core.errors import ConflictError, UnavailableError
+from koridor.core.file_store import CHUNK_BYTES
 from koridor.files.errors import FileErrorCode
 from koridor.files.images import MIME_TYPES_BY_FORMAT, is_image, normalize_image
 
@@ -58,9 +58,15 @@ def parse_document_type(declared_mime_type: str) -> str:
 
 async def write_content(context: AppContext, file_id: UUID, content: FileContent) -> None:
     for variant, plaintext in content.variants.items():
-        ciphertext = await asyncio.to_thread(context.cipher.encrypt_bytes, plaintext)
+        chunks = context.cipher.encrypt_chunks(split_into_chunks(plaintext))
         with convert_store_errors():
-            await context.file_store.write_file(get_storage_key(file_id, variant), ciphertext)
+            await context.file_store.write_file(get_storage_key(file_id, variant), chunks)
+
+
+def split_into_chunks(content: bytes) -> Iterator[bytes]:
+    """Encrypting or copying 20 MB in one call holds the GIL, and so stalls the event loop."""
+    for offset in range(0, len(content), CHUNK_BYTES):
+        yield content[offset : offset + CHUNK_BYTES]
 
 
 async def read_content(context: AppContext, file_id: UUID, variant: FileVariant) -> bytes:

@@ -3,7 +3,8 @@
 import asyncio
 from collections.abc import AsyncGenerator
 from dataclasses import dataclass
-from typing import Any
+from functools import partial
+from typing import Any, BinaryIO
 
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
@@ -16,6 +17,7 @@ from koridor.core.errors import (
     PayloadTooLargeError,
     RequestTimeoutError,
 )
+from koridor.core.file_store import CHUNK_BYTES
 from koridor.core.validation import convert_validation_errors
 from koridor.files.errors import FileErrorCode
 from koridor.files.schemas import FileUploadFields
@@ -25,6 +27,8 @@ MAX_FILE_BYTES = 20 * 1024 * 1024
 # The file, plus the text fields, part headers and boundaries.
 MAX_FORM_BYTES = MAX_FILE_BYTES + 16 * 1024
 UPLOAD_TIMEOUT_SECONDS = 15 * 60
+# Above a phone's Wi-Fi. Parsing a faster upload would take most of the event loop's time.
+MAX_BYTES_PER_SECOND = 32 * 1024 * 1024
 
 
 @dataclass(frozen=True)
@@ -84,6 +88,7 @@ async def stream_body(request: Request) -> AsyncGenerator[bytes, None]:
     chunks = request.stream()
     while chunk := await asyncio.wait_for(anext(chunks, b""), STALL_TIMEOUT_SECONDS):
         yield chunk
+        await asyncio.sleep(len(chunk) / MAX_BYTES_PER_SECOND)
 
 
 async def validate_form(form: FormData) -> Upload:
@@ -94,12 +99,17 @@ async def validate_form(form: FormData) -> Upload:
     file_part = form.get("file")
     if not isinstance(file_part, UploadFile):
         raise create_form_error("form has no part named 'file' with a filename")
-    content = await file_part.read()
+    content = await asyncio.to_thread(read_in_chunks, file_part.file)
     if len(content) > MAX_FILE_BYTES:
         raise create_size_error()
     if not content:
         raise InvalidInputError(FileErrorCode.FILE_EMPTY, "file has 0 bytes", field="file")
     return Upload(fields, file_part.content_type or "", content)
+
+
+def read_in_chunks(file: BinaryIO) -> bytes:
+    """A single `read` would hold the GIL while it copies; `join` releases it."""
+    return b"".join(iter(partial(file.read, CHUNK_BYTES), b""))
 
 
 def create_form_error(message: str) -> InvalidInputError:

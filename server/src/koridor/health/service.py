@@ -27,7 +27,7 @@ async def check_readiness(context: AppContext) -> Readiness:
 
 async def is_file_store_writable(file_store: FileStore) -> bool:
     try:
-        await file_store.write_file(PROBE_KEY, b"\0")
+        await file_store.write_file(PROBE_KEY, [b"\0"])
         await file_store.delete_file(PROBE_KEY)
     except OSError:
         return False

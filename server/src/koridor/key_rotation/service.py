@@ -122,7 +122,9 @@ async def rotate_stored_content(
     try:
         ciphertext = await file_store.read_file(key)
         if not ciphertext.startswith(cipher.current_key_id):
-            await file_store.write_file(key, cipher.encrypt_bytes(cipher.decrypt_bytes(ciphertext)))
+            await file_store.write_file(
+                key, cipher.encrypt_chunks([cipher.decrypt_bytes(ciphertext)])
+            )
             report.file_count += 1
     except (OSError, *DECRYPTION_ERRORS) as error:
         report.failures.append(f"file {key}: {error!r}")
