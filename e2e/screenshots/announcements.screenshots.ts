@@ -2,7 +2,7 @@ import { DEMO_USERS, test } from "./fixtures";
 
 const URGENT_TITLE = "Perşembe günü oksijen hattında çalışma";
 
-test("announcement reader screens", async ({ openPhone, captureScreen, captureLink }) => {
+test("announcement reader screens", async ({ openPhone, captureScreen, captureLink, t }) => {
   const phone = await openPhone(DEMO_USERS.nurse);
   await phone.getText(URGENT_TITLE).waitFor();
   await captureScreen(phone, "announcements/home");

@@ -6,12 +6,7 @@ RULES = [
     Rule(
         "announcement: read",
         DEPARTMENT,
-        operations=[
-            "getAnnouncement",
-            "listAnnouncementRevisions",
-            "announcement.confirm",
-            "replayOutbox",
-        ],
+        operations=["getAnnouncement", "announcement.confirm", "replayOutbox"],
         statements=["SELECT 1 FROM announcements WHERE id = :announcementId"],
         lists={"listAnnouncements": "announcementId", "listActiveAnnouncements": "announcementId"},
     ),
@@ -60,6 +55,7 @@ RULES = [
     Rule(
         "replaced announcement text: read",
         MANAGERS | SELF,
+        operations=["listAnnouncementRevisions"],
         statements=[
             "SELECT 1 FROM announcement_revisions WHERE announcement_id = :announcementId",
             "SELECT 1 FROM announcement_confirmations WHERE staff_id = :staffId",
