@@ -75,7 +75,8 @@ test.describe("a group's history records", () => {
   });
 
   groupTest("a new name", async ({ phone }) => {
-    await phone.pressRow("Rename group");
+    await phone.pressButton("More actions");
+    await phone.pressButton("Rename group");
     await phone.fillField("Group name", "Weekend team");
     await phone.pressButton("Save");
     await phone.pressButton("Back");
@@ -106,7 +107,8 @@ test("leaving a group removes it from the list", async ({ hospital, openPhone })
   const groupId = await createGroup(hospital.nurse, "Night team", [hospital.technician]);
   const phone = await openPhone(hospital.technician, `/chat/${groupId}/details`);
 
-  await phone.pressRow("Leave group");
+  await phone.pressButton("More actions");
+  await phone.pressButton("Leave group");
   await phone.pressButton("Leave");
 
   await expect(phone.getText("No chats yet")).toBeVisible();

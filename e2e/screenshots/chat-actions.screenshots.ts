@@ -21,6 +21,8 @@ test("chat reply, mention and deletion", async ({ hospital, openPhone, captureSc
   await captureScreen(phone, "chat/reply");
   await phone.openLink(`/chat/${groupId}/details`);
   await captureScreen(phone, "chat/group-owner");
+  await phone.pressButton(t("common.moreActions"));
+  await captureScreen(phone, "chat/group-menu");
   await phone.openLink(`/chat/${groupId}/earlier?sequenceNumber=2`);
   await captureScreen(phone, "chat/earlier");
   await phone.openLink(`/chat/${departmentId}/search`);
@@ -31,7 +33,6 @@ test("chat reply, mention and deletion", async ({ hospital, openPhone, captureSc
 
 test("chat search results", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.nurse, "/chat");
-  await captureScreen(phone, "chat/list-with-announcements");
   await phone.pressRow("Yoğun Bakım");
   await phone.pressButton(t("chat.search.title"));
   await phone.page.getByPlaceholder(t("chat.search.title")).fill("pompa");

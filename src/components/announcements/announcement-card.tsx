@@ -9,15 +9,25 @@ import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
-import type { Announcement } from "@/lib/announcements/announcement-rules";
+import { type Announcement, isActiveAnnouncement } from "@/lib/announcements/announcement-rules";
 import { joinDetails } from "@/lib/text";
 
-export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactElement {
+interface AnnouncementCardProps {
+  announcement: Announcement;
+  showsExcerpt?: boolean;
+}
+
+export function AnnouncementCard({
+  announcement,
+  showsExcerpt,
+}: AnnouncementCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatRecentTime } = useFormatters();
   const getStaffName = useStaffName();
   const now = useNow();
-  const { id, title, isUrgent, authorId, createdAt } = announcement;
+  const { id, title, body, isUrgent, authorId, createdAt } = announcement;
+  const isActive = isActiveAnnouncement(announcement, now);
+  const activeTone = isUrgent ? "danger" : "violet";
 
   return (
     <Card
@@ -25,18 +35,23 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
       onPress={() => navigation.navigate("Announcement", { announcementId: id })}
     >
       <View className="flex-row items-center gap-3">
-        <IconTile icon="announcement" tone={isUrgent ? "danger" : "info"} />
+        <IconTile icon="announcement" tone={isActive ? activeTone : "neutral"} />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption" color="content-secondary" numberOfLines={1}>
+          <Text variant="caption" color="content-secondary">
             {joinDetails(getStaffName(authorId), formatRecentTime(createdAt, now))}
           </Text>
         </View>
       </View>
+      {showsExcerpt && isActive && (
+        <Text color="content-secondary" numberOfLines={2}>
+          {body}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-1.5">
-        {isUrgent && <UrgentChip />}
+        {isUrgent && isActive && <UrgentChip />}
         <AnnouncementStatusChip announcement={announcement} />
       </View>
     </Card>

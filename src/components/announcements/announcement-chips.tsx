@@ -34,15 +34,20 @@ export function AnnouncementStatusChip({
   announcement,
 }: {
   announcement: Announcement;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
 
   if (announcement.withdrawnAt) return <Chip tone="warning" label={t("announcements.withdrawn")} />;
   if (announcement.isPending) return <PendingChip />;
-  if (announcement.confirmedRevision === announcement.revision)
-    return <Chip tone="success" icon="check" label={t("announcements.confirmedByMe")} />;
   if (needsConfirmation(announcement, now))
     return <Chip tone="lime" label={t("announcements.unconfirmed")} />;
-  return isActiveAnnouncement(announcement, now) ? null : <Chip label={t("announcements.ended")} />;
+  return (
+    <>
+      {announcement.confirmedRevision === announcement.revision && (
+        <Chip tone="success" icon="check" label={t("announcements.confirmedByMe")} />
+      )}
+      {!isActiveAnnouncement(announcement, now) && <Chip label={t("announcements.ended")} />}
+    </>
+  );
 }

@@ -25,6 +25,7 @@ export function AnnouncementContent({
   const { formatDate, formatDateTime } = useFormatters();
   const now = useNow();
   const { id, correctedAt, confirmedRevision, earlierRevisionCount } = announcement;
+  const isUnconfirmed = needsConfirmation(announcement, now);
   const hasRevisions = earlierRevisionCount > 0;
   const showRevisions = (): void =>
     navigation.navigate("AnnouncementRevisions", { announcementId: id });
@@ -34,7 +35,7 @@ export function AnnouncementContent({
       {announcement.withdrawnAt && (
         <Banner tone="warning" message={t("announcements.withdrawnNotice")} />
       )}
-      {!!confirmedRevision && needsConfirmation(announcement, now) && (
+      {!!confirmedRevision && isUnconfirmed && (
         <Banner tone="warning" icon="edit" message={t("announcements.correctedNotice")} />
       )}
       <AnnouncementText
@@ -44,7 +45,7 @@ export function AnnouncementContent({
           <>
             {announcement.isUrgent && <UrgentChip />}
             <AudienceChip announcement={announcement} />
-            <AnnouncementStatusChip announcement={announcement} />
+            {!isUnconfirmed && <AnnouncementStatusChip announcement={announcement} />}
           </>
         }
       />

@@ -9,7 +9,6 @@ import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { useStaffName } from "@/hooks/use-staff-name";
-import { joinDetails } from "@/lib/text";
 
 interface AnnouncementTextProps {
   text: Pick<AnnouncementRead, "title" | "body" | "attachments" | "authorId" | "createdAt">;
@@ -42,9 +41,16 @@ export function AnnouncementText({ text, chips, detail }: AnnouncementTextProps)
         <Avatar staffId={text.authorId} size={32} />
         <View className="flex-1">
           <Text variant="label">{getStaffName(text.authorId)}</Text>
-          <Text variant="caption" color="content-secondary">
-            {joinDetails(formatDateTime(text.createdAt, now), detail)}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="caption" color="content-secondary">
+              {formatDateTime(text.createdAt, now)}
+            </Text>
+            {!!detail && (
+              <Text variant="caption" color="content-secondary">
+                {detail}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
     </Card>

@@ -42,13 +42,14 @@ export function AddUnitButton({ excludedIds, onAdd }: AddUnitButtonProps): React
 
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="team"
-        label={t("chat.group.addUnit")}
-        isDisabled={units.length === 0}
-        onPress={sheet.open}
-      />
+      {units.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="team"
+          label={t("chat.group.addUnit")}
+          onPress={sheet.open}
+        />
+      )}
       <SelectSheet
         {...sheet.props}
         title={t("chat.group.addUnit")}

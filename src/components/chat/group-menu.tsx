@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { RenameGroupSheet } from "@/components/chat/rename-group-sheet";
-import { Card } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
+import { ActionMenu } from "@/components/ui/action-menu";
 import { useLeaveGroup } from "@/hooks/chat/use-group-mutations";
 import { useConfirmedAction } from "@/hooks/use-confirmed-action";
 import { useSheet } from "@/hooks/use-sheet";
 
-export function GroupActionsCard({ group }: { group: ConversationRead }): ReactElement {
+export function GroupMenu({ group }: { group: ConversationRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const renameSheet = useSheet();
@@ -28,15 +27,20 @@ export function GroupActionsCard({ group }: { group: ConversationRead }): ReactE
   });
 
   return (
-    <Card isPadded={false}>
-      <ListRow icon="edit" title={t("chat.group.rename")} onPress={renameSheet.open} />
-      <ListRow
-        icon="signOut"
-        tone="danger"
-        title={t("chat.leave.action")}
-        onPress={leave.runAction}
+    <>
+      <ActionMenu
+        title={group.name ?? t("chat.kinds.group")}
+        actions={[
+          { title: t("chat.group.rename"), icon: "edit", onPress: renameSheet.open },
+          {
+            title: t("chat.leave.action"),
+            icon: "signOut",
+            tone: "danger",
+            onPress: leave.runAction,
+          },
+        ]}
       />
       <RenameGroupSheet {...renameSheet.props} group={group} />
-    </Card>
+    </>
   );
 }

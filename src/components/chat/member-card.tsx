@@ -80,11 +80,10 @@ export function MemberCard({ conversation, staff }: MemberCardProps): ReactEleme
       <ListRow
         leading={<Avatar staffId={staff.id} />}
         title={name}
-        description={description}
+        description={isSelf ? t("chat.member.self") : description}
         chips={
           isOwner ? <Chip tone="lime" icon="star" label={t("chat.owner.status")} /> : undefined
         }
-        trailing={isSelf ? <Chip label={t("chat.member.self")} /> : undefined}
         onPress={isSelf ? undefined : sheet.open}
       />
       <ActionSheet {...sheet.props} title={name} subtitle={description} actions={actions} />

@@ -44,7 +44,7 @@ export function MessageListRow({
       return (
         <View className={row.isLastInGroup ? "pb-[9px]" : "pb-0"}>
           <View
-            className={`-mx-2 rounded-card px-2 py-[1.5px] ${isHighlighted ? "bg-outline" : "bg-transparent"}`}
+            className={`-mx-5 px-5 ${isHighlighted ? "my-1 bg-lime-tint py-2" : "my-0 bg-transparent py-[1.5px]"}`}
           >
             {row.message.senderId === directory.currentStaff.id ? (
               <OwnMessage {...props} {...getDelivery(conversation, row.message, directory)} />

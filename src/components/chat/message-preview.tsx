@@ -40,13 +40,13 @@ export function MessagePreview({
 
   return (
     <>
-      {isOwn && isUserMessage && !message.isDeleted && (
+      {!search && isOwn && isUserMessage && !message.isDeleted && (
         <Icon
           {...DELIVERY_STYLES[getDelivery(conversation, message, directory).status]}
           size={16}
         />
       )}
-      {file && (
+      {!search && file && (
         <Icon name={file.width ? "image" : "document"} color="content-secondary" size={16} />
       )}
       <Text

@@ -7,11 +7,13 @@ export const chat = {
   searchScope:
     "This search covers only the recent messages on this phone. Open a chat and search there for its whole history.",
   filters: { all: "All", unread: "Unread", groups: "Groups", direct: "People" },
-  unreadCount_zero: "No unread messages",
   unreadCount_one: "{{count}} unread message",
   unreadCount_other: "{{count}} unread messages",
+  unreadSummary_zero: "All read",
+  unreadSummary_one: "{{count}} unread",
+  unreadSummary_other: "{{count}} unread",
   draft: "Draft",
-  privacyReminder: "Leave patient names and details out of chats.",
+  privacyReminder: "Leave out patient names and details.",
   colleagues: "Colleagues",
   searchColleagues: "Name, title or department",
   noColleagues: "No colleagues yet",
@@ -80,7 +82,7 @@ export const chat = {
   mute: {
     action: "Mute",
     status: "Muted",
-    hint: "You are notified only when someone mentions you.",
+    hint: "Mentions still notify you.",
     directHint: "You are not notified of new messages.",
   },
   owner: {

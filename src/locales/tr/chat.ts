@@ -9,11 +9,13 @@ export const chat: typeof en.chat = {
   searchScope:
     "Bu arama yalnızca telefondaki son mesajları kapsar. Geçmişin tamamı için sohbeti açıp içinde arayın.",
   filters: { all: "Tümü", unread: "Okunmamış", groups: "Gruplar", direct: "Kişiler" },
-  unreadCount_zero: "Okunmamış mesaj yok",
   unreadCount_one: "{{count}} okunmamış mesaj",
   unreadCount_other: "{{count}} okunmamış mesaj",
+  unreadSummary_zero: "Tümü okundu",
+  unreadSummary_one: "{{count}} yeni mesaj",
+  unreadSummary_other: "{{count}} yeni mesaj",
   draft: "Taslak",
-  privacyReminder: "Sohbette hasta adı ve bilgisi paylaşmayın.",
+  privacyReminder: "Hasta adı ve bilgisi paylaşmayın.",
   colleagues: "Çalışma arkadaşları",
   searchColleagues: "Ad, unvan veya birim",
   noColleagues: "Henüz başka personel yok",
@@ -82,7 +84,7 @@ export const chat: typeof en.chat = {
   mute: {
     action: "Sessize al",
     status: "Sessizde",
-    hint: "Yalnızca sizden bahsedildiğinde bildirim alırsınız.",
+    hint: "Sizden bahsedilirse yine bildirilir.",
     directHint: "Yeni mesajlar için bildirim almazsınız.",
   },
   owner: {

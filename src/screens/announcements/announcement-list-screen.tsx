@@ -29,8 +29,8 @@ export function AnnouncementListScreen(): ReactElement {
     >
       <List
         query={query}
-        renderItem={(announcement) => <AnnouncementCard announcement={announcement} />}
-        estimatedItemSize={104}
+        renderItem={(announcement) => <AnnouncementCard announcement={announcement} showsExcerpt />}
+        estimatedItemSize={150}
         emptyState={
           <EmptyState
             icon="announcement"

@@ -62,7 +62,7 @@ export function ChatListScreen(): ReactElement {
   return (
     <TabScreen
       title={t("common.tabs.Chat")}
-      subtitle={chatList.data ? t("chat.unreadCount", { count: unreadCount }) : facility.name}
+      subtitle={chatList.data ? t("chat.unreadSummary", { count: unreadCount }) : facility.name}
       actions={
         <>
           {search.button}

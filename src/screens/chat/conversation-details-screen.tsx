@@ -8,10 +8,9 @@ import { AddMembersButton } from "@/components/chat/add-members-button";
 import { AddUnitButton } from "@/components/chat/add-unit-button";
 import { ConversationAvatar } from "@/components/chat/conversation-avatar";
 import { ConversationGate } from "@/components/chat/conversation-gate";
-import { GroupActionsCard } from "@/components/chat/group-actions-card";
+import { GroupMenu } from "@/components/chat/group-menu";
 import { MemberCard } from "@/components/chat/member-card";
 import { MuteCard } from "@/components/chat/mute-card";
-import { Card, Divider } from "@/components/ui/card";
 import { List } from "@/components/ui/list";
 import { Footer, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -41,34 +40,33 @@ function ConversationDetails({ conversation }: { conversation: ConversationRead 
 
   const header = (
     <>
-      <Card className="gap-3">
-        <View className="flex-row items-center gap-3.5">
-          <ConversationAvatar conversation={conversation} size={60} />
-          <View className="flex-1">
-            <Text variant="heading">{getConversationTitle(conversation, directory)}</Text>
-            <Text color="content-secondary">{subtitle}</Text>
-          </View>
+      <View className="flex-row items-center gap-3.5 py-1">
+        <ConversationAvatar conversation={conversation} size={60} />
+        <View className="flex-1">
+          <Text variant="heading">{getConversationTitle(conversation, directory)}</Text>
+          <Text color="content-secondary">{subtitle}</Text>
         </View>
-        <Divider />
-        <Text variant="caption" color="content-secondary">
-          {t(`chat.kindDescriptions.${conversation.kind}`)}
-        </Text>
-      </Card>
+      </View>
       <MuteCard conversation={conversation} />
-      {isGroup && <GroupActionsCard group={conversation} />}
       <SectionHeader title={t("chat.members")} />
       {isGroup && <AddUnitButton excludedIds={[...memberIds]} onAdd={unitAddition.runAction} />}
     </>
   );
+  const footer = (
+    <Text variant="caption" color="content-secondary" className="px-1 pt-1">
+      {t(`chat.kindDescriptions.${conversation.kind}`)}
+    </Text>
+  );
 
   return (
-    <Screen title={t("chat.details")}>
+    <Screen title={t("chat.details")} actions={isGroup && <GroupMenu group={conversation} />}>
       <List
         query={{ data: members, error: null, refetch }}
         renderItem={(staff) => <MemberCard conversation={conversation} staff={staff} />}
         estimatedItemSize={64}
         gap={8}
         header={header}
+        footer={footer}
         emptyState={<ListSkeleton />}
       />
       {isGroup && (

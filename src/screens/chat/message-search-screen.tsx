@@ -37,9 +37,12 @@ function MatchCard({ message, search }: { message: MessageRead; search: string }
     <Card className="flex-row gap-3 py-3" onPress={() => showMessage(message.sequenceNumber)}>
       <Avatar staffId={message.senderId} size={36} />
       <View className="flex-1 gap-0.5">
-        <Text variant="caption" color="content-secondary" numberOfLines={1}>
-          {joinDetails(getStaffName(message.senderId), sentTime)}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label">{getStaffName(message.senderId)}</Text>
+          <Text variant="small" weight="regular" color="content-secondary">
+            {sentTime}
+          </Text>
+        </View>
         <Text numberOfLines={3}>
           <SearchExcerpt
             text={joinDetails(message.attachment?.name, message.body)}

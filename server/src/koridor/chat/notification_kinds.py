@@ -54,6 +54,6 @@ class ChatNotification(NotificationKind):
     )
     GROUP_OWNER_ADDED = (
         GROUP,
-        "{actor} sizi grubun yöneticisi yaptı.",
+        "{actor} sizi grup sahibi yaptı.",
         "{actor} made you an owner of the group.",
     )
