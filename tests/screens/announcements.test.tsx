@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { AnnouncementRead } from "@/api/generated/api.schemas";
 
@@ -39,7 +39,8 @@ async function openAnnouncement(routes: Parameters<typeof mockApi>[0], suffix = 
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 test("a corrected announcement leads to its earlier text", async () => {
