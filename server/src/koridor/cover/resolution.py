@@ -12,7 +12,6 @@ from koridor.core.clock import get_current_time
 from koridor.core.conditions import UUID_ARRAY, match_id_parameter
 from koridor.core.context import AppContext
 from koridor.core.database import Session
-from koridor.core.records import get_record
 from koridor.core.transactions import begin_owner_transaction
 from koridor.cover.events import notify_about_request, publish_cover_change
 from koridor.cover.models import CoverOffer, CoverOfferStatus, CoverRequest, CoverStatus
@@ -24,7 +23,7 @@ from koridor.cover.records import (
     lock_department_cover,
 )
 from koridor.cover.schedules import MAX_SWAP_DISTANCE
-from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftRole, ShiftWeek
+from koridor.shifts.models import PublishedAssignment, PublishedShift, ShiftRole
 from koridor.shifts.rules import ScheduledShift
 
 EXPIRY_INTERVAL = timedelta(minutes=5)
@@ -108,12 +107,9 @@ async def load_published_roster(session: Session, shift_ids: set[UUID]) -> Publi
     return PublishedRoster({shift.id: shift for shift in shifts}, roles)
 
 
-async def resolve_week_requests(session: Session, actor: Actor, week_id: UUID) -> None:
-    week = await get_record(session, ShiftWeek, week_id)
-    await lock_department_cover(session, week.department_id)
-    requests = await session.scalars(
-        SELECT_DEPARTMENT_REQUESTS, {"department_id": week.department_id}
-    )
+async def resolve_week_requests(session: Session, actor: Actor, department_id: UUID) -> None:
+    await lock_department_cover(session, department_id)
+    requests = await session.scalars(SELECT_DEPARTMENT_REQUESTS, {"department_id": department_id})
     await reconcile_requests(session, actor, requests.all())
 
 

@@ -126,6 +126,10 @@ async def approve_weeks(
     changes = []
     for week, shifts in shifts_by_week.items():
         changes += await publish_week(session, actor, week, shifts)
+    # After the last week, so that a swap between two of them is seen whole.
+    for domain in session.context.domains:
+        for handle_publication in domain.week_publication_handlers:
+            await handle_publication(session, actor, weeks[0].department_id)
     notify_affected_staff(session, actor, weeks, changes, first_publication_ids)
     notify_about_weeks(session, actor, weeks, APPROVED, [week.submitted_by for week in weeks])
     return await emit_week_updates(session, actor=actor, shifts_by_week=shifts_by_week)
@@ -141,9 +145,6 @@ async def publish_week(
     week.approver_id = actor.id
     week.published_at = get_current_time()
     await set_week_status(session, week, ShiftWeekStatus.PUBLISHED)
-    for domain in session.context.domains:
-        for handle_publication in domain.week_publication_handlers:
-            await handle_publication(session, actor, week.id)
     affected_ids = {change.staff_id for change in changes}
     invalidate_own_shifts(session, collect_staff_ids(shifts) | affected_ids)
     await invalidate_external_availability(session, week=week, staff_ids=affected_ids)
@@ -261,7 +262,7 @@ async def find_approver_warnings(
     shifts_by_staff: Mapping[UUID, Sequence[ShiftRead]],
 ) -> list[ShiftWarning]:
     schedules = await load_schedules_for_weeks(
-        session, actor=actor, weeks=weeks, staff_ids=shifts_by_staff
+        session, actor=actor, weeks=weeks, staff_ids=shifts_by_staff, includes_drafts=False
     )
     warnings = []
     for staff_id, schedule in schedules.items():

@@ -1,7 +1,8 @@
 """When people can work, including commitments that row security hides from a manager."""
 
 from collections.abc import Collection, Iterable, Mapping
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import text
@@ -164,7 +165,10 @@ def describe_schedule(
 
 def build_ranges(kind: UnavailabilityKind, periods: Iterable[Period]) -> list[UnavailableRange]:
     distinct_periods = dict.fromkeys((period.start_at, period.end_at) for period in periods)
-    return [
-        UnavailableRange(start_at=start_at, end_at=end_at, kind=kind)
-        for start_at, end_at in distinct_periods
-    ]
+    return [build_range(kind, start_at, end_at) for start_at, end_at in distinct_periods]
+
+
+@lru_cache(maxsize=1024)
+def build_range(kind: UnavailabilityKind, start_at: datetime, end_at: datetime) -> UnavailableRange:
+    """A month's people repeat a hundred periods thousands of times, and share these objects."""
+    return UnavailableRange(start_at=start_at, end_at=end_at, kind=kind)

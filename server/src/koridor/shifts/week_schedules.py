@@ -15,7 +15,12 @@ from koridor.shifts.rules import StaffSchedule, is_published_in
 
 
 async def load_schedules_for_weeks(
-    session: Session, *, actor: Actor, weeks: Sequence[ShiftWeek], staff_ids: Collection[UUID]
+    session: Session,
+    *,
+    actor: Actor,
+    weeks: Sequence[ShiftWeek],
+    staff_ids: Collection[UUID],
+    includes_drafts: bool = True,
 ) -> dict[UUID, StaffSchedule]:
     """`weeks` are in order. The published copy of one is loaded only while it is being revised."""
     facility = await get_facility(session, actor=actor)
@@ -29,6 +34,7 @@ async def load_schedules_for_weeks(
         staff_ids=staff_ids,
         period=period,
         edited_week_ids={week.id for week in weeks if not week.is_revision},
+        includes_drafts=includes_drafts,
     )
 
 
