@@ -91,6 +91,8 @@ export function OwnMonth({ monthStart, onChangeMonth }: OwnMonthProps): ReactEle
       </Card>
     );
   }
+  // A month that an earlier version cached has no worked periods.
+  const { workedPeriods = month.shifts } = month as Partial<OwnMonthData>;
   const selectedDate =
     pressedDate && isInMonth(pressedDate, monthStart)
       ? pressedDate
@@ -108,7 +110,7 @@ export function OwnMonth({ monthStart, onChangeMonth }: OwnMonthProps): ReactEle
         />
         <Divider />
         <MonthTotalsRow
-          totals={calculateMonthTotals(month.person, month.shifts, monthStart, timeZone)}
+          totals={calculateMonthTotals(month.person, workedPeriods, monthStart, timeZone)}
         />
       </Card>
       <OwnDayCard month={month} date={selectedDate} />

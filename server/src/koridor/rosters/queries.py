@@ -8,6 +8,7 @@ from koridor.core.actor import Actor
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
 from koridor.core.local_time import get_dates_range
+from koridor.core.periods import has_start_within
 from koridor.core.public_holidays import list_public_holidays
 from koridor.core.records import get_record
 from koridor.directory.models import Department, Facility
@@ -92,7 +93,11 @@ async def get_roster(session: Session, *, actor: Actor, key: RosterKey) -> Roste
 
 
 async def get_own_month(session: Session, *, actor: Actor, month_start: date) -> OwnMonth:
-    month = get_month_range(month_start, (await get_facility(session, actor=actor)).zone_info)
+    facility = await get_facility(session, actor=actor)
+    month = get_month_range(month_start, facility.zone_info)
+    schedules = await load_schedules(
+        session, facility=facility, staff_ids=[actor.id], period=month, includes_drafts=False
+    )
     records = await load_person_records(
         session,
         staff_ids=[actor.id],
@@ -112,6 +117,9 @@ async def get_own_month(session: Session, *, actor: Actor, month_start: date) ->
             assignment.start_at >= month.start_at,
             assignment.start_at < month.end_at,
         ),
+        worked_periods=[
+            shift for shift in schedules[actor.id].shifts if has_start_within(shift, month)
+        ],
         changes=await find_own_changes(
             session, actor, change.start_at >= month.start_at, change.start_at < month.end_at
         ),

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from koridor.core.schemas import ApiModel, Date, Note
 from koridor.leave.models import LeaveType
+from koridor.shifts.outbox_schemas import ShiftPeriod
 from koridor.shifts.schemas import (
     OwnShiftChange,
     PublishedShiftRead,
@@ -102,6 +103,9 @@ class OwnMonth(MonthQuery):
     holidays: list[RosterHoliday]
     person: RosterPerson
     shifts: list[PublishedShiftRead]
+    worked_periods: list[ShiftPeriod] = Field(
+        description="What the totals count. A divided shift has the person's own part."
+    )
     changes: list[OwnShiftChange]
     day_off_requests: DayOffRequests
 
