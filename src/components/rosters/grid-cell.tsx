@@ -68,7 +68,7 @@ export function Cell({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className={`border-outline active:opacity-60 ${isOverview ? "p-px" : "p-[3px]"} ${isWeekStart ? "border-s" : ""}`}
+      className={`border-outline active:opacity-60 ${isOverview ? "p-px" : "p-[3px]"} ${isWeekStart || !isOverview ? "border-s" : ""}`}
       style={{ width: cellWidth }}
     >
       <View

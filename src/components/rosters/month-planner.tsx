@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +18,31 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { useRosterMonth } from "@/hooks/rosters/use-roster-month";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useValueSheet } from "@/hooks/use-value-sheet";
-import { findShiftWeek } from "@/lib/rosters/month";
+import { findShiftWeek, needsSetup, type RosterMonth } from "@/lib/rosters/month";
+
+function EmptyMonth({ month: { people, departmentId } }: { month: RosterMonth }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return people.length === 0 ? (
+    <EmptyState
+      icon="people"
+      title={t("rosters.month.emptyTitle")}
+      message={t("rosters.month.emptyMessage")}
+    />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title={t("rosters.month.setUpTitle")}
+      message={t("rosters.month.setUpMessage")}
+      action={{
+        label: t("rosters.month.setUp"),
+        icon: "add",
+        onPress: () => navigation.navigate("StaffingPattern", { departmentId }),
+      }}
+    />
+  );
+}
 
 /** A manager's side of the Shifts tab: one department's month, a row per person. */
 export function MonthPlanner({
@@ -73,7 +97,7 @@ export function MonthPlanner({
         )
       }
     >
-      {month?.people.length ? (
+      {month && month.people.length > 0 && !needsSetup(month) ? (
         <MonthEditor
           key={monthStart}
           month={month}
@@ -84,11 +108,7 @@ export function MonthPlanner({
       ) : (
         <ScrollContent onRefresh={query.refetch}>
           {month ? (
-            <EmptyState
-              icon="people"
-              title={t("rosters.month.emptyTitle")}
-              message={t("rosters.month.emptyMessage")}
-            />
+            <EmptyMonth month={month} />
           ) : (
             <QueryPlaceholder query={query} skeleton={<RosterGridSkeleton />} />
           )}

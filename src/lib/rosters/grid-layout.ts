@@ -24,6 +24,8 @@ const OVERVIEW_CELL_WIDTH = 18.5;
 const OVERVIEW_ROW_HEIGHT = 20;
 // With the rows drawn beyond each edge, a tall window still mounts fewer than 40.
 const MAX_OVERVIEW_ROW_COUNT = 32;
+// The least that a screen's header and the date row take of the window.
+const MIN_BARS_HEIGHT = 160;
 const MAX_FONT_SCALE = 1.3;
 
 /** Whole columns fill the width, and the names take what is left. */
@@ -40,7 +42,7 @@ export function getMonthGridLayout(
   const nameWidth = width - daysWidth + (isFitted ? 0 : daysWidth % cellWidth);
   const overviewRowHeight = Math.max(
     OVERVIEW_ROW_HEIGHT * scale,
-    Math.ceil(height / MAX_OVERVIEW_ROW_COUNT),
+    Math.ceil((height - MIN_BARS_HEIGHT) / MAX_OVERVIEW_ROW_COUNT),
   );
   return {
     isOverview,

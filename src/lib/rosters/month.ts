@@ -42,6 +42,10 @@ export function hasOwnShifts({ weeks, monthStart }: RosterMonth): boolean {
   return weeks.some((week) => week.weekStart >= monthStart && week.shifts.length > 0);
 }
 
+export function needsSetup({ shifts, shiftTypes }: RosterMonth): boolean {
+  return shifts.length === 0 && shiftTypes.every(({ isArchived }) => isArchived);
+}
+
 /** The status of the week that is furthest from publication; undefined before any is planned. */
 export function getMonthStatus(month: RosterMonth): ShiftWeekStatus | undefined {
   const statuses = month.weeks

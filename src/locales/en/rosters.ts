@@ -10,6 +10,9 @@ export const rosters = {
     startDescription: "People by days, day-off wishes and a list to print",
     create: "Create the month's shifts",
     fill: "Fill",
+    setUpTitle: "A month in one table",
+    setUpMessage:
+      "Enter your shift times once. Each month is then created, filled and printed from them.",
     setUp: "Set up shift types",
     addMissing: "Add missing shifts from the pattern",
     nothingCreated: "The pattern adds no upcoming shift to this month's draft weeks.",

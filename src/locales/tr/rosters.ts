@@ -12,6 +12,9 @@ export const rosters: typeof en.rosters = {
     startDescription: "Kişi ve gün tablosu, boş gün istekleri, nöbet listesi",
     create: "Ayın vardiyalarını oluştur",
     fill: "Doldur",
+    setUpTitle: "Bütün ay tek tabloda",
+    setUpMessage:
+      "Vardiya saatlerinizi bir kez girin. Her ayın nöbet listesi buna göre oluşur, dolar ve yazdırılır.",
     setUp: "Vardiya türlerini tanımla",
     addMissing: "Eksik vardiyaları şablondan ekle",
     nothingCreated: "Şablonda bu ayın taslak haftalarına eklenecek yeni bir vardiya yok.",

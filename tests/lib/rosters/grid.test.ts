@@ -126,7 +126,7 @@ test("a small phone's overview shows two weeks", () => {
 });
 
 test("a tall window's overview has at most 32 rows", () => {
-  expect(getMonthGridLayout({ width: 1024, height: 1344, fontScale: 1 }, 35, true).rowHeight).toBe(
+  expect(getMonthGridLayout({ width: 1024, height: 1504, fontScale: 1 }, 35, true).rowHeight).toBe(
     42,
   );
 });
