@@ -17,6 +17,7 @@ import {
   useCarryOverOptions,
   useEmploymentTypeOptions,
 } from "@/hooks/employment/use-employment-options";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { createTextSchema } from "@/lib/validation";
 
@@ -63,6 +64,8 @@ export function CreateFacilityStep({
     }),
   );
   const confirmNames = form.handleSubmit(() => setIsNamed(true));
+  const showNames = (): void => setIsNamed(false);
+  useBackButton(isNamed, showNames);
 
   if (!isNamed) {
     return (
@@ -99,7 +102,7 @@ export function CreateFacilityStep({
       message={t("staff.employment.setupMessage")}
       footer={
         <View className="flex-row gap-3">
-          <Button label={t("common.back")} variant="secondary" onPress={() => setIsNamed(false)} />
+          <Button label={t("common.back")} variant="secondary" onPress={showNames} />
           <Button
             label={t("auth.createFacility")}
             className="flex-1"

@@ -3,7 +3,7 @@ export const employment = {
   rulesSaved: "The rules are saved.",
   rulesHint: "Usual type and leave carry-over",
   setupTitle: "Choose your rules",
-  setupMessage: "You can change them later in Settings.",
+  setupMessage: "You can change them later.",
   type: "Employment type",
   types: { civil_servant: "Civil servant", worker: "Worker" },
   typeDescriptions: {

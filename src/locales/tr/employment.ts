@@ -5,7 +5,7 @@ export const employment: typeof en.employment = {
   rulesSaved: "Kurallar kaydedildi.",
   rulesHint: "Varsayılan tür ve izin devri",
   setupTitle: "Kuralları seçin",
-  setupMessage: "Sonradan Ayarlar’dan değiştirebilirsiniz.",
+  setupMessage: "Sonradan değiştirilebilir.",
   type: "İstihdam türü",
   types: { civil_servant: "Memur", worker: "İşçi" },
   typeDescriptions: {
