@@ -1,12 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import type { TimesheetRowRead } from "@/api/generated/api.schemas";
+import type { MonthHoursRead, TimesheetRowRead } from "@/api/generated/api.schemas";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { PersonRow } from "@/components/ui/person-row";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
+
+/** Excess hours, or else the hours that are missing, above the share that was worked. */
+function MonthBalance({ monthHours }: { monthHours: MonthHoursRead }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { required, worked, excess } = monthHours;
+  if (excess > 0) {
+    return (
+      <Chip tone="warning" label={t("timesheets.excess", { hours: formatNumber(excess, 2) })} />
+    );
+  }
+  return (
+    <View className="min-w-16 gap-1.5">
+      <Text variant="small" color="content-secondary" className="text-right">
+        {worked < required
+          ? t("timesheets.shortfall", { hours: formatNumber(required - worked, 2) })
+          : t("timesheets.fulfilled")}
+      </Text>
+      <ProgressBar ratio={required > 0 ? worked / required : 1} />
+    </View>
+  );
+}
 
 interface TimesheetRowProps {
   row: TimesheetRowRead;
@@ -18,7 +43,6 @@ export function TimesheetRow({ row, monthStart }: TimesheetRowProps): ReactEleme
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const { staffId, hours, monthHours } = row;
-  const excess = monthHours?.excess ?? 0;
 
   return (
     <Card
@@ -35,14 +59,7 @@ export function TimesheetRow({ row, monthStart }: TimesheetRowProps): ReactEleme
               })
             : t("timesheets.guestHours", { hours: formatNumber(hours, 2) })
         }
-        trailing={
-          excess > 0 && (
-            <Chip
-              tone="warning"
-              label={t("timesheets.excess", { hours: formatNumber(excess, 2) })}
-            />
-          )
-        }
+        trailing={monthHours && <MonthBalance monthHours={monthHours} />}
       />
     </Card>
   );

@@ -18,12 +18,14 @@ interface WorkedShiftCardProps {
   shift: WorkedShiftRead;
   /** The shift's own, from the oldest. */
   corrections: WorkedHoursRead[];
+  showsDepartment: boolean;
   onCorrect?: () => void;
 }
 
 export function WorkedShiftCard({
   shift,
   corrections,
+  showsDepartment,
   onCorrect,
 }: WorkedShiftCardProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,10 @@ export function WorkedShiftCard({
     <Card testID="worked-shift" isPadded={false} onPress={onCorrect}>
       <ListRow
         title={formatShiftDay(shift)}
-        description={joinDetails(describeTimes(shift), getDepartment(shift.departmentId)?.name)}
+        description={joinDetails(
+          describeTimes(shift),
+          showsDepartment && getDepartment(shift.departmentId)?.name,
+        )}
         value={shift.isCounted ? formatHours(getDurationHours(shift)) : undefined}
         chips={!shift.isCounted && <Chip label={t("timesheets.hours.notCounted")} />}
         trailing={onCorrect && <Icon name="edit" size={18} color="content-secondary" />}

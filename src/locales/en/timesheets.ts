@@ -6,6 +6,8 @@ export const timesheets = {
   workedOfRequired: "{{worked}} of {{required}} h",
   guestHours: "{{hours}} h · from another department",
   excess: "+{{hours}} h excess",
+  shortfall: "−{{hours}} h",
+  fulfilled: "Met",
   emptyTitle: "Nobody worked here this month",
   emptyMessage: "The department’s members and everyone on its published shifts appear here.",
   auditNotice: "The exported file holds personal data. Each export is recorded in the audit log.",

@@ -8,6 +8,8 @@ export const timesheets: typeof en.timesheets = {
   workedOfRequired: "{{worked}} / {{required}} saat",
   guestHours: "{{hours}} saat · başka birimden",
   excess: "+{{hours}} sa fazla",
+  shortfall: "−{{hours}} sa",
+  fulfilled: "Tamam",
   emptyTitle: "Bu ay bu birimde çalışan yok",
   emptyMessage: "Birimin personeli ve yayınlanmış vardiyalarında çalışanlar burada görünür.",
   auditNotice: "Dışa aktarılan dosya kişisel veri içerir. Her aktarma denetim kaydına işlenir.",

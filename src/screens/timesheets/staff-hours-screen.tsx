@@ -71,6 +71,7 @@ export function StaffHoursScreen({
                   key={shift.shiftId}
                   shift={shift}
                   corrections={month.corrections.filter(({ shiftId }) => shiftId === shift.shiftId)}
+                  showsDepartment={shift.departmentId !== directory.getStaff(staffId)?.departmentId}
                   onCorrect={canCorrect(shift) ? () => setCorrectedShift(shift) : undefined}
                 />
               ))}
