@@ -12,7 +12,7 @@ export function ImportCountsRow({ counts }: { counts: ImportCounts }): ReactElem
   const { t } = useTranslation();
   return (
     <FigureRow
-      figures={OUTCOMES.filter((outcome) => outcome !== "flagged" || counts.flaggedCount).map(
+      figures={OUTCOMES.filter((outcome) => outcome === "created" || counts[`${outcome}Count`]).map(
         (outcome) => {
           const value = counts[`${outcome}Count`] ?? 0;
           const color = value === 0 ? "content-secondary" : IMPORT_OUTCOME_STYLES[outcome].tone;

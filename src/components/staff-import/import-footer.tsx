@@ -19,14 +19,16 @@ import { useSettingsStore } from "@/stores/settings-store";
 interface ImportFooterProps {
   preview: StaffImportPreview;
   isOutdated: boolean;
+  onChooseFile: () => void;
   onConfirm: (approval: ImportApproval) => Promise<void>;
 }
 
 export function ImportFooter({
   preview,
   isOutdated,
+  onChooseFile,
   onConfirm,
-}: ImportFooterProps): ReactElement | null {
+}: ImportFooterProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
   const appLanguage = useSettingsStore((state) => state.language);
@@ -38,7 +40,17 @@ export function ImportFooter({
   const counts = countOutcomes(preview);
   const rowCount = preview.created.length + preview.updated.length;
 
-  if (rowCount === 0) return null;
+  if (rowCount === 0) {
+    return (
+      <Footer>
+        <Button
+          label={t("staffImport.chooseAnotherFile")}
+          className="flex-1"
+          onPress={onChooseFile}
+        />
+      </Footer>
+    );
+  }
   return (
     <Footer>
       <Button

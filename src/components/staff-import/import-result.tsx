@@ -28,6 +28,9 @@ export function ImportResult({ result, onChooseFile }: ImportResultProps): React
         <Card isPadded={false}>
           <ImportCountsRow counts={{ ...result, rejectedCount }} />
         </Card>
+        {rejectedCount > 0 && (
+          <Banner tone="warning" message={t("staffImport.correctRows")} onPress={onChooseFile} />
+        )}
         {createdCount > 0 && <UnsentInvitesBanner showsCompletion />}
         {createdDepartmentCount > 0 && (
           <Banner
@@ -41,9 +44,6 @@ export function ImportResult({ result, onChooseFile }: ImportResultProps): React
             tone="neutral"
             message={t("staffImport.skipped", { count: result.skippedCount })}
           />
-        )}
-        {rejectedCount > 0 && (
-          <Banner tone="warning" message={t("staffImport.correctRows")} onPress={onChooseFile} />
         )}
       </ScrollContent>
       <Footer>

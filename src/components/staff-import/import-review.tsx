@@ -51,7 +51,6 @@ export function ImportReview({
             preview={preview}
             createDepartments={createDepartments}
             onCreateDepartmentsChange={setCreateDepartments}
-            onChooseFile={onChooseFile}
             onChangeColumns={onChangeColumns}
           />
         }
@@ -59,6 +58,7 @@ export function ImportReview({
       <ImportFooter
         preview={preview}
         isOutdated={query.isOutdated}
+        onChooseFile={onChooseFile}
         onConfirm={(approval) => query.confirmImport(approval).then(onImported)}
       />
     </>

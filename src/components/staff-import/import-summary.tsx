@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { Card, Divider } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
 import { listEmptiedTeams } from "@/lib/staff/vacancies";
 import { countOutcomes, listMovedStaffIds } from "@/lib/staff-import/import-rows";
 import { useDirectory } from "@/providers/directory-provider";
@@ -16,7 +17,6 @@ interface ImportSummaryProps {
   preview: StaffImportPreview;
   createDepartments: boolean;
   onCreateDepartmentsChange: (createDepartments: boolean) => void;
-  onChooseFile: () => void;
   onChangeColumns: () => void;
 }
 
@@ -32,7 +32,6 @@ export function ImportSummary({
   preview,
   createDepartments,
   onCreateDepartmentsChange,
-  onChooseFile,
   onChangeColumns,
 }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -45,19 +44,14 @@ export function ImportSummary({
           icon="spreadsheet"
           tone="success"
           title={file.name}
-          description={t("staffImport.chooseAnotherFile")}
-          onPress={onChooseFile}
-        />
-        <ListRow
-          icon="edit"
-          title={t("staffImport.mapping.change")}
-          description={
-            ignoredHeaders.length > 0
-              ? t("staffImport.ignoredHeaders", { headers: listNames(ignoredHeaders) })
-              : undefined
-          }
+          description={t("staffImport.mapping.change")}
           onPress={onChangeColumns}
         />
+        {ignoredHeaders.length > 0 && (
+          <Text variant="caption" color="content-secondary" className="px-4 pb-2">
+            {t("staffImport.ignoredHeaders", { headers: listNames(ignoredHeaders) })}
+          </Text>
+        )}
         <Divider />
         <ImportCountsRow counts={countOutcomes(preview)} />
       </Card>
