@@ -26,6 +26,9 @@ class EmploymentHistory:
     first_counted_date: date = date.min
 
     def get_terms(self, day: date) -> Terms:
+        # A month of a ward asks thousands of times, nearly always for the latest period.
+        if day >= self.periods[-1].valid_from:
+            return self.periods[-1]
         index = bisect_right(self.periods, day, key=lambda terms: terms.valid_from)
         return self.periods[max(index - 1, 0)]
 
