@@ -37,6 +37,15 @@ async def seed_employment(session: Session, hospital: DemoHospital) -> None:
         for index, member in enumerate(members)
     ]
     await session.execute(update(StaffEntitlement), terms)
+    await session.execute(
+        update(StaffEntitlement)
+        .filter_by(
+            facility_id=facility_id,
+            employment_type=EmploymentType.CIVIL_SERVANT,
+            annual_leave_days=14,
+        )
+        .values(annual_leave_days=None)
+    )
     # The history triggers dated everything from today.
     await session.execute(
         delete(EmploymentPeriod)

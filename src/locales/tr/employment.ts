@@ -29,7 +29,7 @@ export const employment: typeof en.employment = {
     civilServant: "Memurların kullanılmayan izni",
     worker: "İşçilerin kullanılmayan izni",
     openingHint:
-      "Kişinin Koridor’daki ilk yılından, açılış bakiyesini izin dökümünde onaylayana veya içe aktarana kadar izin devretmez.",
+      "Koridor’daki ilk yılın izni, açılış bakiyesi onaylanınca devreder. Bakiyeyi izin dökümünde onaylayın veya içe aktarın.",
   },
   fromYear: { civilServant: "Memurlar için ilk devir", worker: "İşçiler için ilk devir" },
   yearOption: "{{previousYear}} yılından {{year}} yılına",
