@@ -60,8 +60,8 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
       actions={
         <>
           {search.button}
-          <ScanButton />
           <MaintenanceMenu filter={filter} />
+          <ScanButton variant="primary" />
         </>
       }
       toolbar={

@@ -8,7 +8,7 @@ export const checks = {
   showMore: "{{count}} more checks",
   ownChecks: "Your checks",
   emptyMessage:
-    "Set a task up once, and it comes back on every shift, week or month, with a log to sign. Start from a preset, or add your own with +.",
+    "Set a task up once, and it comes back on every shift, week or month, with a log to sign.",
   presetsTitle: "Start from a preset",
   presets: {
     crashCart: { title: "Crash cart check", summary: "Seal, defibrillator, oxygen, suction" },

@@ -9,8 +9,7 @@ export const checks: typeof en.checks = {
   finished: "Kontrol tamam",
   showMore: "{{count}} kontrol daha",
   ownChecks: "Kontrolleriniz",
-  emptyMessage:
-    "Görevi bir kez tanımlayın; her vardiyada, haftada veya ayda kendiliğinden gelsin, imzalanacak çizelgesi de hazır olsun. Hazır bir listeyle başlayın ya da + ile kendinizinkini ekleyin.",
+  emptyMessage: "Bir kez tanımlayın; her vardiyada, haftada veya ayda kendiliğinden gelsin.",
   presetsTitle: "Hazır listeler",
   presets: {
     crashCart: {
