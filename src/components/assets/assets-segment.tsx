@@ -6,12 +6,12 @@ import { AssetFilterBar } from "@/components/assets/asset-filter-bar";
 import { AssetRow } from "@/components/assets/asset-row";
 import { ScanButton } from "@/components/assets/scan-button";
 import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
+import { MaintenanceTabScreen } from "@/components/maintenance/maintenance-tab-screen";
 import type { SegmentProps } from "@/components/maintenance/tickets-segment";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
-import { TabScreen } from "@/components/ui/screen";
 import { useAssetList, useDueCalibrations } from "@/hooks/assets/use-assets";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { useToday } from "@/hooks/use-now";
@@ -54,8 +54,7 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
   }
 
   return (
-    <TabScreen
-      title={t("common.tabs.Maintenance")}
+    <MaintenanceTabScreen
       subtitle={directory.facility.name}
       actions={
         <>
@@ -119,6 +118,6 @@ export function AssetsSegment({ segmentedControl }: SegmentProps): ReactElement 
           )
         }
       />
-    </TabScreen>
+    </MaintenanceTabScreen>
   );
 }

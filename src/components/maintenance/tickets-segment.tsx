@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { CostPeriodCard } from "@/components/maintenance/cost-period-card";
 import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
+import { MaintenanceTabScreen } from "@/components/maintenance/maintenance-tab-screen";
 import { TicketCard } from "@/components/maintenance/ticket-card";
 import { TicketFilterBar } from "@/components/maintenance/ticket-filter-bar";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
-import { TabScreen } from "@/components/ui/screen";
 import { type TicketList, useTicketList } from "@/hooks/maintenance/use-ticket-list";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import type { TicketFilter } from "@/lib/maintenance/ticket-filter";
@@ -76,8 +76,7 @@ export function TicketsSegment({
   }
 
   return (
-    <TabScreen
-      title={t("common.tabs.Maintenance")}
+    <MaintenanceTabScreen
       subtitle={subtitle}
       actions={
         <>
@@ -111,6 +110,6 @@ export function TicketsSegment({
           )
         }
       />
-    </TabScreen>
+    </MaintenanceTabScreen>
   );
 }

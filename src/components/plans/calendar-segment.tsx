@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MaintenanceMenu } from "@/components/maintenance/maintenance-menu";
+import { MaintenanceTabScreen } from "@/components/maintenance/maintenance-tab-screen";
 import type { SegmentProps } from "@/components/maintenance/tickets-segment";
 import { CalendarLegend, MonthGrid } from "@/components/plans/month-grid";
 import { OccurrenceCard } from "@/components/plans/occurrence-card";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { TabScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SectionQueryState } from "@/components/ui/section-query-state";
@@ -53,8 +53,7 @@ export function CalendarSegment({
   );
 
   return (
-    <TabScreen
-      title={t("common.tabs.Maintenance")}
+    <MaintenanceTabScreen
       subtitle={
         <SubtitleSelect
           title={t("common.department")}
@@ -104,6 +103,6 @@ export function CalendarSegment({
         </SectionQueryState>
         <CalendarLegend />
       </ScrollContent>
-    </TabScreen>
+    </MaintenanceTabScreen>
   );
 }
