@@ -64,6 +64,19 @@ async def test_critical_report_notifies_the_managers_of_the_tickets_department(
     assert kinds == [[], ["critical_ticket_reported"]]
 
 
+async def test_moving_a_critical_ticket_notifies_the_new_managers(
+    hospital, admin, nurse, manager, other_department_manager, list_recipients
+):
+    ticket_id = await create_ticket(nurse, hospital.department_id, urgency="critical")
+
+    await admin.send_item(
+        "ticket.update", ticket_id, {"departmentId": str(hospital.other_department_id)}
+    )
+
+    recipients = await list_recipients("ticket_moved", manager, other_department_manager)
+    assert recipients == [other_department_manager]
+
+
 async def test_escalation_notifies_the_tickets_technician_and_managers(
     admin, manager, technician, other_technician, ticket_id, list_recipients
 ):

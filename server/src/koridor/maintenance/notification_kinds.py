@@ -41,6 +41,11 @@ class TicketNotification(NotificationKind):
         "{actor} arızayı kritik olarak işaretledi.",
         "{actor} marked the fault as critical.",
     )
+    TICKET_MOVED = (
+        TICKET,
+        "{actor} kritik arızanın birimini değiştirdi.",
+        "{actor} changed this critical fault's department.",
+    )
     TICKET_ASSIGNED = (
         TICKET,
         "{actor} bu iş emrini size atadı.",

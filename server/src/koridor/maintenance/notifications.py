@@ -29,6 +29,7 @@ CRITICAL_KINDS = {
     TicketNotification.TICKET_RELEASED: TicketNotification.CRITICAL_TICKET_RELEASED,
     TicketNotification.TICKET_REOPENED: TicketNotification.CRITICAL_TICKET_REOPENED,
     TicketNotification.TICKET_ESCALATED: TicketNotification.TICKET_ESCALATED,
+    TicketNotification.TICKET_MOVED: TicketNotification.TICKET_MOVED,
     TicketNotification.TICKET_UNCLAIMED: TicketNotification.TICKET_UNCLAIMED,
 }
 

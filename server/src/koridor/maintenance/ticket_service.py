@@ -114,6 +114,8 @@ async def update_ticket(session: Session, *, actor: Actor, item: TicketUpdateIte
         await notify_responders(
             session, ticket, TicketNotification.TICKET_ESCALATED, actor_id=actor.id
         )
+    elif is_critical and "department_id" in edit.changed_fields:
+        await notify_responders(session, ticket, TicketNotification.TICKET_MOVED, actor_id=actor.id)
     return EditResult(change, edit.superseded_fields)
 
 
