@@ -80,7 +80,7 @@ class Domain:
     department_move_handlers: Sequence[DepartmentMoveHandler] = ()
     # Called with a person's new roles, before they are stored.
     role_change_handlers: Sequence[RoleChangeHandler] = ()
-    # Called with a week's id, once its published shifts and assignments are written.
+    # Called with a department's id, once the published shifts of an approval's weeks are written.
     week_publication_handlers: Sequence[RecordHandler] = ()
     # Called with a leave request's id, once it is stored as approved.
     leave_approval_handlers: Sequence[RecordHandler] = ()
