@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { UnconfirmedAnnouncements } from "@/components/announcements/unconfirmed-announcements";
 import { ApprovalsCard } from "@/components/approvals/approvals-card";
-import { ScanButton } from "@/components/assets/scan-button";
 import { OwnChecksSection } from "@/components/checks/own-checks-section";
 import { AwaitingCoverSection } from "@/components/cover/awaiting-cover-section";
 import { ShortUnitsCard } from "@/components/duty/short-units-card";
@@ -21,7 +19,6 @@ import { NextShiftCard } from "@/components/shifts/next-shift-card";
 import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SectionQueryState } from "@/components/ui/section-query-state";
-import { useHasAssets } from "@/hooks/assets/use-asset-labels";
 import { useHomeSummary } from "@/hooks/home/use-home-summary";
 import { OWN_TASKS, useOwnTasks } from "@/hooks/home/use-own-tasks";
 import { useRefresh } from "@/hooks/use-refresh";
@@ -32,7 +29,6 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { ownTeamIds } = useDirectory();
   const { urgentTasks, otherTasks } = useOwnTasks();
-  const hasAssets = useHasAssets();
   const summary = useHomeSummary();
   const refreshHome = useRefresh(
     "home",
@@ -48,12 +44,7 @@ export function HomeScreen(): ReactElement {
   return (
     <ScreenFrame header={<HomeHeader />}>
       <ScrollContent onRefresh={refreshHome}>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <Greeting />
-          </View>
-          {hasAssets && <ScanButton variant="primary" />}
-        </View>
+        <Greeting />
         <UnconfirmedAnnouncements />
         <NextTicketsSection />
         <ApprovalsCard />
