@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { lightFormat, parseISO } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 

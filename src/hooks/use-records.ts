@@ -83,7 +83,8 @@ export function useRecordList<Data extends VersionedRecord, Event, Merged>(
   const source = pages ?? offlineSet;
   const hasNextPage = pages?.hasNextPage ?? false;
 
-  const confirmedRecords = upsertRecords(offlineSet.data, pages?.data ?? []);
+  const offlineRecords = offlineSet.data ?? [];
+  const confirmedRecords = pages?.data ? upsertRecords(offlineRecords, pages.data) : offlineRecords;
   const loadedRecords = applyItems(confirmedRecords, items, staffId);
   const records = selectRecords(loadedRecords);
 

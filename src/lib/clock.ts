@@ -14,6 +14,7 @@ export const clockStore = createStore(
       // After a failed write, the next start measures the offset again.
       setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
     })),
+    skipHydration: true,
   }),
 );
 

@@ -1,6 +1,7 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { tr } from "date-fns/locale/tr";
+import { parseISO } from "date-fns/parseISO";
 
 import type { FacilityRead, Language } from "@/api/generated/api.schemas";
 import { countDaysBetween, getYear } from "@/lib/dates/local-date";

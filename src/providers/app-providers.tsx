@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -6,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ErrorBoundary } from "@/components/ui/error-boundary";
 import { ToastHost } from "@/components/ui/toast";
 import type { DeviceAdapters } from "@/device/adapters";
+import { i18n } from "@/locales/i18n";
 import { DeviceContext } from "@/providers/device-provider";
 import { SessionProvider } from "@/providers/session-provider";
 import { ThemeProvider } from "@/providers/theme-provider";
@@ -25,7 +27,9 @@ export function AppProviders({ apiUrl, adapters, children }: AppProvidersProps):
           <DeviceContext value={adapters}>
             <ThemeProvider>
               <ErrorBoundary>
-                <SessionProvider apiUrl={apiUrl}>{children}</SessionProvider>
+                <I18nextProvider i18n={i18n}>
+                  <SessionProvider apiUrl={apiUrl}>{children}</SessionProvider>
+                </I18nextProvider>
               </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>

@@ -11,5 +11,6 @@ export const useDismissalStore = create<Dismissals>()(
   persist((): Dismissals => ({ privacyNotice: [], setupChecklist: [] }), {
     name: "dismissals",
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );

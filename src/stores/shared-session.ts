@@ -7,8 +7,10 @@ import type { StoreApi } from "zustand";
 import { apiStore } from "@/api/client";
 import type { DeviceAdapters } from "@/device/adapters";
 import { watchNetwork } from "@/device/network";
+import { clockStore } from "@/lib/clock";
 import { i18n } from "@/locales/i18n";
 import { useConnectionStore } from "@/stores/connection-store";
+import { useDismissalStore } from "@/stores/dismissal-store";
 import { createSessionStore, type SessionState } from "@/stores/session-store";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -37,7 +39,12 @@ function openSharedSession(apiUrl: string | undefined, adapters: DeviceAdapters)
   const store = createSessionStore(adapters);
 
   async function restoreSession(): Promise<void> {
-    await Promise.all([closingsByAdapters.get(adapters), useSettingsStore.persist.rehydrate()]);
+    await Promise.all([
+      closingsByAdapters.get(adapters),
+      ...[useSettingsStore, useDismissalStore, clockStore].map(({ persist }) =>
+        persist.rehydrate(),
+      ),
+    ]);
     const baseUrl = apiUrl ?? useSettingsStore.getState().serverUrl ?? "";
     apiStore.setState({ baseUrl, isBaseUrlFixed: apiUrl !== undefined });
     if (baseUrl) await store.getState().actions.restoreSession();

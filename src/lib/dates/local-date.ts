@@ -1,13 +1,11 @@
 /** Calendar arithmetic on "yyyy-MM-dd" strings, which also compare correctly with `<`. */
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  endOfMonth,
-  lightFormat,
-  parseISO,
-  startOfISOWeek,
-} from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
 function formatLocalDate(date: Date): string {
   return lightFormat(date, "yyyy-MM-dd");

@@ -1,5 +1,6 @@
 /** A quarter is "yyyy-Qn", the API's `period`. */
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 import { addLocalMonths } from "@/lib/dates/local-date";
 

@@ -1,4 +1,4 @@
-import { isMatch } from "date-fns";
+import { isMatch } from "date-fns/isMatch";
 
 import { addLocalDays, getMonthStart, getYear } from "@/lib/dates/local-date";
 import { normalizeSearchText } from "@/lib/text";
