@@ -18,8 +18,6 @@ interface Settings {
   isDeviceTypeUnconfirmed: boolean;
   /** The address that the user entered, in a build without one. */
   serverUrl: string | null;
-  /** The planner that the Shifts tab opens for a manager: the one chosen last. */
-  plannerView: "week" | "month";
 }
 
 export const useSettingsStore = create<Settings>()(
@@ -30,7 +28,6 @@ export const useSettingsStore = create<Settings>()(
       deviceType: null,
       isDeviceTypeUnconfirmed: false,
       serverUrl: null,
-      plannerView: "week",
     }),
     {
       name: "settings",
