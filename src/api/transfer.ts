@@ -6,10 +6,15 @@ import { AppError } from "@/api/errors";
 // Progress counts the bytes that the system has buffered, which a slow network still has to send.
 const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000;
 
+/** The server builds a whole export before it sends the first byte. */
+export const EXPORT_START_TIMEOUT_MS = 60_000;
+
 export type Download = (options: RequestOptions) => Promise<Blob>;
 
 interface TransferOptions {
   signal?: AbortSignal;
+  /** The limit on the time until the first progress. */
+  startTimeoutMs?: number;
   /** `ratio` is from 0 to 1. */
   onUploadProgress?: (ratio: number) => void;
 }
@@ -17,7 +22,7 @@ interface TransferOptions {
 /** Sends a request of any duration, which times out only after 15 s without progress. */
 export async function runTransfer<T>(
   send: (options: RequestOptions) => Promise<T>,
-  { signal, onUploadProgress }: TransferOptions = {},
+  { signal, startTimeoutMs = REQUEST_TIMEOUT_MS, onUploadProgress }: TransferOptions = {},
 ): Promise<T> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
@@ -35,7 +40,7 @@ export async function runTransfer<T>(
 
   if (signal?.aborted) abortRequest();
   signal?.addEventListener("abort", abortRequest);
-  restartTimer(REQUEST_TIMEOUT_MS);
+  restartTimer(startTimeoutMs);
   try {
     return await send({
       timeout: 0,
@@ -52,10 +57,14 @@ export async function runTransfer<T>(
   }
 }
 
-export async function downloadBytes(download: Download): Promise<Uint8Array> {
+export async function downloadBytes(
+  download: Download,
+  startTimeoutMs?: number,
+): Promise<Uint8Array> {
   // The generated functions declare a Blob, which has no arrayBuffer() in React Native.
-  const body: unknown = await runTransfer((options) =>
-    download({ ...options, responseType: "arraybuffer" }),
+  const body: unknown = await runTransfer(
+    (options) => download({ ...options, responseType: "arraybuffer" }),
+    { startTimeoutMs },
   );
   return new Uint8Array(body as ArrayBuffer);
 }

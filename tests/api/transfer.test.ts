@@ -1,7 +1,7 @@
 import type { AxiosProgressEvent } from "axios";
 
 import type { RequestOptions } from "@/api/client";
-import { runTransfer } from "@/api/transfer";
+import { downloadBytes, EXPORT_START_TIMEOUT_MS, runTransfer } from "@/api/transfer";
 
 jest.useFakeTimers();
 
@@ -28,6 +28,15 @@ test.each(["onUploadProgress", "onDownloadProgress"] as const)(
     expect(options).toMatchObject({ timeout: 0, signal: { aborted: false } });
   },
 );
+
+test("an export may take 59 s until its first byte", () => {
+  const download = jest.fn((_options: RequestOptions) => new Promise<Blob>(jest.fn()));
+  void downloadBytes(download, EXPORT_START_TIMEOUT_MS);
+
+  jest.advanceTimersByTime(59_000);
+
+  expect(download.mock.lastCall?.[0].signal?.aborted).toBe(false);
+});
 
 test("a transfer times out after 15 s without progress", async () => {
   const { error } = startTransfer();

@@ -1,5 +1,5 @@
 import type { FileRead } from "@/api/generated/api.schemas";
-import { type Download, downloadBytes } from "@/api/transfer";
+import { type Download, downloadBytes, EXPORT_START_TIMEOUT_MS } from "@/api/transfer";
 import type { FileContent } from "@/device/adapters";
 import { type Action, useAction } from "@/hooks/use-action";
 import { getExportMimeType } from "@/lib/files/mime-types";
@@ -36,7 +36,7 @@ export function useShareFile(): Action<[file: StoredFile]> {
 export function useShareExport(): Action<[fileName: string, download: Download]> {
   const session = useUserSession();
   return useAction(async (name, download) => {
-    const bytes = await downloadBytes(download);
+    const bytes = await downloadBytes(download, EXPORT_START_TIMEOUT_MS);
     requireOpenSession(session);
     await session.adapters.fileSharing.shareFile({
       name,
