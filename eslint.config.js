@@ -17,6 +17,13 @@ module.exports = defineConfig([
   {
     rules: {
       "no-nested-ternary": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportDeclaration[source.value='date-fns']",
+          message: "Import from date-fns/<function>: the index evaluates every function at start.",
+        },
+      ],
       "import/order": [
         "error",
         {

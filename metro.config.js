@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), require("./nativewind.config"));
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = require("./metro-transform-options");
+
+module.exports = withNativeWind(config, require("./nativewind.config"));
