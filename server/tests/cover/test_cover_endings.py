@@ -101,6 +101,29 @@ async def test_assigning_the_volunteer_by_hand_fills_the_request(
     assert await get_state(nurse, offered_path) == ("filled", colleague.id)
 
 
+async def test_a_swap_closes_the_colleagues_request_for_the_return_shift(
+    manager, nurse, colleague, return_shift_id, swap_path
+):
+    other_path = await create_request(colleague, return_shift_id)
+
+    await accept_offer(manager, swap_path, colleague, return_shift_id)
+
+    assert (await nurse.get_json(other_path))["status"] == "outdated"
+
+
+async def test_a_swap_ends_another_offer_of_the_same_return_shift(
+    week, admin, manager, colleague, second_colleague, return_shift_id, swap_path
+):
+    other_id = await week.create_shift("Mon 08:00-16:00", leader=second_colleague)
+    await week.publish_shifts(admin)
+    other_path = await create_request(second_colleague, other_id)
+    await offer_cover(other_path, colleague, return_shift_id=return_shift_id)
+
+    await accept_offer(manager, swap_path, colleague, return_shift_id)
+
+    assert await get_offer_status(colleague, other_path) == "outdated"
+
+
 async def test_an_agreed_swap_can_be_withdrawn(
     manager, nurse, colleague, swap_path, list_cover_kinds
 ):
