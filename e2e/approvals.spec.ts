@@ -59,7 +59,7 @@ test("a shift week opens its review", async ({ hospital, openPhone }) => {
   await expect(phone.page).toHaveURL(`/shift-weeks/${week.id}`);
 });
 
-test("the approver sees the shifts that the leave would hit", async ({ hospital, openPhone }) => {
+test("the approver sees the shifts during the leave", async ({ hospital, openPhone }) => {
   const weekStart = getWeekStart(`${YEAR + 1}-03-15`);
   await createWeek(hospital, [{ leader: hospital.nurse }], { weekStart });
   const requestId = await requestLeave(hospital.nurse, buildOneDayPeriod(weekStart));

@@ -27,11 +27,12 @@ function WaitingNotice({ request }: { request: CoverRequestDetail }): ReactEleme
   return <Banner icon="clock" message={t("cover.notices.asked", { count: colleagues.length })} />;
 }
 
-/** Says why the request ended, what it waits for, or why the viewer cannot help. */
+/** Says why the request ended, what it waits for or asks, or why the viewer cannot help. */
 export function CoverNotice({ request }: { request: CoverRequestDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { currentStaff, isManagerOf } = useDirectory();
   const isOnline = useIsOnline();
+  const getStaffName = useStaffName();
   const state = getCoverState(request, useNow());
 
   if (state === "filled") return null;
@@ -43,6 +44,10 @@ export function CoverNotice({ request }: { request: CoverRequestDetail }): React
   if (request.staffId === currentStaff.id || isManagerOf(request.departmentId)) {
     return <WaitingNotice request={request} />;
   }
-  if (request.ownConflict === null || request.returnShifts.length > 0) return null;
+  if (request.ownConflict === null || request.returnShifts.length > 0) {
+    const name = getStaffName(request.createdBy);
+    const kind = request.inviteeId === null ? "everyone" : "you";
+    return <Banner icon="swap" message={t(`cover.notices.asks.${kind}`, { name })} />;
+  }
   return <Banner tone="warning" message={t(`cover.ownConflicts.${request.ownConflict}`)} />;
 }

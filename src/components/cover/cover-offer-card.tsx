@@ -52,6 +52,8 @@ export function CoverOfferCard({ request, offer, selection }: CoverOfferCardProp
   const getStaffName = useStaffName();
   const state = getOfferState(request, offer, useNow());
   const { returnShift, returnHolderId } = offer;
+  // The strip already implies this holder.
+  const expectedHolderId = state === "approved" ? request.staffId : offer.staffId;
 
   return (
     <Card testID="cover-offer-card" className="gap-2.5">
@@ -72,15 +74,6 @@ export function CoverOfferCard({ request, offer, selection }: CoverOfferCardProp
           }
         />
       </View>
-      <OfferExchange request={request} offer={offer} />
-      {returnShift && (
-        <Text variant="caption" color="content-secondary">
-          {t(returnHolderId ? "cover.returnHolder" : "cover.noReturnHolder", {
-            day: formatShift(returnShift),
-            name: getStaffName(returnHolderId),
-          })}
-        </Text>
-      )}
       {offer.warnings.map(({ staffId, kind, excessHours }) => (
         <Banner
           key={`${staffId}-${kind}`}
@@ -92,6 +85,15 @@ export function CoverOfferCard({ request, offer, selection }: CoverOfferCardProp
           })}
         />
       ))}
+      <OfferExchange request={request} offer={offer} />
+      {returnShift && returnHolderId !== expectedHolderId && (
+        <Text variant="caption" color="content-secondary">
+          {t(returnHolderId ? "cover.returnHolder" : "cover.noReturnHolder", {
+            day: formatShift(returnShift),
+            name: getStaffName(returnHolderId),
+          })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -36,7 +36,7 @@ export function CoverSummaryCard({ request }: { request: CoverRequestDetail }): 
         <Text role="heading" variant="title">
           {formatTimeRange(request)}
         </Text>
-        <Text color="content-secondary">
+        <Text variant="caption" color="content-secondary">
           {joinDetails(
             formatHours(getDurationHours(request)),
             getDepartment(request.departmentId)?.name,

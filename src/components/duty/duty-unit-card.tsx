@@ -48,7 +48,8 @@ export function DutyUnitCard({ unit, phone }: DutyUnitCardProps): ReactElement {
               endTimes.length > 0
                 ? t("duty.until", { time: formatTime(Math.min(...endTimes)) })
                 : t("duty.noShiftNow"),
-              phone,
+              // The number wraps as a whole.
+              phone?.replaceAll(" ", "\u00a0"),
             )}
           </Text>
         </View>

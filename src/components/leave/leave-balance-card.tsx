@@ -56,7 +56,7 @@ function YearBalanceCard({ balances }: { balances: LeaveBalance[] }): ReactEleme
         {BALANCE_FIELDS.filter(
           (field) => balance[field] !== 0 || !OPTIONAL_FIELDS.includes(field),
         ).map((field) => (
-          <View key={field} accessible className="grow">
+          <View key={field} accessible className="min-w-[29%]">
             <Text variant="section">{formatNumber(balance[field])}</Text>
             <Text variant="caption" color="content-secondary">
               {t(`leave.balance.${field}`)}

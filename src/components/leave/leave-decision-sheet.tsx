@@ -71,6 +71,7 @@ export function LeaveDecisionSheet({
       <FormTextField control={form.control} name="note" label={t("leave.optionalNote")} multiline />
       <Button
         label={t(`leave.decisions.${kind}.confirm`)}
+        variant={kind === "approve" ? "primary" : "danger"}
         isLoading={submit.isRunning}
         onPress={submit.runAction}
       />

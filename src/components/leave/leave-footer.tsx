@@ -53,7 +53,7 @@ export function LeaveFooter({
       {buttons.length > 0 && (
         <Footer>
           {buttons.map((button) => (
-            <Button key={button.label} variant="secondary" className="flex-1" {...button} />
+            <Button key={button.label} variant="secondary" className="shrink grow" {...button} />
           ))}
         </Footer>
       )}

@@ -4,6 +4,7 @@ export const cover = {
   seeAll: "See all ({{count}})",
   emptyTitle: "No open requests",
   emptyMessage: "If you cannot work a shift, open it in My shifts to swap it or give it away.",
+  openOwnShifts: "Open My shifts",
   ask: {
     title: "Swap or give away",
     message: {
@@ -65,6 +66,10 @@ export const cover = {
     canSwap: "You can swap",
   },
   notices: {
+    asks: {
+      you: "{{name}} asks whether you could take this shift, or swap for it.",
+      everyone: "{{name}} asks the unit who could take this shift, or swap for it.",
+    },
     invited: "Waiting for {{name}} to answer.",
     asked_one: "No offers yet. {{count}} colleague could take it or swap.",
     asked_other: "No offers yet. {{count}} colleagues could take it or swap.",
@@ -95,7 +100,7 @@ export const cover = {
   },
   offerStates: {
     proposed: "Offers a swap · not yet agreed",
-    agreed: "Offer awaits a manager's approval",
+    agreed: "Offer awaits approval",
     approved: "Offer was approved",
     declined: "Swap was turned down",
     rejected: "A manager turned the offer down",

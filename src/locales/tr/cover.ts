@@ -7,6 +7,7 @@ export const cover: typeof en.cover = {
   emptyTitle: "Açık talep yok",
   emptyMessage:
     "Gelemeyeceğiniz vardiyayı Vardiyalarım'dan açıp değiştirebilir veya devredebilirsiniz.",
+  openOwnShifts: "Vardiyalarım'ı aç",
   ask: {
     title: "Değiştir veya devret",
     message: {
@@ -68,6 +69,10 @@ export const cover: typeof en.cover = {
     canSwap: "Değişebilirsiniz",
   },
   notices: {
+    asks: {
+      you: "{{name}} soruyor: Bu vardiyayı devralır veya değişir misiniz?",
+      everyone: "{{name}} birime soruyor: Bu vardiyayı kim devralır veya değişir?",
+    },
     invited: "{{name}} henüz yanıt vermedi.",
     asked_one: "Henüz teklif yok. {{count}} kişi devralabilir veya değişebilir.",
     asked_other: "Henüz teklif yok. {{count}} kişi devralabilir veya değişebilir.",
@@ -119,8 +124,8 @@ export const cover: typeof en.cover = {
     empty: "Birimde değişim yapmadan gelebilecek başka kimse yok. Plandan birini atayabilirsiniz.",
     rest: "{{hours}} dinlenme",
     fullRest: "48+ sa dinlenme",
-    over: "ay bakiyesi +{{hours}}",
-    under: "ay bakiyesi −{{hours}}",
+    over: "ayda +{{hours}}",
+    under: "ayda −{{hours}}",
     weekly_hours: "7 günlük sınırı aşar",
     consecutive_days: "üst üste 7 gün",
     day_off_request: "o günü boş istedi",

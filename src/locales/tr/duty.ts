@@ -26,7 +26,7 @@ export const duty: typeof en.duty = {
     hint: "Tüm personel, birimlerin o anki sorumlusunu ve kendi biriminin yayınlanan ayını görür. İzinler gösterilmez.",
   },
   roster: {
-    title: "Birimimin nöbet listesi",
+    title: "Nöbet listesi",
     emptyTitle: "Yayınlanmış plan yok",
     emptyMessage: "Bu ayın vardiyaları onaylanınca burada görünür.",
     search: "Ad",

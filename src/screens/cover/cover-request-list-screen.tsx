@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,7 +10,13 @@ import { useCoverRequests } from "@/hooks/cover/use-cover-requests";
 
 export function CoverRequestListScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useCoverRequests();
+
+  function openOwnShifts(): void {
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Shifts", params: { view: "mine" } }));
+  }
+
   return (
     <Screen title={t("cover.requests")}>
       <List
@@ -17,7 +24,12 @@ export function CoverRequestListScreen(): ReactElement {
         estimatedItemSize={108}
         renderItem={(request) => <CoverRequestCard request={request} />}
         emptyState={
-          <EmptyState icon="swap" title={t("cover.emptyTitle")} message={t("cover.emptyMessage")} />
+          <EmptyState
+            icon="swap"
+            title={t("cover.emptyTitle")}
+            message={t("cover.emptyMessage")}
+            action={{ label: t("cover.openOwnShifts"), onPress: openOwnShifts }}
+          />
         }
       />
     </Screen>
