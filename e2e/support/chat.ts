@@ -67,8 +67,11 @@ export async function blockSending(phone: Phone) {
       else server.send(frame);
     });
   });
+  // Any other item would stay first in the outbox, and the message would never be attempted.
   await phone.page.route("**/sync/outbox", (route) =>
-    isBlocked ? route.abort() : route.continue(),
+    isBlocked && route.request().postData()?.includes("message.send")
+      ? route.abort()
+      : route.continue(),
   );
   await phone.restartApp();
   return () => {

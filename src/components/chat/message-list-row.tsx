@@ -44,7 +44,7 @@ export function MessageListRow({
       return (
         <View className={row.isLastInGroup ? "pb-[9px]" : "pb-0"}>
           <View
-            className={`-mx-5 px-5 ${isHighlighted ? "my-1 bg-lime-tint py-2" : "my-0 bg-transparent py-[1.5px]"}`}
+            className={`-mx-5 px-5 py-[1.5px] ${isHighlighted ? "bg-lime-tint" : "bg-transparent"}`}
           >
             {row.message.senderId === directory.currentStaff.id ? (
               <OwnMessage {...props} {...getDelivery(conversation, row.message, directory)} />

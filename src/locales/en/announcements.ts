@@ -19,7 +19,7 @@ export const announcements = {
   departmentCount_one: "{{count}} department",
   departmentCount_other: "{{count}} departments",
   endsOn: "Ends {{date}}",
-  correctedAt: "Corrected {{time}}",
+  correctedAt: "Corrected: {{time}}",
   confirm: "I have read this",
   unconfirmed: "Read and confirm",
   confirmedByMe: "You confirmed",

@@ -53,9 +53,11 @@ function ConversationDetails({ conversation }: { conversation: ConversationRead 
     </>
   );
   const footer = (
-    <Text variant="caption" color="content-secondary" className="px-1 pt-1">
-      {t(`chat.kindDescriptions.${conversation.kind}`)}
-    </Text>
+    <View className="px-1 pt-1">
+      <Text variant="caption" color="content-secondary">
+        {t(`chat.kindDescriptions.${conversation.kind}`)}
+      </Text>
+    </View>
   );
 
   return (
