@@ -1,4 +1,4 @@
-"""Trigram indexes for searches of a whole facility."""
+"""Keeps the earlier texts, attachments and confirmations of a corrected announcement."""
 
 from migrations.sql_script import execute_sql_script
 

@@ -2,8 +2,8 @@
 
 from migrations.sql_script import execute_sql_script
 
-revision = "0033"
-down_revision = "0032"
+revision = "0032"
+down_revision = "0031"
 
 
 def upgrade() -> None:

@@ -1,4 +1,4 @@
-"""Rosters."""
+"""Trigram indexes for searches of a whole facility."""
 
 from migrations.sql_script import execute_sql_script
 
