@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
 import { App } from "@/app";
@@ -12,5 +13,7 @@ function ProductionApp(): ReactElement {
   return <App apiUrl={apiUrl} adapters={phoneAdapters} />;
 }
 
+// This must precede the first render, and only the entry is evaluated before it.
+void preventAutoHideAsync();
 phoneAdapters.registerBackgroundTask(() => runBackgroundSync(apiUrl, phoneAdapters));
 registerRootComponent(ProductionApp);

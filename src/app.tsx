@@ -1,12 +1,9 @@
 import "@/global.css";
 
-import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement, ReactNode } from "react";
 
 import { SessionGate } from "@/navigation/session-gate";
 import { AppProviders, type AppProvidersProps } from "@/providers/app-providers";
-
-void preventAutoHideAsync();
 
 interface AppProps extends Omit<AppProvidersProps, "children"> {
   /** Rendered under the e-mail field of the sign-in screen. */
