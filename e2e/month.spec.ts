@@ -127,6 +127,7 @@ test("next month is edited offline without an earlier visit", async ({ hospital,
 });
 
 test("a nurse's day-off wish shows in the manager's grid", async ({ hospital, openPhone }) => {
+  await createShiftType(hospital);
   await allowDayOffRequests(hospital);
   const managerPhone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
   const phone = await openPhone(hospital.nurse, "/shifts?monthStart=2040-03-01");
