@@ -43,9 +43,11 @@ class Phone:
 
 @pytest.fixture(autouse=True)
 async def reset_budgets(context):
-    """Some budgets are shared by every facility of the tests' database."""
+    """Some budgets are shared by every facility, and so with the tests of other directories."""
+    statement = "DELETE FROM sign_in_budget_uses"
+    await execute_sql(context.database.owner_engine, statement)
     yield
-    await execute_sql(context.database.owner_engine, "DELETE FROM sign_in_budget_uses")
+    await execute_sql(context.database.owner_engine, statement)
 
 
 @pytest.fixture
