@@ -46,13 +46,13 @@ async def create_empty_database(database_name: str) -> str:
     return get_database_url(database_name)
 
 
-async def create_database(database_name: str) -> str:
-    """Like `create_empty_database`, and migrate it."""
+async def create_database(database_name: str, *, revision: str = "head") -> str:
+    """Like `create_empty_database`, and migrate it to `revision`."""
     database_url = await create_empty_database(database_name)
     config = Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
     )
-    await asyncio.to_thread(command.upgrade, config, "head")
+    await asyncio.to_thread(command.upgrade, config, revision)
     return database_url
 
 
