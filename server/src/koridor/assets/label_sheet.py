@@ -1,15 +1,16 @@
 """A4 sheets of 3 × 8 QR labels, which fit the common 70 × 37 mm adhesive stock."""
 
+import re
 from collections.abc import Sequence
 from io import BytesIO
-from itertools import groupby
 from typing import NamedTuple
 
-from reportlab.graphics.barcode.qrencoder import QRCode, QRErrorCorrectLevel
+from PIL import Image
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Frame, KeepInFrame
+from zxingcpp import BarcodeFormat, create_barcode
 
 from koridor.core.pdf import create_text
 
@@ -19,8 +20,7 @@ LABEL_WIDTH, LABEL_HEIGHT = A4[0] / COLUMN_COUNT, A4[1] / ROW_COUNT
 PADDING = 5 * mm
 CODE_SIZE = LABEL_HEIGHT - 2 * PADDING
 TEXT_OFFSET = PADDING + CODE_SIZE + 3 * mm
-# Any of the eight masks is valid. Scoring them all takes ten times as long as encoding.
-MASK_PATTERN = 2
+DARK_RUN_PATTERN = re.compile(b"\x00+")
 
 
 class Label(NamedTuple):
@@ -45,25 +45,21 @@ def render_label_sheet(labels: Sequence[Label]) -> bytes:
     return output.getvalue()
 
 
-def encode_modules(url: str) -> list[list[bool]]:
-    code = QRCode(None, QRErrorCorrectLevel.M)
-    code.addData(url)
-    code.version = code.calculate_version()  # type: ignore[no-untyped-call]
-    code.makeImpl(False, MASK_PATTERN)
-    return [[bool(module) for module in row] for row in code.modules]
+def encode_modules(url: str) -> list[bytes]:
+    """Return the code's rows from the top, with a byte for each module, which is 0 if dark."""
+    image = create_barcode(url, BarcodeFormat.QRCode, ec_level="M").to_image(add_quiet_zones=False)
+    pixels, size = Image.fromarray(image).tobytes(), image.shape[0]
+    return [pixels[start : start + size] for start in range(0, len(pixels), size)]
 
 
 def draw_code(canvas: Canvas, url: str, left: float, bottom: float) -> None:
     """Fills one path, because a viewer shows seams between separately filled rectangles."""
     rows = encode_modules(url)
-    rectangles = []
-    for row_index, row in enumerate(reversed(rows)):
-        column_index = 0
-        for is_dark, modules in groupby(row):
-            module_count = len(list(modules))
-            if is_dark:
-                rectangles.append(f"{column_index} {row_index} {module_count} 1 re")
-            column_index += module_count
+    rectangles = [
+        f"{run.start()} {row_index} {len(run[0])} 1 re"
+        for row_index, row in enumerate(reversed(rows))
+        for run in DARK_RUN_PATTERN.finditer(row)
+    ]
     canvas.saveState()
     canvas.translate(left, bottom)
     canvas.scale(CODE_SIZE / len(rows), CODE_SIZE / len(rows))
