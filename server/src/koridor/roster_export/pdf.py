@@ -9,8 +9,7 @@ from reportlab.platypus import Flowable, PageBreak, Spacer, Table
 
 from koridor.core import pdf
 from koridor.roster_export import labels
-from koridor.roster_export.sheet import RosterSheet, SheetCell, SheetRow, format_hours, is_shaded
-from koridor.timesheets import labels as timesheet_labels
+from koridor.roster_export.sheet import RosterSheet, SheetCell, SheetRow, format_hours
 
 NAME_WIDTH = 35 * mm
 TOTAL_WIDTH = 10.5 * mm
@@ -21,30 +20,26 @@ MAX_ROW_HEIGHT = 7 * mm
 
 
 def render_roster_pdf(sheet: RosterSheet) -> bytes:
-    language = sheet.language
-    draft_mark = [labels.DRAFT.get_text(language)] if sheet.is_draft else []
-    title = " · ".join([sheet.title, *draft_mark])
     # The pages share the people evenly.
     row_count = max(len(sheet.rows), 1)
     rows_per_page = ceil(row_count / ceil(row_count / MAX_ROWS_PER_PAGE))
     content: list[Flowable] = []
     for start in range(0, row_count, rows_per_page):
         page = replace(sheet, rows=sheet.rows[start : start + rows_per_page])
-        content += [*create_page(page, title), PageBreak()]
-    footer = f"{sheet.subtitle} · {title}"
-    return pdf.render_pdf(content[:-1], title=title, page_size=pdf.LANDSCAPE, footer=footer)
+        content += [*create_page(page), PageBreak()]
+    footer = f"{sheet.subtitle} · {sheet.title}"
+    return pdf.render_pdf(content[:-1], title=sheet.title, page_size=pdf.LANDSCAPE, footer=footer)
 
 
-def create_page(sheet: RosterSheet, title: str) -> list[Flowable]:
-    signers = (timesheet_labels.PREPARED_BY, timesheet_labels.APPROVED_BY)
+def create_page(sheet: RosterSheet) -> list[Flowable]:
     return [
-        pdf.create_text(title, size=13, is_bold=True),
+        pdf.create_text(sheet.title, size=13, is_bold=True),
         pdf.create_text(sheet.subtitle),
         Spacer(0, 1.5 * mm),
         create_table(sheet),
         Spacer(0, 1 * mm),
         pdf.create_text(" · ".join(sheet.notes), size=6.5),
-        pdf.create_signature_lines([signer.get_text(sheet.language) for signer in signers]),
+        pdf.create_signature_lines(sheet.signers),
     ]
 
 
@@ -63,16 +58,14 @@ def format_row(sheet: RosterSheet, row: SheetRow) -> list[Any]:
 
 
 def create_table(sheet: RosterSheet) -> Table:
-    language = sheet.language
-    weekdays = timesheet_labels.WEEKDAYS.get_text(language).split()
     header = [
-        timesheet_labels.NAME_HEADER.get_text(language),
-        *(f"{day.day}\n{weekdays[day.weekday()]}" for day in sheet.dates),
-        *(label.get_text(language) for label in labels.TOTAL_HEADERS),
+        sheet.name_header,
+        *(day.header for day in sheet.days),
+        *(label.get_text(sheet.language) for label in labels.TOTAL_HEADERS),
     ]
     total_widths = [TOTAL_WIDTH] * len(labels.TOTAL_HEADERS)
     days_width = pdf.LANDSCAPE[0] - 2 * pdf.MARGIN - NAME_WIDTH - sum(total_widths)
-    day_count = len(sheet.dates)
+    day_count = len(sheet.days)
     row_height = min(ROWS_HEIGHT / max(len(sheet.rows), 1), MAX_ROW_HEIGHT)
     return Table(
         [header, *(format_row(sheet, row) for row in sheet.rows)],
@@ -93,10 +86,10 @@ def list_table_styles(sheet: RosterSheet) -> list[Any]:
         ("ALIGN", (1, 0), (-1, -1), "CENTER"),
         *((f"{side}PADDING", *whole_table, 1) for side in ("TOP", "BOTTOM")),
         *((f"{side}PADDING", *whole_table, 2) for side in ("LEFT", "RIGHT")),
-        ("LINEAFTER", (len(sheet.dates), 0), (len(sheet.dates), -1), 1, pdf.LINE_COLOR),
+        ("LINEAFTER", (len(sheet.days), 0), (len(sheet.days), -1), 1, pdf.LINE_COLOR),
     ]
-    for column, day in enumerate(sheet.dates, start=1):
-        if is_shaded(day):
+    for column, day in enumerate(sheet.days, start=1):
+        if day.is_shaded:
             styles.append(("BACKGROUND", (column, 0), (column, -1), pdf.SHADE_COLOR))
     for row_index, row in enumerate(sheet.rows, start=1):
         for column, cell in enumerate(row.cells, start=1):

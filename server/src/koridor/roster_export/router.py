@@ -10,7 +10,8 @@ from koridor.http.dependencies import ClaimsDep, ContextDep
 from koridor.http.downloads import XLSX_MIME_TYPE, create_download_response, describe_download
 from koridor.roster_export.pdf import render_roster_pdf
 from koridor.roster_export.schemas import RosterExportQuery
-from koridor.roster_export.sheet import RosterSheet, load_sheet
+from koridor.roster_export.sheet import RosterSheet
+from koridor.roster_export.sheet_builder import load_sheet
 from koridor.roster_export.workbook import encode_roster_workbook
 
 PDF_MIME_TYPE = "application/pdf"

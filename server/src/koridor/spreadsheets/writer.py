@@ -34,10 +34,14 @@ class SheetData:
     rows: Sequence[Sequence[CellValue]]
 
 
+def create_workbook(output: BytesIO) -> Workbook:
+    # Temporary files would put the records on disk in plaintext.
+    return Workbook(output, {"in_memory": True})
+
+
 def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
     output = BytesIO()
-    # Temporary files would put the records on disk in plaintext.
-    with Workbook(output, {"in_memory": True}) as workbook:
+    with create_workbook(output) as workbook:
         header_format = workbook.add_format({"bold": True})
         formats = {
             value_type: workbook.add_format({"num_format": number_format})

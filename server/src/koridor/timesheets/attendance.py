@@ -37,11 +37,17 @@ async def load_attendance(
     *,
     department_ids: Collection[UUID] = (),
     staff_ids: Collection[UUID] = (),
+    is_whole_facility: bool = False,
 ) -> dict[UUID, Attendance]:
-    """Load `staff_ids`, and everyone who belonged to or worked in one of `department_ids`."""
+    """Load `staff_ids`, and everyone who belonged to or worked in one of `department_ids`.
+
+    `is_whole_facility` lists every person, which is faster than finding them through their shifts.
+    """
     scope = {"month_start": month_start, "department_ids": list(department_ids)}
     listed_ids = set(staff_ids)
-    if department_ids:
+    if is_whole_facility:
+        listed_ids.update(await session.scalars(select(Staff.id)))
+    elif department_ids:
         listed_ids.update(await session.scalars(SELECT_SHIFT_STAFF_IDS, scope))
     period_rows = (
         await session.execute(SELECT_PERIODS, scope | {"staff_ids": list(listed_ids)})

@@ -3,6 +3,8 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta, tzinfo
+from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID
 
 from koridor.core.local_time import (
@@ -12,7 +14,7 @@ from koridor.core.local_time import (
     is_weekend,
     list_dates,
 )
-from koridor.core.periods import Period, get_overlap_duration
+from koridor.core.periods import Period, TimeRange, get_overlap_duration
 from koridor.core.public_holidays import HALF_DAY_START_TIME, find_public_holiday
 from koridor.directory.models import EmploymentType
 from koridor.employment.history import EmploymentHistory, Terms
@@ -53,6 +55,13 @@ class Attendance:
     shifts: list[WorkedShift] = field(default_factory=list)
     leave_days: dict[date, LeaveDay] = field(default_factory=dict)
     absence_dates: set[date] = field(default_factory=set)
+
+
+class ShiftHours(NamedTuple):
+    total: float
+    night: float
+    weekend: float
+    holiday: float
 
 
 @dataclass(slots=True)
@@ -136,13 +145,24 @@ def calculate_days(
 
 def add_shift(entry: TimesheetDay, shift: Period, zone: tzinfo) -> None:
     """The whole shift goes to `entry`; its night, weekend and holiday parts follow the clock."""
-    entry.hours += (shift.end_at - shift.start_at) / ONE_HOUR
-    entry.night_hours += get_night_duration(shift, zone) / ONE_HOUR
-    first_day, last_day = (edge.astimezone(zone).date() for edge in (shift.start_at, shift.end_at))
-    for day in list_dates(first_day, last_day):
-        if is_weekend(day):
-            entry.weekend_hours += get_overlap_duration(shift, get_day_range(day, zone)) / ONE_HOUR
-        entry.holiday_hours += get_holiday_duration(shift, day, zone) / ONE_HOUR
+    hours = calculate_shift_hours(TimeRange(shift.start_at, shift.end_at), zone)
+    entry.hours += hours.total
+    entry.night_hours += hours.night
+    entry.weekend_hours += hours.weekend
+    entry.holiday_hours += hours.holiday
+
+
+@lru_cache(maxsize=1024)
+def calculate_shift_hours(shift: TimeRange, zone: tzinfo) -> ShiftHours:
+    """A hospital's month repeats a few hundred periods for thousands of people."""
+    days = list_dates(shift.start_at.astimezone(zone).date(), shift.end_at.astimezone(zone).date())
+    weekend_days = [get_day_range(day, zone) for day in days if is_weekend(day)]
+    return ShiftHours(
+        total=(shift.end_at - shift.start_at) / ONE_HOUR,
+        night=get_night_duration(shift, zone) / ONE_HOUR,
+        weekend=sum(get_overlap_duration(shift, day) / ONE_HOUR for day in weekend_days),
+        holiday=sum(get_holiday_duration(shift, day, zone) / ONE_HOUR for day in days),
+    )
 
 
 def get_holiday_duration(shift: Period, day: date, zone: tzinfo) -> timedelta:

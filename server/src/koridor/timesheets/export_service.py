@@ -1,5 +1,3 @@
-from collections.abc import Iterable, Mapping
-from datetime import date, tzinfo
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,16 +7,13 @@ from koridor.audit.service import record_audit_event
 from koridor.core.access import begin_actor_transaction
 from koridor.core.context import AppContext
 from koridor.core.records import get_record
-from koridor.core.schemas import Language
 from koridor.core.tokens import AccessClaims
 from koridor.directory.models import Department
 from koridor.directory.queries import get_facility
-from koridor.directory.staff_models import Staff
-from koridor.employment.hours import list_month_dates
 from koridor.timesheets.attendance import load_attendance
-from koridor.timesheets.calculation import Attendance, Timesheet, build_rows, get_name_sort_key
+from koridor.timesheets.calculation import get_name_sort_key
 from koridor.timesheets.schemas import TimesheetExportQuery
-from koridor.timesheets.workbook import encode_workbook
+from koridor.timesheets.workbook import render_timesheets
 
 
 async def export_timesheet(
@@ -29,17 +24,15 @@ async def export_timesheet(
         if query.department_id is None:
             actor.require_admin()
             departments = list(await session.scalars(select(Department)))
-            staff_ids = list(await session.scalars(select(Staff.id)))
         else:
             departments = [await get_record(session, Department, query.department_id)]
             actor.require_manager_of(query.department_id)
-            staff_ids = []
         facility = await get_facility(session, actor=actor)
         attendances = await load_attendance(
             session,
             query.month_start,
             department_ids=[department.id for department in departments],
-            staff_ids=staff_ids,
+            is_whole_facility=query.department_id is None,
         )
         record_audit_event(
             session,
@@ -60,24 +53,4 @@ async def export_timesheet(
         month_start=query.month_start,
         zone=facility.zone_info,
         language=query.language,
-    )
-
-
-def render_timesheets(
-    attendances: Iterable[Attendance],
-    *,
-    facility_name: str,
-    department_names: Mapping[UUID | None, str | None],
-    month_start: date,
-    zone: tzinfo,
-    language: Language,
-) -> bytes:
-    rows = build_rows(attendances, month_start, zone)
-    timesheets = [
-        Timesheet(facility_name, name, list_month_dates(month_start), rows.get(department_id, []))
-        for department_id, name in department_names.items()
-    ]
-    # A workbook needs at least one sheet.
-    return encode_workbook(
-        [sheet for sheet in timesheets if sheet.rows] or timesheets[:1], language
     )

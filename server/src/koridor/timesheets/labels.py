@@ -1,3 +1,6 @@
+from datetime import date
+
+from koridor.core.schemas import Language
 from koridor.core.translation import Translation
 from koridor.directory.models import EmploymentType
 from koridor.leave.models import LeaveType
@@ -58,8 +61,11 @@ NOTES = (
         "own. A worker’s breaks are deducted, and a week counts in the month in which it ends.",
     ),
 )
-PREPARED_BY = Translation("Düzenleyen", "Prepared by")
-APPROVED_BY = Translation("Onaylayan", "Approved by")
+SIGNERS = (Translation("Düzenleyen", "Prepared by"), Translation("Onaylayan", "Approved by"))
 
 # From Monday, separated by spaces.
 WEEKDAYS = Translation("Pzt Sal Çar Per Cum Cmt Paz", "Mon Tue Wed Thu Fri Sat Sun")
+
+
+def format_day_header(day: date, language: Language) -> str:
+    return f"{day.day}\n{WEEKDAYS.get_text(language).split()[day.weekday()]}"
