@@ -12,7 +12,7 @@ from koridor.autofill.problem import (
     RosterShift,
     RosterStaff,
 )
-from koridor.autofill.queries import AutofillInput
+from koridor.autofill.solver_input import AutofillInput
 from koridor.core.local_time import ONE_DAY, get_dates_range, get_month_start, list_dates
 from koridor.core.periods import Period, TimeRange, has_overlap
 from koridor.employment.hours import WORKER_WEEKLY_LIMIT_HOURS, list_month_dates

@@ -7,7 +7,6 @@ from uuid import UUID
 
 from koridor.autofill.problem import ExclusionReason, RosterSolution
 from koridor.autofill.problem_builder import build_problem, get_start_date
-from koridor.autofill.queries import AutofillInput
 from koridor.autofill.schemas import (
     AutofillDeniedDayOff,
     AutofillExclusion,
@@ -15,6 +14,7 @@ from koridor.autofill.schemas import (
     AutofillShortage,
 )
 from koridor.autofill.solver import TIMEOUT_SECONDS, solve_roster
+from koridor.autofill.solver_input import AutofillInput
 from koridor.shifts.models import ShiftRole
 from koridor.shifts.schemas import ShiftAssignmentWrite, ShiftRead
 from koridor.shifts.type_schemas import QualificationRequirement

@@ -1,7 +1,6 @@
-"""Loads what auto-fill needs as plain data, which can be sent to the solver's process."""
+"""Loads an `AutofillInput`."""
 
 from collections import defaultdict
-from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -9,6 +8,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from koridor.autofill.schemas import AutofillOptions
+from koridor.autofill.solver_input import AutofillInput
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
 from koridor.core.conditions import match_any_id
@@ -19,7 +19,6 @@ from koridor.core.periods import TimeRange
 from koridor.directory.staff_models import Staff
 from koridor.directory.staff_queries import filter_inactive_staff_ids
 from koridor.rosters.months import get_planning_end, get_week_start, list_week_starts
-from koridor.rosters.people import PersonRecords
 from koridor.rosters.queries import load_roster_people
 from koridor.rosters.schemas import WeekVersion
 from koridor.rosters.settings_service import get_roster_settings
@@ -33,37 +32,9 @@ from koridor.shifts.models import (
     ShiftWeekStatus,
 )
 from koridor.shifts.queries import list_working_shifts
-from koridor.shifts.rules import StaffSchedule
-from koridor.shifts.schemas import ShiftRead
-from koridor.shifts.type_schemas import QualificationRequirement
 from koridor.shifts.type_service import list_shift_types
 
 HISTORY_MONTH_COUNT = 2
-
-
-@dataclass(frozen=True, kw_only=True)
-class AutofillInput:
-    department_id: UUID
-    time_zone: ZoneInfo
-    min_rest: timedelta
-    max_hours_in_7_days: int
-    overtime_allowance_hours: int | None
-    weeks: list[WeekVersion]
-    # The shifts of `weeks` that have not started.
-    shifts: list[ShiftRead]
-    requirements: dict[UUID | None, list[QualificationRequirement]]
-    # The people who may be assigned, and those who have left.
-    candidate_ids: list[UUID]
-    inactive_ids: set[UUID]
-    past_leader_ids: set[UUID]
-    schedules: dict[UUID, StaffSchedule]
-    # By person, the published shifts of weeks under revision. They stand until the next approval,
-    # so no shift of another week may overlap them.
-    revised_shifts: dict[UUID, list[TimeRange]]
-    records: dict[UUID, PersonRecords]
-    # The dates over which work is evened out: those of the planned and the previous months on which
-    # the department has shifts. An earlier paper roster thus counts against nobody.
-    rostered_dates: list[date]
 
 
 async def load_autofill_input(

@@ -6,7 +6,7 @@ from typing import NoReturn
 
 from koridor.autofill.errors import AutofillErrorCode
 from koridor.autofill.proposal import compute_proposal
-from koridor.autofill.queries import AutofillInput, load_autofill_input
+from koridor.autofill.queries import load_autofill_input
 from koridor.autofill.schemas import (
     MAX_ASSIGNMENTS,
     AutofillApplication,
@@ -14,6 +14,7 @@ from koridor.autofill.schemas import (
     AutofillProgress,
     AutofillProposal,
 )
+from koridor.autofill.solver_input import AutofillInput
 from koridor.core.access import open_read_session
 from koridor.core.actor import Actor
 from koridor.core.clock import get_current_time
@@ -22,7 +23,7 @@ from koridor.core.database import Session
 from koridor.core.errors import ConflictError, InvalidInputError
 from koridor.core.tokens import AccessClaims
 from koridor.realtime.rooms import get_staff_room
-from koridor.rosters.months import lock_listed_weeks
+from koridor.rosters.locks import lock_listed_weeks
 from koridor.shifts.approval_service import EDITABLE_STATUSES
 from koridor.shifts.assignment_service import (
     AssignmentChange,

@@ -2,9 +2,6 @@
 
 import asyncio
 import multiprocessing
-import os
-import signal
-import threading
 from collections.abc import Callable
 from concurrent.futures import (
     BrokenExecutor,
@@ -13,16 +10,15 @@ from concurrent.futures import (
     ThreadPoolExecutor,
 )
 from functools import partial
-from multiprocessing.connection import Connection
 from typing import ParamSpec, TypeVar
 
 from koridor.core.errors import create_rate_limit_error
+from koridor.core.pool_process import call_with_reporter, initialize_process
 
 ParametersT = ParamSpec("ParametersT")
 ResultT = TypeVar("ResultT")
 ProgressT = TypeVar("ProgressT")
 
-NICE_INCREMENT = 10
 RETRY_AFTER_SECONDS = 5
 
 
@@ -93,31 +89,11 @@ class BoundedExecutor:
             self._pool = None
 
 
-def call_with_reporter(
-    function: Callable[[Callable[[ProgressT], None]], ResultT], sender: Connection
-) -> ResultT:
-    return function(sender.send)
-
-
 def create_process_pool(process_count: int) -> Executor:
     # A forked child would inherit the worker's sockets and database connections.
     return ProcessPoolExecutor(
         process_count, multiprocessing.get_context("spawn"), initializer=initialize_process
     )
-
-
-def initialize_process() -> None:
-    os.nice(NICE_INCREMENT)
-    # A terminal sends SIGINT to the whole process group; the worker shuts its pools down itself.
-    signal.signal(signal.SIGINT, signal.SIG_IGN)
-    threading.Thread(target=exit_with_parent, daemon=True).start()
-
-
-def exit_with_parent() -> None:
-    """A pool process would otherwise outlive a worker that was killed."""
-    if parent := multiprocessing.parent_process():
-        parent.join()
-        os._exit(1)
 
 
 class Executors:

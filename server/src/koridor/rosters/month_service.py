@@ -14,7 +14,8 @@ from koridor.core.local_time import ONE_DAY, convert_local_time, list_dates
 from koridor.directory.queries import get_facility
 from koridor.notifications.service import merge_notifications
 from koridor.rosters.errors import RosterErrorCode
-from koridor.rosters.months import is_full_holiday, lock_listed_weeks, lock_month_weeks
+from koridor.rosters.locks import lock_listed_weeks, lock_month_weeks
+from koridor.rosters.months import is_full_holiday
 from koridor.rosters.schemas import RosterApproval, RosterKey, RosterReturn, WeekVersions
 from koridor.shifts import approval_service
 from koridor.shifts.events import emit_week_updates

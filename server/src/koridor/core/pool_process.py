@@ -1,0 +1,34 @@
+"""What each process of a pool runs. It imports this at its start, so the imports stay few."""
+
+import multiprocessing
+import os
+import signal
+import threading
+from collections.abc import Callable
+from multiprocessing.connection import Connection
+from typing import TypeVar
+
+ResultT = TypeVar("ResultT")
+ProgressT = TypeVar("ProgressT")
+
+NICE_INCREMENT = 10
+
+
+def initialize_process() -> None:
+    os.nice(NICE_INCREMENT)
+    # A terminal sends SIGINT to the whole process group; the worker shuts its pools down itself.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    threading.Thread(target=exit_with_parent, daemon=True).start()
+
+
+def exit_with_parent() -> None:
+    """A pool process would otherwise outlive a worker that was killed."""
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(1)
+
+
+def call_with_reporter(
+    function: Callable[[Callable[[ProgressT], None]], ResultT], sender: Connection
+) -> ResultT:
+    return function(sender.send)
