@@ -1,6 +1,7 @@
 """Plan and calendar reads, under row security."""
 
-from datetime import date, timedelta
+from datetime import timedelta
+from functools import cache, partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +9,7 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import CoreErrorCode, InvalidInputError, NotFoundError
-from koridor.core.pagination import Page, fetch_page
+from koridor.core.pagination import Page, fetch_page, select_fields
 from koridor.core.records import get_record
 from koridor.maintenance.models import MaintenancePlan, Ticket
 from koridor.maintenance.plan_schemas import (
@@ -17,11 +18,22 @@ from koridor.maintenance.plan_schemas import (
     MaintenancePlanQuery,
     MaintenancePlanRead,
 )
-from koridor.maintenance.recurrence import list_due_dates
+from koridor.maintenance.recurrence import Recurrence, list_due_dates
 from koridor.maintenance.schemas import TicketSummary
 
 # A month grid shows at most six weeks.
 MAX_CALENDAR_DAY_COUNT = 42
+# An admin's calendar reads every plan of the hospital, so these create no ORM objects.
+SELECT_CALENDAR_PLANS = select(
+    MaintenancePlan.id.label("plan_id"),
+    MaintenancePlan.department_id,
+    MaintenancePlan.asset,
+    MaintenancePlan.category,
+    *(getattr(MaintenancePlan, name) for name in Recurrence._fields),
+).where(MaintenancePlan.is_active)
+SELECT_CALENDAR_TICKETS = select_fields(Ticket, TicketSummary).add_columns(
+    Ticket.plan_id, Ticket.department_id, Ticket.asset, Ticket.category, Ticket.due_date
+)
 
 
 async def list_plans(
@@ -57,25 +69,25 @@ async def list_occurrences(
     filters = {"facility_id": actor.facility_id}
     if query.department_id is not None:
         filters["department_id"] = query.department_id
-    plans = await session.scalars(
-        select(MaintenancePlan)
-        .filter_by(**filters)
-        .where(MaintenancePlan.is_active, MaintenancePlan.next_due <= query.to_date)
+    plans = await session.fetch_rows(
+        SELECT_CALENDAR_PLANS.filter_by(**filters).where(MaintenancePlan.next_due <= query.to_date)
     )
-    tickets = await session.scalars(
-        select(Ticket)
-        .filter_by(**filters)
-        .where(Ticket.due_date.between(query.from_date, query.to_date))
+    tickets = await session.fetch_rows(
+        SELECT_CALENDAR_TICKETS.filter_by(**filters).where(
+            Ticket.due_date.between(query.from_date, query.to_date)
+        )
     )
-    occurrences = [
-        build_planned_occurrence(plan, due_date)
+    # Many plans have the same recurrence.
+    list_dates = cache(partial(list_due_dates, from_date=query.from_date, to_date=query.to_date))
+    rows = [
+        plan | {"due_date": due_date, "ticket": None}
         for plan in plans
-        for due_date in list_due_dates(plan, query.from_date, query.to_date)
+        for due_date in list_dates(Recurrence._make(plan[name] for name in Recurrence._fields))
     ]
-    occurrences += [build_ticket_occurrence(ticket) for ticket in tickets]
+    rows += [ticket | {"ticket": ticket} for ticket in tickets]
     # A ticket that the job created between the two statements replaces its planned occurrence.
-    occurrences_by_key = {(entry.due_date, entry.plan_id): entry for entry in occurrences}
-    return [occurrences_by_key[key] for key in sorted(occurrences_by_key)]
+    rows_by_key = {(row["due_date"], row["plan_id"]): row for row in rows}
+    return [MaintenanceOccurrence.model_validate(rows_by_key[key]) for key in sorted(rows_by_key)]
 
 
 def require_calendar_range(query: MaintenanceCalendarQuery) -> None:
@@ -87,25 +99,3 @@ def require_calendar_range(query: MaintenanceCalendarQuery) -> None:
             field="toDate",
             maxDays=MAX_CALENDAR_DAY_COUNT,
         )
-
-
-def build_planned_occurrence(plan: MaintenancePlan, due_date: date) -> MaintenanceOccurrence:
-    return MaintenanceOccurrence(
-        due_date=due_date,
-        plan_id=plan.id,
-        department_id=plan.department_id,
-        asset=plan.asset,
-        category=plan.category,
-        ticket=None,
-    )
-
-
-def build_ticket_occurrence(ticket: Ticket) -> MaintenanceOccurrence:
-    return MaintenanceOccurrence(
-        due_date=ticket.due_date,
-        plan_id=ticket.plan_id,
-        department_id=ticket.department_id,
-        asset=ticket.asset,
-        category=ticket.category,
-        ticket=TicketSummary.model_validate(ticket),
-    )
