@@ -8,6 +8,7 @@ from koridor.core.conditions import match_id_parameter
 from koridor.core.database import Session
 from koridor.core.errors import InvalidInputError
 from koridor.core.pagination import Page, PageQuery, fetch_row_page, select_fields
+from koridor.core.prepared_query import PreparedQuery
 from koridor.directory.models import DepartmentManager, TeamMember
 from koridor.directory.staff_errors import StaffErrorCode
 from koridor.directory.staff_models import Staff, StaffRole
@@ -18,11 +19,17 @@ SELECT_STAFF = select_fields(Staff, StaffRead).add_columns(
     func.array(TEAM_IDS.scalar_subquery()).label("team_ids")
 )
 SELECT_ACTIVE_IDS = select(Staff.id).where(Staff.is_active)
-SELECT_ACTIVE_IDS_BY_ID = SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
-SELECT_MEMBER_IDS = SELECT_ACTIVE_IDS.filter_by(department_id=bindparam("department_id"))
-SELECT_MANAGER_IDS = SELECT_ACTIVE_IDS.join(
-    DepartmentManager, DepartmentManager.staff_id == Staff.id
-).where(DepartmentManager.department_id == bindparam("department_id"))
+SELECT_ACTIVE_IDS_BY_ID = PreparedQuery(
+    SELECT_ACTIVE_IDS.where(match_id_parameter(Staff.id, "staff_ids"))
+)
+SELECT_MEMBER_IDS = PreparedQuery(
+    SELECT_ACTIVE_IDS.filter_by(department_id=bindparam("department_id"))
+)
+SELECT_MANAGER_IDS = PreparedQuery(
+    SELECT_ACTIVE_IDS.join(DepartmentManager, DepartmentManager.staff_id == Staff.id).where(
+        DepartmentManager.department_id == bindparam("department_id")
+    )
+)
 SELECT_IDS_WITH_ROLE = SELECT_ACTIVE_IDS.join(StaffRole, StaffRole.staff_id == Staff.id).where(
     StaffRole.role == bindparam("role")
 )
@@ -37,6 +44,10 @@ async def list_staff(session: Session, *, query: PageQuery) -> Page[StaffListEnt
     return Page[StaffListEntry](items=rows, next_cursor=cursor)
 
 
+async def fetch_ids(session: Session, query: PreparedQuery, **values: object) -> set[UUID]:
+    return {row["id"] for row in await session.fetch_rows(query, **values)}
+
+
 async def list_active_staff_ids(session: Session, *, facility_id: UUID, role: Role) -> set[UUID]:
     parameters = {"facility_id": facility_id, "role": role}
     return set(await session.scalars(SELECT_FACILITY_ROLE_HOLDERS, parameters))
@@ -49,11 +60,11 @@ async def has_active_role(session: Session, *, staff_id: UUID | None, role: Role
 
 
 async def list_active_member_ids(session: Session, *, department_id: UUID) -> set[UUID]:
-    return set(await session.scalars(SELECT_MEMBER_IDS, {"department_id": department_id}))
+    return await fetch_ids(session, SELECT_MEMBER_IDS, department_id=department_id)
 
 
 async def list_active_manager_ids(session: Session, *, department_id: UUID | None) -> set[UUID]:
-    return set(await session.scalars(SELECT_MANAGER_IDS, {"department_id": department_id}))
+    return await fetch_ids(session, SELECT_MANAGER_IDS, department_id=department_id)
 
 
 async def list_manager_or_admin_ids(
@@ -71,7 +82,7 @@ async def filter_inactive_staff_ids(session: Session, *, staff_ids: Set[UUID]) -
     """An id that the facility does not have counts as inactive."""
     if not staff_ids:
         return set()
-    active_ids = await session.scalars(SELECT_ACTIVE_IDS_BY_ID, {"staff_ids": list(staff_ids)})
+    active_ids = await fetch_ids(session, SELECT_ACTIVE_IDS_BY_ID, staff_ids=list(staff_ids))
     return set(staff_ids).difference(active_ids)
 
 
