@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import func, select, text
 
 from tests.support.reports import MARCH, insert_shift_week, mark_week_published
 
@@ -57,3 +58,41 @@ async def test_draft_shifts_do_not_count(hospital, manager, nurse):
     report = await manager.get_json("/reports/shift-fill", **MARCH)
 
     assert report["fill"] == {"count": 0, "total": 0}
+
+
+@pytest.fixture
+def scan_in_parallel(context):
+    """Run a statement for a user with a parallel plan, which a table this small would not get."""
+
+    async def execute_statement(user, statement):
+        settings = {
+            "app.staff_id": user.id,
+            "max_parallel_workers_per_gather": "2",
+            "min_parallel_table_scan_size": "0",
+            "parallel_setup_cost": "0",
+            "parallel_tuple_cost": "0",
+        }
+        async with context.database.restricted_engine.begin() as connection:
+            for name, value in settings.items():
+                await connection.execute(select(func.set_config(name, value, True)))
+            return (await connection.scalars(text(statement))).all()
+
+    return execute_statement
+
+
+@pytest.mark.usefixtures("published_shifts")
+async def test_row_security_allows_a_parallel_scan_of_assignments(scan_in_parallel, admin):
+    plan = await scan_in_parallel(admin, "EXPLAIN SELECT role FROM published_assignments")
+
+    assert "Parallel Seq Scan" in "".join(plan)
+
+
+@pytest.mark.usefixtures("published_shifts")
+async def test_parallel_scan_shows_a_nurse_only_those_on_their_shifts(
+    scan_in_parallel, nurse, colleague
+):
+    staff_ids = await scan_in_parallel(
+        colleague, "SELECT staff_id::text FROM published_assignments"
+    )
+
+    assert sorted(staff_ids) == sorted([nurse.id, colleague.id])

@@ -10,7 +10,7 @@ from koridor.directory.models import Facility
 from koridor.key_rotation.key_check import find_missing_key_ids, register_keys
 
 # A test compares this with the last migration.
-SCHEMA_REVISION = "0032"
+SCHEMA_REVISION = "0033"
 
 
 class StartupError(Exception):
