@@ -84,6 +84,31 @@ async def test_grid_has_the_same_required_hours(hospital, manager, nurse, set_ad
     assert {row["staffId"]: row["requiredHours"] for row in month["people"]}[nurse.id] == 80
 
 
+async def test_own_month_counts_from_a_first_shift_that_the_person_cannot_read(
+    hospital, nurse, set_added_date
+):
+    await set_added_date(date(2027, 2, 10))
+    await insert_shift_week(hospital, start_at="2027-02-15T08:00", headcount=1)
+
+    month = await nurse.get_json("/rosters/mine", monthStart="2027-02-01")
+
+    assert month["person"]["requiredHours"] == 80
+
+
+async def test_grid_counts_from_the_first_shift_of_a_former_department(
+    hospital, admin, nurse, set_added_date
+):
+    other_manager = await hospital.create_manager(hospital.other_department_id)
+    body = {"departmentId": hospital.other_department_id}
+    (await admin.patch(f"/staff/{nurse.id}", json=body)).raise_for_status()
+    await set_added_date(date(2027, 2, 10))
+    await insert_shift_week(hospital, start_at="2027-02-15T08:00", headcount=1)
+
+    month = await other_manager.get_json("/rosters", **body, monthStart="2027-02-01")
+
+    assert {row["staffId"]: row["requiredHours"] for row in month["people"]}[nurse.id] == 80
+
+
 async def test_shift_after_a_deactivation_is_not_counted(hospital, civil_servant, publish_shifts):
     await publish_shifts(2, dict.fromkeys([4, 8, 11], "08:00-08:00"))
     await hospital.execute_owner_sql(

@@ -7,7 +7,7 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from koridor.core.conditions import match_any_id
 from koridor.core.database import Session
@@ -22,7 +22,7 @@ from koridor.employment.hours import (
     get_workday_share,
     list_month_dates,
 )
-from koridor.employment.queries import load_employments
+from koridor.employment.queries import SELECT_PERIODS, group_periods
 from koridor.leave.models import ACTIVE_LEAVE_STATUSES, Absence, LeaveRequest, LeaveStatus
 from koridor.rosters.schemas import RosterPerson, RosterQualification, RosterTimeOff, UnpaidBreak
 from koridor.shifts.periods import MAX_SHIFT_DURATION
@@ -33,6 +33,11 @@ BREAKS = [
     UnpaidBreak(max_shift_hours=min(hours, MAX_SHIFT_DURATION / ONE_HOUR), break_hours=length)
     for hours, length in WORKER_BREAKS
 ]
+# The date depends on shifts that row security may hide from the actor. The timesheet's function
+# sees them all.
+SELECT_FIRST_COUNTED_DATES = text(
+    "SELECT staff_id, first_counted_date FROM list_timesheet_periods(:start_date, :staff_ids, '{}')"
+)
 
 
 @dataclass(frozen=True)
@@ -69,7 +74,12 @@ async def load_person_records(
     session: Session, *, staff_ids: Collection[UUID], start_date: date, end_date: date
 ) -> dict[UUID, PersonRecords]:
     """Row security omits everyone except the actor and the staff that they manage."""
-    employments = await load_employments(session, staff_ids=staff_ids)
+    parameters = {"staff_ids": list(staff_ids), "start_date": start_date}
+    first_dates = await session.execute(SELECT_FIRST_COUNTED_DATES, parameters)
+    employments = group_periods(
+        await session.execute(SELECT_PERIODS, parameters),
+        {row.staff_id: row.first_counted_date for row in first_dates},
+    )
     qualifications = await load_qualifications(session, staff_ids=staff_ids)
     time_off = await load_time_off(session, staff_ids, start_date, end_date)
     return {
