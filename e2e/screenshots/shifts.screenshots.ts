@@ -1,5 +1,8 @@
+import { addLocalDays, getWeekStart } from "@/lib/dates/local-date";
+
 import { DEMO_USERS, test } from "./fixtures";
 import { buildOneDayPeriod, createApprovedLeave } from "../support/leave";
+import { getNextMonthStart } from "../support/rosters";
 import {
   createWeek,
   fetchWeek,
@@ -14,7 +17,9 @@ test("week planner", async ({ openPhone, captureScreen, t }) => {
   const cells = phone.page.getByTestId("shift-cell");
   await cells.first().waitFor();
   await captureScreen(phone, "shifts/week-published");
-  await phone.pressButton(t("shifts.week.next"));
+  const draftWeekStart = getWeekStart(addLocalDays(getNextMonthStart(), 6));
+  await phone.openLink(`/shifts?view=week&weekStart=${draftWeekStart}`);
+  await cells.first().waitFor();
   await captureScreen(phone, "shifts/week-draft");
   await phone.pressButton(t("shifts.form.add"));
   await phone.pressButton(t("shifts.form.weekdays"));

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 
 import { httpClient } from "@/api/client";
 import type { ApprovalList, SessionTokens, TicketRead } from "@/api/generated/api.schemas";
-import { addLocalDays, getMonthStart, getWeekStart } from "@/lib/dates/local-date";
+import { addLocalDays, getMonthEnd, getMonthStart, getWeekStart } from "@/lib/dates/local-date";
 import { getLocalDate } from "@/lib/dates/time-zone";
 
 import { DEMO_EMAILS } from "../../dev/demo-accounts";
@@ -46,7 +46,9 @@ export async function startDemoServer(server: ApiServer) {
   const getFirstItem = async (path: string) => (await getJson(path)).items[0];
   const { departments, facility } = await getJson("/organization");
   const departmentId = departments.find(({ name }: { name: string }) => name === "Yoğun Bakım").id;
-  const weekStart = addLocalDays(getWeekStart(getLocalDate(Date.now(), facility.timeZone)), 7);
+  const monthEnd = getMonthEnd(getMonthStart(getLocalDate(Date.now(), facility.timeZone)));
+  // The draft, which follows the last published week.
+  const weekStart = addLocalDays(getWeekStart(monthEnd), 7);
   const week = await getJson(`/shift-weeks?departmentId=${departmentId}&weekStart=${weekStart}`);
   const absence = await getFirstItem(`/absences?departmentId=${departmentId}`);
 

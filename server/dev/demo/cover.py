@@ -13,6 +13,7 @@ from koridor.duty.models import DepartmentPhone, DutySettings
 from koridor.shifts.models import PublishedAssignment, PublishedShift
 
 OFFER_AGES = (timedelta(minutes=95), timedelta(minutes=40))
+MAX_REQUEST_LEAD_TIME = timedelta(days=4)
 
 
 async def seed_cover(session: Session, hospital: DemoHospital) -> None:
@@ -73,8 +74,9 @@ async def list_possible_requests(
         .join(PublishedAssignment, PublishedAssignment.shift_id == PublishedShift.id)
         .where(
             PublishedShift.department_id == hospital.departments["Yoğun Bakım"].id,
-            # On a Sunday evening, the last published shift has already started.
+            # On a Sunday evening that ends a month, the last published shift has already started.
             PublishedShift.end_at > hospital.now,
+            PublishedShift.start_at < hospital.now + MAX_REQUEST_LEAD_TIME,
             PublishedAssignment.staff_id != excluded_id,
         )
         .order_by(PublishedShift.start_at.desc())

@@ -1,18 +1,26 @@
-"""Published weeks of the clinical departments, one draft with gaps and one submitted week."""
+"""The clinical departments' roster, published from last month to the end of this one.
+
+The following week is a draft with gaps in one department, and submitted in another.
+"""
 
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
+from itertools import chain
 from typing import NamedTuple
 from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import select
 
 from dev.demo.hospital import DemoHospital
+from dev.demo.rosters import RESTRICTIONS
 from koridor.core.database import Session
+from koridor.core.local_time import ONE_DAY, ONE_HOUR, get_month_start, is_weekend
+from koridor.employment.hours import list_month_dates
 from koridor.leave.models import Absence, LeaveRequest, LeaveStatus
 from koridor.shifts.assignment_service import AssignmentKey, insert_assignments
 from koridor.shifts.models import Shift, ShiftRole, ShiftType, ShiftWeek, ShiftWeekStatus
+from koridor.shifts.rule_models import RestrictionKind
 from koridor.shifts.rules import ScheduledShift, StaffSchedule, find_conflict
 from koridor.shifts.schemas import UnavailabilityKind, UnavailableRange
 from koridor.shifts.weeks import get_week_id
@@ -23,32 +31,39 @@ class ShiftPattern(NamedTuple):
     start_hour: int
     duration_hours: int
     location: str
-    headcount: int
-    weekdays: range = range(7)
+    weekday_headcount: int
+    weekend_headcount: int
+
+    def list_headcounts(self) -> list[int]:
+        """Return the headcount of each day from Monday."""
+        return [self.weekday_headcount] * 5 + [self.weekend_headcount] * 2
 
 
+# The headcounts give each member about their weekly hours.
 PATTERNS = {
     "Yoğun Bakım": [
-        ShiftPattern(name, hour, 8, "Genel yoğun bakım, 3. kat", 3)
-        for name, hour in (("Gündüz", 8), ("Akşam", 16), ("Gece", 0))
+        ShiftPattern("Gündüz", 8, 8, "Genel yoğun bakım, 3. kat", 6, 4),
+        ShiftPattern("Akşam", 16, 8, "Genel yoğun bakım, 3. kat", 4, 4),
+        ShiftPattern("Gece", 0, 8, "Genel yoğun bakım, 3. kat", 4, 4),
     ],
     "Acil Servis": [
-        ShiftPattern("Gündüz", 8, 12, "Erişkin acil", 3),
-        ShiftPattern("Gece", 20, 12, "Erişkin acil", 2),
+        ShiftPattern("Gündüz", 8, 12, "Erişkin acil", 4, 3),
+        ShiftPattern("Gece", 20, 12, "Erişkin acil", 3, 3),
     ],
     "Radyoloji": [
-        ShiftPattern("Gündüz", 8, 8, "BT ve MR ünitesi", 2, range(5)),
-        ShiftPattern("Nöbet", 16, 16, "Acil röntgen", 1, range(5)),
-        ShiftPattern("Hafta sonu nöbeti", 8, 24, "Acil röntgen", 1, range(5, 7)),
+        ShiftPattern("Gündüz", 8, 8, "BT ve MR ünitesi", 3, 0),
+        ShiftPattern("Nöbet", 16, 16, "Acil röntgen", 1, 0),
+        ShiftPattern("Hafta sonu nöbeti", 8, 24, "Acil röntgen", 0, 1),
     ],
     "Dahiliye": [
-        ShiftPattern("Gündüz", 8, 8, "2. kat servis", 2),
-        ShiftPattern("Nöbet", 16, 16, "2. kat servis", 1),
+        ShiftPattern("Gündüz", 8, 8, "2. kat servis", 3, 2),
+        ShiftPattern("Nöbet", 16, 16, "2. kat servis", 1, 1),
     ],
 }
-# The current week is planned first, so that its neighbours leave rest around today's shifts.
-PUBLISHED_WEEK_OFFSETS = range(0, -9, -1)
-VACANCY_RATE = 0.04
+MIN_PAST_WEEK_COUNT = 8
+WORKDAY_HOURS = 8
+LONG_DUTY_DURATION = timedelta(hours=16)
+VACANCY_RATE = 0.02
 MAX_DURATION_IN_7_DAYS = timedelta(hours=56)
 # Weekday and start hour of the gaps in Yoğun Bakım's draft.
 DRAFT_UNDERSTAFFED_STARTS = ((2, 0), (5, 16))
@@ -57,7 +72,7 @@ DRAFT_LEADERLESS_START = (4, 8)
 
 @dataclass
 class DemoPlanner:
-    """Assigns each vacancy to the member with the fewest shifts who gets no warning."""
+    """Assigns each vacancy to the member with the fewest hours who gets no warning."""
 
     hospital: DemoHospital
     leave_by_staff: dict[UUID, list[UnavailableRange]]
@@ -68,29 +83,52 @@ class DemoPlanner:
     shifts_by_staff: dict[UUID, list[ScheduledShift]] = field(
         default_factory=lambda: defaultdict(list)
     )
+    # By staff id and month, the hours of shifts and leave planned so far.
+    month_hours: dict[tuple[UUID, int], float] = field(default_factory=lambda: defaultdict(float))
 
-    def plan_week(self, department_name: str, week_offset: int) -> ShiftWeek:
-        week = build_week(self.hospital, department_name, week_offset)
-        shifts = [
-            build_shift(self.hospital, week, pattern, weekday)
-            for pattern in sorted(PATTERNS[department_name], key=lambda p: -p.duration_hours)
-            for weekday in pattern.weekdays
-        ]
+    def plan_weeks(self, department_name: str, week_offsets: range) -> list[ShiftWeek]:
+        weeks = [build_week(self.hospital, department_name, offset) for offset in week_offsets]
+        # The rest rules leave the fewest candidates for the longest and the earliest shifts.
+        patterns = sorted(
+            PATTERNS[department_name], key=lambda p: (-p.duration_hours, p.start_hour)
+        )
+        shifts_by_date = {
+            week.week_start + timedelta(days=weekday): [
+                build_shift(self.hospital, week, pattern, weekday)
+                for pattern in patterns
+                if pattern.list_headcounts()[weekday] > 0
+            ]
+            for week in weeks
+            for weekday in range(7)
+        }
         members = self.hospital.list_members(department_name)
         schedules = [self.build_schedule(member.id) for member in members]
-        for shift in shifts:
+        for shift in chain.from_iterable(shifts_by_date.values()):
             self.rosters[shift] = []
             for schedule in schedules:
                 if schedule.staff_id in self.required_staff[shift.start_at]:
                     self.add_assignment(shift, schedule)
+        # After a week of day shifts, nobody would have the hours left for a long duty.
+        for shift in chain.from_iterable(shifts_by_date.values()):
+            if shift.end_at - shift.start_at >= LONG_DUTY_DURATION and not self.rosters[shift]:
+                self.fill_vacancy(shift, schedules)
+        for day, shifts in shifts_by_date.items():
+            self.plan_day(day, shifts, schedules)
+        return weeks
+
+    def plan_day(self, day: date, shifts: list[Shift], schedules: list[StaffSchedule]) -> None:
+        for schedule in [] if is_weekend(day) else schedules:
+            if any(leave.start_at.date() <= day < leave.end_at.date() for leave in schedule.ranges):
+                self.month_hours[schedule.staff_id, day.month] += WORKDAY_HOURS
         # Every shift gets its leader before any gets a second person.
-        for position in range(max(shift.headcount for shift in shifts)):
-            for shift in shifts:
-                vacancy_rate = VACANCY_RATE if position > 0 and week_offset < 0 else 0
-                is_open = len(self.rosters[shift]) == position < shift.headcount
-                if is_open and self.hospital.random.random() >= vacancy_rate:
+        for shift in shifts:
+            if not self.rosters[shift]:
+                self.fill_vacancy(shift, schedules)
+        vacancy_rate = VACANCY_RATE if day < self.hospital.now.date() else 0
+        for shift in shifts:
+            for _ in range(shift.headcount - len(self.rosters[shift])):
+                if self.hospital.random.random() >= vacancy_rate:
                     self.fill_vacancy(shift, schedules)
-        return week
 
     def build_schedule(self, staff_id: UUID) -> StaffSchedule:
         facility = self.hospital.facility
@@ -106,10 +144,12 @@ class DemoPlanner:
     def fill_vacancy(self, shift: Shift, schedules: list[StaffSchedule]) -> None:
         # The manager, who is first, works only shifts that start in the morning.
         candidates = schedules if shift.start_at.hour == 8 else schedules[1:]
+        restricted_ids = list_restricted_ids(self.hospital, shift)
+        candidates = [other for other in candidates if other.staff_id not in restricted_ids]
 
         def get_rank(schedule: StaffSchedule) -> float:
-            shift_count = sum(other.week_id == shift.week_id for other in schedule.shifts)
-            return shift_count + self.hospital.random.random()
+            hours = self.month_hours[schedule.staff_id, shift.start_at.month]
+            return hours + self.hospital.random.random() * 2 * WORKDAY_HOURS
 
         for schedule in sorted(candidates, key=get_rank):
             if schedule.staff_id not in self.rosters[shift] and not find_conflict(schedule, shift):
@@ -121,17 +161,39 @@ class DemoPlanner:
         schedule.shifts.append(
             ScheduledShift(shift.id, shift.start_at, shift.end_at, shift.week_id)
         )
+        hours = (shift.end_at - shift.start_at) / ONE_HOUR
+        self.month_hours[schedule.staff_id, shift.start_at.month] += hours
+
+
+def list_restricted_ids(hospital: DemoHospital, shift: Shift) -> set[UUID]:
+    is_excluded = {
+        RestrictionKind.NO_NIGHTS: shift.start_at.hour == 0,
+        RestrictionKind.NO_WEEKENDS: is_weekend(shift.start_at.date()),
+    }
+    return {
+        hospital.staff[name].id
+        for name, kinds in RESTRICTIONS.items()
+        if any(is_excluded[kind] for kind in kinds)
+    }
+
+
+def list_published_week_offsets(today: date) -> range:
+    monday = today - timedelta(days=today.weekday())
+    month_start = get_month_start(today)
+    first_offset = (get_month_start(month_start - ONE_DAY) - monday).days // 7
+    last_offset = (list_month_dates(month_start)[-1] - monday).days // 7
+    return range(min(first_offset, -MIN_PAST_WEEK_COUNT), last_offset + 1)
 
 
 async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
     planner = DemoPlanner(
         hospital, await load_leave(session, hospital), await load_required_staff(session, hospital)
     )
-    published_weeks = [
-        planner.plan_week(name, offset) for name in PATTERNS for offset in PUBLISHED_WEEK_OFFSETS
-    ]
-    draft_week = planner.plan_week("Yoğun Bakım", 1)
-    submitted_week = planner.plan_week("Acil Servis", 1)
+    offsets = list_published_week_offsets(hospital.now.date())
+    published_weeks = [week for name in PATTERNS for week in planner.plan_weeks(name, offsets)]
+    next_offsets = range(offsets.stop, offsets.stop + 1)
+    [draft_week] = planner.plan_weeks("Yoğun Bakım", next_offsets)
+    [submitted_week] = planner.plan_weeks("Acil Servis", next_offsets)
     weeks = [*published_weeks, draft_week, submitted_week]
     session.add_all(weeks)
     session.add_all(
@@ -146,7 +208,9 @@ async def seed_shifts(session: Session, hospital: DemoHospital) -> None:
 
     mark_submitted(hospital, submitted_week, hospital.now - timedelta(hours=3))
     for week in published_weeks:
-        submitted_at = combine_local_time(hospital, week.week_start - timedelta(days=5), 15)
+        # A month is published during the previous one.
+        month_start = get_month_start(week.week_start)
+        submitted_at = combine_local_time(hospital, month_start - timedelta(days=5), 15)
         mark_submitted(hospital, week, submitted_at)
         week.status = ShiftWeekStatus.PUBLISHED
         week.approver_id = hospital.staff["Ayşe Yıldırım"].id
@@ -212,7 +276,7 @@ def build_shift_type(
     hospital: DemoHospital, department_name: str, pattern: ShiftPattern
 ) -> ShiftType:
     department_id = hospital.departments[department_name].id
-    headcounts = [pattern.headcount if day in pattern.weekdays else 0 for day in range(7)]
+    headcounts = pattern.list_headcounts()
     return ShiftType(
         id=uuid5(department_id, pattern.name),
         facility_id=hospital.facility.id,
@@ -239,7 +303,7 @@ def build_shift(
         start_at=start_at,
         end_at=start_at + timedelta(hours=pattern.duration_hours),
         location=pattern.location,
-        headcount=pattern.headcount,
+        headcount=pattern.list_headcounts()[weekday],
         shift_type_id=uuid5(week.department_id, pattern.name),
         updated_at=hospital.now,
     )

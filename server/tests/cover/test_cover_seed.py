@@ -11,8 +11,8 @@ from tests.support.users import execute_sql
 
 @pytest.mark.parametrize(
     "current_time",
-    ["2027-01-11T00:30+03:00", "2027-01-17T23:30+03:00"],
-    ids=["first hour of a week", "last hour of a week"],
+    ["2027-02-01T00:30+03:00", "2027-01-31T23:30+03:00"],
+    ids=["first hour of a week and month", "last hour of a week and month"],
 )
 async def test_the_demo_has_one_open_request_with_two_offers(empty_app, current_time):
     context = empty_app.state.context
