@@ -18,12 +18,14 @@ from koridor.core.records import acquire_advisory_lock
 from koridor.core.tokens import FACILITY_CREATION_TOKEN, decode_token
 from koridor.core.transactions import begin_owner_transaction
 from koridor.directory.events import publish_directory_change
+from koridor.directory.locks import lock_staff_administration
 from koridor.directory.models import CarryOverRule, EmploymentType, Facility
 from koridor.directory.queries import get_facility
 from koridor.directory.schemas import FacilityRead
 from koridor.directory.staff_errors import convert_constraint_error
 from koridor.directory.staff_models import Staff, StaffContact
 from koridor.employment.hours import STATUTORY_WEEKLY_HOURS
+from koridor.employment.notifications import notify_min_rest_change, watch_facility_terms
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
 from koridor.realtime.schemas import QueryTopic
@@ -85,9 +87,13 @@ async def find_active_member(session: Session, *, facility_id: UUID, email: str)
 async def update_facility(
     session: Session, *, actor: Actor, values: FacilityUpdate
 ) -> FacilityRead:
-    actor.require_admin()
+    await lock_staff_administration(session, actor=actor)
     facility = await get_facility(session, actor=actor)
     changes = {field: value for field, value in values if getattr(facility, field) != value}
+    if "weekly_hours" in changes or "leave_counting" in changes:
+        await watch_facility_terms(session, actor=actor)
+    if "min_rest_hours" in changes:
+        await notify_min_rest_change(session, actor=actor, hours=values.min_rest_hours)
     for field, value in changes.items():
         setattr(facility, field, value)
     time_zone_error = ConflictError(

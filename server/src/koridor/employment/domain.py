@@ -4,11 +4,13 @@ from koridor.core.domain import Domain
 from koridor.core.personal_data import STAFF_ID, PersonalData, Section, TextSource
 from koridor.employment.errors import EmploymentErrorCode
 from koridor.employment.models import EmploymentPeriod, WorkedHours
+from koridor.employment.notification_kinds import EmploymentNotification
 from koridor.employment.router import router
 
 EMPLOYMENT_DOMAIN = Domain(
     routers=[router],
     error_codes=list(EmploymentErrorCode),
+    notification_kinds=list(EmploymentNotification),
     personal_data=PersonalData(
         sections={
             "employmentHistory": Section(EmploymentPeriod.staff_id),

@@ -14,6 +14,7 @@ from koridor.directory.models import CarryOverPolicy, CarryOverRule, EmploymentT
 from koridor.directory.queries import get_facility
 from koridor.employment.errors import EmploymentErrorCode
 from koridor.employment.hours import STATUTORY_WEEKLY_HOURS
+from koridor.employment.notifications import watch_facility_terms
 from koridor.employment.schemas import CarryOverSetting, EmploymentRules
 from koridor.realtime.events import invalidate_queries
 from koridor.realtime.rooms import get_facility_room
@@ -40,6 +41,8 @@ async def update_rules(
     await lock_staff_administration(session, actor=actor)
     facility = await get_facility(session, actor=actor)
     stored_rules = await get_rules(session, actor=actor)
+    if values != stored_rules:
+        await watch_facility_terms(session, actor=actor)
     changed_fields = set()
     for employment_type, setting, stored_setting in (
         (EmploymentType.CIVIL_SERVANT, values.civil_servant, stored_rules.civil_servant),

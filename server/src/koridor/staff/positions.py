@@ -43,6 +43,7 @@ SELECT_POSITIONS = (
         StaffEntitlement.employment_type,
         StaffEntitlement.annual_leave_days,
         StaffEntitlement.weekly_hours,
+        StaffEntitlement.start_date,
     )
     .outerjoin(StaffEntitlement, StaffEntitlement.staff_id == Staff.id)
     .where(match_id_parameter(Staff.id, "staff_ids"))
