@@ -41,6 +41,34 @@ test("a mention opens its message from the inbox", async ({ hospital, openPhone 
   await expect(colleaguePhone.getText("Please call, @Mert Demir")).toBeVisible();
 });
 
+test("a draft's mention reaches only its namesake after a restart", async ({
+  hospital,
+  openPhone,
+}) => {
+  const { nurse, colleague, otherDepartmentId } = hospital;
+  const namesake = await hospital.inviteUser("Mert Demir", otherDepartmentId);
+  const groupId = await createGroup(nurse, "Night team", [colleague, namesake]);
+  const phone = await openPhone(nurse, `/chat/${groupId}`);
+  await phone.fillField("Message", "@me");
+  const storageBefore = await phone.readDeviceStorage();
+  await phone.pressButton("@Mert Demir · Radiology");
+  await expect.poll(() => phone.readDeviceStorage()).not.toEqual(storageBefore);
+  await phone.restartApp();
+
+  await phone.pressButton("Send");
+  await phone.getText(/ · Sent$/).waitFor();
+
+  const inboxes = await Promise.all(
+    [namesake, colleague].map((user) =>
+      user.callApi<{ items: { kind: string }[] }>("GET", "/notifications?language=en"),
+    ),
+  );
+  expect(inboxes.map(({ items }) => items[0]?.kind)).toEqual([
+    "message_mentioned",
+    "group_member_added",
+  ]);
+});
+
 test("search opens a message that the phone does not hold", async ({ hospital, openPhone }) => {
   const { nurse, colleague, departmentId } = hospital;
   await postMessages(colleague, departmentId, [

@@ -63,10 +63,10 @@ export class FakeChatServer {
       });
     }
     if (item.kind !== "message.send") throw new Error(`unexpected item kind ${item.kind}`);
-    const { messageId, body } = item.payload;
+    const { messageId, body, mentionedStaffIds = [] } = item.payload;
     const message =
       this.messages.find(({ id }) => id === messageId) ??
-      this.addMessage({ id: messageId, senderId: "nurse", body });
+      this.addMessage({ id: messageId, senderId: "nurse", body, mentionedStaffIds });
     return buildResult(item, { record: { recordType: "message", message } });
   }
 

@@ -14,7 +14,6 @@ import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { MAX_MESSAGE_LENGTH, useComposer } from "@/hooks/chat/use-composer";
 import { useFilePicker } from "@/hooks/files/use-file-picker";
-import { completeMention } from "@/lib/chat/mentions";
 
 interface ComposerProps {
   conversation: ConversationRead;
@@ -40,6 +39,7 @@ export function Composer({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const composer = useComposer(conversation, quote?.sequenceNumber, onQueued);
+  const { draft } = composer;
   const filePicker = useFilePicker({
     sources: ["camera", "library", "documents"],
     maxCount: MAX_FILES_PER_PICK,
@@ -69,10 +69,11 @@ export function Composer({
               />
             </View>
           )}
-          {composer.mentionSuggestions.length > 0 && (
+          {draft.mentionSuggestions.length > 0 && (
             <MentionSuggestions
-              staffList={composer.mentionSuggestions}
-              onSelect={(staff) => composer.changeText(completeMention(composer.text, staff))}
+              staffList={draft.mentionSuggestions}
+              ambiguousName={draft.ambiguousName}
+              onSelect={draft.selectMention}
             />
           )}
           <View className="flex-row items-end gap-2">
@@ -87,8 +88,8 @@ export function Composer({
                 multiline
                 aria-label={t("chat.message")}
                 placeholder={t("chat.message")}
-                value={composer.text}
-                onChangeText={composer.changeText}
+                value={draft.text}
+                onChangeText={draft.changeText}
                 style={INPUT_STYLE}
               />
             </View>

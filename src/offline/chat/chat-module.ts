@@ -6,7 +6,7 @@ import {
   storeMessageDeletion,
   storeReadMarkChange,
 } from "@/offline/chat/chat-cache";
-import { DRAFTS_KEY } from "@/offline/chat/chat-drafts";
+import { DRAFT_MENTIONS_KEY, DRAFTS_KEY } from "@/offline/chat/chat-drafts";
 import { removeDeliveredEntries } from "@/offline/chat/chat-outbox";
 import { getConversationsQuery } from "@/offline/chat/chat-queries";
 import { subscribeToCacheChanges } from "@/offline/chat/chat-sync";
@@ -14,8 +14,8 @@ import { describeChatEntry } from "@/offline/chat/describe-chat-entry";
 import type { OfflineModule } from "@/offline/offline-module";
 
 export const chatModule: OfflineModule = {
-  persistedKeys: [CONVERSATIONS_KEY, MESSAGES_KEY, DRAFTS_KEY],
-  localDataKeys: [DRAFTS_KEY],
+  persistedKeys: [CONVERSATIONS_KEY, MESSAGES_KEY, DRAFTS_KEY, DRAFT_MENTIONS_KEY],
+  localDataKeys: [DRAFTS_KEY, DRAFT_MENTIONS_KEY],
   socketEventsByKind: { "message.send": "message:send", "conversation.mark_read": "read:mark" },
   describeEntry: describeChatEntry,
   // The messages follow every fetch of the list; see subscribeToCacheChanges.

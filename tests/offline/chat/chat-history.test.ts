@@ -2,7 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 
 import { getCachedConversations } from "@/offline/chat/chat-cache";
-import { getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
+import { getDraftMentions, getDrafts, saveDraft } from "@/offline/chat/chat-drafts";
 import { getMessagesQuery } from "@/offline/chat/chat-queries";
 import { fetchOlderMessages } from "@/offline/chat/fetch-messages";
 import type { UserSession } from "@/offline/user-session";
@@ -148,4 +148,12 @@ test("a draft survives a restart", async () => {
   saveDraft(session, CHANNEL_ID, "Half a sentence");
 
   expect(getDrafts(await restartSession(session))).toEqual({ [CHANNEL_ID]: "Half a sentence" });
+});
+
+test("a draft's selected mentions survive a restart", async () => {
+  const session = await new FakeChatServer().connectSession();
+
+  saveDraft(session, CHANNEL_ID, "@Mert Demir", ["colleague"]);
+
+  expect(getDraftMentions(await restartSession(session))).toEqual({ [CHANNEL_ID]: ["colleague"] });
 });
