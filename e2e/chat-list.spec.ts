@@ -114,6 +114,18 @@ test("leaving a group removes it from the list", async ({ hospital, openPhone })
   await expect(phone.getText("No chats yet")).toBeVisible();
 });
 
+test("a group is renamed from its row", async ({ hospital, openPhone }) => {
+  await createGroup(hospital.nurse, "Night team", [hospital.technician]);
+  const phone = await openPhone(hospital.technician, "/chat");
+
+  await phone.holdRow("Night team");
+  await phone.pressButton("Rename group");
+  await phone.fillField("Group name", "Weekend team");
+  await phone.pressButton("Save");
+
+  await expect(phone.getText("Weekend team")).toBeVisible();
+});
+
 test("a nurse who moves to another department loses the old channel at once", async ({
   hospital,
   openPhone,

@@ -31,6 +31,22 @@ test("chat reply, mention and deletion", async ({ hospital, openPhone, captureSc
   await captureScreen(phone, "chat/search-offline");
 });
 
+test("chat row actions and namesakes", async ({ hospital, openPhone, captureScreen, t }) => {
+  const { nurse, colleague, technician } = hospital;
+  const namesake = await hospital.inviteUser("Mert Demir", null);
+  await createGroup(nurse, "Gece ekibi", [colleague, namesake, technician]);
+  const phone = await openPhone(nurse, "/chat");
+  await phone.holdRow("Gece ekibi");
+  await captureScreen(phone, "chat/row-actions");
+  await phone.pressButton(t("chat.group.rename"));
+  await captureScreen(phone, "chat/rename");
+  await phone.pressButton(t("common.save"));
+  await phone.waitForSheetsToClose();
+  await phone.pressRow("Gece ekibi");
+  await phone.fillField(t("chat.message"), "@Mert Demir anahtar sende mi?");
+  await captureScreen(phone, "chat/namesakes");
+});
+
 test("chat search results", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.nurse, "/chat");
   await phone.pressRow("Yoğun Bakım");

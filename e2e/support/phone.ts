@@ -2,6 +2,8 @@ import { expect, type Page } from "@playwright/test";
 
 import { APP_URL } from "./environment";
 
+const LONG_PRESS_MS = 1500;
+
 /** One person's phone: a browser context with its own storage and network state. */
 export class Phone {
   constructor(readonly page: Page) {}
@@ -28,6 +30,10 @@ export class Phone {
   /** Presses a list row, card or picker field by a part of its text. */
   pressRow(text: string) {
     return this.page.getByRole("button", { name: text }).last().click();
+  }
+
+  holdRow(text: string) {
+    return this.page.getByRole("button", { name: text }).last().click({ delay: LONG_PRESS_MS });
   }
 
   /** Presses a bottom tab or a segment. */

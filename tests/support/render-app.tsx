@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Linking, ScrollView } from "react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Linking, ScrollView, View } from "react-native";
 
 import type { SessionTokens } from "@/api/generated/api.schemas";
 import { App } from "@/app";
@@ -47,4 +47,19 @@ export function layOutLists() {
   for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView)) {
     fireEvent(scrollView, "layout", { nativeEvent: { layout } });
   }
+}
+
+/** Finds a text in a virtualised list, whose rows take no press until each has been measured. */
+export async function findInList(text: string) {
+  await waitFor(() => {
+    layOutLists();
+    screen.getByText(text);
+  });
+  const layout = { x: 0, y: 0, width: 390, height: 70 };
+  for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView)) {
+    for (const view of scrollView.findAllByType(View).filter(({ props }) => props.onLayout)) {
+      fireEvent(view, "layout", { nativeEvent: { layout } });
+    }
+  }
+  return screen.findByText(text);
 }

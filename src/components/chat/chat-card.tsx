@@ -45,17 +45,28 @@ function ChatPreview({ conversation, message, draft, search }: ChatListItem): Re
   );
 }
 
-export const ChatCard = memo(function ChatCard(item: ChatListItem): ReactElement {
+interface ChatCardProps extends ChatListItem {
+  onShowActions: (conversationId: string) => void;
+}
+
+export const ChatCard = memo(function ChatCard({
+  onShowActions,
+  ...item
+}: ChatCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { conversation, message, search } = item;
   const title = getConversationTitle(conversation, useDirectory());
   const unreadCount = search ? 0 : conversation.unreadCount;
+  const showActions = (): void => onShowActions(conversation.id);
 
   return (
     <Card
       testID="chat-card"
       className="flex-row items-center gap-3 py-3"
+      accessibilityActions={[{ name: "longpress", label: t("common.moreActions") }]}
+      onAccessibilityAction={showActions}
+      onLongPress={showActions}
       onPress={() =>
         navigation.navigate("Conversation", {
           conversationId: conversation.id,

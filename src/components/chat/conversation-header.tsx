@@ -8,6 +8,7 @@ import { ConversationAvatar } from "@/components/chat/conversation-avatar";
 import { IconButton } from "@/components/ui/icon-button";
 import { BackButton } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { useConversationSubtitle } from "@/hooks/chat/use-conversation-subtitle";
 import { getConversationTitle } from "@/lib/chat/conversation-rules";
 import { useDirectory } from "@/providers/directory-provider";
@@ -35,10 +36,20 @@ export function ConversationHeader({
       >
         <ConversationAvatar conversation={conversation} size={42} />
         <View className="flex-1">
-          <Text role="heading" variant="section" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="caption" color="content-secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="content-secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         </View>

@@ -5,41 +5,21 @@ import { useTranslation } from "react-i18next";
 import type { ConversationRead } from "@/api/generated/api.schemas";
 import { RenameGroupSheet } from "@/components/chat/rename-group-sheet";
 import { ActionMenu } from "@/components/ui/action-menu";
-import { useLeaveGroup } from "@/hooks/chat/use-group-mutations";
-import { useConfirmedAction } from "@/hooks/use-confirmed-action";
+import { useGroupActions } from "@/hooks/chat/use-group-actions";
 import { useSheet } from "@/hooks/use-sheet";
 
 export function GroupMenu({ group }: { group: ConversationRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const renameSheet = useSheet();
-  const leaveGroup = useLeaveGroup(group.id);
-
-  async function leaveConversation(): Promise<void> {
-    await leaveGroup();
-    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Chat" }));
-  }
-  const leave = useConfirmedAction(leaveConversation, {
-    title: t("chat.leave.title"),
-    message: t("chat.leave.message"),
-    confirmLabel: t("chat.leave.confirm"),
-    isDestructive: true,
+  const actions = useGroupActions(group.id, {
+    onRename: renameSheet.open,
+    onLeft: () => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Chat" })),
   });
 
   return (
     <>
-      <ActionMenu
-        title={group.name ?? t("chat.kinds.group")}
-        actions={[
-          { title: t("chat.group.rename"), icon: "edit", onPress: renameSheet.open },
-          {
-            title: t("chat.leave.action"),
-            icon: "signOut",
-            tone: "danger",
-            onPress: leave.runAction,
-          },
-        ]}
-      />
+      <ActionMenu title={group.name ?? t("chat.kinds.group")} actions={actions} />
       <RenameGroupSheet {...renameSheet.props} group={group} />
     </>
   );

@@ -3,12 +3,15 @@ import { Pressable, View, type ViewProps } from "react-native";
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
+  /** Only with `onPress`. */
+  onLongPress?: () => void;
   /** False for a card of ListRows, which have their own padding. */
   isPadded?: boolean;
 }
 
 export function Card({
   onPress,
+  onLongPress,
   isPadded = true,
   className = "",
   ...props
@@ -19,6 +22,7 @@ export function Card({
     <Pressable
       role="button"
       onPress={() => onPress()}
+      onLongPress={onLongPress}
       className={`active:opacity-70 ${cardClass}`}
       {...props}
     />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ChatCard } from "@/components/chat/chat-card";
+import { ConversationSheet } from "@/components/chat/conversation-sheet";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { FilterBar, FilterPill } from "@/components/ui/filter-pill";
 import { IconButton } from "@/components/ui/icon-button";
@@ -12,7 +13,7 @@ import { TabScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useUnconfirmedAnnouncements } from "@/hooks/announcements/use-announcements";
 import { useChatList } from "@/hooks/chat/use-chat-list";
-import { useUnreadMessageCount } from "@/hooks/chat/use-conversations";
+import { useConversations, useUnreadMessageCount } from "@/hooks/chat/use-conversations";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useHeaderSearch } from "@/hooks/use-header-search";
 import { CHAT_FILTERS, type ChatFilter } from "@/lib/chat/chat-list";
@@ -30,6 +31,13 @@ export function ChatListScreen(): ReactElement {
   const chatList = useChatList(filter, searchText);
   const unreadCount = useUnreadMessageCount();
   const announcementCount = useUnconfirmedAnnouncements().length;
+  // The sheet belongs to the screen, because a new message can move its row out of the list's window.
+  const [selection, setSelection] = useState({ conversationId: "", isOpen: false });
+  const selectedConversation = useConversations().data?.find(
+    ({ id }) => id === selection.conversationId,
+  );
+  const showActions = (conversationId: string): void =>
+    setSelection({ conversationId, isOpen: true });
   const startChat = (): void => navigation.navigate("NewChat");
 
   function clearFilters(): void {
@@ -93,18 +101,28 @@ export function ChatListScreen(): ReactElement {
     >
       <List
         query={chatList}
-        renderItem={(item) => <ChatCard {...item} />}
+        renderItem={(item) => <ChatCard {...item} onShowActions={showActions} />}
         estimatedItemSize={72}
         gap={8}
         emptyState={emptyState}
         footer={
           <View className="px-4 pt-2">
             <Text variant="caption" color="content-secondary" className="text-center">
-              {t(searchText ? "chat.searchScope" : "chat.privacyReminder")}
+              {searchText
+                ? t("chat.searchScope")
+                : `${t("chat.actionsHint")}\n${t("chat.privacyReminder")}`}
             </Text>
           </View>
         }
       />
+      {selectedConversation && (
+        <ConversationSheet
+          key={selectedConversation.id}
+          conversation={selectedConversation}
+          isOpen={selection.isOpen}
+          onClose={() => setSelection((current) => ({ ...current, isOpen: false }))}
+        />
+      )}
     </TabScreen>
   );
 }
