@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { AnnouncementRead } from "@/api/generated/api.schemas";
 
 import { DIRECTORY_ROUTES } from "../support/directory";
+import { createFakeAdapters } from "../support/fake-adapters";
 import { createHttpError, mockApi } from "../support/fake-api";
-import { layOutLists, renderApp } from "../support/render-app";
+import { findInList, renderApp } from "../support/render-app";
 
 const PATH = "/announcements/oxygen";
 const ANNOUNCEMENT: AnnouncementRead = {
@@ -26,15 +27,27 @@ const ANNOUNCEMENT: AnnouncementRead = {
   withdrawnAt: null,
   confirmedRevision: null,
 };
+const REVISION = {
+  ...ANNOUNCEMENT,
+  revision: 1,
+  body: "Use cylinders on Thursday.",
+  confirmedAt: null,
+  confirmationCount: 3,
+};
 
-async function openAnnouncement(routes: Parameters<typeof mockApi>[0], suffix = "") {
+function mockAnnouncement(routes: Parameters<typeof mockApi>[0] = {}) {
   mockApi({
     ...DIRECTORY_ROUTES,
     "GET /announcements/active": () => [ANNOUNCEMENT],
     [`GET ${PATH}`]: () => ANNOUNCEMENT,
     [`GET ${PATH}/recipients`]: () => [{ staffId: "colleague", confirmedAt: null, isOnDuty: true }],
+    [`GET ${PATH}/revisions`]: () => ({ items: [REVISION], nextCursor: null }),
     ...routes,
   });
+}
+
+async function openAnnouncement(routes: Parameters<typeof mockApi>[0], suffix = "") {
+  mockAnnouncement(routes);
   await renderApp(`announcements/oxygen${suffix}`);
 }
 
@@ -44,24 +57,37 @@ async function pressButton(name: string | RegExp) {
 }
 
 test("a corrected announcement leads to its earlier text", async () => {
-  const revision = {
-    ...ANNOUNCEMENT,
-    revision: 1,
-    body: "Use cylinders on Thursday.",
-    confirmedAt: null,
-    confirmationCount: 3,
-  };
-  await openAnnouncement({
-    [`GET ${PATH}/revisions`]: () => ({ items: [revision], nextCursor: null }),
-  });
+  await openAnnouncement({});
   await screen.findByRole("button", { name: "Remind 1 person" });
 
   await pressButton(/See the earlier version/);
 
-  await waitFor(() => {
-    layOutLists();
-    expect(screen.getByText("Use cylinders on Thursday.")).toBeOnTheScreen();
-  });
+  expect(await findInList("Use cylinders on Thursday.")).toBeOnTheScreen();
+});
+
+test("the list leads straight to a corrected announcement's earlier text", async () => {
+  mockAnnouncement({ "GET /announcements": () => ({ items: [ANNOUNCEMENT], nextCursor: null }) });
+  await renderApp("announcements");
+
+  fireEvent.press(await findInList("See the earlier version"));
+
+  expect(await findInList("Use cylinders on Thursday.")).toBeOnTheScreen();
+});
+
+test("Export the list shares the recipients as a CSV file", async () => {
+  const adapters = createFakeAdapters();
+  const bytes = new TextEncoder().encode("Name;Confirmed");
+  mockAnnouncement({ [`GET ${PATH}/export`]: () => bytes.buffer });
+  await renderApp("announcements/oxygen", { adapters });
+
+  await pressButton("More actions");
+  await pressButton("Export the list");
+
+  await waitFor(() =>
+    expect(adapters.fileSharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: "Announcement 2099-01-20.csv", bytes }),
+    ),
+  );
 });
 
 test("Remind notifies those who have not confirmed", async () => {

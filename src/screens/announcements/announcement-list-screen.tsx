@@ -29,7 +29,7 @@ export function AnnouncementListScreen(): ReactElement {
     >
       <List
         query={query}
-        renderItem={(announcement) => <AnnouncementCard announcement={announcement} showsExcerpt />}
+        renderItem={(announcement) => <AnnouncementCard announcement={announcement} isDetailed />}
         estimatedItemSize={150}
         emptyState={
           <EmptyState
