@@ -30,6 +30,17 @@ test("repeating tasks", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "checks/templates");
 });
 
+test("repeating tasks for staff", async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone(DEMO_USERS.nurse, "/tasks");
+  await phone.getButton(t("checks.title")).waitFor();
+  await captureScreen(phone, "checks/staff-task-list");
+  await phone.pressButton(t("checks.title"));
+  await captureScreen(phone, "checks/staff-templates");
+  await phone.pressButton(/^İlaç buzdolabı/);
+  await phone.getButton(/°C,/).first().waitFor();
+  await captureScreen(phone, "checks/staff-log");
+});
+
 test("first repeating task", async ({ hospital, openPhone, captureScreen, t }) => {
   const phone = await openPhone(hospital.manager, "/tasks");
   await phone.pressButton(t("checks.setUp"));

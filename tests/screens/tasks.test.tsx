@@ -2,24 +2,42 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 
+import type { TaskTemplateRead } from "@/api/generated/api.schemas";
+
 import { DIRECTORY_ROUTES } from "../support/directory";
 import { mockApi } from "../support/fake-api";
 import { layOutLists, renderApp } from "../support/render-app";
 import { buildChecklistItem, buildOccurrence, buildTask } from "../support/tasks";
 
 const MANAGER = { tokens: { staffId: "manager", accessToken: "access", refreshToken: "refresh" } };
+const TEMPLATE: TaskTemplateRead = {
+  id: "template",
+  departmentId: "department",
+  teamId: null,
+  assigneeId: null,
+  title: "Blood fridge",
+  description: "",
+  priority: "normal",
+  checklist: [],
+  schedule: { kind: "monthly", day: 1, startTime: "08:00:00" },
+  isPaused: false,
+  version: 1,
+};
 
+const listTemplates = jest.fn();
 const listOfflineTasks = jest.fn();
 const getUsage = jest.fn();
 
 beforeEach(() => {
   listOfflineTasks.mockResolvedValue({ items: [buildTask()], nextCursor: null });
   getUsage.mockResolvedValue({ hasTemplates: false });
+  listTemplates.mockResolvedValue([]);
   mockApi({
     ...DIRECTORY_ROUTES,
     "GET /tasks/offline-set": listOfflineTasks,
     "GET /task-templates/usage": getUsage,
-    "GET /task-templates": () => [],
+    "GET /task-templates": listTemplates,
+    "GET /task-templates/template": () => TEMPLATE,
   });
 });
 
@@ -111,6 +129,25 @@ test.each([
     expect(await screen.findByText("Crash cart check")).toBeOnTheScreen();
   },
 );
+
+test("staff reach their department's monthly log", async () => {
+  getUsage.mockResolvedValue({ hasTemplates: true });
+  listTemplates.mockResolvedValue([TEMPLATE]);
+  await renderApp("tasks");
+
+  fireEvent.press(await screen.findByRole("button", { name: "Repeating tasks" }));
+  fireEvent.press(await screen.findByRole("button", { name: /Blood fridge/ }));
+
+  expect(await screen.findByRole("button", { name: "PDF to sign" })).toBeOnTheScreen();
+});
+
+test("staff are offered no preset", async () => {
+  await renderApp("task-templates");
+
+  await screen.findByText("No repeating tasks");
+
+  expect(screen.queryByText("Crash cart check")).toBeNull();
+});
 
 test("a failed item whose device is not on the phone is reported under the check's title", async () => {
   const item = buildChecklistItem({ kind: "pass_fail", assetId: "unknown" });

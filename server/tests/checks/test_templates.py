@@ -149,14 +149,14 @@ async def test_running_template_blocks_archiving_its_department(hospital, admin)
 
 
 @pytest.mark.usefixtures("template")
-async def test_usage_covers_only_managed_departments(
+async def test_usage_covers_only_own_and_managed_departments(
     admin, manager, other_department_manager, nurse
 ):
     users = (admin, manager, other_department_manager, nurse)
 
     usages = [await user.get_json("/task-templates/usage") for user in users]
 
-    assert [usage["hasTemplates"] for usage in usages] == [True, True, False, False]
+    assert [usage["hasTemplates"] for usage in usages] == [True, True, False, True]
 
 
 async def test_deleting_a_template_notifies_its_assignee(hospital, manager, nurse):

@@ -50,7 +50,7 @@ function LogCell({ entry }: { entry: CheckLogEntry }): ReactElement {
         {lines.join("\n")}
       </Text>
       {names !== "" && (
-        <Text variant="small" color="content-secondary">
+        <Text variant="small" color="content-secondary" numberOfLines={entry.staffIds.length}>
           {names}
         </Text>
       )}

@@ -59,6 +59,7 @@ export function ScheduleFields({ control, shiftTypes }: ScheduleFieldsProps): Re
               control={control}
               name="weekdays"
               label={t("checks.weekdays")}
+              allLabel={t("checks.everyDay")}
               className="flex-[3]"
               options={WEEKDAYS.map((value) => ({ value, label: getWeekdayName(value, "EEE") }))}
             />

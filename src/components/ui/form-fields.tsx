@@ -5,7 +5,12 @@ import { type Control, type FieldValues, type Path, useController } from "react-
 import { DateTimeField, type DateTimeFieldProps } from "@/components/ui/date-time-field";
 import { Field, type FieldProps } from "@/components/ui/field";
 import { SegmentedControl, type SegmentedControlProps } from "@/components/ui/segmented-control";
-import { MultiSelectField, SelectField, type SelectFieldProps } from "@/components/ui/select-field";
+import {
+  MultiSelectField,
+  type MultiSelectFieldProps,
+  SelectField,
+  type SelectFieldProps,
+} from "@/components/ui/select-field";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 
 interface Binding<Values extends FieldValues, Output, Value> {
@@ -67,7 +72,7 @@ export function FormSelectField<Values extends FieldValues, Output, Value>(
 }
 
 export function FormMultiSelectField<Values extends FieldValues, Output, Value>(
-  props: Binding<Values, Output, Value[]> & Unbound<SelectFieldProps<Value>>,
+  props: Binding<Values, Output, Value[]> & Unbound<MultiSelectFieldProps<Value>>,
 ): ReactElement {
   return <MultiSelectField {...props} {...useBoundProps(props)} />;
 }

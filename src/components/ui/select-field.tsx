@@ -36,18 +36,25 @@ export function SelectField<Value>({
   );
 }
 
+export interface MultiSelectFieldProps<Value> extends SelectFieldProps<Value, Value[]> {
+  /** Replaces the list of labels while every option is selected. */
+  allLabel?: string;
+}
+
 export function MultiSelectField<Value>({
+  allLabel,
   options,
   value,
   onChange,
   ...fieldProps
-}: SelectFieldProps<Value, Value[]>): ReactElement {
+}: MultiSelectFieldProps<Value>): ReactElement {
   const sheet = useSheet();
   const labels = options
     .filter((option) => value.includes(option.value))
     .map((option) => option.label);
+  const text = allLabel && labels.length === options.length ? allLabel : labels.join(", ");
   return (
-    <PickerField {...fieldProps} text={labels.join(", ")} icon="chevronDown" onPress={sheet.open}>
+    <PickerField {...fieldProps} text={text} icon="chevronDown" onPress={sheet.open}>
       <MultiSelectSheet
         {...sheet.props}
         title={fieldProps.label}

@@ -3,9 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { templateUsageQuery } from "@/offline/checks/check-queries";
 import { useDirectory } from "@/providers/directory-provider";
 
-/** True if a department that the user manages has a template, even a paused one. */
+/** True if the user's department, or one that they manage, has a template, even a paused one. */
 export function useHasTemplates(): boolean {
-  const { isManagerOrAdmin } = useDirectory();
-  const { data } = useQuery({ ...templateUsageQuery, enabled: isManagerOrAdmin });
-  return isManagerOrAdmin && !!data?.hasTemplates;
+  const hasDepartments = useDirectory().visibleDepartments.length > 0;
+  const { data } = useQuery({ ...templateUsageQuery, enabled: hasDepartments });
+  return hasDepartments && !!data?.hasTemplates;
 }

@@ -35,10 +35,13 @@ export function useTemplateTexts(template: TaskTemplateRead): {
         return t("checks.dailyAt", { time: schedule.startTime });
       return `${schedule.weekdays.map((weekday) => getWeekdayName(weekday, "EEE")).join(", ")} ${schedule.startTime}`;
     }
-    const names = shiftTypes
-      ?.filter(({ id, isArchived }) => !isArchived && schedule.shiftTypeIds.includes(id))
+    const activeTypes = shiftTypes?.filter(({ isArchived }) => !isArchived);
+    if (!activeTypes) return t("checks.scheduleKinds.shifts");
+    const names = activeTypes
+      .filter(({ id }) => schedule.shiftTypeIds.includes(id))
       .map(({ name }) => name);
-    if (!names) return t("checks.scheduleKinds.shifts");
+    if (names.length > 0 && names.length === activeTypes.length)
+      return t("checks.scheduleKinds.shifts");
     return names.length > 0
       ? t("checks.everyShiftOf", { names: names.join(", ") })
       : t("checks.noShiftTypesLeft");

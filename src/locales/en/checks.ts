@@ -7,6 +7,9 @@ export const checks = {
   finished: "All done",
   showMore: "{{count}} more checks",
   ownChecks: "Your checks",
+  logHint: "Choose a task to see its monthly log.",
+  emptyReaderTitle: "No repeating tasks",
+  emptyReaderMessage: "Those that your manager sets up appear here, each with its monthly log.",
   emptyMessage:
     "Set a task up once, and it comes back on every shift, week or month, with a log to sign.",
   presetsTitle: "Start from a preset",
@@ -93,6 +96,7 @@ export const checks = {
   weekdays: "Days",
   dayOfMonth: "Day of the month",
   everyShiftOf: "Every shift: {{names}}",
+  everyDay: "Every day",
   dailyAt: "Every day at {{time}}",
   monthlyAt: "Monthly on day {{day}} at {{time}}",
   goesTo: "Goes to",

@@ -9,6 +9,10 @@ export const checks: typeof en.checks = {
   finished: "Kontrol tamam",
   showMore: "{{count}} kontrol daha",
   ownChecks: "Kontrolleriniz",
+  logHint: "Aylık çizelgesini görmek için bir görev seçin.",
+  emptyReaderTitle: "Tekrarlanan görev yok",
+  emptyReaderMessage:
+    "Birim sorumlunuzun tanımladığı görevler aylık çizelgeleriyle burada görünür.",
   emptyMessage: "Bir kez tanımlayın; her vardiyada, haftada veya ayda kendiliğinden gelsin.",
   presetsTitle: "Hazır listeler",
   presets: {
@@ -104,6 +108,7 @@ export const checks: typeof en.checks = {
   weekdays: "Günler",
   dayOfMonth: "Ayın günü",
   everyShiftOf: "Her vardiya: {{names}}",
+  everyDay: "Her gün",
   dailyAt: "Her gün {{time}}",
   monthlyAt: "Her ayın {{day}}. günü {{time}}",
   goesTo: "Kime gider",

@@ -7,6 +7,7 @@ import type { TaskTemplateRead } from "@/api/generated/api.schemas";
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
+import { EmptyState } from "@/components/ui/empty-state";
 import { FilterBar, SelectPill } from "@/components/ui/filter-pill";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
@@ -79,20 +80,33 @@ function PresetList({ departmentId, templates }: PresetListProps): ReactElement 
 
 function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactElement {
   const { t } = useTranslation();
+  const canManage = useDirectory().isManagerOf(departmentId);
   const query = useQuery({ ...getTemplatesQuery(departmentId), staleTime: 0 });
   const sortTemplates = (templates: TaskTemplateRead[]): TaskTemplateRead[] =>
     [...templates].sort(
       (first, second) =>
         Number(first.isPaused) - Number(second.isPaused) || compareNames(first.title, second.title),
     );
+  const emptyState = canManage ? (
+    <Text color="content-secondary">{t("checks.emptyMessage")}</Text>
+  ) : (
+    <EmptyState
+      icon="repeat"
+      title={t("checks.emptyReaderTitle")}
+      message={t("checks.emptyReaderMessage")}
+    />
+  );
 
   return (
     <ScrollContent onRefresh={query.refetch}>
       <QueryState query={query}>
         {(templates) => (
           <>
+            {!canManage && templates.length > 0 && (
+              <Text color="content-secondary">{t("checks.logHint")}</Text>
+            )}
             {templates.length === 0 ? (
-              <Text color="content-secondary">{t("checks.emptyMessage")}</Text>
+              emptyState
             ) : (
               <Card isPadded={false}>
                 {sortTemplates(templates).map((template) => (
@@ -100,7 +114,7 @@ function DepartmentTemplates({ departmentId }: { departmentId: string }): ReactE
                 ))}
               </Card>
             )}
-            <PresetList departmentId={departmentId} templates={templates} />
+            {canManage && <PresetList departmentId={departmentId} templates={templates} />}
           </>
         )}
       </QueryState>
@@ -113,10 +127,13 @@ export function TemplateListScreen({
 }: StaticScreenProps<{ departmentId?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { managedDepartments, currentStaff, isAdmin } = useDirectory();
-  const preferredId = route.params?.departmentId ?? currentStaff.departmentId;
+  const { visibleDepartments, managedDepartments, currentStaff, isAdmin, isManagerOf } =
+    useDirectory();
   const departmentId = (
-    managedDepartments.find(({ id }) => id === preferredId) ?? managedDepartments[0]
+    visibleDepartments.find(({ id }) => id === route.params?.departmentId) ??
+    managedDepartments.find(({ id }) => id === currentStaff.departmentId) ??
+    managedDepartments[0] ??
+    visibleDepartments[0]
   )?.id;
 
   if (!departmentId && !isAdmin) return <NoAccessScreen title={t("checks.title")} />;
@@ -130,19 +147,21 @@ export function TemplateListScreen({
     <Screen
       title={t("checks.title")}
       actions={
-        <IconButton
-          icon="add"
-          variant="primary"
-          label={t("checks.new")}
-          onPress={() => navigation.navigate("NewTaskTemplate", { departmentId })}
-        />
+        isManagerOf(departmentId) && (
+          <IconButton
+            icon="add"
+            variant="primary"
+            label={t("checks.new")}
+            onPress={() => navigation.navigate("NewTaskTemplate", { departmentId })}
+          />
+        )
       }
       toolbar={
-        managedDepartments.length > 1 && (
+        visibleDepartments.length > 1 && (
           <FilterBar>
             <SelectPill
               title={t("common.department")}
-              options={buildNameOptions(managedDepartments)}
+              options={buildNameOptions(visibleDepartments)}
               value={departmentId}
               onChange={(id) => navigation.dispatch(CommonActions.setParams({ departmentId: id }))}
             />

@@ -44,8 +44,10 @@ async def list_templates(
 
 
 async def get_template_usage(session: Session, *, actor: Actor) -> TaskTemplateUsage:
-    is_managed = match_any_id(TaskTemplate.department_id, actor.managed_department_ids)
-    return TaskTemplateUsage(has_templates=await session.scalar(select(exists().where(is_managed))))
+    is_listed = match_any_id(TaskTemplate.department_id, actor.managed_department_ids) | (
+        TaskTemplate.department_id == actor.department_id
+    )
+    return TaskTemplateUsage(has_templates=await session.scalar(select(exists().where(is_listed))))
 
 
 def select_department_templates(department_id: UUID) -> SelectBase:

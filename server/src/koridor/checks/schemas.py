@@ -73,7 +73,9 @@ class TaskTemplateQuery(ApiModel):
 
 
 class TaskTemplateUsage(ApiModel):
-    has_templates: bool = Field(description="True if a department that the caller manages has one.")
+    has_templates: bool = Field(
+        description="True if the caller's own or a managed department has one."
+    )
 
 
 class TaskTemplatePause(ApiModel):
