@@ -48,6 +48,18 @@ async def test_a_repeated_sick_call_gives_each_person_one_entry(
     assert await list_cover_kinds(nurse) == ["requested_for_you_many"]
 
 
+async def test_a_colleague_who_could_only_swap_into_the_sick_days_is_not_asked(
+    week, admin, manager, nurse, colleague, list_cover_kinds
+):
+    await week.create_shift("Mon 15:00-23:00", leader=nurse)
+    await week.create_shift("Tue 08:00-16:00", leader=colleague)
+    await week.publish_shifts(admin)
+
+    await call_in_sick(manager, build_sick_call(nurse, 2))
+
+    assert await list_cover_kinds(colleague) == []
+
+
 async def test_a_sick_call_opens_an_earlier_request_to_everyone(
     manager, nurse, colleague, second_colleague, shift_ids
 ):

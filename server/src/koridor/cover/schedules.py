@@ -170,7 +170,7 @@ class PublishedSchedules:
 
 
 async def load_published_schedules(
-    owner_session: Session,
+    session: Session,
     requests: Sequence[CoverRequest],
     staff_ids: Collection[UUID],
     *,
@@ -178,10 +178,11 @@ async def load_published_schedules(
 ) -> PublishedSchedules:
     """Load `staff_ids` and the requesters, as far as a return shift can be.
 
-    The whole month of each of `month_shifts` is included, for the monthly hours.
+    The whole month of each of `month_shifts` is included, for the monthly hours. `session` must
+    be the owner's or a manager's, because row security hides colleagues' leave from anyone else.
     """
     parameters = {"facility_id": requests[0].facility_id}
-    facility = (await owner_session.scalars(SELECT_FACILITY, parameters)).one()
+    facility = (await session.scalars(SELECT_FACILITY, parameters)).one()
     zone = facility.zone_info
     first_start_at = min(request.start_at for request in requests)
     swap_period = TimeRange(
@@ -194,11 +195,11 @@ async def load_published_schedules(
         periods.append(get_dates_range(month_start, list_month_dates(month_start)[-1], zone))
     all_ids = {*staff_ids, *(request.staff_id for request in requests)}
     schedules = await load_schedules(
-        owner_session,
+        session,
         facility=facility,
         staff_ids=all_ids,
         period=TimeRange(min(p.start_at for p in periods), max(p.end_at for p in periods)),
         includes_drafts=False,
     )
-    inactive_ids = await filter_inactive_staff_ids(owner_session, staff_ids=all_ids)
+    inactive_ids = await filter_inactive_staff_ids(session, staff_ids=all_ids)
     return PublishedSchedules(facility, schedules, inactive_ids)

@@ -48,10 +48,13 @@ async def build_request(session: Session, actor: Actor, key: CoverAssignmentKey)
 
 
 async def load_member_schedules(
-    session: Session, requests: Sequence[CoverRequest]
+    session: Session, actor: Actor, requests: Sequence[CoverRequest]
 ) -> PublishedSchedules:
     """Load the active members of the department that all of `requests` are in."""
     member_ids = await list_active_member_ids(session, department_id=requests[0].department_id)
+    if actor.managed_department_ids:
+        # Another transaction would miss the sick leave that this one has just recorded.
+        return await load_published_schedules(session, requests, member_ids)
     async with begin_owner_transaction(session.context) as owner_session:
         return await load_published_schedules(owner_session, requests, member_ids)
 
@@ -60,7 +63,7 @@ async def get_cover_options(
     session: Session, *, actor: Actor, key: CoverAssignmentKey
 ) -> CoverOptions:
     request = await build_request(session, actor, key)
-    schedules = await load_member_schedules(session, [request])
+    schedules = await load_member_schedules(session, actor, [request])
     return CoverOptions(shift=request.shift, colleagues=schedules.list_colleagues(request))
 
 
@@ -105,7 +108,7 @@ async def announce_requests(
     """Tell the colleagues who could help, and the approvers. `requests` replace one person."""
     for department_id in {request.department_id for request in requests}:
         department_requests = [each for each in requests if each.department_id == department_id]
-        schedules = await load_member_schedules(session, department_requests)
+        schedules = await load_member_schedules(session, actor, department_requests)
         approver_ids = await list_approver_ids(session, department_requests[0])
         for request in department_requests:
             colleague_ids = {key for key in schedules.schedules if schedules.can_help(request, key)}
@@ -118,7 +121,7 @@ async def announce_requests(
 async def invite_colleague(
     session: Session, actor: Actor, request: CoverRequest, invitee_id: UUID
 ) -> None:
-    schedules = await load_member_schedules(session, [request])
+    schedules = await load_member_schedules(session, actor, [request])
     if invitee_id not in schedules.schedules or not schedules.can_help(request, invitee_id):
         raise ConflictError(
             CoverErrorCode.COVER_NOT_ELIGIBLE,
