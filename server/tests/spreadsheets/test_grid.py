@@ -8,14 +8,14 @@ from koridor.spreadsheets.grid import Fill, GridCell, GridColumn, GridSheet, enc
 EIGHT_HOURS = GridCell(8)
 
 
-def build_grid(*, name="Ward", cell=EIGHT_HOURS):
+def build_grid(*, name="Ward", person="Ada", cell=EIGHT_HOURS):
     return GridSheet(
         name=name,
         title="Timesheet",
         subtitle="Hospital",
         header_height=30,
         columns=[GridColumn("Name", 22, is_text=True), GridColumn("2\nSat", 4.6, Fill.WEEKEND)],
-        rows=[[GridCell("Ada"), cell]],
+        rows=[[GridCell(person), cell]],
         notes=["Grey: weekend"],
         signers=["Prepared by"],
     )
@@ -42,6 +42,12 @@ def test_empty_cell_has_its_columns_fill():
     cell = load_grids(build_grid(cell=GridCell(None))).active["B4"]
 
     assert cell.fill.fgColor.rgb == "FFE4E4E7"
+
+
+def test_row_is_as_high_as_its_wrapped_text():
+    sheet = load_grids(build_grid(person="Abdurrahman Çelikkollu Karaosmanoğlu")).active
+
+    assert sheet.row_dimensions[4].height == 27
 
 
 @pytest.mark.parametrize(

@@ -57,3 +57,15 @@ def test_sheets_keep_their_titles_and_order():
         ("Arıza & bakım", "Arıza & bakım"),
         ("Envanter", "Envanter"),
     ]
+
+
+def test_sheet_prints_one_landscape_a4_page_wide():
+    setup = load_sheet([["a", 1]]).page_setup
+
+    assert (setup.orientation, setup.paperSize, setup.fitToWidth) == ("landscape", 9, 1)
+
+
+def test_each_printed_page_has_the_header_and_the_sheets_name():
+    sheet = load_sheet([["a", 1]])
+
+    assert (sheet.print_title_rows, sheet.oddFooter.left.text) == ("$1:$1", "&A")

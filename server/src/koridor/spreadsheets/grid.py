@@ -1,6 +1,7 @@
 """Writes bordered tables to print and sign, such as the timesheet and the roster, as a workbook."""
 
 import re
+import textwrap
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -13,11 +14,11 @@ from xlsxwriter import Workbook
 from xlsxwriter.format import Format
 from xlsxwriter.worksheet import Worksheet
 
-from koridor.spreadsheets.writer import create_workbook
+from koridor.spreadsheets.writer import configure_printing, create_workbook
 
 HEADER_ROW_INDEX = 2
 PIXELS_PER_CHARACTER = 7
-A4_PAPER_INDEX = 9
+LINE_HEIGHT = 13.5
 LINE_COLOR = "#A1A1AA"
 SIGNATURE_LINE = "." * 80
 # Leaves room for a number within Excel's 31 characters.
@@ -88,8 +89,11 @@ class GridWriter:
                     column.fill, column.is_text, cell.suffix, cell.is_bold
                 )
                 write_value(sheet, row_index, column_index, cell.value, cell_format)
+            # LibreOffice does not fit the height of such a row to its wrapped text.
+            if (line_count := count_lines(grid.columns, row)) > 1:
+                sheet.set_row(row_index, line_count * LINE_HEIGHT)
         write_footer(sheet, grid)
-        configure_printing(sheet)
+        configure_printing(sheet, header_row_index=HEADER_ROW_INDEX)
 
     def _write_headers(self, sheet: Worksheet, grid: GridSheet) -> None:
         for index, column in enumerate(grid.columns):
@@ -128,6 +132,15 @@ def choose_sheet_name(text: str, used_names: Collection[str]) -> str:
     return next(name for name in names if name.lower() not in used_keys)
 
 
+def count_lines(columns: Sequence[GridColumn], row: Sequence[GridCell]) -> int:
+    line_counts = (
+        len(textwrap.wrap(str(cell.value), int(column.width)))
+        for column, cell in zip(columns, row, strict=True)
+        if column.is_text and cell.value
+    )
+    return max(line_counts, default=1)
+
+
 def write_value(
     sheet: Worksheet, row: int, column: int, value: str | float | None, cell_format: Format
 ) -> None:
@@ -147,13 +160,3 @@ def write_footer(sheet: Worksheet, grid: GridSheet) -> None:
     for row_index, row in enumerate(rows, start=HEADER_ROW_INDEX + 1 + len(grid.rows)):
         for column_index, text in enumerate(row):
             sheet.write_string(row_index, column_index, text)
-
-
-def configure_printing(sheet: Worksheet) -> None:
-    """Fit the width to one landscape A4 page, and repeat the headings on each further page."""
-    sheet.set_landscape()
-    sheet.set_paper(A4_PAPER_INDEX)
-    # XlsxWriter omits a width of int 1 as the default, and openpyxl then reads no width.
-    sheet.fit_to_pages("1", 0)
-    sheet.set_margins(left=0.3, right=0.3, top=0.4, bottom=0.4)
-    sheet.repeat_rows(0, HEADER_ROW_INDEX)

@@ -13,14 +13,16 @@ from xlsxwriter.worksheet import Worksheet
 
 CellValue = str | int | Decimal | date | None
 
-NUMBER_FORMATS = {
-    str: "@",
-    int: "General",
-    Decimal: "#,##0.00",
-    date: "dd.mm.yyyy",
-    datetime: "dd.mm.yyyy hh:mm",
+# A value at the right edge of its cell would touch the next column's text.
+CELL_FORMATS: dict[type, dict[str, object]] = {
+    str: {"num_format": "@", "text_wrap": True},
+    int: {"align": "left"},
+    Decimal: {"num_format": "#,##0.00", "align": "right", "indent": 1},
+    date: {"num_format": "dd.mm.yyyy", "align": "left"},
+    datetime: {"num_format": "dd.mm.yyyy hh:mm", "align": "left"},
 }
-MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH = 12, 50
+A4_PAPER_INDEX = 9
+MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH = 12, 36
 WIDTH_SAMPLE_ROW_COUNT = 200
 ILLEGAL_XML_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
@@ -39,13 +41,25 @@ def create_workbook(output: BytesIO) -> Workbook:
     return Workbook(output, {"in_memory": True})
 
 
+def configure_printing(sheet: Worksheet, *, header_row_index: int) -> None:
+    """Fit the width to one landscape A4 page, and repeat the headings on each further page."""
+    sheet.set_landscape()
+    sheet.set_paper(A4_PAPER_INDEX)
+    # XlsxWriter omits a width of int 1 as the default, and openpyxl then reads no width.
+    sheet.fit_to_pages("1", 0)
+    sheet.set_margins(left=0.3, right=0.3, top=0.4, bottom=0.5)
+    sheet.repeat_rows(0, header_row_index)
+    # The sheet's name, and the page's number of their count.
+    sheet.set_footer("&L&A&R&P / &N", {"margin": 0.25})
+
+
 def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
     output = BytesIO()
     with create_workbook(output) as workbook:
-        header_format = workbook.add_format({"bold": True})
+        header_format = workbook.add_format({"bold": True, "text_wrap": True})
         formats = {
-            value_type: workbook.add_format({"num_format": number_format})
-            for value_type, number_format in NUMBER_FORMATS.items()
+            value_type: workbook.add_format({"valign": "top", **properties})
+            for value_type, properties in CELL_FORMATS.items()
         }
         for data in sheets:
             sheet = workbook.add_worksheet(data.title)
@@ -58,14 +72,16 @@ def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
 
 def configure_sheet(sheet: Worksheet, data: SheetData, *, text_format: Format) -> None:
     sample_columns = zip(data.headers, *data.rows[:WIDTH_SAMPLE_ROW_COUNT], strict=True)
-    for index, values in enumerate(sample_columns):
-        text_width = max(len(str(value or "")) for value in values) + 3
+    for index, (header, *values) in enumerate(sample_columns):
+        # The header wraps between its words.
+        text_width = max(len(str(value or "")) for value in (*header.split(), *values)) + 2
         width = min(max(text_width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
         # Excel then keeps a number such as 00412 as it is typed into a new row.
         is_text = all(isinstance(value, str) for value in values)
         sheet.set_column(index, index, width, text_format if is_text else None)
     sheet.freeze_panes(1, 0)
     sheet.autofilter(0, 0, len(data.rows), len(data.headers) - 1)
+    configure_printing(sheet, header_row_index=0)
 
 
 def write_rows(sheet: Worksheet, data: SheetData, formats: Mapping[type, Format]) -> None:

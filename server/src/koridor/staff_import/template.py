@@ -16,7 +16,7 @@ from koridor.directory.models import Department
 from koridor.spreadsheets.cells import convert_cell_to_text
 
 MIN_COLUMN_WIDTH = 26
-HEADER_FONT = Font(bold=True)
+HEADER_FONT = Font(name="Calibri", size=11, bold=True)
 HEADER_FILL = PatternFill("solid", fgColor="DBEE69")
 
 
