@@ -1,5 +1,6 @@
 """What each process of a pool runs. It imports this at its start, so the imports stay few."""
 
+import gc
 import multiprocessing
 import os
 import signal
@@ -12,10 +13,13 @@ ResultT = TypeVar("ResultT")
 ProgressT = TypeVar("ProgressT")
 
 NICE_INCREMENT = 10
+# At the default of 700, collections take up to a quarter of a large workbook's time.
+GC_ALLOCATION_THRESHOLD = 5000
 
 
 def initialize_process() -> None:
     os.nice(NICE_INCREMENT)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     # A terminal sends SIGINT to the whole process group; the worker shuts its pools down itself.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=exit_with_parent, daemon=True).start()
