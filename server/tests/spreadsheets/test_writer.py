@@ -69,3 +69,14 @@ def test_each_printed_page_has_the_header_and_the_sheets_name():
     sheet = load_sheet([["a", 1]])
 
     assert (sheet.print_title_rows, sheet.oddFooter.left.text) == ("$1:$1", "&A")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_height"),
+    [("a" * 34, None), ("word " * 20, 45), ("a\n\nb", 45), ("word " * 400, 409)],
+    ids=["one line", "wrapped", "line breaks", "limit"],
+)
+def test_row_is_as_high_as_its_text(text, expected_height):
+    height = load_sheet([[text, 1]]).row_dimensions[2].height
+
+    assert height == pytest.approx(expected_height, abs=0.5)

@@ -1,7 +1,6 @@
 """Writes bordered tables to print and sign, such as the timesheet and the roster, as a workbook."""
 
 import re
-import textwrap
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -14,11 +13,10 @@ from xlsxwriter import Workbook
 from xlsxwriter.format import Format
 from xlsxwriter.worksheet import Worksheet
 
-from koridor.spreadsheets.writer import configure_printing, create_workbook
+from koridor.spreadsheets.writer import configure_printing, create_workbook, fit_row_height
 
 HEADER_ROW_INDEX = 2
 PIXELS_PER_CHARACTER = 7
-LINE_HEIGHT = 13.5
 LINE_COLOR = "#A1A1AA"
 SIGNATURE_LINE = "." * 80
 # Leaves room for a number within Excel's 31 characters.
@@ -83,15 +81,17 @@ class GridWriter:
         write_value(sheet, 0, 0, grid.title, self._title_format)
         write_value(sheet, 1, 0, grid.subtitle, self._subtitle_format)
         self._write_headers(sheet, grid)
+        widths = [column.width for column in grid.columns]
         for row_index, row in enumerate(grid.rows, start=HEADER_ROW_INDEX + 1):
             for column_index, (column, cell) in enumerate(zip(grid.columns, row, strict=True)):
                 cell_format = self._get_body_format(
                     column.fill, column.is_text, cell.suffix, cell.is_bold
                 )
                 write_value(sheet, row_index, column_index, cell.value, cell_format)
-            # LibreOffice does not fit the height of such a row to its wrapped text.
-            if (line_count := count_lines(grid.columns, row)) > 1:
-                sheet.set_row(row_index, line_count * LINE_HEIGHT)
+            texts = (
+                cell.value if c.is_text else None for c, cell in zip(grid.columns, row, strict=True)
+            )
+            fit_row_height(sheet, row_index, texts, widths)
         write_footer(sheet, grid)
         configure_printing(sheet, header_row_index=HEADER_ROW_INDEX)
 
@@ -130,15 +130,6 @@ def choose_sheet_name(text: str, used_names: Collection[str]) -> str:
     used_keys = {name.lower() for name in used_names}
     names = (f"{stem}{number or ''}" for number in count())
     return next(name for name in names if name.lower() not in used_keys)
-
-
-def count_lines(columns: Sequence[GridColumn], row: Sequence[GridCell]) -> int:
-    line_counts = (
-        len(textwrap.wrap(str(cell.value), int(column.width)))
-        for column, cell in zip(columns, row, strict=True)
-        if column.is_text and cell.value
-    )
-    return max(line_counts, default=1)
 
 
 def write_value(

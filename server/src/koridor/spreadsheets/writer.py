@@ -1,11 +1,12 @@
 """Writes plain tables as a workbook, with XlsxWriter: openpyxl is too slow for a long fault log."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO
+from math import ceil
 
 from xlsxwriter import Workbook
 from xlsxwriter.format import Format
@@ -23,6 +24,10 @@ CELL_FORMATS: dict[type, dict[str, object]] = {
 }
 A4_PAPER_INDEX = 9
 MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH = 12, 36
+# In characters.
+CELL_PADDING = 2
+# In points. Excel allows no higher row.
+LINE_HEIGHT, MAX_ROW_HEIGHT = 15, 409
 WIDTH_SAMPLE_ROW_COUNT = 200
 ILLEGAL_XML_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
@@ -53,6 +58,19 @@ def configure_printing(sheet: Worksheet, *, header_row_index: int) -> None:
     sheet.set_footer("&L&A&R&P / &N", {"margin": 0.25})
 
 
+def fit_row_height(
+    sheet: Worksheet, row_index: int, values: Iterable[object], widths: Sequence[float]
+) -> None:
+    """LibreOffice does not fit a row to its wrapped text, so this estimates the lines."""
+    line_count = 1
+    for value, width in zip(values, widths, strict=True):
+        if isinstance(value, str) and (len(value) > width - CELL_PADDING or "\n" in value):
+            lengths = (len(line) or 1 for line in value.split("\n"))
+            line_count = max(line_count, sum(ceil(n / (width - CELL_PADDING)) for n in lengths))
+    if line_count > 1:
+        sheet.set_row(row_index, min(line_count * LINE_HEIGHT, MAX_ROW_HEIGHT))
+
+
 def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
     output = BytesIO()
     with create_workbook(output) as workbook:
@@ -63,30 +81,43 @@ def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
         }
         for data in sheets:
             sheet = workbook.add_worksheet(data.title)
-            configure_sheet(sheet, data, text_format=formats[str])
+            widths = configure_columns(sheet, data, text_format=formats[str])
+            configure_sheet(sheet, data)
             for column_index, header in enumerate(data.headers):
                 sheet.write_string(0, column_index, header, header_format)
-            write_rows(sheet, data, formats)
+            write_rows(sheet, data, formats, widths)
     return output.getvalue()
 
 
-def configure_sheet(sheet: Worksheet, data: SheetData, *, text_format: Format) -> None:
+def configure_columns(sheet: Worksheet, data: SheetData, *, text_format: Format) -> list[int]:
+    """Return the widths."""
+    widths = []
     sample_columns = zip(data.headers, *data.rows[:WIDTH_SAMPLE_ROW_COUNT], strict=True)
     for index, (header, *values) in enumerate(sample_columns):
         # The header wraps between its words.
-        text_width = max(len(str(value or "")) for value in (*header.split(), *values)) + 2
+        text_width = (
+            max(len(str(value or "")) for value in (*header.split(), *values)) + CELL_PADDING
+        )
         width = min(max(text_width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
         # Excel then keeps a number such as 00412 as it is typed into a new row.
         is_text = all(isinstance(value, str) for value in values)
         sheet.set_column(index, index, width, text_format if is_text else None)
+        widths.append(width)
+    return widths
+
+
+def configure_sheet(sheet: Worksheet, data: SheetData) -> None:
     sheet.freeze_panes(1, 0)
     sheet.autofilter(0, 0, len(data.rows), len(data.headers) - 1)
     configure_printing(sheet, header_row_index=0)
 
 
-def write_rows(sheet: Worksheet, data: SheetData, formats: Mapping[type, Format]) -> None:
+def write_rows(
+    sheet: Worksheet, data: SheetData, formats: Mapping[type, Format], widths: Sequence[int]
+) -> None:
     """`write_string` keeps text that starts with "=" as text, which `write` would not."""
     for row_index, row in enumerate(data.rows, start=1):
+        fit_row_height(sheet, row_index, row, widths)
         for column_index, value in enumerate(row):
             match value:
                 case str() if value:
