@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import uuid4
 
 import pytest
@@ -46,6 +46,45 @@ async def test_a_repeated_sick_call_gives_each_person_one_entry(
     assert await call_in_sick(manager, body) == await call_in_sick(manager, body)
     assert await list_cover_kinds(colleague) == ["requested_many"]
     assert await list_cover_kinds(nurse) == ["requested_for_you_many"]
+
+
+async def list_leave_days(manager, user):
+    page = await manager.get_json("/leave/requests", staffId=user.id)
+    return sorted(
+        tuple((date.fromisoformat(entry[key]) - MONDAY).days for key in ("startDate", "endDate"))
+        for entry in page["items"]
+    )
+
+
+async def test_a_longer_sick_call_records_only_the_new_days(manager, nurse):
+    for day_count in (1, 3, 7):
+        await call_in_sick(manager, build_sick_call(nurse, day_count))
+
+    assert await list_leave_days(manager, nurse) == [(0, 0), (1, 2), (3, 6)]
+
+
+async def test_a_longer_sick_call_opens_cover_for_the_new_days(manager, nurse, shift_ids):
+    await call_in_sick(manager, build_sick_call(nurse, 1))
+
+    paths = await call_in_sick(manager, build_sick_call(nurse, 3))
+
+    assert [(await manager.get_json(path))["shiftId"] for path in paths] == [shift_ids[1]]
+
+
+@pytest.mark.usefixtures("shift_ids")
+async def test_a_repeated_longer_sick_call_gives_the_first_result(manager, nurse):
+    await call_in_sick(manager, build_sick_call(nurse, 1))
+    body = build_sick_call(nurse, 3)
+
+    assert await call_in_sick(manager, body) == await call_in_sick(manager, body)
+
+
+async def test_a_sick_call_with_no_new_day_is_rejected(manager, nurse):
+    await call_in_sick(manager, build_sick_call(nurse, 3))
+
+    response = await manager.post("/sick-calls", json=build_sick_call(nurse, 2))
+
+    assert (response.status_code, response.json()["code"]) == (409, "leave_overlap")
 
 
 async def test_a_colleague_who_could_only_swap_into_the_sick_days_is_not_asked(

@@ -18,6 +18,7 @@ from koridor.cover.service import announce_requests
 from koridor.directory.queries import get_facility
 from koridor.leave.access import get_supervised_staff
 from koridor.leave.models import LeaveStatus
+from koridor.leave.periods import exclude_recorded_sick_days
 from koridor.leave.schemas import SickLeaveCreate
 from koridor.leave.service import lock_leave_request, record_sick_leave, require_leave_status
 from koridor.notifications.service import merge_notifications
@@ -72,6 +73,7 @@ async def list_sick_call_shifts(
 async def record_sick_call(
     session: Session, *, actor: Actor, values: SickLeaveCreate
 ) -> list[UUID]:
+    values = await exclude_recorded_sick_days(session, values)
     # For a repeated id this is the first call's leave, whatever dates `values` has.
     leave = await record_sick_leave(session, actor=actor, values=values)
     if leave.status != LeaveStatus.APPROVED:

@@ -7,15 +7,15 @@ from sqlalchemy import select
 from koridor.core.actor import Actor
 from koridor.core.database import Session
 from koridor.core.errors import ConflictError
-from koridor.core.local_time import list_dates
+from koridor.core.local_time import ONE_DAY, list_dates
 from koridor.directory.queries import get_facility
 from koridor.employment.queries import load_employment
 from koridor.leave.calendar import list_leave_years, validate_leave_period
 from koridor.leave.charges import calculate_days_by_year, choose_charge_rule
 from koridor.leave.errors import LeaveErrorCode
 from koridor.leave.filters import build_active_overlap_condition
-from koridor.leave.models import LeaveRequest, LeaveType
-from koridor.leave.schemas import LeavePeriod
+from koridor.leave.models import LeaveRequest, LeaveStatus, LeaveType
+from koridor.leave.schemas import LeavePeriod, SickLeaveCreate
 
 
 async def set_leave_period(
@@ -56,3 +56,20 @@ async def require_no_overlap(session: Session, request: LeaveRequest) -> None:
             startDate=existing_request.start_date,
             endDate=existing_request.end_date,
         )
+
+
+async def exclude_recorded_sick_days(session: Session, values: SickLeaveCreate) -> SickLeaveCreate:
+    """Start `values` after the approved sick leave that it extends, if any day then remains."""
+    overlapping_requests = await session.scalars(
+        select(LeaveRequest)
+        .filter_by(staff_id=values.staff_id, type=LeaveType.SICK, status=LeaveStatus.APPROVED)
+        .where(build_active_overlap_condition(values.start_date, values.end_date))
+        .order_by(LeaveRequest.start_date)
+    )
+    start_date = values.start_date
+    for request in overlapping_requests:
+        if request.start_date <= start_date:
+            start_date = request.end_date + ONE_DAY
+    if start_date > values.end_date:
+        return values
+    return values.model_copy(update={"start_date": start_date})
