@@ -64,7 +64,7 @@ NOTES = (
 SIGNERS = (Translation("Düzenleyen", "Prepared by"), Translation("Onaylayan", "Approved by"))
 
 # From Monday, separated by spaces.
-WEEKDAYS = Translation("Pzt Sal Çar Per Cum Cmt Paz", "Mon Tue Wed Thu Fri Sat Sun")
+WEEKDAYS = Translation("Pzt Sal Çar Per Cum Cts Paz", "Mon Tue Wed Thu Fri Sat Sun")
 
 
 def format_day_header(day: date, language: Language) -> str:
