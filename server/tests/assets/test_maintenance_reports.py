@@ -137,3 +137,12 @@ async def test_typed_formula_stays_text(manager, repair_fault):
     (row,) = await load_audit_sheet(manager, "Fault log")
 
     assert (row["Fault"].value, row["Fault"].data_type) == ("=1+1", "s")
+
+
+async def test_each_audit_page_names_the_facility_and_the_period(admin):
+    params = {"startDate": "2026-01-01", "endDate": "2026-06-30", "language": "en"}
+
+    response = await admin.get("/reports/audit-workbook", params=params)
+
+    captions = {sheet.oddFooter.center.text for sheet in load_workbook(BytesIO(response.content))}
+    assert captions == {"Test Hospital · 01.01.2026–30.06.2026"}

@@ -80,3 +80,11 @@ def test_row_is_as_high_as_its_text(text, expected_height):
     height = load_sheet([[text, 1]]).row_dimensions[2].height
 
     assert height == pytest.approx(expected_height, abs=0.5)
+
+
+def test_ampersand_in_the_caption_starts_no_footer_code():
+    content = encode_workbook([SheetData("Faults", ["First"], [])], caption="Sağlık&Güvenlik")
+
+    footer = load_workbook(BytesIO(content))["Faults"].oddFooter
+
+    assert footer.center.text == "Sağlık\N{FULLWIDTH AMPERSAND}Güvenlik"

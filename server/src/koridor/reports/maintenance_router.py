@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Response
 from koridor.audit.models import AuditAction
 from koridor.audit.service import record_audit_event
 from koridor.core.access import begin_actor_transaction
+from koridor.directory.queries import get_facility
 from koridor.http.dependencies import ActorDep, ClaimsDep, ContextDep, TransactionDep
 from koridor.http.downloads import XLSX_MIME_TYPE, create_download_response, describe_download
 from koridor.reports import cost_queries, performance_queries
@@ -40,6 +41,8 @@ async def export_audit_workbook(
     async with begin_actor_transaction(context, claims) as (session, actor):
         scope = await resolve_maintenance_scope(session, actor=actor, query=query)
         sheets = await AuditWorkbook(session, scope, query.language).build_sheets()
+        facility = await get_facility(session, actor=actor)
+        caption = f"{facility.name} · {query.start_date:%d.%m.%Y}–{query.end_date:%d.%m.%Y}"
         record_audit_event(
             session,
             actor=actor,
@@ -47,6 +50,6 @@ async def export_audit_workbook(
             department_id=query.department_id,
             details={"startDate": query.start_date, "endDate": query.end_date},
         )
-    content = await context.executors.exports.run_job(encode_workbook, sheets)
+    content = await context.executors.exports.run_job(encode_workbook, sheets, caption=caption)
     file_name = f"koridor-audit-{query.start_date}-{query.end_date}.xlsx"
     return create_download_response(content, mime_type=XLSX_MIME_TYPE, file_name=file_name)

@@ -46,7 +46,7 @@ def create_workbook(output: BytesIO) -> Workbook:
     return Workbook(output, {"in_memory": True})
 
 
-def configure_printing(sheet: Worksheet, *, header_row_index: int) -> None:
+def configure_printing(sheet: Worksheet, *, header_row_index: int, caption: str = "") -> None:
     """Fit the width to one landscape A4 page, and repeat the headings on each further page."""
     sheet.set_landscape()
     sheet.set_paper(A4_PAPER_INDEX)
@@ -54,8 +54,10 @@ def configure_printing(sheet: Worksheet, *, header_row_index: int) -> None:
     sheet.fit_to_pages("1", 0)
     sheet.set_margins(left=0.3, right=0.3, top=0.4, bottom=0.5)
     sheet.repeat_rows(0, header_row_index)
-    # The sheet's name, and the page's number of their count.
-    sheet.set_footer("&L&A&R&P / &N", {"margin": 0.25})
+    # "&" starts a footer code, and XlsxWriter takes even an escaped "&&G" for an image.
+    text = ILLEGAL_XML_PATTERN.sub("", caption).replace("&", "\N{FULLWIDTH AMPERSAND}")
+    # The sheet's name, the caption, and the page's number of their count.
+    sheet.set_footer(f"&L&A&C{text}&R&P / &N", {"margin": 0.25})
 
 
 def fit_row_height(
@@ -71,7 +73,8 @@ def fit_row_height(
         sheet.set_row(row_index, min(line_count * LINE_HEIGHT, MAX_ROW_HEIGHT))
 
 
-def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
+def encode_workbook(sheets: Sequence[SheetData], *, caption: str = "") -> bytes:
+    """`caption` is printed in the footer of each page."""
     output = BytesIO()
     with create_workbook(output) as workbook:
         header_format = workbook.add_format({"bold": True, "text_wrap": True})
@@ -82,7 +85,9 @@ def encode_workbook(sheets: Sequence[SheetData]) -> bytes:
         for data in sheets:
             sheet = workbook.add_worksheet(data.title)
             widths = configure_columns(sheet, data, text_format=formats[str])
-            configure_sheet(sheet, data)
+            sheet.freeze_panes(1, 0)
+            sheet.autofilter(0, 0, len(data.rows), len(data.headers) - 1)
+            configure_printing(sheet, header_row_index=0, caption=caption)
             for column_index, header in enumerate(data.headers):
                 sheet.write_string(0, column_index, header, header_format)
             write_rows(sheet, data, formats, widths)
@@ -104,12 +109,6 @@ def configure_columns(sheet: Worksheet, data: SheetData, *, text_format: Format)
         sheet.set_column(index, index, width, text_format if is_text else None)
         widths.append(width)
     return widths
-
-
-def configure_sheet(sheet: Worksheet, data: SheetData) -> None:
-    sheet.freeze_panes(1, 0)
-    sheet.autofilter(0, 0, len(data.rows), len(data.headers) - 1)
-    configure_printing(sheet, header_row_index=0)
 
 
 def write_rows(
