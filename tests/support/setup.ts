@@ -63,8 +63,13 @@ jest.mock("@legendapp/list/keyboard", () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 // A query's five-minute garbage collection timer must not keep Jest running.
+const queryTimers = new Set<NodeJS.Timeout>();
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => {
+    const timer = timers.setTimeout(callback, delayMs).unref();
+    queryTimers.add(timer);
+    return timer;
+  },
   clearTimeout: timers.clearTimeout,
   setInterval: timers.setInterval,
   clearInterval: timers.clearInterval,
@@ -82,6 +87,11 @@ beforeEach(async () => {
 afterEach(async () => {
   // The library's own cleanup first yields to timers, whose updates would then run outside act().
   await cleanupAsync();
+  // Query timers and the recorded calls of React Native's mocks retain every rendered app. A worker
+  // whose heap has grown to gigabytes needs longer to exit than the 500 ms that Jest allows.
+  queryTimers.forEach((timer) => timers.clearTimeout(timer));
+  queryTimers.clear();
+  jest.clearAllMocks();
   if (consoleMessages.length > 0) {
     throw new Error(`console.warn or console.error:\n${consoleMessages.splice(0).join("\n")}`);
   }
