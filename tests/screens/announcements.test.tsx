@@ -85,7 +85,7 @@ test("Export the list shares the recipients as a CSV file", async () => {
 
   await waitFor(() =>
     expect(adapters.fileSharing.shareFile).toHaveBeenCalledWith(
-      expect.objectContaining({ name: "Announcement 2099-01-20.csv", bytes }),
+      expect.objectContaining({ name: "Oxygen line work.csv", bytes }),
     ),
   );
 });

@@ -82,12 +82,9 @@ export function useWithdrawAnnouncement(announcementId: string): Action<[]> {
   });
 }
 
-export function useExportRecipients({ id, endDate }: AnnouncementRead): () => Promise<boolean> {
-  const { t } = useTranslation();
+export function useExportRecipients({ id, title }: AnnouncementRead): () => Promise<boolean> {
   const language = useSettingsStore((state) => state.language);
   const { runAction } = useShareExport();
   return () =>
-    runAction(`${t("announcements.announcement")} ${endDate}.csv`, (options) =>
-      exportAnnouncementRecipients(id, { language }, options),
-    );
+    runAction(`${title}.csv`, (options) => exportAnnouncementRecipients(id, { language }, options));
 }
