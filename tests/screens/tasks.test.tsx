@@ -141,6 +141,15 @@ test("staff reach their department's monthly log", async () => {
   expect(await screen.findByRole("button", { name: "PDF to sign" })).toBeOnTheScreen();
 });
 
+test("a preset that the department has in Turkish is not offered in English", async () => {
+  listTemplates.mockResolvedValue([{ ...TEMPLATE, title: "İlaç buzdolabı" }]);
+  await renderApp("task-templates", MANAGER);
+
+  await screen.findByText("Crash cart check");
+
+  expect(screen.queryByText("Medicine fridge")).toBeNull();
+});
+
 test("staff are offered no preset", async () => {
   await renderApp("task-templates");
 

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { TaskTemplateRead } from "@/api/generated/api.schemas";
+import { Language, type TaskTemplateRead } from "@/api/generated/api.schemas";
 import { NoDepartmentsState } from "@/components/directory/no-departments-state";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -51,12 +51,16 @@ interface PresetListProps {
   templates: TaskTemplateRead[];
 }
 
-/** The presets that the department does not have yet. */
+/** The presets that the department does not have yet, in either language. */
 function PresetList({ departmentId, templates }: PresetListProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const titles = new Set(templates.map(({ title }) => title));
   const presets = PRESET_NAMES.filter(
-    (preset) => !templates.some(({ title }) => title === t(`checks.presets.${preset}.title`)),
+    (preset) =>
+      !Object.values(Language).some((lng) =>
+        titles.has(t(`checks.presets.${preset}.title`, { lng })),
+      ),
   );
 
   if (presets.length === 0) return null;
