@@ -31,7 +31,7 @@ SELECT_FIRST_COUNTED_DATES = select(FIRST_COUNTED_DATES).where(
 async def load_employments(
     session: Session, *, staff_ids: Iterable[UUID]
 ) -> dict[UUID, EmploymentHistory]:
-    """Row security omits everyone except the actor and the staff that they manage."""
+    """Requires an owner session: first counted dates depend on shifts that row security hides."""
     parameters = {"staff_ids": list(staff_ids)}
     first_dates = await session.execute(SELECT_FIRST_COUNTED_DATES, parameters)
     return group_periods(
