@@ -11,6 +11,11 @@ test.each([english, turkish])("locale %# has every iOS permission text", ({ ios 
   expect(Object.keys(ios)).toEqual(keys);
 });
 
+// iOS shows a locale's text, never the one in Info.plist.
+test("the English permission texts equal those in app.json", () => {
+  expect(expo.ios.infoPlist).toMatchObject(english.ios);
+});
+
 describePlatform("ios", () => {
   test("autolinking adds the backup exclusion to the app", () => {
     const command = ["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"];
