@@ -32,6 +32,7 @@ interface DateCellProps {
   settings: RowSettings;
   isHoliday: boolean;
   coverage: ShiftCoverage[];
+  hidesCoverage: boolean;
   onPress: () => void;
 }
 
@@ -62,7 +63,14 @@ export function CoverageMark({
   );
 }
 
-function DateCell({ date, settings, isHoliday, coverage, onPress }: DateCellProps): ReactElement {
+function DateCell({
+  date,
+  settings,
+  isHoliday,
+  coverage,
+  hidesCoverage,
+  onPress,
+}: DateCellProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isToday = date === useToday();
@@ -103,15 +111,17 @@ function DateCell({ date, settings, isHoliday, coverage, onPress }: DateCellProp
           {Number(date.slice(8))}
         </Text>
       </View>
-      <View className="h-4 items-center justify-center px-px">
-        {coverage.length > 0 && (
-          <CoverageMark
-            openCount={openCount}
-            lacksQualification={lacksQualification}
-            isOverview={isOverview}
-          />
-        )}
-      </View>
+      {!hidesCoverage && (
+        <View className="h-4 items-center justify-center px-px">
+          {coverage.length > 0 && (
+            <CoverageMark
+              openCount={openCount}
+              lacksQualification={lacksQualification}
+              isOverview={isOverview}
+            />
+          )}
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -155,6 +165,7 @@ export function DateRow({
           settings={settings}
           isHoliday={holidays.some((holiday) => holiday.date === date)}
           coverage={coverageByDate?.get(date) ?? []}
+          hidesCoverage={!coverageByDate}
           onPress={() => onPressDay(date)}
         />
       ))}

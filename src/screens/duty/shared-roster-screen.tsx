@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DaySheet } from "@/components/rosters/day-sheet";
 import { LegendSheet } from "@/components/rosters/legend-sheet";
@@ -36,6 +38,7 @@ interface SharedGridProps {
 function SharedGrid({ month, search }: SharedGridProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const { timeZone } = useDirectory().facility;
   const getStaffName = useStaffName();
   const shiftSheet = useShiftSheet(month.shifts);
@@ -64,14 +67,16 @@ function SharedGrid({ month, search }: SharedGridProps): ReactElement {
   }
   return (
     <>
-      <RosterGrid
-        month={{ ...month, shifts: matchingShifts }}
-        hidesCoverage
-        onPressCell={openCell}
-        onPressPerson={(staffId) => navigation.navigate("StaffProfile", { staffId })}
-        onPressDay={daySheet.open}
-        onPressLegend={legendSheet.open}
-      />
+      <View className="flex-1 bg-surface-raised" style={{ paddingBottom: insets.bottom }}>
+        <RosterGrid
+          month={{ ...month, shifts: matchingShifts }}
+          hidesCoverage
+          onPressCell={openCell}
+          onPressPerson={(staffId) => navigation.navigate("StaffProfile", { staffId })}
+          onPressDay={daySheet.open}
+          onPressLegend={legendSheet.open}
+        />
+      </View>
       <LegendSheet {...legendSheet.props} />
       {daySheet.value && (
         <DaySheet
