@@ -126,6 +126,17 @@ test("next month is edited offline without an earlier visit", async ({ hospital,
   await expect(phone.getButton(/^Zeynep Aydın · 2 .*08:00 – 16:00 · Leader/)).toBeVisible();
 });
 
+test("a short phone leaves the month through its header", async ({ hospital, openPhone }) => {
+  await createShiftType(hospital);
+  const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+
+  await phone.pressButton("Change the view");
+  await phone.chooseOption("My shifts");
+
+  await expect(phone.page.getByRole("tab", { name: "My shifts", selected: true })).toBeVisible();
+});
+
 test("a nurse's day-off wish shows in the manager's grid", async ({ hospital, openPhone }) => {
   await createShiftType(hospital);
   await allowDayOffRequests(hospital);

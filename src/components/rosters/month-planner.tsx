@@ -1,14 +1,14 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { MonthEditor } from "@/components/rosters/month-editor";
 import { MonthMenu } from "@/components/rosters/month-menu";
 import { MonthArrows, MonthTitle } from "@/components/rosters/month-title";
 import { RosterGridSkeleton } from "@/components/rosters/roster-grid";
 import { AssignSheet, type AssignTarget } from "@/components/shifts/assign-sheet";
-import { type ShiftViewProps, ViewSwitch } from "@/components/shifts/shift-view-controls";
+import { type ShiftViewProps, ViewMenu, ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { ReturnNoteBanner } from "@/components/shifts/week-notices";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -19,6 +19,9 @@ import { useRosterMonth } from "@/hooks/rosters/use-roster-month";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useValueSheet } from "@/hooks/use-value-sheet";
 import { findShiftWeek, needsSetup, type RosterMonth } from "@/lib/rosters/month";
+
+// In a shorter window, the view switch leaves its row to the grid.
+const MIN_VIEW_SWITCH_WINDOW_HEIGHT = 700;
 
 function EmptyMonth({ month: { people, departmentId } }: { month: RosterMonth }): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function MonthPlanner({
   const assignSheet = useValueSheet<AssignTarget>();
   const assignedWeek = month?.weeks.find(({ id }) => id === assignSheet.value?.week.id);
   const returnedWeek = month?.weeks.find(({ note }) => note);
+  const hasViewSwitch = useWindowDimensions().height >= MIN_VIEW_SWITCH_WINDOW_HEIGHT;
   // While taps assign a shift type, the grid also gets the toolbar's height.
   const [selectedKey, setSelectedKey] = useState<string>();
   const isAssigning = selectedKey !== undefined;
@@ -83,7 +87,10 @@ export function MonthPlanner({
           ) : (
             <>
               <MonthArrows {...viewProps} />
-              <View className="w-11">{month && <MonthMenu month={month} />}</View>
+              <View className="flex-row gap-1">
+                {!hasViewSwitch && <ViewMenu {...viewProps} />}
+                <View className="w-11">{month && <MonthMenu month={month} />}</View>
+              </View>
             </>
           )}
         </>
@@ -91,7 +98,7 @@ export function MonthPlanner({
       toolbar={
         !isAssigning && (
           <>
-            <ViewSwitch {...viewProps} />
+            {hasViewSwitch && <ViewSwitch {...viewProps} />}
             {returnedWeek && <ReturnNoteBanner week={returnedWeek} />}
           </>
         )

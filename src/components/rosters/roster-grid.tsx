@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
 import { DateRow } from "@/components/rosters/date-row";
@@ -123,9 +123,9 @@ function GridViewport({
     [monthStart, dates, layout, scrollX, showsStartTime, onPressCell, onPressPerson],
   );
 
-  // Later changes of height keep the position.
-  function scrollToFirstDate(): void {
-    if (hasScrolledRef.current) return;
+  // Later changes of height keep the position. Under another screen the height can be 0.
+  function scrollToFirstDate({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolledRef.current || nativeEvent.layout.height === 0) return;
     hasScrolledRef.current = true;
     const offset = Math.max(dates.indexOf(viewport.firstDate), 0) * cellWidth;
     scrollViewRef.current?.scrollTo({ x: Math.min(offset, contentWidth - width), animated: false });

@@ -2,6 +2,7 @@ import type * as en from "@/locales/en/shifts";
 
 export const shifts: typeof en.shifts = {
   views: { mine: "Vardiyalarım", week: "Hafta", month: "Ay" },
+  changeView: "Görünümü değiştir",
   roles: { leader: "Sorumlu", participant: "Görevli", supervisor: "Süpervizör" },
   statuses: { draft: "Taslak", submitted: "Onayda", published: "Yayında", returned: "İade" },
   categories: { day: "Gündüz", evening: "Akşam", night: "Gece", fullDay: "Nöbet" },
@@ -17,7 +18,7 @@ export const shifts: typeof en.shifts = {
     day_off_request: "Boş gün isteği",
   },
   day: "{{date}} {{weekday}}",
-  hours: "{{hours}} sa",
+  hours: "{{hours}}\u00a0sa",
   shiftCount_one: "{{count}} vardiya",
   shiftCount_other: "{{count}} vardiya",
   assignmentCount_one: "{{count}} atama",
