@@ -1,6 +1,7 @@
 import { createUniqueEmail } from "./support/api";
 import { chooseFiles, readSharedFile } from "./support/files";
 import { expect, test as baseTest } from "./support/fixtures";
+import { createFacility } from "./support/hospital";
 import type { Phone } from "./support/phone";
 import { createCsvFile } from "./support/staff";
 
@@ -35,6 +36,14 @@ test("an import creates a person in a new department", async ({ phone }) => {
 
   await expect(phone.getText("Acil Servis")).toBeVisible();
   await expect(phone.getButton(/İsmail Polat.*Invited/)).toBeVisible();
+});
+
+test("the first import of a facility creates its departments by default", async ({ openPhone }) => {
+  const phone = await openPhone(await createFacility(), "/staff/import");
+
+  await previewFile(phone, HEADER, `İsmail Polat;${createUniqueEmail()};Acil Servis`);
+
+  await expect(phone.page.getByRole("switch", { name: "Create this department" })).toBeChecked();
 });
 
 test("an open directory shows 300 imported people", async ({ hospital, openPhone }) => {

@@ -9,6 +9,7 @@ import { getVisibleData } from "@/components/ui/query-state";
 import { useImportPreview } from "@/hooks/staff-import/use-import-preview";
 import { toggleValue } from "@/lib/collections";
 import type { ColumnMapping } from "@/lib/spreadsheets/column-mapping";
+import { useDirectory } from "@/providers/directory-provider";
 
 interface ImportReviewProps {
   file: FileRead;
@@ -25,7 +26,9 @@ export function ImportReview({
   onChangeColumns,
   onImported,
 }: ImportReviewProps): ReactElement {
-  const [createDepartments, setCreateDepartments] = useState(false);
+  // In a facility without departments, an unknown name cannot be a misspelling of one.
+  const { departments } = useDirectory();
+  const [createDepartments, setCreateDepartments] = useState(departments.length === 0);
   const [includedRowNumbers, setIncludedRowNumbers] = useState<number[]>([]);
   const query = useImportPreview({
     fileId: file.id,
