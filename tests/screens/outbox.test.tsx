@@ -62,6 +62,18 @@ test("repeated server errors show a banner whose retry sends at once", async () 
   expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
 });
 
+test("a start without a directory or a connection counts the kept changes", async () => {
+  mockApi({});
+  useConnectionStore.setState({ isDeviceOnline: false });
+  const session = await openTestSession();
+  await session.outbox.enqueueItem(START);
+  await session.close();
+
+  await renderApp("", { adapters: session.adapters });
+
+  expect(await screen.findByText(/^1 unsent change is kept on this phone/)).toBeOnTheScreen();
+});
+
 test("rejected edits give one notice per record", async () => {
   await openStalledOutbox([START, FINISH, { ...START, recordId: "linen" }]);
 

@@ -6,6 +6,8 @@ export const outbox = {
   offline: "You're offline",
   offlineWithChanges_one: "You're offline · {{count}} change waiting",
   offlineWithChanges_other: "You're offline · {{count}} changes waiting",
+  keptChanges_one: "{{count}} unsent change is kept on this phone. Don't delete the app.",
+  keptChanges_other: "{{count}} unsent changes are kept on this phone. Don't delete the app.",
   unsavedChanges_one: "{{count}} change was not saved",
   unsavedChanges_other: "{{count}} changes were not saved",
   unreadableChanges_one: "{{count}} unsent change was lost",

@@ -8,6 +8,10 @@ export const outbox: typeof en.outbox = {
   offline: "Çevrimdışısınız",
   offlineWithChanges_one: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
   offlineWithChanges_other: "Çevrimdışısınız · {{count}} değişiklik bekliyor",
+  keptChanges_one:
+    "Gönderilmemiş {{count}} değişiklik bu telefonda saklanıyor. Uygulamayı silmeyin.",
+  keptChanges_other:
+    "Gönderilmemiş {{count}} değişiklik bu telefonda saklanıyor. Uygulamayı silmeyin.",
   unsavedChanges_one: "{{count}} değişiklik kaydedilemedi",
   unsavedChanges_other: "{{count}} değişiklik kaydedilemedi",
   unreadableChanges_one: "Gönderilmemiş {{count}} değişiklik kayboldu",
@@ -24,7 +28,8 @@ export const outbox: typeof en.outbox = {
     superseded: "Yenisi geçerli",
   },
   supersededReason: "Aynı bilgiyi sizden sonra başkası değiştirdiği için onun kaydı geçerli oldu.",
-  supersededFieldsReason: "Sizden sonra başkası değiştirdiği için onunki geçerli oldu: {{fields}}.",
+  supersededFieldsReason:
+    "Şu bilgileri sizden sonra başkası değiştirdi ve onun kaydı geçerli oldu: {{fields}}.",
   lostAccessReason: "Değişikliğiniz ulaşmadan önce başkasına atandı, taşındı ya da kaldırıldı.",
   fields: {
     asset: "cihaz veya konum",
