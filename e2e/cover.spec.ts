@@ -50,7 +50,7 @@ test("a volunteer sees that a manager rejected the offer", async ({ hospital, op
   const colleaguePhone = await openPhone(hospital.colleague, `/cover/${requestId}`);
   const managerPhone = await openPhone(hospital.manager, `/cover/${requestId}`);
 
-  await managerPhone.pressButton("Turn the offer down");
+  await managerPhone.pressButton("Turn down");
   await managerPhone.pressButton("Turn it down");
 
   await expect(colleaguePhone.getText(/A manager turned the offer down/)).toBeVisible();

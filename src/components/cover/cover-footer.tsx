@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { CoverOfferRead, CoverRequestDetail } from "@/api/generated/api.schemas";
 import { HandoverSheet } from "@/components/cover/handover-sheet";
-import { IconButton } from "@/components/ui/icon-button";
+import { Button } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { StepButton } from "@/components/ui/step-button";
 import { useCoverActions } from "@/hooks/cover/use-cover-actions";
@@ -35,17 +35,15 @@ export function DecisionFooter({
 
   return (
     <Footer>
-      <IconButton
-        icon="close"
-        shape="square"
-        variant="danger"
+      <Button
+        variant="secondary"
+        className="shrink grow"
         label={t("cover.reject.action")}
         onPress={() => rejection.runAction(offer)}
       />
       <StepButton
         label={isProposed ? t("cover.agree") : approvalLabel}
-        icon="check"
-        className="flex-1"
+        className="shrink grow"
         isLoading={agreement.isRunning || approval.isRunning}
         onPress={decideOffer}
       />

@@ -11,6 +11,7 @@ export const cover = {
       self: "You stay on this shift until a manager approves. Nobody is told why you ask.",
       other: "{{name}} is told, and stays on this shift until you approve an offer.",
     },
+    action: "Ask",
     oneColleague: "Ask one colleague",
     canTake: "Can take it",
     canSwap: "Can swap",
@@ -148,7 +149,7 @@ export const cover = {
     confirm: "Approve the handover",
   },
   reject: {
-    action: "Turn the offer down",
+    action: "Turn down",
     title: "Turn this offer down?",
     message: "{{name}} is told. The request stays open.",
     confirm: "Turn it down",

@@ -7,7 +7,7 @@ import type { CoverOptions } from "@/api/generated/api.schemas";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Chip } from "@/components/ui/chip";
 import { PersonRow } from "@/components/ui/person-row";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Footer, Screen } from "@/components/ui/screen";
@@ -64,7 +64,7 @@ function RecipientChoice({
                     key={colleague.staffId}
                     staffId={colleague.staffId}
                     description={t(`cover.ask.${colleague.canSwap ? swapKind : "canTake"}`)}
-                    trailing={<Icon name="send" size={20} color="content-secondary" />}
+                    trailing={<Chip tone="lime" icon="send" label={t("cover.ask.action")} />}
                     onPress={() => requesting.runAction(colleague.staffId)}
                   />
                 );
