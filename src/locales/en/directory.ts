@@ -93,7 +93,7 @@ export const directory = {
   fullName: "Full name",
   emailHint: "They join by signing in with this address.",
   jobTitle: "Job title",
-  jobTitlePlaceholder: "Nurse",
+  jobTitlePlaceholder: "e.g. Nurse",
   roles: "Roles",
   roleDescriptions: {
     admin: "Sets up departments and staff, grants roles and sees every report.",
@@ -137,7 +137,7 @@ export const directoryErrors = {
     "This department has staff, managers, teams or past records, so it cannot be deleted. Archive it instead.",
   team_in_use: "Tasks were given to this team, so it cannot be deleted. Archive it instead.",
   time_zone_in_use:
-    "This zone would move saved shifts, or put past tasks or tickets on other days. The current one must stay.",
+    "This zone would move saved shifts, or put past tasks or tickets on other days. Choose the previous zone.",
   email_taken: "Someone already uses this address.",
   facility_creation_closed:
     "A facility has just been created on this server. Ask its admin for an invite.",

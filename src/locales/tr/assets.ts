@@ -69,7 +69,7 @@ export const assets: typeof en.assets = {
   },
   labels: {
     title: "Karekod etiketleri",
-    hint: "A4 sayfada 70 × 37 mm 24 etiket. Gerçek boyutta yazdırın.",
+    hint: "Bir A4 sayfaya 24 etiket (70 × 37 mm) sığar. Gerçek boyutta yazdırın.",
     printOne: "Etiketini yazdır",
     printAll: "Tümünü yazdır",
     printSelected_one: "{{count}} etiket yazdır",

@@ -95,7 +95,7 @@ export const directory: typeof en.directory = {
   fullName: "Ad soyad",
   emailHint: "Bu adresle giriş yaparak katılır.",
   jobTitle: "Unvan",
-  jobTitlePlaceholder: "Hemşire",
+  jobTitlePlaceholder: "Örn. Hemşire",
   roles: "Roller",
   roleDescriptions: {
     admin: "Birimleri ve personeli düzenler, rol verir, tüm raporları görür.",
@@ -139,7 +139,7 @@ export const directoryErrors: typeof en.directoryErrors = {
     "Personeli, sorumlusu, ekibi veya geçmiş kaydı olan birim silinemez. Bunun yerine arşivleyin.",
   team_in_use: "Görev verilmiş bir ekip silinemez. Bunun yerine arşivleyin.",
   time_zone_in_use:
-    "Bu dilim kayıtlı vardiyaların saatini ya da geçmiş görev ve iş emirlerinin gününü kaydırır. Mevcut dilim kalmalı.",
+    "Bu saat dilimi kayıtlı vardiyaların saatini ya da geçmiş işlerin tarihini kaydırır. Önceki dilimi seçin.",
   email_taken: "Bu adresi başka biri kullanıyor.",
   facility_creation_closed:
     "Bu sunucuda az önce bir kurum oluşturuldu. Yöneticisinden davet isteyin.",

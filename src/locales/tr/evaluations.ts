@@ -15,7 +15,7 @@ export const evaluations: typeof en.evaluations = {
   quarter: "{{quarter}}. çeyrek {{year}}",
   shortQuarter: "{{year}} Ç{{quarter}}",
   evaluatedByYou: "Değerlendirdiniz",
-  editExisting: "Bu dönemi değerlendirdiniz. O değerlendirmeyi düzenleyin",
+  editExisting: "Bu dönemi zaten değerlendirdiniz. Düzenlemek için dokunun.",
   criteria: {
     quality: "İş kalitesi",
     punctuality: "Mesaiye uyum",

@@ -30,6 +30,6 @@ export const invites: typeof en.invites = {
     "Henüz giriş yapmamış kişiler. Davetler, e-posta sunucusunun sınırına uyarak sırayla gider.",
   unsent: "Gönderilmeyenler",
   remainder: "Ve {{count}} kişi daha.",
-  resendFailed: "Başarısızları yeniden gönder",
+  resendFailed: "Gitmeyenleri tekrar gönder",
   requeued: "Başarısız davetler yeniden sıraya alındı.",
 };

@@ -44,7 +44,7 @@ export const leave: typeof en.leave = {
   datesRequired: "İznin ilk ve son gününü seçin.",
   optionalNote: "Not (isteğe bağlı)",
   noteHint: "Birim sorumlunuz ve yöneticiler okur. Sağlık bilgisi yazmayın.",
-  managerNoteHint: "Personel bunu okuyabilir. Sağlık bilgisi yazmayın.",
+  managerNoteHint: "İlgili kişi bunu okuyabilir. Sağlık bilgisi yazmayın.",
   balance: {
     year: "Yıl",
     remainingDays: "Kalan yıllık izin",
@@ -76,8 +76,8 @@ export const leave: typeof en.leave = {
     absences: "Bu günlerdeki devamsızlıklar",
   },
   cover: {
-    open_one: "{{count}} vardiya için yerine birini ara",
-    open_other: "{{count}} vardiya için yerine birini ara",
+    open_one: "{{count}} vardiya için yerine birini bul",
+    open_other: "{{count}} vardiya için yerine birini bul",
     hint: "Birimdekilere sorulur; nedeni söylenmez.",
     cancellation:
       "Bu izin için açılan devir talepleri de iptal edilir. Devredilen vardiyalar devralanda kalır.",
@@ -122,7 +122,7 @@ export const leave: typeof en.leave = {
     unset: "Kâğıt üzerinde kullanılan veya devreden izin varsa girin",
     blocking: "Yönetici onaylayana kadar {{year}} yılından izin devretmez",
     message:
-      "Koridor’daki izinler düşülmeden önce {{year}} yılında kalan gün: izin hakkı, artı devreden günler, eksi kâğıt üzerinde kullanılanlar.",
+      "{{year}} izin hakkına devreden günleri ekleyin, Koridor dışında kullanılanları çıkarın. Koridor’daki izinler ayrıca düşülür.",
     confirm: "Bakiyeyi onayla",
   },
   adjustment: {
@@ -130,7 +130,7 @@ export const leave: typeof en.leave = {
     direction: "İşlem",
     add: "Gün ekle",
     subtract: "Gün düş",
-    noteHint: "Personel bildirim alır ve bunu okur. Kayıt dökümde kalır.",
+    noteHint: "İlgili kişi bildirim alır ve bunu okur. Kayıt dökümde kalır.",
   },
   withdrawal: {
     name: "Geri çekme",

@@ -39,7 +39,7 @@ export const plans: typeof en.plans = {
   everyInterval_other: "{{count}} günde bir",
   nextDue: "Sonraki bakım",
   paused: "Duraklatıldı",
-  pausedMessage: "Bu plan, sürdürülene kadar iş emri açmaz.",
+  pausedMessage: "Duraklatılan plan iş emri açmaz.",
   pause: "Duraklat",
   resume: "Sürdür",
   noTickets: "Henüz iş emri yok",

@@ -97,7 +97,7 @@ export const rosters: typeof en.rosters = {
     title: "Yazdır veya dışa aktar",
     description: "Pano için PDF ya da Excel tablosu",
     fileName: "nöbet listesi",
-    draft: "Ay onaylanana kadar üzerinde taslak yazar.",
+    draft: "Ay onaylanana kadar çıktıda “taslak” yazar.",
     pending: "Önce bu telefondaki değişikliklerin gönderilmesi gerekiyor.",
     leaveTypes: "İzin türlerini göster",
     leaveTypesHint: "Yalnızca idari kopya için. Panoya asılan kopyada sadece “izinli” yazar.",
@@ -114,7 +114,7 @@ export const rosters: typeof en.rosters = {
     edit: "Vardiya türü",
     namePlaceholder: "Gündüz, gece veya nöbet",
     holiday: "Tatil",
-    copyMonday: "Hepsi Pzt gibi",
+    copyMonday: "Pazartesiyi kopyala",
     headcountHint:
       "0, o gün vardiya olmadığını gösterir. Resmî tatillerde “Tatil” sayısı kullanılır.",
     atLeast: "En az",
