@@ -5,10 +5,13 @@ import { browserCodeScanner } from "./code-scanner";
 import { BrowserDateTimePicker } from "./date-time-picker";
 import { browserFilePicker, browserFileSharing, browserTemporaryFiles } from "./file-exchange";
 import { browserFileStorage } from "./file-storage";
+import { reportFontScale } from "./font-scale";
 import { grantAllPermissions } from "./permissions";
 import { recordingPushGateway } from "./push-gateway";
 
 import "./preview.css";
+
+reportFontScale();
 
 export const browserAdapters: DeviceAdapters = {
   // sessionStorage stands in for the keychain; localStorage and the cache hold what a disk would.

@@ -1,8 +1,9 @@
 import type { StaffProfile } from "@/api/generated/api.schemas";
+import { getMonthStart } from "@/lib/dates/local-date";
 
 import { DEMO_USERS, test } from "./fixtures";
 import { ApiUser } from "../support/api";
-import { YEAR } from "../support/dates";
+import { TODAY, YEAR } from "../support/dates";
 import { buildLeavePeriod, createApprovedLeave } from "../support/leave";
 
 test("leave ledger", async ({ openPhone, captureScreen, captureLink, t }) => {
@@ -39,6 +40,16 @@ test("monthly hours", async ({ openPhone, captureScreen, captureLink, t }) => {
   await captureScreen(phone, "personnel/hours");
   await phone.page.getByTestId("worked-shift").first().click();
   await captureScreen(phone, "personnel/correction");
+});
+
+test("first counted day", async ({ hospital, openPhone, captureLink }) => {
+  // On the first day of a month the whole month counts, and the caption is left out.
+  const phone = await openPhone(hospital.manager, "/settings");
+  await captureLink(
+    phone,
+    "personnel/first-counted-day",
+    `/staff/${hospital.nurse.id}/hours?monthStart=${getMonthStart(TODAY)}`,
+  );
 });
 
 test("manager's move", async ({ hospital, openPhone, captureScreen, t }) => {

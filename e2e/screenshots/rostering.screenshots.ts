@@ -44,7 +44,7 @@ test("auto-fill", async ({ hospital, openPhone, captureScreen, t }) => {
 
 test("cover in the demo hospital", async ({ openPhone, captureScreen, t }) => {
   const phone = await openPhone(DEMO_USERS.manager, "/shifts?view=mine");
-  await phone.getText(t("cover.requests")).waitFor();
+  await phone.getText(t("cover.requests")).scrollIntoViewIfNeeded();
   await captureScreen(phone, "cover/section");
 });
 

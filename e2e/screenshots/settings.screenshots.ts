@@ -1,6 +1,7 @@
 import { DEMO_USERS, test } from "./fixtures";
 import { createPlan, createTicket } from "../support/maintenance";
 import { restartWithUnreadableEntry } from "../support/outbox";
+import { createWeek } from "../support/shifts";
 import { createTask } from "../support/tasks";
 
 test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
@@ -20,6 +21,17 @@ test("settings and organisation", async ({ openPhone, captureScreen, t }) => {
   await captureScreen(phone, "directory/invite");
   await phone.pressRow(`${t("directory.roles")}:`);
   await captureScreen(phone, "directory/roles-sheet");
+});
+
+test("time zone in use", async ({ hospital, openPhone, captureScreen, t }) => {
+  await createWeek(hospital, [{ leader: hospital.nurse }]);
+  const phone = await openPhone(hospital.admin, "/settings/facility");
+  await phone.pressRow(`${t("directory.facility.timeZone")}:`);
+  await phone.page.getByRole("searchbox").fill("berlin");
+  await phone.chooseOption("Berlin");
+  await phone.pressButton(t("common.save"));
+  await phone.getText(t("errors.time_zone_in_use")).waitFor();
+  await captureScreen(phone, "settings/time-zone-in-use");
 });
 
 test("unreadable queued edit", async ({ hospital, openPhone, captureScreen, t }) => {
