@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import type { Autofill } from "@/hooks/autofill/use-autofill";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import type { RosterMonth } from "@/lib/rosters/month";
@@ -78,10 +79,10 @@ export function ProposalReview({
     <>
       <View className="w-full max-w-content gap-2 self-center px-5 pb-2">
         {autofill.isOutdated && (
-          <Banner tone="warning" icon="error" message={t("errors.autofill_outdated")} />
+          <Banner isFixed tone="warning" icon="error" message={t("errors.autofill_outdated")} />
         )}
         <View>
-          <Text role="heading" variant="section">
+          <Text role="heading" variant="section" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {joinDetails(
               t("autofill.added", {
                 count: countAssignments(filledMonth) - countAssignments(month),
@@ -89,7 +90,11 @@ export function ProposalReview({
               t("autofill.vacancies", { count: openCount }),
             )}
           </Text>
-          <Text variant="caption" color="content-secondary">
+          <Text
+            variant="caption"
+            color="content-secondary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {joinDetails(
               t("autofill.notSaved"),
               t("autofill.allowance.used", { count: overtimeAllowanceHours }),
@@ -98,6 +103,7 @@ export function ProposalReview({
         </View>
         {suggestedAllowanceHours > overtimeAllowanceHours && (
           <Banner
+            isFixed
             tone="warning"
             icon="clock"
             message={t("autofill.allowance.suggestion", {

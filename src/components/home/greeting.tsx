@@ -13,8 +13,9 @@ export function Greeting(): ReactElement {
   const dayPeriod = getDayPeriod(formatTime(useNow()));
   const name = getFirstName(useDirectory().currentStaff.fullName);
 
+  // Without the padding, the scroll view clips the dot of a capital İ.
   return (
-    <Text role="heading" variant="title">
+    <Text role="heading" variant="title" className="pt-0.5">
       {t(`home.greetings.${dayPeriod}`, { name })}
     </Text>
   );

@@ -8,13 +8,18 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { Footer } from "@/components/ui/screen";
 import { type LeaveDecisionKind, useWithdrawLeave } from "@/hooks/leave/use-leave-actions";
 import { useSheet } from "@/hooks/use-sheet";
+import { findExceededBalance } from "@/lib/leave/leave-charge";
 import { useUserSession } from "@/providers/user-session-provider";
 
 export function LeaveFooter({
   request,
   canDecide,
   affectedShifts,
-}: Pick<LeaveRequestDetail, "request" | "canDecide" | "affectedShifts">): ReactElement {
+  balances,
+}: Pick<
+  LeaveRequestDetail,
+  "request" | "canDecide" | "affectedShifts" | "balances"
+>): ReactElement {
   const { t } = useTranslation();
   const isOwn = useUserSession().staffId === request.staffId;
   const withdrawLeave = useWithdrawLeave(request.id);
@@ -41,9 +46,15 @@ export function LeaveFooter({
     if (request.status !== "pending") return [];
     const withdrawButton = { label: t("leave.withdrawal.action"), onPress: withdrawLeave };
     if (!canDecide) return isOwn ? [withdrawButton] : [];
+    // The cached balance may be stale, so the button stays enabled and the server decides.
+    const isOverBalance = request.type === "annual" && findExceededBalance(request, balances);
     return [
       isOwn ? withdrawButton : buildDecisionButton("reject"),
-      { ...buildDecisionButton("approve"), variant: "primary", icon: "check" },
+      {
+        ...buildDecisionButton("approve"),
+        variant: isOverBalance ? "secondary" : "primary",
+        icon: "check",
+      },
     ];
   }
   const buttons = listButtons();

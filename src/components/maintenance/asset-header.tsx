@@ -40,7 +40,7 @@ export function AssetHeader({
             {trailing}
           </View>
         ) : (
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {record.asset}
           </Text>
         )}

@@ -78,7 +78,7 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
         ) : (
           <Chip tone="danger" label={t(`outbox.states.${entry.state}`)} />
         )}
-        <View className="ms-auto flex-row flex-wrap justify-end gap-2">
+        <View className="ms-auto max-w-full flex-row flex-wrap justify-end gap-2">
           <Button
             label={t("outbox.discard")}
             variant="secondary"

@@ -24,22 +24,23 @@ export function SyncBanner(): ReactElement | null {
 
   if (unreadableCount > 0 && openOutbox) {
     const message = t("outbox.unreadableChanges", { count: unreadableCount });
-    return <Banner tone="danger" icon="error" message={message} onPress={openOutbox} />;
+    return <Banner isFixed tone="danger" icon="error" message={message} onPress={openOutbox} />;
   }
   if (isCertificateUntrusted) {
     const message = t("errors.certificate_untrusted");
-    return <Banner tone="danger" icon="lock" message={message} onPress={openOutbox} />;
+    return <Banner isFixed tone="danger" icon="lock" message={message} onPress={openOutbox} />;
   }
   if (!isOnline) {
     const message =
       pendingCount > 0
         ? t("outbox.offlineWithChanges", { count: pendingCount })
         : t("outbox.offline");
-    return <Banner tone="warning" icon="offline" message={message} onPress={openOutbox} />;
+    return <Banner isFixed tone="warning" icon="offline" message={message} onPress={openOutbox} />;
   }
   if (isStalled && pendingCount > 0) {
     return (
       <Banner
+        isFixed
         tone="warning"
         icon="error"
         message={t("outbox.stalledChanges", { count: pendingCount })}
@@ -51,6 +52,7 @@ export function SyncBanner(): ReactElement | null {
   if (unsavedCount === 0 || !openOutbox) return null;
   return (
     <Banner
+      isFixed
       tone="danger"
       icon="error"
       message={t("outbox.unsavedChanges", { count: unsavedCount })}

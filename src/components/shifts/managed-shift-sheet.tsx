@@ -118,7 +118,6 @@ export function ManagedShiftSheet({
           />
           <Button
             label={t("shifts.assign.title")}
-            icon="assignPerson"
             className="flex-1"
             onPress={() => closeAndRun(onAssign)}
           />

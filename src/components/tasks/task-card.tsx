@@ -37,7 +37,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
       <View className="flex-row items-center gap-3">
         <IconTile {...TASK_PRIORITY_STYLES[task.priority]} />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {task.title}
           </Text>
           <Text variant="caption" color="content-secondary" numberOfLines={2}>

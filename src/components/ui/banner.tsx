@@ -14,6 +14,8 @@ interface BannerProps {
   onPress?: () => void;
   /** A button at the end, in place of the chevron. */
   action?: { label: string; onPress: () => void };
+  /** True in a header, which does not scroll. */
+  isFixed?: boolean;
 }
 
 export function Banner({
@@ -22,6 +24,7 @@ export function Banner({
   icon = "info",
   onPress,
   action,
+  isFixed,
 }: BannerProps): ReactElement {
   const backgroundColor = useThemeColors()[`${tone}-tint`];
   const className = "min-h-11 flex-1 flex-row items-center gap-2.5 px-3.5 py-2.5";
@@ -31,7 +34,7 @@ export function Banner({
       <Text
         variant="label"
         color={tone}
-        maxFontSizeMultiplier={action ? MAX_FIXED_FONT_SCALE : 1.5}
+        maxFontSizeMultiplier={action || isFixed ? MAX_FIXED_FONT_SCALE : 1.5}
         className="flex-1"
       >
         {message}

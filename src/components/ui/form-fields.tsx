@@ -89,7 +89,12 @@ export function FormSegmentedField<Values extends FieldValues, Output, Value>(
   const { value, onChange, error } = useBoundProps(props);
   return (
     <Field {...props} error={error}>
-      <SegmentedControl options={props.options} value={value} onChange={onChange} />
+      <SegmentedControl
+        options={props.options}
+        value={value}
+        onChange={onChange}
+        className="min-h-[52px]"
+      />
     </Field>
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { addLocalMonths } from "@/lib/dates/local-date";
 
@@ -23,7 +24,13 @@ export function MonthNavigator({ monthStart, onChange }: MonthNavigatorProps): R
         label={t("common.previousMonth")}
         onPress={() => onChange(addLocalMonths(monthStart, -1))}
       />
-      <Text role="heading" aria-live="polite" variant="section" className="shrink text-center">
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="section"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        className="shrink text-center"
+      >
         {formatDate(monthStart, "LLLL yyyy")}
       </Text>
       <IconButton

@@ -14,7 +14,7 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
     <View className="mt-2 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <Text role="heading" variant="section" className="min-w-[55%] flex-1">
+      <Text role="heading" variant="section" className="shrink grow">
         {title}
       </Text>
       {!!detail && (

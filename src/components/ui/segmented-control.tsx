@@ -8,15 +8,23 @@ export interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  className?: string;
 }
 
 export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  className = "",
 }: SegmentedControlProps<Value>): ReactElement {
+  // Without a selection every segment is raised, or the control would read as one line of text.
+  const hasSelection = options.some((option) => option.value === value);
+
   return (
-    <View role="tablist" className="flex-row rounded-control bg-surface-inset px-1">
+    <View
+      role="tablist"
+      className={`flex-row rounded-control bg-surface-inset px-1 ${hasSelection ? "gap-0" : "gap-1"} ${className}`}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -29,7 +37,7 @@ export function SegmentedControl<Value>({
             className="shrink grow py-1 active:opacity-70"
           >
             <View
-              className={`min-h-9 grow items-center justify-center rounded-xl px-1.5 ${isSelected ? "bg-surface-raised" : "bg-surface-inset"}`}
+              className={`min-h-9 grow items-center justify-center rounded-xl px-1.5 ${isSelected || !hasSelection ? "bg-surface-raised" : "bg-surface-inset"}`}
             >
               <Text
                 variant="label"

@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
+import { MAX_FIXED_FONT_SCALE } from "@/constants/theme";
 import { useRosterKey, useRosterMonth } from "@/hooks/rosters/use-roster-month";
 import { useShiftFormatters } from "@/hooks/shifts/use-shift-formatters";
 import { useWeeksWrite } from "@/hooks/shifts/use-weeks-write";
@@ -45,8 +46,14 @@ function MonthSummary({ month }: { month: RosterMonth }): ReactElement {
     <>
       <View className="-mt-1 flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="strong">{getDepartment(month.departmentId)?.name}</Text>
-          <Text variant="caption" color="content-secondary">
+          <Text variant="strong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {getDepartment(month.departmentId)?.name}
+          </Text>
+          <Text
+            variant="caption"
+            color="content-secondary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {joinDetails(
               t("shifts.filled", countFilledSlots(month.shifts)),
               submittedWeek && getStaffName(submittedWeek.submittedBy),
