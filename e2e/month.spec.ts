@@ -1,5 +1,6 @@
 import { getMonthEnd, getWeekStart } from "@/lib/dates/local-date";
 
+import { TODAY } from "./support/dates";
 import { expect, test } from "./support/fixtures";
 import {
   addRestriction,
@@ -126,13 +127,25 @@ test("next month is edited offline without an earlier visit", async ({ hospital,
   await expect(phone.getButton(/^Zeynep Aydın · 2 .*08:00 – 16:00 · Leader/)).toBeVisible();
 });
 
-test("a short phone leaves the month through its header", async ({ hospital, openPhone }) => {
+test("a grid that loads under another screen opens on today", async ({ hospital, openPhone }) => {
+  const phone = await openPhone(hospital.manager, "/shifts?view=month");
+  await phone.pressButton("Set up shift types");
+  await createShiftType(hospital);
+  await phone.page.getByTestId("shift-type-card").waitFor();
+
+  await phone.pressButton("Back");
+
+  const todayCell = new RegExp(`^Zeynep Aydın · ${Number(TODAY.slice(8))} `);
+  await expect(phone.getButton(todayCell).first()).toBeInViewport();
+});
+
+test("a short phone leaves the month through its menu", async ({ hospital, openPhone }) => {
   await createShiftType(hospital);
   const phone = await openPhone(hospital.manager, getMonthPath(hospital, MARCH));
   await phone.page.setViewportSize({ width: 360, height: 640 });
 
-  await phone.pressButton("Change the view");
-  await phone.chooseOption("My shifts");
+  await phone.pressButton("More actions");
+  await phone.pressRow("My shifts");
 
   await expect(phone.page.getByRole("tab", { name: "My shifts", selected: true })).toBeVisible();
 });

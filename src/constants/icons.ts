@@ -95,7 +95,6 @@ import roundTaskAlt from "@iconify-icons/ic/round-task-alt";
 import roundTrendingUp from "@iconify-icons/ic/round-trending-up";
 import roundUndo from "@iconify-icons/ic/round-undo";
 import roundUploadFile from "@iconify-icons/ic/round-upload-file";
-import roundViewAgenda from "@iconify-icons/ic/round-view-agenda";
 import roundWaterDrop from "@iconify-icons/ic/round-water-drop";
 import roundZoomIn from "@iconify-icons/ic/round-zoom-in";
 import roundZoomOut from "@iconify-icons/ic/round-zoom-out";
@@ -201,7 +200,6 @@ export const ICONS = {
   torch: { ios: "flashlight.on.fill", material: roundFlashlightOn },
   undo: { ios: "arrow.uturn.backward", material: roundUndo },
   upload: { ios: "arrow.up.doc.fill", material: roundUploadFile },
-  views: { ios: "rectangle.grid.1x2.fill", material: roundViewAgenda },
   zoomIn: { ios: "plus.magnifyingglass", material: roundZoomIn },
   zoomOut: { ios: "minus.magnifyingglass", material: roundZoomOut },
 } satisfies Record<string, { ios: SFSymbol; material: { body: string } }>;

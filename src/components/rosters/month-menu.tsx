@@ -11,7 +11,13 @@ import { useSheet } from "@/hooks/use-sheet";
 import type { RosterMonth } from "@/lib/rosters/month";
 import { isDraftOrReturned } from "@/lib/shifts/week-rules";
 
-export function MonthMenu({ month }: { month: RosterMonth }): ReactElement {
+interface MonthMenuProps {
+  month: RosterMonth;
+  /** Links to the tab's other views, listed first. */
+  viewActions: MenuAction[];
+}
+
+export function MonthMenu({ month, viewActions }: MonthMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useShiftFormatters();
@@ -22,6 +28,7 @@ export function MonthMenu({ month }: { month: RosterMonth }): ReactElement {
   const hasShifts = month.shifts.length > 0;
 
   const actions: (MenuAction | false)[] = [
+    ...viewActions,
     month.weeks.some((week) => isDraftOrReturned(week) && week.shifts.length > 0) && {
       title: t("autofill.title"),
       description: t("shifts.week.autofillDescription"),

@@ -8,8 +8,9 @@ import { MonthMenu } from "@/components/rosters/month-menu";
 import { MonthArrows, MonthTitle } from "@/components/rosters/month-title";
 import { RosterGridSkeleton } from "@/components/rosters/roster-grid";
 import { AssignSheet, type AssignTarget } from "@/components/shifts/assign-sheet";
-import { type ShiftViewProps, ViewMenu, ViewSwitch } from "@/components/shifts/shift-view-controls";
+import { type ShiftViewProps, ViewSwitch } from "@/components/shifts/shift-view-controls";
 import { ReturnNoteBanner } from "@/components/shifts/week-notices";
+import type { MenuAction } from "@/components/ui/action-menu";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { getVisibleData, QueryPlaceholder } from "@/components/ui/query-state";
@@ -20,7 +21,7 @@ import { useBackButton } from "@/hooks/use-back-button";
 import { useValueSheet } from "@/hooks/use-value-sheet";
 import { findShiftWeek, needsSetup, type RosterMonth } from "@/lib/rosters/month";
 
-// In a shorter window, the view switch leaves its row to the grid.
+// In a shorter window, the menu replaces the view switch, whose row goes to the grid.
 const MIN_VIEW_SWITCH_WINDOW_HEIGHT = 700;
 
 function EmptyMonth({ month: { people, departmentId } }: { month: RosterMonth }): ReactElement {
@@ -59,7 +60,23 @@ export function MonthPlanner({
   const assignSheet = useValueSheet<AssignTarget>();
   const assignedWeek = month?.weeks.find(({ id }) => id === assignSheet.value?.week.id);
   const returnedWeek = month?.weeks.find(({ note }) => note);
-  const hasViewSwitch = useWindowDimensions().height >= MIN_VIEW_SWITCH_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  // A month that failed to load has no menu.
+  const hasViewSwitch = height >= MIN_VIEW_SWITCH_WINDOW_HEIGHT || (!month && !!query.error);
+  const viewActions: MenuAction[] = [
+    {
+      title: t("shifts.views.mine"),
+      icon: "person",
+      tone: "info",
+      onPress: () => viewProps.onChange({ view: "mine" }),
+    },
+    {
+      title: t("shifts.views.week"),
+      icon: "calendar",
+      tone: "info",
+      onPress: () => viewProps.onChange({ view: "week" }),
+    },
+  ];
   // While taps assign a shift type, the grid also gets the toolbar's height.
   const [selectedKey, setSelectedKey] = useState<string>();
   const isAssigning = selectedKey !== undefined;
@@ -87,9 +104,10 @@ export function MonthPlanner({
           ) : (
             <>
               <MonthArrows {...viewProps} />
-              <View className="flex-row gap-1">
-                {!hasViewSwitch && <ViewMenu {...viewProps} />}
-                <View className="w-11">{month && <MonthMenu month={month} />}</View>
+              <View className="w-11">
+                {month && (
+                  <MonthMenu month={month} viewActions={hasViewSwitch ? [] : viewActions} />
+                )}
               </View>
             </>
           )}

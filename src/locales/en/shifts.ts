@@ -1,6 +1,5 @@
 export const shifts = {
   views: { mine: "My shifts", week: "Week", month: "Month" },
-  changeView: "Change the view",
   roles: { leader: "Leader", participant: "Participant", supervisor: "Supervisor" },
   statuses: {
     draft: "Draft",

@@ -3,7 +3,7 @@ import type * as en from "@/locales/en/duty";
 export const duty: typeof en.duty = {
   title: "Şu an görevde",
   search: "Birim veya sorumlu",
-  totals: { onDuty: "Görevde", shortUnits: "Eksiği olan birim", openSlots: "Eksik kişi" },
+  totals: { onDuty: "Görevde", shortUnits: "Eksikli birim", openSlots: "Eksik kişi" },
   staffing: "{{presentCount}} / {{headcount}}",
   until: "Bitiş {{time}}",
   noShiftNow: "Şu an vardiya yok",

@@ -2,7 +2,6 @@ import type * as en from "@/locales/en/shifts";
 
 export const shifts: typeof en.shifts = {
   views: { mine: "Vardiyalarım", week: "Hafta", month: "Ay" },
-  changeView: "Görünümü değiştir",
   roles: { leader: "Sorumlu", participant: "Görevli", supervisor: "Süpervizör" },
   statuses: { draft: "Taslak", submitted: "Onayda", published: "Yayında", returned: "İade" },
   categories: { day: "Gündüz", evening: "Akşam", night: "Gece", fullDay: "Nöbet" },
