@@ -38,7 +38,7 @@ test("long names and large amounts", async ({
     tasks: "/tasks",
     task: `/tasks/${taskId}`,
     "own-shifts": "/shifts?view=mine",
-    workload: `/shifts?view=people&weekStart=${WEEK_START}`,
+    week: `/shifts?view=week&weekStart=${WEEK_START}`,
     "cover-request": `/cover/${coverRequestId}`,
     tickets: "/maintenance",
     ticket: `/tickets/${ticketId}`,

@@ -11,7 +11,7 @@ const LIST_PATHS = {
   tasks: "/tasks",
   "own-shifts": "/shifts?view=mine",
   week: "/shifts?view=week",
-  workload: "/shifts?view=people",
+  month: "/shifts?view=month",
   autofill: `/autofill/:departmentId/${WEEK_START}`,
   "cover-requests": "/cover",
   tickets: "/maintenance",
