@@ -50,11 +50,14 @@ test("a draft's mention reaches only its namesake after a restart", async ({
   const groupId = await createGroup(nurse, "Night team", [colleague, namesake]);
   const phone = await openPhone(nurse, `/chat/${groupId}`);
   await phone.fillField("Message", "@me");
-  const storageBefore = await phone.readDeviceStorage();
   await phone.pressButton("@Mert Demir · Radiology");
-  await expect.poll(() => phone.readDeviceStorage()).not.toEqual(storageBefore);
+  await phone.pressButton("Back");
+  await phone.pressTab("Chat");
+  const draftPreview = phone.getText("Draft: @Mert Demir");
+  await draftPreview.waitFor();
   await phone.restartApp();
 
+  await draftPreview.click();
   await phone.pressButton("Send");
   await phone.getText(/ · Sent$/).waitFor();
 
